@@ -1,0 +1,9 @@
+export const countOf = (count: number, noun: string): string =>
+  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+
+/** `name`, or the first of `name_2`, `name_3`… that is free. */
+export function freeName(name: string, isTaken: (candidate: string) => boolean, firstNumber = 2): string {
+  let candidate = name;
+  for (let number = firstNumber; isTaken(candidate); number++) candidate = `${name}_${number}`;
+  return candidate;
+}
