@@ -37,3 +37,9 @@ export const CSHARP_KEYWORDS: ReadonlySet<string> = new Set([
   ...words('protected public readonly ref return sbyte sealed short sizeof stackalloc static string struct switch'),
   ...words('this throw true try typeof uint ulong unchecked unsafe ushort using virtual void volatile while'),
 ]);
+
+/** Declaring one of these would override the engine's own, with the wrong signature. */
+export const NODE_CALLBACKS: ReadonlySet<string> = new Set([
+  ...words('_init _ready _process _physics_process _enter_tree _exit_tree _input _shortcut_input _unhandled_input'),
+  ...words('_unhandled_key_input _notification _get _set _get_property_list _to_string _validate_property script'),
+]);

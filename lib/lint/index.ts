@@ -1,4 +1,4 @@
-import type { AddonVersion } from '@/lib/script';
+import type { AddonVersion, Line } from '@/lib/script';
 import { shifted } from '@/lib/text/edits';
 import { analyseFile, type FileAnalysis, type LintFile, type Part } from './analysis/file';
 import { GameState } from './analysis/game-state';
@@ -73,6 +73,9 @@ export class Linter {
   private readonly contexts = new Map<string, SectionContext>();
   private readonly findings = new WeakMap<SectionAnalysis, { context: SectionContext; found: Finding[] }>();
 
+  /** The problems of files that no other file can affect. */
+  private readonly standalone = new WeakMap<FileAnalysis, { context: SectionContext; problems: LintProblem[] }>();
+
   /** Reads one file ahead of `lint`, so that a caller can spread a large project over several frames. */
   prepare(file: LintFile, input: Omit<LintInput, 'files'>): void {
     this.adopt(input);
@@ -90,6 +93,11 @@ export class Linter {
     this.files = new Map(files.map((file) => [file.id, file]));
     const project: ProjectContext = { version, files, filesById: indexLineIds(files) };
     return files.flatMap((file) => this.checkFile(file, project));
+  }
+
+  /** A file's lines as last linted, for the other features that rest on the reader. */
+  linesOf(fileId: string): Line[] {
+    return this.files.get(fileId)?.parts.flatMap((part) => part.section.lines) ?? [];
   }
 
   private adopt({ globals, addonVersion }: Omit<LintInput, 'files'>): void {
@@ -127,12 +135,16 @@ export class Linter {
       problems.push(problem);
     };
     const context = this.contextFor(file, project.version);
+    const known = this.standalone.get(file);
+    if (known?.context === context) return known.problems;
     for (const rule of RULES) rule.checkFile?.(file, report, project);
     file.parts.forEach((part) => {
       const found = this.checkSection(part.section, context);
       for (let index = 0; index < found.length; index++) report(placeInFile(found[index], part));
     });
-    return withoutEchoes(problems).sort((a, b) => a.line - b.line || a.column - b.column);
+    const sorted = withoutEchoes(problems).sort((a, b) => a.line - b.line || a.column - b.column);
+    if (file.imports.length === 0 && !file.hasIds) this.standalone.set(file, { context, problems: sorted });
+    return sorted;
   }
 }
 

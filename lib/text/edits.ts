@@ -43,14 +43,11 @@ function longestAgreement(limit: number, agrees: (from: number, to: number) => b
   return low;
 }
 
-/**
- * The one edit that turns `before` into `after`. Typing "l" beside an "l" could have happened on either side of it;
- * `reach` settles that by giving an offset in `before` that the edit starts at or ahead of.
- */
-export function editBetween(before: string, after: string, reach = before.length): TextEdit {
+/** The smallest single edit that turns `before` into `after`. */
+export function editBetween(before: string, after: string): TextEdit {
   const shorter = Math.min(before.length, after.length);
   const start = longestAgreement(
-    Math.max(0, Math.min(shorter, reach)),
+    shorter,
     (from, to) => before.slice(from, to) === after.slice(from, to),
   );
   const tail = (text: string, from: number, to: number): string => text.slice(text.length - to, text.length - from);

@@ -1,0 +1,15 @@
+import type { Span } from '@/lib/text/edits';
+
+/** Every place that holds the query, in any letter case. */
+export function findAll(text: string, query: string): Span[] {
+  if (query === '') return [];
+  const pattern = new RegExp(query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'gi');
+  return Array.from(text.matchAll(pattern), (match) => ({ start: match.index, end: match.index + match[0].length }));
+}
+
+/** The first match at or after an offset, or the last one before it, wrapping round the ends. */
+export function matchFrom(matches: readonly Span[], offset: number, direction: 'next' | 'previous'): Span | undefined {
+  return direction === 'next'
+    ? (matches.find((match) => match.start >= offset) ?? matches[0])
+    : (matches.findLast((match) => match.start < offset) ?? matches[matches.length - 1]);
+}

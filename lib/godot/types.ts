@@ -1,0 +1,76 @@
+/** A type that Godot knows, as each stub language writes it. */
+export interface GodotType {
+  gdscript: string;
+  csharp: string;
+  /** The type without its element types: `Array` for `Array[int]`. */
+  base: string;
+  elements: GodotType[];
+  /** Its default value in each language. */
+  zero: { gdscript: string; csharp: string };
+}
+
+type Row = [gdscript: string, csharp: string, gdscriptZero: string, csharpZero: string];
+
+const words = (text: string): string[] => text.split(' ');
+
+const STRUCTS = words(
+  'Vector2 Vector2i Vector3 Vector3i Vector4 Vector4i Rect2 Rect2i Transform2D Transform3D Plane Quaternion Basis Projection Color Callable Signal',
+);
+const CLASSES = words(
+  'Node Node2D Node3D CanvasItem CanvasLayer Control Resource RefCounted PackedScene Texture Texture2D Image Font Script ' +
+    'Sprite2D Sprite3D AnimatedSprite2D AnimationPlayer Animation AudioStream AudioStreamPlayer Camera2D Camera3D ' +
+    'CharacterBody2D CharacterBody3D RigidBody2D RigidBody3D Area2D Area3D Marker2D Marker3D Label Button Timer Tween ' +
+    'SceneTree Window Viewport Theme Material Mesh Shader Curve Gradient Environment Range Container Panel Tree InputEvent',
+);
+const PACKED_ELEMENTS = { Byte: 'byte', Int32: 'int', Int64: 'long', Float32: 'float', Float64: 'double', String: 'string', Vector2: 'Vector2', Vector3: 'Vector3', Vector4: 'Vector4', Color: 'Color' };
+
+const ROWS: Row[] = [
+  ['Variant', 'Variant', 'null', 'default'],
+  ['bool', 'bool', 'false', 'false'],
+  ['int', 'int', '0', '0'],
+  ['float', 'double', '0.0', '0.0'],
+  ['String', 'string', '""', '""'],
+  ['StringName', 'StringName', '&""', '""'],
+  ['NodePath', 'NodePath', '^""', '""'],
+  ['Array', 'Godot.Collections.Array', '[]', 'new Godot.Collections.Array()'],
+  ['Dictionary', 'Godot.Collections.Dictionary', '{}', 'new Godot.Collections.Dictionary()'],
+  ['Object', 'GodotObject', 'null', 'null'],
+  ['AABB', 'Aabb', 'AABB()', 'default'],
+  ['RID', 'Rid', 'RID()', 'default'],
+  ...STRUCTS.map((name): Row => [name, name.replace(/i$/, 'I'), `${name}()`, 'default']),
+  ...CLASSES.map((name): Row => [name, `Godot.${name}`, 'null', 'null']),
+  ...Object.entries(PACKED_ELEMENTS).map(([name, element]): Row => [`Packed${name}Array`, `${element}[]`, `Packed${name}Array()`, `new ${element}[0]`]),
+];
+
+const TYPES = new Map(
+  ROWS.map(([gdscript, csharp, gdscriptZero, csharpZero]): [string, GodotType] => [
+    gdscript,
+    { gdscript, csharp, base: gdscript, elements: [], zero: { gdscript: gdscriptZero, csharp: csharpZero } },
+  ]),
+);
+
+/** Writers also type `string`, `Int` or C#'s names. */
+const BY_SPELLING = new Map([
+  ...[...TYPES].map(([name, type]): [string, GodotType] => [name.toLowerCase(), type]),
+  ...Object.entries({ double: 'float', long: 'int', boolean: 'bool', integer: 'int', godotobject: 'Object' }).map(
+    ([spelling, name]): [string, GodotType] => [spelling, TYPES.get(name)!],
+  ),
+]);
+
+export const VARIANT = TYPES.get('Variant')!;
+
+export const isEngineType = (name: string): boolean => TYPES.has(name);
+
+/** Undefined for a type that Godot would not know, such as one of the game's own classes. */
+export function findType(written: string): GodotType | undefined {
+  const [, name, inner] = /^(\w+)(?:\[([^[\]]*)\])?$/.exec(written.trim()) ?? [];
+  const type = name ? BY_SPELLING.get(name.toLowerCase()) : undefined;
+  if (!type || inner === undefined) return type;
+  const names = inner.split(',');
+  const elements = names.flatMap((element) => findType(element) ?? []);
+  const expected = { Array: 1, Dictionary: 2 }[type.base];
+  if (names.length !== expected || elements.length !== expected) return undefined;
+  const csharp = `${type.csharp}<${elements.map((element) => element.csharp).join(', ')}>`;
+  const gdscript = `${type.base}[${elements.map((element) => element.gdscript).join(', ')}]`;
+  return { gdscript, csharp, base: type.base, elements, zero: { gdscript: type.zero.gdscript, csharp: `new ${csharp}()` } };
+}

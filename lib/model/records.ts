@@ -1,0 +1,102 @@
+import type { AddonVersion } from '@/lib/script';
+
+export type StubLanguage = 'gdscript' | 'csharp';
+export type MemberKind = 'property' | 'method' | 'signal';
+
+/** Times are milliseconds since 1970. */
+export interface Project {
+  id: string;
+  name: string;
+  addonVersion: AddonVersion;
+  folderUri: string | null;
+  folderName: string | null;
+  folderLastSaved: number | null;
+  lastOpenedFileId: string | null;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export interface ProjectSummary extends Project {
+  fileCount: number;
+}
+
+/** A file without its text, which is all that a list needs. */
+export interface FileSummary {
+  id: string;
+  projectId: string;
+  /** Without the extension. */
+  name: string;
+  /** Its path in the zip that it came from. */
+  sourcePath: string | null;
+  /** Of the text last imported or written to the linked folder. */
+  syncedHash: string | null;
+  lineCount: number;
+  errorCount: number;
+  warningCount: number;
+  updatedAt: number;
+}
+
+export interface DialogueFile extends FileSummary {
+  content: string;
+}
+
+export interface Character {
+  id: string;
+  projectId: string;
+  name: string;
+  colorHex: string;
+  note: string;
+}
+
+export interface StateGlobal {
+  id: string;
+  projectId: string;
+  autoloadName: string;
+  language: StubLanguage;
+  /** Of the stub last written to the linked folder. */
+  syncedHash: string | null;
+}
+
+export interface Param {
+  name: string;
+  type: string;
+}
+
+export interface StateMember {
+  id: string;
+  globalId: string;
+  kind: MemberKind;
+  name: string;
+  type: string;
+  params: Param[];
+  defaultValue: string | null;
+  doc: string;
+}
+
+export interface GlobalWithMembers extends StateGlobal {
+  members: StateMember[];
+}
+
+export const DIALOGUE_EXTENSION = '.dialogue';
+
+export const fileNameOf = (file: { name: string }): string => file.name + DIALOGUE_EXTENSION;
+
+/** The path that `import` lines are matched against. */
+export const pathOf = (file: FileSummary): string => file.sourcePath ?? fileNameOf(file);
+
+export function countLines(text: string): number {
+  let count = 1;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
+  return count;
+}
+
+export function newProject(id: string, name: string, addonVersion: AddonVersion): Project {
+  const now = Date.now();
+  const unlinked = { folderUri: null, folderName: null, folderLastSaved: null };
+  return { id, name, addonVersion, ...unlinked, lastOpenedFileId: null, createdAt: now, updatedAt: now };
+}
+
+export function newFile(id: string, projectId: string, name: string, content: string): DialogueFile {
+  const counts = { lineCount: countLines(content), errorCount: 0, warningCount: 0 };
+  return { id, projectId, name, content, sourcePath: null, syncedHash: null, ...counts, updatedAt: Date.now() };
+}

@@ -1,0 +1,4 @@
+export * from './availability';
+export * from './engine';
+export * from './program';
+export * from './state';

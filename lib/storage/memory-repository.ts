@@ -1,0 +1,83 @@
+import { Mutex } from 'async-mutex';
+import type { Character, DialogueFile, Project, StateGlobal, StateMember } from '@/lib/model/records';
+import type { ChildCollection, Collection, Repository, Tables } from './repository';
+
+const emptyData = () => ({
+  projects: new Map<string, Project>(),
+  files: new Map<string, DialogueFile>(),
+  characters: new Map<string, Character>(),
+  globals: new Map<string, StateGlobal>(),
+  members: new Map<string, StateMember>(),
+});
+
+type Data = ReturnType<typeof emptyData>;
+
+function dropOrphans({ projects, files, characters, globals, members }: Data): void {
+  for (const rows of [files, characters, globals]) {
+    for (const row of rows.values()) if (!projects.has(row.projectId)) rows.delete(row.id);
+  }
+  for (const member of members.values()) if (!globals.has(member.globalId)) members.delete(member.id);
+}
+
+function collection<Row extends { id: string }>(data: Data, rows: Map<string, Row>, check?: (row: Row) => void): Collection<Row> {
+  const put = (row: Row): void => {
+    check?.(row);
+    rows.set(row.id, { ...row });
+  };
+  return {
+    get: async (id) => rows.get(id),
+    save: async (...records) => records.forEach(put),
+    async update(id, changes) {
+      const row = rows.get(id);
+      if (row) put({ ...row, ...changes });
+    },
+    async delete(id) {
+      rows.delete(id);
+      dropOrphans(data);
+    },
+  };
+}
+
+function children<Row extends { id: string; name?: string }>(
+  data: Data,
+  rows: Map<string, Row>,
+  parents: Map<string, unknown>,
+  parentOf: (row: Row) => string,
+): ChildCollection<Row> {
+  const childrenOf = (parentId: string): Row[] => [...rows.values()].filter((row) => parentOf(row) === parentId);
+  const check = (row: Row): void => {
+    if (!parents.has(parentOf(row))) throw new Error('The record has no parent.');
+    const clashes = (other: Row): boolean => other.id !== row.id && other.name === row.name;
+    if (row.name !== undefined && childrenOf(parentOf(row)).some(clashes)) throw new Error('The name is taken.');
+  };
+  return { ...collection(data, rows, check), list: async (parentId) => childrenOf(parentId) };
+}
+
+function tablesOf(data: Data): Tables {
+  const ofProject = <Row extends { id: string; projectId: string }>(rows: Map<string, Row>): ChildCollection<Row> =>
+    children(data, rows, data.projects, (row) => row.projectId);
+  const files = ofProject(data.files);
+  const summarise = async (project: Project) => ({ ...project, fileCount: (await files.list(project.id)).length });
+  return {
+    projects: { ...collection(data, data.projects), list: () => Promise.all([...data.projects.values()].map(summarise)) },
+    files: { ...files, listSummaries: async (id) => (await files.list(id)).map(({ content: _content, ...summary }) => summary) },
+    characters: ofProject(data.characters),
+    globals: ofProject(data.globals),
+    members: children(data, data.members, data.globals, (member) => member.globalId),
+  };
+}
+
+/** Stands in for SQLite in tests, and is held to the same contract. */
+export function createMemoryRepository(): Repository {
+  let data = emptyData();
+  const queue = new Mutex();
+  return {
+    read: (work) => queue.runExclusive(() => work(tablesOf(data))),
+    write: (work) =>
+      queue.runExclusive(async () => {
+        const draft = structuredClone(data);
+        await work(tablesOf(draft));
+        data = draft;
+      }),
+  };
+}

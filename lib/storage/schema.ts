@@ -1,0 +1,74 @@
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import type { Param } from '@/lib/model/records';
+import type { AddonVersion } from '@/lib/script';
+
+export const projects = sqliteTable('projects', {
+  id: text('id').primaryKey(),
+  name: text('name').notNull(),
+  addonVersion: integer('addon_version').$type<AddonVersion>().notNull(),
+  folderUri: text('folder_uri'),
+  folderName: text('folder_name'),
+  folderLastSaved: integer('folder_last_saved'),
+  lastOpenedFileId: text('last_opened_file_id'),
+  createdAt: integer('created_at').notNull(),
+  updatedAt: integer('updated_at').notNull(),
+});
+
+const toProject = [() => projects.id, { onDelete: 'cascade' }] as const;
+
+export const files = sqliteTable(
+  'dialogue_files',
+  {
+    id: text('id').primaryKey(),
+    projectId: text('project_id').notNull().references(...toProject),
+    name: text('name').notNull(),
+    sourcePath: text('source_path'),
+    syncedHash: text('synced_hash'),
+    lineCount: integer('line_count').notNull(),
+    errorCount: integer('error_count').notNull(),
+    warningCount: integer('warning_count').notNull(),
+    updatedAt: integer('updated_at').notNull(),
+    // Last, so that SQLite reads the other columns without walking the text's pages.
+    content: text('content').notNull(),
+  },
+  (table) => [uniqueIndex('file_name_in_project').on(table.projectId, table.name)],
+);
+
+export const characters = sqliteTable(
+  'characters',
+  {
+    id: text('id').primaryKey(),
+    projectId: text('project_id').notNull().references(...toProject),
+    name: text('name').notNull(),
+    colorHex: text('color_hex').notNull(),
+    note: text('note').notNull(),
+  },
+  (table) => [uniqueIndex('character_name_in_project').on(table.projectId, table.name)],
+);
+
+export const globals = sqliteTable(
+  'state_globals',
+  {
+    id: text('id').primaryKey(),
+    projectId: text('project_id').notNull().references(...toProject),
+    autoloadName: text('autoload_name').notNull(),
+    language: text('language', { enum: ['gdscript', 'csharp'] }).notNull(),
+    syncedHash: text('synced_hash'),
+  },
+  (table) => [index('globals_of_project').on(table.projectId)],
+);
+
+export const members = sqliteTable(
+  'state_members',
+  {
+    id: text('id').primaryKey(),
+    globalId: text('global_id').notNull().references(() => globals.id, { onDelete: 'cascade' }),
+    kind: text('kind', { enum: ['property', 'method', 'signal'] }).notNull(),
+    name: text('name').notNull(),
+    type: text('type').notNull(),
+    params: text('params', { mode: 'json' }).$type<Param[]>().notNull(),
+    defaultValue: text('default_value'),
+    doc: text('doc').notNull(),
+  },
+  (table) => [uniqueIndex('member_name_in_global').on(table.globalId, table.name)],
+);
