@@ -4,3 +4,5 @@ onlyBuiltDependencies:
   - esbuild
 ignoredBuiltDependencies:
   - unrs-resolver
+# The web build names its assets after their folders, and many static servers hide pnpm's usual ".pnpm".
+nodeLinker: hoisted

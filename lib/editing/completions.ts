@@ -26,12 +26,20 @@ const startsWith = (name: string, typed: string): boolean => name.toLowerCase().
 
 function cueCompletions(typed: string, range: Span, { outline }: Vocabulary): Completion[] {
   const names = [...outline.cues, ...END_TARGETS];
-  const matching = names.filter((name) => startsWith(name, typed) || startsWith(name.slice(name.indexOf('/') + 1), typed));
+  const matching = names.filter(
+    (name) => startsWith(name, typed) || startsWith(name.slice(name.indexOf('/') + 1), typed),
+  );
   if (matching.length === 1 && matching[0] === typed) return [];
   return matching.map((name) => ({ label: name, detail: '', change: writeOver(range, name) }));
 }
 
-function memberCompletion(owner: string, member: DeclaredMember, qualifier: string, range: Span, isCalled: boolean): Completion {
+function memberCompletion(
+  owner: string,
+  member: DeclaredMember,
+  qualifier: string,
+  range: Span,
+  isCalled: boolean,
+): Completion {
   const name = qualifier + member.name;
   const detail = `${owner} · ${member.kind === 'property' ? member.type || 'property' : member.kind}`;
   const hasParams = (member.params?.length ?? 0) > 0;
@@ -40,7 +48,13 @@ function memberCompletion(owner: string, member: DeclaredMember, qualifier: stri
   return { label: member.name, detail, change: member.kind === 'property' || isCalled ? writeOver(range, name) : call };
 }
 
-function nameCompletions(code: Code, column: number, lineStart: number, text: string, { globals, outline }: Vocabulary): Completion[] {
+function nameCompletions(
+  code: Code,
+  column: number,
+  lineStart: number,
+  text: string,
+  { globals, outline }: Vocabulary,
+): Completion[] {
   const { tokens } = code.expression;
   const at = tokens.findIndex((token) => code.start + token.start <= column && code.start + token.end > column);
   const isInString = tokens.slice(0, at).some((token) => token.type === 'unknown' && /["'“]/.test(token.text));
@@ -64,7 +78,11 @@ function nameCompletions(code: Code, column: number, lineStart: number, text: st
     });
   const owners = globals
     .filter(({ autoloadName }) => !isAfterDot && startsWith(autoloadName, typed))
-    .map(({ autoloadName }) => ({ label: autoloadName, detail: 'global', change: writeOver(range, text[range.end] === '.' ? autoloadName : `${autoloadName}.`) }));
+    .map(({ autoloadName }) => ({
+      label: autoloadName,
+      detail: 'global',
+      change: writeOver(range, text[range.end] === '.' ? autoloadName : `${autoloadName}.`),
+    }));
   return [...members, ...owners].filter(({ change }) => change.edit.text !== text.slice(range.start, range.end));
 }
 

@@ -39,12 +39,20 @@ const NO_MARKS: readonly never[] = [];
 let lastKey = 0;
 
 export const showIndent = (text: string, tabWidth: number): string =>
-  text.replace(/(^|\n)(\t+)/g, (_, lineBreak: string, tabs: string) => lineBreak + INDENT_SPACE.repeat(tabs.length * tabWidth));
+  text.replace(
+    /(^|\n)(\t+)/g,
+    (_, lineBreak: string, tabs: string) => lineBreak + INDENT_SPACE.repeat(tabs.length * tabWidth),
+  );
 
 function chunkRows<Payload>(rows: readonly Row<Payload>[], firstKey = ++lastKey): Chunk<Payload>[] {
   const size = rows.length < CHUNK_ROWS * 2 ? rows.length : CHUNK_ROWS;
   return Array.from({ length: Math.ceil(rows.length / size) }, (_, index) => {
-    const chunk = { key: index === 0 ? firstKey : ++lastKey, rows: rows.slice(index * size, (index + 1) * size), length: 0, tabs: 0 };
+    const chunk = {
+      key: index === 0 ? firstKey : ++lastKey,
+      rows: rows.slice(index * size, (index + 1) * size),
+      length: 0,
+      tabs: 0,
+    };
     for (const { text } of chunk.rows) {
       chunk.length += text.length + 1;
       chunk.tabs += leadingTabs(text);
@@ -104,10 +112,15 @@ export class ScriptDocument<Payload = never> {
     };
     const { chunks } = this;
     let chunkIndex = 0;
-    while (chunkIndex < chunks.length - 1 && passes(chunks[chunkIndex].rows.length, chunks[chunkIndex].length, chunks[chunkIndex].tabs)) chunkIndex++;
+    while (
+      chunkIndex < chunks.length - 1 &&
+      passes(chunks[chunkIndex].rows.length, chunks[chunkIndex].length, chunks[chunkIndex].tabs)
+    )
+      chunkIndex++;
     const { rows } = chunks[chunkIndex];
     let rowIndex = 0;
-    while (rowIndex < rows.length - 1 && passes(1, rows[rowIndex].text.length + 1, leadingTabs(rows[rowIndex].text))) rowIndex++;
+    while (rowIndex < rows.length - 1 && passes(1, rows[rowIndex].text.length + 1, leadingTabs(rows[rowIndex].text)))
+      rowIndex++;
     return { row: rows[rowIndex], index, chunkIndex, rowIndex, start, shownStart: start + tabs * (this.tabWidth - 1) };
   }
 
@@ -139,8 +152,16 @@ export class ScriptDocument<Payload = never> {
     const last = this.placeAt(edit.end);
     const edited = editRows(first, last, edit);
     const head = this.chunks[first.chunkIndex];
-    const rows = [...head.rows.slice(0, first.rowIndex), ...edited, ...this.chunks[last.chunkIndex].rows.slice(last.rowIndex + 1)];
-    const chunks = [...this.chunks.slice(0, first.chunkIndex), ...chunkRows(rows, head.key), ...this.chunks.slice(last.chunkIndex + 1)];
+    const rows = [
+      ...head.rows.slice(0, first.rowIndex),
+      ...edited,
+      ...this.chunks[last.chunkIndex].rows.slice(last.rowIndex + 1),
+    ];
+    const chunks = [
+      ...this.chunks.slice(0, first.chunkIndex),
+      ...chunkRows(rows, head.key),
+      ...this.chunks.slice(last.chunkIndex + 1),
+    ];
     const shownRows = showIndent(edited.map((row) => row.text).join('\n'), this.tabWidth);
     const shownEnd = last.shownStart + last.row.text.length + leadingTabs(last.row.text) * (this.tabWidth - 1);
     return new ScriptDocument(

@@ -29,16 +29,24 @@ export class History {
     const inverse = { start: edit.start, end: edit.start + edit.text.length, text: sliceOf(text, edit) };
     const step = { redo: change, undo: { edit: inverse, selection } };
     const { burst } = this;
-    const continues = typedAt !== undefined && burst && typedAt - burst.at < BURST_PAUSE_MS && edit.start <= burst.caret && edit.end >= burst.caret;
+    const continues =
+      typedAt !== undefined &&
+      burst &&
+      typedAt - burst.at < BURST_PAUSE_MS &&
+      edit.start <= burst.caret &&
+      edit.end >= burst.caret;
     if (continues) this.past[this.past.length - 1].push(step);
     else if (this.past.push([step]) > MAX_ENTRIES) this.past.shift();
-    this.burst = typedAt === undefined || edit.text.includes('\n') ? null : { at: typedAt, caret: change.selection.end };
+    this.burst =
+      typedAt === undefined || edit.text.includes('\n') ? null : { at: typedAt, caret: change.selection.end };
     this.future = [];
   }
 
   /** The changes to apply, in order. */
   undo(): Change[] {
-    return this.move(this.past, this.future).map((step) => step.undo).reverse();
+    return this.move(this.past, this.future)
+      .map((step) => step.undo)
+      .reverse();
   }
 
   redo(): Change[] {

@@ -16,12 +16,15 @@ export interface ReadFile {
   lines(): readonly Line[];
 }
 
-const namesOf = (lines: readonly Line[], kind: Line['kind']): string[] => lines.filter((line) => line.kind === kind).map((line) => line.name);
+const namesOf = (lines: readonly Line[], kind: Line['kind']): string[] =>
+  lines.filter((line) => line.kind === kind).map((line) => line.name);
 
 export function outlineOf(lines: readonly Line[], files: readonly ReadFile[], cast: readonly string[]): Outline {
   const imported = lines
     .filter((line) => line.importPath !== '')
-    .flatMap((line) => namesOf(resolveImport(line.importPath, files)?.lines() ?? [], 'cue').map((cue) => `${line.name}/${cue}`));
+    .flatMap((line) =>
+      namesOf(resolveImport(line.importPath, files)?.lines() ?? [], 'cue').map((cue) => `${line.name}/${cue}`),
+    );
   const uses = countSpeakers(lines, new Map(cast.map((name) => [name, 0])));
   return {
     cues: [...new Set([...namesOf(lines, 'cue'), ...imported])],

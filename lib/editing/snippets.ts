@@ -20,7 +20,14 @@ const SPEAKER_PLACEHOLDER = 'Speaker';
 
 function contextAt(text: string, selection: Selection, version: AddonVersion): Context {
   const span = lineAround(text, selection.end);
-  return { text, selection, version, span, line: readLine(sliceOf(text, span), version), column: selection.end - span.start };
+  return {
+    text,
+    selection,
+    version,
+    span,
+    line: readLine(sliceOf(text, span), version),
+    column: selection.end - span.start,
+  };
 }
 
 /** The cursor's statement, if any, and then each one that it stands under. */
@@ -57,7 +64,8 @@ function prefixLine(context: Context, prefix: string, depth?: number): Change {
 const awaitsText = ({ line, column }: Context): boolean =>
   column >= line.end && (line.kind === 'random' || /^[-|]$/.test(contentOf(line)));
 
-const appendToMarker = ({ span, line }: Context, text: string): Change => writeOver({ start: span.start + line.end, end: span.end }, ` ${text}`);
+const appendToMarker = ({ span, line }: Context, text: string): Change =>
+  writeOver({ start: span.start + line.end, end: span.end }, ` ${text}`);
 
 function response(context: Context): Change {
   const [nearest] = enclosingLines(context);
@@ -65,24 +73,32 @@ function response(context: Context): Change {
   return prefixLine(context, '- ', nearest?.kind === 'response' && isJustUnder ? nearest.depth : undefined);
 }
 
-const jump = (arrow: string): Key => (context) => {
-  const { line, column } = context;
-  const takesInline = line.kind === 'random' || (line.kind === 'response' && !line.jump);
-  return takesInline && column >= line.end ? appendToMarker(context, `${arrow} `) : startLine(context, `${arrow} `);
-};
+const jump =
+  (arrow: string): Key =>
+  (context) => {
+    const { line, column } = context;
+    const takesInline = line.kind === 'random' || (line.kind === 'response' && !line.jump);
+    return takesInline && column >= line.end ? appendToMarker(context, `${arrow} `) : startLine(context, `${arrow} `);
+  };
 
-const laterBranch = (keyword: 'elif' | 'else'): Key => (context) => {
-  const { line } = context;
-  const deepest = line.kind === 'blank' ? line.depth : Infinity;
-  const follows = (other: Line): boolean => other.kind === 'if' || other.kind === 'elif' || (other.kind === 'when' && keyword === 'else');
-  const open = [...enclosingLines(context)].filter(follows);
-  const depth = (open.find((other) => other.depth <= deepest) ?? open[open.length - 1])?.depth ?? leadingTabs(line.text);
-  return startLine(context, keyword === 'elif' ? 'elif ' : `else\n${tabs(depth + 1)}`, depth);
-};
+const laterBranch =
+  (keyword: 'elif' | 'else'): Key =>
+  (context) => {
+    const { line } = context;
+    const deepest = line.kind === 'blank' ? line.depth : Infinity;
+    const follows = (other: Line): boolean =>
+      other.kind === 'if' || other.kind === 'elif' || (other.kind === 'when' && keyword === 'else');
+    const open = [...enclosingLines(context)].filter(follows);
+    const depth =
+      (open.find((other) => other.depth <= deepest) ?? open[open.length - 1])?.depth ?? leadingTabs(line.text);
+    return startLine(context, keyword === 'elif' ? 'elif ' : `else\n${tabs(depth + 1)}`, depth);
+  };
 
 function wrapSelection({ text, selection }: Context, open: string, close: string): Change {
   const selected = sliceOf(text, selection);
-  return selected.includes('\n') ? writeOver(caretAt(selection.end), open, close) : writeOver(selection, open + selected, close);
+  return selected.includes('\n')
+    ? writeOver(caretAt(selection.end), open, close)
+    : writeOver(selection, open + selected, close);
 }
 
 function condition(context: Context): Change {
@@ -93,10 +109,13 @@ function condition(context: Context): Change {
     const weightEnd = line.start + /^%[\d.]*/.exec(line.text.slice(line.start))![0].length;
     return writeOver(caretAt(span.start + weightEnd), ' [if ', line.text[weightEnd] === ' ' ? ending : `${ending} `);
   }
-  if (line.kind === 'response' || contentOf(line) === '-') return writeOver(caretAt(span.start + line.speechEnd), ' [if ', ending);
+  if (line.kind === 'response' || contentOf(line) === '-')
+    return writeOver(caretAt(span.start + line.speechEnd), ' [if ', ending);
   if (line.kind !== 'speech' && line.kind !== 'blank') return startLine(context, '[if ', undefined, '][/if]');
   const selected = sliceOf(text, selection);
-  return selected.includes('\n') ? writeOver(caretAt(selection.end), '[if ', '][/if]') : writeOver(selection, '[if ', `]${selected}[/if]`);
+  return selected.includes('\n')
+    ? writeOver(caretAt(selection.end), '[if ', '][/if]')
+    : writeOver(selection, '[if ', `]${selected}[/if]`);
 }
 
 function sayAs(context: Context, name: string): Change {
@@ -111,7 +130,10 @@ function sayAs(context: Context, name: string): Change {
 function speaker(context: Context): Change {
   const { text, selection, line, column } = context;
   if (text.startsWith(': ', selection.end)) return writeOver({ start: selection.end, end: selection.end + 2 }, ': ');
-  const isBareName = line.kind === 'speech' && column === line.text.length && /^[\p{L}\p{N}_]+(?: [\p{L}\p{N}_]+)?$/u.test(line.text.slice(line.body));
+  const isBareName =
+    line.kind === 'speech' &&
+    column === line.text.length &&
+    /^[\p{L}\p{N}_]+(?: [\p{L}\p{N}_]+)?$/u.test(line.text.slice(line.body));
   if (isBareName) return writeOver(caretAt(selection.end), ': ');
   const { edit, selection: after } = sayAs(context, SPEAKER_PLACEHOLDER);
   const end = after.end - ': '.length;

@@ -13,9 +13,20 @@ function editAtCursor(before: string, after: string, cursor: Span): TextEdit {
   const least = editBetween(before, after);
   const growth = after.length - before.length;
   const isCaret = cursor.start === cursor.end;
-  const ranges = isCaret && growth < 0 ? [{ start: cursor.start + growth, end: cursor.end }, { start: cursor.start, end: cursor.end - growth }] : [cursor];
+  const ranges =
+    isCaret && growth < 0
+      ? [
+          { start: cursor.start + growth, end: cursor.end },
+          { start: cursor.start, end: cursor.end - growth },
+        ]
+      : [cursor];
   const fitting = ranges.find(
-    ({ start, end }) => start >= 0 && start <= least.start && end <= before.length && end + growth >= start && after.endsWith(before.slice(end)),
+    ({ start, end }) =>
+      start >= 0 &&
+      start <= least.start &&
+      end <= before.length &&
+      end + growth >= start &&
+      after.endsWith(before.slice(end)),
   );
   return fitting ? { ...fitting, text: after.slice(fitting.start, fitting.end + growth) } : least;
 }
@@ -32,7 +43,12 @@ function cleanInsertion(inserted: string, tabWidth: number, isInIndent: boolean)
 }
 
 /** What the writer did, given all that the input now holds. Only the edited range is mapped back to the text. */
-export function readTyping(document: ScriptDocument<unknown>, shown: string, selection: Selection, version: AddonVersion): Change {
+export function readTyping(
+  document: ScriptDocument<unknown>,
+  shown: string,
+  selection: Selection,
+  version: AddonVersion,
+): Change {
   const cursor = { start: document.toShown(selection.start), end: document.toShown(selection.end) };
   const typed = editAtCursor(document.shown, shown, cursor);
   // Deleting any part of a tab deletes all of it.

@@ -13,10 +13,14 @@ type Listing = Map<string, File | Directory>;
 const BINARY = 'application/octet-stream';
 
 /** Android's own storage ends a URI with the whole path, as in "primary:Game/a.dialogue". */
-const nameInUri = (uri: string): string => decodeURIComponent(uri.replace(/\/$/, '').split('/').pop()!).replace(/^.*\/|^[^/:]*:(?=.)/, '');
+function nameInUri(uri: string): string {
+  const last = decodeURIComponent(uri.replace(/\/$/, '').split('/').pop()!);
+  return uri.startsWith('content:') ? last.replace(/^.*\/|^[^:]*:(?=.)/, '') : last;
+}
 
 /** Other Android providers use ids that say nothing of the name. */
-const isOpaque = (uri: string): boolean => uri.startsWith('content:') && !uri.startsWith('content://com.android.externalstorage.');
+const isOpaque = (uri: string): boolean =>
+  uri.startsWith('content:') && !uri.startsWith('content://com.android.externalstorage.');
 
 function listByName(directory: Directory): Listing {
   const entries = directory.list();
@@ -81,7 +85,11 @@ export function createDeviceGateway(): FileGateway {
   return {
     async pickImport() {
       const { assets } = await getDocumentAsync({ type: '*/*', multiple: true, copyToCacheDirectory: true });
-      return (assets ?? []).map(({ name, size, uri }) => ({ name, size: size ?? 0, bytes: () => new File(uri).bytes() }));
+      return (assets ?? []).map(({ name, size, uri }) => ({
+        name,
+        size: size ?? 0,
+        bytes: () => new File(uri).bytes(),
+      }));
     },
     shareFile: (name, text) => share(name, encodeText(text), BINARY),
     shareZip: async (name, files) => share(name, await buildZip(files), 'application/zip'),

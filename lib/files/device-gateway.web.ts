@@ -25,7 +25,8 @@ export function createDeviceGateway(): FileGateway {
   const folders = new Map<string, FileSystemDirectoryHandle>();
 
   async function linkFolder(): Promise<FolderLink | null> {
-    if (!('showDirectoryPicker' in window)) throw new UserError('This browser cannot link a folder. Share the files instead.');
+    if (!('showDirectoryPicker' in window))
+      throw new UserError('This browser cannot link a folder. Share the files instead.');
     try {
       const handle = await window.showDirectoryPicker({ id: 'game', mode: 'readwrite' });
       const uri = `browser-folder:${crypto.randomUUID()}`;

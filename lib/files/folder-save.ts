@@ -25,7 +25,8 @@ export interface PlannedWrite {
   finds: 'nothing' | 'same' | 'ours' | 'foreign';
 }
 
-const endingsOf = (path: string): string[] => path.split('/').map((_, index, segments) => segments.slice(index).join('/'));
+const endingsOf = (path: string): string[] =>
+  path.split('/').map((_, index, segments) => segments.slice(index).join('/'));
 
 /**
  * A zip may wrap the game in a folder, and the linked folder may lie inside the game, so a file is also looked for
@@ -37,10 +38,14 @@ export function placesInFolder(files: readonly FileSummary[]): Map<string, Pick<
     const endings = new Set([...(sourcePath ? endingsOf(sourcePath) : []), name + DIALOGUE_EXTENSION].map(fileNameKey));
     for (const ending of endings) sharers.set(ending, (sharers.get(ending) ?? 0) + 1);
   }
-  const owners = new Map(files.flatMap(({ sourcePath, id }) => (sourcePath ? [[fileNameKey(sourcePath), id] as const] : [])));
+  const owners = new Map(
+    files.flatMap(({ sourcePath, id }) => (sourcePath ? [[fileNameKey(sourcePath), id] as const] : [])),
+  );
   return new Map(
     files.map(({ id, name, sourcePath }) => {
-      const ownPaths = sourcePath ? endingsOf(sourcePath).filter((ending, index) => index === 0 || sharers.get(fileNameKey(ending)) === 1) : [];
+      const ownPaths = sourcePath
+        ? endingsOf(sourcePath).filter((ending, index) => index === 0 || sharers.get(fileNameKey(ending)) === 1)
+        : [];
       const isAnothers = (candidate: string): boolean => {
         const key = fileNameKey(candidate + DIALOGUE_EXTENSION);
         return candidate === name ? (owners.get(key) ?? id) !== id : sharers.has(key);
@@ -50,14 +55,24 @@ export function placesInFolder(files: readonly FileSummary[]): Map<string, Pick<
   );
 }
 
-export async function planSave(gateway: FileGateway, uri: string, outgoing: readonly Outgoing[], fingerprint: Fingerprint): Promise<PlannedWrite[]> {
+export async function planSave(
+  gateway: FileGateway,
+  uri: string,
+  outgoing: readonly Outgoing[],
+  fingerprint: Fingerprint,
+): Promise<PlannedWrite[]> {
   const plan = async ({ id, text, ownPaths, topName, syncedHash }: Outgoing): Promise<PlannedWrite> => {
     for (const path of new Set([...ownPaths, topName])) {
       const bytes = await gateway.readFromFolder(uri, path);
       if (!bytes) continue;
       const found = decodeText(bytes);
       if (found === text) return { id, text, path, finds: 'same' };
-      return { id, text, path, finds: found !== null && (await fingerprint(found)) === syncedHash ? 'ours' : 'foreign' };
+      return {
+        id,
+        text,
+        path,
+        finds: found !== null && (await fingerprint(found)) === syncedHash ? 'ours' : 'foreign',
+      };
     }
     return { id, text, path: topName, finds: 'nothing' };
   };
@@ -67,7 +82,11 @@ export async function planSave(gateway: FileGateway, uri: string, outgoing: read
 }
 
 /** Reads the file back, since some folder providers report a write that they did not finish. */
-export async function writeChecked(gateway: FileGateway, uri: string, { path, text, finds }: PlannedWrite): Promise<void> {
+export async function writeChecked(
+  gateway: FileGateway,
+  uri: string,
+  { path, text, finds }: PlannedWrite,
+): Promise<void> {
   if (finds === 'same') return;
   await gateway.writeToFolder(uri, path, text);
   const bytes = await gateway.readFromFolder(uri, path);

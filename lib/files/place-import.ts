@@ -16,7 +16,8 @@ export function placeImport(incoming: readonly IncomingFile[], existing: readonl
   const clashes = new Map<string, number>();
   return incoming.map((file) => {
     const key = fileNameKey(file.name);
-    const isTaken = (name: string): boolean => taken.has(fileNameKey(name)) || (name !== file.name && brought.has(fileNameKey(name)));
+    const isTaken = (name: string): boolean =>
+      taken.has(fileNameKey(name)) || (name !== file.name && brought.has(fileNameKey(name)));
     const name = freeName(file.name, isTaken, Math.max(2, clashes.get(key) ?? 0));
     clashes.set(key, (clashes.get(key) ?? 0) + 1);
     taken.add(fileNameKey(name));

@@ -37,7 +37,11 @@ const withoutExtension = (name: string): string => name.slice(0, name.lastIndexO
 const hasExtension = (name: string, extension: string): boolean => name.toLowerCase().endsWith(extension);
 const isMacMetadata = (path: string): boolean => /(?:^|\/)(?:__MACOSX\/|\._)/.test(path);
 
-async function readDialogue(source: Omit<ZipEntry, 'path'>, path: string, sourcePath: string | null): Promise<IncomingFile> {
+async function readDialogue(
+  source: Omit<ZipEntry, 'path'>,
+  path: string,
+  sourcePath: string | null,
+): Promise<IncomingFile> {
   const name = withoutExtension(baseName(path));
   if (name === '' || /\p{Cc}/u.test(name)) throw new UserError('It has no usable name. Rename it and import it again.');
   if (source.size > MAX_FILE_BYTES) throw new UserError(TOO_LARGE);
@@ -49,14 +53,18 @@ async function readDialogue(source: Omit<ZipEntry, 'path'>, path: string, source
 }
 
 async function readAddonVersion(entries: readonly ZipEntry[]): Promise<AddonVersion | null> {
-  const config = entries.find(({ path, size }) => /(?:^|\/)dialogue_manager\/plugin\.cfg$/i.test(path) && size < MAX_FILE_BYTES);
+  const config = entries.find(
+    ({ path, size }) => /(?:^|\/)dialogue_manager\/plugin\.cfg$/i.test(path) && size < MAX_FILE_BYTES,
+  );
   const text = await config?.bytes().then(decodeText, () => null);
   const major = /^version\s*=\s*"v?(\d+)/m.exec(text ?? '')?.[1];
   if (!major) return null;
   return Number(major) >= 4 ? 4 : 3;
 }
 
-async function listDialogueZip(picked: PickedFile): Promise<{ entries: ZipEntry[]; addonVersion: AddonVersion | null }> {
+async function listDialogueZip(
+  picked: PickedFile,
+): Promise<{ entries: ZipEntry[]; addonVersion: AddonVersion | null }> {
   if (picked.size > MAX_ZIP_BYTES) throw new UserError('Larger than the limit of 100 MB for a zip.');
   const all = await listZip(await picked.bytes()).catch(() => {
     throw new UserError('This zip is damaged or has a password.');
@@ -73,14 +81,21 @@ async function listDialogueZip(picked: PickedFile): Promise<{ entries: ZipEntry[
 export async function readImport(picks: readonly PickedFile[], onProgress?: OnProgress): Promise<ImportBatch> {
   const batch: ImportBatch = { files: [], refused: [], title: '', addonVersion: null };
   const refuse = (name: string, error: unknown): void => {
-    batch.refused.push({ name, reason: error instanceof UserError ? error.message : 'Cannot read file. It is damaged or unavailable.' });
+    batch.refused.push({
+      name,
+      reason: error instanceof UserError ? error.message : 'Cannot read file. It is damaged or unavailable.',
+    });
   };
   const take = (name: string, file: Promise<IncomingFile>): Promise<unknown> =>
-    file.then((read) => batch.files.push(read), (error: unknown) => refuse(name, error));
+    file.then(
+      (read) => batch.files.push(read),
+      (error: unknown) => refuse(name, error),
+    );
 
   for (const [position, picked] of picks.entries()) {
     if (hasExtension(picked.name, '.zip')) {
-      const { entries = [], addonVersion = null } = (await listDialogueZip(picked).catch((error: unknown) => refuse(picked.name, error))) ?? {};
+      const { entries = [], addonVersion = null } =
+        (await listDialogueZip(picked).catch((error: unknown) => refuse(picked.name, error))) ?? {};
       batch.addonVersion ??= addonVersion;
       for (const [index, entry] of entries.entries()) {
         await take(entry.path, readDialogue(entry, entry.path, entry.path));

@@ -22,7 +22,18 @@ const CLASSES = words(
     'CharacterBody2D CharacterBody3D RigidBody2D RigidBody3D Area2D Area3D Marker2D Marker3D Label Button Timer Tween ' +
     'SceneTree Window Viewport Theme Material Mesh Shader Curve Gradient Environment Range Container Panel Tree InputEvent',
 );
-const PACKED_ELEMENTS = { Byte: 'byte', Int32: 'int', Int64: 'long', Float32: 'float', Float64: 'double', String: 'string', Vector2: 'Vector2', Vector3: 'Vector3', Vector4: 'Vector4', Color: 'Color' };
+const PACKED_ELEMENTS = {
+  Byte: 'byte',
+  Int32: 'int',
+  Int64: 'long',
+  Float32: 'float',
+  Float64: 'double',
+  String: 'string',
+  Vector2: 'Vector2',
+  Vector3: 'Vector3',
+  Vector4: 'Vector4',
+  Color: 'Color',
+};
 
 const ROWS: Row[] = [
   ['Variant', 'Variant', 'null', 'default'],
@@ -39,7 +50,12 @@ const ROWS: Row[] = [
   ['RID', 'Rid', 'RID()', 'default'],
   ...STRUCTS.map((name): Row => [name, name.replace(/i$/, 'I'), `${name}()`, 'default']),
   ...CLASSES.map((name): Row => [name, `Godot.${name}`, 'null', 'null']),
-  ...Object.entries(PACKED_ELEMENTS).map(([name, element]): Row => [`Packed${name}Array`, `${element}[]`, `Packed${name}Array()`, `new ${element}[0]`]),
+  ...Object.entries(PACKED_ELEMENTS).map(([name, element]): Row => [
+    `Packed${name}Array`,
+    `${element}[]`,
+    `Packed${name}Array()`,
+    `new ${element}[0]`,
+  ]),
 ];
 
 const TYPES = new Map(
@@ -72,5 +88,11 @@ export function findType(written: string): GodotType | undefined {
   if (names.length !== expected || elements.length !== expected) return undefined;
   const csharp = `${type.csharp}<${elements.map((element) => element.csharp).join(', ')}>`;
   const gdscript = `${type.base}[${elements.map((element) => element.gdscript).join(', ')}]`;
-  return { gdscript, csharp, base: type.base, elements, zero: { gdscript: type.zero.gdscript, csharp: `new ${csharp}()` } };
+  return {
+    gdscript,
+    csharp,
+    base: type.base,
+    elements,
+    zero: { gdscript: type.zero.gdscript, csharp: `new ${csharp}()` },
+  };
 }

@@ -35,7 +35,8 @@ export function checkCharacterName(name: string, others: readonly string[]): Com
 /** Valid in dialogue, in GDScript and in C#. */
 function checkIdentifier(name: string): Complaint {
   if (name === '') return 'Enter a name.';
-  if (!isIdentifier(name) || /[^\p{L}\p{Nd}_]/u.test(name)) return 'Use letters, digits and "_", and do not start with a digit.';
+  if (!isIdentifier(name) || /[^\p{L}\p{Nd}_]/u.test(name))
+    return 'Use letters, digits and "_", and do not start with a digit.';
   if (GDSCRIPT_KEYWORDS.has(name)) return `"${name}" is a keyword.`;
   return isEngineType(name) ? `"${name}" is one of Godot's own types.` : undefined;
 }
@@ -49,7 +50,8 @@ export function checkAutoloadName(name: string, others: readonly string[], membe
 }
 
 export function checkMemberName(name: string, others: readonly string[], autoloadName: string): Complaint {
-  if (NODE_MEMBERS.has(name) || NODE_CALLBACKS.has(name)) return `Every Node already has "${name}". Choose another name.`;
+  if (NODE_MEMBERS.has(name) || NODE_CALLBACKS.has(name))
+    return `Every Node already has "${name}". Choose another name.`;
   if (name === autoloadName) return 'A member cannot share the name of its global.';
   return others.includes(name) ? 'This global already has a member with this name.' : checkIdentifier(name);
 }

@@ -120,7 +120,9 @@ class Run {
   }
 
   private askInline(nodes: readonly TreeNode[]): Prompt | null {
-    const conditions = nodes.flatMap((node) => conditionalsIn(node.line).map(({ code }) => this.conditionOf(node, code)));
+    const conditions = nodes.flatMap((node) =>
+      conditionalsIn(node.line).map(({ code }) => this.conditionOf(node, code)),
+    );
     const open = conditions.find(({ holds }) => holds === undefined);
     return open ? { type: 'condition', condition: { key: open.key, text: open.text }, isInline: true } : null;
   }
@@ -181,7 +183,11 @@ class Run {
     const whens = cases.filter(({ line }) => line.kind === 'when');
     const options = whens.map(({ index, line }) => ({ line: index + 1, label: contentOf(line) }));
     const subject = sliceOf(node.line.text, node.line.code[0]).trim();
-    return { type: 'match', subject, options: [...options, { line: 0, label: whens.length < cases.length ? 'else' : 'None of these' }] };
+    return {
+      type: 'match',
+      subject,
+      options: [...options, { line: 0, label: whens.length < cases.length ? 'else' : 'None of these' }],
+    };
   }
 
   private takeCase(node: TreeNode, line: number): null {
@@ -224,7 +230,14 @@ class Run {
 export function startPlay(program: Program, fileId: string, cue: string | null, remembered: Remembered): PlayState {
   const flow = program.flowOf(fileId);
   const node = (cue === null ? flow.nodes[0] : flow.cues.get(cue)) ?? null;
-  const run = new Run(program, remembered, { at: { fileId, node }, isPicked: false, returns: [], truths: new Map(), transcript: [], path: [] });
+  const run = new Run(program, remembered, {
+    at: { fileId, node },
+    isPicked: false,
+    returns: [],
+    truths: new Map(),
+    transcript: [],
+    path: [],
+  });
   return run.finish(run.moveTo(node));
 }
 

@@ -26,7 +26,9 @@ export class Flow {
       if (parent) this.childLists.get(parent)!.push(node);
       if (previous) this.nextSiblings.set(previous, node);
       if (line.kind !== 'response' && !line.isRandom) continue;
-      const continues = line.isRandom ? previous?.line.isRandom && !followsGap(node) : previous?.line.kind === 'response';
+      const continues = line.isRandom
+        ? previous?.line.isRandom && !followsGap(node)
+        : previous?.line.kind === 'response';
       const group = continues ? this.groups.get(previous!)! : [];
       group.push(node);
       this.groups.set(node, group);
@@ -45,7 +47,8 @@ export class Flow {
   /** The `|` lines that are said together with a line. */
   simultaneousWith(node: TreeNode): TreeNode[] {
     const others: TreeNode[] = [];
-    for (let next = this.siblingAfter(node); next?.line.isSimultaneous; next = this.siblingAfter(next)) others.push(next);
+    for (let next = this.siblingAfter(node); next?.line.isSimultaneous; next = this.siblingAfter(next))
+      others.push(next);
     return others;
   }
 

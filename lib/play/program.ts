@@ -23,7 +23,8 @@ export class Program {
   ) {}
 
   flowOf(fileId: string): Flow {
-    if (!this.flows.has(fileId)) this.flows.set(fileId, new Flow(this.files.find((file) => file.id === fileId)!.lines()));
+    if (!this.flows.has(fileId))
+      this.flows.set(fileId, new Flow(this.files.find((file) => file.id === fileId)!.lines()));
     return this.flows.get(fileId)!;
   }
 
@@ -53,7 +54,8 @@ export class Program {
 
   /** Version 3 also follows a jump on the last line of continued speech. */
   jumpOf(fileId: string, node: TreeNode): Jump | null {
-    const continued = this.version === 3 && node.line.kind === 'speech' ? this.flowOf(fileId).childrenOf(node).at(-1) : undefined;
+    const continued =
+      this.version === 3 && node.line.kind === 'speech' ? this.flowOf(fileId).childrenOf(node).at(-1) : undefined;
     return node.line.jump ?? continued?.line.jump ?? null;
   }
 

@@ -43,7 +43,9 @@ export function speechOf(line: Line, holds: (condition: Code) => boolean): Speec
       : [{ start: open.start, end: (otherwise ?? close).end }, close],
   );
   const isShown = (span: Span): boolean => !hidden.some(({ start, end }) => start <= span.start && span.end <= end);
-  const mutations = line.code.flatMap(({ role, frame }) => (role === 'mutation' && frame && isShown(frame) ? [frame] : []));
+  const mutations = line.code.flatMap(({ role, frame }) =>
+    role === 'mutation' && frame && isShown(frame) ? [frame] : [],
+  );
   const masked = line.markup?.masked ?? line.text;
   let text = '';
   let copied = line.speechStart;
@@ -56,7 +58,12 @@ export function speechOf(line: Line, holds: (condition: Code) => boolean): Speec
   return {
     speaker: unescape(line.speaker),
     text: unescape(withoutCuts(text)).replaceAll('\\n', '\n').trim(),
-    tags: (line.markup?.labels ?? []).flatMap((label) => sliceOf(line.text, label).slice(2, -1).split(',').map((tag) => tag.trim().replace(/^#/, ''))),
+    tags: (line.markup?.labels ?? []).flatMap((label) =>
+      sliceOf(line.text, label)
+        .slice(2, -1)
+        .split(',')
+        .map((tag) => tag.trim().replace(/^#/, '')),
+    ),
     mutations: mutations.map((frame) => sliceOf(line.text, frame).slice(1, -1)),
   };
 }

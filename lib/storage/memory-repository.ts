@@ -19,7 +19,11 @@ function dropOrphans({ projects, files, characters, globals, members }: Data): v
   for (const member of members.values()) if (!globals.has(member.globalId)) members.delete(member.id);
 }
 
-function collection<Row extends { id: string }>(data: Data, rows: Map<string, Row>, check?: (row: Row) => void): Collection<Row> {
+function collection<Row extends { id: string }>(
+  data: Data,
+  rows: Map<string, Row>,
+  check?: (row: Row) => void,
+): Collection<Row> {
   const put = (row: Row): void => {
     check?.(row);
     rows.set(row.id, { ...row });
@@ -59,8 +63,14 @@ function tablesOf(data: Data): Tables {
   const files = ofProject(data.files);
   const summarise = async (project: Project) => ({ ...project, fileCount: (await files.list(project.id)).length });
   return {
-    projects: { ...collection(data, data.projects), list: () => Promise.all([...data.projects.values()].map(summarise)) },
-    files: { ...files, listSummaries: async (id) => (await files.list(id)).map(({ content: _content, ...summary }) => summary) },
+    projects: {
+      ...collection(data, data.projects),
+      list: () => Promise.all([...data.projects.values()].map(summarise)),
+    },
+    files: {
+      ...files,
+      listSummaries: async (id) => (await files.list(id)).map(({ content: _content, ...summary }) => summary),
+    },
     characters: ofProject(data.characters),
     globals: ofProject(data.globals),
     members: children(data, data.members, data.globals, (member) => member.globalId),

@@ -1,4 +1,12 @@
-import type { Character, DialogueFile, FileSummary, Project, ProjectSummary, StateGlobal, StateMember } from '@/lib/model/records';
+import type {
+  Character,
+  DialogueFile,
+  FileSummary,
+  Project,
+  ProjectSummary,
+  StateGlobal,
+  StateMember,
+} from '@/lib/model/records';
 
 export interface Collection<Row extends { id: string }> {
   get(id: string): Promise<Row | undefined>;

@@ -20,7 +20,9 @@ export const files = sqliteTable(
   'dialogue_files',
   {
     id: text('id').primaryKey(),
-    projectId: text('project_id').notNull().references(...toProject),
+    projectId: text('project_id')
+      .notNull()
+      .references(...toProject),
     name: text('name').notNull(),
     sourcePath: text('source_path'),
     syncedHash: text('synced_hash'),
@@ -38,7 +40,9 @@ export const characters = sqliteTable(
   'characters',
   {
     id: text('id').primaryKey(),
-    projectId: text('project_id').notNull().references(...toProject),
+    projectId: text('project_id')
+      .notNull()
+      .references(...toProject),
     name: text('name').notNull(),
     colorHex: text('color_hex').notNull(),
     note: text('note').notNull(),
@@ -50,7 +54,9 @@ export const globals = sqliteTable(
   'state_globals',
   {
     id: text('id').primaryKey(),
-    projectId: text('project_id').notNull().references(...toProject),
+    projectId: text('project_id')
+      .notNull()
+      .references(...toProject),
     autoloadName: text('autoload_name').notNull(),
     language: text('language', { enum: ['gdscript', 'csharp'] }).notNull(),
     syncedHash: text('synced_hash'),
@@ -62,7 +68,9 @@ export const members = sqliteTable(
   'state_members',
   {
     id: text('id').primaryKey(),
-    globalId: text('global_id').notNull().references(() => globals.id, { onDelete: 'cascade' }),
+    globalId: text('global_id')
+      .notNull()
+      .references(() => globals.id, { onDelete: 'cascade' }),
     kind: text('kind', { enum: ['property', 'method', 'signal'] }).notNull(),
     name: text('name').notNull(),
     type: text('type').notNull(),

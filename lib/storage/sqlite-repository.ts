@@ -16,12 +16,17 @@ const ADDED_ORDER = sql`rowid`;
 function collection<Table extends KeyedTable>(db: SqliteRemoteDatabase, typed: Table): Collection<RowOf<Table>> {
   const table: KeyedTable = typed;
   const columns = Object.entries(getTableColumns(table));
-  const replaced = Object.fromEntries(columns.map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]));
+  const replaced = Object.fromEntries(
+    columns.map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
+  );
   return {
     get: async (id) => (await db.select().from(table).where(eq(table.id, id)))[0] as RowOf<Table> | undefined,
     async save(...records) {
       for (let from = 0; from < records.length; from += ROWS_PER_INSERT) {
-        await db.insert(table).values(records.slice(from, from + ROWS_PER_INSERT)).onConflictDoUpdate({ target: table.id, set: replaced });
+        await db
+          .insert(table)
+          .values(records.slice(from, from + ROWS_PER_INSERT))
+          .onConflictDoUpdate({ target: table.id, set: replaced });
       }
     },
     update: async (id, changes) => void (await db.update(table).set(changes).where(eq(table.id, id))),
@@ -29,10 +34,19 @@ function collection<Table extends KeyedTable>(db: SqliteRemoteDatabase, typed: T
   };
 }
 
-function children<Table extends KeyedTable>(db: SqliteRemoteDatabase, table: Table, parent: SQLiteColumn): ChildCollection<RowOf<Table>> {
+function children<Table extends KeyedTable>(
+  db: SqliteRemoteDatabase,
+  table: Table,
+  parent: SQLiteColumn,
+): ChildCollection<RowOf<Table>> {
   return {
     ...collection(db, table),
-    list: async (parentId) => (await db.select().from(table as KeyedTable).where(eq(parent, parentId)).orderBy(ADDED_ORDER)) as RowOf<Table>[],
+    list: async (parentId) =>
+      (await db
+        .select()
+        .from(table as KeyedTable)
+        .where(eq(parent, parentId))
+        .orderBy(ADDED_ORDER)) as RowOf<Table>[],
   };
 }
 
@@ -42,11 +56,16 @@ function tablesOf(db: SqliteRemoteDatabase): Tables {
   return {
     projects: {
       ...collection(db, projects),
-      list: () => db.select({ ...getTableColumns(projects), fileCount }).from(projects).orderBy(ADDED_ORDER),
+      list: () =>
+        db
+          .select({ ...getTableColumns(projects), fileCount })
+          .from(projects)
+          .orderBy(ADDED_ORDER),
     },
     files: {
       ...children(db, files, files.projectId),
-      listSummaries: (projectId) => db.select(summary).from(files).where(eq(files.projectId, projectId)).orderBy(ADDED_ORDER),
+      listSummaries: (projectId) =>
+        db.select(summary).from(files).where(eq(files.projectId, projectId)).orderBy(ADDED_ORDER),
     },
     characters: children(db, characters, characters.projectId),
     globals: children(db, globals, globals.projectId),

@@ -11,16 +11,27 @@ const xmlText = (text: string): string => text.replaceAll('&', '&amp;').replaceA
 function declaration({ kind, name, type, params, initial }: StubMember): string {
   const list = params.map((param) => `${param.type.csharp} ${identifier(param.name)}`).join(', ');
   if (kind === 'signal') return `[Signal] public delegate void ${name}EventHandler(${list});`;
-  if (kind === 'property') return `[Export] public ${type!.csharp} ${identifier(name)} { get; set; } = ${(initial ?? type!.zero).csharp};`;
+  if (kind === 'property')
+    return `[Export] public ${type!.csharp} ${identifier(name)} { get; set; } = ${(initial ?? type!.zero).csharp};`;
   return `public ${type?.csharp ?? 'void'} ${identifier(name)}(${list}) ${type ? `{ return ${type.zero.csharp}; }` : '{ }'}`;
 }
 
 export function writeCsharp(header: readonly string[], className: string, members: readonly StubMember[]): string {
   const blocks = members.map((member) =>
-    [...member.notes.map((note) => `// ${note}`), ...(member.doc ? [`/// <summary>${xmlText(member.doc)}</summary>`] : []), declaration(member)]
+    [
+      ...member.notes.map((note) => `// ${note}`),
+      ...(member.doc ? [`/// <summary>${xmlText(member.doc)}</summary>`] : []),
+      declaration(member),
+    ]
       .map((line) => `${INDENT}${line}\n`)
       .join(''),
   );
-  const opening = [...header.map((line) => `// ${line}`), 'using Godot;', '', `public partial class ${className} : Node`, '{'];
+  const opening = [
+    ...header.map((line) => `// ${line}`),
+    'using Godot;',
+    '',
+    `public partial class ${className} : Node`,
+    '{',
+  ];
   return `${opening.join('\n')}\n${blocks.join('\n')}}\n`;
 }

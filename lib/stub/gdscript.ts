@@ -9,7 +9,9 @@ function declaration({ kind, name, type, params, initial }: StubMember): string 
 
 export function writeGdscript(header: readonly string[], members: readonly StubMember[]): string {
   const blocks = members.map((member) =>
-    [...member.notes.map((note) => `# ${note}`), ...(member.doc ? [`## ${member.doc}`] : []), declaration(member)].join('\n'),
+    [...member.notes.map((note) => `# ${note}`), ...(member.doc ? [`## ${member.doc}`] : []), declaration(member)].join(
+      '\n',
+    ),
   );
   return `${[[...header.map((line) => `# ${line}`), 'extends Node'].join('\n'), ...blocks].join('\n\n')}\n`;
 }

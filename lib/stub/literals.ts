@@ -8,7 +8,15 @@ export interface Literal {
 }
 
 const TEXT_TYPES = ['String', 'StringName', 'NodePath'];
-const COMPONENT_COUNTS: Record<string, number[]> = { Vector2: [2], Vector2i: [2], Vector3: [3], Vector3i: [3], Vector4: [4], Vector4i: [4], Color: [3, 4] };
+const COMPONENT_COUNTS: Record<string, number[]> = {
+  Vector2: [2],
+  Vector2i: [2],
+  Vector3: [3],
+  Vector3i: [3],
+  Vector4: [4],
+  Vector4i: [4],
+  Color: [3, 4],
+};
 const MAX_INT = 2 ** 31 - 1;
 const MAX_LENGTH = 1000;
 
@@ -52,7 +60,9 @@ class LiteralReader {
       case 'number': {
         const number = Number(token.text);
         if (!token.text.includes('.') && Math.abs(number) <= MAX_INT && fits('int')) return same(String(number));
-        return fits('float') && Math.abs(number) < 1e21 ? same(Number.isInteger(number) ? number.toFixed(1) : String(number)) : null;
+        return fits('float') && Math.abs(number) < 1e21
+          ? same(Number.isInteger(number) ? number.toFixed(1) : String(number))
+          : null;
       }
       case 'string':
         return fits(...TEXT_TYPES) ? textLiteral(token.text.replace(/^&/, '').slice(1, -1)) : null;
@@ -100,7 +110,8 @@ class LiteralReader {
       const number = this.take('number') ? Number(this.tokens[this.at - 1].text) : NaN;
       return Math.abs(number) <= MAX_INT && (!isWhole || Number.isInteger(number)) ? number : null;
     });
-    if (!numbers || !Object.hasOwn(COMPONENT_COUNTS, name) || !COMPONENT_COUNTS[name].includes(numbers.length)) return null;
+    if (!numbers || !Object.hasOwn(COMPONENT_COUNTS, name) || !COMPONENT_COUNTS[name].includes(numbers.length))
+      return null;
     const csharp = numbers.map((number) => (isWhole ? number : `${number}f`)).join(', ');
     return { gdscript: `${name}(${numbers.join(', ')})`, csharp: `new ${name.replace(/i$/, 'I')}(${csharp})` };
   }

@@ -28,7 +28,10 @@ export function prepareMember(member: StateMember): StubMember {
   const { kind, name } = member;
   const isVoid = kind === 'signal' || (kind === 'method' && ['', 'void'].includes(member.type.trim().toLowerCase()));
   const type = isVoid ? null : typeOf(member.type, 'Declared type');
-  const params = kind === 'property' ? [] : member.params.map((param) => ({ name: param.name, type: typeOf(param.type, `Type of ${param.name}`) }));
+  const params =
+    kind === 'property'
+      ? []
+      : member.params.map((param) => ({ name: param.name, type: typeOf(param.type, `Type of ${param.name}`) }));
   const written = kind === 'property' ? member.defaultValue : null;
   const initial = written && type ? readLiteral(written, type) : null;
   if (written && !initial) notes.push(`Declared default: ${oneLine(written)}`);

@@ -46,10 +46,7 @@ function longestAgreement(limit: number, agrees: (from: number, to: number) => b
 /** The smallest single edit that turns `before` into `after`. */
 export function editBetween(before: string, after: string): TextEdit {
   const shorter = Math.min(before.length, after.length);
-  const start = longestAgreement(
-    shorter,
-    (from, to) => before.slice(from, to) === after.slice(from, to),
-  );
+  const start = longestAgreement(shorter, (from, to) => before.slice(from, to) === after.slice(from, to));
   const tail = (text: string, from: number, to: number): string => text.slice(text.length - to, text.length - from);
   const kept = longestAgreement(shorter - start, (from, to) => tail(before, from, to) === tail(after, from, to));
   return { start, end: before.length - kept, text: after.slice(start, after.length - kept) };

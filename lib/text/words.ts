@@ -7,3 +7,7 @@ export function freeName(name: string, isTaken: (candidate: string) => boolean, 
   for (let number = firstNumber; isTaken(candidate); number++) candidate = `${name}_${number}`;
   return candidate;
 }
+
+/** One item a line, cut short with a count of the rest. */
+export const listSome = (items: readonly string[], limit: number): string =>
+  [...items.slice(0, limit), ...(items.length > limit ? [`and ${items.length - limit} more`] : [])].join('\n');

@@ -1,0 +1,99 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EditorToolbar } from '@/components/editor/EditorToolbar';
+import { FindBar } from '@/components/editor/FindBar';
+import { KeepsKeyboard } from '@/components/editor/KeepsKeyboard';
+import { LargeFileNotice } from '@/components/editor/LargeFileNotice';
+import { ScriptView } from '@/components/editor/ScriptView';
+import { SnippetBar } from '@/components/editor/SnippetBar';
+import { StatusStrip } from '@/components/editor/StatusStrip';
+import { SuggestionBar } from '@/components/editor/SuggestionBar';
+import { SuggestionSheet, type Suggestion } from '@/components/editor/SuggestionSheet';
+import { ProblemDrawer } from '@/components/problems/ProblemDrawer';
+import { Header, layout, Screen } from '@/components/ui/Screen';
+import { StorageNotice } from '@/components/ui/StorageNotice';
+import { useEditor } from '@/hooks/use-editor';
+import { saveNow } from '@/store/autosave-store';
+import type { Editor } from '@/store/editor-store';
+import { useProject } from '@/store/project-store';
+import type { ScreenProps } from './routes';
+
+type OpenSheet = 'problems' | { title: string; suggestions: readonly Suggestion[] } | null;
+
+function Workspace({
+  editor,
+  name,
+  navigation,
+}: { editor: Editor; name: string } & Pick<ScreenProps<'Editor'>, 'navigation'>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const [isFinding, setFinding] = useState(false);
+  const [sheet, setSheet] = useState<OpenSheet>(null);
+  const closeSheet = useCallback(() => setSheet(null), []);
+  const showAll = useCallback(
+    (title: string, suggestions: readonly Suggestion[]) => setSheet({ title, suggestions }),
+    [],
+  );
+
+  const openProblems = (): void => {
+    editor.lint();
+    setSheet('problems');
+  };
+  const closeFind = (): void => {
+    setFinding(false);
+    editor.moveTo(editor.state.selection, true);
+  };
+  const play = (): void => {
+    editor.lint();
+    void saveNow();
+    Keyboard.dismiss();
+    navigation.navigate('Play', { fileId: editor.fileId });
+  };
+
+  return (
+    <>
+      {/* The screen already keeps clear of the home bar, which the keyboard covers. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
+        <Screen>
+          {isFinding ? (
+            <FindBar editor={editor} onClose={closeFind} />
+          ) : (
+            <EditorToolbar
+              editor={editor}
+              title={name}
+              onBack={navigation.goBack}
+              onFind={() => setFinding(true)}
+              onPlay={play}
+            />
+          )}
+          <StorageNotice />
+          <LargeFileNotice editor={editor} />
+          <ScriptView editor={editor} isFinding={isFinding} />
+          <KeepsKeyboard>
+            <StatusStrip editor={editor} onOpenProblems={openProblems} />
+            <SuggestionBar editor={editor} onShowAll={showAll} />
+            <SnippetBar editor={editor} />
+          </KeepsKeyboard>
+        </Screen>
+      </KeyboardAvoidingView>
+      {sheet === 'problems' ? (
+        <ProblemDrawer editor={editor} onClose={closeSheet} />
+      ) : (
+        sheet && <SuggestionSheet {...sheet} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+export function EditorScreen({ navigation, route: { params } }: ScreenProps<'Editor'>): ReactElement {
+  const name = useProject(({ files }) => files.find(({ id }) => id === params.fileId)?.name ?? '');
+  const editor = useEditor(params.fileId, name);
+  useEffect(() => params.goTo && editor?.goTo(params.goTo), [editor, params.goTo]);
+  if (editor) return <Workspace editor={editor} name={name} navigation={navigation} />;
+  return (
+    <Screen>
+      <Header title={name} back={{ label: 'Back', onPress: navigation.goBack }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { palettes } from '@/design-tokens';
+import { CrashBoundary } from '@/components/ui/CrashBoundary';
+import { DialogHost } from '@/components/ui/Dialog';
+import { ToastHost } from '@/components/ui/toasts';
+import { usePalette } from '@/hooks/use-palette';
+import { EditorScreen } from './EditorScreen';
+import { LibraryScreen } from './LibraryScreen';
+import { PlayScreen } from './PlayScreen';
+import { ProjectScreen } from './ProjectScreen';
+import type { Routes } from './routes';
+import { SettingsScreen } from './SettingsScreen';
+import { StubScreen } from './StubScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigator(): ReactElement {
+  const palette = usePalette();
+  const base = palette === palettes.dark ? DarkTheme : DefaultTheme;
+  return (
+    <>
+      <CrashBoundary>
+        <DialogHost>
+          <NavigationContainer
+            theme={{ ...base, colors: { ...base.colors, background: palette.ground } }}
+            documentTitle={{ enabled: false }}
+          >
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Library" component={LibraryScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="Project" component={ProjectScreen} />
+              {/* A swipe from anywhere would fight the paged snippet bar and text selection. */}
+              <Stack.Screen name="Editor" component={EditorScreen} options={{ fullScreenGestureEnabled: false }} />
+              <Stack.Screen name="Play" component={PlayScreen} />
+              <Stack.Screen name="Stub" component={StubScreen} />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </DialogHost>
+      </CrashBoundary>
+      <ToastHost />
+    </>
+  );
+}

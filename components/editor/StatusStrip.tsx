@@ -1,0 +1,70 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { measures, space } from '@/design-tokens';
+import { FixButton } from '@/components/problems/FixButton';
+import { describeCounts, ProblemCounts } from '@/components/problems/ProblemCounts';
+import { Tappable } from '@/components/ui/Tappable';
+import { attempt } from '@/components/ui/toasts';
+import { Type } from '@/components/ui/Type';
+import { themedStyles } from '@/hooks/use-palette';
+import { worstProblem } from '@/lib/editing/paint';
+import type { Editor, EditorState } from '@/store/editor-store';
+
+function cursorPosition({ document, selection }: EditorState): string {
+  const { index, start } = document.placeAt(selection.end);
+  return `Ln ${index + 1}, Col ${selection.end - start + 1}`;
+}
+
+function CursorPosition({ editor, isShort }: { editor: Editor; isShort: boolean }): ReactElement {
+  const position = useStore(editor.store, cursorPosition);
+  return (
+    <Type kind="tiny" tone="muted" testID="cursor-position" maxFontSizeMultiplier={measures.barTextScale}>
+      {isShort ? position.split(',')[0] : position}
+    </Type>
+  );
+}
+
+export function StatusStrip({ editor, onOpenProblems }: { editor: Editor; onOpenProblems: () => void }): ReactElement {
+  const styles = useStyles();
+  const problems = useStore(editor.store, (state) => state.problems);
+  const problem = useStore(editor.store, ({ document, selection }) =>
+    worstProblem(document.placeAt(selection.end).row.marks),
+  );
+  const counts = useMemo(() => {
+    const error = problems?.filter(({ severity }) => severity === 'error').length ?? 0;
+    return { error, warning: (problems?.length ?? 0) - error };
+  }, [problems]);
+  const summary = problems ? describeCounts(counts) : 'checking';
+  const fix = problem?.fixes[0];
+  return (
+    <View style={styles.strip}>
+      <Tappable label={`Problems: ${summary}`} style={styles.summary} onPress={onOpenProblems}>
+        <View>
+          {problems && <ProblemCounts counts={counts} />}
+          {problem && <CursorPosition editor={editor} isShort />}
+        </View>
+        <Type
+          kind="tiny"
+          tone={problem ? 'text' : 'muted'}
+          numberOfLines={3}
+          maxFontSizeMultiplier={measures.barTextScale}
+          style={styles.message}
+        >
+          {problem?.message ?? (problems?.length === 0 ? 'No problems' : problems ? 'Show problems' : 'Checking…')}
+        </Type>
+        {!problem && <CursorPosition editor={editor} isShort={false} />}
+      </Tappable>
+      {fix && (
+        <FixButton title={fix.title} style={styles.fix} onPress={() => attempt(() => editor.applyFix(problem, fix))} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  strip: { flexDirection: 'row', borderTopWidth: measures.rule, borderColor: palette.rule },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.small, paddingHorizontal: space.small },
+  message: { flex: 1 },
+  fix: { maxWidth: '28%', borderRadius: 0 },
+}));

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { CAST_COLOURS, measures } from '@/design-tokens';
+import { FormDialog, Labelled, TextField } from '@/components/ui/Form';
+import { layout } from '@/components/ui/Screen';
+import { Swatch } from '@/components/ui/Swatch';
+import { Tappable } from '@/components/ui/Tappable';
+import { themedStyles } from '@/hooks/use-palette';
+import type { Character } from '@/lib/model/records';
+import { checkCharacterName } from '@/lib/model/validation';
+import { saveCharacter } from '@/store/project-actions';
+import { useProject } from '@/store/project-store';
+
+const COLOURS = Object.entries(CAST_COLOURS);
+
+export function CharacterForm({ character, onClose }: { character?: Character; onClose: () => void }): ReactElement {
+  const styles = useStyles();
+  const characters = useProject((state) => state.characters);
+  const others = characters.filter(({ id }) => id !== character?.id).map(({ name }) => name);
+  const nextColour = COLOURS[characters.length % COLOURS.length][1];
+  const form = useForm({
+    defaultValues: {
+      name: character?.name ?? '',
+      colorHex: character?.colorHex ?? nextColour,
+      note: character?.note ?? '',
+    },
+  });
+  const { field: colour } = useController({ control: form.control, name: 'colorHex' });
+  return (
+    <FormDialog
+      title={character ? 'Edit character' : 'New character'}
+      submitLabel="Save"
+      form={form}
+      onSubmit={({ name, colorHex, note }) =>
+        saveCharacter({ id: character?.id, name: name.trim(), colorHex, note: note.trim() })
+      }
+      onClose={onClose}
+    >
+      {(submit) => (
+        <>
+          <TextField
+            control={form.control}
+            name="name"
+            label="Name"
+            check={(name) => checkCharacterName(name, others)}
+            autoFocus
+            autoCapitalize="words"
+            onSubmitEditing={submit}
+          />
+          <Labelled label="Colour">
+            <View role="radiogroup" aria-label="Colour" style={layout.wrap}>
+              {COLOURS.map(([name, hex]) => (
+                <Tappable
+                  key={name}
+                  role="radio"
+                  label={name}
+                  aria-checked={hex === colour.value}
+                  style={[styles.colour, hex === colour.value && styles.chosen]}
+                  onPress={() => colour.onChange(hex)}
+                >
+                  <Swatch colour={hex} />
+                </Tappable>
+              ))}
+            </View>
+          </Labelled>
+          <TextField control={form.control} name="note" label="Note" multiline autoCapitalize="sentences" autoCorrect />
+        </>
+      )}
+    </FormDialog>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  colour: {
+    flexBasis: '21%',
+    flexGrow: 1,
+    alignItems: 'center',
+    borderWidth: measures.rule,
+    borderColor: palette.rule,
+    borderRadius: measures.radius,
+  },
+  chosen: { borderWidth: measures.stripe, borderColor: palette.accent, backgroundColor: palette.accentWash },
+}));

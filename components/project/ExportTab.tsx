@@ -1,0 +1,99 @@
+import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { choose } from '@/components/ui/questions';
+import { layout } from '@/components/ui/Screen';
+import { Section, ValueRow } from '@/components/ui/Section';
+import { attempt } from '@/components/ui/toasts';
+import { Type } from '@/components/ui/Type';
+import { fileNameOf } from '@/lib/model/records';
+import { countOf } from '@/lib/text/words';
+import { linkFolder, saveFilesToFolder, shareAll, shareFile, shareStub } from '@/store/export-actions';
+import { useProject } from '@/store/project-store';
+import { runFolderSave, runShare } from './export-flow';
+
+export function ExportTab(): ReactElement | null {
+  const { project, files, globals } = useProject();
+  // A choice made here lasts until another file is opened.
+  const [choice, setChoice] = useState<{ id: string; whileOpened: string | null } | null>(null);
+  if (!project) return null;
+  const { lastOpenedFileId, folderName, folderLastSaved } = project;
+  const wanted = choice?.whileOpened === lastOpenedFileId ? choice.id : lastOpenedFileId;
+  const file = files.find(({ id }) => id === wanted) ?? files.at(0);
+  const faulty = files.filter(({ errorCount }) => errorCount > 0);
+
+  const chooseFile = async (): Promise<void> => {
+    const id = await choose(
+      'Current file',
+      files.map((each) => ({ label: fileNameOf(each), value: each.id })),
+    );
+    if (id) setChoice({ id, whileOpened: lastOpenedFileId });
+  };
+  const shareChosenStub = async (): Promise<void> => {
+    const global =
+      globals.length === 1
+        ? globals[0]
+        : await choose(
+            'Stub of',
+            globals.map((each) => ({ label: each.autoloadName, value: each })),
+          );
+    if (global) await shareStub(global);
+  };
+
+  return (
+    <ScrollView contentContainerStyle={layout.column}>
+      {faulty.length > 0 && (
+        <Notice severity="warning">
+          {faulty.length === 1
+            ? `${fileNameOf(faulty[0])} has errors. The game may refuse or misplay it.`
+            : `${countOf(faulty.length, 'file')} have errors. The game may refuse or misplay them.`}
+        </Notice>
+      )}
+      <Section title="Files">
+        {file ? (
+          <ValueRow label="Current file" value={fileNameOf(file)} onPress={chooseFile} />
+        ) : (
+          <Type kind="quote" tone="muted">
+            Nothing to export yet. Add a file on the Files tab.
+          </Type>
+        )}
+        <Button label="Share file" icon="share" disabled={!file} onPress={() => runShare(() => shareFile(file!))} />
+        <Button label="Share all as zip" icon="folder-zip" disabled={!file} onPress={() => runShare(shareAll)} />
+        <Button
+          label="Share stub"
+          icon="data-object"
+          disabled={globals.length === 0}
+          onPress={() => runShare(shareChosenStub)}
+        />
+      </Section>
+      <Section title="Linked folder">
+        <View>
+          <ValueRow label="Folder" value={folderName ?? 'None linked'} />
+          <ValueRow
+            label="Last saved"
+            value={folderLastSaved ? formatDistanceToNow(folderLastSaved, { addSuffix: true }) : 'Never'}
+          />
+        </View>
+        <Button
+          label="Link folder"
+          icon="link"
+          onPress={() => attempt(linkFolder, 'That folder could not be linked. Try another.')}
+        />
+        <Button
+          label="Save to folder"
+          icon="save-alt"
+          look="primary"
+          disabled={!file}
+          onPress={() => runFolderSave((confirm) => saveFilesToFolder([file!], confirm))}
+        />
+        <Button
+          label="Save all to folder"
+          disabled={!file}
+          onPress={() => runFolderSave((confirm) => saveFilesToFolder(files, confirm))}
+        />
+      </Section>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { describeCounts, ProblemCounts } from '@/components/problems/ProblemCounts';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow, type RowAction } from '@/components/ui/ListRow';
+import { confirmDelete } from '@/components/ui/questions';
+import { ActionBar, layout } from '@/components/ui/Screen';
+import { attempt } from '@/components/ui/toasts';
+import { fileNameOf, type FileSummary } from '@/lib/model/records';
+import { countOf } from '@/lib/text/words';
+import { openDialog } from '@/store/dialog-store';
+import { deleteFile, duplicateFile } from '@/store/project-actions';
+import { useProject } from '@/store/project-store';
+import { useSettings } from '@/store/settings-store';
+import { FileForm } from './FileForm';
+import { IMPORT_FAILED, importMoreFiles } from './import-flow';
+
+const openForm = (file?: FileSummary): Promise<unknown> =>
+  openDialog((close) => <FileForm file={file} onClose={close} />);
+
+const FileRow = memo(function FileRow({ file }: { file: FileSummary }): ReactElement {
+  const navigation = useNavigation();
+  const warningsOn = useSettings((settings) => settings.warningsOn);
+  const counts = { error: file.errorCount, warning: warningsOn ? file.warningCount : 0 };
+  const name = fileNameOf(file);
+  const folder = file.sourcePath?.split('/').at(-2);
+  const actions: RowAction[] = [
+    { label: 'Rename', icon: 'edit', run: () => openForm(file) },
+    { label: 'Duplicate', icon: 'content-copy', run: () => duplicateFile(file) },
+    {
+      label: 'Delete',
+      icon: 'delete-outline',
+      isDanger: true,
+      run: async () => (await confirmDelete(name, 'Its text cannot be brought back.')) && deleteFile(file.id),
+    },
+  ];
+  return (
+    <ListRow
+      title={name}
+      detail={countOf(file.lineCount, 'line') + (folder ? ` · ${folder}/` : '')}
+      status={describeCounts(counts)}
+      leading={<Icon name="notes" />}
+      trailing={<ProblemCounts counts={counts} />}
+      actions={actions}
+      onPress={() => navigation.navigate('Editor', { fileId: file.id })}
+    />
+  );
+});
+
+export function FilesTab(): ReactElement {
+  const files = useProject((state) => state.files);
+  return (
+    <View style={layout.fill}>
+      {files.length === 0 ? (
+        <EmptyState icon="notes" title="No files yet" advice="Start a new file, or import the ones from your game." />
+      ) : (
+        <FlatList
+          data={files}
+          renderItem={({ item }) => <FileRow file={item} />}
+          initialNumToRender={12}
+          windowSize={7}
+          contentContainerStyle={layout.column}
+        />
+      )}
+      <ActionBar>
+        <Button
+          label="Import"
+          icon="file-download"
+          style={layout.grow}
+          onPress={() => attempt(importMoreFiles, IMPORT_FAILED)}
+        />
+        <Button label="New file" icon="add" look="primary" style={layout.grow} onPress={() => openForm()} />
+      </ActionBar>
+    </View>
+  );
+}

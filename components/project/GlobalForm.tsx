@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { ChoiceField, FormDialog, TextField } from '@/components/ui/Form';
+import type { GlobalWithMembers } from '@/lib/model/records';
+import { checkAutoloadName, type Complaint } from '@/lib/model/validation';
+import { saveGlobal } from '@/store/project-actions';
+import { useProject } from '@/store/project-store';
+import { useSettings } from '@/store/settings-store';
+import { LANGUAGE_OPTIONS } from './options';
+
+export function GlobalForm({ global, onClose }: { global?: GlobalWithMembers; onClose: () => void }): ReactElement {
+  const defaultLanguage = useSettings((settings) => settings.defaultLanguage);
+  const form = useForm({
+    defaultValues: { autoloadName: global?.autoloadName ?? '', language: global?.language ?? defaultLanguage },
+  });
+  const globals = useProject((state) => state.globals);
+  const others = globals.filter(({ id }) => id !== global?.id).map(({ autoloadName }) => autoloadName);
+  const check = (name: string): Complaint =>
+    checkAutoloadName(
+      name,
+      others,
+      global?.members.map((member) => member.name),
+    );
+  return (
+    <FormDialog
+      title={global ? 'Edit global' : 'New global'}
+      submitLabel="Save"
+      form={form}
+      onSubmit={({ autoloadName, language }) =>
+        saveGlobal({ id: global?.id, autoloadName: autoloadName.trim(), language })
+      }
+      onClose={onClose}
+    >
+      {(submit) => (
+        <>
+          <TextField
+            control={form.control}
+            name="autoloadName"
+            label="Autoload name"
+            placeholder="GameState"
+            check={check}
+            autoFocus
+            onSubmitEditing={submit}
+          />
+          <ChoiceField control={form.control} name="language" label="Language" options={LANGUAGE_OPTIONS} />
+        </>
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { measures, space } from '@/design-tokens';
+import { themedStyles } from '@/hooks/use-palette';
+import { Tappable } from './Tappable';
+import { Type } from './Type';
+
+export interface SegmentedProps<Value> {
+  label: string;
+  options: readonly { label: string; value: Value }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Tappable
+          key={option.label}
+          role="radio"
+          label={option.label}
+          aria-checked={option.value === value}
+          style={[styles.option, option.value === value && styles.chosen]}
+          onPress={() => onChange(option.value)}
+        >
+          <Type kind="small" tone={option.value === value ? 'onAccent' : 'text'}>
+            {option.label}
+          </Type>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderWidth: measures.rule,
+    borderColor: palette.outline,
+    borderRadius: measures.radius,
+  },
+  option: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.small },
+  chosen: { backgroundColor: palette.accent },
+}));

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { space } from '@/design-tokens';
+import { openDialog } from '@/store/dialog-store';
+import { Button, type ButtonLook } from './Button';
+import { Dialog } from './Dialog';
+import type { IconName } from './Icon';
+import { Type } from './Type';
+
+export interface Choice<Value> {
+  label: string;
+  value: Value;
+  look?: ButtonLook;
+  icon?: IconName;
+}
+
+/** A message with its answers along the bottom. */
+export const ask = <Value,>(
+  title: string,
+  message: string,
+  answers: readonly Choice<Value>[],
+): Promise<Value | undefined> =>
+  openDialog<Value>((close) => (
+    <Dialog
+      title={title}
+      onDismiss={() => close()}
+      actions={answers.map(({ value, ...button }) => (
+        <Button key={button.label} {...button} onPress={() => close(value)} />
+      ))}
+    >
+      <Type kind="quote">{message}</Type>
+    </Dialog>
+  ));
+
+/** A list to pick one from. */
+export const choose = <Value,>(title: string, choices: readonly Choice<Value>[]): Promise<Value | undefined> =>
+  openDialog<Value>((close) => (
+    <Dialog title={title} onDismiss={() => close()} actions={<Button label="Cancel" onPress={() => close()} />}>
+      <View style={{ gap: space.small }}>
+        {choices.map(({ value, ...button }) => (
+          <Button key={button.label} {...button} isScript onPress={() => close(value)} />
+        ))}
+      </View>
+    </Dialog>
+  ));
+
+export async function confirmDelete(name: string, consequence: string): Promise<boolean> {
+  const answer = await ask(`Delete ${name}?`, consequence, [
+    { label: 'Cancel', value: false },
+    { label: 'Delete', value: true, look: 'danger' },
+  ]);
+  return answer === true;
+}

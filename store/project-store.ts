@@ -1,0 +1,64 @@
+import { create } from 'zustand';
+import type { Character, FileSummary, GlobalWithMembers, Project } from '@/lib/model/records';
+import type { Tables } from '@/lib/storage/repository';
+import { services } from './services';
+
+/** The open project, without its files' text. */
+export interface OpenProject {
+  project: Project | null;
+  files: FileSummary[];
+  characters: Character[];
+  globals: GlobalWithMembers[];
+}
+
+const CLOSED: OpenProject = { project: null, files: [], characters: [], globals: [] };
+
+export const useProject = create<OpenProject>(() => CLOSED);
+
+export function currentProject(): Project {
+  const { project } = useProject.getState();
+  if (!project) throw new Error('No project is open.');
+  return project;
+}
+
+const byName = new Intl.Collator(undefined, { numeric: true });
+const sortedByName = <Item extends { name: string }>(items: Item[]): Item[] =>
+  items.sort((a, b) => byName.compare(a.name, b.name));
+
+async function readProject(tables: Tables, id: string): Promise<OpenProject> {
+  const project = await tables.projects.get(id);
+  if (!project) return CLOSED;
+  const globals: GlobalWithMembers[] = [];
+  for (const global of await tables.globals.list(id))
+    globals.push({ ...global, members: await tables.members.list(global.id) });
+  return {
+    project,
+    files: sortedByName(await tables.files.listSummaries(id)),
+    characters: sortedByName(await tables.characters.list(id)),
+    globals,
+  };
+}
+
+export async function openProject(id: string): Promise<void> {
+  useProject.setState(await services.repository.read((tables) => readProject(tables, id)));
+}
+
+/** Stores a change to the open project and shows it. Bookkeeping, which is no edit, leaves the last-edited time alone. */
+export async function changeProject(
+  work: (tables: Tables, project: Project) => Promise<unknown>,
+  kind: 'edit' | 'bookkeeping' = 'edit',
+): Promise<void> {
+  const project = currentProject();
+  await services.repository.write(async (tables) => {
+    await work(tables, project);
+    if (kind === 'edit') await tables.projects.update(project.id, { updatedAt: Date.now() });
+  });
+  if (useProject.getState().project?.id === project.id) await openProject(project.id);
+}
+
+/** Shows changes to files that are being stored some other way. */
+export function patchFiles(changes: ReadonlyMap<string, Partial<FileSummary>>): void {
+  useProject.setState(({ files }) => ({
+    files: files.map((file) => (changes.has(file.id) ? { ...file, ...changes.get(file.id) } : file)),
+  }));
+}
