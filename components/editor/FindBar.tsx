@@ -58,5 +58,5 @@ export function FindBar({ editor, onClose }: { editor: Editor; onClose: () => vo
 
 const useStyles = themedStyles((palette) => ({
   bar: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: measures.rule, borderColor: palette.accent },
-  input: { flex: 1, minWidth: 0, borderWidth: 0, outlineWidth: 0, outlineStyle: 'solid', paddingLeft: space.medium },
+  input: { flex: 1, minWidth: 0, borderWidth: 0, paddingLeft: space.medium },
 }));

@@ -35,7 +35,7 @@ export const RowText = memo(function RowText({ row, version, tabWidth, found }: 
   const runs = paintRow(row, version, found);
   const indentEnd = row.text.search(/[^\t]|$/);
   return (
-    <Text textBreakStrategy="simple" style={[SCRIPT_TEXT, { flex: 1, color: palette.text }]}>
+    <Text textBreakStrategy="simple" style={[SCRIPT_TEXT, { color: palette.text }]}>
       {row.text === '' && ' '}
       {runs.map((run) => {
         const text = row.text.slice(run.start, run.end);

@@ -35,7 +35,7 @@ export const ScriptRow = memo(function ScriptRow({ row, number, layout, cursorRe
   const styles = useStyles();
   const severity = worstProblem(row.marks)?.severity;
   return (
-    <View style={[styles.row, { paddingLeft: layout.gutter }]}>
+    <View style={{ paddingLeft: layout.gutter }}>
       {cursorRef && <View ref={cursorRef} style={styles.cursor} />}
       {severity && (
         <View testID={`${severity}-mark`} style={styles.mark}>
@@ -54,7 +54,6 @@ export const ScriptRow = memo(function ScriptRow({ row, number, layout, cursorRe
 });
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row' },
   cursor: { position: 'absolute', top: 0, bottom: 0, left: 0, right: -space.small, backgroundColor: palette.raised },
   mark: { position: 'absolute', left: space.hair, top: (typeScale.script.lineHeight - measures.smallIcon) / 2 },
   number: {

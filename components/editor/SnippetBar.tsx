@@ -10,7 +10,7 @@ import { BarKey } from './BarKey';
 
 const DOTS_WIDTH = measures.dot + space.small;
 /** From this width on, all the keys fit on one page. */
-const WIDE = 900;
+const WIDE = 860;
 const PAGES = [SNIPPET_KEYS.slice(0, 5), SNIPPET_KEYS.slice(5, 11), SNIPPET_KEYS.slice(11)];
 const HINTS: Partial<Record<SnippetKey, string>> = {
   '=>': 'Jump',

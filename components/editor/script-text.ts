@@ -9,6 +9,7 @@ export const SCRIPT_TEXT: TextStyle = {
   paddingTop: 0,
   includeFontPadding: false,
   textAlignVertical: 'top',
+  writingDirection: 'ltr',
 };
 
 export const SCRIPT_INPUT: TextInputProps = {

@@ -38,6 +38,7 @@ function OptionButton({
   option: Option;
 }): ReactElement {
   const styles = useStyles();
+  const isOpen = gate !== undefined && gate.holds === undefined;
   const button = (
     <Button
       label={label}
@@ -49,8 +50,14 @@ function OptionButton({
   if (!gate) return button;
   return (
     <View style={styles.gated}>
-      {button}
-      {gate.holds === undefined ? (
+      {isOpen ? (
+        <Type kind="script" tone="accent">
+          {label}
+        </Type>
+      ) : (
+        button
+      )}
+      {isOpen ? (
         <TruthPicker session={session} condition={gate} />
       ) : (
         <Type kind="quote" tone="muted">{`${gate.text} → ${gate.holds ? 'True' : 'False'}`}</Type>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   useController,
   type Control,
@@ -81,9 +81,10 @@ export function Input({
   isWrong = false,
   style,
   ...rest
-}: TextInputProps & { label: string; isWrong?: boolean; ref?: React.Ref<TextInput> }): ReactElement {
+}: TextInputProps & { label: string; isWrong?: boolean; ref?: Ref<TextInput> }): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
   return (
     <TextInput
       aria-label={label}
@@ -91,7 +92,9 @@ export function Input({
       autoCorrect={false}
       placeholderTextColor={palette.script.comment}
       {...rest}
-      style={[styles.input, isWrong && styles.wrong, style]}
+      style={[styles.input, isFocused && styles.focused, isWrong && styles.wrong, style]}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
     />
   );
 }
@@ -111,12 +114,12 @@ export function TextField<Values extends FieldValues>({
 }: FieldProps<Values> & TextInputProps & { check?: (text: string, values: Values) => Complaint }): ReactElement {
   const rules = { validate: (text: string, values: Values) => check?.(text.trim(), values) };
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name, rules });
   return (
     <Labelled label={input.label}>
-      <Input {...input} ref={ref} value={value} isWrong={fieldState.invalid} onChangeText={onChange} onBlur={onBlur} />
+      <Input {...input} ref={ref} value={value} isWrong={fieldState.invalid} onChangeText={onChange} />
       {fieldState.error && (
         <Type kind="quote" tone="error" role="alert">
           {fieldState.error.message}
@@ -153,7 +156,9 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: measures.rule,
     borderColor: palette.outline,
     borderRadius: measures.radius,
-    outlineColor: palette.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
-  wrong: { borderColor: palette.error, outlineColor: palette.error },
+  focused: { borderColor: palette.accent },
+  wrong: { borderColor: palette.error },
 }));

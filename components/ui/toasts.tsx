@@ -37,12 +37,12 @@ const CONFIG: ToastConfig = {
   error: ({ text1, isVisible }) => isVisible && <Message text={text1} isError />,
 };
 
-/** Toasts stand below the header, clear of the keyboard, and let taps through. */
+/** Toasts stand over the title, clear of the script and the keyboard, and let taps through. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={useStyles().host}>
-      <Toast config={CONFIG} swipeable={false} topOffset={top + measures.touch + space.small} />
+      <Toast config={CONFIG} swipeable={false} topOffset={top + space.hair} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ export async function linkFolder(app, files = {}) {
   await writeFolder(app, files);
   await app.tab('Export');
   await app.tap('Link folder');
-  await app.page.getByText('game', { exact: true }).waitFor();
+  await app.page.getByText('None linked').waitFor({ state: 'hidden' });
 }
 
 export function writeFolder(app, files) {

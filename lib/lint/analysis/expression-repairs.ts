@@ -68,7 +68,7 @@ function* openingAttempts({ source, tokens }: Expression, closer: Expression['to
   const last = earlier[earlier.length - 1];
   if (last?.type === closer.type) yield remove;
   const touching = earlier.filter((token, index) => earlier[index - 1]?.end === token.start && token.type !== 'dot');
-  for (const token of touching) if (token.type === 'string' || token.type === 'number') yield open(token.start);
+  for (const token of touching) if (token.type === 'string' || token.text[0] === '-') yield open(token.start);
   const digits = /(?<=[A-Za-z])\d[\d.]*$/.exec(source.slice(0, closer.start));
   if (digits) yield open(digits.index);
   const isLoneName = earlier.every((token) => token.type === 'name' || token.type === 'dot');

@@ -59,7 +59,9 @@ export class NameIndex {
       const sameLetters = exact.filter((entry) => entry.lower === word);
       return [...new Set((sameLetters.length > 0 ? sameLetters : exact).map((entry) => entry.name))];
     }
-    const begun = this.neighbours(word).filter((entry) => entry.lower.startsWith(word));
+    const begun = this.neighbours(word).filter(
+      ({ lower }) => lower.startsWith(word) && word.length * 2 >= lower.length,
+    );
     const typos = typoKeys(word).flatMap((key) => this.byTypoKey.get(key) ?? []);
     const allowed = Math.min(3, word.length >> 2);
     const near =

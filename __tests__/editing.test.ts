@@ -1,0 +1,283 @@
+import fc from 'fast-check';
+import { completionsAt } from '@/lib/editing/completions';
+import { ScriptDocument, showIndent } from '@/lib/editing/document';
+import { findAll, matchFrom } from '@/lib/editing/find';
+import { History } from '@/lib/editing/history';
+import { outlineOf } from '@/lib/editing/outline';
+import { insertSpeaker, pressSnippet, SNIPPET_KEYS } from '@/lib/editing/snippets';
+import { readTyping } from '@/lib/editing/typing';
+import { readLines } from '@/lib/script';
+import { applyEdits } from '@/lib/text/edits';
+import { GLOBALS } from './support/lint';
+import { anyScript, anyVersion, SEEDED } from './support/scripts';
+
+/** "¦" marks the cursor, and two of them a selection. */
+function parse(marked) {
+  const start = marked.indexOf('¦');
+  return { text: marked.replaceAll('¦', ''), selection: { start, end: Math.max(start, marked.lastIndexOf('¦') - 1) } };
+}
+
+function show(text, { edit, selection }) {
+  const marks = [...new Set([selection.start, selection.end])].map((at) => ({ start: at, end: at, text: '¦' }));
+  return applyEdits(applyEdits(text, [edit]), marks);
+}
+
+/** Does to the input what a keyboard would: takes `erased` characters before the cursor, and adds `typed`. */
+function key(marked, typed, erased = 0, tabWidth = 2) {
+  const { text, selection } = parse(marked);
+  const document = ScriptDocument.from(text, tabWidth);
+  const edit = { start: document.toShown(selection.start) - erased, end: document.toShown(selection.end), text: typed };
+  return show(text, readTyping(document, applyEdits(document.shown, [edit]), selection, 4));
+}
+
+describe('typing', () => {
+  test.each(['- Ask', 'if a', 'elif a', 'else', 'while a', 'match a', 'when 1', '%'])(
+    'Enter after %j adds a tab',
+    (line) => {
+      expect(key(`\t${line}¦`, '\n')).toBe(`\t${line}\n\t\t¦`);
+    },
+  );
+
+  test.each(['~ start', 'Mira: Hi', '% Mira: Hi', 'do a()', '=> END'])('Enter after %j keeps the indent', (line) => {
+    expect(key(`\t${line}¦\n\n`, '\n')).toBe(`\t${line}\n\t¦\n\n`);
+  });
+
+  test('Enter that comes with a corrected word still indents', () => {
+    expect(key('- Aks¦', 'Ask\n', 3)).toBe('- Ask\n\t¦');
+  });
+
+  test.each([2, 3, 4])('Backspace in an indent removes one level at tab width %i', (tabWidth) => {
+    expect(key('\t\t¦a', '', 1, tabWidth)).toBe('\t¦a');
+  });
+
+  test('joining lines keeps their tabs', () => {
+    expect(key('a\n¦\t\tb', '', 1)).toBe('a¦\t\tb');
+  });
+
+  test('text copied from the editor is pasted with tabs, and gains no indent', () => {
+    expect(key('a\n¦', showIndent('\t- b\n\t\tc\r\n', 2))).toBe('a\n\t- b\n\t\tc\n¦');
+  });
+
+  test('no-break spaces that the writer typed or imported stay', () => {
+    expect(key('Oui¦', '\u00a0')).toBe('Oui\u00a0¦');
+    expect(key('\u00a0\u00a0a¦', 'b')).toBe('\u00a0\u00a0ab¦');
+  });
+
+  test('composition, emoji and multi-line selections keep the text right', () => {
+    expect(key('\tミラ: にほん¦', '日本', 3)).toBe('\tミラ: 日本¦');
+    expect(key('\t하¦', '한', 1)).toBe('\t한¦');
+    expect(key('\t😀¦', '😁', 2)).toBe('\t😁¦');
+    expect(key('\ta¦b\n\t\tc\n\td¦e', 'x')).toBe('\tax¦e');
+  });
+});
+
+describe('the document', () => {
+  test('stays equal to one made from scratch, and maps offsets both ways', () => {
+    const long = fc.tuple(anyScript, fc.integer({ min: 1, max: 12 })).map(([text, times]) => text.repeat(times));
+    fc.assert(
+      fc.property(
+        long,
+        fc.array(fc.tuple(fc.nat(), fc.nat(400), long), { maxLength: 4 }),
+        fc.constantFrom(2, 3, 4),
+        (first, edits, tabWidth) => {
+          let document = ScriptDocument.from(first, tabWidth);
+          for (const [place, length, text] of edits) {
+            const start = place % (document.text.length + 1);
+            const edit = { start, end: Math.min(start + length, document.text.length), text };
+            const expected = applyEdits(document.text, [edit]);
+            document = document.apply(edit);
+            expect([document.text, document.shown, document.lineCount]).toEqual([
+              expected,
+              showIndent(expected, tabWidth),
+              expected.split('\n').length,
+            ]);
+            expect(document.chunks.flatMap((chunk) => chunk.rows.map((row) => row.text))).toEqual(expected.split('\n'));
+            expect(document.toShown(start)).toBe(showIndent(expected.slice(0, start), tabWidth).length);
+            expect(document.fromShown(document.toShown(start))).toBe(start);
+          }
+        },
+      ),
+      SEEDED,
+    );
+  });
+
+  test.each([
+    [{ start: 0, end: 0, text: 'new\n' }, 'tavren'],
+    [{ start: 2, end: 2, text: '\t\t' }, 'tavren'],
+    [{ start: 4, end: 4, text: '\n' }, 'tavren'],
+    [{ start: 1, end: 2, text: '' }, 'tavren'],
+    [{ start: 7, end: 7, text: 'xx' }, 'taxxvren'],
+  ])('marks move with the text through %j', (edit, marked) => {
+    const document = ScriptDocument.from('a\n=> tavren!', 2)
+      .withMarks(new Map([[1, [{ start: 3, end: 9, payload: 1 }]]]))
+      .apply(edit);
+    expect(
+      document.chunks[0].rows.flatMap((row) => row.marks.map(({ start, end }) => row.text.slice(start, end))),
+    ).toEqual([marked]);
+  });
+});
+
+describe('snippets', () => {
+  const press = (name, marked, version = 4) => {
+    const { text, selection } = parse(marked);
+    return show(text, pressSnippet(name, text, selection, version));
+  };
+
+  test.each([
+    ['~ cue', '\t\t¦', '~ ¦'],
+    ['if', 'Mira: Hel¦lo', 'Mira: Hello\nif ¦'],
+    ['do', '\t¦Mira: Hello', '\tdo ¦\n\tMira: Hello'],
+    ['set', 'if a¦', 'if a\n\tset ¦'],
+    ['- response', '- Yes¦', '- Yes\n- ¦'],
+    ['- response', '- Yes\n\t¦', '- Yes\n- ¦'],
+    ['- response', '¦Leave', '- ¦Leave'],
+    ['=>', '- Leave¦', '- Leave => ¦'],
+    ['=>', 'Mira: Bye¦', 'Mira: Bye\n=> ¦'],
+    ['=><', '% ¦', '% =>< ¦'],
+    ['elif', '- A\n\tif a\n\t\tB\n\t\t¦', '- A\n\tif a\n\t\tB\n\telif ¦'],
+    ['else', 'if a\n\tif b\n\t\tB\n\telse\n\t\tC¦', 'if a\n\tif b\n\t\tB\n\telse\n\t\tC\nelse\n\t¦'],
+    ['else', 'if a\n\tif b\n\t\tB\n¦', 'if a\n\tif b\n\t\tB\nelse\n\t¦'],
+    ['[if ]', '- P¦ay => shop', '- Pay [if ¦ /] => shop'],
+    ['[if ]', '%2 Hel¦lo', '%2 [if ¦ /] Hello'],
+    ['[if ]', 'Mira: ¦Rich¦!', 'Mira: [if ¦]Rich[/if]!'],
+    ['[#tag]', 'Hi ¦', 'Hi [#¦]'],
+    ['{{ }}', 'I have ¦gold¦.', 'I have {{gold¦}}.'],
+    ['Speaker:', '\t¦', '\t¦Speaker¦: '],
+    ['Speaker:', 'Old Wren¦', 'Old Wren: ¦'],
+    ['Speaker:', 'Tom¦: ', 'Tom: ¦'],
+    ['%', '¦Mira: Hi', '% ¦Mira: Hi'],
+    ['Tab', 'a¦b\n\nc\n¦d', '\ta¦b\n\n\tc\n¦d'],
+    ['⇤', '\t\ta¦b\n\tc¦\n\td', '\ta¦b\nc¦\n\td'],
+    ['⇤', 'a¦', 'a¦'],
+  ])('%s on %j', (name, before, after) => {
+    expect(press(name, before)).toBe(after);
+  });
+
+  test('[if ] follows the addon version', () => {
+    expect(press('[if ]', '- Pay¦', 3)).toBe('- Pay [if ¦]');
+  });
+
+  test('no key deletes what was written', () => {
+    fc.assert(
+      fc.property(
+        anyScript,
+        fc.nat(),
+        fc.nat(9),
+        fc.constantFrom(...SNIPPET_KEYS),
+        anyVersion,
+        (text, place, length, name, version) => {
+          const start = place % (text.length + 1);
+          const { edit } = pressSnippet(name, text, { start, end: Math.min(start + length, text.length) }, version);
+          expect(edit.text.replace(/\s/g, '')).toContain(text.slice(edit.start, edit.end).replace(/\s/g, ''));
+        },
+      ),
+      SEEDED,
+    );
+  });
+
+  test.each([
+    ['\t¦', '\tMira: ¦'],
+    ['% ¦', '% Mira: ¦'],
+    ['¦Hello', 'Mira: ¦Hello'],
+    ['Tom: Hel¦lo', 'Tom: Hello\nMira: ¦'],
+  ])('a chip on %j', (before, after) => {
+    const { text, selection } = parse(before);
+    expect(show(text, insertSpeaker('Mira', text, selection, 4))).toBe(after);
+  });
+});
+
+describe('completions', () => {
+  const complete = (marked) => {
+    const { text, selection } = parse(marked);
+    const files = [{ path: 'inn.dialogue', lines: () => readLines('~ greet', 4) }];
+    const outline = outlineOf(readLines(text, 4), files, []);
+    return completionsAt(text, selection, { outline, globals: GLOBALS, version: 4 }).map(({ label, change }) => [
+      label,
+      show(text, change),
+    ]);
+  };
+  const labels = (marked) => complete(marked).map(([label]) => label);
+
+  test('qualify a member unless the file uses its global, and give a method its parentheses', () => {
+    expect(complete('do g¦')).toEqual([
+      ['gold', 'do GameState.gold¦'],
+      ['give', 'do GameState.give(¦)'],
+      ['GameState', 'do GameState.¦'],
+    ]);
+    expect(complete('using GameState\ndo r¦')).toEqual([['rest', 'using GameState\ndo rest()¦']]);
+  });
+
+  test.each([
+    'if ha¦',
+    'while 1 and ha¦',
+    'Mira: {{ha¦',
+    'Mira: {{ha¦}}',
+    '- Pay [if ha¦ /]',
+    '% [if ha¦ /] Hi',
+    'Hi [do give(ha¦',
+    '=> {{ha¦}}',
+  ])('stand in %j', (marked) => {
+    expect(labels(marked)).toEqual(['has_key']);
+  });
+
+  test.each(['Mira: ha¦', 'do give("ha¦', 'do give("ha¦")', 'set a = 1 # ha¦', 'if hero.ha¦', 'if gold ¦'])(
+    'stay away from %j',
+    (marked) => {
+      expect(labels(marked)).toEqual([]);
+    },
+  );
+
+  test('after a global, offer only its own members', () => {
+    expect(complete('if Quests.¦')).toEqual([['stage', 'if Quests.stage¦']]);
+  });
+
+  test('after an arrow, offer cues, imported cues and the ends', () => {
+    expect(labels('import "res://inn.dialogue" as inn\n~ start\n=>< ¦')).toEqual(['start', 'inn/greet', 'END', 'END!']);
+    expect(complete('~ start\n- Go => s¦x')).toEqual([['start', '~ start\n- Go => start¦']]);
+  });
+});
+
+test("speakers are the Cast and the file's own, once each, most used first", () => {
+  expect(outlineOf(readLines('Tom: A\nMira: B\nTom: C', 4), [], ['Wren', 'Mira']).speakers).toEqual([
+    'Tom',
+    'Mira',
+    'Wren',
+  ]);
+});
+
+test('find ignores case, takes symbols as text and wraps round', () => {
+  const matches = findAll('[A] b [a]', '[a]');
+  expect(matches).toEqual([
+    { start: 0, end: 3 },
+    { start: 6, end: 9 },
+  ]);
+  expect([matchFrom(matches, 9, 'next'), matchFrom(matches, 0, 'previous')]).toEqual(matches);
+});
+
+test('typing is undone in bursts, and anything else in single steps', () => {
+  const history = new History();
+  let text = '';
+  const append = (typed, at) => {
+    const caret = { start: text.length, end: text.length };
+    history.record(
+      text,
+      caret,
+      {
+        edit: { ...caret, text: typed },
+        selection: { start: caret.end + typed.length, end: caret.end + typed.length },
+      },
+      at,
+    );
+    text += typed;
+  };
+  const play = (changes) => (text = changes.reduce((result, { edit }) => applyEdits(result, [edit]), text));
+  [
+    ['a', 0],
+    ['b', 100],
+    ['c', 5000],
+    ['[#]', undefined],
+    ['d', 5100],
+  ].forEach(([typed, at]) => append(typed, at));
+  expect([1, 2, 3, 4].map(() => play(history.undo()))).toEqual(['abc[#]', 'abc', 'ab', '']);
+  expect([history.canUndo, play(history.redo())]).toEqual([false, 'ab']);
+});

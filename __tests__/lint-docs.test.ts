@@ -1,0 +1,25 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterFirstFix, GLOBALS, lint } from './support/lint';
+
+const sections = readFileSync(join(__dirname, '../docs/lint.md'), 'utf8')
+  .split(/^## /m)
+  .filter((section) => section.startsWith('`'))
+  .map((section) => [
+    section.split('`')[1],
+    ...[...section.matchAll(/```dialogue\n([^`]*)```/g)].map((block) => block[1]),
+  ]);
+
+test('the reference covers all nine codes', () => {
+  expect(new Set(sections.map(([code]) => code)).size).toBe(9);
+});
+
+test.each(sections)(
+  'the example of %s has that problem, and its first fix gives the text shown',
+  (code, example, fixed) => {
+    const options = { globals: GLOBALS };
+    expect(lint(example, options).map((problem) => problem.code)).toEqual([code]);
+    expect(afterFirstFix(example, options)).toBe(fixed);
+    expect(lint(fixed, options)).toEqual([]);
+  },
+);

@@ -1,0 +1,165 @@
+import { expect, test } from './support/test';
+
+test('a branching scene is written from an empty file with the keys, chips and completions', async ({ app }) => {
+  await app.createProject('Inn');
+  await app.addCharacter('Mira');
+  await app.declareGameState();
+  await app.tab('Files');
+  await app.createFile('scene');
+  await app.openFile('scene');
+  const steps = [
+    ['~ cue', 'start'],
+    ['Mira', 'Welcome. '],
+    ['[#tag]', 'warm'],
+    ['if'],
+    ['gold', ' > 5'],
+    ['Mira', 'You have '],
+    ['{{ }}'],
+    ['gold'],
+    ['else'],
+    ['Speaker:', 'Tom'],
+    ['Speaker:', 'No coin?\n'],
+    ['⇤'],
+    ['- response', 'Buy'],
+    ['[if ]'],
+    ['gold', ' > 0'],
+    ['do'],
+    ['give', '"ale"'],
+    ['=>'],
+    ['start', '\n'],
+    ['⇤'],
+    ['- response', 'Leave'],
+    ['=>'],
+    ['END'],
+  ];
+  for (const [key, typed = ''] of steps) {
+    await app.tap(key);
+    await expect(app.script).toBeFocused();
+    await app.type(typed);
+  }
+  await app.problemsButton.click();
+  await expect(app.text('This file is ready for the game.')).toBeVisible();
+  await app.tap('Close');
+  expect((await app.exportedText()).split('\n')).toEqual([
+    '~ start',
+    'Mira: Welcome. [#warm]',
+    'if GameState.gold > 5',
+    '\tMira: You have {{GameState.gold}}',
+    'else',
+    '\tTom: No coin?',
+    '- Buy [if GameState.gold > 0 /]',
+    '\tdo GameState.give("ale")',
+    '\t=> start',
+    '- Leave => END',
+  ]);
+});
+
+test('in the room that a keyboard leaves, eight lines show with all the bars', async ({ app, page }) => {
+  await app.write('Mira: Hi.\n'.repeat(30), () => app.declareGameState());
+  await page.setViewportSize({ width: 360, height: 400 });
+  await app.type('do g');
+  for (const control of [app.problemsButton, app.button('gold'), app.button('~ cue'), app.button('Undo')])
+    await expect(control).toBeInViewport({ ratio: 1 });
+  expect((await page.getByTestId('script-view').boundingBox()).height).toBeGreaterThanOrEqual(8 * 20);
+  await expect(page.getByTestId('script-rows').getByText('31', { exact: true })).toBeInViewport();
+});
+
+test('composition, emoji and the clipboard keep the text right at any tab width', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.tap('Settings');
+  await app.setting('Tab width', '4');
+  await app.tap('Back');
+  await app.write('\u00a0odd\ttab  \n- A\n\t- B\n\t\t');
+  const keyboard = await context.newCDPSession(page);
+  for (const [drafts, text] of [
+    [['に', 'にほん'], '日本'],
+    [['ㅎ', '하', '한'], '한'],
+  ]) {
+    for (const draft of drafts)
+      await keyboard.send('Input.imeSetComposition', {
+        text: draft,
+        selectionStart: draft.length,
+        selectionEnd: draft.length,
+      });
+    await keyboard.send('Input.insertText', { text });
+  }
+  await page.keyboard.insertText('😀👍');
+  await app.press(
+    'Backspace',
+    'Shift+ArrowUp',
+    'Shift+Home',
+    'Control+c',
+    'Control+End',
+    'Enter',
+    'Backspace',
+    'Backspace',
+    'Control+v',
+  );
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('\t- B\n\t\t日本한😀');
+  expect(await app.exportedText()).toBe('\u00a0odd\ttab  \n- A\n\t- B\n\t\t日本한😀\n\t- B\n\t\t日本한😀');
+});
+
+test('Tab and ⇤ move every selected line', async ({ app }) => {
+  await app.write('if a\nOne.\nTwo.');
+  await app.press('Shift+ArrowUp');
+  await app.tap('Tab', 'Tab', '⇤');
+  await app.expectScript('if a\n\tOne.\n\tTwo.');
+});
+
+test('find counts the matches and steps through them', async ({ app }) => {
+  await app.write('Gold.\nNone.\ngold and GOLD');
+  await app.tap('Find');
+  await app.type('gold');
+  for (const [button, count] of [
+    ['Next', '2 of 3'],
+    ['Previous', '1 of 3'],
+    ['Previous', '3 of 3'],
+  ]) {
+    await app.tap(button);
+    await expect(app.text(count)).toBeVisible();
+  }
+  await app.tap('Close find');
+  await app.type('silver');
+  await app.expectScript('Gold.\nNone.\ngold and silver');
+});
+
+test('the full list of completions opens in a sheet', async ({ app }) => {
+  await app.write(`${Array.from({ length: 13 }, (_, index) => `~ c${index}\n`).join('')}=> `);
+  await app.tap('All completions', 'c12');
+  await expect(app.script).toHaveValue(/=> c12$/);
+  await expect(app.script).toBeFocused();
+});
+
+test('the input and the coloured rows wrap alike, near the screen and far from it', async ({ app, page }) => {
+  const lines = [
+    '\t\tミラ: 長い日本語の行は、単語の間に空白がなくても折り返されます。😀 [#tag]',
+    `Mira: ${'unbroken'.repeat(9)}`,
+    '',
+    '- A   spaced\tand tabbed response that wraps [if gold > 5 /] => END    ',
+  ];
+  await app.write(`${lines.join('\n')}\n`.repeat(100));
+  const inputHeight = await app.script.evaluate((area) => {
+    area.style.height = '0';
+    return area.scrollHeight;
+  });
+  const spareRows = 4 * 20;
+  expect((await page.getByTestId('script-rows').boundingBox()).height).toBe(inputHeight + spareRows);
+});
+
+test('with colouring off the input shows its own text, and lint goes on', async ({ app, page }) => {
+  await app.tap('Settings');
+  await app.setting('Colouring', 'Off');
+  await app.setting('Theme', 'Light');
+  await app.tap('Back');
+  await app.write('=> nowhere');
+  await expect(app.script).toHaveCSS('color', 'rgb(10, 31, 44)');
+  await expect(page.getByTestId('script-rows')).toHaveCSS('opacity', '0');
+  await app.problemsButton.click();
+  await expect(app.problem(1)).toBeVisible();
+});
+
+test("the theme follows the system's", async ({ app, page }) => {
+  await expect(app.text('No projects yet')).toHaveCSS('color', 'rgb(214, 236, 247)');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expect(app.text('No projects yet')).toHaveCSS('color', 'rgb(10, 31, 44)');
+});
