@@ -1,11 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState, type ReactElement } from 'react';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { measures } from '@/design-tokens';
 import { Type } from '@/components/ui/Type';
 import { useAutosave } from '@/store/autosave-store';
@@ -13,19 +7,25 @@ import { useAutosave } from '@/store/autosave-store';
 const SHOWN_MS = 1500;
 const FADE_MS = 300;
 
+/** A transition, since an animation run from JavaScript would keep every frame busy while the writer types on. */
 export function SavedMark(): ReactElement {
-  const opacity = useSharedValue(0);
-  useEffect(
-    () =>
-      useAutosave.subscribe((state, previous) => {
-        if (state.saves === previous.saves) return;
-        opacity.set(1);
-        opacity.set(withDelay(SHOWN_MS, withTiming(0, { duration: FADE_MS }), ReduceMotion.Never));
-      }),
-    [opacity],
-  );
+  const saves = useAutosave((autosave) => autosave.saves);
+  const [faded, setFaded] = useState(saves);
+  const isStill = useReducedMotion();
+  const isShown = saves !== faded;
+  useEffect(() => {
+    const timer = setTimeout(() => setFaded(saves), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [saves]);
   return (
-    <Animated.View aria-hidden style={useAnimatedStyle(() => ({ opacity: opacity.get() }))}>
+    <Animated.View
+      aria-hidden={!isShown}
+      style={{
+        opacity: Number(isShown),
+        transitionProperty: 'opacity',
+        transitionDuration: isShown || isStill ? 0 : FADE_MS,
+      }}
+    >
       <Type kind="tiny" tone="clean" maxFontSizeMultiplier={measures.barTextScale}>
         Saved
       </Type>

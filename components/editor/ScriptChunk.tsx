@@ -1,9 +1,10 @@
-import { memo, type ReactElement, type Ref } from 'react';
-import { Text, View } from 'react-native';
+import { memo, useDeferredValue, type ReactElement, type Ref } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { showIndent, type Chunk } from '@/lib/editing/document';
 import type { LintProblem } from '@/lib/lint';
 import type { Span } from '@/lib/text/edits';
+import { CHUNK_STYLE } from './platform-layout';
 import { SCRIPT_TEXT } from './script-text';
 import { ScriptRow, type RowLayout } from './ScriptRow';
 
@@ -29,9 +30,12 @@ export const ScriptChunk = memo(function ScriptChunk({
   onHeight,
 }: Props): ReactElement {
   const palette = usePalette();
+  // Away from the cursor, colouring and renumbering give way to the next key.
+  const unhurried = useDeferredValue(firstNumber);
+  const first = cursorRow < 0 ? unhurried : firstNumber;
   return (
-    <View onLayout={(event) => onHeight(chunk.key, event.nativeEvent.layout.height)}>
-      {firstNumber === null ? (
+    <View style={styles.chunk} onLayout={(event) => onHeight(chunk.key, event.nativeEvent.layout.height)}>
+      {first === null ? (
         <Text textBreakStrategy="simple" style={[SCRIPT_TEXT, { marginLeft: layout.gutter, color: palette.text }]}>
           {showIndent(chunk.rows.map((row) => row.text || ' ').join('\n'), layout.tabWidth)}
         </Text>
@@ -40,7 +44,7 @@ export const ScriptChunk = memo(function ScriptChunk({
           <ScriptRow
             key={row.key}
             row={row}
-            number={firstNumber + index}
+            number={first + index}
             layout={layout}
             cursorRef={index === cursorRow ? cursorRef : null}
             found={index === cursorRow ? found : null}
@@ -50,3 +54,5 @@ export const ScriptChunk = memo(function ScriptChunk({
     </View>
   );
 });
+
+const styles = StyleSheet.create({ chunk: CHUNK_STYLE });

@@ -5,9 +5,6 @@ import { INVISIBLE_TEXT, space } from '@/design-tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { SCRIPT_INPUT, SCRIPT_TEXT, type ScriptInputProps } from './script-text';
 
-/** On a phone the plain input sets the height itself, in case the rows wrap differently there. */
-export const PLAIN_INPUT_SETS_HEIGHT: boolean = true;
-
 export function ScriptInput({ editor, inset, isPlain }: ScriptInputProps): ReactElement {
   const palette = usePalette();
   const input = useRef<TextInput>(null);

@@ -6,8 +6,9 @@ import { useScriptViewport } from '@/hooks/use-script-viewport';
 import type { Editor } from '@/store/editor-store';
 import { useProject } from '@/store/project-store';
 import { useSettings } from '@/store/settings-store';
+import { PLAIN_INPUT_SETS_HEIGHT, ROWS_STYLE } from './platform-layout';
 import { ScriptChunk } from './ScriptChunk';
-import { PLAIN_INPUT_SETS_HEIGHT, ScriptInput } from './ScriptInput';
+import { ScriptInput } from './ScriptInput';
 import type { RowLayout } from './ScriptRow';
 
 const MIN_DIGITS = 2;
@@ -100,7 +101,12 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: space.tight },
   page: { flexGrow: 1 },
   // The spare room keeps the input from scrolling itself before a new row is drawn.
-  rows: { paddingRight: space.small, paddingBottom: typeScale.script.lineHeight * 4, pointerEvents: 'none' },
+  rows: {
+    ...ROWS_STYLE,
+    paddingRight: space.small,
+    paddingBottom: typeScale.script.lineHeight * 4,
+    pointerEvents: 'none',
+  },
   hidden: { opacity: 0 },
   behind: { position: 'absolute', left: 0, right: 0 },
 });

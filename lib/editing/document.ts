@@ -4,7 +4,7 @@ import { leadingTabs } from './change';
 /** Phones have no tab stops, so the input shows each leading tab as a run of these. */
 export const INDENT_SPACE = '\u00a0';
 
-const CHUNK_ROWS = 24;
+const CHUNK_ROWS = 16;
 
 /** A range in a row that stays with its text through edits. */
 export interface Mark<Payload> extends Span {
