@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { completionsAt } from '@/lib/editing/completions';
 import { ScriptDocument, showIndent } from '@/lib/editing/document';
 import { findAll, matchFrom } from '@/lib/editing/find';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Linter } from '@/lib/lint';
 import { highlight, readLine } from '@/lib/script';
 import { applyEdits } from '@/lib/text/edits';

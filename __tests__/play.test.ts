@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { answerPlay, problemsBlockingPlay, Program, startPlay } from '@/lib/play';
 import { readLines } from '@/lib/script';
 import { lint } from './support/lint';

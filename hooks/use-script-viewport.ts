@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
 import { typeScale } from '@/design-tokens';
 import type { Editor } from '@/store/editor-store';
 
@@ -57,6 +56,7 @@ export function useScriptViewport(editor: Editor): ScriptViewport {
   useEffect(() => {
     let frame = 0;
     const unsubscribe = editor.store.subscribe((state, previous) => {
+      if (state.document.chunks.length !== previous.document.chunks.length) findNear();
       if (state.reveal === previous.reveal) return;
       cancelAnimationFrame(frame);
       frame = requestAnimationFrame(showCursor);
@@ -65,10 +65,7 @@ export function useScriptViewport(editor: Editor): ScriptViewport {
       cancelAnimationFrame(frame);
       unsubscribe();
     };
-  }, [editor, showCursor]);
-
-  const chunkCount = useStore(editor.store, (state) => state.document.chunks.length);
-  useEffect(findNear, [findNear, chunkCount]);
+  }, [editor, findNear, showCursor]);
 
   const onChunkHeight = useCallback(
     (key: number, height: number) => {

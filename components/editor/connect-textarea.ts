@@ -19,55 +19,86 @@ function patch(area: HTMLTextAreaElement, shown: string): void {
 }
 
 /** The browser's own undo history knows nothing of snippets and fixes. */
-function handleShortcut(event: KeyboardEvent, editor: Editor): void {
+function shortcutFor(event: KeyboardEvent, editor: Editor): (() => void) | undefined {
   const key = event.key.toLowerCase();
-  const isCommand = event.ctrlKey || event.metaKey;
-  if (key === 'escape') return (event.target as HTMLElement).blur();
-  if (key === 'tab') editor.act((text, selection) => shiftLines(text, selection, event.shiftKey ? 'out' : 'in'));
-  else if (isCommand && key === 'z' && !event.shiftKey) editor.undo();
-  else if (isCommand && (key === 'y' || key === 'z')) editor.redo();
-  else return;
-  event.preventDefault();
+  if (key === 'escape') return () => (event.target as HTMLElement).blur();
+  if (key === 'tab')
+    return () => editor.act((text, selection) => shiftLines(text, selection, event.shiftKey ? 'out' : 'in'));
+  if (!(event.ctrlKey || event.metaKey) || (key !== 'z' && key !== 'y')) return undefined;
+  return () => (key === 'z' && !event.shiftKey ? editor.undo() : editor.redo());
 }
 
 /** Keeps a textarea and an editor in step. Gives the function that parts them. */
 export function connectTextarea(area: HTMLTextAreaElement, editor: Editor): () => void {
   const listening = new AbortController();
-  let isPlacing = false;
+  let activity: 'none' | 'typing' | 'placing' = 'none';
+  let isBehind = false;
 
   function place(): void {
     const { document, selection, placement } = editor.state;
-    isPlacing = true;
+    isBehind = false;
+    activity = 'placing';
     if (placement.focus) area.focus({ preventScroll: true });
     if (area.value !== document.shown) patch(area, document.shown);
     area.setSelectionRange(document.toShown(selection.start), document.toShown(selection.end));
-    isPlacing = false;
+    activity = 'none';
   }
 
-  const takeSelection = (): void => editor.select(selectionOf(area));
+  function catchUp(): void {
+    if (isBehind) place();
+  }
+
+  /** As on a phone, a typed line break lands first. The rows show its indent at once, and the textarea a frame later. */
+  function placeAfterPaint(): void {
+    isBehind = true;
+    requestAnimationFrame(() => setTimeout(catchUp));
+  }
+
+  function takeSelection(): void {
+    if (activity === 'none' && !isBehind) editor.select(selectionOf(area));
+  }
+
+  function prepareForEdit(event: Event): void {
+    catchUp();
+    if (!(event as InputEvent).isComposing) takeSelection();
+  }
+
+  function onInput(): void {
+    if (activity !== 'none') return;
+    activity = 'typing';
+    editor.type(area.value);
+    activity = 'none';
+  }
 
   function onKeyDown(event: KeyboardEvent): void {
-    if (event.isComposing || (event.key.length === 1 && !event.ctrlKey && !event.metaKey)) return;
+    catchUp();
+    const shortcut = event.isComposing ? undefined : shortcutFor(event, editor);
+    if (!shortcut) return;
+    event.preventDefault();
     takeSelection();
-    handleShortcut(event, editor);
+    shortcut();
   }
 
   function copyStoredText(event: ClipboardEvent): void {
-    takeSelection();
+    prepareForEdit(event);
     event.clipboardData?.setData('text/plain', sliceOf(editor.state.document.text, editor.state.selection));
     event.preventDefault();
   }
 
   area.value = editor.state.document.shown;
   place();
-  area.addEventListener('beforeinput', (event) => isPlacing || event.isComposing || takeSelection(), listening);
-  area.addEventListener('input', () => isPlacing || editor.type(area.value), listening);
+  area.addEventListener('beforeinput', prepareForEdit, listening);
+  area.addEventListener('blur', prepareForEdit, listening);
+  area.addEventListener('compositionstart', catchUp, listening);
+  area.addEventListener('keyup', catchUp, listening);
   area.addEventListener('keydown', onKeyDown, listening);
+  area.addEventListener('input', onInput, listening);
   area.addEventListener('copy', copyStoredText, listening);
-  area.addEventListener('blur', takeSelection, listening);
   area.addEventListener('scroll', () => area.scrollTo(0, 0), listening);
   document.addEventListener('selectionchange', () => document.activeElement === area && takeSelection(), listening);
-  const unsubscribe = editor.store.subscribe((state, previous) => state.placement !== previous.placement && place());
+  const unsubscribe = editor.store.subscribe((state, previous) => {
+    if (state.placement !== previous.placement) (activity === 'typing' ? placeAfterPaint : place)();
+  });
   return () => {
     listening.abort();
     unsubscribe();

@@ -4,7 +4,9 @@ import { leadingTabs } from './change';
 /** Phones have no tab stops, so the input shows each leading tab as a run of these. */
 export const INDENT_SPACE = '\u00a0';
 
-const CHUNK_ROWS = 16;
+const CHUNK_ROWS = 20;
+/** Splitting a chunk redraws its rows, so a key press only does it to one that has grown very large. */
+const SPLIT_AT = { edit: CHUNK_ROWS * 4, pause: CHUNK_ROWS * 1.5 };
 
 /** A range in a row that stays with its text through edits. */
 export interface Mark<Payload> extends Span {
@@ -44,8 +46,8 @@ export const showIndent = (text: string, tabWidth: number): string =>
     (_, lineBreak: string, tabs: string) => lineBreak + INDENT_SPACE.repeat(tabs.length * tabWidth),
   );
 
-function chunkRows<Payload>(rows: readonly Row<Payload>[], firstKey = ++lastKey): Chunk<Payload>[] {
-  const size = rows.length < CHUNK_ROWS * 2 ? rows.length : CHUNK_ROWS;
+function chunkRows<Payload>(rows: readonly Row<Payload>[], splitAt: number, firstKey = ++lastKey): Chunk<Payload>[] {
+  const size = rows.length < splitAt ? rows.length : CHUNK_ROWS;
   return Array.from({ length: Math.ceil(rows.length / size) }, (_, index) => {
     const chunk = {
       key: index === 0 ? firstKey : ++lastKey,
@@ -95,7 +97,7 @@ export class ScriptDocument<Payload = never> {
 
   static from<Payload = never>(text: string, tabWidth: number): ScriptDocument<Payload> {
     const rows = text.split('\n').map((line): Row<Payload> => ({ key: ++lastKey, text: line, marks: NO_MARKS }));
-    return new ScriptDocument(text, showIndent(text, tabWidth), tabWidth, chunkRows(rows), rows.length);
+    return new ScriptDocument(text, showIndent(text, tabWidth), tabWidth, chunkRows(rows, SPLIT_AT.pause), rows.length);
   }
 
   /** The row that holds a target, measured as `lines` × rows + `characters` × length + `extra` × leading tabs. */
@@ -159,7 +161,7 @@ export class ScriptDocument<Payload = never> {
     ];
     const chunks = [
       ...this.chunks.slice(0, first.chunkIndex),
-      ...chunkRows(rows, head.key),
+      ...chunkRows(rows, SPLIT_AT.edit, head.key),
       ...this.chunks.slice(last.chunkIndex + 1),
     ];
     const shownRows = showIndent(edited.map((row) => row.text).join('\n'), this.tabWidth);
@@ -173,10 +175,10 @@ export class ScriptDocument<Payload = never> {
     );
   }
 
-  /** Replaces all marks. They are given by line index. */
+  /** Replaces all marks, which are given by line index. This happens in a pause in typing. */
   withMarks(marks: ReadonlyMap<number, readonly Mark<Payload>[]>): ScriptDocument<Payload> {
     let index = 0;
-    const chunks = this.chunks.map((chunk) => {
+    const chunks = this.chunks.flatMap((chunk) => {
       let isChanged = false;
       const rows = chunk.rows.map((row) => {
         const wanted = marks.get(index++) ?? NO_MARKS;
@@ -184,7 +186,7 @@ export class ScriptDocument<Payload = never> {
         isChanged = true;
         return { ...row, marks: wanted };
       });
-      return isChanged ? { ...chunk, rows } : chunk;
+      return isChanged || rows.length >= SPLIT_AT.pause ? chunkRows(rows, SPLIT_AT.pause, chunk.key) : chunk;
     });
     return new ScriptDocument(this.text, this.shown, this.tabWidth, chunks, this.lineCount);
   }
