@@ -106,7 +106,7 @@ export const CAST_COLOURS = {
 };
 
 /** Script text has its own face, because JetBrains Mono's ligatures redraw `=>` and `!=`. */
-export const typefaces = {
+const typefaces = {
   regular: 'JetBrainsMono_400Regular',
   bold: 'JetBrainsMono_700Bold',
   script: 'IBMPlexMono_400Regular',

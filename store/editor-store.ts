@@ -14,7 +14,7 @@ import { currentProject, useProject } from './project-store';
 import { lintNow, readFiles, setText, useScripts } from './script-store';
 import { useSettings } from './settings-store';
 
-export type EditorDocument = ScriptDocument<LintProblem>;
+type EditorDocument = ScriptDocument<LintProblem>;
 
 export interface EditorState {
   document: EditorDocument;

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { Linter, type LintProblem } from '@/lib/lint';
 import { pathOf, type FileSummary } from '@/lib/model/records';
+import { createPacer } from '@/lib/pacer';
 import type { PlayFile } from '@/lib/play';
 import { unsavedText } from './autosave-store';
 import { patchFiles, useProject, type OpenProject } from './project-store';
@@ -18,8 +19,6 @@ const LOADING: Scripts = { status: 'loading', problems: new Map(), linted: new M
 
 export const useScripts = create<Scripts>(() => LOADING);
 
-/** How long the first reading of a project may hold up the screen at a time. */
-const SLICE_MS = 12;
 /** Up to this many files are fetched one by one, and more in a single query. */
 const FEW_FILES = 8;
 
@@ -91,13 +90,11 @@ async function sync({ project, files, globals }: OpenProject): Promise<void> {
   } else {
     await Promise.all(missing.map((file) => textOf(file.id)));
   }
-  let sliceStart = Date.now();
+  const pace = createPacer();
   for (const file of files) {
     if (reader !== linter || !known.has(file.id)) return;
     reader.prepare(lintFileOf(file), { globals, addonVersion: project.addonVersion });
-    if (Date.now() - sliceStart < SLICE_MS) continue;
-    await new Promise((resume) => setTimeout(resume));
-    sliceStart = Date.now();
+    await pace();
   }
   lintNow();
 }

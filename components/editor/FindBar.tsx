@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { measures, space } from '@/design-tokens';
 import { IconButton } from '@/components/ui/Button';
-import { Input } from '@/components/ui/Form';
+import { Input } from '@/components/ui/fields';
 import { Type } from '@/components/ui/Type';
 import { useDismiss } from '@/hooks/use-dismiss';
 import { themedStyles } from '@/hooks/use-palette';

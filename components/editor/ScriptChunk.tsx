@@ -30,8 +30,9 @@ export const ScriptChunk = memo(function ScriptChunk({
   onHeight,
 }: Props): ReactElement {
   const palette = usePalette();
-  // Away from the cursor, colouring and renumbering give way to the next key.
+  // Colouring other chunks, and renumbering the rows below a new line, wait until the typed line is drawn.
   const unhurried = useDeferredValue(firstNumber);
+  const settledRows = useDeferredValue(chunk.rows);
   const first = cursorRow < 0 ? unhurried : firstNumber;
   return (
     <View style={styles.chunk} onLayout={(event) => onHeight(chunk.key, event.nativeEvent.layout.height)}>
@@ -44,7 +45,7 @@ export const ScriptChunk = memo(function ScriptChunk({
           <ScriptRow
             key={row.key}
             row={row}
-            number={first + index}
+            number={first + (settledRows.includes(row) ? settledRows.indexOf(row) : index)}
             layout={layout}
             cursorRef={index === cursorRow ? cursorRef : null}
             found={index === cursorRow ? found : null}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormDialog, TextField } from '@/components/ui/Form';
+import { TextField } from '@/components/ui/fields';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { Type } from '@/components/ui/Type';
 import type { FileSummary } from '@/lib/model/records';
 import { checkFileName } from '@/lib/model/validation';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { ChoiceField, FormDialog, TextField } from '@/components/ui/Form';
+import { ChoiceField, TextField } from '@/components/ui/fields';
+import { FormDialog } from '@/components/ui/FormDialog';
 import type { GlobalWithMembers, MemberKind, StateMember } from '@/lib/model/records';
 import { checkMemberName, checkParams, checkType, formatParams, parseParams } from '@/lib/model/validation';
 import { checkDefault } from '@/lib/stub';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { ChoiceField, FormDialog, TextField } from '@/components/ui/Form';
+import { ChoiceField, TextField } from '@/components/ui/fields';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { Type } from '@/components/ui/Type';
 import type { Project } from '@/lib/model/records';
 import { checkProjectName } from '@/lib/model/validation';

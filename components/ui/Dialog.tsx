@@ -38,6 +38,9 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
   );
 }
 
+/** `inert` keeps a browser's keyboard focus out, and means nothing on a phone. */
+const coveredIf = (isCovered: boolean): object => ({ 'aria-hidden': isCovered, inert: isCovered });
+
 /** Dialogs are views and not native modals, since iOS cannot open a picker or share sheet while a modal closes. */
 export function DialogHost({ children }: { children: ReactNode }): ReactElement {
   const open = useDialogs((dialogs) => dialogs.open);
@@ -47,11 +50,11 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
   }, [isOpen]);
   return (
     <>
-      <View aria-hidden={isOpen} style={layout.fill}>
+      <View {...coveredIf(isOpen)} style={layout.fill}>
         {children}
       </View>
       {open.map(({ id, content }, index) => (
-        <View key={id} aria-hidden={index < open.length - 1} style={StyleSheet.absoluteFill}>
+        <View key={id} {...coveredIf(index < open.length - 1)} style={StyleSheet.absoluteFill}>
           {content}
         </View>
       ))}

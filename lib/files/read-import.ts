@@ -1,5 +1,6 @@
 import { DIALOGUE_EXTENSION } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
+import { createPacer } from '@/lib/pacer';
 import type { AddonVersion } from '@/lib/script';
 import type { PickedFile } from './gateway';
 import { decodeText, MAX_FILE_BYTES, MEGABYTE } from './text';
@@ -86,11 +87,14 @@ export async function readImport(picks: readonly PickedFile[], onProgress?: OnPr
       reason: error instanceof UserError ? error.message : 'Cannot read file. It is damaged or unavailable.',
     });
   };
-  const take = (name: string, file: Promise<IncomingFile>): Promise<unknown> =>
-    file.then(
+  const pace = createPacer();
+  const take = async (name: string, file: Promise<IncomingFile>): Promise<void> => {
+    await file.then(
       (read) => batch.files.push(read),
       (error: unknown) => refuse(name, error),
     );
+    await pace();
+  };
 
   for (const [position, picked] of picks.entries()) {
     if (hasExtension(picked.name, '.zip')) {

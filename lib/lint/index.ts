@@ -15,7 +15,6 @@ import { unbalancedBracket } from './rules/unbalanced-bracket';
 import { unknownJump } from './rules/unknown-jump';
 import { unknownMember } from './rules/unknown-member';
 
-export type { LintFile };
 export type { Declaration, DeclaredGlobal, DeclaredMember, Fix, LintProblem, ProblemCode, Severity } from './problem';
 
 export interface LintInput {

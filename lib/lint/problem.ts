@@ -99,5 +99,8 @@ export const switchVersionFix = (from: AddonVersion): Fix => {
 export const quote = (text: string): string =>
   `"${text.length > MAX_QUOTE ? `${text.slice(0, MAX_QUOTE - 1).replace(/[\ud800-\udbff]$/, '')}…` : text}"`;
 
+export const didYouMean = (near: readonly string[]): string =>
+  near.length > 0 ? ` Did you mean ${quote(near[0])}?` : '';
+
 /** What the compiler would refuse is only a warning where it does not look. */
 export const refusalSeverity = (isCompiled: boolean): Severity => (isCompiled ? 'error' : 'warning');

@@ -97,8 +97,6 @@ export const contentOf = (line: Line): string => line.text.slice(line.head, line
 
 export const isSpoken = (line: Line): boolean => line.kind === 'speech' || line.kind === 'response';
 
-export const isBranch = ({ kind }: Line): boolean => kind === 'if' || kind === 'elif' || kind === 'else';
-
 /** True for the lines that the compiler refuses without a body. */
 export const needsBody = ({ kind }: Line): boolean =>
   kind === 'if' || kind === 'elif' || kind === 'else' || kind === 'match' || kind === 'when';

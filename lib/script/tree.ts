@@ -19,7 +19,7 @@ export interface TreeNode extends Spot {
   ignored: boolean;
 }
 
-export const dropsChildren = (line: Line): boolean =>
+const dropsChildren = (line: Line): boolean =>
   line.kind === 'mutation' || (line.kind === 'jump' && !line.isRandom);
 
 /** True when a blank line or a comment lies directly above, which splits `%` groups and simultaneous lines. */

@@ -20,7 +20,10 @@ const MUTATION_KEYWORDS = ['do', 'do!', 'set', '$>', '$>>'];
 const KEYWORDS = [...BLOCK_KEYWORDS, ...MUTATION_KEYWORDS];
 const MAX_LENGTH = 500;
 const FIRST_WORD = /^(?:else if|[a-z$>!]+)/i;
-const MAY_BE_CODE = /^[^\s]{0,6}\s?$|[(=]|^(?:[ief]|[wh]|m|at|l)/i;
+/** A mutation holds "(" or "=", and a block keyword less one letter still starts with one of these. */
+const MAY_BE_CODE = /[(=]|^[ifelwhma]/i;
+/** Keeps "Hello(sigh)" from being taken for a call. */
+const WRITTEN_LIKE_ACTION = /[=_."]|\(.*\(|^[a-z]\w*\([^a-z]/;
 const LOOKS_LIKE_CODE = /\w_\w|[=<>]|\w[([]|\w\.\w/;
 
 const sortedLetters = (word: string): string => [...word].sort().join('');
@@ -87,8 +90,7 @@ function slipFor(content: string, word: string, keyword: string): KeywordSlip | 
 
 /** `has_key = true` or `give("key")`, with no keyword at all. */
 function missingKeyword(content: string): KeywordSlip[] {
-  if (!/=|[_.("]/.test(content.replace(/\(/, '')) && !/^[a-z]\w*\([^a-z]/.test(content)) return [];
-  if (!isAction(content)) return [];
+  if (!WRITTEN_LIKE_ACTION.test(content) || !isAction(content)) return [];
   const assigns = topLevelTokens(readExpression(content, false)).some((token) => token.type === 'assignment');
   const keyword = assigns ? 'set' : 'do';
   const edit = insertion(0, `${keyword} `);

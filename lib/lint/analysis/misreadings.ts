@@ -185,14 +185,12 @@ function speechGuesses(line: Line, version: AddonVersion): readonly Misreading[]
 }
 
 /** A sentence that starts like a keyword: `do you hear that`, `elsewhere, a bell rings`. */
-export function proseGuess(line: Line): Misreading | null {
+function proseGuess(line: Line): Misreading | null {
   const content = contentOf(line);
   const keyword = line.text.slice(line.head, line.body).trim();
-  const isGlued =
-    (line.kind === 'else' || line.kind === 'elif') && /^el(?:se|if)[a-z]/.test(content) && line.code.length === 0;
-  const isBroken = line.kind === 'using' ? !isIdentifier(line.name) : line.code[0]?.expression.fault;
   const isLongerWord = line.kind === 'else' && /^else[a-z]/.test(content);
-  if (!(isGlued || isLongerWord || isBroken) || CODE_MARK.test(content) || keyword[0] === '$') return null;
+  const isBroken = line.code.length > 0 ? line.code[0].expression.fault : /^elif[a-z]/.test(content);
+  if (!(isLongerWord || isBroken) || CODE_MARK.test(content) || keyword[0] === '$') return null;
   if (!/^\p{L}/u.test(line.text.slice(line.body, line.body + 2).trimStart())) return null;
   return {
     span: line,

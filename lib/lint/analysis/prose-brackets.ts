@@ -14,6 +14,15 @@ const CLOSERS = ')]}）］｝';
 const SMILEY_EYES = /[:;=]['’]?[-^o]?$|\^_?\^$/;
 const LIST_MARKER = /(?:^|\s)(?:\d{1,2}|[a-z]|[ivx]{2,4})$/i;
 
+const WORDS = '[^()[\\]{}（）［］｛｝\\\\]*';
+/** Most lines have no brackets, or only simple pairs, which one pattern settles. */
+const PLAINLY_PAIRED = new RegExp(
+  `^${WORDS}(?:(?:\\[${WORDS}(?:\\(${WORDS}\\))?\\]|\\(${WORDS}\\)|\\{\\{${WORDS}\\}\\}|\\[\\[${WORDS}\\]\\])${WORDS})*$`,
+);
+const MAX_GLANCED_LENGTH = 1000;
+
+const kindOf = (brackets: string, bracket: string): number => brackets.indexOf(bracket) % 3;
+
 export const closerFor = (opener: string): string => CLOSERS[OPENERS.indexOf(opener)];
 
 /** A smiley, list marker or quoted bracket may pair up, but need not. */
@@ -30,54 +39,67 @@ function isOptional(line: Line, at: number): boolean {
   return LIST_MARKER.test(before) || after[0] === ')' || before.endsWith('))');
 }
 
+/** Pairs one line's brackets as they are met. A kind is 0 for round, 1 for square and 2 for curly. */
+class Pairing {
+  private readonly loose: LooseBracket[] = [];
+  private readonly open: number[] = [];
+  private lastPaired = -1;
+  /** In "(so :) there)" the smiley takes the opening bracket, and the real closer is then not loose. */
+  private takenBySmileys = 0;
+
+  constructor(private readonly line: Line) {}
+
+  /** False past the limit. */
+  opens(at: number): boolean {
+    return this.open.push(at) <= MAX_BRACKET_DEPTH;
+  }
+
+  closes(at: number, kind: number): void {
+    const { line, open } = this;
+    const partner = open.findLastIndex((each) => kindOf(OPENERS, line.text[each]) === kind);
+    const isInnermost = partner >= 0 && partner === open.length - 1;
+    const isLaughter = kind === 0 && line.text[at - 1] === ')' && this.lastPaired !== at - 1;
+    if (!isInnermost && (isLaughter || isOptional(line, at))) return;
+    if (partner >= 0) {
+      this.abandon(partner + 1);
+      open.pop();
+      this.lastPaired = at;
+      if (kind === 0 && line.text[at + 1] !== ')' && isOptional(line, at)) this.takenBySmileys++;
+    } else if (kind === 0 && this.takenBySmileys > 0) {
+      this.takenBySmileys--;
+    } else {
+      this.loose.push({ type: 'unopened', at, opener: OPENERS[kind] });
+    }
+  }
+
+  finish(): LooseBracket[] {
+    this.abandon(0);
+    return this.loose.sort((a, b) => a.at - b.at);
+  }
+
+  private abandon(from: number): void {
+    for (const at of this.open.splice(from)) {
+      const opener = OPENERS[kindOf(OPENERS, this.line.text[at])];
+      if (!isOptional(this.line, at)) this.loose.push({ type: 'unclosed', at, opener });
+    }
+  }
+}
+
 /** The brackets in a spoken line that have no partner. Expressions answer for their own. */
 export function looseBrackets(line: Line): readonly LooseBracket[] {
   const { text } = line;
-  BRACKET.lastIndex = line.body;
-  if (!BRACKET.test(text)) return NONE;
+  if (text.length < MAX_GLANCED_LENGTH && PLAINLY_PAIRED.test(text)) return NONE;
 
-  const codeEnds = line.code.length > 0 ? new Map<number, number>() : null;
-  for (const { frame, role } of line.code) if (frame && role !== 'stray') codeEnds!.set(frame.start, frame.end);
-  const loose: LooseBracket[] = [];
-  const open: number[] = [];
-  const kindAt = (at: number): number => OPENERS.indexOf(text[at]) % 3;
-  const leaveOpen = (from: number): void => {
-    for (const at of open.splice(from)) {
-      if (!isOptional(line, at)) loose.push({ type: 'unclosed', at, opener: OPENERS[kindAt(at)] });
-    }
-  };
-  let lastClosed = -1;
-  let spareClosers: number[] = [];
-  do {
+  const frames = line.code.flatMap(({ frame, role }) => (frame && role !== 'stray' ? [frame] : []));
+  const codeEnds = new Map(frames.map(({ start, end }) => [start, end]));
+  const pairing = new Pairing(line);
+  for (BRACKET.lastIndex = line.body; BRACKET.test(text);) {
     const at = BRACKET.lastIndex - 1;
-    const codeEnd = codeEnds?.get(at);
-    const kind = CLOSERS.indexOf(text[at]) % 3;
-    if (codeEnd) {
-      BRACKET.lastIndex = codeEnd;
-    } else if (text[at - 1] === '\\' && (text[at] === '[' || text[at] === ']')) {
-      continue;
-    } else if (kind < 0) {
-      if (open.push(at) > MAX_BRACKET_DEPTH) return [{ type: 'nesting', at, opener: OPENERS[kindAt(at)] }];
-    } else if (open.length > 0 && kindAt(open[open.length - 1]) === kind) {
-      open.pop();
-      if (kind === 0) spareClosers.push((lastClosed = at));
-    } else if (!isOptional(line, at) && !(kind === 0 && text[at - 1] === ')' && lastClosed !== at - 1)) {
-      const partner = open.findLastIndex((each) => kindAt(each) === kind);
-      // In "(so :) there)" the smiley took this bracket's partner.
-      const wasTaken =
-        kind === 0 &&
-        spareClosers.some(
-          (each) => SMILEY_EYES.test(text.slice(each - 3, each)) || LIST_MARKER.test(text.slice(each - 3, each)),
-        );
-      spareClosers = [];
-      if (partner >= 0) {
-        leaveOpen(partner + 1);
-        open.pop();
-      } else if (!wasTaken) {
-        loose.push({ type: 'unopened', at, opener: OPENERS[kind] });
-      }
-    }
-  } while (BRACKET.test(text));
-  if (open.length > 0) leaveOpen(0);
-  return loose.length > 1 ? loose.sort((a, b) => a.at - b.at) : loose;
+    const closing = kindOf(CLOSERS, text[at]);
+    if (codeEnds.has(at)) BRACKET.lastIndex = codeEnds.get(at)!;
+    else if (text[at - 1] === '\\' && '[]'.includes(text[at])) continue;
+    else if (closing >= 0) pairing.closes(at, closing);
+    else if (!pairing.opens(at)) return [{ type: 'nesting', at, opener: text[at] }];
+  }
+  return pairing.finish();
 }

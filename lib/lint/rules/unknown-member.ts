@@ -3,7 +3,7 @@ import { isIdentifier, type Code, type ExpressionToken, type Spot } from '@/lib/
 import { insertion, replacement, shifted, type Span, type TextEdit } from '@/lib/text/edits';
 import { countOf } from '@/lib/text/words';
 import { guessMember, isDot, isName, leadingNames, readCall } from '../analysis/name-uses';
-import { findingAt, lineFix, quote, type DeclaredMember, type Fix } from '../problem';
+import { didYouMean, findingAt, lineFix, quote, type DeclaredMember, type Fix } from '../problem';
 import type { Rule, SectionContext } from '../rule';
 
 /** Spans and edits are measured within the expression. */
@@ -18,7 +18,6 @@ interface Complaint {
 const WORD_OPERATORS = new Set(['not', 'and', 'or', 'in']);
 
 const nameSpan = (token: ExpressionToken): Span => ({ start: token.start, end: token.start + token.text.length });
-const didYouMean = (near: readonly string[]): string => (near.length > 0 ? ` Did you mean ${quote(near[0])}?` : '');
 const changeTo = (span: Span, name: string): [string, TextEdit] => [
   `Change to ${quote(name)}`,
   replacement(span, name),

@@ -8,7 +8,7 @@ import { lineFix, quote, switchVersionFix, type Fix } from '../../problem';
 import type { Warn } from './warn';
 
 const MUTATION_TAGS = ['do', 'do!', 'set', '$>', '$>>'];
-const MAY_BE_MUTATION = /^\[(?:[dsoe$>]|D|S)[^\]]*[(=]/;
+const MAY_BE_MUTATION = /\[[dsoeDS$>][^[\]]*[(=]/;
 
 function checkGate(node: TreeNode, warn: Warn, version: AddonVersion): void {
   const { line } = node;
@@ -72,7 +72,7 @@ export function checkSpeech(section: SectionAnalysis, warn: Warn, version: Addon
   section.tagged.forEach((node) => {
     const { line } = node;
     if (line.kind === 'response' || line.isRandom || line.text.includes('/]')) checkGate(node, warn, version);
-    if (line.code.some((code) => code.expression.fault)) return;
+    if (!MAY_BE_MUTATION.test(line.text) || line.code.some((code) => code.expression.fault)) return;
     line.markup!.tags.forEach((tag) => checkMutationTag(node, tag, warn));
   });
   section.unusual.forEach((node) => {
