@@ -29,7 +29,7 @@ test.each([
   ['Latin-1', Buffer.from('Zoë: Hi', 'latin1')],
 ])('%s is refused by name, with advice', async (_, bytes) => {
   expect(reasons(await pick({ 'a.dialogue': bytes }))).toEqual([
-    'a.dialogue: Cannot read file. Save it as UTF-8 and import it again.',
+    'a.dialogue: Cannot read file. It is not plain UTF-8 text. Save it as UTF-8 and import it again.',
   ]);
 });
 

@@ -29,6 +29,8 @@ describe('one problem, whose first fix mends it', () => {
     ['do wait0.5)', '1 unbalanced_bracket error', 'do wait(0.5)'],
     ['if (a > 1 or b\n\tA.', '1 unbalanced_bracket error', 'if (a > 1) or b\n\tA.'],
     ['Mira: [#happy Hello.', '1 unbalanced_bracket error', 'Mira: [#happy] Hello.'],
+    ['Mira: ]#happy] Hello.', '1 unbalanced_bracket error', 'Mira: [#happy] Hello.'],
+    ['Mira: (So (far) (so good', '1 unbalanced_bracket error', 'Mira: (So (far) (so good))'],
     ['Mira: [Do give("a")]', '1 misread_syntax warning', 'Mira: [do give("a")]'],
     ['% do give("a")', '1 misread_syntax warning', '%\n\tdo give("a")'],
     ['~ a\n\u3000=> a', '2 misread_syntax warning', '~ a\n=> a'],

@@ -78,7 +78,8 @@ test('Game State refuses a name that Node has, and its stub is copied, shared an
   await expect(page.getByTestId('stub')).toContainText('public partial class GameState : Node');
   const { name, bytes } = await app.download('Share');
   await app.tap('Copy', 'Save to folder');
-  await expect.poll(() => readFolder(app)).toEqual({ [name]: bytes.toString() });
+  await expect(app.text('Saved 1 file to the folder')).toBeVisible();
+  expect(await readFolder(app)).toEqual({ [name]: bytes.toString() });
   expect([name, await page.evaluate(() => navigator.clipboard.readText())]).toEqual(['GameState.cs', bytes.toString()]);
 });
 

@@ -27,7 +27,7 @@ export function Header({ title, subtitle, back, children }: HeaderProps): ReactE
         <Type kind="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={measures.barTextScale}>
           {title}
         </Type>
-        {subtitle}
+        {subtitle && <View style={styles.subtitle}>{subtitle}</View>}
       </View>
       {children}
     </View>
@@ -63,7 +63,8 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: measures.rule,
     borderColor: palette.rule,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  subtitle: { position: 'absolute', bottom: 0 },
   inset: { paddingLeft: space.medium },
   actionBar: { borderTopWidth: measures.rule, borderColor: palette.rule },
   actions: { ...layout.column, ...layout.wrap, padding: space.small },

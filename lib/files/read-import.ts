@@ -49,7 +49,8 @@ async function readDialogue(
   const bytes = await source.bytes();
   if (bytes.length > MAX_FILE_BYTES) throw new UserError(TOO_LARGE);
   const content = decodeText(bytes);
-  if (content === null) throw new UserError('Cannot read file. Save it as UTF-8 and import it again.');
+  if (content === null)
+    throw new UserError('Cannot read file. It is not plain UTF-8 text. Save it as UTF-8 and import it again.');
   return { name, sourcePath, content };
 }
 

@@ -19,8 +19,7 @@ export interface TreeNode extends Spot {
   ignored: boolean;
 }
 
-const dropsChildren = (line: Line): boolean =>
-  line.kind === 'mutation' || (line.kind === 'jump' && !line.isRandom);
+const dropsChildren = (line: Line): boolean => line.kind === 'mutation' || (line.kind === 'jump' && !line.isRandom);
 
 /** True when a blank line or a comment lies directly above, which splits `%` groups and simultaneous lines. */
 export const followsGap = (node: TreeNode): boolean => node.above !== null && node.index > node.above.index + 1;

@@ -28,10 +28,19 @@ function codeFinding(node: TreeNode, code: Code): Finding | null {
   );
 }
 
-function* proseAttempts(line: Line, { type, at, opener }: LooseBracket): Generator<[string, TextEdit]> {
+function* proseAttempts(
+  line: Line,
+  { type, at, opener }: LooseBracket,
+  loose: readonly LooseBracket[],
+): Generator<[string, TextEdit]> {
   const { text } = line;
   const mark = text[at];
   const escape: [string, TextEdit] = ['Show it as text', insertion(at, '\\')];
+  const alike = loose.filter((other) => other.type === type && other.opener === opener);
+  if (opener !== '(' && alike.length === 2 && alike[1].at > at + 1) {
+    const [wrong, right] = type === 'unopened' ? [at, opener] : [alike[1].at, closerFor(opener)];
+    yield [`Change to "${right}"`, { start: wrong, end: wrong + 1, text: right }];
+  }
   if (type === 'unopened') {
     const lone = text.lastIndexOf(opener, at);
     if (text[at - 1] === mark && lone >= 0) yield [`Open with "${opener}"`, insertion(lone, opener)];
@@ -51,7 +60,7 @@ function* proseAttempts(line: Line, { type, at, opener }: LooseBracket): Generat
   const isOneWord =
     opener !== '(' && word !== null && !/^(?:if|do!?|set|\$>>?)$/.test(word[0]) && !(isDouble && opener === '[');
   if (isOneWord) yield close(at + (isDouble ? 2 : 1) + word[0].length);
-  yield close(Math.max(at + 1, spokenEnd(line)));
+  yield close(Math.max(at + 1, spokenEnd(line)), alike.length);
   yield close(line.end);
   yield escape;
 }
@@ -63,13 +72,11 @@ function proseFixes(
   version: AddonVersion,
 ): Fix[] {
   const fixes = new Map<string, Fix>();
-  for (const [title, edit] of bracket.type === 'nesting' ? [] : proseAttempts(node.line, bracket)) {
+  for (const [title, edit] of bracket.type === 'nesting' ? [] : proseAttempts(node.line, bracket, loose)) {
     const mended = readLine(applyEdits(node.line.text, [edit]), version);
     const left = looseBrackets(mended);
-    const helps =
-      left.length < loose.length &&
-      left.every(({ at }) => Math.abs(at - bracket.at) > 2) &&
-      !mended.code.some(bracketFaultOf);
+    const isGone = left.every(({ type, opener }) => type !== bracket.type || opener !== bracket.opener);
+    const helps = isGone && left.length < loose.length && !mended.code.some(bracketFaultOf);
     if (helps && !fixes.has(title)) fixes.set(title, lineFix(node, title, edit));
   }
   return [...fixes.values()];
