@@ -71,7 +71,7 @@ function Workspace({
           <LargeFileNotice editor={editor} />
           <ScriptView editor={editor} isFinding={isFinding} />
           <KeepsKeyboard>
-            <StatusStrip editor={editor} onOpenProblems={openProblems} />
+            <StatusStrip editor={editor} isUnderDrawer={sheet === 'problems'} onOpenProblems={openProblems} />
             <SuggestionBar editor={editor} onShowAll={showAll} />
             <SnippetBar editor={editor} />
           </KeepsKeyboard>

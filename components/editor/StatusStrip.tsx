@@ -25,7 +25,14 @@ function CursorPosition({ editor, isShort }: { editor: Editor; isShort: boolean 
   );
 }
 
-export function StatusStrip({ editor, onOpenProblems }: { editor: Editor; onOpenProblems: () => void }): ReactElement {
+interface Props {
+  editor: Editor;
+  /** The drawer has the same fix, which a screen reader would meet twice. */
+  isUnderDrawer: boolean;
+  onOpenProblems: () => void;
+}
+
+export function StatusStrip({ editor, isUnderDrawer, onOpenProblems }: Props): ReactElement {
   const styles = useStyles();
   const problems = useStore(editor.store, (state) => state.problems);
   const problem = useStore(editor.store, ({ document, selection }) =>
@@ -55,7 +62,7 @@ export function StatusStrip({ editor, onOpenProblems }: { editor: Editor; onOpen
         </Type>
         {!problem && <CursorPosition editor={editor} isShort={false} />}
       </Tappable>
-      {fix && (
+      {fix && !isUnderDrawer && (
         <FixButton title={fix.title} style={styles.fix} onPress={() => attempt(() => editor.applyFix(problem, fix))} />
       )}
     </View>
