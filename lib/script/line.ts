@@ -77,6 +77,8 @@ export interface Line {
   /** What is said, without the speaker and the jump. */
   speechStart: number;
   speechEnd: number;
+  /** Spoken text with no bracket, arrow or backslash in it. */
+  isPlain: boolean;
   isRandom: boolean;
   isSimultaneous: boolean;
   /** The condition on a response or `%` line. */

@@ -130,6 +130,7 @@ export function readLine(text: string, version: AddonVersion): Line {
     speaker: '',
     speechStart: end,
     speechEnd: end,
+    isPlain: false,
     isRandom: false,
     isSimultaneous: false,
     gate: null,
@@ -150,6 +151,12 @@ export function readLine(text: string, version: AddonVersion): Line {
     return line;
   }
 
+  // No keyword starts with a capital or with a letter outside ASCII, and most lines do.
+  if (first > '~' || (first >= 'A' && first <= 'Z')) {
+    line.body = line.head;
+    readSpeech(line, version);
+    return line;
+  }
   if (first === '%') readRandomPrefix(line, version);
   const { head } = line;
   line.body = head;

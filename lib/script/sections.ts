@@ -18,14 +18,27 @@ export function splitSections(text: string): string[] {
   return sections;
 }
 
-/** `known` holds lines already read for this addon version, and gains the new ones. */
-export function readLines(text: string, version: AddonVersion, known = new Map<string, Line>()): Line[] {
-  const texts = text.split('\n');
-  const lines: Line[] = [];
-  for (let index = 0; index < texts.length; index++) {
-    let line = known.get(texts[index]);
-    if (line === undefined) known.set(texts[index], (line = readLine(texts[index], version)));
-    lines[index] = line;
-  }
-  return lines;
+/** Up to this length, lines such as `else` and `=> END` repeat often enough to be worth looking up. */
+const OFTEN_REPEATED = 28;
+
+/** Lines already read for one addon version: all those of text that was edited, and the short ones met since. */
+export interface KnownLines {
+  edited: ReadonlyMap<string, Line>;
+  short: Map<string, Line>;
+}
+
+export function readLines(
+  text: string,
+  version: AddonVersion,
+  known: KnownLines = { edited: new Map(), short: new Map() },
+): Line[] {
+  const { edited, short } = known;
+  const hasEdited = edited.size > 0;
+  return text.split('\n').map((lineText) => {
+    if (lineText.length > OFTEN_REPEATED) return (hasEdited && edited.get(lineText)) || readLine(lineText, version);
+    let line = short.get(lineText);
+    if (line === undefined)
+      short.set(lineText, (line = (hasEdited && edited.get(lineText)) || readLine(lineText, version)));
+    return line;
+  });
 }

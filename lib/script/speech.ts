@@ -14,7 +14,7 @@ import {
 } from './line';
 
 const NONE: readonly never[] = [];
-const MAY_HOLD_SYNTAX = /[[{>\\]/;
+const MAY_HOLD_SYNTAX = /[()[\]{}>\\（）［］｛｝]/;
 const SQUARE_BRACKET = /[[\]]/g;
 // The compiler reads a tag's name straight through further opening brackets, so `[[done|over]]` is named "done".
 const TAG_NAME = /[a-z/!$>[ß-öø-ÿа-я]*/y;
@@ -163,6 +163,7 @@ export function readSpeech(line: Line, version: AddonVersion): void {
   const { text, body } = line;
   line.speechStart = body;
   if (!MAY_HOLD_SYNTAX.test(text)) {
+    line.isPlain = true;
     const colon = text.indexOf(': ', body);
     if (colon < 0 || colon + 1 >= line.end) return;
     line.speaker = text.slice(body, colon).trim();

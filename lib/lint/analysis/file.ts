@@ -56,9 +56,9 @@ function readSections(content: string, version: AddonVersion, previous: FileAnal
 
   const between = new Map(parts.slice(head, parts.length - tail).map(({ section }) => [section.text, section]));
   const current = between.size > 0 ? new Set(texts.slice(head, texts.length - tail)) : null;
-  const knownLines = new Map<string, Line>();
+  const knownLines = { edited: new Map<string, Line>(), short: new Map<string, Line>() };
   for (const section of between.values()) {
-    if (!current?.has(section.text)) for (const line of section.lines) knownLines.set(line.text, line);
+    if (!current?.has(section.text)) for (const line of section.lines) knownLines.edited.set(line.text, line);
   }
   return texts.map((text, index) => {
     if (index < head) return parts[index].section;

@@ -205,6 +205,7 @@ function proseGuess(line: Line): Misreading | null {
 
 /** The ways in which a line may have been meant otherwise than the game reads it, likeliest first. */
 export function guessMisreadings(line: Line, version: AddonVersion): readonly Misreading[] {
+  if (line.kind === 'jump') return NONE;
   if (line.kind === 'speech') {
     const isOrdinary =
       line.speaker === ''
@@ -214,10 +215,11 @@ export function guessMisreadings(line: Line, version: AddonVersion): readonly Mi
   } else if (line.kind !== 'response') {
     const mayBeProse =
       line.code.length > 0 ? line.code[0].expression.fault : line.kind === 'else' || line.kind === 'elif';
-    const prose = mayBeProse && line.kind !== 'jump' && !line.gate && proseGuess(line);
+    const prose = mayBeProse && !line.gate && proseGuess(line);
     return prose ? [prose] : NONE;
   }
-  const mayHoldArrow = !line.jump && (line.kind === 'response' ? /[=>→]/.test(line.text) : line.text.includes('>'));
+  const mayHoldArrow =
+    !line.jump && (line.kind === 'response' ? /[=>→]/.test(line.text) : !line.isPlain && line.text.includes('>'));
   const arrow = mayHoldArrow && trailingArrowGuess(line);
   return arrow ? [arrow] : NONE;
 }

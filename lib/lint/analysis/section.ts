@@ -5,6 +5,7 @@ import {
   readLines,
   type AddonVersion,
   type Code,
+  type KnownLines,
   type Line,
   type Spot,
   type TreeNode,
@@ -112,7 +113,26 @@ const isUnusual = (line: Line): boolean =>
   line.kind === 'elif' ||
   (line.kind === 'else' && line.body < line.end);
 
-export function analyseSection(text: string, version: AddonVersion, knownLines: Map<string, Line>): SectionAnalysis {
+function listSyntax(section: SectionAnalysis, node: TreeNode, guesses: readonly Misreading[]): void {
+  const { line } = node;
+  if (line.jump !== null) section.jumps.push(node);
+  if (line.markup !== null) {
+    section.tagged.push(node);
+    if (line.markup.id !== null) section.ids.push(node);
+  }
+  for (let index = 0; index < line.code.length; index++) {
+    const code = line.code[index];
+    if (code.expression.fault !== null) section.faultyCode.push({ node, code });
+    else if (code.role !== 'stray') section.soundCode.push({ node, code });
+  }
+  if (!isSpoken(line)) return;
+  const loose = looseBrackets(line);
+  // A line that was meant as code has its brackets checked as code, once it is mended.
+  if (loose.length === 0 || section.misread.has(node.index) || guesses.some((guess) => guess.isCode)) return;
+  section.loose.set(node, loose);
+}
+
+export function analyseSection(text: string, version: AddonVersion, knownLines: KnownLines): SectionAnalysis {
   const lines = readLines(text, version, knownLines);
   const { nodes, directives } = buildTree(lines);
   const section: SectionAnalysis = {
@@ -152,23 +172,8 @@ export function analyseSection(text: string, version: AddonVersion, knownLines: 
       weighGuesses(section, node, next, guesses);
       if (section.misread.get(node.index)?.misreading.isProse) continue;
     }
-    if (line.jump !== null) section.jumps.push(node);
-    for (let index = 0; index < line.code.length; index++) {
-      const code = line.code[index];
-      if (code.expression.fault !== null) section.faultyCode.push({ node, code });
-      else if (code.role !== 'stray') section.soundCode.push({ node, code });
-    }
-    if (line.markup !== null) {
-      section.tagged.push(node);
-      if (line.markup.id !== null) section.ids.push(node);
-    }
     if (isUnusual(line)) section.unusual.push(node);
-    if (isSpoken(line)) {
-      const loose = looseBrackets(line);
-      // A line that was meant as code has its brackets checked as code, once it is mended.
-      const isMeantOtherwise = (): boolean => section.misread.has(node.index) || guesses.some((guess) => guess.isCode);
-      if (loose.length > 0 && !isMeantOtherwise()) section.loose.set(node, loose);
-    }
+    if (!line.isPlain) listSyntax(section, node, guesses);
   }
   if (hasFault || section.misread.size > 0) Object.assign(section, recoverStructure(nodes, section.misread, version));
   return section;
