@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputSelectionChangeEvent } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputSelectionChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { INVISIBLE_TEXT, space } from '@/design-tokens';
 import { usePalette } from '@/hooks/use-palette';
@@ -30,7 +30,10 @@ export function ScriptInput({ editor, inset, isPlain }: ScriptInputProps): React
       {...SCRIPT_INPUT}
       ref={input}
       value={shown}
-      selectionColor={palette.accent}
+      // Android paints the highlight in this very colour, which would hide the rows under it.
+      selectionColor={Platform.OS === 'android' ? palette.selection : palette.accent}
+      cursorColor={palette.accent}
+      selectionHandleColor={palette.accent}
       style={[
         SCRIPT_TEXT,
         isPlain ? styles.plain : StyleSheet.absoluteFill,
