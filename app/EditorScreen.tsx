@@ -17,7 +17,7 @@ import { StorageNotice } from '@/components/ui/StorageNotice';
 import { useEditor } from '@/hooks/use-editor';
 import { saveNow } from '@/store/autosave-store';
 import type { Editor } from '@/store/editor-store';
-import { useProject } from '@/store/project-store';
+import { useFileName } from '@/store/project-store';
 import type { ScreenProps } from './routes';
 
 type OpenSheet = 'problems' | { title: string; suggestions: readonly Suggestion[] } | null;
@@ -87,7 +87,7 @@ function Workspace({
 }
 
 export function EditorScreen({ navigation, route: { params } }: ScreenProps<'Editor'>): ReactElement {
-  const name = useProject(({ files }) => files.find(({ id }) => id === params.fileId)?.name ?? '');
+  const name = useFileName(params.fileId);
   const editor = useEditor(params.fileId, name);
   useEffect(() => params.goTo && editor?.goTo(params.goTo), [editor, params.goTo]);
   if (editor) return <Workspace editor={editor} name={name} navigation={navigation} />;

@@ -7,8 +7,7 @@ import { ProjectForm } from '@/components/project/ProjectForm';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { confirmDelete } from '@/components/ui/questions';
+import { deleteAction, ListRow } from '@/components/ui/ListRow';
 import { ActionBar, Header, layout, Screen } from '@/components/ui/Screen';
 import { StorageNotice } from '@/components/ui/StorageNotice';
 import { attempt } from '@/components/ui/toasts';
@@ -27,11 +26,7 @@ function ProjectRow({ project, onOpen }: { project: ProjectSummary; onOpen: () =
     openDialog((close) => (
       <ProjectForm project={project} onSave={(...values) => editProject(project.id, ...values)} onClose={close} />
     ));
-  const remove = async (): Promise<unknown> =>
-    (await confirmDelete(
-      project.name,
-      `Its ${files}, Cast and Game State cannot be brought back. A linked folder is left as it is.`,
-    )) && deleteProject(project.id);
+  const consequence = `Its ${files}, Cast and Game State cannot be brought back. A linked folder is left as it is.`;
   return (
     <ListRow
       title={project.name}
@@ -40,7 +35,7 @@ function ProjectRow({ project, onOpen }: { project: ProjectSummary; onOpen: () =
       onPress={onOpen}
       actions={[
         { label: 'Rename', icon: 'edit', run: rename },
-        { label: 'Delete', icon: 'delete-outline', isDanger: true, run: remove },
+        deleteAction(project.name, consequence, () => deleteProject(project.id)),
       ]}
     />
   );

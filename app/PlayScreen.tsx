@@ -8,7 +8,7 @@ import { Header, layout, Screen } from '@/components/ui/Screen';
 import { Type } from '@/components/ui/Type';
 import type { LintProblem } from '@/lib/lint';
 import { problemsBlockingPlay } from '@/lib/play';
-import { useProject } from '@/store/project-store';
+import { useFileName } from '@/store/project-store';
 import { useScripts } from '@/store/script-store';
 import type { ScreenProps } from './routes';
 
@@ -41,7 +41,7 @@ function Blocked({ problems, text, onGoTo }: BlockedProps): ReactElement {
 
 export function PlayScreen({ navigation, route }: ScreenProps<'Play'>): ReactElement {
   const { fileId } = route.params;
-  const name = useProject(({ files }) => files.find(({ id }) => id === fileId)?.name ?? '');
+  const name = useFileName(fileId);
   const problems = useScripts((scripts) => scripts.problems.get(fileId));
   const text = useScripts((scripts) => scripts.linted.get(fileId) ?? '');
   const blocking = problemsBlockingPlay(problems ?? []);

@@ -21,6 +21,9 @@ export function currentProject(): Project {
   return project;
 }
 
+export const useFileName = (fileId: string): string =>
+  useProject(({ files }) => files.find(({ id }) => id === fileId)?.name ?? '');
+
 const byName = new Intl.Collator(undefined, { numeric: true });
 const sortedByName = <Item extends { name: string }>(items: Item[]): Item[] =>
   items.sort((a, b) => byName.compare(a.name, b.name));

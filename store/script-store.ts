@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { Linter, type LintProblem } from '@/lib/lint';
+import { countBySeverity, Linter, type LintProblem } from '@/lib/lint';
 import { pathOf, type FileSummary } from '@/lib/model/records';
 import { createPacer } from '@/lib/pacer';
 import type { PlayFile } from '@/lib/play';
@@ -53,9 +53,7 @@ const lintFileOf = (file: FileSummary) => ({ id: file.id, path: pathOf(file), co
 function storeCounts(files: readonly FileSummary[], problems: Scripts['problems']): void {
   const changes = new Map<string, Partial<FileSummary>>();
   for (const file of files) {
-    const own = problems.get(file.id) ?? [];
-    const errorCount = own.filter((problem) => problem.severity === 'error').length;
-    const warningCount = own.length - errorCount;
+    const { error: errorCount, warning: warningCount } = countBySeverity(problems.get(file.id) ?? []);
     if (errorCount !== file.errorCount || warningCount !== file.warningCount)
       changes.set(file.id, { errorCount, warningCount });
   }

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Text, type TextStyle } from 'react-native';
 import type { Palette } from '@/design-tokens';
 import { usePalette } from '@/hooks/use-palette';
+import { leadingTabs } from '@/lib/editing/change';
 import { showIndent, type Row } from '@/lib/editing/document';
 import { paintRow, type Run } from '@/lib/editing/paint';
 import type { LintProblem } from '@/lib/lint';
@@ -33,7 +34,7 @@ function styleOf({ role, severity, isFound }: Run, palette: Palette): TextStyle 
 export const RowText = memo(function RowText({ row, version, tabWidth, found }: Props): ReactElement {
   const palette = usePalette();
   const runs = paintRow(row, version, found);
-  const indentEnd = row.text.search(/[^\t]|$/);
+  const indentEnd = leadingTabs(row.text);
   return (
     <Text textBreakStrategy="simple" style={[SCRIPT_TEXT, { color: palette.text }]}>
       {row.text === '' && ' '}

@@ -9,18 +9,17 @@ import { attempt } from '@/components/ui/toasts';
 import { Type } from '@/components/ui/Type';
 import { themedStyles } from '@/hooks/use-palette';
 import { worstProblem } from '@/lib/editing/paint';
-import type { Editor, EditorState } from '@/store/editor-store';
-
-function cursorPosition({ document, selection }: EditorState): string {
-  const { index, start } = document.placeAt(selection.end);
-  return `Ln ${index + 1}, Col ${selection.end - start + 1}`;
-}
+import { countBySeverity } from '@/lib/lint';
+import type { Editor } from '@/store/editor-store';
 
 function CursorPosition({ editor, isShort }: { editor: Editor; isShort: boolean }): ReactElement {
-  const position = useStore(editor.store, cursorPosition);
+  const position = useStore(editor.store, ({ document, selection }) => {
+    const { index, start } = document.placeAt(selection.end);
+    return isShort ? `Ln ${index + 1}` : `Ln ${index + 1}, Col ${selection.end - start + 1}`;
+  });
   return (
     <Type kind="tiny" tone="muted" testID="cursor-position" maxFontSizeMultiplier={measures.barTextScale}>
-      {isShort ? position.split(',')[0] : position}
+      {position}
     </Type>
   );
 }
@@ -38,10 +37,7 @@ export function StatusStrip({ editor, isUnderDrawer, onOpenProblems }: Props): R
   const problem = useStore(editor.store, ({ document, selection }) =>
     worstProblem(document.placeAt(selection.end).row.marks),
   );
-  const counts = useMemo(() => {
-    const error = problems?.filter(({ severity }) => severity === 'error').length ?? 0;
-    return { error, warning: (problems?.length ?? 0) - error };
-  }, [problems]);
+  const counts = useMemo(() => countBySeverity(problems ?? []), [problems]);
   const summary = problems ? describeCounts(counts) : 'checking';
   const fix = problem?.fixes[0];
   return (

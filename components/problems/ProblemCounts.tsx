@@ -3,22 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { measures, space } from '@/design-tokens';
 import { Icon } from '@/components/ui/Icon';
 import { Type } from '@/components/ui/Type';
+import type { SeverityCounts } from '@/lib/lint';
 import { countOf } from '@/lib/text/words';
-
-export interface Counts {
-  error: number;
-  warning: number;
-}
 
 const SEVERITIES = ['error', 'warning'] as const;
 
-export const describeCounts = (counts: Counts): string =>
+export const describeCounts = (counts: SeverityCounts): string =>
   SEVERITIES.filter((severity) => counts[severity] > 0)
     .map((severity) => countOf(counts[severity], severity))
     .join(', ') || 'no problems';
 
 /** Each severity has its own shape as well as its own colour. */
-export function ProblemCounts({ counts }: { counts: Counts }): ReactElement {
+export function ProblemCounts({ counts }: { counts: SeverityCounts }): ReactElement {
   const present = SEVERITIES.filter((severity) => counts[severity] > 0);
   return (
     <View style={styles.counts}>

@@ -3,8 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
-import { confirmDelete } from '@/components/ui/questions';
+import { deleteAction, ListRow } from '@/components/ui/ListRow';
 import { ActionBar, layout } from '@/components/ui/Screen';
 import { Swatch } from '@/components/ui/Swatch';
 import type { Character } from '@/lib/model/records';
@@ -43,13 +42,7 @@ export function CastTab(): ReactElement {
       onPress={() => openForm(item)}
       actions={[
         { label: 'Edit', icon: 'edit', run: () => openForm(item) },
-        {
-          label: 'Delete',
-          icon: 'delete-outline',
-          isDanger: true,
-          run: async () =>
-            (await confirmDelete(item.name, 'No text in your files changes.')) && deleteCharacter(item.id),
-        },
+        deleteAction(item.name, 'No text in your files changes.', () => deleteCharacter(item.id)),
       ]}
     />
   );

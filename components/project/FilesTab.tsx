@@ -5,8 +5,7 @@ import { describeCounts, ProblemCounts } from '@/components/problems/ProblemCoun
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow, type RowAction } from '@/components/ui/ListRow';
-import { confirmDelete } from '@/components/ui/questions';
+import { deleteAction, ListRow, type RowAction } from '@/components/ui/ListRow';
 import { ActionBar, layout } from '@/components/ui/Screen';
 import { attempt } from '@/components/ui/toasts';
 import { fileNameOf, type FileSummary } from '@/lib/model/records';
@@ -30,12 +29,7 @@ const FileRow = memo(function FileRow({ file }: { file: FileSummary }): ReactEle
   const actions: RowAction[] = [
     { label: 'Rename', icon: 'edit', run: () => openForm(file) },
     { label: 'Duplicate', icon: 'content-copy', run: () => duplicateFile(file) },
-    {
-      label: 'Delete',
-      icon: 'delete-outline',
-      isDanger: true,
-      run: async () => (await confirmDelete(name, 'Its text cannot be brought back.')) && deleteFile(file.id),
-    },
+    deleteAction(name, 'Its text cannot be brought back.', () => deleteFile(file.id)),
   ];
   return (
     <ListRow

@@ -5,8 +5,7 @@ import { space } from '@/design-tokens';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { confirmDelete } from '@/components/ui/questions';
+import { deleteAction, ListRow } from '@/components/ui/ListRow';
 import { ActionBar, layout } from '@/components/ui/Screen';
 import type { GlobalWithMembers, MemberKind, StateMember } from '@/lib/model/records';
 import { formatParams } from '@/lib/model/validation';
@@ -33,8 +32,6 @@ function signatureOf({ kind, name, type, params, defaultValue }: StateMember): s
 
 function GlobalRow({ global }: { global: GlobalWithMembers }): ReactElement {
   const members = countOf(global.members.length, 'member');
-  const remove = async (): Promise<unknown> =>
-    (await confirmDelete(global.autoloadName, `This also deletes its ${members}.`)) && deleteGlobal(global.id);
   return (
     <ListRow
       title={global.autoloadName}
@@ -43,15 +40,13 @@ function GlobalRow({ global }: { global: GlobalWithMembers }): ReactElement {
       onPress={() => openGlobalForm(global)}
       actions={[
         { label: 'Edit', icon: 'edit', run: () => openGlobalForm(global) },
-        { label: 'Delete', icon: 'delete-outline', isDanger: true, run: remove },
+        deleteAction(global.autoloadName, `This also deletes its ${members}.`, () => deleteGlobal(global.id)),
       ]}
     />
   );
 }
 
 function MemberRow({ global, member }: { global: GlobalWithMembers; member: StateMember }): ReactElement {
-  const remove = async (): Promise<unknown> =>
-    (await confirmDelete(member.name, 'Scripts that use it will get a warning.')) && deleteMember(member.id);
   return (
     <View style={{ paddingLeft: space.huge }}>
       <ListRow
@@ -61,7 +56,7 @@ function MemberRow({ global, member }: { global: GlobalWithMembers; member: Stat
         onPress={() => openMemberForm(global, member)}
         actions={[
           { label: 'Edit', icon: 'edit', run: () => openMemberForm(global, member) },
-          { label: 'Delete', icon: 'delete-outline', isDanger: true, run: remove },
+          deleteAction(member.name, 'Scripts that use it will get a warning.', () => deleteMember(member.id)),
         ]}
       />
     </View>

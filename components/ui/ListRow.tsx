@@ -5,7 +5,7 @@ import { measures, space } from '@/design-tokens';
 import { themedStyles } from '@/hooks/use-palette';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
-import { choose } from './questions';
+import { choose, confirmDelete } from './questions';
 import { layout } from './Screen';
 import { Tappable } from './Tappable';
 import { attempt } from './toasts';
@@ -17,6 +17,14 @@ export interface RowAction {
   isDanger?: boolean;
   run: () => Promise<unknown>;
 }
+
+/** Asks first, saying what would be lost. */
+export const deleteAction = (name: string, consequence: string, remove: () => Promise<unknown>): RowAction => ({
+  label: 'Delete',
+  icon: 'delete-outline',
+  isDanger: true,
+  run: async () => (await confirmDelete(name, consequence)) && remove(),
+});
 
 interface Props {
   title: string;

@@ -21,8 +21,8 @@ export function lineAround(text: string, offset: number): Span {
   return { start: offset === 0 ? 0 : text.lastIndexOf('\n', offset - 1) + 1, end: end < 0 ? text.length : end };
 }
 
-export function leadingTabs(text: string, from = 0): number {
-  let end = from;
-  while (text[end] === '\t') end++;
-  return end - from;
+export function leadingTabs(text: string): number {
+  let count = 0;
+  while (text[count] === '\t') count++;
+  return count;
 }

@@ -95,7 +95,9 @@ export function completionsAt(text: string, selection: Selection, vocabulary: Vo
   const column = selection.end - span.start;
   if (selection.start !== selection.end || column > MAX_LINE_LENGTH) return [];
   const lineSoFar = text.slice(span.start, selection.end) + PROBE;
-  const readings = ENDINGS.map((ending) => readLine(lineSoFar + ending, vocabulary.version));
+  // An ending only matters to an open bracket, and this runs at every key.
+  const endings = /[[{]/.test(lineSoFar) ? ENDINGS : [''];
+  const readings = endings.map((ending) => readLine(lineSoFar + ending, vocabulary.version));
   const code = readings.map((line) => codeAt(line, column)).find((found) => found !== undefined);
   if (code) return nameCompletions(code, column, span.start, text, vocabulary);
 

@@ -1,6 +1,5 @@
+import { words } from '@/lib/text/words';
 import engine from './engine-names.json';
-
-const words = (text: string): string[] => text.split(' ');
 
 /** What every autoload inherits from `Node`. */
 export const NODE_MEMBERS: ReadonlySet<string> = new Set([

@@ -1,3 +1,5 @@
+import { words } from '@/lib/text/words';
+
 /** A type that Godot knows, as each stub language writes it. */
 export interface GodotType {
   gdscript: string;
@@ -10,8 +12,6 @@ export interface GodotType {
 }
 
 type Row = [gdscript: string, csharp: string, gdscriptZero: string, csharpZero: string];
-
-const words = (text: string): string[] => text.split(' ');
 
 const STRUCTS = words(
   'Vector2 Vector2i Vector3 Vector3i Vector4 Vector4i Rect2 Rect2i Transform2D Transform3D Plane Quaternion Basis Projection Color Callable Signal',

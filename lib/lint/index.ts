@@ -15,7 +15,17 @@ import { unbalancedBracket } from './rules/unbalanced-bracket';
 import { unknownJump } from './rules/unknown-jump';
 import { unknownMember } from './rules/unknown-member';
 
-export type { Declaration, DeclaredGlobal, DeclaredMember, Fix, LintProblem, ProblemCode, Severity } from './problem';
+export type {
+  Declaration,
+  DeclaredGlobal,
+  DeclaredMember,
+  Fix,
+  LintProblem,
+  ProblemCode,
+  Severity,
+  SeverityCounts,
+} from './problem';
+export { countBySeverity } from './problem';
 
 export interface LintInput {
   files: readonly LintFile[];

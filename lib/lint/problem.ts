@@ -63,6 +63,13 @@ export interface LintProblem extends Finding {
   fileId: string;
 }
 
+export type SeverityCounts = Record<Severity, number>;
+
+export function countBySeverity(problems: readonly LintProblem[]): SeverityCounts {
+  const error = problems.filter(({ severity }) => severity === 'error').length;
+  return { error, warning: problems.length - error };
+}
+
 const MAX_FIXES = 3;
 const MAX_QUOTE = 28;
 
@@ -89,6 +96,10 @@ export const lineFix = (spot: Spot, title: string, ...edits: TextEdit[]): Fix =>
 /** Removes a line that repeats its neighbour. It is never the first line, so it takes the line break before it. */
 export const deleteRepeatFix = (spot: Spot): Fix =>
   lineFix(spot, 'Delete the repeated line', { start: -1, end: spot.line.text.length, text: '' });
+
+/** Offered only when the line is an exact copy of `first`, directly below it. */
+export const deleteIfRepeat = (spot: Spot, first: Spot | undefined): Fix[] =>
+  first?.index === spot.index - 1 && first.line.text === spot.line.text ? [deleteRepeatFix(spot)] : [];
 
 export const switchVersionFix = (from: AddonVersion): Fix => {
   const addonVersion = from === 4 ? 3 : 4;

@@ -90,6 +90,8 @@ export interface Line {
   code: readonly Code[];
 }
 
+export const MUTATION_KEYWORDS: readonly string[] = ['do', 'do!', 'set', '$>', '$>>'];
+
 /** Stands for removed text, keeping offsets true. Stored text never holds it. */
 export const CUT = '\0';
 

@@ -3,6 +3,7 @@ import {
   addCode,
   CUT,
   gateEnding,
+  MUTATION_KEYWORDS,
   skipSpace,
   skipSpaceBack,
   withoutCuts,
@@ -25,7 +26,7 @@ const SPEAKER_COLON = /:\0* /g;
 
 const TAG_ROLES = new Map<string, CodeRole>([
   ['if', 'condition'],
-  ...['do', 'do!', 'set', '$>', '$>>'].map((name): [string, CodeRole] => [name, 'mutation']),
+  ...MUTATION_KEYWORDS.map((name): [string, CodeRole] => [name, 'mutation']),
 ]);
 
 function mask(text: string, spans: readonly Span[]): string {

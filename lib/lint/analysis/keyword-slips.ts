@@ -1,4 +1,4 @@
-import { readExpression, type Expression } from '@/lib/script';
+import { MUTATION_KEYWORDS, readExpression, type Expression } from '@/lib/script';
 import { insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { hasEffect, topLevelTokens } from './effects';
 import type { Evidence } from './misreadings';
@@ -16,7 +16,6 @@ export interface KeywordSlip {
 
 /** In the order that settles a tie: "lif" is nearer to `elif` than to `if`. */
 const BLOCK_KEYWORDS = ['else', 'elif', 'else if', 'if', 'when', 'while', 'match'];
-const MUTATION_KEYWORDS = ['do', 'do!', 'set', '$>', '$>>'];
 const KEYWORDS = [...BLOCK_KEYWORDS, ...MUTATION_KEYWORDS];
 const MAX_LENGTH = 500;
 const FIRST_WORD = /^(?:else if|[a-z$>!]+)/i;

@@ -1,12 +1,12 @@
 import { replacement } from '@/lib/text/edits';
-import { deleteRepeatFix, findingAt, lineFix, quote } from '../problem';
+import { deleteIfRepeat, findingAt, lineFix, quote } from '../problem';
 import type { Rule } from '../rule';
 
 export const duplicateCue: Rule = {
   checkFile(file, report) {
     const nextNumber = new Map<string, number>();
     for (const cue of file.repeatedCues) {
-      const { name, end, text } = cue.line;
+      const { name, end } = cue.line;
       const span = { start: end - name.length, end };
       let number = nextNumber.get(name) ?? 2;
       while (file.cues.has(`${name}_${number}`)) number++;
@@ -14,13 +14,12 @@ export const duplicateCue: Rule = {
       const renamed = `${name}_${number}`;
       const rename = lineFix(cue, `Rename to ${quote(renamed)}`, replacement(span, renamed));
       const first = file.cues.get(name)!;
-      const isRepeat = first.index === cue.index - 1 && first.line.text === text;
       report(
         findingAt(cue, span, {
           code: 'duplicate_cue',
           severity: 'error',
           message: `There is already a cue named ${quote(name)}, on line ${first.index + 1}.`,
-          fixes: isRepeat ? [deleteRepeatFix(cue), rename] : [rename],
+          fixes: [...deleteIfRepeat(cue, first), rename],
         }),
       );
     }

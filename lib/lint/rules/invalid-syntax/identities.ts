@@ -2,11 +2,8 @@ import { resolveImport, type Spot } from '@/lib/script';
 import { replacement } from '@/lib/text/edits';
 import { freeName } from '@/lib/text/words';
 import { across, type FileAnalysis } from '../../analysis/file';
-import { deleteRepeatFix, findingAt, lineFix, quote, refusalSeverity, type Fix } from '../../problem';
+import { deleteIfRepeat, findingAt, lineFix, quote, refusalSeverity, type Fix } from '../../problem';
 import type { ProjectContext, Report } from '../../rule';
-
-const deleteIfRepeat = (spot: Spot, first: Spot | undefined): Fix[] =>
-  first?.index === spot.index - 1 && first.line.text === spot.line.text ? [deleteRepeatFix(spot)] : [];
 
 export function checkImports(file: FileAnalysis, report: Report, { files }: ProjectContext): void {
   const byPath = new Map<string, Spot>();

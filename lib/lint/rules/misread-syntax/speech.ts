@@ -1,4 +1,4 @@
-import { isSentence, type AddonVersion, type Tag, type TreeNode } from '@/lib/script';
+import { isSentence, MUTATION_KEYWORDS, type AddonVersion, type Tag, type TreeNode } from '@/lib/script';
 import { insertion, replacement, shifted, sliceOf } from '@/lib/text/edits';
 import { keywordSlips } from '../../analysis/keyword-slips';
 import { ignoredGate, misplacedGate } from '../../analysis/markup';
@@ -7,7 +7,6 @@ import { isContinuation } from '../../analysis/tree-faults';
 import { lineFix, quote, switchVersionFix, type Fix } from '../../problem';
 import type { Warn } from './warn';
 
-const MUTATION_TAGS = ['do', 'do!', 'set', '$>', '$>>'];
 const MAY_BE_MUTATION = /\[[dsoeDS$>][^[\]]*[(=]/;
 
 function checkGate(node: TreeNode, warn: Warn, version: AddonVersion): void {
@@ -57,7 +56,7 @@ function checkGate(node: TreeNode, warn: Warn, version: AddonVersion): void {
 
 function checkMutationTag(node: TreeNode, tag: Tag, warn: Warn): void {
   const written = sliceOf(node.line.text, tag);
-  if (MUTATION_TAGS.includes(tag.name) || !MAY_BE_MUTATION.test(written)) return;
+  if (MUTATION_KEYWORDS.includes(tag.name) || !MAY_BE_MUTATION.test(written)) return;
   const slip = keywordSlips(written.slice(1, -1)).find((each) => !each.opensBlock && each.edit.end > 0);
   if (!slip || (slip.evidence === 'name-exists' && !written.includes('('))) return;
   warn(
