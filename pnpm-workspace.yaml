@@ -6,3 +6,5 @@ ignoredBuiltDependencies:
   - unrs-resolver
 # The web build names its assets after their folders, and many static servers hide pnpm's usual ".pnpm".
 nodeLinker: hoisted
+patchedDependencies:
+  expo-sqlite@57.0.7: patches/expo-sqlite@57.0.7.patch

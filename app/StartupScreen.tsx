@@ -1,10 +1,14 @@
+import { reloadAppAsync } from 'expo';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { layout, Screen } from '@/components/ui/Screen';
 import { usePalette } from '@/hooks/use-palette';
-import { startUp, useStartup } from '@/store/startup-store';
+import { useStartup } from '@/store/startup-store';
+
+/** On the web, expo-sqlite cannot open again in the page where it failed. */
+const restart = (): void => void reloadAppAsync();
 
 export function StartupScreen(): ReactElement {
   const startup = useStartup();
@@ -23,7 +27,7 @@ export function StartupScreen(): ReactElement {
       )}
       {startup.phase === 'failed' && (
         <EmptyState icon="error" tone="error" title="Cannot open your projects" advice={startup.message}>
-          <Button label="Try again" look="primary" onPress={startUp} />
+          <Button label="Try again" look="primary" onPress={restart} />
         </EmptyState>
       )}
     </Screen>

@@ -1,4 +1,5 @@
 import { App } from './support/app';
+import { faultyDisk } from './support/disk';
 import { expect, test } from './support/test';
 
 async function expectSceneIn(context, site, text) {
@@ -8,6 +9,15 @@ async function expectSceneIn(context, site, text) {
   await app.openFile('scene');
   await app.expectScript(text);
 }
+
+const drafts = (page) => page.evaluate(() => Object.values(localStorage).join());
+
+/** Gives the drafts as they stand before the database can answer. */
+const hide = (page) =>
+  page.evaluate(() => {
+    document.dispatchEvent(new Event('visibilitychange'));
+    return Object.values(localStorage).join();
+  });
 
 test('a page closed straight after a key loses nothing', async ({ app, context, page, site }) => {
   await app.write('Mira: Wai');
@@ -21,13 +31,9 @@ test('a page hidden straight after a key saves without waiting for a timer', asy
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 5000);
   await app.type('t');
-  const draftsOnHiding = await page.evaluate(() => {
-    document.dispatchEvent(new Event('visibilitychange'));
-    return Object.values(localStorage).join();
-  });
-  expect(draftsOnHiding).toContain('Mira: Wait');
+  expect(await hide(page)).toContain('Mira: Wait');
   // The draft is only removed once the database has the text.
-  await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).not.toContain('Mira: Wait');
+  await expect.poll(() => drafts(page)).not.toContain('Mira: Wait');
   await page.clock.resume();
   await page.reload();
   await app.row('scene').click();
@@ -54,21 +60,66 @@ test('when the database refuses a save, the editor says so, keeps the text and t
   site,
 }) => {
   await app.write('Old');
-  const [worker] = page.workers();
-  await worker.evaluate(() => {
-    const { prototype } = FileSystemSyncAccessHandle;
-    const { write } = prototype;
-    self.isFull = true;
-    prototype.write = function (...args) {
-      if (self.isFull) throw new DOMException('No space', 'QuotaExceededError');
-      return write.apply(this, args);
-    };
-  });
+  const disk = await faultyDisk(page);
+  await disk.failAfter(0);
   await app.type(' and new');
   await expect(app.text('Not saved')).toBeVisible();
   await app.expectScript('Old and new');
-  await worker.evaluate(() => void (self.isFull = false));
+  await disk.mend();
   await expect(app.text('Not saved')).toBeHidden();
   await page.close();
   await expectSceneIn(context, site, 'Old and new');
+});
+
+test('saving goes on after the disk fails at any step of a save', async ({ app, context, page, site }) => {
+  let text = '~ start\nMira: Steps';
+  await app.write(text);
+  const disk = await faultyDisk(page);
+  const isSaved = async () => !(await drafts(page)).includes('Mira:');
+  let step = 0;
+  for (let hasFailed = true; hasFailed; step++) {
+    await disk.failAfter(step);
+    await app.type(` ${step}`);
+    text += ` ${step}`;
+    await hide(page);
+    await expect.poll(async () => (await isSaved()) || app.text('Not saved').isVisible()).toBe(true);
+    hasFailed = await disk.hasFailed();
+    await disk.mend();
+    await hide(page);
+    await expect.poll(isSaved, `a save after a fault at step ${step}`).toBe(true);
+    await expect(app.text('Not saved')).toBeHidden();
+  }
+  expect(step).toBeGreaterThan(20);
+  await page.close();
+  await expectSceneIn(context, site, text);
+});
+
+test('a reload waits for the database that the last page still holds', async ({ app, page }) => {
+  await app.write('One');
+  await page.workers()[0].evaluate(() => {
+    setTimeout(() => {
+      for (const end = Date.now() + 1500; Date.now() < end;);
+    });
+  });
+  await page.reload();
+  await expect(app.row('scene')).toBeVisible();
+});
+
+test('storage that would not open says so, and opens whole on a second try', async ({ app, context, page, site }) => {
+  await app.write('One');
+  await page.goto(`${site}metadata.json`);
+  await expect(() =>
+    page.evaluate(async () => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      window.held = await (await folder.values().next()).value.createWritable();
+    }),
+  ).toPass();
+  const next = new App(await context.newPage());
+  await next.page.goto(site);
+  await expect(next.text('Cannot open your projects')).toBeVisible({ timeout: 30_000 });
+  await page.evaluate(() => window.held.abort());
+  await next.tap('Try again');
+  await next.row('scene').click();
+  await next.openFile('scene');
+  await next.expectScript('One');
 });

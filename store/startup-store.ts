@@ -15,7 +15,6 @@ type Startup = { phase: 'opening' | 'waiting' | 'ready' } | { phase: 'failed'; m
 export const useStartup = create<Startup>(() => ({ phase: 'opening' }));
 
 export async function startUp(): Promise<void> {
-  useStartup.setState({ phase: 'opening' });
   try {
     await claimDatabase(() => useStartup.setState({ phase: 'waiting' }));
     const [repository] = await Promise.all([
