@@ -26,6 +26,12 @@ describe('one problem, whose first fix mends it', () => {
     ['if a not in b\n\tA.', '1 invalid_syntax error', 'if not (a in b)\n\tA.'],
     ['if a&&b\n\tA.', '1 invalid_syntax error', 'if a && b\n\tA.'],
     ['if not(a)\n\tA.', '1 misread_syntax warning', 'if not (a)\n\tA.'],
+    ['if a["x"]["y"] > 1\n\tA.', '1 invalid_syntax error', 'if a["x"].get("y") > 1\n\tA.'],
+    ['Mira: {{a[0] [b[1][2]][3]}}', '1 invalid_syntax error', 'Mira: {{a[0].get(b[1].get(2)).get(3)}}'],
+    ['set a[0][1][2] = b[3][4] # c', '1 invalid_syntax error', 'set a[0].get(1).set(2, b[3].get(4)) # c'],
+    ['% [if a[0][1] /] A.', '1 invalid_syntax error', '% [if a[0].get(1) /] A.'],
+    ['- A. [do f(a[0][1])]', '1 invalid_syntax warning', '- A. [do f(a[0].get(1))]'],
+    ['do hud.show', '1 misread_syntax warning', 'do hud.show()'],
     ['do wait0.5)', '1 unbalanced_bracket error', 'do wait(0.5)'],
     ['if (a > 1 or b\n\tA.', '1 unbalanced_bracket error', 'if (a > 1) or b\n\tA.'],
     ['Mira: [#happy Hello.', '1 unbalanced_bracket error', 'Mira: [#happy] Hello.'],
@@ -63,8 +69,38 @@ test.each([
   'When ready\n\tpress the button.',
   '-One\n-Two\n-Three\n-Four\n-Five',
   'Mira: One plus one = two',
+  'do debug(f()[0][1], [[1]][0][0], a[0].b[1], "a[0][1]")',
+  '[ID:a]\n\tContinued.',
+  'do player.animation_finished',
+  '$> timers[0].timeout # wait',
+  'Mira: One[do Door.FadeCompleted] two.',
 ])('stays quiet on %j', (text) => {
   expect(lint(text)).toEqual([]);
+});
+
+describe('two indexes in a row', () => {
+  test('are sound in version 3', () => {
+    expect(lint('set a["x"]["y"] = b[0][1]', { version: 3 })).toEqual([]);
+  });
+
+  test.each(['do f(a[0][-1])', 'set a[0][1] += 1'])('%j gets no rewrite that would change its meaning', (text) => {
+    expect(lint(text).map(({ fixes }) => fixes.map((fix) => fix.addonVersion))).toEqual([[3]]);
+  });
+});
+
+test.each([
+  ['do GameState.bell', []],
+  ['do bell', []],
+  ['do GameState.locked', ['1 misread_syntax warning']],
+  ['do! GameState.bell', ['1 misread_syntax warning']],
+  ['$>> bell', ['1 misread_syntax warning']],
+  ['set bell', ['1 misread_syntax warning']],
+])('only a waiting mutation of a signal has an effect with no call: %j', (text, problems) => {
+  const members = [
+    { kind: 'signal', name: 'bell', type: '', params: [] },
+    { kind: 'property', name: 'locked', type: 'bool' },
+  ];
+  expect(brief(lint(text, { globals: [{ autoloadName: 'GameState', members }] }))).toEqual(problems);
 });
 
 test('a fault that the compiler never reads is only a warning', () => {
@@ -136,6 +172,7 @@ describe('Declare', () => {
     ['if is_night()\n\tA.', 'GameState', { kind: 'method', name: 'is_night', type: 'bool', params: [] }],
     ['if Quests.mood > 0.5\n\tA.', 'Quests', { kind: 'property', name: 'mood', type: 'float', params: [] }],
     ['using Quests\nset met = true', 'Quests', { kind: 'property', name: 'met', type: 'bool', params: [] }],
+    ['do Quests.fade_finished', 'Quests', { kind: 'signal', name: 'fade_finished', type: '', params: [] }],
     ['set seen["inn"] = 1', 'GameState', { kind: 'property', name: 'seen', type: 'Dictionary', params: [] }],
     [
       'do Audio.rang.emit("bell")',

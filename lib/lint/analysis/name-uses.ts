@@ -1,6 +1,7 @@
 import { CLOSER_OF, isCloser, type Code, type ExpressionToken } from '@/lib/script';
 import { freeName } from '@/lib/text/words';
 import type { DeclaredMember } from '../problem';
+import { isNamedLikeSignal } from './signals';
 
 type Tokens = readonly ExpressionToken[];
 
@@ -76,19 +77,21 @@ function guessValueType(code: Code, first: number, end: number): string {
 export function guessMember(code: Code, first: number, at: number): DeclaredMember {
   const { tokens } = code.expression;
   const { text: name, type } = tokens[at];
+  const isStatementUpTo = (end: number): boolean =>
+    code.role === 'mutation' && first === 0 && (tokens[end]?.type ?? 'comment') === 'comment';
   if (type === 'call') {
     const { args, end } = readCall(tokens, at);
-    const isStatement = code.role === 'mutation' && first === 0 && (tokens[end]?.type ?? 'comment') === 'comment';
     return {
       kind: 'method',
       name,
-      type: isStatement ? 'void' : guessValueType(code, first, end),
+      type: isStatementUpTo(end) ? 'void' : guessValueType(code, first, end),
       params: guessParams(args),
     };
   }
   if (isDot(tokens[at + 1]) && tokens[at + 2]?.type === 'call' && tokens[at + 2].text === 'emit') {
     return { kind: 'signal', name, type: '', params: guessParams(readCall(tokens, at + 2).args) };
   }
+  if (isStatementUpTo(at + 1) && isNamedLikeSignal(name)) return { kind: 'signal', name, type: '', params: [] };
   const indexed = tokens[at + 1]?.type === 'number' ? 'Array' : 'Dictionary';
   return { kind: 'property', name, type: type === 'index' ? indexed : guessValueType(code, first, at + 1), params: [] };
 }

@@ -25,10 +25,10 @@ function checkCueName(node: TreeNode, refuse: Refuse): void {
   );
 }
 
-function checkLoneId(node: TreeNode, refuse: Refuse): void {
+function checkLoneId(node: TreeNode, next: TreeNode | undefined, refuse: Refuse): void {
   const { line, above } = node;
-  const id = line.markup!.id!;
-  if (line.kind !== 'speech' || id.start !== line.head || id.end !== line.end) return;
+  const id = line.markup?.id;
+  if (!id || line.kind !== 'speech' || id.start !== line.head || id.end !== line.end || next?.parent === node) return;
   const canJoin = above?.index === node.index - 1 && above.line.kind === 'speech' && !above.line.markup?.id;
   const join = canJoin
     ? [
@@ -47,7 +47,7 @@ export function checkLines(section: SectionAnalysis, report: Report): void {
     report(findingAt(spot, span, { code: 'invalid_syntax', severity: refusalSeverity(!spot.ignored), message, fixes }));
 
   section.badCues.forEach((node) => checkCueName(node, refuse));
-  section.ids.forEach((node) => checkLoneId(node, refuse));
+  if (section.ids.length > 0) section.nodes.forEach((node, at, nodes) => checkLoneId(node, nodes[at + 1], refuse));
   section.directives.forEach((spot) => {
     const { line } = spot;
     if (line.kind !== 'using' || isIdentifier(line.name)) return;

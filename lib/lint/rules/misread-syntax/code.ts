@@ -1,8 +1,10 @@
 import { contentOf, readExpression, type Code, type TreeNode } from '@/lib/script';
 import { insertion, replacement } from '@/lib/text/edits';
 import { hasEffect, topLevelTokens } from '../../analysis/effects';
+import type { GameState } from '../../analysis/game-state';
 import { escapeEdit, KEEP_AS_TEXT } from '../../analysis/misreadings';
 import type { SectionAnalysis } from '../../analysis/section';
+import { waitsForSignal } from '../../analysis/signals';
 import { findingAt, lineFix, quote, type Fix } from '../../problem';
 import type { Report } from '../../rule';
 import type { Warn } from './warn';
@@ -27,7 +29,7 @@ function checkIdleMutation(node: TreeNode, code: Code, warn: Warn, report: Repor
     fixes.push(lineFix(node, 'Add "()"', insertion(code.start + last.end, '()')));
   if (!code.frame && /^(?:do|set) [a-z]+$/.test(contentOf(node.line)))
     fixes.push(lineFix(node, KEEP_AS_TEXT, escapeEdit(node.line)));
-  const message = 'This neither assigns a value nor calls anything, so it has no effect.';
+  const message = 'This assigns nothing, calls nothing and waits for no known signal, so it has no effect.';
   report(
     findingAt(node, code, { code: 'misread_syntax', severity: 'warning', message, fixes, yieldsTo: 'unknown_member' }),
   );
@@ -61,9 +63,10 @@ function checkLaterBranch(node: TreeNode, warn: Warn): void {
   }
 }
 
-export function checkCode(section: SectionAnalysis, warn: Warn, report: Report): void {
+export function checkCode(section: SectionAnalysis, warn: Warn, report: Report, state: GameState): void {
   section.soundCode.forEach(({ node, code }) => {
-    if (code.role === 'mutation' && !hasEffect(code.expression)) checkIdleMutation(node, code, warn, report);
+    const isIdle = code.role === 'mutation' && !hasEffect(code.expression);
+    if (isIdle && !waitsForSignal(node.line, code, state)) checkIdleMutation(node, code, warn, report);
     if (GLUED_OPERATOR.test(code.expression.source)) checkGluedOperators(node, code, warn);
   });
   section.unusual.forEach((node) => {

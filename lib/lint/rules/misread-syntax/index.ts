@@ -8,7 +8,7 @@ import type { Warn } from './warn';
 
 /** Code that the game takes for prose or ignores. It is an error only where it causes a compile error. */
 export const misreadSyntax: Rule = {
-  checkSection(section, report, { version }) {
+  checkSection(section, report, { version, state }) {
     for (const { node, misreading, refused } of section.misread.values()) {
       if (misreading.isProse && refused) continue;
       const fixes = [lineFix(node, misreading.title, misreading.edit)];
@@ -25,7 +25,7 @@ export const misreadSyntax: Rule = {
       if (!section.misread.has(spot.index))
         report(findingAt(spot, span, { code: 'misread_syntax', severity: 'warning', message, fixes }));
     };
-    checkCode(section, warn, report);
+    checkCode(section, warn, report, state);
     checkSpeech(section, warn, version);
     checkMenus(section, warn, version);
   },

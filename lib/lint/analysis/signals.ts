@@ -1,0 +1,30 @@
+import type { Code, Line } from '@/lib/script';
+import type { DeclaredMember } from '../problem';
+import { topLevelTokens } from './effects';
+import type { GameState } from './game-state';
+
+/** Godot names a signal for what has happened. These are the usual names that are not in the past tense. */
+const EVENT_WORD = /(?:^|_)(?:\w+[^e_]ed|timeout|ready|done|complete|frame|signal)(?:_|$)|^on_|._(?:end|finish)$/;
+const WAITING_KEYWORD = /(?:do|\$>) *$/;
+
+export const isNamedLikeSignal = (name: string): boolean =>
+  EVENT_WORD.test(name.replace(/(?<=[a-z])(?=[A-Z])/g, '_').toLowerCase());
+
+function declarationsOf(path: readonly string[], state: GameState): DeclaredMember[] {
+  const name = path[path.length - 1];
+  const owners = path.length === 1 ? state.ownersOf(name) : path.length === 2 ? [path[0]] : [];
+  return owners.flatMap((owner) => state.globals.get(owner)?.get(name) ?? []);
+}
+
+/** `do door.opened` calls nothing, and holds the dialogue until that signal is sent. */
+export function waitsForSignal(line: Line, code: Code, state: GameState): boolean {
+  const tokens = topLevelTokens(code.expression);
+  const isPath = tokens.every(({ type }, at) => type.endsWith('dot') === (at % 2 === 1));
+  if (!isPath || tokens[tokens.length - 1].type !== 'name') return false;
+  if (!WAITING_KEYWORD.test(line.text.slice(code.frame?.start ?? line.head, code.start))) return false;
+  const path = tokens.filter((_, at) => at % 2 === 0).map(({ text }) => text);
+  const declared = declarationsOf(path, state);
+  return declared.length > 0
+    ? declared.some(({ kind }) => kind === 'signal')
+    : isNamedLikeSignal(path[path.length - 1]);
+}
