@@ -8,12 +8,14 @@ export const NODE_MEMBERS: ReadonlySet<string> = new Set([
   ...engine.node.signals,
 ]);
 
+export const SINGLETONS: ReadonlySet<string> = new Set(engine.singletons);
+
 /** The names that dialogue can use with no declaration. */
 export const BUILT_IN_NAMES: ReadonlySet<string> = new Set([
   ...words('true false null self debugger locals PI TAU INF NAN'),
   ...words('str load roll_dice wait debug Load RollDice Wait Debug'),
   ...words('Vector2 Vector2i Vector3 Vector3i Vector4 Vector4i Quaternion Color Callable'),
-  ...engine.singletons,
+  ...SINGLETONS,
 ]);
 
 /** GDScript's own functions that writers reach for, and that dialogue lacks. */
@@ -35,10 +37,4 @@ export const CSHARP_KEYWORDS: ReadonlySet<string> = new Set([
   ...words('interface internal is lock long namespace new null object operator out override params private'),
   ...words('protected public readonly ref return sbyte sealed short sizeof stackalloc static string struct switch'),
   ...words('this throw true try typeof uint ulong unchecked unsafe ushort using virtual void volatile while'),
-]);
-
-/** Declaring one of these would override the engine's own, with the wrong signature. */
-export const NODE_CALLBACKS: ReadonlySet<string> = new Set([
-  ...words('_init _ready _process _physics_process _enter_tree _exit_tree _input _shortcut_input _unhandled_input'),
-  ...words('_unhandled_key_input _notification _get _set _get_property_list _to_string _validate_property script'),
 ]);

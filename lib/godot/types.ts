@@ -1,4 +1,6 @@
 import { words } from '@/lib/text/words';
+import engine from './engine-classes.json';
+import { SINGLETONS } from './names';
 
 /** A type that Godot knows, as each stub language writes it. */
 export interface GodotType {
@@ -16,12 +18,10 @@ type Row = [gdscript: string, csharp: string, gdscriptZero: string, csharpZero: 
 const STRUCTS = words(
   'Vector2 Vector2i Vector3 Vector3i Vector4 Vector4i Rect2 Rect2i Transform2D Transform3D Plane Quaternion Basis Projection Color Callable Signal',
 );
-const CLASSES = words(
-  'Node Node2D Node3D CanvasItem CanvasLayer Control Resource RefCounted PackedScene Texture Texture2D Image Font Script ' +
-    'Sprite2D Sprite3D AnimatedSprite2D AnimationPlayer Animation AudioStream AudioStreamPlayer Camera2D Camera3D ' +
-    'CharacterBody2D CharacterBody3D RigidBody2D RigidBody3D Area2D Area3D Marker2D Marker3D Label Button Timer Tween ' +
-    'SceneTree Window Viewport Theme Material Mesh Shader Curve Gradient Environment Range Container Panel Tree InputEvent',
-);
+/** C# respells acronyms and `Thread`, and makes singletons static, so those classes go by their base there. */
+const csharpClass = (name: string): string =>
+  /[A-Z]{2}|^Thread$/.test(name) || SINGLETONS.has(name) ? 'GodotObject' : `Godot.${name}`;
+
 const PACKED_ELEMENTS = {
   Byte: 'byte',
   Int32: 'int',
@@ -49,7 +49,7 @@ const ROWS: Row[] = [
   ['AABB', 'Aabb', 'AABB()', 'default'],
   ['RID', 'Rid', 'RID()', 'default'],
   ...STRUCTS.map((name): Row => [name, name.replace(/i$/, 'I'), `${name}()`, 'default']),
-  ...CLASSES.map((name): Row => [name, `Godot.${name}`, 'null', 'null']),
+  ...engine.classes.map((name): Row => [name, csharpClass(name), 'null', 'null']),
   ...Object.entries(PACKED_ELEMENTS).map(([name, element]): Row => [
     `Packed${name}Array`,
     `${element}[]`,
@@ -75,7 +75,7 @@ const BY_SPELLING = new Map([
 
 export const VARIANT = TYPES.get('Variant')!;
 
-export const isEngineType = (name: string): boolean => TYPES.has(name);
+export const isEngineType = (name: string): boolean => TYPES.has(name) || engine.editorClasses.includes(name);
 
 /** Undefined for a type that Godot would not know, such as one of the game's own classes. */
 export function findType(written: string): GodotType | undefined {

@@ -1,4 +1,5 @@
-import { BUILT_IN_NAMES, CSHARP_KEYWORDS, GDSCRIPT_KEYWORDS, NODE_MEMBERS, NODE_CALLBACKS } from '@/lib/godot/names';
+import { BUILT_IN_NAMES, CSHARP_KEYWORDS, GDSCRIPT_KEYWORDS } from '@/lib/godot/names';
+import { RESERVED_BY_NODE } from '@/lib/godot/reserved';
 import { isEngineType } from '@/lib/godot/types';
 import { isIdentifier } from '@/lib/script';
 import type { Param } from './records';
@@ -44,14 +45,13 @@ function checkIdentifier(name: string): Complaint {
 export function checkAutoloadName(name: string, others: readonly string[], members: readonly string[] = []): Complaint {
   if (CSHARP_KEYWORDS.has(name)) return `"${name}" is a keyword.`;
   if (BUILT_IN_NAMES.has(name) || name === 'Godot') return `"${name}" is already a name in Godot.`;
-  if (NODE_MEMBERS.has(name)) return `Every Node already has "${name}".`;
+  if (RESERVED_BY_NODE.has(name)) return `Every Node already has "${name}".`;
   if (others.some((other) => fileNameKey(other) === fileNameKey(name))) return 'A global already has this name.';
   return members.includes(name) ? 'One of its members has this name.' : checkIdentifier(name);
 }
 
 export function checkMemberName(name: string, others: readonly string[], autoloadName: string): Complaint {
-  if (NODE_MEMBERS.has(name) || NODE_CALLBACKS.has(name))
-    return `Every Node already has "${name}". Choose another name.`;
+  if (RESERVED_BY_NODE.has(name)) return `Every Node already has "${name}". Choose another name.`;
   if (name === autoloadName) return 'A member cannot share the name of its global.';
   return others.includes(name) ? 'This global already has a member with this name.' : checkIdentifier(name);
 }
