@@ -63,6 +63,7 @@ const PIECES = [
     ' ',
   ],
   ...['\t', '\u00a0', 'フェリー', '😀', 'é'],
+  ...['items[0]', '[1]', 'door.opened', '%', '|', '&'],
 ];
 
 const indent = fc.constantFrom('', '', '', '\t', '\t', '\t\t', '\t\t\t', '  ', '    ', ' ');

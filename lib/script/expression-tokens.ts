@@ -51,7 +51,7 @@ const SPACED_OPERATORS = new Map<string, TokenType>([
   ...typed('comparison', 'in'),
 ]);
 
-const LITERAL_OR_SYMBOL = /(-?\d+(?:\.\d+)?)|(&?"[^"]*"|&?'[^']*')|(#[^]*)|[=<>!+\-*/]=|\?\.|&&|\|\||[^]/y;
+const LITERAL_OR_SYMBOL = /(-?\d+(?:\.\d+)?)|(&?"[^"]*"|&?'[^']*')|(#[^]*)|[=<>!+\-*/]=|\?\.|&[&"'“”„«»‘’]|\|\||[^]/y;
 
 function spacedOperator(text: string, next: string | undefined): TokenType | undefined {
   return next === ' ' || (next === undefined && text !== 'in') ? SPACED_OPERATORS.get(text) : undefined;

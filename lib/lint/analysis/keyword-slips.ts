@@ -3,6 +3,7 @@ import { insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { hasEffect, topLevelTokens } from './effects';
 import type { Evidence } from './misreadings';
 import { isSubsequence } from './nearest';
+import { isNamedLikeSignal, namePath } from './signals';
 
 /** Text that would be code if its keyword were spelt right. Offsets count from the start of that text. */
 export interface KeywordSlip {
@@ -19,8 +20,8 @@ const BLOCK_KEYWORDS = ['else', 'elif', 'else if', 'if', 'when', 'while', 'match
 const KEYWORDS = [...BLOCK_KEYWORDS, ...MUTATION_KEYWORDS];
 const MAX_LENGTH = 500;
 const FIRST_WORD = /^(?:else if|[a-z$>!]+)/i;
-/** A mutation holds "(" or "=", and a block keyword less one letter still starts with one of these. */
-const MAY_BE_CODE = /[(=]|^[ifelwhma]/i;
+/** A mutation holds "(", "=" or a name in parts, and a block keyword less one letter still starts with one of these. */
+const MAY_BE_CODE = /[(=]|\w[._]\w|^[ifelwhma]/i;
 /** Keeps "Hello(sigh)" from being taken for a call. */
 const WRITTEN_LIKE_ACTION = /[=_."]|\(.*\(|^[a-z]\w*\([^a-z]/;
 const LOOKS_LIKE_CODE = /\w_\w|[=<>]|\w[([]|\w\.\w/;
@@ -37,10 +38,12 @@ function soundExpression(source: string, isCondition: boolean): Expression | nul
   return expression.fault ? null : expression;
 }
 
-/** An assignment or a call that starts with a plain name. */
+/** An assignment, a call or a wait for a signal, that starts with a plain name. */
 function isAction(source: string): boolean {
   const expression = /^[A-Za-z_]/.test(source) && soundExpression(source, false);
-  if (!expression || !hasEffect(expression)) return false;
+  if (!expression) return false;
+  if (!hasEffect(expression))
+    return LOOKS_LIKE_CODE.test(source) && isNamedLikeSignal(namePath(expression)?.at(-1) ?? '');
   const tokens = topLevelTokens(expression);
   const assignment = tokens.findIndex((token) => token.type === 'assignment');
   const subject = assignment < 0 ? tokens : tokens.slice(0, assignment);

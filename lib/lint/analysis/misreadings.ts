@@ -10,6 +10,7 @@ export type Evidence =
   | 'no-body'
   | 'after-branch'
   | 'in-match'
+  | 'in-group'
   | 'in-menu'
   | 'after-menu'
   | 'rare-dash'
@@ -39,14 +40,16 @@ export interface Misreading {
 
 const NONE: readonly Misreading[] = [];
 const UNFINISHED = /^(?:=><?|~|-|do!?|set|\$>>?|if|while|match|when)$/;
+const BEGUN = /^(?:=|\$|d|se?)$/;
+const GLUED_MARKER = /^(?:%[\d.]*(?=[^\s\d.%])|\|(?=[^\s|]))/;
 const CUE = /^[~～〜∼˜]\s*([^\s~]+)$/;
 const LEADING_ARROW = /^(=>|＝＞|->|–>|—>|==>|= >|→|⇒|=(?=<)|[=>](?=<? ))(<?)\s*(\S+)$/;
 const TRAILING_ARROW = /(?: (?:=>|->|= >|→|[=>](?=<? ))|=>)(<?) ?([^\s=<>]{1,64})$/;
 const DASH = /^([-–—−‐])\s*(?=[^\s\->])/;
 const SPEAKER_WITHOUT_SPACE = /^([^:：[{]{1,40})(?::[\u00a0\u3000]?|：)(?=[^\s/])/;
 const CODE_MARK = /[_=()[\]{}<>"]/;
-const PLAIN_SENTENCE = /^[^-–—−‐~～〜∼˜=＝>→⇒$:：]*[.?!…。]$/;
-const ODD_SPEAKER = /^[-–—−‐\u00a0\u3000]|[=(]/;
+const PLAIN_SENTENCE = /^[^-–—−‐~～〜∼˜=＝>→⇒$%:：]*[.?!…。]$/;
+const ODD_SPEAKER = /^[-–—−‐%|\u00a0\u3000]|[=(]/;
 const ODD_INDENT = /^[\u00a0\u3000]+/;
 
 const spokenAloud = (line: Line): string => `The game will speak ${quote(contentOf(line))} aloud.`;
@@ -69,9 +72,11 @@ const completed = (text: string): string => (text.endsWith(' ') ? `${text}x` : t
 
 function unfinished(line: Line, content: string): Misreading {
   const meant = completed(`${line.text.slice(0, line.end)} `);
-  // No escape exists for "$>".
+  // No escape exists for "$>", or for part of a keyword.
   const [title, edit] =
-    content[0] === '$' ? ['Comment it out', insertion(line.head, '# ')] : [KEEP_AS_TEXT, escapeEdit(line)];
+    content[0] === '$' || BEGUN.test(content)
+      ? ['Comment it out', insertion(line.head, '# ')]
+      : [KEEP_AS_TEXT, escapeEdit(line)];
   return guess(line, 'This line looks unfinished.', title, edit, { meant });
 }
 
@@ -140,6 +145,20 @@ function* responseGuesses(line: Line, content: string): Generator<Misreading> {
   }
 }
 
+/** A `%` or `|` with no space after it. */
+function gluedMarkerGuess(line: Line, content: string): Misreading | null {
+  const marker = line.isRandom ? undefined : GLUED_MARKER.exec(content)?.[0];
+  if (!marker) return null;
+  const rest = content.slice(marker.length);
+  const isSure = /^(?:=>|\[if )/.test(rest) || (line.speaker !== '' && /^[\p{Lu}\p{Lo}{]/u.test(rest));
+  if (!isSure && marker === '|') return null;
+  const edit = insertion(line.head + marker.length, ' ');
+  return guess(line, `${quote(marker)} needs a space after it.`, 'Add the space', edit, {
+    evidence: isSure ? 'none' : 'in-group',
+    meant: applyEdits(line.text, [edit]),
+  });
+}
+
 function speakerGuess(line: Line, content: string): Misreading | null {
   const match = SPEAKER_WITHOUT_SPACE.exec(content);
   if (!match) return null;
@@ -167,7 +186,7 @@ function oddIndentGuess(line: Line, content: string, version: AddonVersion): Mis
 function speechGuesses(line: Line, version: AddonVersion): readonly Misreading[] {
   const content = contentOf(line);
   if (content[0] === '\\' || line.isSimultaneous) return NONE;
-  if (UNFINISHED.test(content)) return [unfinished(line, content)];
+  if (UNFINISHED.test(content) || BEGUN.test(content)) return [unfinished(line, content)];
   const keywords = keywordSlips(content).map(({ advice, title, edit, evidence, name, opensBlock }) => {
     const inLine = { ...edit, start: edit.start + line.head, end: edit.end + line.head };
     const meant = opensBlock ? completed(applyEdits(line.text.slice(0, line.end), [inLine])) : undefined;
@@ -175,6 +194,7 @@ function speechGuesses(line: Line, version: AddonVersion): readonly Misreading[]
   });
   return [
     oddIndentGuess(line, content, version),
+    gluedMarkerGuess(line, content),
     leadingArrowGuess(line, content),
     ...keywords,
     ...responseGuesses(line, content),

@@ -74,6 +74,8 @@ function isEvident(evidence: Evidence, node: TreeNode, next: TreeNode | undefine
       return inMatch;
     case 'after-branch':
       return hasBody && (inMatch || isMeantAs(node.previous, /^(?:if|elif|else if) /));
+    case 'in-group':
+      return node.previous?.line.isRandom === true || (next?.previous === node && next.line.isRandom);
     case 'after-menu':
       return afterMenu;
     case 'in-menu':

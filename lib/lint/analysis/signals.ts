@@ -1,4 +1,4 @@
-import type { Code, Line } from '@/lib/script';
+import type { Code, Expression, Line } from '@/lib/script';
 import type { DeclaredMember } from '../problem';
 import { topLevelTokens } from './effects';
 import type { GameState } from './game-state';
@@ -10,6 +10,14 @@ const WAITING_KEYWORD = /(?:do|\$>) *$/;
 export const isNamedLikeSignal = (name: string): boolean =>
   EVENT_WORD.test(name.replace(/(?<=[a-z])(?=[A-Z])/g, '_').toLowerCase());
 
+/** The names of `a.b.c`, or null for any other expression. */
+export function namePath(expression: Expression): string[] | null {
+  const tokens = topLevelTokens(expression);
+  const isPath = tokens.every(({ type }, at) => type.endsWith('dot') === (at % 2 === 1));
+  if (!isPath || tokens[tokens.length - 1].type !== 'name') return null;
+  return tokens.filter((_, at) => at % 2 === 0).map(({ text }) => text);
+}
+
 function declarationsOf(path: readonly string[], state: GameState): DeclaredMember[] {
   const name = path[path.length - 1];
   const owners = path.length === 1 ? state.ownersOf(name) : path.length === 2 ? [path[0]] : [];
@@ -18,11 +26,8 @@ function declarationsOf(path: readonly string[], state: GameState): DeclaredMemb
 
 /** `do door.opened` calls nothing, and holds the dialogue until that signal is sent. */
 export function waitsForSignal(line: Line, code: Code, state: GameState): boolean {
-  const tokens = topLevelTokens(code.expression);
-  const isPath = tokens.every(({ type }, at) => type.endsWith('dot') === (at % 2 === 1));
-  if (!isPath || tokens[tokens.length - 1].type !== 'name') return false;
-  if (!WAITING_KEYWORD.test(line.text.slice(code.frame?.start ?? line.head, code.start))) return false;
-  const path = tokens.filter((_, at) => at % 2 === 0).map(({ text }) => text);
+  const path = namePath(code.expression);
+  if (!path || !WAITING_KEYWORD.test(line.text.slice(code.frame?.start ?? line.head, code.start))) return false;
   const declared = declarationsOf(path, state);
   return declared.length > 0
     ? declared.some(({ kind }) => kind === 'signal')

@@ -1,4 +1,4 @@
-import { readLine, type AddonVersion, type Line, type TreeNode } from '@/lib/script';
+import { isSpoken, readLine, type AddonVersion, type Line, type TreeNode } from '@/lib/script';
 import { applyEdits, replacement } from '@/lib/text/edits';
 import { isIndentFault, type TreeFault } from './tree-faults';
 
@@ -41,7 +41,10 @@ function* ownShifts(drafts: readonly Draft[], site: FaultSite): Generator<TreeRe
   if (isIndentFault(fault)) {
     const withBlock = endOfRun(drafts, position, node.depth);
     const least = Math.max(1, node.depth - (node.above ? node.above.depth + 1 : 0));
-    for (const to of [withBlock, alone, withBody]) for (const by of [0, 1, 2]) yield shift(position, to, -least - by);
+    // Speech follows speech, and a response a response, far more often than it stands under one.
+    const isLikelySibling = fault === 'too-deep' && isSpoken(node.line) && node.above?.line.kind === node.line.kind;
+    const further = isLikelySibling ? [1, 0, 2] : [0, 1, 2];
+    for (const to of [withBlock, alone, withBody]) for (const by of further) yield shift(position, to, -least - by);
     return;
   }
   if (alone < drafts.length && fault === 'early-jump') {
