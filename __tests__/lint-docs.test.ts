@@ -5,10 +5,13 @@ import { afterFirstFix, GLOBALS, lint } from './support/lint';
 const sections = readFileSync(join(__dirname, '../docs/lint.md'), 'utf8')
   .split(/^## /m)
   .filter((section) => section.startsWith('`'))
-  .map((section) => [
-    section.split('`')[1],
-    ...[...section.matchAll(/```dialogue\n([^`]*)```/g)].map((block) => block[1]),
-  ]);
+  .flatMap((section) =>
+    [...section.matchAll(/```dialogue\n([^`]*)```[^]*?```dialogue\n([^`]*)```/g)].map(([, example, fixed]) => [
+      section.split('`')[1],
+      example,
+      fixed,
+    ]),
+  );
 
 test('the reference covers all nine codes', () => {
   expect(new Set(sections.map(([code]) => code)).size).toBe(9);

@@ -66,6 +66,20 @@ test('lint after edits equals lint from scratch', () => {
   );
 });
 
+test('a line gets the same problems at the top level as inside a block', () => {
+  const problemsOf = (text, version, indent) =>
+    lint(text, options(version)).map(({ code, severity, column }) => [code, severity, column - indent]);
+  const anyStatement = anyLine.map((line) => line.trim()).filter((line) => !/import|^using /.test(line));
+  fc.assert(
+    fc.property(anyStatement, anyVersion, (line, version) => {
+      expect(problemsOf(`~ start\nwhile true\n\t=>< start\n\t${line}`, version, 1)).toEqual(
+        problemsOf(`~ start\nwhile true\n\tA.\n=>< start\n${line}`, version, 0),
+      );
+    }),
+    SEEDED,
+  );
+});
+
 test('a fix removes its problem', () => {
   fc.assert(
     fc.property(slipped, (text) => {

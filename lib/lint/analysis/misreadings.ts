@@ -49,6 +49,8 @@ const DASH = /^([-–—−‐])\s*(?=[^\s\->])/;
 const SPEAKER_WITHOUT_SPACE = /^([^:：[{]{1,40})(?::[\u00a0\u3000]?|：)(?=[^\s/])/;
 const CODE_MARK = /[_=()[\]{}<>"]/;
 const PLAIN_SENTENCE = /^[^-–—−‐~～〜∼˜=＝>→⇒$%:：]*[.?!…。]$/;
+/** Three words, the first with a capital, start no kind of code unless the second is an operator. */
+const SENTENCE_START = /^\t*[A-Z][a-z]*,? (?!(?:and|or|in|not|if) )[A-Za-z]+ (?!(?:and|or|in) )[A-Za-z][^=>→:：]*$/;
 const ODD_SPEAKER = /^[-–—−‐%|\u00a0\u3000]|[=(]/;
 const ODD_INDENT = /^[\u00a0\u3000]+/;
 
@@ -106,7 +108,7 @@ function leadingArrowGuess(line: Line, content: string): Misreading | null {
 }
 
 function trailingArrowGuess(line: Line): Misreading | null {
-  const from = Math.max(line.body - 1, line.end - 80);
+  const from = Math.max(0, line.body - 1, line.end - 80);
   const tail = line.text.slice(from, line.end);
   const lastWord = / =><?$/.exec(tail);
   if (lastWord) {
@@ -229,7 +231,7 @@ export function guessMisreadings(line: Line, version: AddonVersion): readonly Mi
   if (line.kind === 'speech') {
     const isOrdinary =
       line.speaker === ''
-        ? line.start === line.depth && PLAIN_SENTENCE.test(line.text)
+        ? line.start === line.depth && (PLAIN_SENTENCE.test(line.text) || SENTENCE_START.test(line.text))
         : !ODD_SPEAKER.test(line.speaker);
     if (!isOrdinary) return speechGuesses(line, version);
   } else if (line.kind !== 'response') {
@@ -239,7 +241,10 @@ export function guessMisreadings(line: Line, version: AddonVersion): readonly Mi
     return prose ? [prose] : NONE;
   }
   const mayHoldArrow =
-    !line.jump && (line.kind === 'response' ? /[=>→]/.test(line.text) : !line.isPlain && line.text.includes('>'));
+    !line.jump &&
+    (line.kind === 'response'
+      ? /[=>→]/.test(line.text)
+      : !line.isPlain && (line.text.includes('>') || line.text.includes('→')));
   const arrow = mayHoldArrow && trailingArrowGuess(line);
   return arrow ? [arrow] : NONE;
 }
