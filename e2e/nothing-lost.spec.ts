@@ -2,12 +2,16 @@ import { App } from './support/app';
 import { faultyDisk } from './support/disk';
 import { expect, test } from './support/test';
 
-async function expectSceneIn(context, site, text) {
-  const app = new App(await context.newPage());
-  await app.page.goto(site);
+async function expectScene(app, text) {
   await app.row('scene').click();
   await app.openFile('scene');
   await app.expectScript(text);
+}
+
+async function expectSceneIn(context, site, text) {
+  const app = new App(await context.newPage());
+  await app.page.goto(site);
+  await expectScene(app, text);
 }
 
 const drafts = (page) => page.evaluate(() => Object.values(localStorage).join());
@@ -36,9 +40,7 @@ test('a page hidden straight after a key saves without waiting for a timer', asy
   await expect.poll(() => drafts(page)).not.toContain('Mira: Wait');
   await page.clock.resume();
   await page.reload();
-  await app.row('scene').click();
-  await app.openFile('scene');
-  await app.expectScript('Mira: Wait');
+  await expectScene(app, 'Mira: Wait');
 });
 
 test('a second tab says why it waits, and takes over when the first closes', async ({ app, context, page, site }) => {
@@ -48,9 +50,7 @@ test('a second tab says why it waits, and takes over when the first closes', asy
   await expect(second.text('Open in another tab')).toBeVisible();
   await app.type(', two');
   await page.close();
-  await second.row('scene').click();
-  await second.openFile('scene');
-  await second.expectScript('One, two');
+  await expectScene(second, 'One, two');
 });
 
 test('when the database refuses a save, the editor says so, keeps the text and tries again', async ({
@@ -119,7 +119,5 @@ test('storage that would not open says so, and opens whole on a second try', asy
   await expect(next.text('Cannot open your projects')).toBeVisible({ timeout: 30_000 });
   await page.evaluate(() => window.held.abort());
   await next.tap('Try again');
-  await next.row('scene').click();
-  await next.openFile('scene');
-  await next.expectScript('One');
+  await expectScene(next, 'One');
 });

@@ -1,5 +1,5 @@
 import type { DeclaredGlobal, DeclaredMember } from '@/lib/lint';
-import { END_TARGETS, identifierEnd, readLine, type AddonVersion, type Code, type Line } from '@/lib/script';
+import { END_TARGETS, identifierEnd, isDot, readLine, type AddonVersion, type Code, type Line } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 import { lineAround, writeOver, type Change, type Selection } from './change';
 import type { Outline } from './outline';
@@ -66,7 +66,7 @@ function nameCompletions(
   const isAfterValue = ['name', 'number', 'string', ')', ']', '}'].includes(before);
   if (isAfterValue || (typed === '' && /^\s*['"]/.test(text.slice(range.end, range.end + 2)))) return [];
 
-  const isAfterDot = before === 'dot' || before === 'optional-dot';
+  const isAfterDot = isDot(tokens[at - 1]);
   const owner = isAfterDot && tokens[at - 3]?.type !== 'dot' ? tokens[at - 2]?.text : undefined;
   const isCalled = /[(.]/.test(text[range.end] ?? '');
   const members = globals

@@ -96,3 +96,6 @@ export function tokenise(source: string): ExpressionToken[] {
 export const CLOSER_OF: Partial<Record<TokenType, string>> = { call: ')', '(': ')', index: ']', '[': ']', '{': '}' };
 
 export const isCloser = (type: TokenType): boolean => type === ')' || type === ']' || type === '}';
+
+export const isDot = (token: ExpressionToken | undefined): boolean =>
+  token?.type === 'dot' || token?.type === 'optional-dot';

@@ -1,4 +1,4 @@
-import { CLOSER_OF, isCloser, type Code, type ExpressionToken } from '@/lib/script';
+import { CLOSER_OF, isCloser, isDot, type Code, type ExpressionToken } from '@/lib/script';
 import { freeName } from '@/lib/text/words';
 import type { DeclaredMember } from '../problem';
 import { isNamedLikeSignal } from './signals';
@@ -7,9 +7,6 @@ type Tokens = readonly ExpressionToken[];
 
 export const isName = (token: ExpressionToken | undefined): token is ExpressionToken =>
   token !== undefined && (token.type === 'name' || token.type === 'call' || token.type === 'index');
-
-export const isDot = (token: ExpressionToken | undefined): boolean =>
-  token?.type === 'dot' || token?.type === 'optional-dot';
 
 /** The positions of the names that the game looks up: not those after a dot, nor the keys of `{key = value}`. */
 export function leadingNames(tokens: Tokens): number[] {

@@ -1,4 +1,4 @@
-import type { Code, Expression, Line } from '@/lib/script';
+import { isDot, type Code, type Expression, type Line } from '@/lib/script';
 import type { DeclaredMember } from '../problem';
 import { topLevelTokens } from './effects';
 import type { GameState } from './game-state';
@@ -13,7 +13,7 @@ export const isNamedLikeSignal = (name: string): boolean =>
 /** The names of `a.b.c`, or null for any other expression. */
 export function namePath(expression: Expression): string[] | null {
   const tokens = topLevelTokens(expression);
-  const isPath = tokens.every(({ type }, at) => type.endsWith('dot') === (at % 2 === 1));
+  const isPath = tokens.every((token, at) => isDot(token) === (at % 2 === 1));
   if (!isPath || tokens[tokens.length - 1].type !== 'name') return null;
   return tokens.filter((_, at) => at % 2 === 0).map(({ text }) => text);
 }

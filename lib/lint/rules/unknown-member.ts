@@ -1,8 +1,8 @@
 import { BUILT_IN_NAMES, GDSCRIPT_FUNCTIONS, GDSCRIPT_KEYWORDS, NODE_MEMBERS } from '@/lib/godot/names';
-import { isIdentifier, type Code, type ExpressionToken, type Spot } from '@/lib/script';
+import { isDot, isIdentifier, type Code, type ExpressionToken, type Spot } from '@/lib/script';
 import { insertion, replacement, shifted, type Span, type TextEdit } from '@/lib/text/edits';
 import { countOf } from '@/lib/text/words';
-import { guessMember, isDot, isName, leadingNames, readCall } from '../analysis/name-uses';
+import { guessMember, isName, leadingNames, readCall } from '../analysis/name-uses';
 import { didYouMean, findingAt, lineFix, quote, type DeclaredMember, type Fix } from '../problem';
 import type { Rule, SectionContext } from '../rule';
 
