@@ -18,10 +18,6 @@ type Row = [gdscript: string, csharp: string, gdscriptZero: string, csharpZero: 
 const STRUCTS = words(
   'Vector2 Vector2i Vector3 Vector3i Vector4 Vector4i Rect2 Rect2i Transform2D Transform3D Plane Quaternion Basis Projection Color Callable Signal',
 );
-/** C# respells acronyms and `Thread`, and makes singletons static, so those classes go by their base there. */
-const csharpClass = (name: string): string =>
-  /[A-Z]{2}|^Thread$/.test(name) || SINGLETONS.has(name) ? 'GodotObject' : `Godot.${name}`;
-
 const PACKED_ELEMENTS = {
   Byte: 'byte',
   Int32: 'int',
@@ -49,7 +45,6 @@ const ROWS: Row[] = [
   ['AABB', 'Aabb', 'AABB()', 'default'],
   ['RID', 'Rid', 'RID()', 'default'],
   ...STRUCTS.map((name): Row => [name, name.replace(/i$/, 'I'), `${name}()`, 'default']),
-  ...engine.classes.map((name): Row => [name, csharpClass(name), 'null', 'null']),
   ...Object.entries(PACKED_ELEMENTS).map(([name, element]): Row => [
     `Packed${name}Array`,
     `${element}[]`,
@@ -58,12 +53,15 @@ const ROWS: Row[] = [
   ]),
 ];
 
-const TYPES = new Map(
-  ROWS.map(([gdscript, csharp, gdscriptZero, csharpZero]): [string, GodotType] => [
-    gdscript,
-    { gdscript, csharp, base: gdscript, elements: [], zero: { gdscript: gdscriptZero, csharp: csharpZero } },
-  ]),
-);
+const typeOf = ([gdscript, csharp, gdscriptZero, csharpZero]: Row): GodotType => ({
+  gdscript,
+  csharp,
+  base: gdscript,
+  elements: [],
+  zero: { gdscript: gdscriptZero, csharp: csharpZero },
+});
+
+const TYPES = new Map(ROWS.map((row) => [row[0], typeOf(row)]));
 
 /** Writers also type `string`, `Int` or C#'s names. */
 const BY_SPELLING = new Map([
@@ -75,12 +73,22 @@ const BY_SPELLING = new Map([
 
 export const VARIANT = TYPES.get('Variant')!;
 
-export const isEngineType = (name: string): boolean => TYPES.has(name) || engine.editorClasses.includes(name);
+export const isEngineType = (name: string): boolean =>
+  TYPES.has(name) || engine.classes.includes(name) || engine.editorClasses.includes(name);
+
+/** There are nearly a thousand classes, so they are looked up when asked for and not tabled at start-up. */
+function findClass(spelling: string): GodotType | undefined {
+  const name = engine.classes.find((each) => each.toLowerCase() === spelling);
+  if (!name) return undefined;
+  // C# respells acronyms and `Thread`, and makes singletons static, so those classes go by their base there.
+  const csharp = /[A-Z]{2}|^Thread$/.test(name) || SINGLETONS.has(name) ? 'GodotObject' : `Godot.${name}`;
+  return typeOf([name, csharp, 'null', 'null']);
+}
 
 /** Undefined for a type that Godot would not know, such as one of the game's own classes. */
 export function findType(written: string): GodotType | undefined {
   const [, name, inner] = /^(\w+)(?:\[([^[\]]*)\])?$/.exec(written.trim()) ?? [];
-  const type = name ? BY_SPELLING.get(name.toLowerCase()) : undefined;
+  const type = name ? (BY_SPELLING.get(name.toLowerCase()) ?? findClass(name.toLowerCase())) : undefined;
   if (!type || inner === undefined) return type;
   const names = inner.split(',');
   const elements = names.flatMap((element) => findType(element) ?? []);
