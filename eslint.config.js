@@ -1,7 +1,21 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const PURE = ['script', 'lint', 'editing', 'play', 'stub', 'text', 'godot', 'model'];
+const PURE = [
+  'script',
+  'project',
+  'game',
+  'slips',
+  'lint',
+  'problems',
+  'refactor',
+  'editing',
+  'play',
+  'stub',
+  'text',
+  'godot',
+  'model',
+];
 
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-phones', 'test-results', '.expo', 'android', 'ios', 'lib/storage/migrations'] },

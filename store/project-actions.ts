@@ -49,11 +49,20 @@ export const saveCharacter = ({ id = services.newId(), ...character }: Draft<Cha
 
 export const deleteCharacter = (id: string): Promise<void> => changeProject((tables) => tables.characters.delete(id));
 
-export const saveGlobal = ({ id, ...global }: Draft<StateGlobal, 'projectId' | 'syncedHash'>): Promise<void> =>
+export const saveGlobal = ({
+  id,
+  ...global
+}: Draft<StateGlobal, 'projectId' | 'shortcut' | 'syncedHash'>): Promise<void> =>
   changeProject((tables, project) =>
     id
       ? tables.globals.update(id, global)
-      : tables.globals.save({ ...global, id: services.newId(), projectId: project.id, syncedHash: null }),
+      : tables.globals.save({
+          ...global,
+          id: services.newId(),
+          projectId: project.id,
+          shortcut: false,
+          syncedHash: null,
+        }),
   );
 
 export const deleteGlobal = (id: string): Promise<void> => changeProject((tables) => tables.globals.delete(id));
@@ -80,7 +89,14 @@ export async function declare({ autoloadName, member }: Declaration): Promise<vo
     const globalId = existing?.id ?? services.newId();
     const language = useSettings.getState().defaultLanguage;
     if (!existing)
-      await tables.globals.save({ id: globalId, projectId: project.id, autoloadName, language, syncedHash: null });
+      await tables.globals.save({
+        id: globalId,
+        projectId: project.id,
+        autoloadName,
+        language,
+        shortcut: false,
+        syncedHash: null,
+      });
     if (member)
       await tables.members.save({
         ...member,

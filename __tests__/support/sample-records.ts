@@ -20,12 +20,20 @@ export const file = {
   lineCount: 302,
   errorCount: 1,
   warningCount: 2,
+  cursor: 0,
   updatedAt: 1_800_000_000_200,
 };
 
 export const character = { id: 'c', projectId: 'p', name: 'Mira', colorHex: '#1CA9E0', note: 'Keeps\nthe inn' };
 
-export const stateGlobal = { id: 'g', projectId: 'p', autoloadName: 'GameState', language: 'csharp', syncedHash: null };
+export const stateGlobal = {
+  id: 'g',
+  projectId: 'p',
+  autoloadName: 'GameState',
+  language: 'csharp',
+  shortcut: false,
+  syncedHash: null,
+};
 
 export const member = {
   id: 'm',

@@ -33,6 +33,8 @@ export interface FileSummary {
   lineCount: number;
   errorCount: number;
   warningCount: number;
+  /** Where the Editor was left, as an offset into the text. */
+  cursor: number;
   updatedAt: number;
 }
 
@@ -48,11 +50,16 @@ export interface Character {
   note: string;
 }
 
+/** The `autoloadName` of the group that holds the names which the running scene supplies. It has no stub. */
+export const SCENE_GROUP = '';
+
 export interface StateGlobal {
   id: string;
   projectId: string;
   autoloadName: string;
   language: StubLanguage;
+  /** Listed in the game's State Autoload Shortcuts, so that its members need no `using`. */
+  shortcut: boolean;
   /** Of the stub last written to the linked folder. */
   syncedHash: string | null;
 }
@@ -60,6 +67,8 @@ export interface StateGlobal {
 export interface Param {
   name: string;
   type: string;
+  /** Makes the parameter optional. */
+  defaultValue?: string;
 }
 
 export interface StateMember {
@@ -75,6 +84,27 @@ export interface StateMember {
 
 export interface GlobalWithMembers extends StateGlobal {
   members: StateMember[];
+}
+
+/** What was learnt from a game's own files. Its id is its project's. */
+export interface StoredGame {
+  id: string;
+  readAt: number;
+  /** A `Game`, as JSON. */
+  learnt: string;
+}
+
+/** A warning that the writer has set aside, for as long as its line stays as it is. */
+export interface IgnoredWarning {
+  id: string;
+  fileId: string;
+  /** The stable name of the check. */
+  check: string;
+  /** What the warning points at, which tells two on one line apart. */
+  subject: string;
+  lineText: string;
+  /** Counted from 1, in the stored text. */
+  line: number;
 }
 
 export const DIALOGUE_EXTENSION = '.dialogue';
@@ -97,6 +127,6 @@ export function newProject(id: string, name: string, addonVersion: AddonVersion)
 }
 
 export function newFile(id: string, projectId: string, name: string, content: string): DialogueFile {
-  const counts = { lineCount: countLines(content), errorCount: 0, warningCount: 0 };
+  const counts = { lineCount: countLines(content), errorCount: 0, warningCount: 0, cursor: 0 };
   return { id, projectId, name, content, sourcePath: null, syncedHash: null, ...counts, updatedAt: Date.now() };
 }

@@ -1,5 +1,13 @@
 import { Mutex } from 'async-mutex';
-import type { Character, DialogueFile, Project, StateGlobal, StateMember } from '@/lib/model/records';
+import type {
+  Character,
+  DialogueFile,
+  IgnoredWarning,
+  Project,
+  StateGlobal,
+  StateMember,
+  StoredGame,
+} from '@/lib/model/records';
 import type { ChildCollection, Collection, Repository, Tables } from './repository';
 
 const emptyData = () => ({
@@ -8,15 +16,19 @@ const emptyData = () => ({
   characters: new Map<string, Character>(),
   globals: new Map<string, StateGlobal>(),
   members: new Map<string, StateMember>(),
+  games: new Map<string, StoredGame>(),
+  ignores: new Map<string, IgnoredWarning>(),
 });
 
 type Data = ReturnType<typeof emptyData>;
 
-function dropOrphans({ projects, files, characters, globals, members }: Data): void {
+function dropOrphans({ projects, files, characters, globals, members, games, ignores }: Data): void {
   for (const rows of [files, characters, globals]) {
     for (const row of rows.values()) if (!projects.has(row.projectId)) rows.delete(row.id);
   }
   for (const member of members.values()) if (!globals.has(member.globalId)) members.delete(member.id);
+  for (const id of games.keys()) if (!projects.has(id)) games.delete(id);
+  for (const ignore of ignores.values()) if (!files.has(ignore.fileId)) ignores.delete(ignore.id);
 }
 
 function collection<Row extends { id: string }>(
@@ -74,6 +86,12 @@ function tablesOf(data: Data): Tables {
     characters: ofProject(data.characters),
     globals: ofProject(data.globals),
     members: children(data, data.members, data.globals, (member) => member.globalId),
+    games: children(data, data.games, data.projects, (game) => game.id),
+    ignores: {
+      ...children(data, data.ignores, data.files, (ignore) => ignore.fileId),
+      listInProject: async (id) =>
+        [...data.ignores.values()].filter(({ fileId }) => data.files.get(fileId)?.projectId === id),
+    },
   };
 }
 

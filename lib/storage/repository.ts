@@ -2,10 +2,12 @@ import type {
   Character,
   DialogueFile,
   FileSummary,
+  IgnoredWarning,
   Project,
   ProjectSummary,
   StateGlobal,
   StateMember,
+  StoredGame,
 } from '@/lib/model/records';
 
 export interface Collection<Row extends { id: string }> {
@@ -29,6 +31,8 @@ export interface Tables {
   characters: ChildCollection<Character>;
   globals: ChildCollection<StateGlobal>;
   members: ChildCollection<StateMember>;
+  games: Collection<StoredGame>;
+  ignores: Collection<IgnoredWarning> & { listInProject(projectId: string): Promise<IgnoredWarning[]> };
 }
 
 /** Work runs one piece at a time, in the order in which it was asked for. */

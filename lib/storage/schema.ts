@@ -29,6 +29,7 @@ export const files = sqliteTable(
     lineCount: integer('line_count').notNull(),
     errorCount: integer('error_count').notNull(),
     warningCount: integer('warning_count').notNull(),
+    cursor: integer('cursor').notNull().default(0),
     updatedAt: integer('updated_at').notNull(),
     // Last, so that SQLite reads the other columns without walking the text's pages.
     content: text('content').notNull(),
@@ -59,6 +60,7 @@ export const globals = sqliteTable(
       .references(...toProject),
     autoloadName: text('autoload_name').notNull(),
     language: text('language', { enum: ['gdscript', 'csharp'] }).notNull(),
+    shortcut: integer('shortcut', { mode: 'boolean' }).notNull().default(false),
     syncedHash: text('synced_hash'),
   },
   (table) => [index('globals_of_project').on(table.projectId)],
@@ -79,4 +81,27 @@ export const members = sqliteTable(
     doc: text('doc').notNull(),
   },
   (table) => [uniqueIndex('member_name_in_global').on(table.globalId, table.name)],
+);
+
+export const games = sqliteTable('games', {
+  id: text('id')
+    .primaryKey()
+    .references(...toProject),
+  readAt: integer('read_at').notNull(),
+  learnt: text('learnt').notNull(),
+});
+
+export const ignores = sqliteTable(
+  'ignored_warnings',
+  {
+    id: text('id').primaryKey(),
+    fileId: text('file_id')
+      .notNull()
+      .references(() => files.id, { onDelete: 'cascade' }),
+    check: text('check_name').notNull(),
+    subject: text('subject').notNull(),
+    lineText: text('line_text').notNull(),
+    line: integer('line').notNull(),
+  },
+  (table) => [index('ignores_of_file').on(table.fileId)],
 );

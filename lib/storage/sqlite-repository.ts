@@ -5,7 +5,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { inTransaction, type Connection } from './connection';
 import { migrate, MIGRATIONS } from './migrate';
 import type { ChildCollection, Collection, Repository, Tables } from './repository';
-import { characters, files, globals, members, projects } from './schema';
+import { characters, files, games, globals, ignores, members, projects } from './schema';
 
 type KeyedTable = SQLiteTable & { id: SQLiteColumn };
 type RowOf<Table extends KeyedTable> = Table['$inferSelect'] & { id: string };
@@ -70,6 +70,16 @@ function tablesOf(db: SqliteRemoteDatabase): Tables {
     characters: children(db, characters, characters.projectId),
     globals: children(db, globals, globals.projectId),
     members: children(db, members, members.globalId),
+    games: collection(db, games),
+    ignores: {
+      ...collection(db, ignores),
+      listInProject: (projectId) =>
+        db
+          .select(getTableColumns(ignores))
+          .from(ignores)
+          .innerJoin(files, eq(files.id, ignores.fileId))
+          .where(eq(files.projectId, projectId)),
+    },
   };
 }
 
