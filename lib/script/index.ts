@@ -1,5 +1,7 @@
+export * from './escapes';
 export * from './expression';
 export * from './expression-tokens';
+export * from './expression-tree';
 export * from './highlight';
 export * from './identifiers';
 export * from './imports';
@@ -7,4 +9,5 @@ export * from './line';
 export * from './read-line';
 export * from './sections';
 export * from './speakers';
+export * from './tags';
 export * from './tree';

@@ -1,0 +1,4 @@
+export type { Uids } from './links';
+export * from './project';
+export * from './script';
+export * from './section';
