@@ -1,0 +1,88 @@
+/** What is learnt from a game's files. It is stored as JSON, so it holds plain data only, and none of the source. */
+export interface Game {
+  autoloads: Autoload[];
+  classes: GameClass[];
+  /** Keys of the dictionaries that scripts hand to dialogue. */
+  passedKeys: string[];
+  /** The names of the scenes' nodes. */
+  nodeNames: string[];
+  /** The engine classes that the scenes' nodes are made of. */
+  nodeClasses: string[];
+  /** From `uid://…` to a dialogue file's path from the game's root. */
+  dialogueUids: Record<string, string>;
+  customTags: string[];
+}
+
+export interface Autoload {
+  name: string;
+  /** Its script's path from the game's root, if it has one that is known. */
+  scriptPath: string | null;
+  /** The engine class of its scene's root node. */
+  nodeClass?: string;
+  /** Listed under State Autoload Shortcuts. */
+  shortcut: boolean;
+}
+
+/** A script, or a class inside one. */
+export interface GameClass {
+  /** The script's path, with `::Name` for each class that it lies in. */
+  id: string;
+  /** What other scripts call it. */
+  name?: string;
+  /** A type's name, or a script's path. */
+  parent: string;
+  members: Declaration[];
+  /** It could not be read, or it makes up members as it runs. */
+  isOpen?: boolean;
+}
+
+export type DeclarationKind = 'property' | 'method' | 'signal' | 'constant' | 'enum' | 'class';
+
+export interface DeclaredParam {
+  name: string;
+  type: string;
+  /** Present when the argument may be left out. */
+  defaultValue?: string | null;
+}
+
+/** A member as it is written, in a script, the engine's table or the Game State form. */
+export interface Declaration {
+  kind: DeclarationKind;
+  name: string;
+  /** As GDScript writes it; a method's is what it returns. Empty when it is not known. */
+  type: string;
+  params?: readonly DeclaredParam[];
+  /** Takes any number of arguments after `params`. */
+  isVariadic?: boolean;
+  isStatic?: boolean;
+  /** An enum's. */
+  values?: readonly string[];
+  doc?: string;
+}
+
+export interface DeclaredMember extends Pick<Declaration, 'name' | 'type' | 'params' | 'doc'> {
+  kind: 'property' | 'method' | 'signal';
+}
+
+/** A global of the Game State form. The Scene group's name is empty. */
+export interface DeclaredGlobal {
+  autoloadName: string;
+  shortcut?: boolean;
+  members: readonly DeclaredMember[];
+}
+
+export interface GameFile {
+  /** From the game's root. */
+  path: string;
+  text: string;
+}
+
+export const emptyGame = (): Game => ({
+  autoloads: [],
+  classes: [],
+  passedKeys: [],
+  nodeNames: [],
+  nodeClasses: [],
+  dialogueUids: {},
+  customTags: [],
+});
