@@ -1,14 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { countLines } from '@/lib/model/records';
+import { countLines, type FileSummary } from '@/lib/model/records';
+import type { Tables } from '@/lib/storage/repository';
+import { draftedFileIds, readDraft, removeDraft, writeDraft, type Draft } from './drafts';
 import { patchFiles } from './project-store';
 import { services } from './services';
-
-interface Unsaved {
-  projectId: string;
-  text: string;
-  at: number;
-}
 
 interface Autosave {
   isFailing: boolean;
@@ -17,65 +12,97 @@ interface Autosave {
 }
 
 const SAVE_DELAY_MS = 800;
+/** Steady typing never pauses. This leaves time for the write itself within two seconds. */
+const LONGEST_WAIT_MS = 1500;
 const RETRY_DELAY_MS = 2000;
-const DRAFT_PREFIX = 'draft:';
 
 export const useAutosave = create<Autosave>(() => ({ isFailing: false, saves: 0 }));
 
-/** Text stays here until the database has it, whichever screen is showing. */
-const unsaved = new Map<string, Unsaved>();
+/** The writes still to be made. They stay here until the database has them, whichever project is open. */
+const unsaved = new Map<string, Draft>();
 const drafted = new Set<string>();
-let timer: ReturnType<typeof setTimeout> | undefined;
+let pauseTimer: ReturnType<typeof setTimeout> | undefined;
+let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
 
 export const unsavedText = (fileId: string): string | undefined => unsaved.get(fileId)?.text;
 
-function saveAfter(delay: number): void {
-  clearTimeout(timer);
-  timer = setTimeout(saveNow, delay);
-}
-
 export function queueSave(projectId: string, fileId: string, text: string): void {
   unsaved.set(fileId, { projectId, text, at: Date.now() });
-  saveAfter(SAVE_DELAY_MS);
+  clearTimeout(pauseTimer);
+  pauseTimer = setTimeout(saveNow, SAVE_DELAY_MS);
+  deadlineTimer ??= setTimeout(saveNow, LONGEST_WAIT_MS);
 }
 
 export function discardUnsaved(fileId: string): void {
   unsaved.delete(fileId);
   // A draft that stays behind is older than the file, and is ignored.
-  if (drafted.delete(fileId)) AsyncStorage.removeItem(DRAFT_PREFIX + fileId).catch(() => undefined);
+  if (drafted.delete(fileId)) removeDraft(fileId).catch(() => undefined);
+  if (unsaved.size === 0 && useAutosave.getState().isFailing) useAutosave.setState({ isFailing: false });
 }
 
 /** A second copy outside the database, for when that is failing or the app may end before it answers. */
 function keepDrafts(): void {
   for (const [fileId, draft] of unsaved) {
     drafted.add(fileId);
-    AsyncStorage.setItem(DRAFT_PREFIX + fileId, JSON.stringify(draft)).catch(() => undefined);
+    writeDraft(fileId, draft).catch(() => undefined);
   }
+}
+
+function retryLater(): void {
+  if (unsaved.size === 0) return;
+  keepDrafts();
+  useAutosave.setState({ isFailing: true });
+  deadlineTimer ??= setTimeout(saveNow, RETRY_DELAY_MS);
+}
+
+async function store(batch: ReadonlyMap<string, Draft>, more?: (tables: Tables) => Promise<unknown>): Promise<void> {
+  const summaries = new Map<string, Partial<FileSummary>>();
+  const editedAt = new Map<string, number>();
+  await services.repository.write(async (tables) => {
+    await more?.(tables);
+    for (const [fileId, { projectId, text, at }] of batch) {
+      summaries.set(fileId, { lineCount: countLines(text), updatedAt: at });
+      editedAt.set(projectId, Math.max(at, editedAt.get(projectId) ?? 0));
+      await tables.files.update(fileId, { content: text, ...summaries.get(fileId) });
+    }
+    for (const [projectId, updatedAt] of editedAt) await tables.projects.update(projectId, { updatedAt });
+  });
+  for (const [fileId, saved] of batch) if ((unsaved.get(fileId) ?? saved) === saved) discardUnsaved(fileId);
+  patchFiles(summaries);
 }
 
 /** Never rejects. The repository keeps saves in order. */
 export async function saveNow(): Promise<void> {
-  clearTimeout(timer);
-  const batch = [...unsaved];
-  if (batch.length === 0) return;
-  const summaries = new Map(
-    batch.map(([fileId, { text, at }]) => [fileId, { lineCount: countLines(text), updatedAt: at }]),
-  );
+  clearTimeout(pauseTimer);
+  clearTimeout(deadlineTimer);
+  deadlineTimer = undefined;
+  if (unsaved.size === 0) return;
   try {
-    await services.repository.write(async (tables) => {
-      for (const [fileId, { projectId, text, at }] of batch) {
-        await tables.files.update(fileId, { content: text, ...summaries.get(fileId) });
-        await tables.projects.update(projectId, { updatedAt: at });
-      }
-    });
+    await store(new Map(unsaved));
   } catch {
-    keepDrafts();
-    useAutosave.setState({ isFailing: true });
-    return saveAfter(RETRY_DELAY_MS);
+    return retryLater();
   }
-  for (const [fileId, saved] of batch) if (unsaved.get(fileId) === saved) discardUnsaved(fileId);
-  patchFiles(summaries);
   useAutosave.setState(({ saves }) => ({ isFailing: false, saves: saves + 1 }));
+}
+
+/** Stores texts in one transaction with other work. If that fails, the texts are not tried again. */
+export async function saveTogether(
+  projectId: string,
+  texts: ReadonlyMap<string, string>,
+  work: (tables: Tables) => Promise<unknown>,
+): Promise<void> {
+  void saveNow();
+  // Left in the queue, older typing could be saved again over these texts.
+  const superseded = [...unsaved].filter(([fileId]) => texts.has(fileId));
+  for (const [fileId] of superseded) unsaved.delete(fileId);
+  const at = Date.now();
+  try {
+    await store(new Map([...texts].map(([fileId, text]) => [fileId, { projectId, text, at }])), work);
+  } catch (error) {
+    for (const [fileId, draft] of superseded) if (!unsaved.has(fileId)) unsaved.set(fileId, draft);
+    void saveNow();
+    throw error;
+  }
 }
 
 export function saveBeforeLeaving(): void {
@@ -83,16 +110,17 @@ export function saveBeforeLeaving(): void {
   void saveNow();
 }
 
-/** Takes in the drafts that an earlier launch did not get into the database. */
-export async function recoverDrafts(): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(DRAFT_PREFIX));
-  for (const key of keys) {
-    const fileId = key.slice(DRAFT_PREFIX.length);
-    const draft = JSON.parse((await AsyncStorage.getItem(key))!) as Unsaved;
+/** Takes in the drafts that an earlier launch did not get into the database. Gives the files whose draft cannot be read. */
+export async function recoverDrafts(): Promise<FileSummary[]> {
+  const unreadable: FileSummary[] = [];
+  for (const fileId of await draftedFileIds()) {
     const file = await services.repository.read((tables) => tables.files.get(fileId));
+    const draft = await readDraft(fileId).catch(() => null);
     drafted.add(fileId);
-    if (file && draft.at >= file.updatedAt) unsaved.set(fileId, draft);
+    if (file && !draft) unreadable.push(file);
+    else if (file && draft && draft.at >= file.updatedAt) unsaved.set(fileId, draft);
     else discardUnsaved(fileId);
   }
   await saveNow();
+  return unreadable;
 }

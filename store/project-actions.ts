@@ -5,10 +5,10 @@ import { checkAutoloadName, checkMemberName, fileNameKey } from '@/lib/model/val
 import type { AddonVersion } from '@/lib/script';
 import { freeName } from '@/lib/text/words';
 import { discardUnsaved } from './autosave-store';
-import { changeProject, currentProject, useProject } from './project-store';
-import { textOf } from './script-store';
+import { changeProject, currentProject, patchFiles, useProject } from './project-store';
 import { services } from './services';
 import { useSettings } from './settings-store';
+import { textOf } from './workspace-store';
 
 /** A record from a form, which has an id only when it is being edited. */
 type Draft<Row, Given extends keyof Row> = Omit<Row, 'id' | Given> & { id?: string };
@@ -20,6 +20,12 @@ export async function noteFileOpened(lastOpenedFileId: string): Promise<void> {
   const project = { ...currentProject(), lastOpenedFileId };
   useProject.setState({ project });
   await services.repository.write((tables) => tables.projects.update(project.id, { lastOpenedFileId }));
+}
+
+/** Only a convenience, so a failure to store it is not reported. */
+export function saveCursor(fileId: string, cursor: number): void {
+  patchFiles(new Map([[fileId, { cursor }]]));
+  services.repository.write((tables) => tables.files.update(fileId, { cursor })).catch(() => undefined);
 }
 
 export const createFile = (name: string, content = ''): Promise<void> =>

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Character, FileSummary, GlobalWithMembers, Project } from '@/lib/model/records';
+import type { Character, FileSummary, GlobalWithMembers, Project, StoredGame } from '@/lib/model/records';
 import type { Tables } from '@/lib/storage/repository';
 import { services } from './services';
 
@@ -9,9 +9,10 @@ export interface OpenProject {
   files: FileSummary[];
   characters: Character[];
   globals: GlobalWithMembers[];
+  game: StoredGame | null;
 }
 
-const CLOSED: OpenProject = { project: null, files: [], characters: [], globals: [] };
+const CLOSED: OpenProject = { project: null, files: [], characters: [], globals: [], game: null };
 
 export const useProject = create<OpenProject>(() => CLOSED);
 
@@ -28,22 +29,33 @@ const byName = new Intl.Collator(undefined, { numeric: true });
 const sortedByName = <Item extends { name: string }>(items: Item[]): Item[] =>
   items.sort((a, b) => byName.compare(a.name, b.name));
 
+export async function readGlobals(tables: Tables, projectId: string): Promise<GlobalWithMembers[]> {
+  const globals: GlobalWithMembers[] = [];
+  for (const global of await tables.globals.list(projectId))
+    globals.push({ ...global, members: await tables.members.list(global.id) });
+  return globals;
+}
+
 async function readProject(tables: Tables, id: string): Promise<OpenProject> {
   const project = await tables.projects.get(id);
   if (!project) return CLOSED;
-  const globals: GlobalWithMembers[] = [];
-  for (const global of await tables.globals.list(id))
-    globals.push({ ...global, members: await tables.members.list(global.id) });
   return {
     project,
     files: sortedByName(await tables.files.listSummaries(id)),
     characters: sortedByName(await tables.characters.list(id)),
-    globals,
+    globals: await readGlobals(tables, id),
+    game: (await tables.games.get(id)) ?? null,
   };
 }
 
 export async function openProject(id: string): Promise<void> {
   useProject.setState(await services.repository.read((tables) => readProject(tables, id)));
+}
+
+/** Shows what storage now holds, unless another project has been opened since. */
+export async function rereadProject(id: string): Promise<void> {
+  const stored = await services.repository.read((tables) => readProject(tables, id));
+  if (useProject.getState().project?.id === id) useProject.setState(stored);
 }
 
 /** Stores a change to the open project and shows it. Bookkeeping, which is no edit, leaves the last-edited time alone. */
@@ -56,7 +68,7 @@ export async function changeProject(
     await work(tables, project);
     if (kind === 'edit') await tables.projects.update(project.id, { updatedAt: Date.now() });
   });
-  if (useProject.getState().project?.id === project.id) await openProject(project.id);
+  await rereadProject(project.id);
 }
 
 /** Shows changes to files that are being stored some other way. */

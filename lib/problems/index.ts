@@ -1,0 +1,3 @@
+export * from './ignores';
+export * from './report';
+export * from './tally';
