@@ -131,6 +131,8 @@ export const measures = {
   rule: 1,
   radius: 3,
   touch: 44,
+  /** How far the second tap of a double tap may land from the first. */
+  tapDrift: 24,
   row: 56,
   icon: 22,
   smallIcon: 14,

@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { palettes } from '@/design-tokens';
+import { TapShield } from '@/components/ui/double-tap';
 import { useLeavingApp } from '@/hooks/use-leaving-app';
 import { usePalette } from '@/hooks/use-palette';
 import { saveBeforeLeaving } from '@/store/autosave-store';
@@ -30,6 +31,7 @@ export function App(): ReactElement {
         <KeyboardProvider>
           <StatusBar style={palette === palettes.dark ? 'light' : 'dark'} />
           {(hasFonts || fontError) && (isReady ? <Navigator /> : <StartupScreen />)}
+          <TapShield />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

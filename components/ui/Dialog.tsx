@@ -6,6 +6,7 @@ import { measures, space } from '@/design-tokens';
 import { useDismiss } from '@/hooks/use-dismiss';
 import { themedStyles } from '@/hooks/use-palette';
 import { useDialogs } from '@/store/dialog-store';
+import { acceptTap } from './double-tap';
 import { layout } from './Screen';
 import { Type } from './Type';
 
@@ -22,7 +23,12 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
   useDismiss(onDismiss);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={(event) => acceptTap(event) && onDismiss()}
+      />
       <SafeAreaView style={styles.centre}>
         <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onDismiss} style={styles.panel}>
           <Type kind="title" role="heading" numberOfLines={3} style={styles.title}>
@@ -38,8 +44,11 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
   );
 }
 
-/** `inert` keeps a browser's keyboard focus out, and means nothing on a phone. */
-const coveredIf = (isCovered: boolean): object => ({ 'aria-hidden': isCovered, inert: isCovered });
+/**
+ * `inert` keeps a browser's keyboard focus out, and means nothing on a phone. There, a plain view is flattened away
+ * until it is hidden, so without `collapsable` all that it holds would move to a new native parent.
+ */
+const coveredIf = (isCovered: boolean): object => ({ 'aria-hidden': isCovered, inert: isCovered, collapsable: false });
 
 /** Dialogs are views and not native modals, since iOS cannot open a picker or share sheet while a modal closes. */
 export function DialogHost({ children }: { children: ReactNode }): ReactElement {

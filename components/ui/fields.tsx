@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { measures, space, typeScale } from '@/design-tokens';
 import { themedStyles, usePalette } from '@/hooks/use-palette';
 import type { Complaint } from '@/lib/model/validation';
+import { useReadAloud } from './read-aloud';
 import { Segmented } from './Segmented';
 import { Type } from './Type';
 
@@ -59,6 +60,7 @@ export function TextField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name, rules });
+  useReadAloud(fieldState.error && `${input.label}: ${fieldState.error.message}`);
   return (
     <Labelled label={input.label}>
       <Input {...input} ref={ref} value={value} isWrong={fieldState.invalid} onChangeText={onChange} />

@@ -1,17 +1,35 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { measures, space } from '@/design-tokens';
 import { themedStyles } from '@/hooks/use-palette';
 import { messageOf } from '@/lib/model/user-error';
 import { Icon } from './Icon';
+import { readAloud } from './read-aloud';
 import { layout } from './Screen';
+import { Tappable } from './Tappable';
 import { Type } from './Type';
 
-export const announce = (text: string): void => Toast.show({ type: 'success', text1: text, visibilityTime: 2500 });
+export interface ToastAction {
+  label: string;
+  run: () => Promise<unknown>;
+}
 
-export const complain = (text: string): void => Toast.show({ type: 'error', text1: text, visibilityTime: 6000 });
+interface Message {
+  text: string;
+  isError?: boolean;
+  action?: ToastAction;
+}
+
+function show(message: Message, visibilityTime: number): void {
+  Toast.show({ type: 'message', props: message, visibilityTime });
+  readAloud(message.text);
+}
+
+export const announce = (text: string, action?: ToastAction): void => show({ text, action }, action ? 8000 : 2500);
+
+export const complain = (text: string): void => show({ text, isError: true }, 6000);
 
 export const NOT_SAVED = 'That could not be saved, and nothing was changed. Check that the device has free space.';
 
@@ -20,22 +38,35 @@ export function attempt(action: () => Promise<unknown>, failure = NOT_SAVED): vo
   action().catch((error: unknown) => complain(messageOf(error, failure)));
 }
 
-function Message({ text, isError }: { text: string | undefined; isError: boolean }): ReactElement {
+function MessageView({ text, isError, action }: Message): ReactElement {
   const styles = useStyles();
   return (
-    <View role="alert" style={[styles.toast, isError && styles.error]}>
-      <Icon name={isError ? 'error' : 'check'} tone={isError ? 'error' : 'clean'} isSmall />
-      <Type kind="quote" style={styles.text}>
-        {text}
-      </Type>
+    <View role="alert" style={[styles.toast, isError && styles.error, action && styles.underTitle]}>
+      <View style={styles.words}>
+        <Icon name={isError ? 'error' : 'check'} tone={isError ? 'error' : 'clean'} isSmall />
+        <Type kind="quote" style={styles.text}>
+          {text}
+        </Type>
+      </View>
+      {action && (
+        <Tappable
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            Toast.hide();
+            attempt(action.run);
+          }}
+        >
+          <Type kind="label" tone="accent">
+            {action.label}
+          </Type>
+        </Tappable>
+      )}
     </View>
   );
 }
 
-const CONFIG: ToastConfig = {
-  success: ({ text1, isVisible }) => isVisible && <Message text={text1} isError={false} />,
-  error: ({ text1, isVisible }) => isVisible && <Message text={text1} isError />,
-};
+const CONFIG: ToastConfig = { message: ({ props, isVisible }) => isVisible && <MessageView {...props} /> };
 
 /** Toasts stand over the title, clear of the script and the keyboard, and let taps through. */
 export function ToastHost(): ReactElement {
@@ -48,16 +79,20 @@ export function ToastHost(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  host: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   toast: {
-    ...layout.row,
+    flexDirection: 'row',
     marginHorizontal: space.medium,
-    padding: space.medium,
     backgroundColor: palette.raised,
     borderWidth: measures.rule,
     borderColor: palette.clean,
     borderRadius: measures.radius,
+    pointerEvents: 'box-none',
   },
   error: { borderColor: palette.error },
+  /** A toast's button would take the taps that are meant for those beside the title. */
+  underTitle: { marginTop: measures.touch + space.tight },
+  words: { ...layout.row, flexShrink: 1, padding: space.medium, pointerEvents: 'none' },
   text: { flexShrink: 1 },
+  action: { paddingHorizontal: space.medium, borderLeftWidth: measures.rule, borderColor: palette.rule },
 }));

@@ -8,7 +8,7 @@ import type { Param } from './records';
 export type Complaint = string | undefined;
 
 export const MAX_PROJECT_NAME = 60;
-const MAX_FILE_NAME = 64;
+export const MAX_FILE_NAME = 64;
 const MAX_CHARACTER_NAME = 40;
 
 /** Names with the same key are one file on Windows and macOS. */

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { space } from '@/design-tokens';
+import { Icon } from './Icon';
+import { layout } from './Screen';
+import { Tappable } from './Tappable';
+import { Type } from './Type';
+
+interface Props {
+  label: string;
+  detail?: string;
+  /** For a label that quotes a script. */
+  isScript?: boolean;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function CheckRow({ label, detail, isScript = false, isChecked, onChange }: Props): ReactElement {
+  return (
+    <Tappable
+      role="checkbox"
+      label={label}
+      accessibilityHint={detail}
+      aria-checked={isChecked}
+      repeats
+      style={[layout.row, { paddingVertical: space.tight }]}
+      onPress={() => onChange(!isChecked)}
+    >
+      <Icon name={isChecked ? 'check-box' : 'check-box-outline-blank'} tone={isChecked ? 'accent' : 'muted'} />
+      <View style={layout.fill}>
+        <Type kind={isScript ? 'script' : 'small'}>{label}</Type>
+        {detail ? (
+          <Type kind="quote" tone="muted">
+            {detail}
+          </Type>
+        ) : null}
+      </View>
+    </Tappable>
+  );
+}
