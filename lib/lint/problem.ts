@@ -1,5 +1,6 @@
-import type { AddonVersion, Spot } from '@/lib/script';
-import { shifted, type Span, type TextEdit } from '@/lib/text/edits';
+import type { DeclaredMember } from '@/lib/game';
+import type { AddonVersion } from '@/lib/script';
+import type { TextEdit } from '@/lib/text/edits';
 
 export type Severity = 'error' | 'warning';
 
@@ -12,19 +13,11 @@ export type ProblemCode =
   | 'unknown_member'
   | 'space_indent'
   | 'invalid_syntax'
-  | 'misread_syntax';
-
-export interface DeclaredMember {
-  kind: 'property' | 'method' | 'signal';
-  name: string;
-  type: string;
-  params?: readonly { name: string; type: string }[];
-}
-
-export interface DeclaredGlobal {
-  autoloadName: string;
-  members: readonly DeclaredMember[];
-}
+  | 'misread_syntax'
+  | 'wrong_type'
+  | 'missing_using'
+  | 'broken_flow'
+  | 'misspelt_name';
 
 /** An addition to the Game State. The global is created if the project lacks it. */
 export interface Declaration {
@@ -32,35 +25,36 @@ export interface Declaration {
   member?: DeclaredMember;
 }
 
-/** Does one of three things: edits the file, declares a name, or switches the project's addon version. */
-export interface Fix {
-  title: string;
-  edits?: TextEdit[];
-  declaration?: Declaration;
-  addonVersion?: AddonVersion;
+/** Offsets count from the start of that file. */
+export interface FileEdit extends TextEdit {
+  fileId: string;
 }
 
-export interface Wording {
-  code: ProblemCode;
-  severity: Severity;
-  message: string;
-  /** Best first. */
-  fixes: Fix[];
-  /** Problems with the same subject are repeats of one name. */
-  subject?: string;
-  /** Left out when its line also has a problem with this code. */
-  yieldsTo?: ProblemCode;
-}
+export type Fix<Edit = FileEdit> = { title: string } & (
+  | { kind: 'edit'; edits: readonly Edit[] }
+  | { kind: 'declare'; declarations: readonly Declaration[]; edits: readonly Edit[] }
+  | { kind: 'shortcut'; autoloadName: string }
+  | { kind: 'version'; addonVersion: AddonVersion }
+);
 
-/** Lines and columns count from 1; `endColumn` is just past the range. */
-export interface Finding extends Wording {
+export interface LintProblem {
+  fileId: string;
+  /** Lines and columns count from 1; `endColumn` is just past the range. */
   line: number;
   column: number;
   endColumn: number;
-}
-
-export interface LintProblem extends Finding {
-  fileId: string;
+  code: ProblemCode;
+  /** The stable name of the check, under its code. */
+  check: string;
+  severity: Severity;
+  /** The name that the problem is about. Empty where it is about no name. */
+  subject: string;
+  /** The same for all the problems of one check and subject. */
+  cause: string;
+  /** Worded when it is first read, like `fixes`: a screen shows only a few of a project's problems. */
+  readonly message: string;
+  /** Best first. */
+  readonly fixes: readonly Fix[];
 }
 
 export type SeverityCounts = Record<Severity, number>;
@@ -69,49 +63,3 @@ export function countBySeverity(problems: readonly LintProblem[]): SeverityCount
   const error = problems.filter(({ severity }) => severity === 'error').length;
   return { error, warning: problems.length - error };
 }
-
-const MAX_FIXES = 3;
-const MAX_QUOTE = 28;
-
-export function findingAt(spot: Spot, span: Span, wording: Wording): Finding {
-  return {
-    line: spot.index + 1,
-    column: span.start + 1,
-    endColumn: span.end + 1,
-    code: wording.code,
-    severity: wording.severity,
-    message: wording.message,
-    fixes: wording.fixes.length > MAX_FIXES ? wording.fixes.slice(0, MAX_FIXES) : wording.fixes,
-    subject: wording.subject,
-    yieldsTo: wording.yieldsTo,
-  };
-}
-
-/** A fix made of edits measured within one line. */
-export const lineFix = (spot: Spot, title: string, ...edits: TextEdit[]): Fix => ({
-  title,
-  edits: edits.map((edit) => shifted(edit, spot.offset)),
-});
-
-/** Removes a line that repeats its neighbour. It is never the first line, so it takes the line break before it. */
-export const deleteRepeatFix = (spot: Spot): Fix =>
-  lineFix(spot, 'Delete the repeated line', { start: -1, end: spot.line.text.length, text: '' });
-
-/** Offered only when the line is an exact copy of `first`, directly below it. */
-export const deleteIfRepeat = (spot: Spot, first: Spot | undefined): Fix[] =>
-  first?.index === spot.index - 1 && first.line.text === spot.line.text ? [deleteRepeatFix(spot)] : [];
-
-export const switchVersionFix = (from: AddonVersion): Fix => {
-  const addonVersion = from === 4 ? 3 : 4;
-  return { title: `Switch project to version ${addonVersion}`, addonVersion };
-};
-
-/** Script text inside a message, cut short enough for a phone. */
-export const quote = (text: string): string =>
-  `"${text.length > MAX_QUOTE ? `${text.slice(0, MAX_QUOTE - 1).replace(/[\ud800-\udbff]$/, '')}…` : text}"`;
-
-export const didYouMean = (near: readonly string[]): string =>
-  near.length > 0 ? ` Did you mean ${quote(near[0])}?` : '';
-
-/** What the compiler would refuse is only a warning where it does not look. */
-export const refusalSeverity = (isCompiled: boolean): Severity => (isCompiled ? 'error' : 'warning');

@@ -4,7 +4,7 @@ import type { LintProblem } from './problem';
 export function groupRepeats(problems: readonly LintProblem[]): LintProblem[][] {
   const groups = new Map<string | LintProblem, LintProblem[]>();
   for (const problem of problems) {
-    const key = problem.subject ?? problem;
+    const key = problem.code === 'unknown_member' && problem.subject ? problem.subject : problem;
     if (!groups.has(key)) groups.set(key, []);
     groups.get(key)!.push(problem);
   }

@@ -99,6 +99,9 @@ export const withoutCuts = (text: string): string => text.replaceAll(CUT, '');
 
 export const contentOf = (line: Line): string => line.text.slice(line.head, line.end);
 
+/** Where a cue's or a `using` line's name stands. */
+export const nameSpan = ({ name, end }: Line): Span => ({ start: end - name.length, end });
+
 export const isSpoken = (line: Line): boolean => line.kind === 'speech' || line.kind === 'response';
 
 /** True for the lines that the compiler refuses without a body. */

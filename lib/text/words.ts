@@ -8,6 +8,12 @@ export function freeName(name: string, isTaken: (candidate: string) => boolean, 
   return candidate;
 }
 
+/** The first, second or a later name that `freeName` would give, were each taken in turn. */
+export function nthFreeName(name: string, isTaken: (candidate: string) => boolean, rank: number): string {
+  let passed = 0;
+  return freeName(name, (candidate) => isTaken(candidate) || ++passed < rank);
+}
+
 /** One item a line, cut short with a count of the rest. */
 export const listSome = (items: readonly string[], limit: number): string =>
   [...items.slice(0, limit), ...(items.length > limit ? [`and ${items.length - limit} more`] : [])].join('\n');

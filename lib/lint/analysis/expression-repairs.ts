@@ -1,6 +1,6 @@
 import { CLOSER_OF, readExpression, type Code, type Expression, type ExpressionFault, type Spot } from '@/lib/script';
 import { applyEdits, insertion, replacement, shifted, type TextEdit } from '@/lib/text/edits';
-import { lineFix, type Fix } from '../problem';
+import { lineFix, type Fix } from '../rules/legacy';
 
 /** A title and its edits, measured within the expression. */
 type Attempt = [title: string, ...edits: TextEdit[]];

@@ -1,6 +1,7 @@
 import { END_TARGETS, type Spot } from '@/lib/script';
 import { BUILT_IN_NAMES } from '@/lib/godot/names';
-import { across, inFile, type FileAnalysis } from './file';
+import { across, inFile, type Script } from '@/lib/project';
+import { analysisOf } from './section';
 import type { Misreading } from './misreadings';
 
 export interface FileMisreading {
@@ -19,10 +20,10 @@ function once<Value>(compute: () => Value): () => Value {
   return () => (value ??= compute());
 }
 
-function settle(file: FileAnalysis): FileMisreading[] {
-  const parts = file.parts.filter((part) => part.section.suspects.length > 0);
+function settle(file: Script): FileMisreading[] {
+  const parts = file.parts.filter((part) => analysisOf(part.section).suspects.length > 0);
   const suspects = parts.flatMap((part) =>
-    part.section.suspects.map(({ node, guesses }) => ({ spot: inFile(part, node), guesses })),
+    analysisOf(part.section).suspects.map(({ node, guesses }) => ({ spot: inFile(part, node), guesses })),
   );
   const lines = once(() => file.parts.flatMap((part) => part.section.lines));
   const speakers = once(() => new Set(lines().map((line) => line.speaker)));
@@ -36,10 +37,10 @@ function settle(file: FileAnalysis): FileMisreading[] {
     () => suspects.filter(({ guesses }) => guesses.some((guess) => guess.evidence === 'rare-dash')).length,
   );
   const missingCues = once(() => {
-    const compiled = [...across(file, (section) => section.jumps)].filter(([, node]) => !node.ignored);
+    const compiled = across(file, (section) => section.jumps).filter(({ node }) => !node.ignored);
     return new Set(
       compiled
-        .map(([spot]) => spot.line.jump!.target)
+        .map((spot) => spot.line.jump!.target)
         .filter((name) => !file.cues.has(name) && !END_TARGETS.includes(name)),
     );
   });
@@ -61,10 +62,10 @@ function settle(file: FileAnalysis): FileMisreading[] {
   });
 }
 
-const settled = new WeakMap<FileAnalysis, FileMisreading[]>();
+const settled = new WeakMap<Script, FileMisreading[]>();
 
 /** The guesses that the rest of the file bears out. */
-export function fileMisreadings(file: FileAnalysis): FileMisreading[] {
+export function fileMisreadings(file: Script): FileMisreading[] {
   let misreadings = settled.get(file);
   if (!misreadings) settled.set(file, (misreadings = settle(file)));
   return misreadings;

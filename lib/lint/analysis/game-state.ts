@@ -1,6 +1,6 @@
 import { BUILT_IN_NAMES } from '@/lib/godot/names';
-import type { DeclaredGlobal, DeclaredMember } from '../problem';
-import { NameIndex } from './nearest';
+import type { DeclaredGlobal, DeclaredMember } from '../rules/legacy';
+import { NameIndex } from '@/lib/text/nearest';
 
 /** The declared globals, arranged for look-up. */
 export class GameState {

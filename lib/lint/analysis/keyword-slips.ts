@@ -2,7 +2,7 @@ import { MUTATION_KEYWORDS, readExpression, type Expression } from '@/lib/script
 import { insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { hasEffect, topLevelTokens } from './effects';
 import type { Evidence } from './misreadings';
-import { isSubsequence } from './nearest';
+import { isSubsequence } from '@/lib/text/nearest';
 import { isNamedLikeSignal, namePath } from './signals';
 
 /** Text that would be code if its keyword were spelt right. Offsets count from the start of that text. */

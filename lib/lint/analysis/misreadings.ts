@@ -1,6 +1,6 @@
 import { contentOf, isCueName, isIdentifier, readLine, type AddonVersion, type Line } from '@/lib/script';
 import { applyEdits, insertion, replacement, type Span, type TextEdit } from '@/lib/text/edits';
-import { quote } from '../problem';
+import { quote } from '../rules/legacy';
 import { keywordSlips } from './keyword-slips';
 
 /** What else must hold before a guess is reported. */

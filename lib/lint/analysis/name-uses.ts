@@ -1,6 +1,6 @@
 import { CLOSER_OF, isCloser, isDot, type Code, type ExpressionToken } from '@/lib/script';
 import { freeName } from '@/lib/text/words';
-import type { DeclaredMember } from '../problem';
+import type { DeclaredMember } from '../rules/legacy';
 import { isNamedLikeSignal } from './signals';
 
 type Tokens = readonly ExpressionToken[];

@@ -1,15 +1,6 @@
-import {
-  buildTree,
-  isCueName,
-  isSpoken,
-  readLines,
-  type AddonVersion,
-  type Code,
-  type KnownLines,
-  type Line,
-  type Spot,
-  type TreeNode,
-} from '@/lib/script';
+import { oncePer } from '@/lib/collections';
+import type { Section } from '@/lib/project';
+import { isCueName, isSpoken, type Code, type Line, type Spot, type TreeNode } from '@/lib/script';
 import { guessMisreadings, type Evidence, type Misreading } from './misreadings';
 import { looseBrackets, type LooseBracket } from './prose-brackets';
 import { recoverStructure, type BlockMisreading, type TreeSlip } from './structure';
@@ -27,20 +18,11 @@ export interface CodeUse {
 }
 
 /** All that the rules need of one section. The short lists spare each rule a walk over every line. */
-export interface SectionAnalysis {
-  text: string;
-  lines: readonly Line[];
-  nodes: readonly TreeNode[];
-  directives: readonly Spot[];
-  cues: TreeNode[];
-  jumps: TreeNode[];
-  ids: TreeNode[];
+export interface SectionAnalysis extends Section {
   /** Cues whose name the compiler refuses. */
   badCues: TreeNode[];
   soundCode: CodeUse[];
   faultyCode: CodeUse[];
-  /** Lines that hold `[…]`. */
-  tagged: TreeNode[];
   /** Lines with a `%` prefix or a `|`, `else` and `elif` lines, and lines with a long speaker. */
   unusual: TreeNode[];
   spaceIndented: Spot[];
@@ -117,11 +99,6 @@ const isUnusual = (line: Line): boolean =>
 
 function listSyntax(section: SectionAnalysis, node: TreeNode, guesses: readonly Misreading[]): void {
   const { line } = node;
-  if (line.jump !== null) section.jumps.push(node);
-  if (line.markup !== null) {
-    section.tagged.push(node);
-    if (line.markup.id !== null) section.ids.push(node);
-  }
   for (let index = 0; index < line.code.length; index++) {
     const code = line.code[index];
     if (code.expression.fault !== null) section.faultyCode.push({ node, code });
@@ -134,21 +111,21 @@ function listSyntax(section: SectionAnalysis, node: TreeNode, guesses: readonly 
   section.loose.set(node, loose);
 }
 
-export function analyseSection(text: string, version: AddonVersion, knownLines: KnownLines): SectionAnalysis {
-  const lines = readLines(text, version, knownLines);
-  const { nodes, directives } = buildTree(lines);
+function analyseSection(read: Section): SectionAnalysis {
+  const { text, version, lines, nodes, directives, cues, jumps, tagged, ids } = read;
   const section: SectionAnalysis = {
     text,
+    version,
     lines,
     nodes,
     directives,
-    cues: [],
-    jumps: [],
-    ids: [],
+    cues,
+    jumps,
+    tagged,
+    ids,
     badCues: [],
     soundCode: [],
     faultyCode: [],
-    tagged: [],
     unusual: [],
     spaceIndented: directives.length > 0 ? directives.filter((spot) => hasSpaceIndent(spot.line)) : [],
     loose: new Map(),
@@ -165,7 +142,6 @@ export function analyseSection(text: string, version: AddonVersion, knownLines: 
     if (!hasFault && treeFaultOf(node, next) !== null) hasFault = true;
     if (line.start > line.depth && hasSpaceIndent(line)) section.spaceIndented.push(node);
     if (line.kind === 'cue') {
-      section.cues.push(node);
       if (!isCueName(line.name)) section.badCues.push(node);
       continue;
     }
@@ -180,3 +156,5 @@ export function analyseSection(text: string, version: AddonVersion, knownLines: 
   if (hasFault || section.misread.size > 0) Object.assign(section, recoverStructure(nodes, section.misread, version));
   return section;
 }
+
+export const analysisOf = oncePer(analyseSection);

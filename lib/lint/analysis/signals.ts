@@ -1,5 +1,5 @@
 import { isDot, type Code, type Expression, type Line } from '@/lib/script';
-import type { DeclaredMember } from '../problem';
+import type { DeclaredMember } from '../rules/legacy';
 import { topLevelTokens } from './effects';
 import type { GameState } from './game-state';
 

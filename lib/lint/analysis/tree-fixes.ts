@@ -1,6 +1,6 @@
 import type { Line, Spot } from '@/lib/script';
 import { replacement, shifted, type TextEdit } from '@/lib/text/edits';
-import { deleteRepeatFix, lineFix, type Fix } from '../problem';
+import { deleteRepeatFix, lineFix, type Fix } from '../rules/legacy';
 import type { SectionAnalysis } from './section';
 import type { TreeSlip } from './structure';
 import type { TreeRepair } from './tree-repairs';
@@ -30,7 +30,7 @@ function shiftFix(section: SectionAnalysis, slip: TreeSlip, repair: TreeRepair):
   const isFar = !isOwn && first.index < (slip.node.above?.index ?? 0);
   const subject = first === last ? (isFar ? `"${first.line.text.trim().slice(0, 12)}"` : single) : 'the block';
   const amount = Math.abs(repair.shift) > 1 ? ` by ${Math.abs(repair.shift)}` : '';
-  return { title: `${repair.shift > 0 ? 'Indent' : 'Unindent'} ${subject}${amount}`, edits };
+  return { kind: 'edit', title: `${repair.shift > 0 ? 'Indent' : 'Unindent'} ${subject}${amount}`, edits };
 }
 
 export function slipFixes(section: SectionAnalysis, slip: TreeSlip): Fix[] {

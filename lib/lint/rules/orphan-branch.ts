@@ -1,7 +1,7 @@
 import type { TreeSlip } from '../analysis/structure';
 import { slipFixes } from '../analysis/tree-fixes';
-import { findingAt } from '../problem';
-import type { Rule } from '../rule';
+import { findingAt } from './legacy';
+import type { Rule } from './rule';
 
 function messageFor({ fault, node }: TreeSlip): string {
   if (fault === 'stray-when') return 'This "when" is not directly inside a "match".';
@@ -11,7 +11,7 @@ function messageFor({ fault, node }: TreeSlip): string {
 }
 
 export const orphanBranch: Rule = {
-  checkSection(section, report) {
+  section(section, report) {
     for (const slip of section.slips) {
       if (slip.fault !== 'orphan' && slip.fault !== 'stray-when') continue;
       report(

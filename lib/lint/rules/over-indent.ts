@@ -1,8 +1,8 @@
 import { isIndentFault } from '../analysis/tree-faults';
 import { blockStart, slipFixes } from '../analysis/tree-fixes';
 import type { TreeSlip } from '../analysis/structure';
-import { findingAt, refusalSeverity } from '../problem';
-import type { Rule } from '../rule';
+import { findingAt, refusalSeverity } from './legacy';
+import type { Rule } from './rule';
 
 function messageFor({ fault, node, refused }: TreeSlip): string {
   const parent = node.parent?.line;
@@ -17,7 +17,7 @@ function messageFor({ fault, node, refused }: TreeSlip): string {
 }
 
 export const overIndent: Rule = {
-  checkSection(section, report) {
+  section(section, report) {
     for (const slip of section.slips) {
       if (!isIndentFault(slip.fault)) continue;
       const spot = blockStart(section, slip);

@@ -1,10 +1,11 @@
 import type { Spot } from '@/lib/script';
 import { shifted } from '@/lib/text/edits';
-import { across } from '../analysis/file';
+import { inFile } from '@/lib/project';
+import { analysisOf } from '../analysis/section';
 import { fileMisreadings } from '../analysis/file-misreadings';
 import { reindent } from '../analysis/tree-fixes';
-import { findingAt, type Fix } from '../problem';
-import type { Rule } from '../rule';
+import { findingAt, type Fix } from './legacy';
+import type { Rule } from './rule';
 
 const countIn = ({ line }: Spot, character: string): number =>
   line.text.slice(0, line.start).split(character).length - 1;
@@ -18,12 +19,12 @@ function convertToTabs(spots: readonly Spot[]): Fix {
   const edits = spots.map((spot) =>
     shifted(reindent(spot.line, countIn(spot, '\t') + Math.floor(countIn(spot, ' ') / unit)), spot.offset),
   );
-  return { title: 'Convert spaces to tabs', edits };
+  return { kind: 'edit', title: 'Convert spaces to tabs', edits };
 }
 
 export const spaceIndent: Rule = {
-  checkFile(file, report) {
-    const parts = file.parts.filter((part) => part.section.spaceIndented.length > 0);
+  file(file, report) {
+    const parts = file.parts.filter((part) => analysisOf(part.section).spaceIndented.length > 0);
     if (parts.length === 0) return;
     // The space left by a dropped "~" or "-" belongs to that problem.
     const explained = new Set([
@@ -31,13 +32,13 @@ export const spaceIndent: Rule = {
         .filter(({ spot, guesses }) => guesses[0].edit.start < spot.line.start)
         .map(({ spot }) => spot.index),
       ...parts.flatMap(({ section, firstLine }) =>
-        [...section.misread.values()]
+        [...analysisOf(section).misread.values()]
           .filter(({ node, misreading }) => misreading.edit.start < node.line.start)
           .map(({ node }) => firstLine + node.index),
       ),
     ]);
-    const spots = [...across(file, (section) => section.spaceIndented)]
-      .map(([spot]) => spot)
+    const spots = parts
+      .flatMap((part) => analysisOf(part.section).spaceIndented.map((spot) => inFile(part, spot)))
       .filter((spot) => !explained.has(spot.index));
     const fixes = [convertToTabs(spots)];
     const message = 'This line is indented with spaces, which the game may count differently from tabs.';

@@ -4,8 +4,8 @@ import { expressionFixes } from '../analysis/expression-repairs';
 import { bracketFaultOf, spokenEnd, unpairedInlineTag } from '../analysis/markup';
 import { closerFor, looseBrackets, type LooseBracket } from '../analysis/prose-brackets';
 import type { SectionAnalysis } from '../analysis/section';
-import { findingAt, lineFix, quote, type Finding, type Fix } from '../problem';
-import type { Report, Rule } from '../rule';
+import { findingAt, lineFix, quote, type Finding, type Fix } from './legacy';
+import type { Report, Rule } from './rule';
 
 const TOO_DEEP = `Brackets are nested more than ${MAX_BRACKET_DEPTH} deep, which is the limit.`;
 
@@ -147,7 +147,7 @@ function inlineTagFinding(node: TreeNode, version: AddonVersion): Finding | null
 }
 
 export const unbalancedBracket: Rule = {
-  checkSection(section, report, { version }) {
+  section(section, report, { version }) {
     section.faultyCode.forEach(({ node, code }) => {
       const finding = section.loose.has(node) ? null : codeFinding(node, code);
       if (finding) report(finding);

@@ -3,8 +3,15 @@ import { isDot, isIdentifier, type Code, type ExpressionToken, type Spot } from 
 import { insertion, replacement, shifted, type Span, type TextEdit } from '@/lib/text/edits';
 import { countOf } from '@/lib/text/words';
 import { guessMember, isName, leadingNames, readCall } from '../analysis/name-uses';
-import { didYouMean, findingAt, lineFix, quote, type DeclaredMember, type Fix } from '../problem';
-import type { Rule, SectionContext } from '../rule';
+import { didYouMean, findingAt, lineFix, quote, type DeclaredMember, type Fix } from './legacy';
+import type { GameState } from '../analysis/game-state';
+import type { SectionAnalysis } from '../analysis/section';
+import type { Report } from './rule';
+
+export interface SectionContext {
+  state: GameState;
+  usings: readonly string[];
+}
 
 /** Spans and edits are measured within the expression. */
 interface Complaint {
@@ -29,7 +36,9 @@ function declareFix(autoloadName: string, member?: DeclaredMember): Fix[] {
   return [
     {
       title: `Declare ${autoloadName}${declared ? `.${declared.name}` : ''}`,
-      declaration: { autoloadName, member: declared },
+      kind: 'declare',
+      declarations: [{ autoloadName, member: declared }],
+      edits: [],
     },
   ];
 }
@@ -142,26 +151,24 @@ function checkUsing({ line }: Spot, { state }: SectionContext): Complaint | null
 /** Expressions are shared between lines, and most are sound, so that verdict is kept for each set of globals. */
 const soundExpressions = new WeakMap<SectionContext, WeakSet<object>>();
 
-export const unknownMember: Rule = {
-  checkSection(section, report, context) {
-    if (context.state.globals.size === 0) return;
-    const tell = (spot: Spot, origin: number, { span, message, changes, declares, subject }: Complaint): void => {
-      const fixes = [...changes.map(([title, edit]) => lineFix(spot, title, shifted(edit, origin))), ...declares];
-      const inLine = { start: origin + span.start, end: origin + span.end };
-      report(findingAt(spot, inLine, { code: 'unknown_member', severity: 'warning', message, fixes, subject }));
-    };
-    if (!soundExpressions.has(context)) soundExpressions.set(context, new WeakSet());
-    const sound = soundExpressions.get(context)!;
+export function checkMembers(section: SectionAnalysis, report: Report, context: SectionContext): void {
+  if (context.state.globals.size === 0) return;
+  const tell = (spot: Spot, origin: number, { span, message, changes, declares, subject }: Complaint): void => {
+    const fixes = [...changes.map(([title, edit]) => lineFix(spot, title, shifted(edit, origin))), ...declares];
+    const inLine = { start: origin + span.start, end: origin + span.end };
+    report(findingAt(spot, inLine, { code: 'unknown_member', severity: 'warning', message, fixes, subject }));
+  };
+  if (!soundExpressions.has(context)) soundExpressions.set(context, new WeakSet());
+  const sound = soundExpressions.get(context)!;
 
-    section.directives.forEach((spot) => {
-      const complaint = checkUsing(spot, context);
-      if (complaint) tell(spot, 0, complaint);
-    });
-    section.soundCode.forEach(({ node, code }) => {
-      if (sound.has(code.expression)) return;
-      const complaints = leadingNames(code.expression.tokens).flatMap((at) => checkName(code, at, context) ?? []);
-      if (complaints.length === 0) sound.add(code.expression);
-      for (const complaint of complaints) tell(node, code.start, complaint);
-    });
-  },
-};
+  section.directives.forEach((spot) => {
+    const complaint = checkUsing(spot, context);
+    if (complaint) tell(spot, 0, complaint);
+  });
+  section.soundCode.forEach(({ node, code }) => {
+    if (sound.has(code.expression)) return;
+    const complaints = leadingNames(code.expression.tokens).flatMap((at) => checkName(code, at, context) ?? []);
+    if (complaints.length === 0) sound.add(code.expression);
+    for (const complaint of complaints) tell(node, code.start, complaint);
+  });
+}

@@ -2,8 +2,8 @@ import { escapeEdit, KEEP_AS_TEXT } from '../../analysis/misreadings';
 import type { SectionAnalysis } from '../../analysis/section';
 import type { TreeFault } from '../../analysis/tree-faults';
 import { slipFixes } from '../../analysis/tree-fixes';
-import { findingAt, lineFix, refusalSeverity } from '../../problem';
-import type { Report } from '../../rule';
+import { findingAt, lineFix, refusalSeverity } from '../legacy';
+import type { Report } from '../rule';
 
 const MESSAGES: Partial<Record<TreeFault, (keyword: string) => string>> = {
   'no-body': (keyword) => `This "${keyword}" needs at least one indented line under it.`,

@@ -3,8 +3,8 @@ import { insertion, replacement, sliceOf, type Span } from '@/lib/text/edits';
 import { CURLY_QUOTE, expressionFixes } from '../../analysis/expression-repairs';
 import { bracketFaultOf, meantGateEnd } from '../../analysis/markup';
 import type { SectionAnalysis } from '../../analysis/section';
-import { findingAt, lineFix, quote, refusalSeverity, switchVersionFix, type Fix } from '../../problem';
-import type { Report } from '../../rule';
+import { findingAt, lineFix, quote, refusalSeverity, switchVersionFix, type Fix } from '../legacy';
+import type { Report } from '../rule';
 
 interface Explanation {
   span: Span;

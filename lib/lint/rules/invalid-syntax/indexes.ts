@@ -1,8 +1,8 @@
 import { CLOSER_OF, isCloser, type Code, type ExpressionToken, type TreeNode } from '@/lib/script';
 import { insertion, replacement, shifted, type TextEdit } from '@/lib/text/edits';
 import type { SectionAnalysis } from '../../analysis/section';
-import { findingAt, lineFix, refusalSeverity, switchVersionFix, type Fix } from '../../problem';
-import type { Report } from '../../rule';
+import { findingAt, lineFix, refusalSeverity, switchVersionFix, type Fix } from '../legacy';
+import type { Report } from '../rule';
 
 type Tokens = readonly ExpressionToken[];
 

@@ -3,8 +3,8 @@ import { insertion, replacement, type Span } from '@/lib/text/edits';
 import { mendCueName } from '../../analysis/cue-names';
 import { escapeEdit, KEEP_AS_TEXT } from '../../analysis/misreadings';
 import type { SectionAnalysis } from '../../analysis/section';
-import { findingAt, lineFix, quote, refusalSeverity, type Fix } from '../../problem';
-import type { Report } from '../../rule';
+import { findingAt, lineFix, quote, refusalSeverity, type Fix } from '../legacy';
+import type { Report } from '../rule';
 
 type Refuse = (spot: Spot & { ignored?: boolean }, span: Span, message: string, ...fixes: Fix[]) => void;
 
@@ -44,7 +44,15 @@ function checkLoneId(node: TreeNode, next: TreeNode | undefined, refuse: Refuse)
 
 export function checkLines(section: SectionAnalysis, report: Report): void {
   const refuse: Refuse = (spot, span, message, ...fixes) =>
-    report(findingAt(spot, span, { code: 'invalid_syntax', severity: refusalSeverity(!spot.ignored), message, fixes }));
+    report(
+      findingAt(spot, span, {
+        code: 'invalid_syntax',
+        severity: refusalSeverity(!spot.ignored),
+        message,
+        fixes,
+        meantCue: spot.line.kind === 'cue' ? mendCueName(spot.line.name) : undefined,
+      }),
+    );
 
   section.badCues.forEach((node) => checkCueName(node, refuse));
   if (section.ids.length > 0) section.nodes.forEach((node, at, nodes) => checkLoneId(node, nodes[at + 1], refuse));

@@ -2,7 +2,7 @@ import { gateEnding, type AddonVersion, type TreeNode } from '@/lib/script';
 import { insertion, shifted, sliceOf, type TextEdit } from '@/lib/text/edits';
 import type { SectionAnalysis } from '../../analysis/section';
 import { reindent } from '../../analysis/tree-fixes';
-import type { Fix } from '../../problem';
+import type { Fix } from '../legacy';
 import type { Warn } from './warn';
 
 /** Drops the `if` and puts its condition on each of its responses. */
@@ -21,7 +21,7 @@ function foldIntoResponses(section: SectionAnalysis, position: number, version: 
     edits.push(insertion(node.offset + line.speechEnd, gate));
   }
   const hasOtherBranch = node?.previous === header && (node.line.kind === 'elif' || node.line.kind === 'else');
-  return hasOtherBranch ? [] : [{ title: 'Move the condition onto the response', edits }];
+  return hasOtherBranch ? [] : [{ kind: 'edit', title: 'Move the condition onto the response', edits }];
 }
 
 export function checkMenus(section: SectionAnalysis, warn: Warn, version: AddonVersion): void {

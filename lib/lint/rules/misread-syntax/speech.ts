@@ -4,7 +4,7 @@ import { keywordSlips } from '../../analysis/keyword-slips';
 import { ignoredGate, misplacedGate } from '../../analysis/markup';
 import type { SectionAnalysis } from '../../analysis/section';
 import { isContinuation } from '../../analysis/tree-faults';
-import { lineFix, quote, switchVersionFix, type Fix } from '../../problem';
+import { lineFix, quote, switchVersionFix, type Fix } from '../legacy';
 import type { Warn } from './warn';
 
 const MAY_BE_MUTATION = /\[[dsoeDS$>][^[\]]*[(=]/;

@@ -1,0 +1,42 @@
+import type { Names, Scope } from '@/lib/game';
+import type { Project, Script } from '@/lib/project';
+import type { AddonVersion, Spot } from '@/lib/script';
+import type { Span } from '@/lib/text/edits';
+import type { SectionAnalysis } from './section';
+import type { Surveys } from './surveys';
+
+/** What a check found, as facts with no wording. `check` is its stable name, and picks its handler. */
+export type Found<Check extends string, Facts = unknown> = Facts & {
+  check: Check;
+  spot: Spot;
+  /** Within the spot's line. */
+  span: Span;
+  /** The compiler refuses the file because of it, which makes it an error. */
+  refused?: boolean;
+  /** The line was meant to define this cue. */
+  meantCue?: string;
+};
+
+export type Report<Finding> = (finding: Finding) => void;
+
+export interface SectionContext {
+  version: AddonVersion;
+  names: Names;
+  /** The names as the file's `using` lines show them. */
+  scope: Scope;
+}
+
+export interface FileContext extends SectionContext {
+  project: Project;
+  surveys: Surveys;
+}
+
+export interface Analysis<Finding> {
+  /** Runs once for each text of a section and each scope. Positions count from the section's start. */
+  section?(section: SectionAnalysis, report: Report<Finding>, context: SectionContext): void;
+  /**
+   * Runs again when the file changes, or one that it imports or is imported by, or a survey. It must read no other
+   * file. Positions count from the file's start.
+   */
+  file?(script: Script, report: Report<Finding>, context: FileContext): void;
+}

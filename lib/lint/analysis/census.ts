@@ -1,0 +1,57 @@
+import type { Project, Script, Section } from '@/lib/project';
+
+export type Counts = ReadonlyMap<string, number>;
+
+/** Counts keys over a whole project, at the cost of only the sections that have changed. */
+export class Census {
+  readonly totals = new Map<string, number>();
+  private readonly counted = new Map<string, Script>();
+  /** For each key whose count in some file has changed since `settle`, its total before that. */
+  private changed = new Map<string, number>();
+
+  constructor(private readonly countIn: (section: Section) => Counts) {}
+
+  take(script: Script): void {
+    const before = this.counted.get(script.id);
+    if (before === script) return;
+    this.counted.set(script.id, script);
+    this.recount(before?.parts ?? [], script.parts);
+  }
+
+  /** Brings the totals up to date. Gives the keys that have changed, each with its earlier total. */
+  settle(project: Project): Counts {
+    project.scripts.forEach((script) => this.take(script));
+    if (this.counted.size > project.scripts.length) {
+      for (const [id, { parts }] of [...this.counted]) {
+        if (!project.script(id) && this.counted.delete(id)) this.recount(parts, []);
+      }
+    }
+    const { changed } = this;
+    this.changed = new Map();
+    return changed;
+  }
+
+  private recount(before: Script['parts'], after: Script['parts']): void {
+    const shorter = Math.min(before.length, after.length);
+    let head = 0;
+    let tail = 0;
+    while (head < shorter && before[head].section === after[head].section) head++;
+    while (head + tail < shorter && before[before.length - 1 - tail].section === after[after.length - 1 - tail].section)
+      tail++;
+    const differences = new Map<string, number>();
+    const add = (parts: Script['parts'], sign: number): void => {
+      const note = (count: number, key: string): unknown =>
+        differences.set(key, (differences.get(key) ?? 0) + sign * count);
+      for (let at = head; at < parts.length - tail; at++) this.countIn(parts[at].section).forEach(note);
+    };
+    add(before, -1);
+    add(after, 1);
+    differences.forEach((difference, key) => {
+      if (difference === 0) return;
+      const total = this.totals.get(key) ?? 0;
+      if (!this.changed.has(key)) this.changed.set(key, total);
+      if (total + difference === 0) this.totals.delete(key);
+      else this.totals.set(key, total + difference);
+    });
+  }
+}

@@ -1,0 +1,32 @@
+import type { Project, Script } from '@/lib/project';
+import type { Spot } from '@/lib/script';
+import type { Found, Report } from '../analysis';
+
+export type ImportFinding =
+  | Found<'missing-import'>
+  | Found<'self-import'>
+  | Found<'repeated-import', { first: Spot }>
+  | Found<'repeated-alias', { first: Spot }>;
+
+export function findImportFaults(script: Script, report: Report<ImportFinding>, project: Project): void {
+  const byPath = new Map<string, Spot>();
+  const byAlias = new Map<string, Spot>();
+  for (const spot of script.imports) {
+    const { importPath, name } = spot.line;
+    const at = { spot, span: spot.line };
+    const imported = project.scriptAt(importPath);
+    const samePath = byPath.get(importPath);
+    const sameAlias = byAlias.get(name);
+    if (!imported) report({ check: 'missing-import', ...at });
+    if (samePath) {
+      report({ check: 'repeated-import', ...at, refused: true, first: samePath });
+    } else if (sameAlias) {
+      report({ check: 'repeated-alias', ...at, refused: true, first: sameAlias });
+    } else if (imported === script && importPath === `res://${script.path}`) {
+      report({ check: 'self-import', ...at, refused: true });
+    } else {
+      byPath.set(importPath, spot);
+      byAlias.set(name, spot);
+    }
+  }
+}

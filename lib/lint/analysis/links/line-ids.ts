@@ -1,0 +1,30 @@
+import { groupBy } from '@/lib/collections';
+import { across, type Script, type Section } from '@/lib/project';
+import type { Spot } from '@/lib/script';
+import type { Found, Report } from '../analysis';
+import type { Counts } from '../census';
+
+/** With no `first`, the other use is in another file. `repeat` counts the key's findings in this file, from 1. */
+export type RepeatedId = Found<'repeated-id', { key: string; first: Spot | undefined; repeat: number }>;
+
+const NO_IDS: Counts = new Map();
+
+export const idOf = ({ line }: Spot): string => line.markup!.id!.key;
+
+export function countIds({ ids }: Section): Counts {
+  if (ids.length === 0) return NO_IDS;
+  const counts = new Map<string, number>();
+  for (const node of ids) if (!node.ignored) counts.set(idOf(node), (counts.get(idOf(node)) ?? 0) + 1);
+  return counts;
+}
+
+export function findRepeatedIds(script: Script, report: Report<RepeatedId>, repeated: Counts): void {
+  const uses = across(script, ({ ids }) => ids.filter((node) => !node.ignored && repeated.has(idOf(node))));
+  for (const [key, spots] of groupBy(uses, idOf)) {
+    const isUsedElsewhere = repeated.get(key)! > spots.length;
+    spots.slice(isUsedElsewhere ? 0 : 1).forEach((spot, index) => {
+      const first = spot === spots[0] ? undefined : spots[0];
+      report({ check: 'repeated-id', spot, span: spot.line.markup!.id!, refused: true, key, first, repeat: index + 1 });
+    });
+  }
+}

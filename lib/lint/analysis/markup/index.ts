@@ -1,0 +1,5 @@
+import type { Analysis } from '../analysis';
+
+export type MarkupFinding = never;
+
+export const markupAnalysis: Analysis<MarkupFinding> = {};

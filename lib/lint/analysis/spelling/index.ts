@@ -1,0 +1,5 @@
+import type { Analysis } from '../analysis';
+
+export type SpellingFinding = never;
+
+export const spellingAnalysis: Analysis<SpellingFinding> = {};

@@ -1,0 +1,95 @@
+import { oncePer } from '@/lib/collections';
+import type { Script } from '@/lib/project';
+import { isCueName, nameSpan, type Jump, type Spot } from '@/lib/script';
+import { insertion, replacement, sliceOf, type Span } from '@/lib/text/edits';
+import { isSubsequence, NameIndex } from '@/lib/text/nearest';
+import type { CueFinding } from '../../analysis/links/cues';
+import { changeFix, editFix, lineFix } from '../fixes';
+import type { DraftFix, Handler, HandlerContext } from '../handler';
+import { didYouMean, quote } from '../wording';
+
+const targetIndex = oncePer(({ project, script }: HandlerContext) => new NameIndex(project.targetsFrom(script)));
+const references = oncePer(({ project, script }: HandlerContext) => project.referencesInto(script));
+
+/** The target with its cue's new name, if the writer has just renamed that cue. */
+function followedName(target: string, { project, script, renamedCues }: HandlerContext): string | undefined {
+  const cueAt = target.indexOf('/') + 1;
+  const home = cueAt > 0 ? project.importsOf(script).get(target.slice(0, cueAt - 1)) : script;
+  const renamed = renamedCues.findLast(
+    ({ fileId, from, to }) => fileId === home?.id && from === target.slice(cueAt) && home.cues.has(to) && isCueName(to),
+  );
+  return renamed && target.slice(0, cueAt) + renamed.to;
+}
+
+/** Slips in the jump's own line, which a nearer name would not mend. */
+function layoutFixes(spot: Spot, jump: Jump): DraftFix[] {
+  const { line } = spot;
+  const written = sliceOf(line.text, jump);
+  const spanOf = ({ index, 0: found }: RegExpExecArray): Span => ({
+    start: jump.start + index,
+    end: jump.start + index + found.length,
+  });
+  const condition = / ?\[if [^]*\] ?/.exec(written.slice(0, 200));
+  if (condition && line.isRandom && condition[0].length < written.length) {
+    const moved = insertion(jump.arrow, `${condition[0].trim()} `);
+    return [lineFix(spot, 'Move the condition before the arrow', moved, replacement(spanOf(condition), ''))];
+  }
+  const comment = / #[^]*/.exec(written);
+  if (comment) {
+    const moved = insertion(0, `${line.text.slice(0, line.start)}${comment[0].trim()}\n`);
+    return [lineFix(spot, 'Move the comment above', moved, replacement(spanOf(comment), ''))];
+  }
+  const isProse = line.kind !== 'jump' && written.includes(' ');
+  return isProse
+    ? [lineFix(spot, 'Write the arrow as "→"', { start: jump.arrow, end: jump.arrow + 2, text: '→' })]
+    : [];
+}
+
+/** The new cue goes last, behind an END so that the scene above does not run on into it. */
+function createFix({ parts, content }: Script, name: string): DraftFix {
+  const last = parts[parts.length - 1].section.nodes.at(-1);
+  const hasEnded = last?.depth === 0 && last.line.kind === 'jump' && !last.line.isRandom && !last.line.jump!.returns;
+  const opening = `${content.endsWith('\n') ? '' : '\n'}${hasEnded ? '' : '=> END\n'}`;
+  return editFix(`Create cue ${quote(name)}`, [insertion(content.length, `${opening}\n~ ${name}\n=> END\n`)]);
+}
+
+/** With nothing in any file jumping to the near cue, the slip may be in the cue's own line. */
+function withCueRenamed(change: DraftFix, cue: Spot, target: string, context: HandlerContext): DraftFix[] {
+  const { name } = cue.line;
+  const rename = lineFix(cue, `Rename the cue to ${quote(target)}`, replacement(nameSpan(cue.line), target));
+  const isWantedOften = references(context).get(target)!.length > 1;
+  const isLikelier = name.toLowerCase() === target || (isWantedOften && isSubsequence(name, target));
+  return isLikelier ? [rename, change] : [change, rename];
+}
+
+export const unknownCue: Handler<CueFinding & { check: 'unknown-cue' }> = {
+  code: 'unknown_jump',
+  subject: ({ jump }) => jump.target,
+  describe({ spot, jump }, context) {
+    const { script } = context;
+    const { target } = jump;
+    const canCreate = !target.includes('/') && isCueName(target);
+    const creations = canCreate ? [createFix(script, target)] : [];
+    const followed = followedName(target, context);
+    if (followed) {
+      return {
+        message: `The cue ${quote(target)} is now named ${quote(followed)}.`,
+        fixes: [changeFix(spot, jump, followed), ...creations],
+      };
+    }
+    const near = targetIndex(context)
+      .nearest(target)
+      .filter((name) => name === 'END!' || isCueName(name))
+      .slice(0, 2);
+    const changes = near.map((name) => changeFix(spot, jump, name));
+    const unused = canCreate && near.length > 0 && !references(context).has(near[0]) && script.cues.get(near[0]);
+    return {
+      message: `No cue named ${quote(target)}.${didYouMean(near)}`,
+      fixes: [
+        ...layoutFixes(spot, jump),
+        ...(unused ? withCueRenamed(changes[0], unused, target, context) : changes),
+        ...creations,
+      ],
+    };
+  },
+};

@@ -1,0 +1,53 @@
+import type { Finding } from './analysis';
+import { HANDLERS } from './handlers';
+import type { DraftFix, Handler, HandlerContext } from './handlers/handler';
+import type { Located } from './hiding';
+import type { Fix, LintProblem } from './problem';
+import { legacyHandler } from './rules/legacy';
+
+const MAX_FIXES = 3;
+
+/** Handlers may share one fix between many problems, and it may have thousands of edits. */
+const placedFixes = new WeakMap<DraftFix, { fileId: string; origin: number; fix: Fix }>();
+
+function placeFix(draft: DraftFix, fileId: string, origin: number): Fix {
+  if (draft.kind !== 'edit' && draft.kind !== 'declare') return draft;
+  const known = placedFixes.get(draft);
+  if (known?.fileId === fileId && known.origin === origin) return known.fix;
+  const edits = draft.edits.map(({ fileId: other, start, end, text }) =>
+    other === undefined
+      ? { fileId, start: start + origin, end: end + origin, text }
+      : { fileId: other, start, end, text },
+  );
+  const fix = { ...draft, edits };
+  placedFixes.set(draft, { fileId, origin, fix });
+  return fix;
+}
+
+export function toProblem({ finding, line, origin }: Located, context: HandlerContext): LintProblem {
+  const handler = (finding.check === 'worded' ? legacyHandler(finding) : HANDLERS[finding.check]) as Handler<Finding>;
+  const fileId = context.script.id;
+  const subject = handler.subject?.(finding) ?? '';
+  let worded: Pick<LintProblem, 'message' | 'fixes'> | undefined;
+  const word = (): NonNullable<typeof worded> => {
+    const { message, fixes } = handler.describe(finding, context);
+    return { message, fixes: fixes.slice(0, MAX_FIXES).map((fix) => placeFix(fix, fileId, origin)) };
+  };
+  return {
+    fileId,
+    line: line + 1,
+    column: finding.span.start + 1,
+    endColumn: finding.span.end + 1,
+    code: handler.code,
+    check: finding.check,
+    severity: handler.severity?.(finding) ?? (finding.refused ? 'error' : 'warning'),
+    subject,
+    cause: `${finding.check} ${subject}`,
+    get message() {
+      return (worded ??= word()).message;
+    },
+    get fixes() {
+      return (worded ??= word()).fixes;
+    },
+  };
+}
