@@ -86,7 +86,7 @@ test('a fix removes its problem', () => {
       const count = (script, { message }) =>
         lint(script, options(4)).filter((problem) => problem.message === message).length;
       for (const problem of lint(text, options(4))) {
-        for (const { edits } of problem.fixes.filter((fix) => fix.edits))
+        for (const { edits } of problem.fixes.filter((fix) => fix.kind === 'edit'))
           expect(count(applyEdits(text, edits), problem)).toBeLessThan(count(text, problem));
       }
     }),

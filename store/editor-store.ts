@@ -139,9 +139,9 @@ export class Editor {
 
   async applyFix(problem: LintProblem, offered: Fix): Promise<void> {
     const fix = this.currentFix(problem, offered);
-    if (fix?.declaration) return declare(fix.declaration);
-    if (fix?.addonVersion) return setAddonVersion(fix.addonVersion);
-    if (!fix?.edits) return;
+    if (fix?.kind === 'declare') return declare(fix.declarations[0]);
+    if (fix?.kind === 'version') return setAddonVersion(fix.addonVersion);
+    if (fix?.kind !== 'edit') return;
     const { text } = this.state.document;
     const edit = editBetween(text, applyEdits(text, fix.edits));
     const only = fix.edits.length === 1 ? fix.edits[0] : edit;

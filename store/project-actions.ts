@@ -108,7 +108,7 @@ export async function declare({ autoloadName, member }: Declaration): Promise<vo
         ...member,
         id: services.newId(),
         globalId,
-        params: [...(member.params ?? [])],
+        params: (member.params ?? []).map(({ name, type }) => ({ name, type })),
         defaultValue: null,
         doc: '',
       });

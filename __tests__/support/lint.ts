@@ -15,13 +15,15 @@ export const GLOBALS = [
   { autoloadName: 'Quests', members: [{ kind: 'property', name: 'stage', type: 'int' }] },
 ];
 
-export function lint(text, { version = 4, globals = [], others = {}, linter = new Linter() } = {}) {
+export function lint(text, { version = 4, globals = [], others = {}, game, cast, linter = new Linter() } = {}) {
   const files = Object.entries({ 'main.dialogue': text, ...others }).map(([path, content]) => ({
     id: path,
     path,
     content,
   }));
-  return linter.lint({ files, globals, addonVersion: version }).filter(({ fileId }) => fileId === 'main.dialogue');
+  return linter
+    .lint({ files, globals, game, cast, addonVersion: version })
+    .filter(({ fileId }) => fileId === 'main.dialogue');
 }
 
 export const brief = (problems) => problems.map(({ line, code, severity }) => `${line} ${code} ${severity}`);
