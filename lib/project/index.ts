@@ -2,3 +2,4 @@ export type { Uids } from './links';
 export * from './project';
 export * from './script';
 export * from './section';
+export * from './speakers';

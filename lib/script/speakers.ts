@@ -1,4 +1,4 @@
-import { contentOf, type Line } from './line';
+import type { Line } from './line';
 
 /** From this many words on, what precedes a colon is a sentence and not a name. */
 const SENTENCE_WORDS = 8;
@@ -11,9 +11,12 @@ export function isSentence(speaker: string): boolean {
 
 /** How many lines each speaker has. */
 export function countSpeakers(lines: readonly Line[], counts = new Map<string, number>()): Map<string, number> {
-  for (const line of lines) {
-    if (line.speaker === '' || isSentence(line.speaker) || contentOf(line).startsWith('\\')) continue;
-    counts.set(line.speaker, (counts.get(line.speaker) ?? 0) + 1);
+  for (let index = 0; index < lines.length; index++) {
+    const { speaker } = lines[index];
+    if (speaker === '') continue;
+    const count = counts.get(speaker);
+    if (count !== undefined) counts.set(speaker, count + 1);
+    else if (speaker[0] !== '\\' && !isSentence(speaker)) counts.set(speaker, 1);
   }
   return counts;
 }

@@ -15,7 +15,7 @@ import {
 } from './line';
 
 const NONE: readonly never[] = [];
-const MAY_HOLD_SYNTAX = /[()[\]{}>→\\（）［］｛｝]/;
+const MAY_HOLD_SYNTAX = /[()[\]{}>→\\（）［］｛｝=＝＞》⇒【】]/;
 const SQUARE_BRACKET = /[[\]]/g;
 // The compiler reads a tag's name straight through further opening brackets, so `[[done|over]]` is named "done".
 const TAG_NAME = /[a-z/!$>[ß-öø-ÿа-я]*/y;

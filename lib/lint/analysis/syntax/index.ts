@@ -1,22 +1,24 @@
-import { checkLines } from '../../rules/invalid-syntax/lines';
 import { findingAt, type WordedFinding } from '../../rules/legacy';
-import { checkDirectives } from '../../rules/misread-syntax/directives';
-import { checkMenus } from '../../rules/misread-syntax/menus';
 import { checkSpeech } from '../../rules/misread-syntax/speech';
-import type { Warn } from '../../rules/misread-syntax/warn';
 import type { Analysis } from '../analysis';
+import { findIgnoredSyntax, type IgnoredFinding } from './ignored';
+import { findRefusedLines, type RefusedFinding } from './refused';
 
-export type SyntaxFinding = never;
+export type SyntaxFinding = RefusedFinding | IgnoredFinding;
 
+/** Lines that are read as the writer meant them, and break a rule of their own kind. */
 export const syntaxAnalysis: Analysis<SyntaxFinding | WordedFinding> = {
   section(section, report, { version }) {
-    const warn: Warn = (spot, span, message, ...fixes) => {
-      if (!section.misread.has(spot.index))
-        report(findingAt(spot, span, { code: 'misread_syntax', severity: 'warning', message, fixes }));
+    const reportUnlessMisread = (finding: SyntaxFinding | WordedFinding): void => {
+      if (!section.misread.has(finding.spot.index)) report(finding);
     };
-    checkLines(section, report);
-    checkDirectives(section, warn);
-    checkSpeech(section, warn, version);
-    checkMenus(section, warn, version);
+    findRefusedLines(section, report);
+    findIgnoredSyntax(section, reportUnlessMisread);
+    checkSpeech(
+      section,
+      (spot, span, message, ...fixes) =>
+        reportUnlessMisread(findingAt(spot, span, { code: 'misread_syntax', severity: 'warning', message, fixes })),
+      version,
+    );
   },
 };

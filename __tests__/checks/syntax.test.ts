@@ -1,0 +1,18 @@
+import { SYNTAX_HANDLERS } from '@/lib/lint/handlers/syntax';
+import { snapshotChecks } from '../support/check-snapshot';
+
+snapshotChecks(SYNTAX_HANDLERS, [
+  ['bad-cue-name', '~ café # first\nMira: Hello.'],
+  ['bad-cue-name', '~ 2nd_day\nMira: Hello.'],
+  ['lone-id', 'Mira: Hello.\n[ID:hello]'],
+  ['bad-using', 'using GameState.'],
+  ['bad-using', 'using the key, she left'],
+  ['unclosed-jump-value', '=> {{next_cue}'],
+  ['simultaneous-jump', 'Mira: Go.\n| Tom: Going. => END'],
+  ['unread-gate', '- Pay [b /] [if rich][/if]'],
+  ['elif-without-condition', 'if rich\n\tMira: Yes.\nelif(poor)\n\tMira: No.'],
+  ['text-after-else', 'if rich\n\tMira: Yes.\nelse gold > 5\n\tMira: No.'],
+  ['ignored-random', '% do give("key")'],
+  ['skipped-import', 'import “res://inn.dialogue” as inn'],
+  ['split-menu', '- Stay\nif rich\n\t- Pay\n\t\tMira: Thanks.'],
+]);

@@ -1,0 +1,44 @@
+import type { Found, Report } from '../analysis';
+import type { SectionAnalysis } from '../section';
+
+export type IgnoredFinding =
+  | Found<'elif-without-condition'>
+  | Found<'text-after-else', { isInMatch: boolean }>
+  | Found<'ignored-random'>
+  | Found<'skipped-import'>
+  /** `position` is the `if`'s, in the section's mended tree. */
+  | Found<'split-menu', { section: SectionAnalysis; position: number }>;
+
+const HARMLESS_AFTER_ELSE = /^\s*:?\s*(?:#.*)?$/;
+
+function findSplitMenus(section: SectionAnalysis, report: Report<IgnoredFinding>): void {
+  const { meant } = section;
+  for (let position = 1; position < meant.length; position++) {
+    const first = meant[position];
+    if (first.line.kind !== 'response') continue;
+    const header = first.above!;
+    if (first.parent !== header || header.line.kind !== 'if' || header.previous?.line.kind !== 'response') continue;
+    report({ check: 'split-menu', spot: header, span: section.lines[header.index], section, position: position - 1 });
+  }
+}
+
+/** Syntax that compiles, and that the game then passes over. */
+export function findIgnoredSyntax(section: SectionAnalysis, report: Report<IgnoredFinding>): void {
+  section.unusual.forEach((spot) => {
+    const { line } = spot;
+    if (line.code.length === 0 && line.kind === 'elif') report({ check: 'elif-without-condition', spot, span: line });
+    if (
+      line.code.length === 0 &&
+      line.kind === 'else' &&
+      !HARMLESS_AFTER_ELSE.test(line.text.slice(line.body, line.body + 200))
+    )
+      report({ check: 'text-after-else', spot, span: line, isInMatch: spot.parent?.line.kind === 'match' });
+    if (line.head > line.start && !line.isRandom)
+      report({ check: 'ignored-random', spot, span: { start: line.start, end: line.head - 1 } });
+  });
+  section.directives.forEach((spot) => {
+    if (spot.line.kind === 'import' && !spot.line.importPath)
+      report({ check: 'skipped-import', spot, span: spot.line });
+  });
+  findSplitMenus(section, report);
+}

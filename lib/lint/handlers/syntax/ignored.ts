@@ -1,0 +1,57 @@
+import { readExpression, type Line, type Spot } from '@/lib/script';
+import { replacement } from '@/lib/text/edits';
+import type { IgnoredFinding } from '../../analysis/syntax/ignored';
+import { lineFix } from '../fixes';
+import type { DraftFix, Handlers } from '../handler';
+import { quote } from '../wording';
+
+const restOf = (line: Line): string => line.text.slice(line.body, line.end).trim();
+
+/** Offered when what follows the keyword would be a sound condition. */
+function asElif(spot: Spot, title: string): DraftFix[] {
+  const { line } = spot;
+  const condition = restOf(line).replace(/^if(?=\W) */, '');
+  if (readExpression(condition.replace(/:$/, ''), true).fault) return [];
+  return [lineFix(spot, title, replacement({ start: line.head, end: line.end - condition.length }, 'elif '))];
+}
+
+export const IGNORED_HANDLERS: Handlers<Exclude<IgnoredFinding, { check: 'split-menu' }>> = {
+  'elif-without-condition': {
+    code: 'misread_syntax',
+    describe: ({ spot }) => ({
+      message: 'The game finds no condition after this "elif", so it is always true.',
+      fixes: asElif(spot, 'Add the space'),
+    }),
+  },
+  'text-after-else': {
+    code: 'misread_syntax',
+    describe({ spot, isInMatch }) {
+      const { line } = spot;
+      const fixes = isInMatch ? [] : asElif(spot, 'Change to "elif"');
+      if (/^:?\.$/.test(restOf(line)))
+        fixes.push(lineFix(spot, 'Remove the full stop', { start: line.end - 1, end: line.end, text: '' }));
+      return { message: `The game ignores ${quote(restOf(line))} after "else".`, fixes };
+    },
+  },
+  'ignored-random': {
+    code: 'misread_syntax',
+    describe({ spot }) {
+      const { line } = spot;
+      const split = replacement({ start: line.head - 1, end: line.head }, `\n${'\t'.repeat(line.depth + 1)}`);
+      return {
+        message: 'The game ignores "%" before this kind of line, so it is not random.',
+        fixes: line.kind === 'mutation' ? [lineFix(spot, 'Make it a "%" block', split)] : [],
+      };
+    },
+  },
+  'skipped-import': {
+    code: 'misread_syntax',
+    describe({ spot }) {
+      const { text, start } = spot.line;
+      const straight = [...text.matchAll(/[“”]/g)].map(({ index }) => ({ start: index, end: index + 1, text: '"' }));
+      const fixes = straight.length > 0 ? [lineFix(spot, 'Straighten the quotes', ...straight)] : [];
+      if (start > 0) fixes.push(lineFix(spot, 'Unindent this line', { start: 0, end: start, text: '' }));
+      return { message: 'The game skips this line. An import is unindented: import "res://a.dialogue" as name', fixes };
+    },
+  },
+};
