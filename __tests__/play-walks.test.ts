@@ -1,35 +1,34 @@
-import { answerPlay, Program, startPlay } from '@/lib/play';
-import { readLines } from '@/lib/script';
+import { answerPlay, stageOf, startPlay } from '@/lib/play';
+import { readProject } from '@/lib/project';
+import { lineNumberOf } from '@/lib/project/flow';
 import { conformanceRows, conformanceText, hasConformance } from './support/conformance';
 
 const NOTHING_REMEMBERED = new Map();
 const games = conformanceRows('real.jsonl');
 
-function programFor(script) {
+function stageFor(script) {
   const game = games.find(({ project }) => script.startsWith(`real/${project}/`));
   const version = game?.addon ?? Number(/v(\d)-/.exec(script)[1]);
   const paths = game ? Object.keys(game.files).map((path) => `real/${game.project}/${path}`) : [script];
-  return new Program(
-    paths.map((path) => ({ id: path, path, lines: () => readLines(conformanceText(path), version) })),
-    version,
-  );
+  const files = paths.map((path) => ({ id: path, path, content: conformanceText(path) }));
+  return stageOf(readProject(files, version), script, () => []);
 }
 
 /** Plays with the answers that the addon's runtime was given, and writes down the steps in its terms. */
 function walk({ script, cue, steps: recorded }) {
-  const program = programFor(script);
+  const stage = stageFor(script);
   const steps = [];
-  let state = startPlay(program, script, cue, NOTHING_REMEMBERED);
+  let state = startPlay(stage, script, cue, NOTHING_REMEMBERED);
   for (let seen = 0; ;) {
-    for (const entry of state.transcript.slice(seen))
-      if (entry.type === 'say' && !entry.isSimultaneous) steps.push({ kind: 'say', line: entry.line });
+    for (const { type, line, isSimultaneous } of state.transcript.slice(seen))
+      if (type === 'mutation' || (type === 'say' && !isSimultaneous)) steps.push({ kind: type, line });
     seen = state.transcript.length;
     const { prompt } = state;
     const given = recorded[steps.length];
     if (prompt.type === 'ended') steps.push({ kind: 'end' });
     if (!given || ['ended', 'loop', 'stuck'].includes(prompt.type)) return steps.slice(0, recorded.length);
 
-    const line = state.at.node.index + 1;
+    const line = lineNumberOf(state.at);
     const unlisted = prompt.isInline
       ? prompt.condition
       : prompt.options?.find(({ gate }) => gate && gate.holds === undefined)?.gate;
@@ -46,10 +45,10 @@ function walk({ script, cue, steps: recorded }) {
       const among = prompt.options.map((option) => option.line);
       answer = { type: 'pick', line: among.includes(given.line) ? given.line : among[0] };
       steps.push({ kind: prompt.type, line: answer.line, among });
-    } else {
+    } else if (prompt.type !== 'mutation') {
       steps.push({ kind: prompt.type, line });
     }
-    state = answerPlay(program, state, answer, NOTHING_REMEMBERED);
+    state = answerPlay(stage, state, answer, NOTHING_REMEMBERED);
   }
 }
 

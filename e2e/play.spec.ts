@@ -34,3 +34,69 @@ test('with other errors it plays under a notice, into an imported file', async (
   await expect(app.text('This file has errors')).toBeVisible();
   await expect(page.getByTestId('transcript')).toContainText(/From afar\..*Dialogue ended/);
 });
+
+test('a loop with a mutation in it ends in "Possible loop"', async ({ app }) => {
+  await app.write('~ start\nMira: Round.\nset n += 1\n=> start');
+  await app.tap('Play', 'start', 'Continue');
+  await expect(app.text('Possible loop')).toBeInViewport();
+});
+
+test('a remembered answer shows its tick after Back, and unticking forgets it', async ({ app, page }) => {
+  const box = page.getByRole('checkbox', { name: 'Remember choice' });
+  await app.write('~ start\nif met\n\tMira: Again.');
+  await app.tap('Play', 'start');
+  await box.click();
+  await app.tap('True', 'Back');
+  await expect(box).toBeChecked();
+  await box.click();
+  await app.tap('Restart');
+  await expect(box).not.toBeChecked();
+});
+
+test('a broken import is named, stops play at its door, and opens at its problem', async ({ app, page }) => {
+  await app.importProject({
+    'a.dialogue': 'import "res://b.dialogue" as bb\n~ start\n=> bb/greet',
+    'b.dialogue': '~ greet\nTom: Hello.\n=> nowhere',
+  });
+  await app.openFile('a');
+  await app.tap('Play', 'start');
+  await expect(app.text('The imported file "b" has errors')).toBeVisible();
+  await expect(app.text('Cannot play into "b"')).toBeVisible();
+  await expect(page.getByTestId('transcript')).not.toContainText('Hello.');
+  await app.problem(3).click();
+  await app.expectScript('~ greet\nTom: Hello.\n=> nowhere');
+  await expect(app.cursor).toContainText(/\b3\b/);
+});
+
+test('the transcript waits at the first unread line, and a tap on a line opens the Editor there', async ({
+  app,
+  page,
+}) => {
+  const scene = (name) => Array.from({ length: 40 }, (_, at) => `Mira: ${name} ${at + 1}.`).join('\n');
+  const played = (text) => page.getByTestId('transcript').getByText(text, { exact: true });
+  await app.write(`~ start\n${scene('Early')}\ndo rest()\n${scene('Late')}`);
+  await app.tap('Play', 'start');
+  await expect(played('Early 1.')).toBeInViewport();
+  await app.tap('Continue');
+  await expect(played('Late 1.')).toBeInViewport();
+  await expect(played('Late 40.')).not.toBeInViewport();
+  await app.tap('Back');
+  await expect(app.button('Continue')).toBeInViewport();
+  await app.tap('Restart');
+  await expect(played('Early 1.')).toBeInViewport();
+  await played('Early 7.').click();
+  await expect(app.script).toBeFocused();
+  await expect(app.cursor).toContainText(/\b8\b/);
+});
+
+test('a double tap gives one answer, and opens nothing', async ({ app, page }) => {
+  await app.write('~ start\nif a\n\tA.\nelif b\n\tB.\nelif c\n\tC.\n- One\n\t- Two\n\t\t- Three');
+  await app.tap('Play');
+  await app.button('start').dblclick();
+  await app.button('False').dblclick();
+  await expect(app.text('Condition: b')).toBeVisible();
+  await app.tap('True');
+  await app.button('One').dblclick();
+  await expect(app.button('Two')).toBeVisible();
+  await expect(page.getByTestId('transcript')).not.toContainText('> Two');
+});

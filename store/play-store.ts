@@ -1,26 +1,46 @@
 import { createStore, type StoreApi } from 'zustand';
-import { answerPlay, Program, startPlay, type Answer, type Condition, type PlayState } from '@/lib/play';
-import { currentProject } from './project-store';
-import { readFiles } from './script-store';
+import {
+  answerPlay,
+  reopenPlay,
+  stageOf,
+  startPlay,
+  type Answer,
+  type Condition,
+  type PlayState,
+  type Stage,
+  type Truths,
+} from '@/lib/play';
+import type { Analysis } from './workspace-store';
 
 export interface PlaySessionState {
   /** Empty until a start cue is chosen. */
   history: readonly PlayState[];
   remembered: ReadonlyMap<string, { text: string; holds: boolean }>;
+  /** The first transcript entry that the writer has yet to read. A new object asks the screen to go there. */
+  unread: { from: number };
 }
+
+const asksTheSame = (a: PlayState, b: PlayState): boolean =>
+  a.path.length === b.path.length && a.isPicked === b.isPicked && a.truths.size === b.truths.size;
 
 /** One visit to the Play screen. Remembered answers last through Back and Restart. */
 export class PlaySession {
   readonly store: StoreApi<PlaySessionState> = createStore<PlaySessionState>(() => ({
     history: [],
     remembered: new Map(),
+    unread: { from: 0 },
   }));
-  readonly program = new Program(readFiles(), currentProject().addonVersion);
+  readonly stage: Stage;
   private cue: string | null = null;
 
-  constructor(readonly fileId: string) {}
+  constructor(
+    { project, reports }: Pick<Analysis, 'project' | 'reports'>,
+    readonly fileId: string,
+  ) {
+    this.stage = stageOf(project, fileId, (id) => reports.get(id)!.problems);
+  }
 
-  private get truths(): Map<string, boolean> {
+  private get truths(): Truths {
     return new Map([...this.store.getState().remembered].map(([key, { holds }]) => [key, holds]));
   }
 
@@ -30,14 +50,15 @@ export class PlaySession {
   }
 
   restart(): void {
-    this.store.setState({ history: [startPlay(this.program, this.fileId, this.cue, this.truths)] });
+    this.show([startPlay(this.stage, this.fileId, this.cue, this.truths)], 0);
   }
 
   answer(answer: Answer): void {
     const { history } = this.store.getState();
-    this.store.setState({
-      history: [...history, answerPlay(this.program, history[history.length - 1], answer, this.truths)],
-    });
+    const state = history[history.length - 1];
+    const next = answerPlay(this.stage, state, answer, this.truths);
+    if (next.transcript.length > state.transcript.length) this.show([...history, next], state.transcript.length);
+    else this.store.setState({ history: [...history, next] });
   }
 
   decide({ key, text }: Condition, holds: boolean, remember: boolean): void {
@@ -46,14 +67,27 @@ export class PlaySession {
     this.answer({ type: 'truth', key, holds });
   }
 
+  /** The prompt on screen asks again, as do those that Back leads to. */
   forget(key: string): void {
-    this.store.setState(({ remembered }) => ({
-      remembered: new Map([...remembered].filter(([other]) => other !== key)),
-    }));
+    const { history, remembered } = this.store.getState();
+    this.store.setState({ remembered: new Map([...remembered].filter(([other]) => other !== key)) });
+    const { truths } = this;
+    const reopened = history.map((state) => reopenPlay(this.stage, state, key, truths));
+    this.store.setState({ history: reopened.filter((state, at) => at === 0 || !asksTheSame(reopened[at - 1], state)) });
   }
 
   /** From the first step, this goes back to the choice of cue. */
   back(): void {
-    this.store.setState(({ history }) => ({ history: history.slice(0, -1) }));
+    const history = this.store.getState().history.slice(0, -1);
+    this.show(history, history.at(-1)?.transcript.length ?? 0);
+  }
+
+  /** The rounds of a loop are not worth reading, so its card comes first. */
+  private show(history: readonly PlayState[], unreadFrom: number): void {
+    const state = history.at(-1);
+    this.store.setState({
+      history,
+      unread: { from: state?.prompt.type === 'loop' ? state.transcript.length : unreadFrom },
+    });
   }
 }

@@ -4,16 +4,15 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { ActionBar, layout } from '@/components/ui/Screen';
 import { Type } from '@/components/ui/Type';
-import { PlaySession } from '@/store/play-store';
+import { startsOf } from '@/lib/play';
+import type { PlaySession } from '@/store/play-store';
+import type { OpenLine } from './open-line';
 import { PathPanel } from './PathPanel';
 import { PromptCard } from './PromptCard';
 import { Transcript } from './Transcript';
 
 function CuePicker({ session }: { session: PlaySession }): ReactElement {
-  const cues = useMemo(() => {
-    const flow = session.program.flowOf(session.fileId);
-    return [...(flow.nodes[0]?.line.kind === 'cue' ? [] : [null]), ...flow.cues.keys()];
-  }, [session]);
+  const cues = useMemo(() => startsOf(session.stage, session.fileId), [session]);
   return (
     <FlatList
       data={cues}
@@ -31,22 +30,21 @@ function CuePicker({ session }: { session: PlaySession }): ReactElement {
   );
 }
 
-export function Playthrough({ fileId }: { fileId: string }): ReactElement {
-  const [session] = useState(() => new PlaySession(fileId));
-  const history = useStore(session.store, (state) => state.history);
+export function Playthrough({ session, onOpen }: { session: PlaySession; onOpen: OpenLine }): ReactElement {
+  const { history, unread } = useStore(session.store);
   const [showsPath, setShowsPath] = useState(false);
   const state = history.at(-1);
   if (!state) return <CuePicker session={session} />;
   return (
     <>
       <View style={layout.fill}>
-        <Transcript entries={state.transcript}>
-          <PromptCard key={history.length} session={session} prompt={state.prompt} />
+        <Transcript fileId={session.fileId} entries={state.transcript} unread={unread} onOpen={onOpen}>
+          <PromptCard key={history.length} session={session} prompt={state.prompt} onOpen={onOpen} />
         </Transcript>
         {showsPath && <PathPanel session={session} path={state.path} />}
       </View>
       <ActionBar>
-        <Button label="Back" icon="undo" style={layout.grow} onPress={() => session.back()} />
+        <Button label="Back" icon="undo" repeats style={layout.grow} onPress={() => session.back()} />
         <Button label="Restart" icon="replay" style={layout.grow} onPress={() => session.restart()} />
         <Button
           label="Path"

@@ -7,6 +7,8 @@ import { Type, type Tone } from '@/components/ui/Type';
 import { themedStyles } from '@/hooks/use-palette';
 import { MAX_STEPS, type Option, type Prompt } from '@/lib/play';
 import type { PlaySession } from '@/store/play-store';
+import { BlockedImport } from './Blocked';
+import type { OpenLine } from './open-line';
 import { TruthPicker } from './TruthPicker';
 
 function Card({
@@ -66,7 +68,13 @@ function OptionButton({
   );
 }
 
-export function PromptCard({ session, prompt }: { session: PlaySession; prompt: Prompt }): ReactElement {
+interface Props {
+  session: PlaySession;
+  prompt: Prompt;
+  onOpen: OpenLine;
+}
+
+export function PromptCard({ session, prompt, onOpen }: Props): ReactElement {
   switch (prompt.type) {
     case 'condition':
       return (
@@ -87,6 +95,11 @@ export function PromptCard({ session, prompt }: { session: PlaySession; prompt: 
       return (
         <Card title={{ response: 'Responses', random: 'Pick the random line', match: 'Pick the case' }[prompt.type]}>
           {prompt.type === 'match' && <Type kind="script">{`match ${prompt.subject}`}</Type>}
+          {prompt.type === 'response' && prompt.note && (
+            <Type kind="quote" tone="warning">
+              {prompt.note}
+            </Type>
+          )}
           {prompt.options.map((option) => (
             <OptionButton key={option.line} session={session} option={option} />
           ))}
@@ -112,8 +125,13 @@ export function PromptCard({ session, prompt }: { session: PlaySession; prompt: 
       return (
         <Card title="Possible loop" tone="warning">
           <Type kind="quote">{`Play went round for ${MAX_STEPS} steps with nothing to choose. Check the jumps in the path, and any remembered choices.`}</Type>
+          {prompt.isSilent && (
+            <Type kind="quote">This loop shows nothing. Unless it waits or finds a way out, it crashes the game.</Type>
+          )}
         </Card>
       );
+    case 'blocked':
+      return <BlockedImport script={prompt.script} problems={prompt.problems} onOpen={onOpen} />;
     case 'stuck':
       return (
         <Card title="Cannot follow this jump" tone="error">

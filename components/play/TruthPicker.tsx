@@ -1,15 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { CheckRow } from '@/components/ui/CheckRow';
 import { layout } from '@/components/ui/Screen';
-import { Tappable } from '@/components/ui/Tappable';
 import { Type } from '@/components/ui/Type';
 import type { Condition } from '@/lib/play';
 import type { PlaySession } from '@/store/play-store';
 
 export function TruthPicker({ session, condition }: { session: PlaySession; condition: Condition }): ReactElement {
-  const [remember, setRemember] = useState(false);
+  const isRemembered = useStore(session.store, ({ remembered }) => remembered.has(condition.key));
+  const [isTicked, setTicked] = useState(false);
+  const remember = isRemembered || isTicked;
   return (
     <>
       <Type kind="script">{`Condition: ${condition.text}`}</Type>
@@ -17,16 +19,11 @@ export function TruthPicker({ session, condition }: { session: PlaySession; cond
         <Button label="True" style={layout.fill} onPress={() => session.decide(condition, true, remember)} />
         <Button label="False" style={layout.fill} onPress={() => session.decide(condition, false, remember)} />
       </View>
-      <Tappable
-        role="checkbox"
+      <CheckRow
         label="Remember choice"
-        aria-checked={remember}
-        style={[layout.row, { justifyContent: 'flex-start' }]}
-        onPress={() => setRemember(!remember)}
-      >
-        <Icon name={remember ? 'check-box' : 'check-box-outline-blank'} tone={remember ? 'accent' : 'muted'} />
-        <Type kind="small">Remember choice</Type>
-      </Tappable>
+        isChecked={remember}
+        onChange={(isChecked) => (isRemembered ? session.forget(condition.key) : setTicked(isChecked))}
+      />
     </>
   );
 }

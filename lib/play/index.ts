@@ -1,4 +1,10 @@
 export * from './availability';
 export * from './engine';
-export * from './program';
+export { MAX_STEPS } from './loop-guard';
 export * from './state';
+
+export interface PlayFile {
+  id: string;
+  path: string;
+  lines(): readonly import('@/lib/script').Line[];
+}

@@ -1,4 +1,4 @@
-import { withoutCuts, type Code, type Line, type Tag } from '@/lib/script';
+import { conditionalsIn, labelsOf, unescaped, withoutCuts, type Code, type Line } from '@/lib/script';
 import { sliceOf, type Span } from '@/lib/text/edits';
 
 export interface Speech {
@@ -9,35 +9,9 @@ export interface Speech {
   mutations: string[];
 }
 
-/** `[if …]`, perhaps `[else]`, and `[/if]`. */
-interface Conditional {
-  code: Code;
-  open: Span;
-  otherwise: Tag | undefined;
-  close: Tag;
-}
-
-const ESCAPED_START = /^\\(?=using|if|elif|else|while|match|when|do|set|-|~|=>|%)/;
-
-export function conditionalsIn(line: Line): Conditional[] {
-  const conditions = new Map(line.code.filter((code) => code.role === 'condition').map((code) => [code.frame, code]));
-  const found: Conditional[] = [];
-  let pending: Omit<Conditional, 'close'> | undefined;
-  for (const tag of line.markup?.tags ?? []) {
-    const code = conditions.get(tag);
-    if (code) pending ??= { code, open: tag, otherwise: undefined };
-    if (pending && tag.name === 'else') pending.otherwise ??= tag;
-    if (pending && tag.name === '/if') {
-      found.push({ ...pending, close: tag });
-      pending = undefined;
-    }
-  }
-  return found;
-}
-
 /** What the player would read. Values, `[[a|b]]` and BBCode are left as written, since only the game can fill them in. */
 export function speechOf(line: Line, holds: (condition: Code) => boolean): Speech {
-  const hidden = conditionalsIn(line).flatMap(({ code, open, otherwise, close }): Span[] =>
+  const hidden = conditionalsIn(line).pairs.flatMap(({ code, open, otherwise, close }): Span[] =>
     holds(code)
       ? [open, { start: (otherwise ?? close).start, end: close.end }]
       : [{ start: open.start, end: (otherwise ?? close).end }, close],
@@ -54,16 +28,10 @@ export function speechOf(line: Line, holds: (condition: Code) => boolean): Speec
     copied = Math.max(copied, end);
   }
   text += masked.slice(copied, line.speechEnd);
-  const unescape = (written: string): string => written.replace(ESCAPED_START, '').replace(/\\([:[\]])/g, '$1');
   return {
-    speaker: unescape(line.speaker),
-    text: unescape(withoutCuts(text)).replaceAll('\\n', '\n').trim(),
-    tags: (line.markup?.labels ?? []).flatMap((label) =>
-      sliceOf(line.text, label)
-        .slice(2, -1)
-        .split(',')
-        .map((tag) => tag.trim().replace(/^#/, '')),
-    ),
+    speaker: unescaped(line.speaker),
+    text: unescaped(withoutCuts(text)).trim(),
+    tags: labelsOf(line),
     mutations: mutations.map((frame) => sliceOf(line.text, frame).slice(1, -1)),
   };
 }

@@ -1,5 +1,20 @@
-import type { Position } from './program';
+import type { LintProblem } from '@/lib/lint';
+import type { Project, Script } from '@/lib/project';
+import type { Joins, Place, Returns } from '@/lib/project/flow';
 import type { Speech } from './speech';
+
+/** What a play-through runs on. */
+export interface Stage {
+  project: Project;
+  joins: Joins;
+  /** The errors of each file that cannot be played. */
+  blocked: ReadonlyMap<string, readonly LintProblem[]>;
+  /** The nearest file that the game would refuse: the one played, or one that its imports lead to. */
+  firstFaulty: string | undefined;
+}
+
+/** Answers by the key of their condition. */
+export type Truths = ReadonlyMap<string, boolean>;
 
 export interface Condition {
   /** The same for one condition in one file, on every visit. */
@@ -10,6 +25,7 @@ export interface Condition {
 /** Lines count from 1. */
 export interface Option {
   line: number;
+  /** With its line number, if another option reads the same. */
   label: string;
   /** The condition on a response or `%` line, with its answer once it has one. */
   gate?: Condition & { holds: boolean | undefined };
@@ -19,13 +35,14 @@ export interface Option {
 export type Prompt =
   | { type: 'condition'; condition: Condition; isInline: boolean }
   | { type: 'mutation'; text: string }
-  | { type: 'response' | 'random'; options: Option[] }
+  | { type: 'response' | 'random'; options: Option[]; note?: string }
   /** Line 0 stands for none of the `when` lines. */
   | { type: 'match'; subject: string; options: Option[] }
   | { type: 'target'; expression: string; targets: string[] }
   | { type: 'ended' }
-  | { type: 'loop' }
-  | { type: 'stuck'; reason: string };
+  | { type: 'loop'; isSilent: boolean }
+  | { type: 'stuck'; reason: string }
+  | { type: 'blocked'; script: Script; problems: readonly LintProblem[] };
 
 export type Answer =
   | { type: 'truth'; key: string; holds: boolean }
@@ -33,11 +50,12 @@ export type Answer =
   | { type: 'pick'; line: number }
   | { type: 'target'; target: string };
 
+/** A `note` says where the game does something that the script does not suggest. */
 export type Happening =
   | ({ type: 'say'; isSimultaneous: boolean } & Speech)
-  | { type: 'mutation'; text: string }
+  | { type: 'response'; text: string; tags: string[] }
   | { type: 'condition'; text: string; holds: boolean }
-  | { type: 'response' | 'random' | 'match'; text: string };
+  | { type: 'cue' | 'mutation' | 'random' | 'match' | 'note'; text: string };
 
 export type Entry = Happening & { fileId: string; line: number };
 
@@ -49,15 +67,22 @@ export interface Visit {
   isJoin: boolean;
 }
 
+/** The steps since the writer last chose something. Continue is not a choice. */
+export interface Stretch {
+  steps: number;
+  /** Each place passed, together with the returns that were open there. */
+  passed: ReadonlySet<string>;
+}
+
 /** A moment in a play-through. It is never changed, so going back is keeping the one before. */
 export interface PlayState {
-  at: Position;
+  at: Place;
   /** The line at hand has been picked from its menu or `%` group. */
   isPicked: boolean;
-  /** Where each open `=><` comes back to. */
-  returns: readonly Position[];
-  /** The answers given so far for the line at hand. */
-  truths: ReadonlyMap<string, boolean>;
+  returns: Returns;
+  /** The answers given or remembered so far for the line at hand. */
+  truths: Truths;
+  stretch: Stretch;
   transcript: readonly Entry[];
   path: readonly Visit[];
   prompt: Prompt;

@@ -1,0 +1,42 @@
+import { Names } from '@/lib/game';
+import { ProjectLinter } from '@/lib/lint';
+import { readProject } from '@/lib/project';
+import { PlaySession } from '@/store/play-store';
+
+/** A session on the file `main`, started at its top. */
+export function sessionFor(text, { version = 4, others = {}, isLinted = false } = {}) {
+  const files = Object.entries({ main: text, ...others }).map(([id, content]) => ({
+    id,
+    path: `${id}.dialogue`,
+    content,
+  }));
+  const project = readProject(files, version);
+  const problems = isLinted ? new ProjectLinter().lint(project, { names: new Names([]) }) : new Map();
+  const reports = new Map(files.map(({ id }) => [id, { problems: problems.get(id) ?? [] }]));
+  const session = new PlaySession({ project, reports }, 'main');
+  session.start(null);
+  return session;
+}
+
+export const stateOf = (session) => session.store.getState().history.at(-1);
+
+export const openCondition = ({ prompt }) =>
+  prompt.condition ?? prompt.options?.find(({ gate }) => gate && gate.holds === undefined)?.gate;
+
+/** An answer is true or false, a line to pick, a jump's target, or null for Continue. */
+export function play(text, answers = [], options = {}) {
+  const session = sessionFor(text, options);
+  for (const given of answers) {
+    const byType = {
+      boolean: { type: 'truth', key: openCondition(stateOf(session))?.key, holds: given },
+      number: { type: 'pick', line: given },
+      string: { type: 'target', target: given },
+    };
+    session.answer(byType[typeof given] ?? { type: 'continue' });
+  }
+  return stateOf(session);
+}
+
+const textsOf = (state, wanted) => state.transcript.filter(({ type }) => type === wanted).map(({ text }) => text);
+export const said = (state) => textsOf(state, 'say');
+export const notes = (state) => textsOf(state, 'note');

@@ -1,0 +1,48 @@
+import { lineNumberOf, type Place } from '@/lib/project/flow';
+import { NOTES } from './notes';
+import type { Asked } from './questions';
+import type { Entry, Happening, PlayState, Visit } from './state';
+
+/** What has been played so far. */
+export class Trail {
+  readonly transcript: Entry[];
+  readonly path: Visit[];
+
+  constructor({ transcript, path }: Pick<PlayState, 'transcript' | 'path'>) {
+    this.transcript = [...transcript];
+    this.path = [...path];
+  }
+
+  visit(place: Place, isJoin: boolean): void {
+    const text = place.node ? place.node.line.text.trim() : 'End of file';
+    this.path.push({ fileId: place.script.id, line: lineNumberOf(place), text, isJoin });
+  }
+
+  log(place: Place, happening: Happening): void {
+    this.transcript.push({ ...happening, fileId: place.script.id, line: lineNumberOf(place) });
+  }
+
+  logAnswers(place: Place, answers: readonly (Asked | null)[]): void {
+    for (const answer of answers)
+      if (answer?.holds !== undefined) this.log(place, { type: 'condition', text: answer.text, holds: answer.holds });
+  }
+
+  note(place: Place, name: keyof typeof NOTES): void {
+    this.log(place, { type: 'note', text: NOTES[name] });
+  }
+
+  /** How many mutations have been played since the last speech, or -1 if anything else has. */
+  get mutationsSinceSpeech(): number {
+    let mutations = 0;
+    for (let at = this.transcript.length - 1; at >= 0; at--) {
+      const { type } = this.transcript[at];
+      if (type === 'mutation') mutations++;
+      else if (type !== 'cue') return type === 'say' ? mutations : -1;
+    }
+    return -1;
+  }
+
+  hasSpeechSince(start: number): boolean {
+    return this.transcript.some(({ type }, at) => at >= start && type === 'say');
+  }
+}

@@ -1,0 +1,87 @@
+import { cueNamed, isComputed, orderAt, placeOf, withReturnTo, type Place, type Returns, type Stop } from './flow';
+import { isCall } from './flow-order';
+import type { Project } from './project';
+
+/**
+ * - `menu-repeats`: version 3 shows the menu that a `=><` comes back to, and keeps the return.
+ * - `menu-dropped`: version 4 uses up that return on a mutation, which shows no menu.
+ * - `line-skipped`: a line that ends in `=> END` is taken for the end itself.
+ * - `wrong-file`: the menu's responses are looked up in the file that is being left.
+ * - `roll-skipped`: the first jump of a `%` group is followed with no roll.
+ * - `return-lost`: a `=><` is followed as if it were `=>`.
+ */
+export type Oversight =
+  'menu-repeats' | 'menu-dropped' | 'line-skipped' | 'wrong-file' | 'roll-skipped' | 'return-lost';
+
+export interface LookAhead {
+  returns: Returns;
+  /** `at` is the line that is passed over. */
+  trap?: { oversight: Oversight; at: Place; menu: Stop };
+}
+
+/** The longest run of cues and jumps that is followed, which also ends a circle of them. */
+const MAX_HOPS = 100;
+
+/** The menu that cues and jumps of one file lead straight to, with the jumps on the way. */
+export function menuFrom(project: Project, start: Place): { menu: Stop; jumps: Stop[] } | null {
+  const jumps: Stop[] = [];
+  let at: Place | null = start;
+  for (let hops = 0; hops < MAX_HOPS && at?.node && at.script === start.script; hops++) {
+    const { kind, jump }: Stop['node']['line'] = at.node.line;
+    if (kind === 'response') return { menu: at, jumps };
+    if (kind !== 'cue' && kind !== 'jump') break;
+    if (jump) jumps.push(at);
+    at = jump ? cueNamed(project, at.script, jump.target) : placeOf(at, orderAt(at).after(at.node));
+  }
+  return null;
+}
+
+/** The line that a speech or mutation points to, if that is in its own file. */
+function lineAfter(project: Project, from: Stop): Place | null {
+  const jump = orderAt(from).jumpOf(from.node);
+  if (!jump) return placeOf(from, orderAt(from).after(from.node));
+  const cue = isComputed(jump) ? null : cueNamed(project, from.script, jump.target);
+  if (cue?.script !== from.script) return null;
+  return jump.returns ? cue : placeOf(cue, orderAt(cue).after(cue.node));
+}
+
+const isRolled = (jump: Stop): boolean =>
+  jump.node.line.gate !== null || (orderAt(jump).groupOf(jump.node)?.length ?? 0) > 1;
+
+function passedOver(found: ReturnType<typeof menuFrom>, kept: Place | null): LookAhead['trap'] {
+  const at = found?.jumps.find((jump) => isRolled(jump) || (jump.node.line.jump!.returns && jump !== kept));
+  return at && { oversight: isRolled(at) ? 'roll-skipped' : 'return-lost', at, menu: found!.menu };
+}
+
+function lookPastEnd(project: Project, from: Stop, end: Place, returns: Returns): LookAhead {
+  const back = returns[returns.length - 1];
+  const found = menuFrom(project, back);
+  const isForeign = back.script !== from.script;
+  if (!found || (isForeign && found.menu !== back)) return { returns };
+  const left = project.version === 4 ? returns.slice(0, -1) : returns;
+  const trapped = (oversight: Oversight, stack = left): LookAhead => ({
+    returns: stack,
+    trap: { oversight, at: end, menu: found.menu },
+  });
+  if (isForeign) return trapped('wrong-file', returns);
+  if (from.node.line.kind === 'mutation') return project.version === 4 ? trapped('menu-dropped') : { returns };
+  if (end.node && (end.node.line.kind !== 'jump' || isRolled(end))) return trapped('line-skipped');
+  if (project.version === 3) return trapped('menu-repeats');
+  const trap = passedOver(found, null);
+  return trap ? { returns: left, trap } : { returns };
+}
+
+/**
+ * As it runs a speech or a mutation, the game looks ahead for a menu to show with it. That look follows cues, jumps and
+ * one return by rules of its own, and so can change what is played.
+ */
+export function lookAhead(project: Project, from: Stop, open: Returns): LookAhead {
+  const next = lineAfter(project, from);
+  if (!next) return { returns: open };
+  const jump = next.node?.line.jump;
+  if (open.length > 0 && (!next.node || (jump?.target === 'END' && !jump.returns)))
+    return lookPastEnd(project, from, next, open);
+  const call = orderAt(from).jumpOf(from.node)?.returns ? from : next.node && isCall(next.node.line) ? next : null;
+  const returns = call ? withReturnTo(call, open) : open;
+  return from.node.line.kind === 'speech' ? { returns, trap: passedOver(menuFrom(project, next), call) } : { returns };
+}
