@@ -1,8 +1,8 @@
 import { groupBy, oncePer, sameItems } from '@/lib/collections';
 import { Names, type Game } from '@/lib/game';
-import { Linter } from '@/lib/lint';
+import { ProjectLinter, type LintProblem, type LintSettings } from '@/lib/lint';
 import { pathOf, type FileSummary, type IgnoredWarning } from '@/lib/model/records';
-import { addTallies, NO_PROBLEMS, reportOn, type FileReport, type ProblemTally } from '@/lib/problems';
+import { addTallies, NO_PROBLEMS, RenameWatcher, reportOn, type FileReport, type ProblemTally } from '@/lib/problems';
 import { ProjectReader, type Project, type SourceFile } from '@/lib/project';
 import type { OpenProject } from './project-store';
 
@@ -15,7 +15,7 @@ export interface Analysis {
   project: Project;
   /** The same object until the Game State or the game changes. */
   names: Names;
-  /** In the order of the file list. */
+  /** In the order of the file list. One that an edit leaves alone stays the same object. */
   reports: ReadonlyMap<string, FileReport>;
   counts: ProblemTally;
 }
@@ -33,8 +33,10 @@ const sourceOf = (file: FileSummary, texts: Texts): SourceFile => ({
   content: texts.get(file.id)!,
 });
 
+type Keeper<Value> = (keys: readonly unknown[], make: () => Value) => Value;
+
 /** Records are read anew after every stored change, and lint redoes all that rests on a new object. */
-function keptWhileSame<Value>(): (keys: readonly unknown[], make: () => Value) => Value {
+function keptWhileSame<Value>(): Keeper<Value> {
   let kept: { keys: readonly unknown[]; value: Value } | undefined;
   return (keys, make) => {
     if (!kept || !sameItems(keys, kept.keys)) kept = { keys, value: make() };
@@ -44,36 +46,48 @@ function keptWhileSame<Value>(): (keys: readonly unknown[], make: () => Value) =
 
 const jsonOf = oncePer<object, string>(JSON.stringify);
 
+const keptReport = oncePer<readonly LintProblem[], Keeper<FileReport>>(keptWhileSame);
+
 /** Analyses one project again and again, keeping what an edit has left alone. */
 export class Analyser {
   private readonly reader = new ProjectReader();
-  private readonly linter = new Linter();
+  private readonly linter = new ProjectLinter();
+  private readonly renames = new RenameWatcher();
   private readonly keptGame = keptWhileSame<Game | undefined>();
   private readonly keptNames = keptWhileSame<Names>();
+  private readonly keptCast = keptWhileSame<string[]>();
 
   /** Does the bulk of `analyse` ahead of it, in pieces between which the screen can draw. */
-  *prepare({ records: { project, files, globals }, texts }: Sources): Generator<unknown> {
-    const { addonVersion } = project!;
-    for (const file of files) yield this.reader.prepare(sourceOf(file, texts), addonVersion);
-    for (const file of files) yield this.linter.prepare(sourceOf(file, texts), { globals, addonVersion });
+  *prepare(sources: Sources): Generator<unknown> {
+    const { records, texts } = sources;
+    for (const file of records.files)
+      yield this.linter.prepare(this.reader.prepare(sourceOf(file, texts), records.project!.addonVersion));
+    const { project, settings } = this.read(sources);
+    for (const script of project.scripts) yield this.linter.lintFile(project, script, settings);
   }
 
-  analyse({ records, texts }: Sources, ignores: readonly IgnoredWarning[], warningsOn: boolean): Analysis {
-    const { addonVersion } = records.project!;
-    const names = this.namesOf(records);
-    const files = records.files.map((file) => sourceOf(file, texts));
-    const project = this.reader.read(files, addonVersion, names.game?.dialogueUids);
-    const found = groupBy(this.linter.lint({ files, globals: records.globals, addonVersion }), ({ fileId }) => fileId);
+  analyse(sources: Sources, ignores: readonly IgnoredWarning[], warningsOn: boolean): Analysis {
+    const { project, settings } = this.read(sources);
     const ignoresByFile = groupBy(ignores, ({ fileId }) => fileId);
-    const reports = new Map(
-      files.map(({ id }) => [id, reportOn(found.get(id) ?? NONE, ignoresByFile.get(id) ?? NONE, warningsOn)]),
-    );
-    const counts = [...reports.values()].map((report) => report.counts).reduce(addTallies, NO_PROBLEMS);
-    return { texts, project, names, reports, counts };
+    const reports = new Map<string, FileReport>();
+    let counts = NO_PROBLEMS;
+    this.linter.lint(project, settings).forEach((found, fileId) => {
+      const own = ignoresByFile.get(fileId) ?? NONE;
+      const report = keptReport(found)([warningsOn, ...own], () => reportOn(found, own, warningsOn));
+      reports.set(fileId, report);
+      counts = addTallies(counts, report.counts);
+    });
+    return { texts: sources.texts, project, names: settings.names, reports, counts };
   }
 
-  private namesOf({ globals, game: stored }: OpenProject): Names {
+  private read({ records, texts }: Sources): { project: Project; settings: LintSettings } {
+    const { globals, game: stored } = records;
     const game = this.keptGame([stored?.learnt], () => (stored ? (JSON.parse(stored.learnt) as Game) : undefined));
-    return this.keptNames([jsonOf(globals), game], () => new Names(globals, game));
+    const names = this.keptNames([jsonOf(globals), game], () => new Names(globals, game));
+    const castNames = records.characters.map(({ name }) => name);
+    const cast = this.keptCast(castNames, () => castNames);
+    const files = records.files.map((file) => sourceOf(file, texts));
+    const project = this.reader.read(files, records.project!.addonVersion, game?.dialogueUids);
+    return { project, settings: { names, cast, renamedCues: this.renames.see(project) } };
   }
 }

@@ -1,18 +1,49 @@
 import type { Fix, LintProblem } from '@/lib/lint';
+import type { Project } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
+import { editsOf, mergeFixes, type MergedFix } from '@/lib/problems';
+import type { Tables } from '@/lib/storage/repository';
+import { writeDeclarations } from './project-actions';
 import { Step, textChanges } from './step';
-import { useWorkspace } from './workspace-store';
+import { useWorkspace, type Analysis } from './workspace-store';
 
-/** A fix's offsets only hold for the texts that were linted, so it is refused for a problem of an earlier lint. */
-export function stepForFix(problem: LintProblem, { edits = [], addonVersion }: Fix): Step {
+/** One way to fix a problem and all those like it. */
+export interface FixForAll extends MergedFix {
+  step: Step;
+}
+
+async function writeRecords(fix: Fix, tables: Tables, project: Project): Promise<void> {
+  if (fix.kind === 'declare') return writeDeclarations(tables, project, fix.declarations);
+  if (fix.kind === 'version') return tables.projects.update(project.id, { addonVersion: fix.addonVersion });
+  if (fix.kind !== 'shortcut') return;
+  const global = (await tables.globals.list(project.id)).find(({ autoloadName }) => autoloadName === fix.autoloadName);
+  if (!global) throw new UserError(`${fix.autoloadName} is not in the Game State, so nothing was changed.`);
+  await tables.globals.update(global.id, { shortcut: true });
+}
+
+const stepOf = (fix: Fix, { texts }: Analysis): Step =>
+  new Step({
+    texts: textChanges(texts, editsOf(fix)),
+    write: fix.kind === 'edit' ? undefined : (tables, project) => writeRecords(fix, tables, project),
+  });
+
+/** A problem's lines and offsets only hold for the texts that were linted, so one of an earlier lint is refused. */
+export function analysisHolding(problem: LintProblem): Analysis {
   const { analysis } = useWorkspace.getState();
   if (!analysis?.reports.get(problem.fileId)?.problems.includes(problem))
-    throw new UserError('The text has changed since this fix was offered, so nothing was changed.');
-  return new Step({
-    texts: textChanges(
-      analysis.texts,
-      edits.map((edit) => ({ fileId: problem.fileId, ...edit })),
-    ),
-    write: addonVersion && ((tables, { id }) => tables.projects.update(id, { addonVersion })),
-  });
+    throw new UserError('The text has changed since this was offered, so nothing was changed.');
+  return analysis;
+}
+
+export const stepForFix = (problem: LintProblem, fix: Fix): Step => stepOf(fix, analysisHolding(problem));
+
+/** The problems of one cause that are shown, in every file. */
+export const problemsLike = (problem: LintProblem, { reports }: Analysis): LintProblem[] =>
+  [...reports.values()].flatMap(({ problems }) => problems.filter(({ cause }) => cause === problem.cause));
+
+/** Best first. */
+export async function fixesForAllLike(problem: LintProblem): Promise<FixForAll[]> {
+  const analysis = analysisHolding(problem);
+  const merged = await mergeFixes(problem, problemsLike(problem, analysis));
+  return merged.map((each) => ({ ...each, step: stepOf(each.fix, analysis) }));
 }

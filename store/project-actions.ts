@@ -1,11 +1,19 @@
 import type { Declaration } from '@/lib/lint';
-import { newFile, type Character, type FileSummary, type StateGlobal, type StateMember } from '@/lib/model/records';
+import {
+  newFile,
+  type Character,
+  type FileSummary,
+  type Project,
+  type StateGlobal,
+  type StateMember,
+} from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import { checkAutoloadName, checkMemberName, fileNameKey } from '@/lib/model/validation';
 import type { AddonVersion } from '@/lib/script';
+import type { Tables } from '@/lib/storage/repository';
 import { freeName } from '@/lib/text/words';
 import { discardUnsaved } from './autosave-store';
-import { changeProject, currentProject, patchFiles, useProject } from './project-store';
+import { changeProject, currentProject, patchFiles, readGlobals, useProject } from './project-store';
 import { services } from './services';
 import { useSettings } from './settings-store';
 import { textOf } from './workspace-store';
@@ -79,19 +87,23 @@ export const saveMember = ({ id = services.newId(), ...member }: Draft<StateMemb
 export const deleteMember = (id: string): Promise<void> => changeProject((tables) => tables.members.delete(id));
 
 /** The Declare fix, held to the same rules as the Game State forms. */
-export async function declare({ autoloadName, member }: Declaration): Promise<void> {
-  const { globals } = useProject.getState();
-  const existing = globals.find((global) => global.autoloadName === autoloadName);
-  const complaint =
-    (existing
-      ? undefined
-      : checkAutoloadName(
-          autoloadName,
-          globals.map((global) => global.autoloadName),
-        )) ??
-    (member && checkMemberName(member.name, existing?.members.map(({ name }) => name) ?? [], autoloadName));
-  if (complaint) throw new UserError(complaint);
-  await changeProject(async (tables, project) => {
+export async function writeDeclarations(
+  tables: Tables,
+  project: Project,
+  declarations: readonly Declaration[],
+): Promise<void> {
+  for (const { autoloadName, member } of declarations) {
+    const globals = await readGlobals(tables, project.id);
+    const existing = globals.find((global) => global.autoloadName === autoloadName);
+    const complaint =
+      (existing || autoloadName === ''
+        ? undefined
+        : checkAutoloadName(
+            autoloadName,
+            globals.map((global) => global.autoloadName),
+          )) ??
+      (member && checkMemberName(member.name, existing?.members.map(({ name }) => name) ?? [], autoloadName));
+    if (complaint) throw new UserError(complaint);
     const globalId = existing?.id ?? services.newId();
     const language = useSettings.getState().defaultLanguage;
     if (!existing)
@@ -112,5 +124,8 @@ export async function declare({ autoloadName, member }: Declaration): Promise<vo
         defaultValue: null,
         doc: '',
       });
-  });
+  }
 }
+
+export const declare = (declaration: Declaration): Promise<void> =>
+  changeProject((tables, project) => writeDeclarations(tables, project, [declaration]));

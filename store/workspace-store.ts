@@ -50,7 +50,7 @@ export function setText(fileId: string, text: string): void {
   showTexts(new Map([[fileId, text]]));
   queueSave(currentProject().id, fileId, text);
   clearTimeout(lintTimer);
-  lintTimer = setTimeout(lintNow, LINT_DELAY_MS);
+  lintTimer = setTimeout(relint, LINT_DELAY_MS);
 }
 
 /** Takes in stored texts, but never over one that is already here, nor for a file that has left the open project. */
@@ -131,7 +131,7 @@ async function passUntilCurrent(): Promise<void> {
   else if (useProject.getState().project) publish();
 }
 
-/** Lints after a change that may touch every file, letting the screen draw meanwhile. */
+/** Lints what has changed, which may be every file, letting the screen draw meanwhile. */
 export function relint(): Promise<void> {
   isPassStale = true;
   return (pass ??= passUntilCurrent());

@@ -2,16 +2,15 @@ import { groupBy } from '@/lib/collections';
 
 type Lines = readonly string[];
 
-/** How many neighbours, above and below, must agree for two lines to be paired: the strictest first. */
-const SURROUNDINGS = [
-  [3, 3],
-  [1, 1],
-  [2, 0],
-  [0, 2],
-  [1, 0],
-  [0, 1],
-  [0, 0],
-] as const;
+/** How many neighbours must agree, above and below, for two lines to be paired. */
+type Surroundings = readonly (readonly [above: number, below: number])[];
+
+/** The strictest first. */
+// prettier-ignore
+const SURROUNDINGS = {
+  anywhere: [[3, 3], [1, 1], [2, 0], [0, 2], [1, 0], [0, 1], [0, 0]],
+  'same scene': [[3, 3], [0, 2]],
+} as const satisfies Record<string, Surroundings>;
 
 function indexesOf(texts: ReadonlySet<string>, lines: Lines, from: number, to: number): number[] {
   const found: number[] = [];
@@ -20,10 +19,16 @@ function indexesOf(texts: ReadonlySet<string>, lines: Lines, from: number, to: n
 }
 
 /** Pairs lines that read the same, one to one. Their neighbours tell twins apart, and then their order. */
-function pairTwins(before: Lines, olds: number[], after: Lines, news: number[]): Map<number, number> {
+function pairTwins(
+  before: Lines,
+  olds: number[],
+  after: Lines,
+  news: number[],
+  surroundings: Surroundings,
+): Map<number, number> {
   const pairs = new Map<number, number>();
   let unpaired = news;
-  for (const [above, below] of SURROUNDINGS) {
+  for (const [above, below] of surroundings) {
     const keyOf = (lines: Lines, index: number): string =>
       JSON.stringify([lines.slice(Math.max(0, index - above), index), lines.slice(index, index + below + 1)]);
     const waiting = groupBy([...unpaired].reverse(), (index) => keyOf(after, index));
@@ -37,7 +42,12 @@ function pairTwins(before: Lines, olds: number[], after: Lines, news: number[]):
 }
 
 /** Where each of the `wanted` lines of `before` stands in `after`, all counted from 0. A changed line has no entry. */
-export function followLines(before: Lines, after: Lines, wanted: readonly number[]): Map<number, number> {
+export function followLines(
+  before: Lines,
+  after: Lines,
+  wanted: readonly number[],
+  reach: keyof typeof SURROUNDINGS = 'anywhere',
+): Map<number, number> {
   const shorter = Math.min(before.length, after.length);
   const growth = after.length - before.length;
   let start = 0;
@@ -51,6 +61,7 @@ export function followLines(before: Lines, after: Lines, wanted: readonly number
     indexesOf(texts, before, start, end),
     after,
     indexesOf(texts, after, start, end + growth),
+    SURROUNDINGS[reach],
   );
   for (const index of wanted) {
     if (index < start) moves.set(index, index);

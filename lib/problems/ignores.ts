@@ -2,13 +2,14 @@ import type { LintProblem } from '@/lib/lint';
 import type { IgnoredWarning } from '@/lib/model/records';
 import { followLines } from './follow-lines';
 
+/** The text that it points at, which tells two warnings on one line apart. */
 const subjectOf = ({ column, endColumn }: LintProblem, lineText: string): string =>
   lineText.slice(column - 1, endColumn - 1);
 
 export const ignoreOf = (id: string, problem: LintProblem, lineText: string): IgnoredWarning => ({
   id,
   fileId: problem.fileId,
-  check: problem.code,
+  check: problem.check,
   subject: subjectOf(problem, lineText),
   lineText,
   line: problem.line,
@@ -18,7 +19,7 @@ export const ignoreOf = (id: string, problem: LintProblem, lineText: string): Ig
 export const covers = (ignore: IgnoredWarning, problem: LintProblem): boolean =>
   ignore.line === problem.line &&
   problem.severity === 'warning' &&
-  ignore.check === problem.code &&
+  ignore.check === problem.check &&
   ignore.subject === subjectOf(problem, ignore.lineText);
 
 function nearestLine(lines: readonly string[], { line, lineText }: IgnoredWarning): number | undefined {

@@ -1,3 +1,5 @@
 export * from './ignores';
 export * from './report';
 export * from './tally';
+export * from './merge-fixes';
+export * from './renames';

@@ -1,0 +1,114 @@
+import type { Declaration, FileEdit, Fix, LintProblem } from '@/lib/lint';
+import { createPacer } from '@/lib/pacer';
+
+/** One fix that stands for those of several problems. */
+export interface MergedFix {
+  fix: Fix;
+  /** How many problems it is meant to mend. */
+  uses: number;
+}
+
+export const editsOf = (fix: Fix): readonly FileEdit[] =>
+  fix.kind === 'edit' || fix.kind === 'declare' ? fix.edits : [];
+
+/** A fix of the Game State or the project alone mends every use as it is. */
+export const isRepeatable = (fix: Fix): boolean => editsOf(fix).length > 0;
+
+const ALIAS = /"[^"/\s]+\//g;
+const DETAILS = /".*"|\d+/g;
+
+/**
+ * The other problem's fix that does the same. For a name, it must write that very name, through whatever alias its
+ * file has. For a fault with no name, it is the fix of the same rank and kind, whose title quotes its own line.
+ */
+function fixLike(model: Fix, rank: number, { subject, fixes }: LintProblem): Fix | undefined {
+  const isAlike = (fix: Fix | undefined, ignored: RegExp): boolean =>
+    fix?.kind === model.kind && fix.title.replace(ignored, '"') === model.title.replace(ignored, '"');
+  const same = fixes.find((fix) => isAlike(fix, ALIAS));
+  return same ?? (subject === '' && isAlike(fixes[rank], DETAILS) ? fixes[rank] : undefined);
+}
+
+const isSame = (a: FileEdit, b: FileEdit): boolean => a.start === b.start && a.end === b.end && a.text === b.text;
+
+/** Two edits that start at one place have no order. */
+const clash = (a: FileEdit, b: FileEdit): boolean => a.start === b.start || (a.start < b.end && b.start < a.end);
+
+/** Gathers fixes, each whole or not at all. An edit that several of them ask for is made once. */
+class Merger {
+  uses = 0;
+  /** Each file's edits in order. */
+  private readonly edits = new Map<string, FileEdit[]>();
+  private readonly declarations = new Map<string, Declaration>();
+  /** Problems may share one fix of thousands of edits. */
+  private readonly verdicts = new Map<Fix, boolean>();
+
+  constructor(private readonly model: Fix) {}
+
+  add(fix: Fix): void {
+    if (!this.verdicts.has(fix)) this.verdicts.set(fix, this.take(fix));
+    if (this.verdicts.get(fix)) this.uses++;
+  }
+
+  get fix(): Fix {
+    const { title, kind } = this.model;
+    const edits = [...this.edits.values()].flat();
+    return kind === 'declare'
+      ? { kind, title, edits, declarations: [...this.declarations.values()] }
+      : { kind: 'edit', title, edits };
+  }
+
+  private take(fix: Fix): boolean {
+    const fresh = editsOf(fix).filter((edit) => !this.neighboursOf(edit).some((other) => isSame(edit, other)));
+    if (fresh.some((edit) => this.neighboursOf(edit).some((other) => clash(edit, other)))) return false;
+    for (const edit of fresh) {
+      if (!this.edits.has(edit.fileId)) this.edits.set(edit.fileId, []);
+      this.edits.get(edit.fileId)!.splice(this.countUpTo(edit.fileId, edit.start), 0, edit);
+    }
+    for (const each of fix.kind === 'declare' ? fix.declarations : []) {
+      const key = `${each.autoloadName}.${each.member?.name ?? ''}`;
+      if (!this.declarations.has(key)) this.declarations.set(key, each);
+    }
+    return true;
+  }
+
+  /** The edits that start where this one does, and the nearest on either side. */
+  private neighboursOf({ fileId, start }: FileEdit): FileEdit[] {
+    const [from, to] = [this.countUpTo(fileId, start - 1), this.countUpTo(fileId, start)];
+    return this.edits.get(fileId)?.slice(Math.max(0, from - 1), to + 1) ?? [];
+  }
+
+  private countUpTo(fileId: string, offset: number): number {
+    const edits = this.edits.get(fileId) ?? [];
+    let low = 0;
+    let high = edits.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (edits[middle].start <= offset) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+}
+
+/**
+ * Each of a problem's fixes, widened to the others of its group, best first. A later fix that widens to no more than
+ * it does alone is left out. Wording every problem takes a while, so the screen may draw meanwhile.
+ */
+export async function mergeFixes(problem: LintProblem, group: readonly LintProblem[]): Promise<MergedFix[]> {
+  const pace = createPacer();
+  const others = group.filter((other) => other !== problem);
+  const merged: MergedFix[] = [];
+  for (const [rank, model] of problem.fixes.entries()) {
+    if (!isRepeatable(model)) continue;
+    const merger = new Merger(model);
+    merger.add(model);
+    for (const other of others) {
+      const fix = fixLike(model, rank, other);
+      if (fix) merger.add(fix);
+      await pace();
+    }
+    const { fix, uses } = merger;
+    if (merged.length === 0 || editsOf(fix).length > editsOf(model).length) merged.push({ fix, uses });
+  }
+  return merged;
+}
