@@ -1,7 +1,7 @@
 import { MAX_BRACKET_DEPTH, readLine, type AddonVersion, type Code, type Line, type TreeNode } from '@/lib/script';
 import { applyEdits, insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { expressionFixes } from '../analysis/expression-repairs';
-import { bracketFaultOf, spokenEnd, unpairedInlineTag } from '../analysis/markup';
+import { bracketFaultOf, spokenEnd, unpairedInlineTag } from '../analysis/repair/tags';
 import { closerFor, looseBrackets, type LooseBracket } from '../analysis/prose-brackets';
 import type { SectionAnalysis } from '../analysis/section';
 import { findingAt, lineFix, quote, type Finding, type Fix } from './legacy';

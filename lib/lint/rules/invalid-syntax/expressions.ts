@@ -1,7 +1,7 @@
 import type { AddonVersion, Code, ExpressionFault, TreeNode } from '@/lib/script';
 import { insertion, replacement, sliceOf, type Span } from '@/lib/text/edits';
 import { CURLY_QUOTE, expressionFixes } from '../../analysis/expression-repairs';
-import { bracketFaultOf, meantGateEnd } from '../../analysis/markup';
+import { bracketFaultOf, meantGateEnd } from '../../analysis/repair/tags';
 import type { SectionAnalysis } from '../../analysis/section';
 import { findingAt, lineFix, quote, refusalSeverity, switchVersionFix, type Fix } from '../legacy';
 import type { Report } from '../rule';

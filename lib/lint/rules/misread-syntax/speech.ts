@@ -1,7 +1,7 @@
 import { isSentence, MUTATION_KEYWORDS, type AddonVersion, type Tag, type TreeNode } from '@/lib/script';
 import { insertion, replacement, shifted, sliceOf } from '@/lib/text/edits';
 import { keywordSlips } from '../../analysis/keyword-slips';
-import { ignoredGate, misplacedGate } from '../../analysis/markup';
+import { ignoredGate, misplacedGate } from '../../analysis/repair/tags';
 import type { SectionAnalysis } from '../../analysis/section';
 import { isContinuation } from '../../analysis/tree-faults';
 import { lineFix, quote, switchVersionFix, type Fix } from '../legacy';

@@ -1,0 +1,69 @@
+import { CUT, isCueName, readLine, skipSpaceBack, type AddonVersion, type Line } from '@/lib/script';
+import { applyEdits, insertion, replacement, type Span } from '@/lib/text/edits';
+import { isTarget } from './bodies';
+import { isSymbol, plainText } from './fold';
+import { cluesOf, type Guess } from './guess';
+import { COSTS, spellingsOf, typedAt, type Spelling } from './spellings';
+
+const ARROWS = ['=> ', '=>< '];
+const ARROW_PART = /[=>＝＞》→⇒]/;
+const DRAWN_ARROW = /^[→⇒]\s*/;
+const MAX_TAIL = 80;
+/** How far before its first sure part an arrow can start, as in `- >`. */
+const REACH = 2;
+
+/** Where the line ends, less the id or tags that may follow a jump. */
+function tailEnd({ markup, text, end }: Line): number {
+  const masked = markup?.masked ?? text;
+  while (masked[end - 1] === CUT || masked[end - 1] === ' ') end--;
+  return end;
+}
+
+function spellingsAt(text: string, start: number, arrow: string): Spelling[] {
+  const drawn = arrow === ARROWS[0] && DRAWN_ARROW.exec(text.slice(start, start + 4));
+  return drawn
+    ? [{ end: start + drawn[0].length, likeness: 'replaced', cost: COSTS.whole, isGlued: false }]
+    : spellingsOf(typedAt(text, start), arrow);
+}
+
+function guessAt(line: Line, text: string, start: number, version: AddonVersion): Guess[] {
+  const from = skipSpaceBack(
+    text.slice(0, start).replace(/\s+$/, (spaces) => ' '.repeat(spaces.length)),
+    start,
+    0,
+  );
+  return ARROWS.flatMap((marker) =>
+    spellingsAt(text, start, marker).flatMap(({ end, likeness, cost }): Guess[] => {
+      const span: Span = { start, end };
+      const name = text.slice(end);
+      const isWhole = likeness === 'folded' && from < start;
+      if (name === '' ? !isWhole : !isTarget(name)) return [];
+      const edits = name === '' ? [insertion(end, ' END')] : [replacement({ start: from, end }, ` ${marker}`)];
+      const meant = readLine(applyEdits(line.text, edits), version);
+      if (!meant.jump || meant.text === line.text) return [];
+      // An arrow that leaves half of itself behind, as in "==>", was read too short.
+      const isCutShort = from === start && /[-=<>]/.test(plainText(text[start - 1]));
+      const guess = { syntax: 'inline-jump', marker, span, edits, meant, name } as const;
+      if (name === '') return [{ ...guess, likeness: 'unfinished', cost, clues: [] }];
+      const clues = cluesOf({ code: name[0] === '{' || (isWhole && isCueName(name) && text.startsWith('=>', start)) });
+      const isOdd = isCutShort || (marker !== ARROWS[0] && name.startsWith('END'));
+      return [{ ...guess, likeness, cost: cost + (isOdd ? COSTS.whole : 0), clues }];
+    }),
+  );
+}
+
+/** The ways in which the end of a spoken line may have been meant as a jump. */
+export function guessArrows(line: Line, version: AddonVersion): Guess[] {
+  const end = tailEnd(line);
+  const text = line.text.slice(0, end);
+  const from = Math.max(line.body + 1, end - MAX_TAIL, text.lastIndexOf(' ', text.lastIndexOf(' ') - 4));
+  const found = text.slice(from).search(ARROW_PART);
+  if (found < 0) return [];
+  const guesses: Guess[] = [];
+  for (let start = Math.max(line.body + 1, from + found - REACH); start < end; start++) {
+    const isNear = ARROW_PART.test(text.slice(start, start + REACH + 1));
+    if (isNear && (isSymbol(text[start]) || text[start - 1] === ' ') && text[start] !== ' ')
+      guesses.push(...guessAt(line, text, start, version));
+  }
+  return guesses;
+}

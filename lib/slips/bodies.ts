@@ -1,0 +1,100 @@
+import { END_TARGETS, isCueName, isIdentifier, type Line } from '@/lib/script';
+import { isNamedLikeCode, readAction, readCases, readCondition, type Reading } from './code';
+import { isSymbol, plainForm } from './fold';
+import { cluesOf, type Guess } from './guess';
+import { COSTS, type Spelling } from './spellings';
+
+/** A marker as it was written, and what follows it. */
+export interface Attempt extends Spelling {
+  marker: string;
+  written: string;
+  rest: string;
+}
+
+export type Fit = Partial<Pick<Guess, 'clues' | 'name' | 'cost'>>;
+
+/** Says whether what follows a marker suits it, and what it shows. `meant` reads the mended line. */
+export type Judge = (attempt: Attempt, meant: () => Line) => Fit | null;
+
+export const startsSmall = (text: string): boolean => text !== '' && text[0] !== text[0].toUpperCase();
+
+const codeFit = (reading: Reading | null): Fit | null =>
+  reading && { clues: cluesOf({ code: reading.isCode }), name: reading.name };
+
+export const condition: Judge = ({ rest }) => codeFit(readCondition(rest));
+
+export const cases: Judge = ({ rest }) => codeFit(readCases(rest));
+
+export const nothing: Judge = ({ rest }) => (rest === '' || rest === ':' ? {} : null);
+
+export const action: Judge = ({ marker, written, rest, likeness, isGlued, cost }) => {
+  const reading = readAction(rest);
+  if (!reading) return null;
+  const { effect, isCode, name } = reading;
+  if (effect === 'waits' && ((marker !== 'do ' && marker !== '$> ') || likeness === 'replaced')) return null;
+  const isUnusual = marker === 'set ' ? effect !== 'assigns' : marker[0] === 'd' && effect === 'assigns';
+  // "settings = 5" more likely lacks its keyword than its space, unless the file knows of "tings".
+  const mayBeOneWord = isGlued && startsSmall(rest) && !isSymbol(written.at(-1)!);
+  const isSmall = written !== '' && written === written.toLowerCase();
+  return {
+    clues: cluesOf({ action: effect !== 'waits', code: isCode, 'lower-case': isSmall && !mayBeOneWord }),
+    name,
+    cost: cost + (isUnusual ? COSTS.spacing / 2 : 0) + (mayBeOneWord ? COSTS.whole : 0),
+  };
+};
+
+export const isTarget = (text: string): boolean =>
+  END_TARGETS.includes(text) || isCueName(text) || (text.startsWith('{{') && text.endsWith('}}'));
+
+export const target: Judge = ({ marker, written, rest, cost }) => {
+  if (!isTarget(rest)) return null;
+  // One symbol before one word is a common way to quote or to list, and two are not.
+  const isArrow = written.trim().length > 1 && written.includes('>');
+  const clues = cluesOf({
+    code: isArrow || rest[0] === '{' || isNamedLikeCode(rest),
+    'lower-case': rest[0] === '{' || (written !== '' && startsSmall(rest)),
+  });
+  const returnsFromEnd = marker === '=>< ' && END_TARGETS.includes(rest);
+  return { clues, name: rest, cost: cost + (returnsFromEnd ? COSTS.whole : 0) };
+};
+
+export const cueName: Judge = ({ rest }) =>
+  isCueName(rest) && !END_TARGETS.includes(rest)
+    ? { clues: cluesOf({ 'lower-case': startsSmall(rest) || isNamedLikeCode(rest) }), name: rest }
+    : null;
+
+export const autoload: Judge = ({ rest }) =>
+  isIdentifier(rest) && !startsSmall(rest) ? { clues: ['code'], name: rest } : null;
+
+export const importedFile: Judge = ({ rest }, meant) => (rest[0] === '"' && meant().importPath !== '' ? {} : null);
+
+/** "* sigh *" and "« Hello »" are set between a pair of marks, which no marker is. */
+function isEnclosed({ written, rest }: Attempt): boolean {
+  const [first, last] = [written[0], rest.at(-1)].map((character) => plainForm(character ?? ''));
+  return first !== '' && first !== '.' && (first === last || ['()', '[]', '<>'].includes(first + last));
+}
+
+export const option: Judge = (attempt, meant) => {
+  const { written, rest, likeness } = attempt;
+  if (rest === '' || /^[->]/.test(plainForm(rest[0])) || isEnclosed(attempt)) return null;
+  const { jump, gate, speaker } = meant();
+  if (likeness === 'missing' && speaker !== '') return null;
+  // Prose opens with a dash often enough, but seldom with a hyphen and a capital.
+  const isHyphen = likeness === 'folded' && !/[–—―]/.test(written) && !startsSmall(rest) && !/^[\d[.]/.test(rest);
+  return { clues: cluesOf({ code: jump !== null || gate !== null, capital: isHyphen }) };
+};
+
+export const speech: Judge = (attempt, meant) => {
+  const { kind, speaker, jump, gate } = meant();
+  if (isEnclosed(attempt) || (kind === 'random' && attempt.likeness === 'missing' && attempt.written === ''))
+    return null;
+  const hasSpeaker = speaker !== '' && !startsSmall(speaker) && !/^[\d%|]/.test(speaker);
+  return { clues: cluesOf({ spoken: hasSpeaker || jump !== null || gate !== null }), name: speaker };
+};
+
+export const remark: Judge = (attempt, meant) => {
+  const { written, rest, likeness } = attempt;
+  if ((likeness !== 'folded' && rest[0] !== ' ') || isEnclosed(attempt)) return null;
+  const isHeld = likeness === 'edited' && [...written].every(isSymbol);
+  return { clues: cluesOf({ code: isHeld, spoken: meant().text.includes(': ') }) };
+};

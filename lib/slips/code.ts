@@ -1,0 +1,84 @@
+import { isDot, readExpression, treeOf, walkExpression, type ExpressionNode } from '@/lib/script';
+import { plainText } from './fold';
+
+/** Text that reads as one expression. */
+export interface Reading {
+  tree: ExpressionNode;
+  /** No sentence is written so. */
+  isCode: boolean;
+  /** Its first name. */
+  name: string;
+}
+
+const MAX_LENGTH = 300;
+const SENTENCE_END = /[.,!?…。！？]$/;
+
+export const isNamedLikeCode = (name: string): boolean => /._|[a-z][A-Z\d]/.test(name);
+
+function isWrittenLikeCode(node: ExpressionNode): boolean {
+  switch (node.kind) {
+    case 'assignment':
+    case 'index':
+      return true;
+    case 'comparison':
+      return node.operator.text !== 'in' || node.left.kind === 'literal';
+    case 'name':
+      return node.receiver !== null || isNamedLikeCode(node.name.text);
+    case 'call': {
+      // "Hello(sigh)" and "Page(2)" are prose.
+      const isAside = (argument: ExpressionNode): boolean =>
+        argument.kind === 'name' ||
+        (argument.kind === 'literal' && argument.type === 'int' && !/^[a-z]/.test(node.name.text));
+      return (
+        node.receiver !== null || isNamedLikeCode(node.name.text) || node.args.length !== 1 || !isAside(node.args[0])
+      );
+    }
+    default:
+      return false;
+  }
+}
+
+/**
+ * The compiler accepts "Tom: Hello" and "Well, no" as expressions, so this asks for a tree with no loose parts.
+ * A keyboard that spoils a keyword also curls quotes, so those pass.
+ */
+function read(written: string, isCondition: boolean, takesCases = false): Reading | null {
+  if (written.length > MAX_LENGTH || SENTENCE_END.test(written)) return null;
+  const source = isCondition && written.endsWith(':') ? written.slice(0, -1) : written;
+  const expression = readExpression(source.replace(/[“”]/g, plainText), isCondition);
+  const { fault, tokens } = expression;
+  if (fault || tokens.some((token) => token.type === ':' && !source.includes('{'))) return null;
+  if (tokens.some((token) => isDot(token) && source[token.end] === ' ')) return null;
+  const reading = { tree: treeOf(expression), isCode: false, name: '' };
+  let isWhole = true;
+  walkExpression(reading.tree, (node) => {
+    isWhole &&= takesCases || (node.kind !== 'missing' && node.kind !== 'sequence');
+    reading.isCode ||= isWrittenLikeCode(node);
+    if ('name' in node && node.receiver === null) reading.name ||= node.name.text;
+  });
+  return isWhole ? reading : null;
+}
+
+export const readValue = (source: string): Reading | null => read(source, false);
+
+export const readCases = (source: string): Reading | null => read(source, true, true);
+
+export function readCondition(source: string): Reading | null {
+  const reading = read(source, true);
+  return reading?.tree.kind === 'literal' && reading.tree.type !== 'bool' ? null : reading;
+}
+
+export interface Action extends Reading {
+  /** A bare name waits, if it is a signal's. */
+  effect: 'assigns' | 'calls' | 'waits';
+}
+
+export function readAction(source: string): Action | null {
+  const reading = read(source, false);
+  if (!reading) return null;
+  const { tree } = reading;
+  if (tree.kind === 'call') return { ...reading, effect: 'calls' };
+  if (tree.kind === 'name') return reading.isCode ? { ...reading, effect: 'waits' } : null;
+  const isAssignment = tree.kind === 'assignment' && (tree.left.kind === 'name' || tree.left.kind === 'index');
+  return isAssignment ? { ...reading, effect: 'assigns' } : null;
+}

@@ -1,0 +1,93 @@
+import type { Line } from '@/lib/script';
+import type { Span, TextEdit } from '@/lib/text/edits';
+import type { Likeness } from './spellings';
+
+/** What a line, or a part of it, was meant to be. `prose` is words that the game takes for code. */
+export type Syntax =
+  | 'cue'
+  | 'jump'
+  | 'response'
+  | 'random'
+  | 'simultaneous'
+  | 'comment'
+  | 'if'
+  | 'elif'
+  | 'else'
+  | 'while'
+  | 'match'
+  | 'when'
+  | 'mutation'
+  | 'using'
+  | 'import'
+  | 'speaker'
+  | 'inline-jump'
+  | 'inline-condition'
+  | 'inline-branch'
+  | 'inline-mutation'
+  | 'value'
+  | 'variation'
+  | 'label'
+  | 'line-id'
+  | 'prose';
+
+/** What the line shows by itself. */
+export type Clue =
+  | 'code' // It is written as no sentence is.
+  | 'action' // It assigns or calls.
+  | 'lower-case'
+  | 'capital'
+  | 'stray-space' // A dropped marker left its space behind.
+  | 'spoken' // A speaker, a jump or a condition follows the marker.
+  | 'paired' // The mended tag pairs with another.
+  | 'other-syntax'; // As written it is already syntax, of another kind.
+
+/** What the lines around it show. */
+export type NeighbourEvidence =
+  | 'body'
+  | 'firm-body' // What is indented under it could not continue speech.
+  | 'after-branch'
+  | 'before-branch'
+  | 'in-match'
+  | 'above-cases'
+  | 'in-menu'
+  | 'in-group'
+  | 'after-speech'
+  | 'after-gap'
+  | 'unreached' // Nothing runs on into it.
+  | 'goes-on' // The next statement is beside it.
+  | 'above-cues'
+  | 'beside-comment'
+  | 'continues-speech';
+
+/** What the rest of the file shows. All but `rare` and `other-ids` are about the guess's `name`. */
+export type FileEvidence =
+  | 'known-name'
+  | 'known-cue'
+  | 'wanted-cue' // A jump leads to it, and no cue has it.
+  | 'known-speaker'
+  | 'other-ids'
+  | 'rare'; // Too few lines are written so for it to be the writer's style.
+
+export type Evidence = Clue | NeighbourEvidence | FileEvidence;
+
+/** A line that the writer may have meant, where the game reads another. */
+export interface Guess {
+  syntax: Syntax;
+  /** The syntax as it should be written, such as `set ` or `=> `. */
+  marker: string;
+  likeness: Likeness;
+  /** What stands in the marker's place, or the whole of a tag. */
+  span: Span;
+  /** They mend the slip. Where the line stops short, they only make it harmless. */
+  edits: TextEdit[];
+  /** The line as meant. */
+  meant: Line;
+  cost: number;
+  clues: Clue[];
+  /** The cue, speaker or variable that the meant line names. */
+  name: string;
+}
+
+/** The clues that hold. */
+export const cluesOf = (tests: Partial<Record<Clue, boolean>>): Clue[] =>
+  (Object.keys(tests) as Clue[]).filter((clue) => tests[clue]);

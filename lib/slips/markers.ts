@@ -1,0 +1,118 @@
+import { contentOf, escapeEdit, MUTATION_KEYWORDS, readLine, type AddonVersion, type Line } from '@/lib/script';
+import { applyEdits, insertion, replacement } from '@/lib/text/edits';
+import { distance } from 'fastest-levenshtein';
+import * as judges from './bodies';
+import { fold, isSymbol, plainText } from './fold';
+import type { Guess, Syntax } from './guess';
+import { COSTS, spellingsOf, typedAt, type Spelling, type Typed } from './spellings';
+
+interface Marker {
+  text: string;
+  syntax: Syntax;
+  judge: judges.Judge;
+}
+
+const marker = (text: string, syntax: Syntax, judge: judges.Judge): Marker => ({ text, syntax, judge });
+
+/** All that a line can start with but `%`, in the order that settles a tie. */
+const MARKERS: readonly Marker[] = [
+  marker('=> ', 'jump', judges.target),
+  marker('=>< ', 'jump', judges.target),
+  marker('~ ', 'cue', judges.cueName),
+  marker('- ', 'response', judges.option),
+  marker('| ', 'simultaneous', judges.speech),
+  marker('#', 'comment', judges.remark),
+  marker('else', 'else', judges.nothing),
+  marker('elif ', 'elif', judges.condition),
+  marker('else if ', 'elif', judges.condition),
+  marker('if ', 'if', judges.condition),
+  marker('when ', 'when', judges.cases),
+  marker('while ', 'while', judges.condition),
+  marker('match ', 'match', judges.condition),
+  ...MUTATION_KEYWORDS.map((keyword) => marker(`${keyword} `, 'mutation', judges.action)),
+  marker('using ', 'using', judges.autoload),
+  marker('import ', 'import', judges.importedFile),
+];
+
+const BLOCKS: readonly Syntax[] = ['if', 'elif', 'when', 'while', 'match'];
+/** Where a marker is gone or replaced, nothing points to one of these longer forms. */
+const VARIANTS = ['=>< ', 'else if ', 'do! ', '$>> '];
+const FIRST_WORD = /^[^\s:]{1,12}(?: +|:?$)/;
+
+/** The weight of a `%` is part of its marker, and may stand on either side of a slip. */
+function randomMarker(content: string): Marker {
+  const weight = /^\D{0,2}(\d+(?:\.\d+)?)/.exec(plainText(content.slice(0, 8)))?.[1] ?? '';
+  return marker(`%${weight} `, 'random', judges.speech);
+}
+
+/** Where a dropped marker would have stood: its space is left behind. */
+const hasStraySpace = ({ text, head, start }: Line): boolean =>
+  head === start && text[start - 1] === ' ' && text[start - 2] !== ' ';
+
+/** The marker's slips, and the chances that another word stands in its place or none does. */
+function spellingsFor(typed: Typed, { text, syntax }: Marker, line: Line): Spelling[] {
+  const spellings = spellingsOf(typed, text);
+  if (VARIANTS.includes(text)) return spellings;
+  const isWord = !isSymbol(text[0]);
+  const word = FIRST_WORD.exec(contentOf(line))?.[0].replace(/:$/, '');
+  const key = text.trim();
+  if (word && key.length > 1 && isWord !== isSymbol(word[0]) && (isWord || word.trim().length <= key.length)) {
+    const cost = COSTS.whole + distance(fold(word), key);
+    spellings.push({ end: line.head + word.length, likeness: 'replaced', cost, isGlued: false });
+  }
+  const mayVanish = isWord || syntax === 'cue' || hasStraySpace(line);
+  if (mayVanish && text !== '$> ')
+    spellings.push({ end: line.head, likeness: 'missing', cost: COSTS.whole, isGlued: false });
+  return spellings;
+}
+
+function guessWith(line: Line, text: string, each: Marker, spelling: Spelling, version: AddonVersion): Guess | null {
+  const { likeness, end } = spelling;
+  const isDropped = likeness === 'missing' && hasStraySpace(line);
+  const span = { start: line.head - Number(isDropped), end };
+  const written = text.slice(line.head, end);
+  const rest = text.slice(end);
+  if (written === each.text || (rest === '' && written === each.text.trim())) return null;
+  const keepsSpace = isDropped && !each.text.endsWith(' ');
+  const edits = [replacement(span, rest === '' ? each.text.trim() : each.text + (keepsSpace ? ' ' : ''))];
+  let meant: Line | undefined;
+  const readMeant = (): Line => (meant ??= readLine(applyEdits(line.text, edits), version));
+  const fit = each.judge({ ...spelling, marker: each.text, written, rest: keepsSpace ? ` ${rest}` : rest }, readMeant);
+  if (!fit || (rest === '' && each.syntax !== 'else' && each.syntax !== 'random')) return null;
+  const { clues = [], name = '', cost = spelling.cost } = fit;
+  if (isDropped) clues.push('stray-space');
+  if (line.kind !== 'speech') clues.push('other-syntax');
+  return { syntax: each.syntax, marker: each.text, likeness, span, edits, meant: readMeant(), cost, clues, name };
+}
+
+/** A line that stops in or just after its marker, as each line does while it is typed. */
+function unfinishedGuesses(line: Line, content: string, version: AddonVersion): Guess[] {
+  return MARKERS.flatMap(({ text, syntax }): Guess[] => {
+    const isBlock = BLOCKS.includes(syntax);
+    const isProse = syntax === 'using' || syntax === 'import' || syntax === 'simultaneous' || syntax === 'else';
+    if (isProse || !text.startsWith(content)) return [];
+    const isWhole = text.trim() === content;
+    // The addon has no escape for "$>", or for part of a keyword.
+    const edit = isWhole && content[0] !== '$' ? escapeEdit(line) : insertion(line.head, '# ');
+    const meant = readLine(`${line.text.slice(0, line.head)}${text}x`, version);
+    const likeness = isBlock && !isWhole ? 'begun' : 'unfinished';
+    const cost = isWhole ? 0 : COSTS.whole;
+    return [{ syntax, marker: text, likeness, span: line, edits: [edit], meant, cost, clues: [], name: '' }];
+  });
+}
+
+/** The markers that a line may have been meant to start with. */
+export function guessMarkers(line: Line, version: AddonVersion): Guess[] {
+  const content = contentOf(line);
+  const unfinished =
+    line.kind === 'speech' && content.length <= 'while'.length ? unfinishedGuesses(line, content, version) : [];
+  const text = line.text.slice(0, line.end);
+  const typed = typedAt(text, line.head);
+  const markers = line.head > line.start ? MARKERS : [...MARKERS, randomMarker(content)];
+  const guesses = markers.flatMap((each) =>
+    unfinished.length > 0 && each.syntax !== 'else'
+      ? []
+      : spellingsFor(typed, each, line).flatMap((spelling) => guessWith(line, text, each, spelling, version) ?? []),
+  );
+  return [...guesses, ...unfinished];
+}

@@ -1,0 +1,18 @@
+import { contentOf, escapeEdit, readLine, type AddonVersion, type Line } from '@/lib/script';
+import { applyEdits } from '@/lib/text/edits';
+import { cluesOf, type Guess } from './guess';
+
+const CODE_MARK = /[_=()[\]{}<>"]|\w\.\w/;
+
+/** A sentence that starts like a keyword: `do you hear that`, `elsewhere, a bell rings`. */
+export function guessProse(line: Line, version: AddonVersion): Guess[] {
+  const marker = line.text.slice(line.head, line.body);
+  const isLongerWord = !marker.endsWith(' ') && /^[a-z]/.test(line.text[line.body] ?? '');
+  const isRefused = line.code.length > 0 ? line.code[0].expression.fault !== null : isLongerWord;
+  if (!isRefused || line.gate || marker[0] === '$' || CODE_MARK.test(contentOf(line))) return [];
+  if (!/^\s?\p{L}/u.test(line.text.slice(line.body, line.body + 2))) return [];
+  const edits = [escapeEdit(line)];
+  const meant = readLine(applyEdits(line.text, edits), version);
+  const clues = cluesOf({ code: isLongerWord && line.kind === 'else' && contentOf(line).includes(' ') });
+  return [{ syntax: 'prose', marker, likeness: 'missing', span: line, edits, meant, cost: 1, clues, name: '' }];
+}

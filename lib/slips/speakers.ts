@@ -1,0 +1,34 @@
+import { readLine, type AddonVersion, type Line } from '@/lib/script';
+import { applyEdits, replacement } from '@/lib/text/edits';
+import { startsSmall } from './bodies';
+import { plainForm } from './fold';
+import { cluesOf, type Guess } from './guess';
+import { COSTS, spellingsOf, typedAt } from './spellings';
+
+const MARKER = ': ';
+const FIRST_WORDS = /^(?:\[[^\]]*\]|[\s.…"'“‘(*])*/;
+
+/** The ways in which a line that starts with a speaker's name may have been meant as their speech. */
+export function guessSpeaker(line: Line, name: string, version: AddonVersion): Guess[] {
+  const text = line.text.slice(0, line.end);
+  const start = line.body + name.length;
+  const spellings = spellingsOf(typedAt(text, start), MARKER);
+  // In a response, or before a later colon, a name and more words are nothing unusual.
+  const isNarration = line.kind === 'speech' && line.speaker === '';
+  if (text[start] === ' ' && isNarration)
+    spellings.push({ end: start + 1, likeness: 'missing', cost: COSTS.whole, isGlued: false });
+
+  return spellings.flatMap(({ end, likeness, cost }): Guess[] => {
+    const span = { start, end };
+    const edits = [replacement(span, MARKER)];
+    const meant = readLine(applyEdits(line.text, edits), version);
+    const words = text.slice(end).replace(FIRST_WORDS, '');
+    if (meant.speaker !== name || text[end] === '/' || (text[start] === '\\' && text[start + 1] === ':')) return [];
+    const clues = cluesOf({
+      // It shares the colon's key or lies beside it, and no sentence has one after its first name.
+      code: likeness === 'replaced' && plainForm(text[start]) === ';',
+      capital: isNarration && !startsSmall(words),
+    });
+    return [{ syntax: 'speaker', marker: MARKER, likeness, span, edits, meant, cost, clues, name }];
+  });
+}
