@@ -7,7 +7,7 @@ import { outlineOf } from '@/lib/editing/outline';
 import { insertSpeaker, pressSnippet, SNIPPET_KEYS } from '@/lib/editing/snippets';
 import { readTyping } from '@/lib/editing/typing';
 import { readLines } from '@/lib/script';
-import { applyEdits } from '@/lib/text/edits';
+import { applyEdits, editBetween } from '@/lib/text/edits';
 import { GLOBALS } from './support/lint';
 import { anyScript, anyVersion, SEEDED } from './support/scripts';
 
@@ -42,8 +42,27 @@ describe('typing', () => {
     expect(key(`\t${line}¦\n\n`, '\n')).toBe(`\t${line}\n\t¦\n\n`);
   });
 
+  test.each([
+    ['Hi [#happy¦]', 'Hi [#happy]\n¦'],
+    ['\tI have {{gold¦}} coins.', '\tI have {{gold}} coins.\n\t¦'],
+    ['- Pay [if gold > 5¦ /] => shop', '- Pay [if gold > 5 /] => shop\n\t¦'],
+    ['do give("ale¦", 2)\nHi', 'do give("ale", 2)\n¦\nHi'],
+    ['[if rich]Hello¦[/if]', '[if rich]Hello[/if]\n¦'],
+    ['Hi (or not¦)', 'Hi (or not)\n¦'],
+  ])('Enter in the brackets of %j leaves the line whole', (before, after) => {
+    expect(key(before, '\n')).toBe(after);
+  });
+
+  test.each(['Hi ¦[#happy]', '[#happy]¦ Hi', 'do a()¦ + b()', 'Hi (an aside¦ that goes on)', '¦)'])(
+    'Enter splits %j',
+    (line) => {
+      expect(key(line, '\n')).toBe(line.replace('¦', '\n¦'));
+    },
+  );
+
   test('Enter that comes with a corrected word still indents', () => {
     expect(key('- Aks¦', 'Ask\n', 3)).toBe('- Ask\n\t¦');
+    expect(key('Hi [#hapy¦]', 'happy\n', 4)).toBe('Hi [#happy]\n¦');
   });
 
   test.each([2, 3, 4])('Backspace in an indent removes one level at tab width %i', (tabWidth) => {
@@ -101,6 +120,18 @@ describe('the document', () => {
     );
   });
 
+  test('counts its size in bytes, through edits that cut an emoji in two', () => {
+    const anyText = fc.string({ unit: fc.constantFrom('a', '\n', 'é', '日', '😀', '😁', '🧀') });
+    fc.assert(
+      fc.property(fc.array(anyText, { minLength: 1 }), ([first, ...later]) => {
+        let document = ScriptDocument.from(first, 2);
+        for (const text of later) document = document.apply(editBetween(document.text, text));
+        expect(document.bytes).toBe(Buffer.byteLength(document.text));
+      }),
+      SEEDED,
+    );
+  });
+
   test.each([
     [{ start: 0, end: 0, text: 'new\n' }, 'tavren'],
     [{ start: 2, end: 2, text: '\t\t' }, 'tavren'],
@@ -130,6 +161,12 @@ describe('snippets', () => {
     ['set', 'if a¦', 'if a\n\tset ¦'],
     ['- response', '- Yes¦', '- Yes\n- ¦'],
     ['- response', '- Yes\n\t¦', '- Yes\n- ¦'],
+    ['- response', '- Yes\n\tGood.\n\t=> END¦', '- Yes\n\tGood.\n\t=> END\n- ¦'],
+    ['- response', '- Yes\n\t=> END\n\t¦', '- Yes\n\t=> END\n- ¦'],
+    ['- response', '- A\n\t- B\n\t\tBye => END¦', '- A\n\t- B\n\t\tBye => END\n\t- ¦'],
+    ['- response', '- A\n\tif a\n\t\t=> END\n\t¦', '- A\n\tif a\n\t\t=> END\n\t- ¦'],
+    ['- response', '- Yes\n\t=>< shop¦', '- Yes\n\t=>< shop\n\t- ¦'],
+    ['- response', '- Yes\n\t¦=> END', '- Yes\n\t- ¦\n\t=> END'],
     ['- response', '¦Leave', '- ¦Leave'],
     ['=>', '- Leave¦', '- Leave => ¦'],
     ['=>', 'Mira: Bye¦', 'Mira: Bye\n=> ¦'],
@@ -178,6 +215,8 @@ describe('snippets', () => {
   test.each([
     ['\t¦', '\tMira: ¦'],
     ['% ¦', '% Mira: ¦'],
+    ['\t¦Speaker¦: ', '\tMira: ¦'],
+    ['% ¦Tom¦: Hello', '% Mira: ¦Hello'],
     ['¦Hello', 'Mira: ¦Hello'],
     ['Tom: Hel¦lo', 'Tom: Hello\nMira: ¦'],
   ])('a chip on %j', (before, after) => {

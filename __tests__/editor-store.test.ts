@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
 import { recoverDrafts, useAutosave } from '@/store/autosave-store';
-import { Editor } from '@/store/editor-store';
+import { cursorOf, Editor } from '@/store/editor-store';
 import { deleteFile, duplicateFile, renameFile, saveGlobal, setAddonVersion } from '@/store/project-actions';
 import { currentProject, useProject } from '@/store/project-store';
 import { scriptsLoaded, textOf } from '@/store/script-store';
@@ -112,6 +112,20 @@ test('a paste past the file limit is refused, and changes nothing', async () => 
   await open('A');
   append('x'.repeat(2 * 1024 * 1024));
   expect([editor.state.document.text, refusals]).toEqual(['A', [expect.stringContaining('2 MB')]]);
+});
+
+test('the limit is in bytes, as it is for an import', async () => {
+  refusals.length = 0;
+  await open('日'.repeat(699_050));
+  append('é');
+  append('x');
+  expect([Buffer.byteLength(editor.state.document.text), refusals.length]).toEqual([2 * 1024 * 1024, 1]);
+});
+
+test('the view follows the end of a selection that is being dragged', async () => {
+  await open('one\ntwo\nthree');
+  const drag = (start, end) => (editor.select({ start, end }), cursorOf(editor.state));
+  expect([drag(4, 7), drag(1, 7), drag(1, 10), drag(10, 10)]).toEqual([7, 1, 10, 10]);
 });
 
 test('with warnings off, they leave the editor', async () => {

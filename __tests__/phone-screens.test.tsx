@@ -1,7 +1,8 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync } from 'expo-haptics';
-import { AppState, TextInput } from 'react-native';
+import { AppState, Dimensions, StyleSheet, View } from 'react-native';
+import { dispatchCommand } from 'react-native/Libraries/ReactNative/RendererProxy';
 import { Navigator } from '@/app/Navigator';
 import { useLeavingApp } from '@/hooks/use-leaving-app';
 import { highlight } from '@/lib/script/highlight';
@@ -13,6 +14,10 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => undefined),
   ImpactFeedbackStyle: { Light: 'light' },
 }));
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  dispatchCommand: jest.fn(),
+}));
 jest.mock('@expo/vector-icons/MaterialIcons', () => () => null);
 jest.mock('@/lib/script/highlight', () => ({
   highlight: jest.fn(jest.requireActual('@/lib/script/highlight').highlight),
@@ -21,8 +26,9 @@ jest.mock('@/lib/script/highlight', () => ({
 const INDENT = '\u00a0\u00a0';
 let gateway;
 
-// React Native's own mock lacks this method of the real input.
-const setSelection = (TextInput.prototype.setSelection = jest.fn());
+const lastCommand = () => dispatchCommand.mock.lastCall.slice(1);
+let eventCount = 0;
+const typeText = (text) => fireEvent(script(), 'change', { nativeEvent: { text, eventCount: ++eventCount } });
 
 const press = async (name) => {
   const button = await screen.findByRole('button', { name });
@@ -53,25 +59,68 @@ afterEach(async () => {
 
 test("the phone's input indents after Enter, and a key gives a light tap", async () => {
   await openEditor('- Ask');
-  fireEvent.changeText(script(), '- Ask\n');
-  expect(script().props.value).toBe(`- Ask\n${INDENT}`);
-  expect(setSelection).toHaveBeenLastCalledWith(8, 8);
+  typeText('- Ask\n');
+  expect(lastCommand()).toEqual(['setTextAndSelection', [eventCount, `- Ask\n${INDENT}`, 8, 8]]);
   await press('do');
-  expect(script().props.value).toBe(`- Ask\n${INDENT}do `);
+  expect(script().props.defaultValue).toBe(`- Ask\n${INDENT}do `);
   expect(impactAsync).toHaveBeenCalledWith('light');
 });
 
-test('a selection that iOS reports before its text does not move the cursor astray', async () => {
+test('a key changes none of the text that the input is given, and an undo changes how it is given', async () => {
+  await openEditor('A');
+  const given = () => [script().props.value, script().props.defaultValue, StyleSheet.flatten(script().props.style)];
+  const before = given();
+  dispatchCommand.mockClear();
+  typeText('AB');
+  expect([given(), dispatchCommand.mock.calls]).toEqual([before, []]);
+  await press('Undo');
+  expect(given().slice(0, 2)).toEqual([undefined, 'A']);
+  expect(given()).not.toEqual(before);
+});
+
+test('at another text size the input keeps what was typed, and both layers have the same whole sizes', async () => {
+  await openEditor('שלום');
+  typeText('שלום!');
+  const window = Dimensions.get('window');
+  act(() => Dimensions.set({ window: { ...window, fontScale: 1.118 } }));
+  expect(script().props.defaultValue).toBe('שלום!');
+  for (const layer of [script(), screen.getByText('שלום!', { includeHiddenElements: true })]) {
+    expect(layer).toHaveStyle({ fontSize: 16, lineHeight: 22, textAlign: 'left' });
+    expect(layer).toHaveProp('allowFontScaling', false);
+  }
+  act(() => Dimensions.set({ window }));
+});
+
+test('only the text round the screen is drawn, wherever a long file is scrolled to', async () => {
+  // As on a phone, the answer comes at once.
+  View.prototype.measure.mockImplementation((answer) => answer(0, 0, 360, 400));
+  await openEditor(Array.from({ length: 2000 }, (_, index) => `Line ${index}.`).join('\n'));
+  const drawn = () =>
+    screen
+      .queryAllByText(/Line/, { includeHiddenElements: true })
+      .flatMap(({ children }) => children)
+      .join();
+  const view = screen.getByTestId('script-view');
+  fireEvent(view, 'layout', { nativeEvent: { layout: { height: 400 } } });
+  for (const line of [0, 1000, 1990]) {
+    fireEvent.scroll(view, { nativeEvent: { contentOffset: { y: line * 40 } } });
+    expect(drawn()).toContain(`Line ${line}.`);
+    expect(drawn().match(/Line/g).length).toBeLessThan(250);
+  }
+  View.prototype.measure.mockReset();
+});
+
+test('a selection that is reported before its text does not move the cursor astray', async () => {
   await openEditor('a\n\t\tb');
   fireEvent(script(), 'selectionChange', { nativeEvent: { selection: { start: 3, end: 3 } } });
-  fireEvent.changeText(script(), `axy\n${INDENT}${INDENT}b`);
+  typeText(`axy\n${INDENT}${INDENT}b`);
   await act(() => jest.advanceTimersByTimeAsync(50));
   expect(screen.getByTestId('cursor-position')).toHaveTextContent('Ln 1, Col 4');
 });
 
 test('going to the background saves at once', async () => {
   await openEditor('A');
-  fireEvent.changeText(script(), 'AB');
+  typeText('AB');
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
   expect(await storedText('inn')).toBe('AB');
 });
@@ -83,7 +132,7 @@ test('when a screen throws, the text is saved and can still be copied or shared'
   highlight.mockImplementation(() => {
     throw new Error('a fault in drawing');
   });
-  fireEvent.changeText(script(), 'Mira: Hello again');
+  typeText('Mira: Hello again');
   highlight.mockImplementation(working);
   logged.mockRestore();
 

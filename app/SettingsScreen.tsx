@@ -57,7 +57,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <SettingRow
           setting="colouringOn"
           label="Colouring"
-          advice="Turn it off if the cursor and the text do not line up. Lint goes on working."
+          advice="Turn it off if the cursor and the text do not line up. Off also hides line numbers and marks. Lint goes on working."
           options={ON_OFF}
         />
       </ScrollView>

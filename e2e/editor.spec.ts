@@ -99,6 +99,16 @@ test('composition, emoji and the clipboard keep the text right at any tab width'
   expect(await app.exportedText()).toBe('\u00a0odd\ttab  \n- A\n\t- B\n\t\t日本한😀\n\t- B\n\t\t日本한😀');
 });
 
+test('Cut gives the clipboard tabs, and can be undone', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.write('- A\n\t- B\n\t\tC');
+  await app.press('Shift+ArrowUp', 'Shift+Home', 'Control+x');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('\t- B\n\t\tC');
+  await app.expectScript('- A\n');
+  await app.tap('Undo');
+  await app.expectScript('- A\n\t- B\n\t\tC');
+});
+
 test('Tab and ⇤ move every selected line', async ({ app }) => {
   await app.write('if a\nOne.\nTwo.');
   await app.press('Shift+ArrowUp');

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { caretAt, type Change, type Selection } from '@/lib/editing/change';
+import { caretAt, isSameSpan, type Change, type Selection } from '@/lib/editing/change';
 import { ScriptDocument, type Mark } from '@/lib/editing/document';
 import { History } from '@/lib/editing/history';
 import { EMPTY_OUTLINE, outlineOf, type Outline } from '@/lib/editing/outline';
@@ -22,13 +22,17 @@ export interface EditorState {
   /** A new object asks the input to take the store's text and selection, and perhaps the focus. */
   placement: { focus: boolean };
   /** A new object asks the view to scroll to the cursor. */
-  reveal: { centre: boolean };
+  reveal: { centre: boolean; isAtStart?: boolean };
   /** Null until the first lint. */
   problems: readonly LintProblem[] | null;
   outline: Outline;
   canUndo: boolean;
   canRedo: boolean;
 }
+
+/** The end of the selection that moved last. */
+export const cursorOf = ({ selection, reveal }: EditorState): number =>
+  reveal.isAtStart ? selection.start : selection.end;
 
 const LINT_DELAY_MS = 300;
 
@@ -108,8 +112,8 @@ export class Editor {
     const toText = (offset: number, was: number): number =>
       document.fromShown(offset, offset < document.toShown(was) ? Math.floor : Math.ceil);
     const next = { start: toText(shown.start, selection.start), end: toText(shown.end, selection.end) };
-    if (next.start !== selection.start || next.end !== selection.end)
-      this.store.setState({ selection: next, reveal: { centre: false } });
+    if (!isSameSpan(next, selection))
+      this.store.setState({ selection: next, reveal: { centre: false, isAtStart: next.end === selection.end } });
     if (shown.start === shown.end && document.toShown(next.start) !== shown.start)
       this.store.setState({ placement: { focus: false } });
   }
@@ -166,8 +170,7 @@ export class Editor {
   private commit(change: Change, source: { typed?: string; focus?: boolean }): void {
     const { document, selection } = this.state;
     const { start, end, text } = change.edit;
-    const growth = text.length - (end - start);
-    if (growth > 0 && document.text.length + growth > MAX_FILE_BYTES) {
+    if (document.bytesAfter(change.edit) > Math.max(document.bytes, MAX_FILE_BYTES)) {
       this.store.setState({ placement: { focus: false } });
       return this.onRefusal('That would take this file past the limit of 2 MB.');
     }

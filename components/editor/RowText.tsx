@@ -2,18 +2,17 @@ import { memo, type ReactElement } from 'react';
 import { Text, type TextStyle } from 'react-native';
 import type { Palette } from '@/design-tokens';
 import { usePalette } from '@/hooks/use-palette';
+import type { ScriptLayout } from '@/hooks/use-script-layout';
 import { leadingTabs } from '@/lib/editing/change';
 import { showIndent, type Row } from '@/lib/editing/document';
 import { paintRow, type Run } from '@/lib/editing/paint';
 import type { LintProblem } from '@/lib/lint';
-import type { AddonVersion } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
-import { SCRIPT_TEXT } from './script-text';
+import { SCRIPT_TEXT, scriptTextStyle } from './script-text';
 
 interface Props {
   row: Row<LintProblem>;
-  version: AddonVersion;
-  tabWidth: number;
+  layout: ScriptLayout;
   /** The match that Find is on. */
   found: Span | null;
 }
@@ -31,16 +30,16 @@ function styleOf({ role, severity, isFound }: Run, palette: Palette): TextStyle 
   };
 }
 
-export const RowText = memo(function RowText({ row, version, tabWidth, found }: Props): ReactElement {
+export const RowText = memo(function RowText({ row, layout, found }: Props): ReactElement {
   const palette = usePalette();
-  const runs = paintRow(row, version, found);
+  const runs = paintRow(row, layout.version, found);
   const indentEnd = leadingTabs(row.text);
   return (
-    <Text textBreakStrategy="simple" style={[SCRIPT_TEXT, { color: palette.text }]}>
+    <Text {...SCRIPT_TEXT} style={[scriptTextStyle(layout), { color: palette.text }]}>
       {row.text === '' && ' '}
       {runs.map((run) => {
         const text = row.text.slice(run.start, run.end);
-        const shown = run.start < indentEnd ? showIndent(text, tabWidth) : text;
+        const shown = run.start < indentEnd ? showIndent(text, layout.tabWidth) : text;
         const isPlain = run.role === 'text' && !run.severity && !run.isFound;
         return isPlain ? (
           shown

@@ -1,18 +1,20 @@
 import { memo, useDeferredValue, type ReactElement, type Ref } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { usePalette } from '@/hooks/use-palette';
-import { showIndent, type Chunk } from '@/lib/editing/document';
+import { StyleSheet, View } from 'react-native';
+import type { ScriptLayout } from '@/hooks/use-script-layout';
+import type { Chunk } from '@/lib/editing/document';
 import type { LintProblem } from '@/lib/lint';
 import type { Span } from '@/lib/text/edits';
+import { ChunkSpace, PlainChunk } from './PlainChunk';
 import { CHUNK_STYLE } from './platform-layout';
-import { SCRIPT_TEXT } from './script-text';
-import { ScriptRow, type RowLayout } from './ScriptRow';
+import { ScriptRow } from './ScriptRow';
 
 interface Props {
   chunk: Chunk<LintProblem>;
-  layout: RowLayout;
-  /** Null for a chunk far from the screen, which is drawn as plain text of the same height. */
+  layout: ScriptLayout;
+  /** Null for a chunk that is not near enough to the screen to be coloured. */
   firstNumber: number | null;
+  /** Too far from the screen to be drawn at all. */
+  isFar: boolean;
   /** The cursor's row, or -1. */
   cursorRow: number;
   cursorRef: Ref<View>;
@@ -24,22 +26,21 @@ export const ScriptChunk = memo(function ScriptChunk({
   chunk,
   layout,
   firstNumber,
+  isFar,
   cursorRow,
   cursorRef,
   found,
   onHeight,
 }: Props): ReactElement {
-  const palette = usePalette();
   // Colouring other chunks, and renumbering the rows below a new line, wait until the typed line is drawn.
   const unhurried = useDeferredValue(firstNumber);
   const settledRows = useDeferredValue(chunk.rows);
   const first = cursorRow < 0 ? unhurried : firstNumber;
+  const Uncoloured = isFar ? ChunkSpace : PlainChunk;
   return (
     <View style={styles.chunk} onLayout={(event) => onHeight(chunk.key, event.nativeEvent.layout.height)}>
       {first === null ? (
-        <Text textBreakStrategy="simple" style={[SCRIPT_TEXT, { marginLeft: layout.gutter, color: palette.text }]}>
-          {showIndent(chunk.rows.map((row) => row.text || ' ').join('\n'), layout.tabWidth)}
-        </Text>
+        <Uncoloured chunk={chunk} layout={layout} />
       ) : (
         chunk.rows.map((row, index) => (
           <ScriptRow

@@ -1,48 +1,66 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputSelectionChangeEvent } from 'react-native';
-import { useStore } from 'zustand';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { codegenNativeCommands, Platform, StyleSheet, TextInput, type TextStyle } from 'react-native';
 import { INVISIBLE_TEXT, space } from '@/design-tokens';
 import { usePalette } from '@/hooks/use-palette';
-import { SCRIPT_INPUT, SCRIPT_TEXT, type ScriptInputProps } from './script-text';
+import { PhoneInputLink } from './phone-input-link';
+import { SCRIPT_INPUT, scriptTextStyle, type ScriptInputProps } from './script-text';
 
-export function ScriptInput({ editor, inset, isPlain }: ScriptInputProps): ReactElement {
+interface InputCommands {
+  setTextAndSelection(input: TextInput, eventCount: number, text: string | null, start: number, end: number): void;
+}
+
+/** TextInput's own command. Its `setSelection` cannot set the text in the same step. */
+const commands = codegenNativeCommands<InputCommands>({ supportedCommands: ['setTextAndSelection'] });
+
+/**
+ * Android drops the line height from text that a command sets, and restores it only when the text's props change.
+ * An undo can repeat the last text, so each revision also differs in a colour that is never drawn.
+ */
+const revisionStyle = (revision: number): TextStyle => ({ textDecorationColor: `rgba(0, 0, ${revision % 256}, 0)` });
+
+/** The text is not controlled, or Android would replace all of it at every key. It is sent only when we change it. */
+function LinkedInput({ editor, layout, isPlain, colour }: ScriptInputProps & { colour: string }): ReactElement {
   const palette = usePalette();
   const input = useRef<TextInput>(null);
-  const frame = useRef(0);
-  const shown = useStore(editor.store, (state) => state.document.shown);
-  const placement = useStore(editor.store, (state) => state.placement);
+  const [link] = useState(() => new PhoneInputLink(editor));
+  const [write, setWrite] = useState(link.written);
+  const sentContent = useRef(write.content);
 
-  useEffect(() => {
-    const { document, selection } = editor.state;
-    cancelAnimationFrame(frame.current);
-    if (placement.focus) input.current?.focus();
-    input.current?.setSelection(document.toShown(selection.start), document.toShown(selection.end));
-  }, [editor, placement]);
-
-  // iOS reports the new selection before the new text, so it is taken a frame later, against the text that it is in.
-  const onSelectionChange = ({ nativeEvent: { selection } }: TextInputSelectionChangeEvent): void => {
-    cancelAnimationFrame(frame.current);
-    frame.current = requestAnimationFrame(() => editor.select(selection));
-  };
+  useLayoutEffect(() => link.connect(setWrite), [link]);
+  useLayoutEffect(() => {
+    const { eventCount, content, selection, focus } = write;
+    const text = content === sentContent.current ? null : content.text;
+    sentContent.current = content;
+    if (focus) input.current!.focus();
+    commands.setTextAndSelection(input.current!, eventCount, text, selection.start, selection.end);
+  }, [write]);
 
   return (
     <TextInput
       {...SCRIPT_INPUT}
       ref={input}
-      value={shown}
+      defaultValue={write.content.text}
       // Android paints the highlight in this very colour, which would hide the rows under it.
       selectionColor={Platform.OS === 'android' ? palette.selection : palette.accent}
       cursorColor={palette.accent}
       selectionHandleColor={palette.accent}
       style={[
-        SCRIPT_TEXT,
+        scriptTextStyle(layout),
+        revisionStyle(write.content.revision),
         isPlain ? styles.plain : StyleSheet.absoluteFill,
-        { marginLeft: inset, marginRight: space.small, color: isPlain ? palette.text : INVISIBLE_TEXT },
+        { marginLeft: layout.gutter, marginRight: space.small, color: colour },
       ]}
-      onChangeText={(text) => editor.type(text)}
-      onSelectionChange={onSelectionChange}
+      onChange={({ nativeEvent }) => link.takeText(nativeEvent.text, nativeEvent.eventCount)}
+      onSelectionChange={({ nativeEvent }) => link.takeSelection(nativeEvent.selection)}
     />
   );
+}
+
+/** A new colour or text size would put the input back to the text that it was last given, so it starts afresh. */
+export function ScriptInput(props: ScriptInputProps): ReactElement {
+  const palette = usePalette();
+  const colour = props.isPlain ? palette.text : INVISIBLE_TEXT;
+  return <LinkedInput key={`${colour} ${props.layout.fontScale}`} {...props} colour={colour} />;
 }
 
 const styles = StyleSheet.create({ plain: { flexGrow: 1 } });

@@ -5,11 +5,11 @@ import { connectTextarea } from './connect-textarea';
 import type { ScriptInputProps } from './script-text';
 
 /** A bare textarea: React would write the whole text back into a controlled one at every key. */
-export function ScriptInput({ editor, inset, isPlain }: ScriptInputProps): ReactElement {
+export function ScriptInput({ editor, layout, isPlain }: ScriptInputProps): ReactElement {
   const palette = usePalette();
   const area = useRef<HTMLTextAreaElement>(null);
   useLayoutEffect(() => connectTextarea(area.current!, editor), [editor]);
-  const { fontFamily, fontSize, lineHeight } = typeScale.script;
+  const { gutter, fontSize, lineHeight } = layout;
   return (
     <textarea
       ref={area}
@@ -21,8 +21,8 @@ export function ScriptInput({ editor, inset, isPlain }: ScriptInputProps): React
       style={{
         position: 'absolute',
         top: 0,
-        left: inset,
-        width: `calc(100% - ${inset + space.small}px)`,
+        left: gutter,
+        width: `calc(100% - ${gutter + space.small}px)`,
         height: '100%',
         margin: 0,
         padding: 0,
@@ -32,7 +32,7 @@ export function ScriptInput({ editor, inset, isPlain }: ScriptInputProps): React
         contain: 'strict',
         overflow: 'hidden',
         background: 'none',
-        fontFamily,
+        fontFamily: typeScale.script.fontFamily,
         fontSize,
         lineHeight: `${lineHeight}px`,
         color: isPlain ? palette.text : INVISIBLE_TEXT,

@@ -3,27 +3,18 @@ import { Text, View } from 'react-native';
 import { measures, space, typeScale } from '@/design-tokens';
 import { Icon } from '@/components/ui/Icon';
 import { themedStyles } from '@/hooks/use-palette';
+import type { ScriptLayout } from '@/hooks/use-script-layout';
 import { leadingTabs } from '@/lib/editing/change';
 import type { Row } from '@/lib/editing/document';
 import { worstProblem } from '@/lib/editing/paint';
 import type { LintProblem } from '@/lib/lint';
-import type { AddonVersion } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 import { RowText } from './RowText';
-
-/** What all the rows of a script share. */
-export interface RowLayout {
-  gutter: number;
-  /** The width of one indent level. */
-  level: number;
-  tabWidth: number;
-  version: AddonVersion;
-}
 
 interface Props {
   row: Row<LintProblem>;
   number: number;
-  layout: RowLayout;
+  layout: ScriptLayout;
   /** Given only to the cursor's row. */
   cursorRef: Ref<View> | null;
   found: Span | null;
@@ -34,31 +25,32 @@ const MAX_GUIDES = 16;
 export const ScriptRow = memo(function ScriptRow({ row, number, layout, cursorRef, found }: Props): ReactElement {
   const styles = useStyles();
   const severity = worstProblem(row.marks)?.severity;
+  const { gutter, lineHeight, numberSize } = layout;
+  const numberBox = { width: gutter - space.small, fontSize: numberSize, lineHeight };
   return (
-    <View style={{ paddingLeft: layout.gutter }}>
+    <View style={{ paddingLeft: gutter }}>
       {cursorRef && <View ref={cursorRef} style={styles.cursor} />}
       {severity && (
-        <View testID={`${severity}-mark`} style={styles.mark}>
+        <View testID={`${severity}-mark`} style={[styles.mark, { top: (lineHeight - measures.smallIcon) / 2 }]}>
           <Icon name={severity} tone={severity} isSmall />
         </View>
       )}
-      <Text style={[styles.number, cursorRef && styles.cursorNumber, { width: layout.gutter - space.small }]}>
+      <Text allowFontScaling={false} style={[styles.number, cursorRef && styles.cursorNumber, numberBox]}>
         {number}
       </Text>
       {Array.from({ length: Math.min(leadingTabs(row.text), MAX_GUIDES) }, (_, level) => (
-        <View key={level} style={[styles.guide, { left: layout.gutter + level * layout.level }]} />
+        <View key={level} style={[styles.guide, { left: gutter + level * layout.level }]} />
       ))}
-      <RowText row={row} version={layout.version} tabWidth={layout.tabWidth} found={found} />
+      <RowText row={row} layout={layout} found={found} />
     </View>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
   cursor: { position: 'absolute', top: 0, bottom: 0, left: 0, right: -space.small, backgroundColor: palette.raised },
-  mark: { position: 'absolute', left: space.hair, top: (typeScale.script.lineHeight - measures.smallIcon) / 2 },
+  mark: { position: 'absolute', left: space.hair },
   number: {
-    ...typeScale.tiny,
-    lineHeight: typeScale.script.lineHeight,
+    fontFamily: typeScale.tiny.fontFamily,
     position: 'absolute',
     left: 0,
     textAlign: 'right',

@@ -10,12 +10,12 @@ import { Type } from '@/components/ui/Type';
 import { themedStyles } from '@/hooks/use-palette';
 import { worstProblem } from '@/lib/editing/paint';
 import { countBySeverity } from '@/lib/lint';
-import type { Editor } from '@/store/editor-store';
+import { cursorOf, type Editor } from '@/store/editor-store';
 
 function CursorPosition({ editor, isShort }: { editor: Editor; isShort: boolean }): ReactElement {
-  const position = useStore(editor.store, ({ document, selection }) => {
-    const { index, start } = document.placeAt(selection.end);
-    return isShort ? `Ln ${index + 1}` : `Ln ${index + 1}, Col ${selection.end - start + 1}`;
+  const position = useStore(editor.store, (state) => {
+    const { index, start } = state.document.placeAt(cursorOf(state));
+    return isShort ? `Ln ${index + 1}` : `Ln ${index + 1}, Col ${cursorOf(state) - start + 1}`;
   });
   return (
     <Type kind="tiny" tone="muted" testID="cursor-position" maxFontSizeMultiplier={measures.barTextScale}>
@@ -34,9 +34,7 @@ interface Props {
 export function StatusStrip({ editor, isUnderDrawer, onOpenProblems }: Props): ReactElement {
   const styles = useStyles();
   const problems = useStore(editor.store, (state) => state.problems);
-  const problem = useStore(editor.store, ({ document, selection }) =>
-    worstProblem(document.placeAt(selection.end).row.marks),
-  );
+  const problem = useStore(editor.store, (state) => worstProblem(state.document.placeAt(cursorOf(state)).row.marks));
   const counts = useMemo(() => countBySeverity(problems ?? []), [problems]);
   const summary = problems ? describeCounts(counts) : 'checking';
   const fix = problem?.fixes[0];

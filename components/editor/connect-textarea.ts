@@ -1,3 +1,4 @@
+import { writeOver } from '@/lib/editing/change';
 import { shiftLines } from '@/lib/editing/indent';
 import { editBetween, sliceOf, type Span } from '@/lib/text/edits';
 import type { Editor } from '@/store/editor-store';
@@ -40,7 +41,8 @@ export function connectTextarea(area: HTMLTextAreaElement, editor: Editor): () =
     activity = 'placing';
     if (placement.focus) area.focus({ preventScroll: true });
     if (area.value !== document.shown) patch(area, document.shown);
-    area.setSelectionRange(document.toShown(selection.start), document.toShown(selection.end));
+    const { start, end } = document.toShownSpan(selection);
+    area.setSelectionRange(start, end);
     activity = 'none';
   }
 
@@ -85,6 +87,11 @@ export function connectTextarea(area: HTMLTextAreaElement, editor: Editor): () =
     event.preventDefault();
   }
 
+  function cutStoredText(event: ClipboardEvent): void {
+    copyStoredText(event);
+    editor.act((_, selection) => writeOver(selection, ''));
+  }
+
   area.value = editor.state.document.shown;
   place();
   area.addEventListener('beforeinput', prepareForEdit, listening);
@@ -94,6 +101,7 @@ export function connectTextarea(area: HTMLTextAreaElement, editor: Editor): () =
   area.addEventListener('keydown', onKeyDown, listening);
   area.addEventListener('input', onInput, listening);
   area.addEventListener('copy', copyStoredText, listening);
+  area.addEventListener('cut', cutStoredText, listening);
   area.addEventListener('scroll', () => area.scrollTo(0, 0), listening);
   document.addEventListener('selectionchange', () => document.activeElement === area && takeSelection(), listening);
   const unsubscribe = editor.store.subscribe((state, previous) => {

@@ -1,5 +1,10 @@
 export const PLAIN_INPUT_SETS_HEIGHT = false;
 
+/** A browser paints only what is near the screen, and a scroll bar can jump anywhere. */
+export const DRAWS_FAR_TEXT = true;
+
+export const PAGE_STYLE = {};
+
 /** As a flex box, a change in one row makes the browser lay out the textarea a second time. */
 export const ROWS_STYLE = { display: 'block' };
 

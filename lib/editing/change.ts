@@ -10,6 +10,8 @@ export interface Change {
 
 export const caretAt = (offset: number): Selection => ({ start: offset, end: offset });
 
+export const isSameSpan = (a: Span, b: Span): boolean => a.start === b.start && a.end === b.end;
+
 /** Replaces a range with `before` and `after`, leaving the cursor between them. */
 export const writeOver = ({ start, end }: Span, before: string, after = ''): Change => ({
   edit: { start, end, text: before + after },

@@ -40,6 +40,8 @@ export interface Place<Payload> {
 const NO_MARKS: readonly never[] = [];
 let lastKey = 0;
 
+const bytesIn = (text: string): number => new TextEncoder().encode(text).length;
+
 export const showIndent = (text: string, tabWidth: number): string =>
   text.replace(
     /(^|\n)(\t+)/g,
@@ -93,11 +95,14 @@ export class ScriptDocument<Payload = never> {
     readonly tabWidth: number,
     readonly chunks: readonly Chunk<Payload>[],
     readonly lineCount: number,
+    /** Its size as a file. */
+    readonly bytes: number,
   ) {}
 
   static from<Payload = never>(text: string, tabWidth: number): ScriptDocument<Payload> {
     const rows = text.split('\n').map((line): Row<Payload> => ({ key: ++lastKey, text: line, marks: NO_MARKS }));
-    return new ScriptDocument(text, showIndent(text, tabWidth), tabWidth, chunkRows(rows, SPLIT_AT.pause), rows.length);
+    const chunks = chunkRows(rows, SPLIT_AT.pause);
+    return new ScriptDocument(text, showIndent(text, tabWidth), tabWidth, chunks, rows.length, bytesIn(text));
   }
 
   /** The row that holds a target, measured as `lines` × rows + `characters` × length + `extra` × leading tabs. */
@@ -140,6 +145,10 @@ export class ScriptDocument<Payload = never> {
     return shownStart + column + Math.min(column, leadingTabs(row.text)) * (this.tabWidth - 1);
   }
 
+  toShownSpan({ start, end }: Span): Span {
+    return { start: this.toShown(start), end: this.toShown(end) };
+  }
+
   /** `round` settles an offset that falls inside a tab. */
   fromShown(shown: number, round: (level: number) => number = Math.round): number {
     const { row, start, shownStart } = this.find(shown, 0, 1, this.tabWidth - 1);
@@ -147,6 +156,12 @@ export class ScriptDocument<Payload = never> {
     const tabs = leadingTabs(row.text);
     const inText = column < tabs * this.tabWidth ? round(column / this.tabWidth) : column - tabs * (this.tabWidth - 1);
     return start + Math.min(inText, row.text.length);
+  }
+
+  /** An edit may start or end in the middle of an emoji, so its neighbours are counted with it. */
+  bytesAfter({ start, end, text }: TextEdit): number {
+    const bytesWith = (middle: string): number => bytesIn(this.text.charAt(start - 1) + middle + this.text.charAt(end));
+    return this.bytes + bytesWith(text) - bytesWith(this.text.slice(start, end));
   }
 
   apply(edit: TextEdit): ScriptDocument<Payload> {
@@ -172,6 +187,7 @@ export class ScriptDocument<Payload = never> {
       this.tabWidth,
       chunks,
       this.lineCount + edited.length - (last.index - first.index + 1),
+      this.bytesAfter(edit),
     );
   }
 
@@ -188,6 +204,6 @@ export class ScriptDocument<Payload = never> {
       });
       return isChanged || rows.length >= SPLIT_AT.pause ? chunkRows(rows, SPLIT_AT.pause, chunk.key) : chunk;
     });
-    return new ScriptDocument(this.text, this.shown, this.tabWidth, chunks, this.lineCount);
+    return new ScriptDocument(this.text, this.shown, this.tabWidth, chunks, this.lineCount, this.bytes);
   }
 }

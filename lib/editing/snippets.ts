@@ -67,10 +67,18 @@ const awaitsText = ({ line, column }: Context): boolean =>
 const appendToMarker = ({ span, line }: Context, text: string): Change =>
   writeOver({ start: span.start + line.end, end: span.end }, ` ${text}`);
 
-function response(context: Context): Change {
-  const [nearest] = enclosingLines(context);
-  const isJustUnder = context.line.kind !== 'blank' || context.line.depth > (nearest?.depth ?? 0);
-  return prefixLine(context, '- ', nearest?.kind === 'response' && isJustUnder ? nearest.depth : undefined);
+const leavesForGood = (line: Line): boolean => line.jump !== null && !line.jump.returns && !line.isRandom;
+
+/** The response that a new one should stand beside: the one just above, or the one that a jump has just closed. */
+function lastResponse(context: Context): Line | undefined {
+  const { line, column } = context;
+  const lines = enclosingLines(context);
+  const nearest: Line | undefined = lines.next().value;
+  if (!nearest) return undefined;
+  const isBlank = line.kind === 'blank';
+  if (nearest.kind === 'response') return !isBlank || line.depth > nearest.depth ? nearest : undefined;
+  const isAfter = isBlank ? line.depth >= nearest.depth : column > line.start;
+  return isAfter && leavesForGood(nearest) ? [...lines].find(({ kind }) => kind === 'response') : undefined;
 }
 
 const jump =
@@ -143,7 +151,7 @@ function speaker(context: Context): Change {
 const KEYS = {
   '~ cue': (context) => startLine(context, '~ ', 0),
   'Speaker:': speaker,
-  '- response': response,
+  '- response': (context) => prefixLine(context, '- ', lastResponse(context)?.depth),
   '=>': jump('=>'),
   '=><': jump('=><'),
   if: (context) => startLine(context, 'if '),
@@ -166,5 +174,12 @@ export const SNIPPET_KEYS = Object.keys(KEYS) as SnippetKey[];
 export const pressSnippet = (key: SnippetKey, text: string, selection: Selection, version: AddonVersion): Change =>
   KEYS[key](contextAt(text, selection, version));
 
-export const insertSpeaker = (name: string, text: string, selection: Selection, version: AddonVersion): Change =>
-  sayAs(contextAt(text, selection, version), name);
+/** A chip takes the place of a speaker's name that is selected, as the `Speaker:` key leaves it. */
+export function insertSpeaker(name: string, text: string, selection: Selection, version: AddonVersion): Change {
+  const context = contextAt(text, selection, version);
+  const { span, line } = context;
+  const startsSpeech = isSpoken(line) && selection.start === span.start + line.body;
+  return startsSpeech && selection.end > selection.start && text.startsWith(': ', selection.end)
+    ? writeOver({ start: selection.start, end: selection.end + ': '.length }, `${name}: `)
+    : sayAs(context, name);
+}

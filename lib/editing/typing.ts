@@ -2,14 +2,14 @@ import type { AddonVersion } from '@/lib/script';
 import { editBetween, type Span, type TextEdit } from '@/lib/text/edits';
 import { lineAround, writeOver, type Change, type Selection } from './change';
 import { INDENT_SPACE, type ScriptDocument } from './document';
-import { indentAfter } from './indent';
+import { pressEnter } from './enter';
 
 /** A keyboard may commit a corrected word together with the line break. */
 const ENTER = /^[^\s]{0,40}\n$/;
 const SHOWN_INDENT = new RegExp(`(^|\\n)(${INDENT_SPACE}+)`, 'g');
 
 /** Typing "l" beside an "l" could have happened on either side of it, so the cursor's side is tried first. */
-function editAtCursor(before: string, after: string, cursor: Span): TextEdit {
+export function editAtCursor(before: string, after: string, cursor: Span): TextEdit {
   const least = editBetween(before, after);
   const growth = after.length - before.length;
   const isCaret = cursor.start === cursor.end;
@@ -49,13 +49,13 @@ export function readTyping(
   selection: Selection,
   version: AddonVersion,
 ): Change {
-  const cursor = { start: document.toShown(selection.start), end: document.toShown(selection.end) };
-  const typed = editAtCursor(document.shown, shown, cursor);
+  const typed = editAtCursor(document.shown, shown, document.toShownSpan(selection));
   // Deleting any part of a tab deletes all of it.
   const start = document.fromShown(typed.start, Math.floor);
   const end = typed.end === typed.start ? start : document.fromShown(typed.end, Math.ceil);
   const lineSoFar = document.text.slice(lineAround(document.text, start).start, start);
   const inserted = cleanInsertion(typed.text, document.tabWidth, /^\t*$/.test(lineSoFar));
-  const indent = ENTER.test(inserted) ? indentAfter(lineSoFar + inserted.slice(0, -1), version) : '';
-  return writeOver({ start, end }, inserted + indent);
+  return ENTER.test(inserted)
+    ? pressEnter(document.text, { start, end, text: inserted.slice(0, -1) }, version)
+    : writeOver({ start, end }, inserted);
 }
