@@ -1,26 +1,12 @@
 import * as fc from 'fast-check';
-import { completionsAt } from '@/lib/editing/completions';
 import { ScriptDocument, showIndent } from '@/lib/editing/document';
 import { findAll, matchFrom } from '@/lib/editing/find';
 import { History } from '@/lib/editing/history';
-import { outlineOf } from '@/lib/editing/outline';
 import { insertSpeaker, pressSnippet, SNIPPET_KEYS } from '@/lib/editing/snippets';
 import { readTyping } from '@/lib/editing/typing';
-import { readLines } from '@/lib/script';
 import { applyEdits, editBetween } from '@/lib/text/edits';
-import { GLOBALS } from './support/lint';
+import { parse, show } from './support/cursor';
 import { anyScript, anyVersion, SEEDED } from './support/scripts';
-
-/** "¦" marks the cursor, and two of them a selection. */
-function parse(marked) {
-  const start = marked.indexOf('¦');
-  return { text: marked.replaceAll('¦', ''), selection: { start, end: Math.max(start, marked.lastIndexOf('¦') - 1) } };
-}
-
-function show(text, { edit, selection }) {
-  const marks = [...new Set([selection.start, selection.end])].map((at) => ({ start: at, end: at, text: '¦' }));
-  return applyEdits(applyEdits(text, [edit]), marks);
-}
 
 /** Does to the input what a keyboard would: takes `erased` characters before the cursor, and adds `typed`. */
 function key(marked, typed, erased = 0, tabWidth = 2) {
@@ -223,65 +209,6 @@ describe('snippets', () => {
     const { text, selection } = parse(before);
     expect(show(text, insertSpeaker('Mira', text, selection, 4))).toBe(after);
   });
-});
-
-describe('completions', () => {
-  const complete = (marked) => {
-    const { text, selection } = parse(marked);
-    const files = [{ path: 'inn.dialogue', lines: () => readLines('~ greet', 4) }];
-    const outline = outlineOf(readLines(text, 4), files, []);
-    return completionsAt(text, selection, { outline, globals: GLOBALS, version: 4 }).map(({ label, change }) => [
-      label,
-      show(text, change),
-    ]);
-  };
-  const labels = (marked) => complete(marked).map(([label]) => label);
-
-  test('qualify a member unless the file uses its global, and give a method its parentheses', () => {
-    expect(complete('do g¦')).toEqual([
-      ['gold', 'do GameState.gold¦'],
-      ['give', 'do GameState.give(¦)'],
-      ['GameState', 'do GameState.¦'],
-    ]);
-    expect(complete('using GameState\ndo r¦')).toEqual([['rest', 'using GameState\ndo rest()¦']]);
-  });
-
-  test.each([
-    'if ha¦',
-    'while 1 and ha¦',
-    'Mira: {{ha¦',
-    'Mira: {{ha¦}}',
-    '- Pay [if ha¦ /]',
-    '% [if ha¦ /] Hi',
-    'Hi [do give(ha¦',
-    '=> {{ha¦}}',
-  ])('stand in %j', (marked) => {
-    expect(labels(marked)).toEqual(['has_key']);
-  });
-
-  test.each(['Mira: ha¦', 'do give("ha¦', 'do give("ha¦")', 'set a = 1 # ha¦', 'if hero.ha¦', 'if gold ¦'])(
-    'stay away from %j',
-    (marked) => {
-      expect(labels(marked)).toEqual([]);
-    },
-  );
-
-  test('after a global, offer only its own members', () => {
-    expect(complete('if Quests.¦')).toEqual([['stage', 'if Quests.stage¦']]);
-  });
-
-  test('after an arrow, offer cues, imported cues and the ends', () => {
-    expect(labels('import "res://inn.dialogue" as inn\n~ start\n=>< ¦')).toEqual(['start', 'inn/greet', 'END', 'END!']);
-    expect(complete('~ start\n- Go => s¦x')).toEqual([['start', '~ start\n- Go => start¦']]);
-  });
-});
-
-test("speakers are the Cast and the file's own, once each, most used first", () => {
-  expect(outlineOf(readLines('Tom: A\nMira: B\nTom: C', 4), [], ['Wren', 'Mira']).speakers).toEqual([
-    'Tom',
-    'Mira',
-    'Wren',
-  ]);
 });
 
 test('find ignores case, takes symbols as text and wraps round', () => {

@@ -9,7 +9,7 @@ import { fileNamed, importAndOpen, installServices } from './support/services';
 /** An editor behind a stand-in input, with the cursor at the end of `text` or at its "¦". */
 function openPhone(platform, marked) {
   const text = marked.replace('¦', '');
-  const editor = new Editor(fileNamed('a').id, 'a', text, () => undefined);
+  const editor = new Editor(fileNamed('a'), text, () => undefined);
   const link = new PhoneInputLink(editor);
   const input = new NativeInput(platform, link.written.content.text, {
     onChange: (...report) => link.takeText(...report),
@@ -134,6 +134,8 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
           const pressed = key === 'letter' ? String.fromCharCode(0x3b1 + index) : key;
           slow.press(pressed);
           slow.settle();
+          // Backspace behind a refused undo can report the very text that retyping after a taken one would.
+          if (key === 'Backspace' && steps.slice(0, index).some((earlier) => earlier.key === 'Undo')) quick.settle();
           quick.press(pressed);
           if (isReported) quick.input.deliverEvents();
           quick.input.runCommands(commandsRun);

@@ -14,15 +14,17 @@ import { SuggestionSheet, type Suggestion } from '@/components/editor/Suggestion
 import { ProblemDrawer } from '@/components/problems/ProblemDrawer';
 import { Header, layout, Screen } from '@/components/ui/Screen';
 import { StorageNotice } from '@/components/ui/StorageNotice';
+import { complain } from '@/components/ui/toasts';
 import { useEditor } from '@/hooks/use-editor';
 import { saveNow } from '@/store/autosave-store';
 import type { Editor } from '@/store/editor-store';
 import { useFileName } from '@/store/project-store';
+import { lintNow } from '@/store/workspace-store';
 import type { ScreenProps } from './routes';
 
 type OpenSheet = 'problems' | { title: string; suggestions: readonly Suggestion[] } | null;
 
-function Workspace({
+function EditorPanes({
   editor,
   name,
   navigation,
@@ -37,7 +39,7 @@ function Workspace({
   );
 
   const openProblems = (): void => {
-    editor.lint();
+    lintNow();
     setSheet('problems');
   };
   const closeFind = (): void => {
@@ -45,7 +47,7 @@ function Workspace({
     editor.moveTo(editor.state.selection, true);
   };
   const play = (): void => {
-    editor.lint();
+    lintNow();
     void saveNow();
     Keyboard.dismiss();
     navigation.navigate('Play', { fileId: editor.fileId });
@@ -86,14 +88,19 @@ function Workspace({
   );
 }
 
-export function EditorScreen({ navigation, route: { params } }: ScreenProps<'Editor'>): ReactElement {
+function OpenFile({ navigation, route: { params } }: ScreenProps<'Editor'>): ReactElement {
   const name = useFileName(params.fileId);
-  const editor = useEditor(params.fileId, name);
+  const editor = useEditor(params.fileId, complain);
   useEffect(() => params.goTo && editor?.goTo(params.goTo), [editor, params.goTo]);
-  if (editor) return <Workspace editor={editor} name={name} navigation={navigation} />;
+  if (editor) return <EditorPanes editor={editor} name={name} navigation={navigation} />;
   return (
     <Screen>
       <Header title={name} back={{ label: 'Back', onPress: navigation.goBack }} />
     </Screen>
   );
 }
+
+/** The route can be given another file, which starts afresh. */
+export const EditorScreen = (props: ScreenProps<'Editor'>): ReactElement => (
+  <OpenFile key={props.route.params.fileId} {...props} />
+);

@@ -116,6 +116,46 @@ test('Tab and ⇤ move every selected line', async ({ app }) => {
   await app.expectScript('if a\n\tOne.\n\tTwo.');
 });
 
+test('a double tap on a chip, a completion or a fix is one tap, and on Tab or Undo it is two', async ({ app }) => {
+  await app.write('~ tavern\nMira: Hi\n=> tavren\n', () => app.declareGameState());
+  await app.button('Mira').dblclick();
+  await app.type('Yes\nif go');
+  await app.button('gold').dblclick();
+  await app.type('\n');
+  await app.button('Tab').dblclick();
+  const written = '~ tavern\nMira: Hi\n=> tavren\nMira: Yes\nif GameState.gold\n';
+  await app.expectScript(`${written}\t\t\t`);
+  await app.button('Undo').dblclick();
+  await app.expectScript(`${written}\t`);
+  await app.press('ArrowUp', 'ArrowUp', 'ArrowUp');
+  await app.page.getByRole('button', { name: /"tavern"/ }).dblclick();
+  await app.expectScript(`${written.replace('tavren', 'tavern')}\t`);
+  await expect(app.problem(3)).toBeHidden();
+});
+
+test('the chips come back after a whole jump', async ({ app }) => {
+  await app.write('Mira: Hi\n');
+  await app.type('=> EN');
+  await expect(app.button('Mira')).toBeHidden();
+  await app.type('D');
+  await expect(app.button('END!')).toBeVisible();
+  await app.tap('Mira');
+  await app.expectScript('Mira: Hi\n=> END\nMira: ');
+});
+
+test('a file reopens where it was left, also after a restart', async ({ app, page }) => {
+  await app.write(`${'Mira: Hi.\n'.repeat(200)}Mira: Bye.`);
+  await expect(app.cursor).toHaveText('Ln 201, Col 11');
+  await app.tap('Back');
+  for (let visit = 0; visit < 2; visit++) {
+    await app.openFile('scene');
+    await expect(app.cursor).toHaveText('Ln 201, Col 11');
+    await expect(page.getByTestId('script-rows').getByText('201', { exact: true })).toBeInViewport();
+    await page.reload();
+    await app.row('scene').click();
+  }
+});
+
 test('find counts the matches and steps through them', async ({ app }) => {
   await app.write('Gold.\nNone.\ngold and GOLD');
   await app.tap('Find');

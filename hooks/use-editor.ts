@@ -1,19 +1,49 @@
-import { useEffect, useState } from 'react';
-import { attempt, complain } from '@/components/ui/toasts';
+import { useCallback, useEffect, useState } from 'react';
 import { Editor } from '@/store/editor-store';
-import { noteFileOpened } from '@/store/project-actions';
-import { textOf } from '@/store/script-store';
+import { noteFileOpened, saveCursor } from '@/store/project-actions';
+import { useProject } from '@/store/project-store';
+import { textOf } from '@/store/workspace-store';
+import { useLeavingApp } from './use-leaving-app';
+
+const CURSOR_REST_MS = 2000;
+
+const summaryOf = (fileId: string) => useProject.getState().files.find(({ id }) => id === fileId);
+
+/** Stores the cursor's place when it rests, and on leaving the file or the app. */
+function useStoredCursor(editor: Editor | null): void {
+  const store = useCallback(() => {
+    const file = editor && summaryOf(editor.fileId);
+    if (file && file.cursor !== editor.state.selection.end) saveCursor(file.id, editor.state.selection.end);
+  }, [editor]);
+  useLeavingApp(store);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = editor?.store.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(store, CURSOR_REST_MS);
+    });
+    return () => {
+      unsubscribe?.();
+      clearTimeout(timer);
+      store();
+    };
+  }, [editor, store]);
+}
 
 /** Null until the file's text is read. Leaving the screen saves it. */
-export function useEditor(fileId: string, name: string): Editor | null {
+export function useEditor(fileId: string, complain: (message: string) => void): Editor | null {
   const [editor, setEditor] = useState<Editor | null>(null);
   useEffect(() => {
-    attempt(async () => {
-      setEditor(new Editor(fileId, name, await textOf(fileId), complain));
-      // This only picks the Export tab's first file, which is not worth an alarm.
-      await noteFileOpened(fileId).catch(() => undefined);
-    }, 'This file could not be read. Go back and try again.');
-  }, [fileId, name]);
+    textOf(fileId).then(
+      (text) => {
+        setEditor(new Editor(summaryOf(fileId)!, text, complain));
+        // This only picks the Export tab's first file, which is not worth an alarm.
+        noteFileOpened(fileId).catch(() => undefined);
+      },
+      () => complain('This file could not be read. Go back and try again.'),
+    );
+  }, [fileId, complain]);
   useEffect(() => editor?.connect(), [editor]);
+  useStoredCursor(editor);
   return editor;
 }

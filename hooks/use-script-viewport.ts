@@ -98,10 +98,10 @@ export function useScriptViewport(editor: Editor, lineHeight: number): ScriptVie
       findNear();
     },
     onLayout({ nativeEvent: { layout } }) {
-      const hasShrunk = layout.height < view.current.height;
+      const mayHideCursor = view.current.height === 0 || layout.height < view.current.height;
       if (layout.height > 0) view.current.height = layout.height;
       findNear();
-      if (hasShrunk && layout.height > 0) showCursor();
+      if (mayHideCursor && layout.height > 0) showCursor();
     },
   };
 }

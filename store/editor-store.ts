@@ -1,30 +1,35 @@
 import { createStore, type StoreApi } from 'zustand';
 import { caretAt, isSameSpan, type Change, type Selection } from '@/lib/editing/change';
-import { ScriptDocument, type Mark } from '@/lib/editing/document';
-import { History } from '@/lib/editing/history';
+import { ScriptDocument } from '@/lib/editing/document';
+import { followText } from '@/lib/editing/follow';
+import { History, type Replay } from '@/lib/editing/history';
+import { cursorAfterFix, findFixAgain, lineOfMark, marksFor } from '@/lib/editing/marks';
 import { EMPTY_OUTLINE, outlineOf, type Outline } from '@/lib/editing/outline';
 import { readTyping } from '@/lib/editing/typing';
 import { MAX_FILE_BYTES } from '@/lib/files/text';
 import type { Fix, LintProblem } from '@/lib/lint';
+import type { FileSummary } from '@/lib/model/records';
+import type { ProblemTally } from '@/lib/problems';
 import type { AddonVersion } from '@/lib/script';
-import { applyEdits, editBetween } from '@/lib/text/edits';
-import { queueSave, saveNow } from './autosave-store';
-import { declare, setAddonVersion } from './project-actions';
+import { sliceOf } from '@/lib/text/edits';
+import { saveNow } from './autosave-store';
+import { stepForFix } from './fix-actions';
 import { currentProject, useProject } from './project-store';
-import { lintNow, readFiles, setText, useScripts } from './script-store';
 import { useSettings } from './settings-store';
-
-type EditorDocument = ScriptDocument<LintProblem>;
+import type { Step } from './step';
+import { analysed, lintNow, setText, useWorkspace, type Analysis } from './workspace-store';
 
 export interface EditorState {
-  document: EditorDocument;
+  /** A view of the workspace's text. */
+  document: ScriptDocument<LintProblem>;
   selection: Selection;
   /** A new object asks the input to take the store's text and selection, and perhaps the focus. */
   placement: { focus: boolean };
   /** A new object asks the view to scroll to the cursor. */
   reveal: { centre: boolean; isAtStart?: boolean };
-  /** Null until the first lint. */
+  /** Both are null until the first lint. */
   problems: readonly LintProblem[] | null;
+  counts: ProblemTally | null;
   outline: Outline;
   canUndo: boolean;
   canRedo: boolean;
@@ -34,40 +39,30 @@ export interface EditorState {
 export const cursorOf = ({ selection, reveal }: EditorState): number =>
   reveal.isAtStart ? selection.start : selection.end;
 
-const LINT_DELAY_MS = 300;
-
 /** The text that the crash screen can still hand back. */
 export const lastEdited: { name: string; text: string | null } = { name: '', text: null };
 
-function marksFor(problems: readonly LintProblem[]): Map<number, Mark<LintProblem>[]> {
-  const marks = new Map<number, Mark<LintProblem>[]>();
-  for (const problem of problems) {
-    if (!marks.has(problem.line - 1)) marks.set(problem.line - 1, []);
-    marks.get(problem.line - 1)!.push({ start: problem.column - 1, end: problem.endColumn - 1, payload: problem });
-  }
-  return marks;
-}
-
-/** One open file. Its text goes out to the linter and to autosave on timers, so a key press waits for neither. */
+/** One open file: its cursor, its marks and its undo history. The workspace owns the text, and lints and saves it. */
 export class Editor {
+  readonly fileId: string;
   readonly store: StoreApi<EditorState>;
-  private readonly history = new History();
-  private readonly projectId = currentProject().id;
-  private lintTimer: ReturnType<typeof setTimeout> | undefined;
+  private history = new History<Step>();
+  private runningSteps = 0;
 
   constructor(
-    readonly fileId: string,
-    name: string,
+    { id, name, cursor }: Pick<FileSummary, 'id' | 'name' | 'cursor'>,
     text: string,
     private readonly onRefusal: (message: string) => void,
   ) {
+    this.fileId = id;
     Object.assign(lastEdited, { name, text });
     this.store = createStore<EditorState>(() => ({
       document: ScriptDocument.from(text, useSettings.getState().tabWidth),
-      selection: caretAt(0),
+      selection: caretAt(Math.min(cursor, text.length)),
       placement: { focus: false },
-      reveal: { centre: false },
+      reveal: { centre: true },
       problems: null,
+      counts: null,
       outline: EMPTY_OUTLINE,
       canUndo: false,
       canRedo: false,
@@ -82,28 +77,26 @@ export class Editor {
     return currentProject().addonVersion;
   }
 
-  /** Starts following the linter. Gives the function that stops it and saves. */
+  /** Starts following the workspace. Gives the function that stops it and saves. */
   connect(): () => void {
-    const unsubscribe = useScripts.subscribe(() => this.takeProblems());
-    this.lint();
+    const unsubscribe = useWorkspace.subscribe(({ texts, analysis }, previous) => {
+      this.takeText(texts.get(this.fileId));
+      if (analysis !== previous.analysis) this.takeAnalysis(analysis);
+    });
+    this.takeText(useWorkspace.getState().texts.get(this.fileId));
+    this.takeAnalysis(useWorkspace.getState().analysis);
     return () => {
       unsubscribe();
-      this.lint();
+      lintNow();
       void saveNow();
     };
-  }
-
-  lint(): void {
-    clearTimeout(this.lintTimer);
-    if (useScripts.getState().status === 'ready') lintNow();
   }
 
   /** `shown` is all that the input now holds. */
   type(shown: string): void {
     const { document, selection } = this.state;
     if (shown === document.shown) return;
-    const change = readTyping(document, shown, selection, this.version);
-    this.commit(change, { typed: shown });
+    this.commit(readTyping(document, shown, selection, this.version), { typed: shown });
   }
 
   /** The input's own selection, which is kept out of the middle of a tab. */
@@ -124,66 +117,89 @@ export class Editor {
     this.commit(action(document.text, selection, this.version), { focus: true });
   }
 
-  undo(): void {
-    this.show(this.history.undo(), {});
+  /** Like `redo`, it rejects when a step is refused, and then changes nothing. */
+  undo(): Promise<void> {
+    return this.replay(
+      () => this.history.undo(),
+      (step) => step.undo(),
+    );
   }
 
-  redo(): void {
-    this.show(this.history.redo(), {});
+  redo(): Promise<void> {
+    return this.replay(() => this.history.redo());
+  }
+
+  /** Applies a step, whatever it changes, as one entry of the history. */
+  perform(step: Step, cursor?: number): Promise<void> {
+    return this.replay(() => {
+      this.history.recordStep(step, this.state.selection);
+      return { step, selection: cursor === undefined ? undefined : caretAt(cursor) };
+    });
+  }
+
+  /** A fix's offsets only hold for the text that was linted, so after more typing it is looked for again. */
+  async applyFix(problem: LintProblem, fix: Fix): Promise<void> {
+    const line = lineOfMark(this.state.document, problem);
+    const { problems } = (await analysed()).reports.get(this.fileId)!;
+    const current = findFixAgain(problems, problem, fix, line);
+    await this.perform(stepForFix(current.problem, current.fix), cursorAfterFix(current.fix, this.fileId));
   }
 
   moveTo(selection: Selection, focus: boolean): void {
     this.store.setState({ selection, placement: { focus }, reveal: { centre: true } });
   }
 
+  /** Both count from 1. */
   goTo({ line, column }: { line: number; column: number }): void {
-    const { start, row } = this.state.document.placeOfLine(line - 1);
-    this.moveTo(caretAt(start + Math.min(column - 1, row.text.length)), true);
-  }
-
-  async applyFix(problem: LintProblem, offered: Fix): Promise<void> {
-    const fix = this.currentFix(problem, offered);
-    if (fix?.kind === 'declare') return declare(fix.declarations[0]);
-    if (fix?.kind === 'version') return setAddonVersion(fix.addonVersion);
-    if (fix?.kind !== 'edit') return;
-    const { text } = this.state.document;
-    const edit = editBetween(text, applyEdits(text, fix.edits));
-    const only = fix.edits.length === 1 ? fix.edits[0] : edit;
-    const cursor = edit.text.includes('\n') && fix.edits.length > 1 ? edit.start : only.start + only.text.length;
-    this.commit({ edit, selection: caretAt(cursor) }, {});
-    this.lint();
-  }
-
-  /** A fix's offsets only hold for the text that was linted, so after more typing it is looked for again. */
-  private currentFix(problem: LintProblem, fix: Fix): Fix | undefined {
-    const { document, problems } = this.state;
-    if (useScripts.getState().linted.get(this.fileId) === document.text && problems?.includes(problem)) return fix;
-    const line =
-      document.chunks
-        .flatMap((chunk) => chunk.rows)
-        .findIndex((row) => row.marks.some((mark) => mark.payload === problem)) + 1;
-    this.lint();
-    const again = this.state.problems?.filter((each) => each.line === line && each.code === problem.code) ?? [];
-    return again.flatMap((each) => each.fixes).find((each) => each.title === fix.title);
+    this.moveTo(caretAt(this.state.document.offsetOf(line - 1, column - 1)), true);
   }
 
   private commit(change: Change, source: { typed?: string; focus?: boolean }): void {
     const { document, selection } = this.state;
-    const { start, end, text } = change.edit;
     if (document.bytesAfter(change.edit) > Math.max(document.bytes, MAX_FILE_BYTES)) {
       this.store.setState({ placement: { focus: false } });
       return this.onRefusal('That would take this file past the limit of 2 MB.');
     }
-    if (text === document.text.slice(start, end)) {
+    if (change.edit.text === sliceOf(document.text, change.edit)) {
       return this.store.setState({ selection: change.selection, placement: { focus: source.focus ?? false } });
     }
     this.history.record(document.text, selection, change, source.typed === undefined ? undefined : Date.now());
     this.show([change], source);
+    setText(this.fileId, this.state.document.text);
   }
 
-  private show(changes: readonly Change[], { typed, focus = false }: { typed?: string; focus?: boolean }): void {
+  private async replay(take: () => Replay<Step>, run = (step: Step): Promise<void> => step.apply()): Promise<void> {
+    const [history, { text }] = [this.history.copy(), this.state.document];
+    const taken = take();
+    if (Array.isArray(taken)) {
+      this.show(taken);
+      if (taken.length > 0) setText(this.fileId, this.state.document.text);
+      return;
+    }
+    this.runningSteps++;
+    try {
+      const stored = run(taken.step);
+      this.showHistory();
+      if (taken.selection && this.state.document.text !== text) this.moveTo(taken.selection, false);
+      await stored;
+    } catch (error) {
+      // Typing that came before the refusal was measured in a text that no entry leads to any more.
+      this.history = this.state.document.text === text ? history : new History();
+      this.showHistory();
+      throw error;
+    } finally {
+      this.runningSteps--;
+    }
+  }
+
+  private showHistory(): void {
+    this.store.setState({ canUndo: this.history.canUndo, canRedo: this.history.canRedo });
+  }
+
+  private show(changes: readonly Change[], { typed, focus = false }: { typed?: string; focus?: boolean } = {}): void {
     if (changes.length === 0) return;
     const document = changes.reduce((result, { edit }) => result.apply(edit), this.state.document);
+    lastEdited.text = document.text;
     this.store.setState({
       document,
       selection: changes[changes.length - 1].selection,
@@ -193,23 +209,24 @@ export class Editor {
       canUndo: this.history.canUndo,
       canRedo: this.history.canRedo,
     });
-    lastEdited.text = document.text;
-    setText(this.fileId, document.text);
-    queueSave(this.projectId, this.fileId, document.text);
-    clearTimeout(this.lintTimer);
-    this.lintTimer = setTimeout(() => this.lint(), LINT_DELAY_MS);
   }
 
-  private takeProblems(): void {
-    const found = useScripts.getState().problems.get(this.fileId);
+  /** A change that was made elsewhere is an entry too, so that those before it can still be undone. */
+  private takeText(text: string | undefined): void {
+    const { document, selection } = this.state;
+    if (text === undefined || text === document.text) return;
+    const change = followText(document, text, selection.end);
+    if (this.runningSteps === 0) this.history.record(document.text, selection, change);
+    this.show([change]);
+  }
+
+  private takeAnalysis(analysis: Analysis | null): void {
     const { document } = this.state;
-    if (!found || useScripts.getState().linted.get(this.fileId) !== document.text) return;
-    const problems = useSettings.getState().warningsOn
-      ? found
-      : found.filter((problem) => problem.severity === 'error');
-    const files = readFiles();
+    if (analysis?.texts.get(this.fileId) !== document.text) return;
+    const { project, names, reports } = analysis;
+    const { problems, counts } = reports.get(this.fileId)!;
     const cast = useProject.getState().characters.map(({ name }) => name);
-    const outline = outlineOf(files.find(({ id }) => id === this.fileId)!.lines(), files, cast);
-    this.store.setState({ problems, outline, document: document.withMarks(marksFor(problems)) });
+    const outline = outlineOf(project.script(this.fileId)!, { project, names, cast, problems });
+    this.store.setState({ problems, counts, outline, document: document.withMarks(marksFor(problems)) });
   }
 }

@@ -12,12 +12,22 @@ interface Props {
   tone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
 /** A key above the keyboard. Its outline is smaller than its touch target, so that rows of keys can sit close. */
-export function BarKey({ label, hint, tone = 'accent', leading, trailing, style, onPress }: Props): ReactElement {
+export function BarKey({
+  label,
+  hint,
+  tone = 'accent',
+  leading,
+  trailing,
+  repeats,
+  style,
+  onPress,
+}: Props): ReactElement {
   const styles = useStyles();
   const press = (): void => {
     // A device with no haptics rejects, which changes nothing.
@@ -25,7 +35,7 @@ export function BarKey({ label, hint, tone = 'accent', leading, trailing, style,
     onPress();
   };
   return (
-    <Tappable label={label} accessibilityHint={hint} style={[styles.target, style]} onPress={press}>
+    <Tappable label={label} accessibilityHint={hint} repeats={repeats} style={[styles.target, style]} onPress={press}>
       <View style={[styles.key, tone === 'accent' && styles.accented]}>
         {leading}
         <Type kind="quote" tone={tone} numberOfLines={1} maxFontSizeMultiplier={measures.barTextScale}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Screen';
+import { attempt } from '@/components/ui/toasts';
 import type { Editor } from '@/store/editor-store';
 import { KeepsKeyboard } from './KeepsKeyboard';
 import { SavedMark } from './SavedMark';
@@ -20,8 +21,8 @@ export function EditorToolbar({ editor, title, onBack, onFind, onPlay }: Props):
   return (
     <KeepsKeyboard>
       <Header title={title} subtitle={<SavedMark />} back={{ label: 'Back', onPress: onBack }}>
-        <IconButton label="Undo" icon="undo" disabled={!canUndo} onPress={() => editor.undo()} />
-        <IconButton label="Redo" icon="redo" disabled={!canRedo} onPress={() => editor.redo()} />
+        <IconButton label="Undo" icon="undo" disabled={!canUndo} repeats onPress={() => attempt(() => editor.undo())} />
+        <IconButton label="Redo" icon="redo" disabled={!canRedo} repeats onPress={() => attempt(() => editor.redo())} />
         <IconButton label="Find" icon="search" onPress={onFind} />
         <IconButton label="Play" icon="play-arrow" tone="accent" onPress={onPlay} />
       </Header>

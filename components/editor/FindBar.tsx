@@ -47,10 +47,11 @@ export function FindBar({ editor, onClose }: { editor: Editor; onClose: () => vo
       <IconButton
         label="Previous"
         icon="keyboard-arrow-up"
+        repeats
         disabled={matches.length === 0}
         onPress={() => show(matchFrom(matches, selection.start, 'previous'))}
       />
-      <IconButton label="Next" icon="keyboard-arrow-down" disabled={matches.length === 0} onPress={next} />
+      <IconButton label="Next" icon="keyboard-arrow-down" repeats disabled={matches.length === 0} onPress={next} />
       <IconButton label="Close find" icon="close" onPress={onClose} />
     </View>
   );

@@ -43,6 +43,7 @@ export const SnippetBar = memo(function SnippetBar({ editor }: { editor: Editor 
               <BarKey
                 key={key}
                 label={key}
+                repeats
                 hint={HINTS[key]}
                 style={layout.grow}
                 onPress={() => editor.act((...at) => pressSnippet(key, ...at))}

@@ -1,15 +1,15 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { measures, space } from '@/design-tokens';
 import { FixButton } from '@/components/problems/FixButton';
-import { describeCounts, ProblemCounts } from '@/components/problems/ProblemCounts';
+import { ProblemCounts } from '@/components/problems/ProblemCounts';
 import { Tappable } from '@/components/ui/Tappable';
 import { attempt } from '@/components/ui/toasts';
 import { Type } from '@/components/ui/Type';
 import { themedStyles } from '@/hooks/use-palette';
 import { worstProblem } from '@/lib/editing/paint';
-import { countBySeverity } from '@/lib/lint';
+import { countHidden, describeCounts, isAllClear, type ProblemTally } from '@/lib/problems';
 import { cursorOf, type Editor } from '@/store/editor-store';
 
 function CursorPosition({ editor, isShort }: { editor: Editor; isShort: boolean }): ReactElement {
@@ -24,6 +24,12 @@ function CursorPosition({ editor, isShort }: { editor: Editor; isShort: boolean 
   );
 }
 
+function statusOf(counts: ProblemTally | null): string {
+  if (!counts) return 'Checking…';
+  if (isAllClear(counts)) return 'No problems';
+  return countHidden(counts) > 0 ? describeCounts({ ...counts, error: 0, warning: 0 }) : 'Show problems';
+}
+
 interface Props {
   editor: Editor;
   /** The drawer has the same fix, which a screen reader would meet twice. */
@@ -33,16 +39,15 @@ interface Props {
 
 export function StatusStrip({ editor, isUnderDrawer, onOpenProblems }: Props): ReactElement {
   const styles = useStyles();
-  const problems = useStore(editor.store, (state) => state.problems);
+  const counts = useStore(editor.store, (state) => state.counts);
   const problem = useStore(editor.store, (state) => worstProblem(state.document.placeAt(cursorOf(state)).row.marks));
-  const counts = useMemo(() => countBySeverity(problems ?? []), [problems]);
-  const summary = problems ? describeCounts(counts) : 'checking';
+  const summary = counts ? describeCounts(counts) : 'checking';
   const fix = problem?.fixes[0];
   return (
     <View style={styles.strip}>
       <Tappable label={`Problems: ${summary}`} style={styles.summary} onPress={onOpenProblems}>
         <View>
-          {problems && <ProblemCounts counts={counts} />}
+          {counts && <ProblemCounts counts={counts} />}
           {problem && <CursorPosition editor={editor} isShort />}
         </View>
         <Type
@@ -52,7 +57,7 @@ export function StatusStrip({ editor, isUnderDrawer, onOpenProblems }: Props): R
           maxFontSizeMultiplier={measures.barTextScale}
           style={styles.message}
         >
-          {problem?.message ?? (problems?.length === 0 ? 'No problems' : problems ? 'Show problems' : 'Checking…')}
+          {problem?.message ?? statusOf(counts)}
         </Type>
         {!problem && <CursorPosition editor={editor} isShort={false} />}
       </Tappable>

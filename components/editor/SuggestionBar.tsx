@@ -1,17 +1,11 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { measures, space } from '@/design-tokens';
-import { IconButton } from '@/components/ui/Button';
-import { Swatch } from '@/components/ui/Swatch';
-import { Type } from '@/components/ui/Type';
-import { themedStyles } from '@/hooks/use-palette';
-import { completionsAt } from '@/lib/editing/completions';
+import { completionsAt, type Completion, type Completions } from '@/lib/editing/completions';
 import { insertSpeaker } from '@/lib/editing/snippets';
 import type { Editor } from '@/store/editor-store';
 import { useProject } from '@/store/project-store';
-import { BarKey } from './BarKey';
+import { SuggestionRow } from './SuggestionRow';
 import type { Suggestion } from './SuggestionSheet';
 
 interface Props {
@@ -21,99 +15,60 @@ interface Props {
 
 const MAX_DOCKED = 12;
 
-function Row({
-  title,
-  suggestions,
-  onShowAll,
-}: {
-  title: string;
-  suggestions: readonly Suggestion[];
-  onShowAll: Props['onShowAll'];
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <View role="toolbar" aria-label={title} style={styles.bar}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.keys}
-      >
-        {suggestions.length === 0 && (
-          <Type kind="tiny" tone="muted" style={styles.hint}>
-            Speakers from this file and the Cast show here.
-          </Type>
-        )}
-        {suggestions.slice(0, MAX_DOCKED).map(({ label, detail, colour, insert }) => (
-          <BarKey
-            key={`${label} ${detail}`}
-            label={label}
-            hint={detail}
-            tone="text"
-            leading={colour && <Swatch colour={colour} isSmall />}
-            trailing={
-              detail ? (
-                <Type kind="tiny" tone="muted" maxFontSizeMultiplier={measures.barTextScale}>
-                  {detail}
-                </Type>
-              ) : null
-            }
-            onPress={insert}
-          />
-        ))}
-      </ScrollView>
-      {suggestions.length > 3 && (
-        <IconButton
-          label={`All ${title.toLowerCase()}`}
-          icon="expand-less"
-          onPress={() => onShowAll(title, suggestions)}
-        />
-      )}
-    </View>
-  );
+function completionsOf({ state: { document, selection, outline }, version }: Editor, limit?: number): Completions {
+  return completionsAt(document.text, selection, { outline, version }, limit);
 }
 
-const SpeakerChips = memo(function SpeakerChips({ editor, onShowAll }: Props): ReactElement {
+/** A tap can come after another key, so the completion is looked up again where the cursor now is. */
+function suggestionOf(editor: Editor, { label, detail }: Completion, rank = 0): Suggestion {
+  const insert = (): void => {
+    const { items } = completionsOf(editor, rank + MAX_DOCKED);
+    const current = items.find((item) => item.label === label && item.detail === detail);
+    if (current) editor.act(() => current.change);
+  };
+  return { label, detail, insert };
+}
+
+/** `longer` is a completion that goes on from a whole name, such as `END!` after `END`. */
+const SpeakerChips = memo(function SpeakerChips({
+  editor,
+  longer,
+  onShowAll,
+}: Props & { longer?: Completion }): ReactElement {
   const speakers = useStore(
     editor.store,
     useShallow((state) => state.outline.speakers),
   );
   const characters = useProject((state) => state.characters);
-  const suggestions = speakers.map((name) => ({
+  const chipOf = (name: string): Suggestion => ({
     label: name,
     colour: characters.find((character) => character.name === name)?.colorHex,
     insert: () => editor.act((...at) => insertSpeaker(name, ...at)),
-  }));
-  return <Row title="Speakers" suggestions={suggestions} onShowAll={onShowAll} />;
+  });
+  return (
+    <SuggestionRow
+      title="Speakers"
+      suggestions={[...(longer ? [suggestionOf(editor, longer)] : []), ...speakers.slice(0, MAX_DOCKED).map(chipOf)]}
+      onShowAll={() => onShowAll('Speakers', speakers.map(chipOf))}
+    />
+  );
 });
 
-/** Completions where there are any, and otherwise the speaker chips: a name is never wanted inside an expression. */
+/** Completions while a name is being typed, and otherwise the speaker chips. */
 export function SuggestionBar({ editor, onShowAll }: Props): ReactElement {
   const [text, selection, outline] = useStore(
     editor.store,
     useShallow((state) => [state.document.text, state.selection, state.outline] as const),
   );
-  const globals = useProject((state) => state.globals);
-  const completions = useMemo(
-    () => completionsAt(text, selection, { outline, globals, version: editor.version }),
-    [editor, text, selection, outline, globals],
+  const { items, isWhole } = completionsAt(text, selection, { outline, version: editor.version }, MAX_DOCKED);
+  if (items.length === 0 || isWhole) return <SpeakerChips editor={editor} longer={items[0]} onShowAll={onShowAll} />;
+  const suggest = (all: readonly Completion[]): Suggestion[] =>
+    all.map((item, rank) => suggestionOf(editor, item, rank));
+  return (
+    <SuggestionRow
+      title="Completions"
+      suggestions={suggest(items)}
+      onShowAll={() => onShowAll('Completions', suggest(completionsOf(editor).items))}
+    />
   );
-  if (completions.length === 0) return <SpeakerChips editor={editor} onShowAll={onShowAll} />;
-  const suggestions = completions.map(({ label, detail, change }) => ({
-    label,
-    detail,
-    insert: () => editor.act(() => change),
-  }));
-  return <Row title="Completions" suggestions={suggestions} onShowAll={onShowAll} />;
 }
-
-const useStyles = themedStyles((palette) => ({
-  bar: {
-    flexDirection: 'row',
-    height: measures.touch + measures.rule,
-    borderTopWidth: measures.rule,
-    borderColor: palette.rule,
-  },
-  keys: { paddingHorizontal: space.hair },
-  hint: { alignSelf: 'center', paddingHorizontal: space.tight },
-}));

@@ -1,3 +1,4 @@
+import { attempt } from '@/components/ui/toasts';
 import { writeOver } from '@/lib/editing/change';
 import { shiftLines } from '@/lib/editing/indent';
 import { editBetween, sliceOf, type Span } from '@/lib/text/edits';
@@ -26,7 +27,7 @@ function shortcutFor(event: KeyboardEvent, editor: Editor): (() => void) | undef
   if (key === 'tab')
     return () => editor.act((text, selection) => shiftLines(text, selection, event.shiftKey ? 'out' : 'in'));
   if (!(event.ctrlKey || event.metaKey) || (key !== 'z' && key !== 'y')) return undefined;
-  return () => (key === 'z' && !event.shiftKey ? editor.undo() : editor.redo());
+  return () => attempt(() => (key === 'z' && !event.shiftKey ? editor.undo() : editor.redo()));
 }
 
 /** Keeps a textarea and an editor in step. Gives the function that parts them. */

@@ -139,6 +139,12 @@ export class ScriptDocument<Payload = never> {
     return this.find(index, 1, 0, 0);
   }
 
+  /** Both count from 0, and stop at the last line and at its end. */
+  offsetOf(line: number, column: number): number {
+    const { start, row } = this.placeOfLine(line);
+    return start + Math.min(column, row.text.length);
+  }
+
   toShown(offset: number): number {
     const { row, start, shownStart } = this.placeAt(offset);
     const column = offset - start;

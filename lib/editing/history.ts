@@ -1,19 +1,25 @@
 import { sliceOf } from '@/lib/text/edits';
 import type { Change, Selection } from './change';
 
-interface Step {
+interface Reversible {
   redo: Change;
   undo: Change;
 }
+
+/** Edits of the text, or a step that changes more than this text and knows how to undo itself. */
+type Entry<Step> = Reversible[] | { step: Step; selection: Selection };
+
+/** The changes to apply, in order, or a step to run and perhaps the selection to end with. */
+export type Replay<Step> = Change[] | { step: Step; selection?: Selection };
 
 const BURST_PAUSE_MS = 1000;
 const MAX_ENTRIES = 500;
 
 /** Undo and redo. An entry is one action, or one burst of typing, which a pause, a jump or a new line ends. */
-export class History {
-  private readonly past: Step[][] = [];
-  private future: Step[][] = [];
-  private burst: { at: number; caret: number } | null = null;
+export class History<Step = never> {
+  private past: Entry<Step>[] = [];
+  private future: Entry<Step>[] = [];
+  private burst: { edits: Reversible[]; at: number; caret: number } | null = null;
 
   get canUndo(): boolean {
     return this.past.length > 0;
@@ -27,7 +33,6 @@ export class History {
   record(text: string, selection: Selection, change: Change, typedAt?: number): void {
     const { edit } = change;
     const inverse = { start: edit.start, end: edit.start + edit.text.length, text: sliceOf(text, edit) };
-    const step = { redo: change, undo: { edit: inverse, selection } };
     const { burst } = this;
     const continues =
       typedAt !== undefined &&
@@ -35,25 +40,39 @@ export class History {
       typedAt - burst.at < BURST_PAUSE_MS &&
       edit.start <= burst.caret &&
       edit.end >= burst.caret;
-    if (continues) this.past[this.past.length - 1].push(step);
-    else if (this.past.push([step]) > MAX_ENTRIES) this.past.shift();
+    const edits = continues ? burst.edits : [];
+    edits.push({ redo: change, undo: { edit: inverse, selection } });
+    if (!continues) this.add(edits);
     this.burst =
-      typedAt === undefined || edit.text.includes('\n') ? null : { at: typedAt, caret: change.selection.end };
+      typedAt === undefined || edit.text.includes('\n') ? null : { edits, at: typedAt, caret: change.selection.end };
+  }
+
+  recordStep(step: Step, selection: Selection): void {
+    this.add({ step, selection });
+  }
+
+  undo(): Replay<Step> {
+    const entry = this.move(this.past, this.future);
+    return Array.isArray(entry) ? entry.map(({ undo }) => undo).reverse() : entry;
+  }
+
+  redo(): Replay<Step> {
+    const entry = this.move(this.future, this.past);
+    return Array.isArray(entry) ? entry.map(({ redo }) => redo) : { step: entry.step };
+  }
+
+  /** A copy to go back to, should a step fail. */
+  copy(): History<Step> {
+    return Object.assign(new History<Step>(), { past: [...this.past], future: [...this.future] });
+  }
+
+  private add(entry: Entry<Step>): void {
+    if (this.past.push(entry) > MAX_ENTRIES) this.past.shift();
     this.future = [];
+    this.burst = null;
   }
 
-  /** The changes to apply, in order. */
-  undo(): Change[] {
-    return this.move(this.past, this.future)
-      .map((step) => step.undo)
-      .reverse();
-  }
-
-  redo(): Change[] {
-    return this.move(this.future, this.past).map((step) => step.redo);
-  }
-
-  private move(from: Step[][], to: Step[][]): Step[] {
+  private move(from: Entry<Step>[], to: Entry<Step>[]): Entry<Step> {
     const entry = from.pop();
     if (entry) to.push(entry);
     this.burst = null;

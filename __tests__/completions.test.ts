@@ -1,0 +1,179 @@
+import * as fc from 'fast-check';
+import { completionsAt } from '@/lib/editing/completions';
+import { outlineOf } from '@/lib/editing/outline';
+import { Names } from '@/lib/game';
+import { readProject } from '@/lib/project';
+import { applyEdits } from '@/lib/text/edits';
+import { parse, show } from './support/cursor';
+import { GLOBALS } from './support/lint';
+import { anyScript, anyVersion, SEEDED } from './support/scripts';
+
+const method = (name, type, params = []) => ({ kind: 'method', name, type, params });
+const NAMES = new Names([
+  ...GLOBALS,
+  {
+    autoloadName: 'Inn',
+    shortcut: true,
+    members: [
+      { kind: 'property', name: 'lamps', type: 'Array[String]' },
+      method('lamp_count', 'int', [{ name: 'lit', type: 'bool', defaultValue: 'true' }]),
+      method('lamp_off', 'void'),
+      { kind: 'signal', name: 'lamp_broke', type: '', params: [] },
+    ],
+  },
+  { autoloadName: '', members: [method('play', 'void')] },
+]);
+
+function outline(text, { version = 4, names = NAMES, cast = [], problems = [] } = {}) {
+  const files = [
+    { id: 'a', path: 'a.dialogue', content: text },
+    { id: 'inn', path: 'inn.dialogue', content: '~ greet' },
+  ];
+  const project = readProject(files, version);
+  return outlineOf(project.script('a'), { project, names, cast, problems });
+}
+
+function completions(marked, { version = 4, names, limit } = {}) {
+  const { text, selection } = parse(marked);
+  const { items, isWhole } = completionsAt(
+    text,
+    selection,
+    { outline: outline(text, { version, names }), version },
+    limit,
+  );
+  return { isWhole, items: items.map((item) => ({ ...item, result: show(text, item.change) })) };
+}
+
+const labels = (...at) => completions(...at).items.map(({ label }) => label);
+const first = (...at) => completions(...at).items[0].result;
+
+test.each([
+  ['do g¦', 'gold', 'do GameState.gold¦'],
+  ['do g¦', 'give', 'do GameState.give(¦)'],
+  ['do g¦', 'GameState', 'do GameState.¦'],
+  ['using GameState\ndo r¦', 'rest', 'using GameState\ndo rest()¦'],
+  ['do l¦', 'lamp_count', 'do lamp_count()¦'],
+  ['do l¦', 'lamp_broke', 'do lamp_broke.emit()¦'],
+  ['do pl¦', 'play', 'do play()¦'],
+  ['do gi¦("ale")', 'give', 'do GameState.give¦("ale")'],
+  ['if rol¦', 'roll_dice', 'if roll_dice(¦)'],
+])('in %j, %s is written as the game needs it', (marked, label, expected) => {
+  expect(completions(marked).items.find((item) => item.label === label).result).toBe(expected);
+});
+
+test("the game's names come first, each with its home and type", () => {
+  expect(completions('do la¦').items.map(({ label, detail }) => `${label}: ${detail}`)).toEqual([
+    'lamps: Inn · Array[String]',
+    'lamp_count: Inn · method → int',
+    'lamp_off: Inn · method',
+    'lamp_broke: Inn · signal',
+  ]);
+  expect(labels('do g¦').slice(0, 3).sort()).toEqual(['GameState', 'give', 'gold']);
+});
+
+test.each([
+  ['if lamp¦', ['lamps', 'lamp_count']],
+  ['Hi {{Inn.¦}}', ['lamps', 'lamp_count']],
+  ['do give(lamp¦', ['lamps', 'lamp_count']],
+  ['set gold = lamp¦', ['lamps', 'lamp_count']],
+  ['set lamp¦', ['lamps']],
+  ['set Inn.¦', ['lamps']],
+  ['Hi [set lamp¦]', ['lamps']],
+  ['$> Inn.¦', ['lamps', 'lamp_count', 'lamp_off', 'lamp_broke']],
+])('%j offers what can stand there', (marked, expected) => {
+  expect(labels(marked)).toEqual(expected);
+});
+
+test.each([
+  'if has_k¦',
+  'while 1 and has_k¦',
+  'when 1, has_k¦',
+  'Mira: {{has_k¦',
+  'Mira: {{has_k¦}}',
+  '- Pay [if has_k¦ /]',
+  '% [if has_k¦ /] Hi',
+  'Hi [do give(has_k¦',
+  '=> {{has_k¦}}',
+])('completions stand in %j', (marked) => {
+  expect(labels(marked)).toEqual(['has_key']);
+});
+
+test.each(['Mira: ha¦', 'do give("ha¦', 'do give("ha¦")', 'set a = 1 # ha¦', 'if hero.ha¦', 'if gold ¦', 'if 1¦'])(
+  'completions stay away from %j',
+  (marked) => {
+    expect(labels(marked)).toEqual([]);
+  },
+);
+
+test.each([
+  [4, 'Hi {{lamps¦', 'Hi {{lamps¦}}'],
+  [4, 'Hi {{lam¦. Bye {{gold}}', 'Hi {{lamps¦}}. Bye {{gold}}'],
+  [4, 'Hi {{lam¦}}', 'Hi {{lamps¦}}'],
+  [4, 'Hi {{lam¦ * 2', 'Hi {{lamps¦ * 2'],
+  [4, 'Hi {{Quest¦', 'Hi {{Quests.¦}}'],
+  [4, '=> {{lam¦', '=> {{lamps¦}}'],
+  [4, 'Hi [if lam¦', 'Hi [if lamps¦][/if]'],
+  [4, '[if lam¦ Lit.[/if]', '[if lamps¦] Lit.[/if]'],
+  [4, 'Hi [do giv¦', 'Hi [do GameState.give(¦)]'],
+  [4, 'Hi [do give(lam¦', 'Hi [do give(lamps¦)]'],
+  [4, '- Pay [if lam¦ => shop', '- Pay [if lamps¦ /] => shop'],
+  [3, '- Pay [if lam¦ => shop', '- Pay [if lamps¦] => shop'],
+  [4, '- Pay [if lam¦ /]', '- Pay [if lamps¦ /]'],
+  [4, '% [if lam¦', '% [if lamps¦ /]'],
+])('in version %i, a completion in %j closes what is open', (version, marked, expected) => {
+  expect(first(marked, { version })).toBe(expected);
+});
+
+test('after a dot come the members of the type, as far as it is known', () => {
+  expect(labels('if Quests.¦')).toEqual(['stage']);
+  expect(first('if Quests.is_inside_t¦')).toBe('if Quests.is_inside_tree()¦');
+});
+
+test('after an arrow come cues, imported cues and the ends', () => {
+  expect(labels('import "res://inn.dialogue" as inn\n~ start\n=>< ¦')).toEqual(['start', 'inn/greet', 'END', 'END!']);
+  expect(first('~ start\n- Go => s¦x')).toBe('~ start\n- Go => start¦');
+  expect(labels('import "res://inn.dialogue" as inn\n=> gr¦')).toEqual(['inn/greet']);
+});
+
+test.each([
+  ['=> END¦', true],
+  ['=> EN¦', false],
+  ['if lamps¦', true],
+  ['if gold¦', false],
+])('whether %j ends in a whole name', (marked, isWhole) => {
+  expect(completions(marked).isWhole).toBe(isWhole);
+});
+
+test('among thousands of names, only those that are shown are looked up', () => {
+  const members = Array.from({ length: 3000 }, (_, index) => ({
+    kind: 'property',
+    name: `flag_${index}`,
+    type: 'bool',
+  }));
+  const names = new Names([{ autoloadName: 'Story', members }]);
+  labels('if f¦', { names, limit: 1 });
+  const find = jest.spyOn(names.scope([]), 'find');
+  expect(labels('if flag_2¦', { names, limit: 3 })).toEqual(['flag_2', 'flag_20', 'flag_21']);
+  expect(find.mock.calls.length).toBeLessThan(10);
+});
+
+test('a completion changes only the line that it is on, wherever the cursor is', () => {
+  fc.assert(
+    fc.property(anyScript, fc.nat(), anyVersion, (text, place, version) => {
+      const at = place % (text.length + 1);
+      const vocabulary = { outline: outline(text, { version }), version };
+      for (const { change } of completionsAt(text, { start: at, end: at }, vocabulary, 3).items) {
+        expect(change.edit.start).toBeLessThanOrEqual(at);
+        expect(change.edit.end).toBeGreaterThanOrEqual(at);
+        expect(applyEdits(text, [change.edit]).split('\n')).toHaveLength(text.split('\n').length);
+      }
+    }),
+    SEEDED,
+  );
+});
+
+test("speakers are the Cast and the file's own, once each, most used first, and none that is a slip", () => {
+  const problems = [{ code: 'misspelt_name', line: 5, column: 1 }];
+  const { speakers } = outline('Tom: A\nMira: B\n~ next\nTom: C\nMria: D', { cast: ['Wren', 'Mira'], problems });
+  expect(speakers).toEqual(['Tom', 'Mira', 'Wren']);
+});
