@@ -33,9 +33,7 @@ const isGamesOwn = ({ origin }: Member): boolean => origin === 'form' || origin 
 const entriesOf = (members: readonly Member[]): Entry[] =>
   members.map((member) => ({ key: member.name.toLowerCase(), member }));
 
-const leadingEntries = oncePer((scope: Scope) =>
-  entriesOf(scope.list(true).map((each) => ('member' in each ? each.member : each))),
-);
+const leadingEntries = oncePer((scope: Scope) => entriesOf(scope.list(true)));
 
 const memberEntries = oncePer((type: Type) => entriesOf(type.members()));
 

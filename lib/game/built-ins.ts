@@ -4,7 +4,7 @@ const vector = (name: string, axes: string, type: string): string =>
   `${name}(${[...axes].map((axis) => `${axis}:${type}`).join(',')})${name}`;
 
 /** The game tries these before any name of its own. */
-export const BUILT_IN_CALLS = [
+export const ADDON_CALLS = [
   '',
   'str(value:Variant,...)String',
   'wait(seconds:Variant,...)void Wait(seconds:Variant,...)void debug(...)void Debug(...)void',
@@ -20,7 +20,7 @@ export const BUILT_IN_CALLS = [
 ].join(' ');
 
 /** A value type's name gives a value of that type, through which its constants are reached. */
-export const BUILT_IN_VALUES = [
+export const ADDON_VALUES = [
   '',
   'true=bool false=bool null=Variant self=Variant debugger=Dictionary locals:Dictionary',
   'PI=float TAU=float INF=float NAN=float',

@@ -4,21 +4,23 @@ export interface Game {
   classes: GameClass[];
   /** Keys of the dictionaries that scripts hand to dialogue. */
   passedKeys: string[];
-  /** The names of the scenes' nodes. */
-  nodeNames: string[];
-  /** The engine classes that the scenes' nodes are made of. */
-  nodeClasses: string[];
+  nodes: GameNode[];
   /** From `uid://…` to a dialogue file's path from the game's root. */
   dialogueUids: Record<string, string>;
   customTags: string[];
 }
 
-export interface Autoload {
+/** A node of a scene. Its name is empty where dialogue could not write it, or where it is only its class's. */
+export interface GameNode {
   name: string;
-  /** Its script's path from the game's root, if it has one that is known. */
-  scriptPath: string | null;
-  /** The engine class of its scene's root node. */
+  /** Its script's path from the game's root. */
+  scriptPath?: string | null;
+  /** Its engine class. */
   nodeClass?: string;
+}
+
+export interface Autoload extends GameNode {
+  scriptPath: string | null;
   /** Listed under State Autoload Shortcuts. */
   shortcut: boolean;
 }
@@ -29,6 +31,11 @@ export interface GameClass {
   id: string;
   /** What other scripts call it. */
   name?: string;
+  /** Dialogue can use that name too. */
+  isGlobal?: boolean;
+  isCSharp?: boolean;
+  /** It may be the running scene's script, or be handed to dialogue, which makes its members bare names. */
+  isInScene?: boolean;
   /** A type's name, or a script's path. */
   parent: string;
   members: Declaration[];
@@ -49,7 +56,7 @@ export interface DeclaredParam {
 export interface Declaration {
   kind: DeclarationKind;
   name: string;
-  /** As GDScript writes it; a method's is what it returns. Empty when it is not known. */
+  /** As GDScript writes it, or empty. A method's is what it returns, and a class's is that class's id. */
   type: string;
   params?: readonly DeclaredParam[];
   /** Takes any number of arguments after `params`. */
@@ -81,8 +88,7 @@ export const emptyGame = (): Game => ({
   autoloads: [],
   classes: [],
   passedKeys: [],
-  nodeNames: [],
-  nodeClasses: [],
+  nodes: [],
   dialogueUids: {},
   customTags: [],
 });

@@ -1,4 +1,6 @@
 export * from './game';
 export { Names } from './names';
-export type { Found, Global, Meaning, Scope } from './scope';
+export type { Found, Meaning, Scope } from './scope';
+export type { Global } from './sources';
 export { Type, VARIANT, type Member, type Parameter } from './type';
+export { isGameFile, readGame, readGamePaced } from './read-game';

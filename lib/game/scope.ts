@@ -1,25 +1,5 @@
-import { distinct, fits, likeliest, type Layer, type Member } from './type';
-
-export interface Global {
-  /** The autoload itself, as a value. */
-  member: Member;
-  /** Its members need no `using`. */
-  shortcut: boolean;
-}
-
-/** The places where the game looks for a leading name. */
-export interface Sources {
-  isEmpty: boolean;
-  builtInCalls: Layer;
-  builtInValues: Layer;
-  globals: ReadonlyMap<string, Global>;
-  /** What the game's own scenes can supply. */
-  scene: Layer;
-  /** What they inherit from the engine. */
-  sceneEngine: Layer;
-  singletons: Layer;
-  classes: Layer;
-}
+import { BUILT_IN_CALLS, BUILT_IN_VALUES, type Sources } from './sources';
+import { distinct, fits, likeliest, type Layer, type Member, type Type } from './type';
 
 export type Found =
   | { source: 'built_in' | 'autoload' | 'scene' | 'singleton' | 'class'; member: Member }
@@ -57,62 +37,71 @@ export class Scope {
   }
 
   /** Every leading name, the likeliest sources first. What scenes inherit from the engine is left out unless asked for. */
-  list(withEngine = false): Found[] {
-    const { globals, scene, sceneEngine, classes, builtInCalls, builtInValues, singletons } = this.sources;
-    const membersOf = (autoload: string): Member[] => globals.get(autoload)!.member.type.members().filter(isGamesOwn);
-    const members = [
+  list(withEngine = false): Member[] {
+    const { globals, scene, sceneGuesses, sceneEngine, classes, singletons } = this.sources;
+    const membersOf = (autoload: string): Member[] => this.typeOf(autoload).members().filter(isGamesOwn);
+    const others = [classes(), BUILT_IN_CALLS, BUILT_IN_VALUES, sceneGuesses(), singletons()];
+    return distinct([
       ...this.reached.flatMap(membersOf),
       ...[...globals.values()].map(({ member }) => member),
-      ...scene.list(),
+      ...scene().list(),
       ...[...globals.keys()].flatMap(membersOf),
-      ...[classes, builtInCalls, builtInValues, singletons, ...(withEngine ? [sceneEngine] : [])].flatMap((layer) =>
-        layer.list(),
-      ),
-    ];
-    return distinct(members).flatMap(({ name, kind }) => {
-      const meaning = this.find(name, kind === 'method');
-      return meaning.member ? [meaning] : [];
-    });
+      ...[...others, ...(withEngine ? [sceneEngine()] : [])].flatMap((layer) => layer.list()),
+    ]);
+  }
+
+  private typeOf(autoload: string): Type {
+    return this.sources.globals.get(autoload)!.member.type;
+  }
+
+  private inGlobals(source: 'global' | 'needs_using', name: string, isCall: boolean): Found | undefined {
+    const { reached } = this;
+    const asked =
+      source === 'global' ? reached : [...this.sources.globals.keys()].filter((each) => !reached.includes(each));
+    const members = asked.map((autoload) => this.typeOf(autoload).member(name, isCall));
+    const declared = members.filter((each): each is Member => each !== undefined && isGamesOwn(each));
+    const member = likeliest(declared, isCall);
+    return member && { source, member, autoloads: asked.filter((_, at) => declared.includes(members[at]!)) };
+  }
+
+  /** The game tries what the scene supplies before any shortcut, but which scene is running cannot be known. */
+  private inReach(name: string, isCall: boolean): Found | undefined {
+    const { scene, sceneGuesses, sceneEngine } = this.sources;
+    const global = this.inGlobals('global', name, isCall);
+    if (global?.source === 'global' && fits(global.member, isCall) && this.usings.includes(global.autoloads[0]))
+      return global;
+    const declared = [...(global ? [global.member] : []), ...scene().find(name)];
+    // What is declared in the form is meant, even if nodes have something of that name too.
+    const isSettled = declared.some((each) => each.origin === 'form' && fits(each, isCall));
+    const others = isSettled ? [] : [...sceneGuesses().find(name), ...sceneEngine().find(name)];
+    const member = likeliest([...declared, ...others], isCall);
+    return member && (global ? { ...global, member } : { source: 'scene', member });
+  }
+
+  /** Each place is looked in only if those before it have nothing of the right kind. */
+  private *meanings(name: string, isCall: boolean): Generator<Meaning | undefined> {
+    const { globals, classes, singletons, isEmpty } = this.sources;
+    const from = (source: 'built_in' | 'singleton' | 'class', layer: Layer): Found | undefined => {
+      const [member] = layer.find(name);
+      return member && { source, member };
+    };
+    const autoload = globals.get(name);
+    yield autoload && { source: 'autoload', member: autoload.member };
+    yield from('built_in', isCall ? BUILT_IN_CALLS : BUILT_IN_VALUES);
+    const named = from('singleton', singletons()) ?? from('class', classes());
+    const reached = this.inReach(name, isCall);
+    yield named && reached && !isCall
+      ? { ...named, member: likeliest([named.member, reached.member], isCall)! }
+      : reached;
+    yield named;
+    if (isEmpty || this.reached.some((each) => this.typeOf(each).isOpen(isCall))) yield CANNOT_TELL;
+    yield this.inGlobals('needs_using', name, isCall);
+    yield from('built_in', isCall ? BUILT_IN_VALUES : BUILT_IN_CALLS);
   }
 
   private search(name: string, isCall: boolean): Meaning {
-    const { globals, builtInCalls, builtInValues, scene, sceneEngine, singletons, classes, isEmpty } = this.sources;
-    const from = (source: Exclude<Found['source'], 'global' | 'needs_using'>, layer: Layer): Found | undefined => {
-      const member = likeliest(layer.find(name), isCall);
-      return member && { source, member };
-    };
-    const fromGlobals = (source: 'global' | 'needs_using', names: readonly string[]): Found | undefined => {
-      const owners = names.flatMap((autoload) => {
-        const member = globals.get(autoload)!.member.type.member(name, isCall);
-        return member && (source === 'global' || isGamesOwn(member)) ? [{ autoload, member }] : [];
-      });
-      const member = likeliest(
-        owners.map((owner) => owner.member),
-        isCall,
-      );
-      return member && { source, member, autoloads: owners.map(({ autoload }) => autoload) };
-    };
-    const autoload = globals.get(name);
-    const isOpen = (): boolean => isEmpty || this.reached.some((each) => globals.get(each)!.member.type.isOpen(isCall));
-    const places: (() => Meaning | undefined)[] = [
-      () => from('built_in', isCall ? builtInCalls : builtInValues),
-      () => autoload && { source: 'autoload', member: autoload.member },
-      () => fromGlobals('global', this.reached),
-      () => from('scene', scene),
-      () => from('singleton', singletons),
-      () => from('class', classes),
-      () => from('scene', sceneEngine),
-      () => (isOpen() ? CANNOT_TELL : undefined),
-      () =>
-        fromGlobals(
-          'needs_using',
-          [...globals.keys()].filter((each) => !this.reached.includes(each)),
-        ),
-      () => from('built_in', isCall ? builtInValues : builtInCalls),
-    ];
     let misfit: Meaning | undefined;
-    for (const look of places) {
-      const meaning = look();
+    for (const meaning of this.meanings(name, isCall)) {
       if (meaning && (!meaning.member || fits(meaning.member, isCall))) return meaning;
       misfit ??= meaning;
     }

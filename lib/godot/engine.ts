@@ -1,5 +1,7 @@
+import type { Declaration } from '@/lib/game/game';
 import { words } from '@/lib/text/words';
 import table from './engine-table.json';
+import { findDeclaration, listDeclarations } from './notation';
 
 /** A class or a value type of Godot's. */
 export interface EngineType {
@@ -25,10 +27,37 @@ export function engineType(name: string): EngineType | undefined {
   return { isValue, parent: gap < 0 ? row : row.slice(0, gap), members: row, isOpen: row.endsWith('*') };
 }
 
+/** The classes that a running game has. */
 export const engineClassNames = (): string[] => Object.keys(CLASSES);
+
+export const editorClassNames = (): string[] => words(table.editorClasses);
+
+/** What a script that extends `Node` inherits and dialogue cannot use: its callbacks, and the names of its enums. */
+export const nodeInternals = (): string[] => words(`${table.nodeCallbacks} ${table.nodeEnums}`);
 
 /** The class, its parent, and so on up to `Object`. Empty for a name that Godot does not know. */
 export function engineAncestry(name: string): string[] {
   const type = engineType(name);
   return type ? [name, ...engineAncestry(type.parent)] : [];
 }
+
+export const hasEngineSubclass = (name: string): boolean =>
+  Object.values(CLASSES).some((row) => row.startsWith(`${name} `));
+
+/** Its own, then those that it inherits. */
+export const engineDeclarations = (name: string): Declaration[] =>
+  engineAncestry(name).flatMap((each) => listDeclarations(engineType(each)!.members));
+
+export const hasEngineMember = (type: string, name: string): boolean =>
+  engineAncestry(type).some((each) => findDeclaration(engineType(each)!.members, name));
+
+/** The table leaves out most `get_x`, `set_x` and `is_x`, since they follow from the property `x`. */
+export function findAccessor(members: string, name: string): Declaration | undefined {
+  const [, verb, rest] = /^(get|set|is)_(.+)/.exec(name) ?? [];
+  const property = rest && findDeclaration(members, rest);
+  if (!property || property.kind !== 'property') return undefined;
+  return { kind: 'method', name, type: verb === 'set' ? 'void' : property.type, isVariadic: true };
+}
+
+/** As the constants of `Color` spell them: `ALICE_BLUE`. */
+export const colourNames = (): string[] => VALUES.Color.match(/\w+(?==)/g)!;

@@ -1,14 +1,10 @@
 import { words } from '@/lib/text/words';
-import engine from './engine-names.json';
+import { ENGINE_SINGLETONS, engineDeclarations } from './engine';
 
 /** What every autoload inherits from `Node`. */
-export const NODE_MEMBERS: ReadonlySet<string> = new Set([
-  ...engine.node.properties,
-  ...engine.node.methods,
-  ...engine.node.signals,
-]);
+export const NODE_MEMBERS: ReadonlySet<string> = new Set(engineDeclarations('Node').map(({ name }) => name));
 
-export const SINGLETONS: ReadonlySet<string> = new Set(engine.singletons);
+export const SINGLETONS: ReadonlySet<string> = new Set([...ENGINE_SINGLETONS, 'DialogueManager']);
 
 /** The names that dialogue can use with no declaration. */
 export const BUILT_IN_NAMES: ReadonlySet<string> = new Set([

@@ -1,0 +1,54 @@
+/*
+ * Each pattern finds a language's next bracket, separator, string or comment. Closers are optional in them, so a
+ * string or comment that never ends is still passed over in one go.
+ */
+
+export const GDSCRIPT_MARKS = /[()[\]{},]|#.*|"(?:[^"\\]+|\\[^])*"?|'(?:[^'\\]+|\\[^])*'?/g;
+
+const CSHARP_TEXT = String.raw`\/\/.*|\/\*[^]*?(?:\*\/|$)|"""[^]*?(?:"""|$)|@\$?"(?:[^"]+|"")*"?|"(?:[^"\\\n]+|\\.)*"?|'(?:[^'\\\n]|\\.\w*)'`;
+export const CSHARP_MARKS = new RegExp(String.raw`[()[\]{},;]|${CSHARP_TEXT}`, 'g');
+export const CSHARP_HEAD_MARKS = new RegExp(String.raw`[([{};=]|#.*|${CSHARP_TEXT}`, 'g');
+const CSHARP_BLOCK_MARKS = new RegExp(`[{}]|${CSHARP_TEXT}`, 'g');
+
+/** The script's brackets do not pair, so nothing after them can be trusted. */
+export class Unreadable extends Error {}
+
+export function nextMark(marks: RegExp, text: string, at: number): RegExpExecArray | null {
+  marks.lastIndex = at;
+  return marks.exec(text);
+}
+
+export const isComment = (mark: string): boolean => mark[0] === '#' || mark[0] === '/';
+
+/** The items from `start` to the closing bracket or `;` of their own depth, less comments, and the position past it. */
+export function readList(marks: RegExp, text: string, start: number): { items: string[]; end: number } {
+  const items: string[] = [];
+  let item = '';
+  let from = start;
+  let depth = 0;
+  for (let mark = nextMark(marks, text, start); mark; mark = marks.exec(text)) {
+    const found = mark[0];
+    const isCloser = found === ')' || found === ']' || found === '}';
+    if (found === '(' || found === '[' || found === '{') depth++;
+    else if (isCloser && depth > 0) depth--;
+    else if (isComment(found) || (depth === 0 && (isCloser || found === ',' || found === ';'))) {
+      item += text.slice(from, mark.index);
+      from = marks.lastIndex;
+      if (isComment(found)) continue;
+      if (item.trim() !== '') items.push(item.trim());
+      if (found !== ',') return { items, end: from };
+      item = '';
+    }
+  }
+  throw new Unreadable();
+}
+
+/** The position past the `}` that closes the C# block whose inside begins at `start`. */
+export function skipBlock(text: string, start: number): number {
+  let depth = 1;
+  for (let mark = nextMark(CSHARP_BLOCK_MARKS, text, start); mark; mark = CSHARP_BLOCK_MARKS.exec(text)) {
+    if (mark[0] === '{') depth++;
+    else if (mark[0] === '}' && --depth === 0) return CSHARP_BLOCK_MARKS.lastIndex;
+  }
+  throw new Unreadable();
+}

@@ -1,0 +1,133 @@
+import type { Autoload, Game, GameClass, GameFile, GameNode } from '../game';
+import { Unreadable } from './brackets';
+import { joinPartials, readCSharp } from './csharp';
+import { MAX_NESTING, rootedPath } from './declarations';
+import { readGDScript } from './gdscript';
+import { readCustomTags, readHandovers } from './handovers';
+import { readProjectSettings, type ProjectSettings } from './project-settings';
+import { readScene, type Scene, type SceneNode } from './scene';
+
+const UID = /uid:\/\/\w+/;
+const IDENTIFIER = /^[^\s\d!-/:-@[-^`{-~][^\s!-/:-@[-^`{-~]*$/;
+const ADDON_AUTOLOAD = 'DialogueManager';
+
+/** Addons hold editor tools, which are not in a running scene. The stock balloon is. */
+const isGamesOwn = (path: string): boolean => !path.startsWith('addons/') || /balloon/i.test(path);
+
+/** Takes in a game's files one at a time and in any order, and links up what they say at the end. */
+export class GameReader {
+  private settings: ProjectSettings = { autoloads: [], shortcuts: [] };
+  private readonly gdscript: GameClass[] = [];
+  private readonly csharp: GameClass[] = [];
+  private readonly scenes = new Map<string, Scene>();
+  private readonly uids = new Map<string, string>();
+  private readonly dialogueUids: Record<string, string> = {};
+  private readonly passedKeys = new Set<string>();
+  /** Autoloads by name, and scripts that hand themselves over by path. */
+  private readonly passedObjects = new Set<string>();
+  private readonly customTags = new Set<string>();
+
+  add(file: GameFile): void {
+    const { path } = file;
+    const text = file.text.replace(/^\ufeff/, '');
+    if (path === 'project.godot') this.settings = readProjectSettings(text);
+    else if (path.endsWith('.tscn')) this.addScene(path, text);
+    else if (path.endsWith('.gd') || path.endsWith('.cs')) this.addScript(path, text);
+    else {
+      const uid = UID.exec(text)?.[0];
+      const target = path.slice(0, path.lastIndexOf('.'));
+      if (uid && target.endsWith('.dialogue')) this.dialogueUids[uid] = target;
+      else if (uid) this.uids.set(uid, target);
+    }
+  }
+
+  finish(): Game {
+    const classes = [...this.gdscript, ...joinPartials(this.csharp)];
+    const settings = this.settings.autoloads.filter(({ name }) => name !== ADDON_AUTOLOAD);
+    const autoloads = settings.map(({ name, target }) => this.autoload(name, this.pathOf(target)));
+    const autoloadScenes = new Set(settings.map(({ target }) => this.pathOf(target)));
+    const nodes = [...this.scenes].flatMap(([path, scene]) =>
+      isGamesOwn(path) ? scene.nodes.slice(autoloadScenes.has(path) ? 1 : 0).map((node) => this.resolved(node)) : [],
+    );
+    const attached = new Set(nodes.map(({ script }) => script));
+    const apart = new Set(autoloads.map(({ name, scriptPath }) => (this.passedObjects.has(name) ? null : scriptPath)));
+    for (const each of classes) {
+      const isPassed = this.passedObjects.has(each.id);
+      const isScript = !/\.(?:gd|cs)::/.test(each.id);
+      if (attached.has(each.id) || (isScript && isGamesOwn(each.id) && (isPassed || !apart.has(each.id))))
+        each.isInScene = true;
+      each.parent = this.uids.get(each.parent) ?? each.parent;
+      for (const member of each.members) if (member.kind === 'class') this.linkPreload(member);
+    }
+    const { dialogueUids } = this;
+    const [passedKeys, customTags] = [[...this.passedKeys], [...this.customTags]];
+    return { autoloads, classes, passedKeys, nodes: distinctNodes(nodes), dialogueUids, customTags };
+  }
+
+  private addScript(id: string, text: string): void {
+    const isCSharp = id.endsWith('.cs');
+    try {
+      if (isCSharp) readCSharp(id, text).forEach((each) => this.csharp.push(each));
+      else readGDScript(id, text).forEach((each) => this.gdscript.push(each));
+    } catch (error) {
+      // A pattern that meets a string of many megabytes runs out of stack.
+      if (!(error instanceof Unreadable || error instanceof RangeError)) throw error;
+      this.gdscript.push({ id, parent: '', members: [], isOpen: true });
+    }
+    for (const tag of readCustomTags(text)) this.customTags.add(tag);
+    if (!isGamesOwn(id)) return;
+    const { keys, objects } = readHandovers(text);
+    for (const key of keys) this.passedKeys.add(key);
+    for (const name of objects) this.passedObjects.add(name === 'self' || name === 'this' ? id : name);
+  }
+
+  private addScene(path: string, text: string): void {
+    const scene = readScene(path, text);
+    this.scenes.set(path, scene);
+    if (scene.uid) this.uids.set(scene.uid, path);
+    for (const [uid, target] of scene.uids) if (!this.uids.has(uid)) this.uids.set(uid, target);
+    for (const script of scene.scripts) this.addScript(script.id, script.text);
+    for (const alias of scene.aliases) this.passedKeys.add(alias);
+  }
+
+  private pathOf(target: string): string {
+    return this.uids.get(target) ?? rootedPath(target, '');
+  }
+
+  /** A `uid://` does not show whether it is a script. */
+  private linkPreload(member: GameClass['members'][number]): void {
+    if (!member.type.startsWith('uid://')) return;
+    const path = this.pathOf(member.type);
+    Object.assign(member, path.endsWith('.gd') ? { type: path } : { kind: 'constant', type: '' });
+  }
+
+  /** An instance has the class and script of its scene's root, unless it has its own. */
+  private resolved(node: SceneNode, depth = 0): SceneNode {
+    const root = node.instance === undefined ? undefined : this.scenes.get(node.instance)?.nodes[0];
+    if (!root || depth > MAX_NESTING) return node;
+    const { type, script } = this.resolved(root, depth + 1);
+    return { name: node.name, type, script: node.script ?? script };
+  }
+
+  private autoload(name: string, path: string): Autoload {
+    const shortcut = this.settings.shortcuts.includes(name);
+    if (/\.(?:gd|cs)$/.test(path)) return { name, scriptPath: path, shortcut };
+    const { type, script = null } = this.resolved({ name, instance: path });
+    return { name, scriptPath: script, shortcut, ...(type && { nodeClass: type }) };
+  }
+}
+
+function distinctNodes(nodes: readonly SceneNode[]): GameNode[] {
+  const distinct = new Map<string, GameNode>();
+  for (const { name, type, script } of nodes) {
+    // A node that only changes part of an instanced scene says nothing of its own class.
+    if (!type && !script) continue;
+    const node: GameNode = { name: IDENTIFIER.test(name) && !(type && name.startsWith(type)) ? name : '' };
+    distinct.set(`${node.name} ${type} ${script}`, {
+      ...node,
+      ...(type && { nodeClass: type }),
+      ...(script && { scriptPath: script }),
+    });
+  }
+  return [...distinct.values()];
+}

@@ -1,0 +1,24 @@
+export interface ProjectSettings {
+  /** Each with a script's or a scene's `res://` path, or a `uid://`. */
+  autoloads: { name: string; target: string }[];
+  shortcuts: string[];
+}
+
+const AUTOLOAD = /^"?([^\s;="]+)"?[ \t]*=[ \t]*"\*?([^"\n]*)"/gm;
+/** Older projects have the setting under its earlier names. */
+const SHORTCUTS = /^(?:runtime\/state_autoload_shortcuts|general\/states)[ \t]*=(.*)/gm;
+
+function sectionOf(text: string, name: string): string {
+  const start = `\n${text}`.indexOf(`\n[${name}]`);
+  return start < 0 ? '' : text.slice(start + 1).split('\n[', 1)[0];
+}
+
+/** Reads `project.godot`. */
+export function readProjectSettings(text: string): ProjectSettings {
+  const autoloads = [...sectionOf(text, 'autoload').matchAll(AUTOLOAD)];
+  const lists = [...sectionOf(text, 'dialogue_manager').matchAll(SHORTCUTS)];
+  return {
+    autoloads: autoloads.map(([, name, target]) => ({ name, target })),
+    shortcuts: lists.flatMap(([, list]) => list.split('"').filter((_, at) => at % 2 === 1)),
+  };
+}

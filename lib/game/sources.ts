@@ -1,0 +1,133 @@
+import { lazily } from '@/lib/collections';
+import { ENGINE_SINGLETONS, engineType } from '@/lib/godot/engine';
+import { findType } from '@/lib/godot/types';
+import { SCENE_GROUP } from '@/lib/model/records';
+import { ADDON_CALLS, ADDON_SINGLETON, ADDON_VALUES } from './built-ins';
+import { emptyGame, type DeclaredGlobal, type DeclaredMember, type Game, type GameNode } from './game';
+import { GameTypes } from './game-types';
+import {
+  engineLayers,
+  inPascalCase,
+  layerOf,
+  notationLayer,
+  plainType,
+  standingFor,
+  toMember,
+  withCollections,
+  type TypeFinder,
+} from './layers';
+import { anyOf, Type, VARIANT, type Layer, type Member } from './type';
+
+export interface Global {
+  /** The autoload itself, as a value. */
+  member: Member;
+  /** Its members need no `using`. */
+  shortcut: boolean;
+  /** Whether the game's own list of autoloads has it. */
+  isInGame: boolean;
+}
+
+export const BUILT_IN_CALLS = notationLayer(ADDON_CALLS, 'addon');
+export const BUILT_IN_VALUES = notationLayer(ADDON_VALUES, 'addon');
+
+const ADDON_SCRIPT = 'addons/dialogue_manager/dialogue_manager.gd';
+
+/** The places where the game looks for a leading name. */
+export class Sources {
+  readonly isEmpty: boolean;
+  readonly globals = new Map<string, Global>();
+  readonly typeOf: TypeFinder;
+  private readonly game: Game;
+  private readonly types: GameTypes;
+
+  constructor(
+    private readonly declared: readonly DeclaredGlobal[],
+    game: Game | undefined,
+  ) {
+    this.isEmpty = !game && declared.length === 0;
+    this.game = game ?? emptyGame();
+    this.types = new GameTypes(this.game);
+    this.typeOf = game ? this.types.finderIn(undefined) : withCollections(plainType);
+    for (const autoload of this.game.autoloads) this.addGlobal(autoload.name, autoload);
+    for (const { autoloadName } of declared)
+      if (autoloadName !== SCENE_GROUP && !this.globals.has(autoloadName)) this.addGlobal(autoloadName);
+  }
+
+  /** The Scene group, and the members of the scripts that may be in a scene. */
+  readonly scene = lazily((): Layer => {
+    const scripts = this.game.classes.filter(({ isInScene }) => isInScene);
+    const inherited = scripts.flatMap((each) => this.types.hierarchy.ancestryOf(each).classes);
+    return anyOf([this.formLayer(SCENE_GROUP), this.types.layerOfAny(inherited)]);
+  });
+
+  /** Nodes and dictionary keys, which are names only if the game hands them to dialogue. */
+  readonly sceneGuesses = lazily((): Layer => {
+    const nodes = this.game.nodes.filter(({ name }) => name !== '');
+    const property = (name: string, type: Type): Member =>
+      toMember({ kind: 'property', name, type: '' }, 'script', () => type);
+    return anyOf([
+      layerOf(
+        this.game.passedKeys.map((name) => ({ name })),
+        ({ name }) => property(name, VARIANT),
+      ),
+      layerOf(nodes, (node) => property(node.name, new Type(node.name, 'Object', () => this.layersOf(node)))),
+    ]);
+  });
+
+  /** What the scenes' scripts and the autoloads inherit from the engine. */
+  readonly sceneEngine = lazily((): Layer => {
+    const { classes, nodes, autoloads } = this.game;
+    const scripts = classes.filter(({ isInScene }) => isInScene).map(({ id }) => ({ name: '', scriptPath: id }));
+    const scripted = [...scripts, ...nodes, ...autoloads].filter(({ scriptPath }) => scriptPath);
+    const engineClasses = new Set([
+      'Node',
+      ...scripted.flatMap((node) => this.types.ancestryOf(node).engineClass ?? []),
+    ]);
+    const layers = [...engineClasses].flatMap(engineLayers);
+    return anyOf(classes.some(({ isCSharp }) => isCSharp) ? [...layers, inPascalCase(layers)] : layers);
+  });
+
+  readonly singletons = lazily((): Layer =>
+    layerOf(
+      [...ENGINE_SINGLETONS, ADDON_SINGLETON].map((name) => ({ name })),
+      ({ name }) => {
+        const node = name === ADDON_SINGLETON ? { name, scriptPath: ADDON_SCRIPT } : { name, nodeClass: name };
+        return standingFor(name, new Type(name, 'Object', () => this.layersOf(node)), 'engine');
+      },
+    ),
+  );
+
+  readonly classes = lazily((): Layer => {
+    const named = this.game.classes.flatMap((script) => (script.isGlobal ? [{ name: script.name!, script }] : []));
+    return layerOf(named, ({ name, script }) =>
+      toMember({ kind: 'class', name, type: '' }, 'script', () => this.types.classType(script)),
+    );
+  });
+
+  private layersOf(node: GameNode): Layer[] {
+    return this.types.layersOf(this.types.ancestryOf(node));
+  }
+
+  /** A script that was read comes before the form, whose members the programmer may have written since. */
+  private addGlobal(name: string, autoload?: Game['autoloads'][number]): void {
+    const layers = (): Layer[] =>
+      autoload ? [...this.layersOf(autoload), this.formLayer(name)] : [this.formLayer(name), ...engineLayers('Node')];
+    const isSwitchedOn = this.declared.some(({ autoloadName, shortcut }) => autoloadName === name && shortcut);
+    this.globals.set(name, {
+      member: standingFor(name, new Type(name, 'Object', layers), autoload ? 'script' : 'form'),
+      shortcut: isSwitchedOn || autoload?.shortcut === true,
+      isInGame: autoload !== undefined,
+    });
+  }
+
+  private formLayer(global: string): Layer {
+    const members = this.declared.flatMap(({ autoloadName, members }) => (autoloadName === global ? members : []));
+    return layerOf<DeclaredMember>(members, (each) => toMember(each, 'form', (written) => this.formType(written)));
+  }
+
+  /** The form takes a type however it is spelt: `string`, `Int`, `double`. */
+  private formType(written: string): Type {
+    const isExact = written === '' || written === 'void' || engineType(written);
+    return this.typeOf((!isExact && findType(written)?.gdscript) || written);
+  }
+}
