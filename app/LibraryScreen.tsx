@@ -62,7 +62,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
         <EmptyState
           icon="folder-open"
           title="No projects yet"
-          advice="Create one, or import .dialogue files or a zip of your game."
+          advice="Create one, or import your game's folder, a zip of it, or .dialogue files."
         >
           <Button label="Create" look="primary" onPress={create} />
         </EmptyState>

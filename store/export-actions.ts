@@ -1,27 +1,19 @@
 import sanitize from 'sanitize-filename';
-import { placesInFolder, planSave, writeChecked, type Outgoing, type PlannedWrite } from '@/lib/files/folder-save';
-import type { FolderLink } from '@/lib/files/gateway';
-import { fileNameOf, type FileSummary, type GlobalWithMembers } from '@/lib/model/records';
-import { UserError } from '@/lib/model/user-error';
+import { foldersAbove } from '@/lib/files/paths';
+import type { TextFile } from '@/lib/files/gateway';
+import { Places } from '@/lib/files/save-places';
+import { DIALOGUE_EXTENSION, fileNameOf, type FileSummary, type GlobalWithMembers } from '@/lib/model/records';
 import { generateStub } from '@/lib/stub';
-import { countOf } from '@/lib/text/words';
-import { changeProject, currentProject, useProject } from './project-store';
-import { scriptsLoaded, textOf } from './script-store';
+import { holdProject, storeHoldings } from './holdings';
+import { currentProject } from './project-store';
+import type { Prompts } from './prompts';
 import { services } from './services';
+import { textOf } from './workspace-store';
 
-/** Asks the writer which of the planned writes to make. */
-export type ConfirmWrites = (plan: readonly PlannedWrite[]) => Promise<readonly PlannedWrite[]>;
+export { saveStubToFolder } from './save-actions';
 
 export async function shareFile(file: FileSummary): Promise<void> {
   await services.gateway.shareFile(fileNameOf(file), await textOf(file.id));
-}
-
-export async function shareAll(): Promise<void> {
-  await scriptsLoaded();
-  const files = await Promise.all(
-    useProject.getState().files.map(async (file) => ({ name: fileNameOf(file), text: await textOf(file.id) })),
-  );
-  await services.gateway.shareZip(`${sanitize(currentProject().name, { replacement: '_' }) || 'dialogue'}.zip`, files);
 }
 
 export function shareStub(global: GlobalWithMembers): Promise<void> {
@@ -29,72 +21,30 @@ export function shareStub(global: GlobalWithMembers): Promise<void> {
   return services.gateway.shareFile(name, text);
 }
 
-async function keepLink(link: FolderLink | null): Promise<FolderLink | null> {
-  const { folderUri, folderName, folderLastSaved } = currentProject();
-  if (link && link.uri !== folderUri) {
-    const changes = {
-      folderUri: link.uri,
-      folderName: link.name,
-      folderLastSaved: link.name === folderName ? folderLastSaved : null,
-    };
-    await changeProject((tables, { id }) => tables.projects.update(id, changes), 'bookkeeping');
-  }
-  return link;
+const shareZip = (files: readonly TextFile[]): Promise<void> =>
+  services.gateway.shareZip(`${sanitize(currentProject().name, { replacement: '_' }) || 'dialogue'}.zip`, files);
+
+/** Every file, at the zip's root. */
+export async function shareAll(): Promise<void> {
+  const { files } = await holdProject();
+  await shareZip(files.map((file) => ({ name: fileNameOf(file), text: file.content })));
 }
 
-export const linkFolder = async (): Promise<FolderLink | null> => keepLink(await services.gateway.linkFolder());
-
-/** Gives how many files are now in the folder as they are here. */
-async function saveToFolder(
-  table: 'files' | 'globals',
-  gather: () => Promise<Outgoing[]>,
-  confirm: ConfirmWrites,
-): Promise<number> {
-  const { gateway, fingerprint } = services;
-  const { folderUri, folderName } = currentProject();
-  const link = folderUri
-    ? await keepLink(await gateway.openFolder({ uri: folderUri, name: folderName ?? '' }))
-    : await linkFolder();
-  if (!link) return 0;
-  const writes = await confirm(await planSave(gateway, link.uri, await gather(), fingerprint));
-  const written = new Map<string, string>();
-  try {
-    for (const write of writes) {
-      await writeChecked(gateway, link.uri, write).catch((error: unknown) => {
-        throw error instanceof UserError
-          ? error
-          : new UserError(`${write.path} could not be written. ${countOf(written.size, 'file')} saved before it.`);
-      });
-      written.set(write.id, await fingerprint(write.text));
-    }
-  } finally {
-    // What was written before a failure is still this app's own work.
-    if (written.size > 0) {
-      await changeProject(async (tables, project) => {
-        for (const [id, syncedHash] of written) await tables[table].update(id, { syncedHash });
-        await tables.projects.update(project.id, { folderLastSaved: Date.now() });
-      }, 'bookkeeping');
-    }
-  }
-  return written.size;
-}
-
-export function saveFilesToFolder(files: readonly FileSummary[], confirm: ConfirmWrites): Promise<number> {
-  const gather = async (): Promise<Outgoing[]> => {
-    await scriptsLoaded();
-    const places = placesInFolder(useProject.getState().files);
-    return Promise.all(
-      files.map(async ({ id, syncedHash }) => ({ id, syncedHash, text: await textOf(id), ...places.get(id)! })),
-    );
-  };
-  return saveToFolder('files', gather, confirm);
-}
-
-export function saveStubToFolder(global: GlobalWithMembers, confirm: ConfirmWrites): Promise<number> {
-  const { name, text } = generateStub(global);
-  return saveToFolder(
-    'globals',
-    async () => [{ id: global.id, text, ownPaths: [], topName: name, syncedHash: global.syncedHash }],
-    confirm,
+/** Each file at its own path, so that the zip unpacks over the game. Gives the names of those that were left out. */
+export async function shareAllInFolders(prompts: Prompts): Promise<string[]> {
+  const holdings = await holdProject();
+  const paths = holdings.placed.map(({ sourcePath }) => sourcePath);
+  const tree = { files: paths, folders: [...new Set(['', ...paths.flatMap(foldersAbove)])] };
+  const homeless = holdings.files.filter(({ sourcePath }) => sourcePath === null);
+  const placements = await new Places(tree, '', DIALOGUE_EXTENSION, paths).place(
+    homeless.map((file) => ({ name: fileNameOf(file), isSpare: file.isSpare })),
+    prompts.places,
   );
+  for (const [index, placement] of placements.entries()) {
+    if ('path' in placement)
+      holdings.change(homeless[index].id, { sourcePath: placement.path, syncedHash: null, isSpare: false });
+  }
+  await storeHoldings(holdings);
+  await shareZip(holdings.placed.map(({ sourcePath, content }) => ({ name: sourcePath, text: content })));
+  return holdings.files.filter(({ sourcePath }) => sourcePath === null).map(fileNameOf);
 }

@@ -1,47 +1,98 @@
-import { placeImport, type PlacedFile } from '@/lib/files/place-import';
-import { readImport, type ImportBatch, type OnProgress } from '@/lib/files/read-import';
-import { newFile, newProject, type DialogueFile } from '@/lib/model/records';
+import { Holdings } from '@/lib/files/holdings';
+import { createJob, orCancel, type Job } from '@/lib/files/job';
+import { NamePool } from '@/lib/files/names';
+import { readGameFolder, readPicks, type ImportBatch } from '@/lib/files/read-import';
+import type { Incoming } from '@/lib/files/read-script';
+import { isEmpty } from '@/lib/files/source';
+import { takeIn, type ImportReport } from '@/lib/files/take-in';
+import { addScripts } from '@/lib/files/update';
+import { newProject } from '@/lib/model/records';
+import { UserError } from '@/lib/model/user-error';
 import { MAX_PROJECT_NAME } from '@/lib/model/validation';
-import type { AddonVersion } from '@/lib/script';
+import type { Tables } from '@/lib/storage/repository';
+import { link, openFolder, pickFolder } from './folder-actions';
+import { holdProject, storeHoldings } from './holdings';
 import { changeLibrary } from './library-store';
-import { changeProject, currentProject, useProject } from './project-store';
+import type { Prompts } from './prompts';
 import { services } from './services';
 
-/** Null when the picker is cancelled. */
-export async function pickAndRead(onProgress: OnProgress): Promise<ImportBatch | null> {
-  const picks = await services.gateway.pickImport();
-  if (picks.length === 0) return null;
-  onProgress(0, picks.length);
-  return readImport(picks, onProgress);
+export type ImportKind = 'files' | 'folder';
+
+/** A folder that is picked becomes the linked one. */
+async function pickAndRead(kind: ImportKind, holdings: Holdings, job: Job): Promise<ImportBatch> {
+  if (kind === 'files') {
+    const picks = await services.gateway.pickImport();
+    return readPicks(orCancel(picks.length > 0 ? picks : null), job);
+  }
+  const folder = await pickFolder();
+  const batch = await readGameFolder(folder, job);
+  if (isEmpty(batch.sources[0])) throw new UserError(`${folder.link.name} holds no .dialogue files and no game.`);
+  link(holdings, folder.link);
+  return batch;
 }
 
-const recordsFor = (projectId: string, placed: readonly PlacedFile[]): Promise<DialogueFile[]> =>
-  Promise.all(
-    placed.map(async ({ name, content, sourcePath }) => ({
-      ...newFile(services.newId(), projectId, name, content),
-      sourcePath,
-      syncedHash: await services.fingerprint(content),
-    })),
+async function storeGame(tables: Tables, projectId: string, { reading }: ImportReport): Promise<void> {
+  if (reading && 'game' in reading)
+    await tables.games.save({ id: projectId, readAt: Date.now(), learnt: JSON.stringify(reading.game) });
+}
+
+async function freeProjectName(tables: Tables, title: string): Promise<string> {
+  const taken = (await tables.projects.list()).map(({ name }) => name);
+  return new NamePool(taken, MAX_PROJECT_NAME).take(
+    [...title.trim()].slice(0, MAX_PROJECT_NAME).join('') || 'Imported',
   );
-
-export async function importAsProject(
-  batch: ImportBatch,
-  addonVersion: AddonVersion,
-): Promise<{ projectId: string; placed: PlacedFile[] }> {
-  const name = [...batch.title.trim()].slice(0, MAX_PROJECT_NAME).join('') || 'Imported';
-  const project = newProject(services.newId(), name, addonVersion);
-  const placed = placeImport(batch.files, []);
-  const records = await recordsFor(project.id, placed);
-  await changeLibrary(async (tables) => {
-    await tables.projects.save(project);
-    await tables.files.save(...records);
-  });
-  return { projectId: project.id, placed };
 }
 
-export async function importIntoProject(batch: ImportBatch): Promise<PlacedFile[]> {
-  const placed = placeImport(batch.files, useProject.getState().files);
-  const records = await recordsFor(currentProject().id, placed);
-  await changeProject((tables) => tables.files.save(...records));
-  return placed;
+/** `projectId` is null when nothing could be imported. */
+export async function importAsProject(
+  kind: ImportKind,
+  prompts: Prompts,
+): Promise<{ projectId: string | null; report: ImportReport }> {
+  const job = createJob(services, prompts);
+  const holdings = new Holdings(newProject(services.newId(), '', 4), [], services);
+  const batch = await pickAndRead(kind, holdings, job);
+  const report = await takeIn(holdings, batch, job, prompts);
+  const { title } = batch;
+  if (title === null) return { projectId: null, report };
+  const project = { ...holdings.project, addonVersion: report.addonVersion ?? orCancel(await prompts.version()) };
+  prompts.finish('Storing');
+  await changeLibrary(async (tables) => {
+    await tables.projects.save({ ...project, name: await freeProjectName(tables, title) });
+    await tables.files.save(...holdings.added);
+    await storeGame(tables, project.id, report);
+  });
+  return { projectId: project.id, report };
+}
+
+/** Adds files to the open project, or updates it from a zip, from a folder to pick, or from the linked folder. */
+export async function importIntoProject(kind: ImportKind | 'linked', prompts: Prompts): Promise<ImportReport> {
+  const job = createJob(services, prompts);
+  const holdings = await holdProject();
+  const batch =
+    kind === 'linked'
+      ? await readGameFolder(await openFolder(holdings, job, prompts), job)
+      : await pickAndRead(kind, holdings, job);
+  const report = await takeIn(holdings, batch, job, prompts);
+  prompts.finish('Storing');
+  await storeHoldings(holdings, (tables) => storeGame(tables, holdings.project.id, report));
+  return report;
+}
+
+/** The offers that the writer took up in an import's report. */
+export interface TakenOffers {
+  replacements: { newerId: string; olderId: string }[];
+  additions: Incoming[];
+}
+
+/** The older file keeps its place and takes the newer one's text. Gives how many files were replaced or added. */
+export async function takeOffers({ replacements, additions }: TakenOffers): Promise<number> {
+  const holdings = await holdProject();
+  // Where two would replace one file, the other stays beside it.
+  const newerOf = new Map(replacements.map(({ newerId, olderId }) => [olderId, newerId]));
+  for (const [olderId, newerId] of newerOf) holdings.change(olderId, { content: holdings.file(newerId).content });
+  addScripts(holdings, additions);
+  await storeHoldings(holdings, async (tables) => {
+    for (const newerId of newerOf.values()) await tables.files.delete(newerId);
+  });
+  return newerOf.size + additions.length;
 }

@@ -10,19 +10,25 @@ import { attempt } from '@/components/ui/toasts';
 import { Type } from '@/components/ui/Type';
 import { fileNameOf } from '@/lib/model/records';
 import { countOf } from '@/lib/text/words';
-import { linkFolder, saveFilesToFolder, shareAll, shareFile, shareStub } from '@/store/export-actions';
+import { shareAll, shareFile, shareStub } from '@/store/export-actions';
 import { useProject } from '@/store/project-store';
-import { runFolderSave, runShare } from './export-flow';
+import { saveFilesToFolder } from '@/store/save-actions';
+import { useWorkspace } from '@/store/workspace-store';
+import { runFolderSave, runLinkFolder, runShare, runShareInFolders } from './export-flow';
+import { IMPORT_FAILED, updateFromFolder } from './import-flow';
 
 export function ExportTab(): ReactElement | null {
   const { project, files, globals } = useProject();
+  const reports = useWorkspace(({ analysis }) => analysis?.reports);
   // A choice made here lasts until another file is opened.
   const [choice, setChoice] = useState<{ id: string; whileOpened: string | null } | null>(null);
   if (!project) return null;
   const { lastOpenedFileId, folderName, folderLastSaved } = project;
   const wanted = choice?.whileOpened === lastOpenedFileId ? choice.id : lastOpenedFileId;
   const file = files.find(({ id }) => id === wanted) ?? files.at(0);
-  const faulty = files.filter(({ errorCount }) => errorCount > 0);
+  const faulty = files.filter(({ id, errorCount }) => (reports?.get(id)?.counts.error ?? errorCount) > 0);
+  const hasFolders = files.some(({ sourcePath }) => sourcePath?.includes('/'));
+  const saveFiles = (fileIds: string[]): void => runFolderSave((prompts) => saveFilesToFolder(fileIds, prompts));
 
   const chooseFile = async (): Promise<void> => {
     const id = await choose(
@@ -61,6 +67,7 @@ export function ExportTab(): ReactElement | null {
         )}
         <Button label="Share file" icon="share" disabled={!file} onPress={() => runShare(() => shareFile(file!))} />
         <Button label="Share all as zip" icon="folder-zip" disabled={!file} onPress={() => runShare(shareAll)} />
+        {hasFolders && <Button label="Share zip with folders" icon="folder-zip" onPress={runShareInFolders} />}
         <Button
           label="Share stub"
           icon="data-object"
@@ -76,23 +83,21 @@ export function ExportTab(): ReactElement | null {
             value={folderLastSaved ? formatDistanceToNow(folderLastSaved, { addSuffix: true }) : 'Never'}
           />
         </View>
+        <Button label="Link folder" icon="link" onPress={runLinkFolder} />
         <Button
-          label="Link folder"
-          icon="link"
-          onPress={() => attempt(linkFolder, 'That folder could not be linked. Try another.')}
+          label="Update from folder"
+          icon="sync"
+          disabled={!project.folderUri}
+          onPress={() => attempt(updateFromFolder, IMPORT_FAILED)}
         />
         <Button
           label="Save to folder"
           icon="save-alt"
           look="primary"
           disabled={!file}
-          onPress={() => runFolderSave((confirm) => saveFilesToFolder([file!], confirm))}
+          onPress={() => saveFiles([file!.id])}
         />
-        <Button
-          label="Save all to folder"
-          disabled={!file}
-          onPress={() => runFolderSave((confirm) => saveFilesToFolder(files, confirm))}
-        />
+        <Button label="Save all to folder" disabled={!file} onPress={() => saveFiles(files.map(({ id }) => id))} />
       </Section>
     </ScrollView>
   );

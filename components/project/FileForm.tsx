@@ -4,25 +4,36 @@ import { TextField } from '@/components/ui/fields';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { Type } from '@/components/ui/Type';
 import type { FileSummary } from '@/lib/model/records';
-import { checkFileName } from '@/lib/model/validation';
-import { createFile, renameFile } from '@/store/project-actions';
-import { useProject } from '@/store/project-store';
+import { checkNewName, createFile, renameFile } from '@/store/file-actions';
 
 const withoutSuffix = (typed: string): string => typed.trim().replace(/\.dialogue$/i, '');
 
-export function FileForm({ file, onClose }: { file?: FileSummary; onClose: () => void }): ReactElement {
+interface Props {
+  file?: FileSummary;
+  onCreated?: (fileId: string) => void;
+  onClose: () => void;
+}
+
+function noteOn({ sourcePath, syncedHash }: Partial<FileSummary> = {}): string {
+  if (!sourcePath) return '".dialogue" is added for you.';
+  return syncedHash
+    ? `It keeps its folder. The old file, ${sourcePath}, stays in the game until you delete it there.`
+    : 'It keeps its folder.';
+}
+
+export function FileForm({ file, onCreated, onClose }: Props): ReactElement {
   const form = useForm({ defaultValues: { name: file?.name ?? '' } });
-  const files = useProject((state) => state.files);
-  const others = files.filter(({ id }) => id !== file?.id).map(({ name }) => name);
   // An imported name may hold anything, so leaving it as it is passes.
   const check = (typed: string): string | undefined =>
-    file && withoutSuffix(typed) === file.name ? undefined : checkFileName(withoutSuffix(typed), others);
+    file && withoutSuffix(typed) === file.name ? undefined : checkNewName(withoutSuffix(typed), file);
   return (
     <FormDialog
       title={file ? 'Rename file' : 'New file'}
       submitLabel={file ? 'Rename' : 'Create'}
       form={form}
-      onSubmit={({ name }) => (file ? renameFile(file, withoutSuffix(name)) : createFile(withoutSuffix(name)))}
+      onSubmit={({ name }) =>
+        file ? renameFile(file, withoutSuffix(name)) : createFile(withoutSuffix(name)).then(onCreated)
+      }
       onClose={onClose}
     >
       {(submit) => (
@@ -36,9 +47,7 @@ export function FileForm({ file, onClose }: { file?: FileSummary; onClose: () =>
             onSubmitEditing={submit}
           />
           <Type kind="quote" tone="muted">
-            {file?.sourcePath
-              ? `Under a new name it no longer saves to ${file.sourcePath}.`
-              : '".dialogue" is added for you.'}
+            {noteOn(file)}
           </Type>
         </>
       )}

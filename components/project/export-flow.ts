@@ -1,53 +1,53 @@
-import { ask, type Choice } from '@/components/ui/questions';
 import { announce, attempt } from '@/components/ui/toasts';
-import type { PlannedWrite } from '@/lib/files/folder-save';
-import { countOf, listSome } from '@/lib/text/words';
-import type { ConfirmWrites } from '@/store/export-actions';
+import { countOutcome, type SaveOutcome } from '@/lib/files/report';
+import { countOf } from '@/lib/text/words';
+import { shareAllInFolders } from '@/store/export-actions';
+import { linkFolder } from '@/store/folder-actions';
+import type { Prompts } from '@/store/prompts';
+import type { SaveReport } from '@/store/save-actions';
+import { openReview, type FileList } from './transfer/ReviewDialog';
+import { withPrompts } from './transfer/with-prompts';
 
-const MAX_LISTED = 20;
-
-const pathsOf = (writes: readonly PlannedWrite[]): string =>
-  listSome(
-    writes.map(({ path }) => path),
-    MAX_LISTED,
-  );
-
-const confirmWrites: ConfirmWrites = async (plan) => {
-  const foreign = plan.filter(({ finds }) => finds === 'foreign');
-  const ours = plan.filter(({ finds }) => finds === 'ours');
-  if (foreign.length === 0 && ours.length === 0) return plan;
-  if (foreign.length === 0) {
-    const answers: Choice<readonly PlannedWrite[]>[] = [
-      { label: 'Cancel', value: [] },
-      { label: 'Replace', value: plan, look: 'primary' },
-    ];
-    return (
-      (await ask(
-        `Replace ${countOf(ours.length, 'file')}?`,
-        `The folder holds an earlier copy of:\n${pathsOf(ours)}`,
-        answers,
-      )) ?? []
-    );
-  }
-  const others = plan.filter(({ finds }) => finds !== 'foreign');
-  const message = `In the folder, this is not what the app last imported or wrote:\n${pathsOf(foreign)}\n\nReplacing it loses the work that was done there.`;
-  const answer = await ask<readonly PlannedWrite[]>(
-    `${countOf(foreign.length, 'file')} changed in the folder`,
-    message,
-    [
-      { label: 'Replace', value: plan, look: 'danger' },
-      ...(others.length > 0 ? [{ label: 'Save the others', value: others }] : []),
-      { label: 'Cancel', value: [], look: 'primary' },
-    ],
-  );
-  return answer ?? [];
+/** In the order in which they show. */
+const LISTS: Record<SaveOutcome, Omit<FileList, 'items'>> = {
+  failed: { heading: 'Could not be written', tone: 'error' },
+  written: { heading: 'Written' },
+  skipped: { heading: 'Skipped', tone: 'warning' },
+  outside: { heading: 'Left out', tone: 'warning', note: 'Their place is outside the linked folder.' },
+  same: { heading: 'Already the same', isFolded: true },
 };
 
-export function runFolderSave(save: (confirm: ConfirmWrites) => Promise<number>): void {
+async function showSaveReport({ folderName, lines }: SaveReport): Promise<void> {
+  const [only] = lines.length === 1 ? lines : [];
+  if (only?.outcome === 'written') return announce(`Saved ${folderName}/${only.path}`);
+  if (only?.outcome === 'same') return announce(`${folderName}/${only.path} is already the same`);
+  const written = countOutcome(lines, 'written');
+  await openReview({
+    title: `${written > 0 ? `Saved ${countOf(written, 'file')}` : 'Nothing was written'} to ${folderName}`,
+    lists: (Object.keys(LISTS) as SaveOutcome[]).map((outcome) => ({
+      ...LISTS[outcome],
+      items: lines.filter((line) => line.outcome === outcome),
+    })),
+  });
+}
+
+export function runFolderSave(save: (prompts: Prompts) => Promise<SaveReport>): void {
   attempt(async () => {
-    const count = await save(confirmWrites);
-    if (count > 0) announce(`Saved ${countOf(count, 'file')} to the folder`);
+    const report = await withPrompts('Saving', save);
+    if (report) await showSaveReport(report);
   }, 'The folder could not be read. Link it again, or share the files instead.');
 }
 
+export const runLinkFolder = (): void =>
+  attempt(() => withPrompts('Linking', linkFolder), 'That folder could not be linked. Try another.');
+
 export const runShare = (share: () => Promise<void>): void => attempt(share, 'It could not be shared. Try again.');
+
+export function runShareInFolders(): void {
+  runShare(async () => {
+    const leftOut = (await withPrompts('Sharing', shareAllInFolders)) ?? [];
+    const items = leftOut.map((path) => ({ path }));
+    if (items.length > 0)
+      await openReview({ title: 'Not all files are in the zip', lists: [{ heading: 'Left out', items }] });
+  });
+}

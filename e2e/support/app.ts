@@ -73,7 +73,7 @@ export class App {
   /** `files` maps names to text or bytes. */
   async pickFiles(files) {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.tap('Import');
+    await this.tap('Import', 'Files or a zip');
     const payloads = Object.entries(files).map(([name, data]) => ({
       name,
       mimeType: 'application/octet-stream',

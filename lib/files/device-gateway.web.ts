@@ -1,12 +1,18 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { UserError } from '@/lib/model/user-error';
-import { PermissionRevoked, type FileGateway, type FolderLink } from './gateway';
+import { PermissionRevoked, type FileGateway, type FolderEntry, type FolderLink, type Readable } from './gateway';
+import { baseName, folderOf, segmentsOf } from './paths';
 import { encodeText } from './text';
 import { buildZip } from './zip';
 
 const DOWNLOAD_LIFETIME_MS = 60_000;
 
 const isNamed = (error: unknown, ...names: string[]): boolean => names.includes((error as Error).name);
+
+const readable = (file: File): Readable => ({
+  size: file.size,
+  bytes: async () => new Uint8Array(await file.arrayBuffer()),
+});
 
 function download(name: string, bytes: Uint8Array<ArrayBuffer>): void {
   const link = document.createElement('a');
@@ -37,20 +43,21 @@ export function createDeviceGateway(): FileGateway {
     }
   }
 
-  async function fileAt(uri: string, path: string, create: boolean): Promise<FileSystemFileHandle> {
-    const segments = path.split('/');
-    const name = segments.pop()!;
+  async function folderAt(uri: string, path: string, create = false): Promise<FileSystemDirectoryHandle> {
     let directory = folders.get(uri)!;
-    for (const segment of segments) directory = await directory.getDirectoryHandle(segment);
-    return directory.getFileHandle(name, { create });
+    for (const segment of segmentsOf(path)) directory = await directory.getDirectoryHandle(segment, { create });
+    return directory;
   }
+
+  const fileAt = async (uri: string, path: string, create = false): Promise<FileSystemFileHandle> =>
+    (await folderAt(uri, folderOf(path), create)).getFileHandle(baseName(path), { create });
 
   return {
     async pickImport() {
       const { assets } = await getDocumentAsync({ type: '*/*', multiple: true, base64: false });
-      return (assets ?? []).map(({ name, size, uri, file }) => {
+      return (assets ?? []).map(({ name, uri, file }) => {
         URL.revokeObjectURL(uri);
-        return { name, size: size ?? 0, bytes: async () => new Uint8Array(await file!.arrayBuffer()) };
+        return { name, ...readable(file!) };
       });
     },
     shareFile: async (name, text) => download(name, encodeText(text)),
@@ -62,23 +69,34 @@ export function createDeviceGateway(): FileGateway {
       if ((await handle.queryPermission({ mode: 'readwrite' })) !== 'granted') throw new PermissionRevoked();
       return link;
     },
-    async readFromFolder(uri, path) {
+    async listFolder(uri, path) {
       try {
-        const file = await (await fileAt(uri, path, false)).getFile();
-        return new Uint8Array(await file.arrayBuffer());
+        const entries: FolderEntry[] = [];
+        for await (const { name, kind } of (await folderAt(uri, path)).values())
+          entries.push({ name, isFolder: kind === 'directory' });
+        return entries;
+      } catch (error) {
+        if (path === '' && isNamed(error, 'NotFoundError')) throw new PermissionRevoked();
+        return explainRevocation(error);
+      }
+    },
+    async findInFolder(uri, path) {
+      try {
+        return readable(await (await fileAt(uri, path)).getFile());
       } catch (error) {
         return isNamed(error, 'NotFoundError', 'TypeMismatchError') ? null : explainRevocation(error);
       }
     },
-    async writeToFolder(uri, path, text) {
+    async writeToFolder(uri, path, bytes) {
       try {
+        // The browser replaces the file only when the stream closes.
         const stream = await (await fileAt(uri, path, true)).createWritable();
-        await stream.write(encodeText(text));
+        await stream.write(bytes);
         await stream.close();
       } catch (error) {
-        if (isNamed(error, 'NotFoundError')) throw new PermissionRevoked();
         explainRevocation(error);
       }
     },
+    removeFromFolder: async (uri, path) => (await folderAt(uri, folderOf(path))).removeEntry(baseName(path)),
   };
 }

@@ -1,118 +1,46 @@
-import { DIALOGUE_EXTENSION } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
-import { createPacer } from '@/lib/pacer';
-import type { AddonVersion } from '@/lib/script';
 import type { PickedFile } from './gateway';
-import { decodeText, MAX_FILE_BYTES, MEGABYTE } from './text';
-import { listZip, type ZipEntry } from './zip';
-
-export interface IncomingFile {
-  name: string;
-  sourcePath: string | null;
-  content: string;
-}
-
-export interface Refusal {
-  name: string;
-  reason: string;
-}
+import { counting, type Job } from './job';
+import type { LinkedFolder } from './linked-folder';
+import { hasExtension, isDialogue, withoutExtension } from './paths';
+import { readScript, refusalOf, type Incoming, type Refusal } from './read-script';
+import { isEmpty, readFolder, readZip, type Source } from './source';
 
 export interface ImportBatch {
-  files: IncomingFile[];
+  sources: Source[];
+  /** Files that were picked one by one. Their paths are only names. */
+  loose: Incoming[];
   refused: Refusal[];
-  /** The name of the first pick that gave a file, without its extension. */
-  title: string;
-  /** From the addon's `plugin.cfg`, when a zip holds it. */
-  addonVersion: AddonVersion | null;
+  /** The name of the first pick that gave something, without its extension. Null when none did. */
+  title: string | null;
 }
 
-export type OnProgress = (done: number, total: number) => void;
+const givesSomething = ({ scripts, roots }: Source): boolean => scripts.length + roots.length > 0;
 
-const MAX_ZIP_BYTES = 100 * MEGABYTE;
-const MAX_ZIP_FILES = 2000;
-const MAX_ZIP_TEXT_BYTES = 50 * MEGABYTE;
-const TOO_LARGE = 'Larger than the limit of 2 MB for a file.';
-
-const baseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
-const withoutExtension = (name: string): string => name.slice(0, name.lastIndexOf('.'));
-const hasExtension = (name: string, extension: string): boolean => name.toLowerCase().endsWith(extension);
-const isMacMetadata = (path: string): boolean => /(?:^|\/)(?:__MACOSX\/|\._)/.test(path);
-
-async function readDialogue(
-  source: Omit<ZipEntry, 'path'>,
-  path: string,
-  sourcePath: string | null,
-): Promise<IncomingFile> {
-  const name = withoutExtension(baseName(path));
-  if (name === '' || /\p{Cc}/u.test(name)) throw new UserError('It has no usable name. Rename it and import it again.');
-  if (source.size > MAX_FILE_BYTES) throw new UserError(TOO_LARGE);
-  const bytes = await source.bytes();
-  if (bytes.length > MAX_FILE_BYTES) throw new UserError(TOO_LARGE);
-  const content = decodeText(bytes);
-  if (content === null)
-    throw new UserError('Cannot read file. It is not plain UTF-8 text. Save it as UTF-8 and import it again.');
-  return { name, sourcePath, content };
-}
-
-async function readAddonVersion(entries: readonly ZipEntry[]): Promise<AddonVersion | null> {
-  const config = entries.find(
-    ({ path, size }) => /(?:^|\/)dialogue_manager\/plugin\.cfg$/i.test(path) && size < MAX_FILE_BYTES,
-  );
-  const text = await config?.bytes().then(decodeText, () => null);
-  const major = /^version\s*=\s*"v?(\d+)/m.exec(text ?? '')?.[1];
-  if (!major) return null;
-  return Number(major) >= 4 ? 4 : 3;
-}
-
-async function listDialogueZip(
-  picked: PickedFile,
-): Promise<{ entries: ZipEntry[]; addonVersion: AddonVersion | null }> {
-  if (picked.size > MAX_ZIP_BYTES) throw new UserError('Larger than the limit of 100 MB for a zip.');
-  const all = await listZip(await picked.bytes()).catch(() => {
-    throw new UserError('This zip is damaged or has a password.');
-  });
-  const entries = all.filter(({ path }) => hasExtension(path, DIALOGUE_EXTENSION) && !isMacMetadata(path));
-  const textBytes = entries.reduce((sum, { size }) => sum + (size > MAX_FILE_BYTES ? 0 : size), 0);
-  if (entries.length === 0) throw new UserError('This zip holds no .dialogue files.');
-  if (entries.length > MAX_ZIP_FILES) throw new UserError('Holds more than the limit of 2,000 dialogue files.');
-  if (textBytes > MAX_ZIP_TEXT_BYTES) throw new UserError('Holds more than the limit of 50 MB of dialogue.');
-  return { entries, addonVersion: await readAddonVersion(all) };
-}
-
-/** Reads what was picked. It stores nothing, and one bad file does not stop the others. */
-export async function readImport(picks: readonly PickedFile[], onProgress?: OnProgress): Promise<ImportBatch> {
-  const batch: ImportBatch = { files: [], refused: [], title: '', addonVersion: null };
-  const refuse = (name: string, error: unknown): void => {
-    batch.refused.push({
-      name,
-      reason: error instanceof UserError ? error.message : 'Cannot read file. It is damaged or unavailable.',
-    });
-  };
-  const pace = createPacer();
-  const take = async (name: string, file: Promise<IncomingFile>): Promise<void> => {
-    await file.then(
-      (read) => batch.files.push(read),
-      (error: unknown) => refuse(name, error),
-    );
-    await pace();
-  };
-
-  for (const [position, picked] of picks.entries()) {
-    if (hasExtension(picked.name, '.zip')) {
-      const { entries = [], addonVersion = null } =
-        (await listDialogueZip(picked).catch((error: unknown) => refuse(picked.name, error))) ?? {};
-      batch.addonVersion ??= addonVersion;
-      for (const [index, entry] of entries.entries()) {
-        await take(entry.path, readDialogue(entry, entry.path, entry.path));
-        onProgress?.(index + 1, entries.length);
+/** Reads what was picked. It stores nothing, and one bad pick does not stop the others. */
+export async function readPicks(picks: readonly PickedFile[], job: Job): Promise<ImportBatch> {
+  const batch: ImportBatch = { sources: [], loose: [], refused: [], title: null };
+  for (const [index, picked] of picks.entries()) {
+    await job.step(counting('Reading file', index, picks));
+    try {
+      if (hasExtension(picked.name, '.zip')) {
+        const source = await readZip(picked, job);
+        if (isEmpty(source)) throw new UserError('This zip holds no .dialogue files.');
+        batch.sources.push(source);
+      } else if (isDialogue(picked.name)) {
+        batch.loose.push(await readScript(picked.name, picked, job));
+      } else {
+        throw new UserError('Only .dialogue files and zips can be imported.');
       }
-    } else if (hasExtension(picked.name, DIALOGUE_EXTENSION)) {
-      await take(picked.name, readDialogue(picked, picked.name, null));
-      onProgress?.(position + 1, picks.length);
-    } else {
-      refuse(picked.name, new UserError('Only .dialogue files and zips can be imported.'));
+    } catch (error) {
+      batch.refused.push(refusalOf(picked.name, error));
     }
-    if (batch.files.length > 0) batch.title ||= withoutExtension(picked.name);
+    if (batch.loose.length > 0 || batch.sources.some(givesSomething)) batch.title ??= withoutExtension(picked.name);
   }
   return batch;
+}
+
+export async function readGameFolder(folder: LinkedFolder, job: Job): Promise<ImportBatch> {
+  const source = await readFolder(folder, job);
+  return { sources: [source], loose: [], refused: [], title: givesSomething(source) ? source.name : null };
 }

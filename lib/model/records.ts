@@ -3,6 +3,18 @@ import type { AddonVersion } from '@/lib/script';
 export type StubLanguage = 'gdscript' | 'csharp';
 export type MemberKind = 'property' | 'method' | 'signal';
 
+/** How a zip or a folder lies to the project's paths: these two folders are the same one. '' is the top. */
+export interface Alignment {
+  inProject: string;
+  inSource: string;
+}
+
+/** A file that was deleted or renamed here, and stays in the game. */
+export interface LeftBehind {
+  path: string;
+  hash: string;
+}
+
 /** Times are milliseconds since 1970. */
 export interface Project {
   id: string;
@@ -11,6 +23,11 @@ export interface Project {
   folderUri: string | null;
   folderName: string | null;
   folderLastSaved: number | null;
+  /** Null until it has been worked out for the linked folder. */
+  folderAlignment: Alignment | null;
+  /** Its files' paths are known to start at the game's root. */
+  isRooted: boolean;
+  leftBehind: LeftBehind[];
   lastOpenedFileId: string | null;
   createdAt: number;
   updatedAt: number;
@@ -26,10 +43,12 @@ export interface FileSummary {
   projectId: string;
   /** Without the extension. */
   name: string;
-  /** Its path in the zip that it came from. */
+  /** Its one place in the game, which keeps the game's name for it. Null while that is not known. */
   sourcePath: string | null;
   /** Of the text last imported or written to the linked folder. */
   syncedHash: string | null;
+  /** Another version of one of the project's files, which the game has no use for unless the writer says so. */
+  isSpare: boolean;
   lineCount: number;
   errorCount: number;
   warningCount: number;
@@ -122,11 +141,13 @@ export function countLines(text: string): number {
 
 export function newProject(id: string, name: string, addonVersion: AddonVersion): Project {
   const now = Date.now();
-  const unlinked = { folderUri: null, folderName: null, folderLastSaved: null };
-  return { id, name, addonVersion, ...unlinked, lastOpenedFileId: null, createdAt: now, updatedAt: now };
+  const unlinked = { folderUri: null, folderName: null, folderLastSaved: null, folderAlignment: null };
+  const unplaced = { isRooted: false, leftBehind: [] };
+  return { id, name, addonVersion, ...unlinked, ...unplaced, lastOpenedFileId: null, createdAt: now, updatedAt: now };
 }
 
 export function newFile(id: string, projectId: string, name: string, content: string): DialogueFile {
   const counts = { lineCount: countLines(content), errorCount: 0, warningCount: 0, cursor: 0 };
-  return { id, projectId, name, content, sourcePath: null, syncedHash: null, ...counts, updatedAt: Date.now() };
+  const unplaced = { sourcePath: null, syncedHash: null, isSpare: false };
+  return { id, projectId, name, content, ...unplaced, ...counts, updatedAt: Date.now() };
 }

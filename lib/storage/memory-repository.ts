@@ -81,6 +81,7 @@ function tablesOf(data: Data): Tables {
     },
     files: {
       ...files,
+      getMany: async (ids) => ids.flatMap((id) => data.files.get(id) ?? []),
       listSummaries: async (id) => (await files.list(id)).map(({ content: _content, ...summary }) => summary),
     },
     characters: ofProject(data.characters),

@@ -1,5 +1,5 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import type { Param } from '@/lib/model/records';
+import type { Alignment, LeftBehind, Param } from '@/lib/model/records';
 import type { AddonVersion } from '@/lib/script';
 
 export const projects = sqliteTable('projects', {
@@ -9,6 +9,9 @@ export const projects = sqliteTable('projects', {
   folderUri: text('folder_uri'),
   folderName: text('folder_name'),
   folderLastSaved: integer('folder_last_saved'),
+  folderAlignment: text('folder_alignment', { mode: 'json' }).$type<Alignment>(),
+  isRooted: integer('is_rooted', { mode: 'boolean' }).notNull().default(false),
+  leftBehind: text('left_behind', { mode: 'json' }).$type<LeftBehind[]>().notNull().default([]),
   lastOpenedFileId: text('last_opened_file_id'),
   createdAt: integer('created_at').notNull(),
   updatedAt: integer('updated_at').notNull(),
@@ -26,6 +29,7 @@ export const files = sqliteTable(
     name: text('name').notNull(),
     sourcePath: text('source_path'),
     syncedHash: text('synced_hash'),
+    isSpare: integer('is_spare', { mode: 'boolean' }).notNull().default(false),
     lineCount: integer('line_count').notNull(),
     errorCount: integer('error_count').notNull(),
     warningCount: integer('warning_count').notNull(),

@@ -1,0 +1,141 @@
+import { Cancelled } from '@/lib/files/job';
+import { checkNewName, createFile, deleteFile, renameFile } from '@/store/file-actions';
+import { takeOffers } from '@/store/import-actions';
+import { currentProject, useProject } from '@/store/project-store';
+import { services } from '@/store/services';
+import { disk, fileAt, fillDisk, held, link, saveAll, told, type, under, updateFromFolder } from './support/round-trip';
+import { importAndOpen, importMore, installServices, openAsProject, storedText } from './support/services';
+import { zipOf } from './support/zips';
+
+const story = (texts) =>
+  Object.fromEntries(Object.entries(texts).map(([name, text]) => [`story/${name}.dialogue`, text]));
+const atDesk = (texts) => fillDisk(under('game', story(texts)));
+
+async function openGame(texts) {
+  fillDisk({ 'game/project.godot': '' });
+  atDesk(texts);
+  await openAsProject('folder');
+}
+
+beforeEach(() => installServices());
+
+test('an update takes, keeps, adds and names each file by what has changed since it was last read', async () => {
+  await openGame({ same: 'S', there: 'T', here: 'H', gone: 'G', alike: 'A', broken: 'B' });
+  type('story/here.dialogue', 'H2');
+  type('story/alike.dialogue', 'A2');
+  atDesk({ same: '\uFEFFS', there: 'T2', alike: 'A2', fresh: 'F', broken: Buffer.from([0xff]) });
+  services.gateway.disk.delete('game/story/gone.dialogue');
+  expect(told(await updateFromFolder())).toEqual([
+    'added story/fresh.dialogue',
+    'gone story/gone.dialogue',
+    'kept story/here.dialogue',
+    expect.stringMatching(/^refused story\/broken.dialogue: Cannot read file/),
+    'taken story/there.dialogue',
+    'unchanged story/alike.dialogue',
+    'unchanged story/same.dialogue',
+  ]);
+  expect(await held()).toEqual(
+    story({ same: 'S', there: 'T2', here: 'H2', gone: 'G', alike: 'A2', broken: 'B', fresh: 'F' }),
+  );
+  expect(await storedText('there')).toBe('T2');
+});
+
+describe('a file changed on both sides', () => {
+  beforeEach(async () => {
+    await openGame({ a: 'Old', b: 'B' });
+    type('story/a.dialogue', 'Unsaved');
+    atDesk({ a: 'Desk', b: 'B2' });
+  });
+
+  test.each([
+    ['both', { 'story/a.dialogue': 'Desk', 'a_mine.dialogue': 'Unsaved' }, 'Desk'],
+    ['mine', { 'story/a.dialogue': 'Unsaved' }, 'Unsaved'],
+    ['theirs', { 'story/a.dialogue': 'Desk' }, 'Desk'],
+  ])('keeps %s, is not asked about again, and is saved so', async (answer, texts, saved) => {
+    const conflicts = jest.fn(async () => [answer]);
+    await updateFromFolder({ conflicts });
+    await updateFromFolder({ conflicts });
+    await saveAll();
+    expect(conflicts.mock.calls).toEqual([[['story/a.dialogue']]]);
+    expect(await held()).toEqual({ ...texts, ...story({ b: 'B2' }) });
+    expect(disk()).toEqual(under('game', { 'project.godot': '', ...story({ a: saved, b: 'B2' }) }));
+  });
+
+  test('changes nothing when the question is cancelled', async () => {
+    await expect(updateFromFolder({ conflicts: async () => undefined })).rejects.toThrow(Cancelled);
+    expect(await held()).toEqual(story({ a: 'Unsaved', b: 'B' }));
+  });
+
+  test('changes nothing when a text is typed while the update runs', async () => {
+    const conflicts = async () => (type('story/b.dialogue', 'Typed'), ['both']);
+    await expect(updateFromFolder({ conflicts })).rejects.toThrow('nothing was changed');
+    expect(await held()).toEqual(story({ a: 'Unsaved', b: 'Typed' }));
+  });
+});
+
+test('a later zip updates by path, whatever wraps it, and in either Unicode form', async () => {
+  const zip = (wrapper, name, text) =>
+    zipOf(under(wrapper, { 'project.godot': '', [`${name}/${name}.dialogue`]: text }));
+  await importAndOpen({ 'v1.zip': await zip('game-v1', 'café', 'One') });
+  await importMore({ 'v2.zip': await zip('game-v2', 'café'.normalize('NFD'), 'Two') });
+  expect(Object.values(await held())).toEqual(['Two']);
+});
+
+test('a rename keeps the folder, and no update brings back a renamed or deleted file unasked', async () => {
+  await openGame({ a: 'A', b: 'B', c: 'C' });
+  await renameFile(fileAt('story/a.dialogue'), 'inn');
+  await deleteFile(fileAt('story/b.dialogue').id);
+  await deleteFile(fileAt('story/c.dialogue').id);
+  await saveAll();
+  atDesk({ c: 'C, changed since' });
+  const { leftOut } = await updateFromFolder();
+  expect(disk()).toMatchObject(under('game', story({ a: 'A', inn: 'A', b: 'B' })));
+  expect(await held()).toEqual(story({ inn: 'A', c: 'C, changed since' }));
+  expect(leftOut.map(({ path }) => path)).toEqual(['story/a.dialogue', 'story/b.dialogue']);
+  await takeOffers({ replacements: [], additions: [leftOut[1]] });
+  expect(await held()).toHaveProperty(['story/b.dialogue'], 'B');
+});
+
+test('a file that is renamed back is the same file to the game', async () => {
+  await openGame({ a: 'A' });
+  await renameFile(fileAt('story/a.dialogue'), 'b');
+  await renameFile(fileAt('story/b.dialogue'), 'a');
+  atDesk({ a: 'A2' });
+  expect([told(await updateFromFolder()), currentProject().leftBehind]).toEqual([['taken story/a.dialogue'], []]);
+});
+
+test("a rename cannot take another file's name in the game", async () => {
+  await importAndOpen({ 'g.zip': await zipOf({ 'a/x.dialogue': '', 'b/x.dialogue': '', 'b/y.dialogue': '' }) });
+  await deleteFile(fileAt('a/x.dialogue').id);
+  expect(checkNewName('X', fileAt('b/y.dialogue'))).toBe('x_2.dialogue has this name in the game.');
+});
+
+test('loose and new files find their places in an update, by their text or after a question', async () => {
+  await importAndOpen({ 'intro.dialogue': 'B', 'shop.dialogue': 'Old' });
+  await createFile('inn', 'Mine alone');
+  type('intro.dialogue', 'B2');
+  fillDisk(under('game', { 'a/intro.dialogue': 'A', 'b/intro.dialogue': 'B', 'b/shop.dialogue': 'Desk' }));
+  await link('game');
+  const conflicts = jest.fn(async () => ['theirs']);
+  await updateFromFolder({ conflicts });
+  expect(conflicts).toHaveBeenCalledWith(['b/shop.dialogue']);
+  expect(await held()).toEqual({
+    'a/intro.dialogue': 'A',
+    'b/intro.dialogue': 'B2',
+    'b/shop.dialogue': 'Desk',
+    'inn.dialogue': 'Mine alone',
+  });
+});
+
+test('an update leaves the Cast and the Game State, and one that changes no text is not an edit', async () => {
+  await openGame({ a: 'A' });
+  const { id: projectId, updatedAt } = currentProject();
+  const mira = { id: 'c', projectId, name: 'Mira', colorHex: '#000000', note: '' };
+  const global = { id: 'g', projectId, autoloadName: 'G', language: 'gdscript', shortcut: false, syncedHash: null };
+  await services.repository.write((tables) => Promise.all([tables.characters.save(mira), tables.globals.save(global)]));
+  await updateFromFolder();
+  expect(currentProject().updatedAt).toBe(updatedAt);
+  atDesk({ a: 'A2' });
+  await updateFromFolder();
+  expect(useProject.getState()).toMatchObject({ characters: [mira], globals: [global] });
+});

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Progress } from '@/components/ui/Progress';
+import { Cancelled } from '@/lib/files/job';
+import { openDialog } from '@/store/dialog-store';
+import type { Prompts } from '@/store/prompts';
+import { QUESTIONS } from './questions';
+
+interface Status {
+  doing: string;
+  canCancel: boolean;
+}
+
+/** A quick job shows no progress, which would only flicker. */
+const PATIENCE_MS = 200;
+const REDRAW_MS = 100;
+
+function ProgressDialog(props: { title: string; status: StoreApi<Status>; onCancel: () => void }): ReactElement {
+  const { doing, canCancel } = useStore(props.status);
+  return (
+    <Dialog
+      title={props.title}
+      onDismiss={() => undefined}
+      actions={<Button label="Cancel" disabled={!canCancel} onPress={props.onCancel} />}
+    >
+      <Progress label={doing} />
+    </Dialog>
+  );
+}
+
+/** The dialog opens a moment after the job speaks, and makes way for the job's questions. */
+function createPrompts(title: string): { prompts: Prompts; hide: () => void } {
+  const status = createStore<Status>(() => ({ doing: '', canCancel: true }));
+  let isCancelled = false;
+  let drawnAt = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let close: (() => void) | undefined;
+
+  const open = (): void =>
+    void openDialog((closeDialog) => {
+      close = closeDialog;
+      return <ProgressDialog title={title} status={status} onCancel={() => (isCancelled = true)} />;
+    });
+  const show = (next: Status): void => {
+    status.setState(next);
+    drawnAt = Date.now();
+    timer ??= setTimeout(open, PATIENCE_MS);
+  };
+  const hide = (): void => {
+    clearTimeout(timer);
+    close?.();
+    timer = close = undefined;
+  };
+  const alone =
+    <Question extends unknown[], Answer>(ask: (...question: Question) => Answer) =>
+    (...question: Question): Answer => {
+      hide();
+      return ask(...question);
+    };
+
+  const prompts: Prompts = {
+    tell(doing) {
+      if (isCancelled) throw new Cancelled();
+      if (timer === undefined || Date.now() - drawnAt >= REDRAW_MS) show({ doing, canCancel: true });
+    },
+    finish: (doing) => show({ doing, canCancel: false }),
+    version: alone(QUESTIONS.version),
+    otherFolder: alone(QUESTIONS.otherFolder),
+    alignment: alone(QUESTIONS.alignment),
+    conflicts: alone(QUESTIONS.conflicts),
+    places: alone(QUESTIONS.places),
+    writes: alone(QUESTIONS.writes),
+  };
+  return { prompts, hide };
+}
+
+let isBusy = false;
+
+/** Runs an import, an update or a save, one at a time. Undefined when it was cancelled, or another is running. */
+export async function withPrompts<Result>(
+  title: string,
+  job: (prompts: Prompts) => Promise<Result>,
+): Promise<Result | undefined> {
+  if (isBusy) return undefined;
+  isBusy = true;
+  const { prompts, hide } = createPrompts(title);
+  try {
+    return await job(prompts);
+  } catch (error) {
+    if (error instanceof Cancelled) return undefined;
+    throw error;
+  } finally {
+    hide();
+    isBusy = false;
+  }
+}

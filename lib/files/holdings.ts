@@ -1,0 +1,80 @@
+import { countLines, newFile, type DialogueFile, type Project } from '@/lib/model/records';
+import { MAX_FILE_NAME } from '@/lib/model/validation';
+import type { Tools } from './job';
+import { NamePool } from './names';
+
+export type PlacedFile = DialogueFile & { sourcePath: string };
+export type FileChanges = Partial<Pick<DialogueFile, 'content' | 'sourcePath' | 'syncedHash' | 'isSpare'>>;
+
+/** A working copy of a project and its files. A job changes it freely, and the changes are stored at once or never. */
+export class Holdings {
+  readonly names: NamePool;
+  readonly projectChanges: Partial<Project> = {};
+  /** Of the files that were there before. */
+  readonly fileChanges = new Map<string, FileChanges>();
+  private readonly before: ReadonlyMap<string, DialogueFile>;
+  private readonly now: Map<string, DialogueFile>;
+
+  constructor(
+    readonly original: Project,
+    files: readonly DialogueFile[],
+    private readonly tools: Tools,
+  ) {
+    this.before = new Map(files.map((file) => [file.id, file]));
+    this.now = new Map(this.before);
+    this.names = new NamePool(
+      files.map(({ name }) => name),
+      MAX_FILE_NAME,
+    );
+  }
+
+  get project(): Project {
+    return { ...this.original, ...this.projectChanges };
+  }
+
+  get files(): DialogueFile[] {
+    return [...this.now.values()];
+  }
+
+  get placed(): PlacedFile[] {
+    return this.files.filter((file): file is PlacedFile => file.sourcePath !== null);
+  }
+
+  get added(): DialogueFile[] {
+    return this.files.filter(({ id }) => !this.before.has(id));
+  }
+
+  file(id: string): DialogueFile {
+    return this.now.get(id)!;
+  }
+
+  /** Undefined for a file that this job added. */
+  textBefore(id: string): string | undefined {
+    return this.before.get(id)?.content;
+  }
+
+  changeProject(changes: Partial<Project>): void {
+    Object.assign(this.projectChanges, changes);
+  }
+
+  change(id: string, changes: FileChanges): void {
+    const file = this.file(id);
+    const keys = Object.keys(changes) as (keyof FileChanges)[];
+    if (keys.every((key) => file[key] === changes[key])) return;
+    const lineCount = changes.content === undefined ? file.lineCount : countLines(changes.content);
+    this.now.set(id, { ...file, ...changes, lineCount });
+    if (this.before.has(id)) this.fileChanges.set(id, { ...this.fileChanges.get(id), ...changes });
+  }
+
+  /** `name` has been taken from `names`. */
+  add(name: string, content: string, rest: FileChanges): DialogueFile {
+    const file = { ...newFile(this.tools.newId(), this.original.id, name, content), ...rest };
+    this.now.set(file.id, file);
+    return file;
+  }
+
+  /** Keeps a version of a file that would otherwise be lost, under a name such as `intro_mine`. */
+  addSpare(name: string, mark: string, content: string): DialogueFile {
+    return this.add(this.names.takeMarked(name, mark), content, { isSpare: true });
+  }
+}

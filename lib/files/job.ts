@@ -1,0 +1,41 @@
+import { createPacer } from '@/lib/pacer';
+
+/** The writer stopped the job, at its progress or at one of its questions. It is not a fault. */
+export class Cancelled extends Error {}
+
+export interface Progress {
+  /** Says what is being done. Throws `Cancelled` once the writer has asked to stop. */
+  tell(doing: string): void;
+  /** Says what is being done, from the point where it can no longer be stopped. */
+  finish(doing: string): void;
+}
+
+export interface Tools {
+  newId(): string;
+  fingerprint(text: string): Promise<string>;
+}
+
+/** What an import, an update or a save works with. */
+export interface Job extends Tools {
+  progress: Progress;
+  /** To await in every long loop: it tells of the progress, and lets the screen draw. */
+  step(doing: string): Promise<void>;
+}
+
+export function createJob({ newId, fingerprint }: Tools, progress: Progress): Job {
+  const pace = createPacer();
+  const step = async (doing: string): Promise<void> => {
+    await pace();
+    progress.tell(doing);
+  };
+  return { newId, fingerprint, progress, step };
+}
+
+export const counting = (doing: string, index: number, all: readonly unknown[]): string =>
+  `${doing} ${index + 1} of ${all.length}`;
+
+/** An answer, unless the question was dismissed. */
+export function orCancel<Answer>(answer: Answer | null | undefined): Answer {
+  if (answer === null || answer === undefined) throw new Cancelled();
+  return answer;
+}

@@ -1,0 +1,52 @@
+import { groupBy } from '@/lib/collections';
+import { fileNameOf, type DialogueFile } from '@/lib/model/records';
+import { fileNameKey } from '@/lib/model/validation';
+import type { Holdings } from './holdings';
+import { baseName } from './paths';
+import type { Incoming } from './read-script';
+
+/** A file here and its counterpart there. */
+export interface Pair {
+  mine: DialogueFile;
+  theirs: Incoming;
+  /** The hash of the last text that they are known to have shared. */
+  base: string | null;
+}
+
+const nameKey = ({ path }: Incoming): string => fileNameKey(baseName(path));
+
+/** Matches scripts, whose paths are the project's, with its files. Gives the pairs, and the scripts left over. */
+export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): { pairs: Pair[]; fresh: Incoming[] } {
+  const matches = new Map<DialogueFile, Incoming>();
+  const fresh = new Set(scripts);
+  // Exact paths go first, since a zip from Linux may hold both Intro and intro.
+  for (const keyOf of [(path: string) => path, fileNameKey]) {
+    const byPath = groupBy(fresh, ({ path }) => keyOf(path));
+    for (const file of holdings.placed) {
+      const script = matches.has(file) ? undefined : byPath.get(keyOf(file.sourcePath))?.shift();
+      if (!script) continue;
+      matches.set(file, script);
+      fresh.delete(script);
+    }
+  }
+
+  const byName = groupBy(fresh, nameKey);
+  const namesakesOf = (file: DialogueFile): Incoming[] => byName.get(fileNameKey(fileNameOf(file))) ?? [];
+  const pairs = [...matches].map(([mine, theirs]): Pair => {
+    // Release 1 could save a file beside its real place. The game's own copy is then not a later version of that text.
+    const wentAstray = namesakesOf(mine).some(({ hash }) => hash === mine.syncedHash);
+    const isStored = holdings.textBefore(mine.id) !== undefined;
+    return { mine, theirs, base: isStored && !wentAstray ? mine.syncedHash : null };
+  });
+
+  // A file with no place takes that of a namesake with its text, or of its only namesake, which is then a question.
+  for (const mine of holdings.files.filter(({ sourcePath }) => sourcePath === null)) {
+    const namesakes = namesakesOf(mine);
+    const known = namesakes.filter(({ hash, content }) => hash === mine.syncedHash || content === mine.content);
+    const [theirs, ...others] = known.length > 0 ? known : namesakes;
+    if (!theirs || others.length > 0) continue;
+    fresh.delete(theirs);
+    pairs.push({ mine, theirs, base: known.length > 0 ? mine.syncedHash : null });
+  }
+  return { pairs, fresh: [...fresh] };
+}

@@ -1,0 +1,69 @@
+import { Cancelled, counting, orCancel, type Job } from './job';
+import { PermissionRevoked } from './gateway';
+import type { LinkedFolder } from './linked-folder';
+import type { ReportLine, SaveOutcome } from './report';
+import { bytesAt, sameBytes, writeSafely } from './safe-write';
+import type { PlannedWrite, SavePlan } from './save-plan';
+import { decodeText, encodeText } from './text';
+
+/** Is given the writes that replace or bring back a file, and gives those to make. Undefined when it is dismissed. */
+export type ConfirmWrites = (writes: readonly PlannedWrite[]) => Promise<readonly PlannedWrite[] | undefined>;
+
+/** Hears of each file that the folder now holds as it is here, and of each that a failed write has damaged there. */
+export interface SaveListener {
+  synced(write: PlannedWrite, hash: string): void;
+  /** Gives the name under which the old text is kept, if it is. */
+  damaged(write: PlannedWrite, oldText: string | null): string | null;
+}
+
+type Line = ReportLine<SaveOutcome>;
+
+const WHY_LEFT: Partial<Record<PlannedWrite['finds'], string>> = {
+  foreign: 'It has changed in the folder.',
+  gone: 'It has gone from the folder.',
+};
+
+async function carryOut(folder: LinkedFolder, write: PlannedWrite, job: Job, listener: SaveListener): Promise<Line> {
+  const { path, file, finds } = write;
+  const old = await bytesAt(folder, path);
+  if (!sameBytes(old, write.old)) return { outcome: 'skipped', path, detail: 'It changed in the folder just now.' };
+  const result = finds === 'same' ? 'same' : await writeSafely(folder, path, encodeText(file.text), old);
+  if (result === 'untouched')
+    return { outcome: 'failed', path, detail: old ? 'The old file is as it was.' : 'It could not be created.' };
+  if (result === 'damaged') {
+    const spare = listener.damaged(write, old && decodeText(old));
+    const kept = spare === null ? '' : ` Its old text is kept here as ${spare}.`;
+    return { outcome: 'failed', path, detail: `The file there may be incomplete.${kept}` };
+  }
+  listener.synced(write, await job.fingerprint(file.text));
+  return { outcome: result, path };
+}
+
+/** Asks about the plan's writes and makes them, looking at each file again just before. */
+export async function save(
+  folder: LinkedFolder,
+  plan: SavePlan,
+  job: Job,
+  confirm: ConfirmWrites,
+  listener: SaveListener,
+): Promise<Line[]> {
+  const needsYes = ({ finds }: PlannedWrite): boolean => finds !== 'nothing' && finds !== 'same';
+  const doubtful = plan.writes.filter(needsYes);
+  const agreed = new Set(doubtful.length > 0 ? orCancel(await confirm(doubtful)) : []);
+  folder.forgetListings();
+
+  const lines = [...plan.lines];
+  for (const [index, write] of plan.writes.entries()) {
+    const { path, finds } = write;
+    try {
+      await job.step(counting('Saving file', index, plan.writes));
+      if (needsYes(write) && !agreed.has(write)) lines.push({ outcome: 'skipped', path, detail: WHY_LEFT[finds] });
+      else lines.push(await carryOut(folder, write, job, listener));
+    } catch (error) {
+      if (error instanceof Cancelled) lines.push({ outcome: 'skipped', path, detail: 'The save was stopped.' });
+      else if (error instanceof PermissionRevoked) lines.push({ outcome: 'failed', path, detail: error.message });
+      else lines.push({ outcome: 'failed', path, detail: 'It could not be read, so it was left as it is.' });
+    }
+  }
+  return lines;
+}

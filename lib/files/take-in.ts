@@ -1,0 +1,79 @@
+import { groupBy } from '@/lib/collections';
+import { fileNameOf, pathOf, type DialogueFile } from '@/lib/model/records';
+import { fileNameKey } from '@/lib/model/validation';
+import type { AddonVersion } from '@/lib/script';
+import { align, widenPaths, type AskAlignment } from './align';
+import { readAddonVersion, type GameReading } from './game-files';
+import type { Holdings } from './holdings';
+import type { Job } from './job';
+import { baseName } from './paths';
+import type { ImportBatch } from './read-import';
+import { nameOf, type Incoming } from './read-script';
+import type { ImportOutcome, ReportLine } from './report';
+import type { Source } from './source';
+import { refusalLine, takeNames, update, type AskConflicts } from './update';
+
+export interface UpdateQuestions {
+  alignment: AskAlignment;
+  conflicts: AskConflicts;
+}
+
+/** A loose file whose name was taken, and the older files that it may be meant to replace. */
+export interface Newer {
+  file: DialogueFile;
+  older: { id: string; path: string }[];
+}
+
+export interface ImportReport {
+  lines: ReportLine<ImportOutcome>[];
+  leftOut: Incoming[];
+  newer: Newer[];
+  reading: GameReading | null;
+  addonVersion: AddonVersion | null;
+}
+
+function addLoose(holdings: Holdings, loose: readonly Incoming[], report: ImportReport): void {
+  const stored = holdings.files.filter(({ id }) => holdings.textBefore(id) !== undefined);
+  const byGameName = groupBy(stored, (file) => fileNameKey(baseName(pathOf(file))));
+  const names = takeNames(holdings, loose);
+  for (const [index, script] of loose.entries()) {
+    const { path, content, hash } = script;
+    const isRenamed = names[index] !== nameOf(script);
+    const older = (byGameName.get(fileNameKey(path)) ?? []).map((file) => ({ id: file.id, path: pathOf(file) }));
+    const file = holdings.add(names[index], content, { syncedHash: hash, isSpare: isRenamed });
+    report.lines.push(isRenamed ? { outcome: 'renamed', path, detail: fileNameOf(file) } : { outcome: 'added', path });
+    if (older.length > 0) report.newer.push({ file, older });
+  }
+}
+
+async function takeSource(
+  holdings: Holdings,
+  source: Source,
+  job: Job,
+  questions: UpdateQuestions,
+  report: ImportReport,
+): Promise<void> {
+  const known = source.kind === 'folder' ? holdings.project.folderAlignment : null;
+  const alignment = known
+    ? widenPaths(holdings, source, known)
+    : await align(holdings, source, job, questions.alignment);
+  if (source.kind === 'folder') holdings.changeProject({ folderAlignment: alignment });
+  report.addonVersion ??= await readAddonVersion(source);
+  const { lines, leftOut } = await update(holdings, source, alignment, job, questions.conflicts);
+  report.lines.push(...lines);
+  report.leftOut.push(...leftOut);
+}
+
+/** Takes what was read into a project, new or old. A folder among it is the project's linked folder. */
+export async function takeIn(
+  holdings: Holdings,
+  batch: ImportBatch,
+  job: Job,
+  questions: UpdateQuestions,
+): Promise<ImportReport> {
+  const lines = batch.refused.map(refusalLine);
+  const report: ImportReport = { lines, leftOut: [], newer: [], reading: null, addonVersion: null };
+  for (const source of batch.sources) await takeSource(holdings, source, job, questions, report);
+  addLoose(holdings, batch.loose, report);
+  return report;
+}

@@ -1,0 +1,15 @@
+import type { FolderLink } from '@/lib/files/gateway';
+import type { Progress } from '@/lib/files/job';
+import type { ConfirmWrites } from '@/lib/files/save';
+import type { AskPlaces } from '@/lib/files/save-places';
+import type { UpdateQuestions } from '@/lib/files/take-in';
+import type { AddonVersion } from '@/lib/script';
+
+/** All that an import, an update or a save says to the writer while it runs. A dismissed question cancels the job. */
+export interface Prompts extends Progress, UpdateQuestions {
+  version(): Promise<AddonVersion | undefined>;
+  /** The picker gave another folder than the linked one. True links that instead. */
+  otherFolder(linked: FolderLink, picked: FolderLink): Promise<true | undefined>;
+  places: AskPlaces;
+  writes: ConfirmWrites;
+}
