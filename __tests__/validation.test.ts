@@ -2,11 +2,18 @@ import {
   checkAutoloadName,
   checkCharacterName,
   checkFileName,
-  checkMemberName,
-  checkParams,
+  checkMember,
   checkProjectName,
-  parseParams,
 } from '@/lib/model/validation';
+import { checkParams, checkReturnType, checkType, formatParams, parseParams } from '@/lib/model/signature';
+
+/** `signal died` */
+const named = (text) => ({
+  kind: 'property',
+  name: text,
+  ...(text.includes(' ') && { kind: text.split(' ')[0], name: text.split(' ')[1] }),
+});
+const checkMemberName = (name, others, autoloadName) => checkMember(named(name), others.map(named), autoloadName);
 
 test.each([
   [checkProjectName(''), 'Enter a name'],
@@ -14,8 +21,8 @@ test.each([
   [checkFileName('my scene', []), 'only letters'],
   [checkFileName('x'.repeat(65), []), '64'],
   [checkFileName('Intro', ['intro']), 'already'],
-  [checkCharacterName('Unit:7', []), 'colon'],
-  [checkCharacterName('Mira', ['Mira']), 'already'],
+  [checkCharacterName('Unit:7', [], 4), 'colon'],
+  [checkCharacterName('Mira', ['Mira'], 4), 'already'],
   [checkAutoloadName('2nd', []), 'digit'],
   [checkAutoloadName('Input', []), 'Godot'],
   [checkAutoloadName('Node', []), 'types'],
@@ -31,8 +38,26 @@ test.each([
   [checkMemberName('match', [], 'A'), 'keyword'],
   [checkMemberName('😀', [], 'A'), 'letters'],
   [checkMemberName('gold', ['gold'], 'A'), 'already'],
-  [checkParams('a, a'), 'Two parameters'],
-  [checkParams('a: int = 1'), 'Parameter 1'],
+  [checkMemberName('Name', [], 'A'), 'C#'],
+  [checkMemberName('method GetTree', [], 'A'), 'C#'],
+  [checkMemberName('method _Ready', [], 'A'), 'C#'],
+  [checkMemberName('method ToString', [], 'A'), 'C#'],
+  [checkMemberName('SignalName', [], 'A'), 'C#'],
+  [checkMemberName('diedEventHandler', ['signal died'], 'A'), 'signal "died"'],
+  [checkMemberName('signal died', ['method diedEventHandler'], 'A'), 'method "diedEventHandler"'],
+  [checkMemberName('add_item', ['signal item'], 'A'), 'signal "item"'],
+  [checkMemberName('signal A', [], 'AEventHandler'), 'its global'],
+  [checkMemberName('not', [], ''), 'keyword'],
+  [checkAutoloadName('Owner', []), 'C#'],
+  [checkAutoloadName('gold', [], [named('gold')]), 'members'],
+  [checkType('void'), 'method'],
+  [checkType('int[String]'), 'such as'],
+  [checkType('Dictionary[String]'), 'such as'],
+  [checkParams('a, a', 'method'), 'Two parameters'],
+  [checkParams('a: int = 1, b: int', 'method'), 'Parameter 2: It needs a default'],
+  [checkParams('a: int = "x"', 'method'), 'Parameter 1: This is not a value of type int'],
+  [checkParams('a =', 'method'), 'after "="'],
+  [checkParams('a: int = 1', 'signal'), 'signal'],
 ])('refusal %# says what is wrong: %s', (complaint, mentioned) => {
   expect(complaint).toContain(mentioned);
 });
@@ -42,7 +67,13 @@ test('sound values pass', () => {
     checkProjectName('😀'.repeat(60)),
     checkFileName('act-1_b', ['act']),
     checkMemberName('золото', [], 'A'),
-    checkParams(''),
+    checkMemberName('method get_gold', ['gold'], 'A'),
+    checkMemberName('method add_item', ['signal item'], 'A'),
+    checkMemberName('AnimationPlayer', [], ''),
+    checkReturnType('void'),
+    checkType('Array[Item]'),
+    checkParams('', 'method'),
+    checkParams('item: String, count: int = 1, at := Vector2(1, 2)', 'method'),
   ];
   expect(complaints.filter(Boolean)).toEqual([]);
 });
@@ -53,3 +84,33 @@ test('parameters are split at top-level commas', () => {
     { name: 'b', type: '' },
   ]);
 });
+
+test('a default may hold commas, colons and equals signs, and is written back as it was', () => {
+  const text = 'say: String = "a, b: c = d", at: Vector2 = Vector2(1, 2), rest = {a = 1, b = [2, 3]}';
+  expect(parseParams(text).map(({ defaultValue }) => defaultValue)).toEqual([
+    '"a, b: c = d"',
+    'Vector2(1, 2)',
+    '{a = 1, b = [2, 3]}',
+  ]);
+  expect(formatParams(parseParams(text))).toBe(text);
+});
+
+test.each([
+  '#1 Fan',
+  'if only',
+  'elsewhere',
+  '- Dash',
+  '% Lucky',
+  '~ Wave',
+  'do Re Mi',
+  '| Pipe',
+  'A => B',
+  '[#x] Y',
+  '\\Z',
+])('the Cast refuses %j, whose chip would not write a speaker', (name) =>
+  expect(checkCharacterName(name, [], 4)).toContain('speaker'),
+);
+
+test.each(['If Only', 'iffy', 'Fan #1', '???', '{{player}}', 'Dr. Wren (old)', '商人'])('the Cast takes %j', (name) =>
+  expect(checkCharacterName(name, [], 4)).toBeUndefined(),
+);

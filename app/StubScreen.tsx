@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { space } from '@/design-tokens';
 import { runFolderSave, runShare } from '@/components/project/export-flow';
@@ -7,11 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { copyText } from '@/components/ui/copy-text';
 import { ActionBar, Header, layout, Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
-import { attempt } from '@/components/ui/toasts';
 import { Type } from '@/components/ui/Type';
+import type { StubLanguage } from '@/lib/model/records';
 import { generateStub } from '@/lib/stub';
 import { saveStubToFolder, shareStub } from '@/store/export-actions';
-import { saveGlobal } from '@/store/project-actions';
 import { useProject } from '@/store/project-store';
 import type { ScreenProps } from './routes';
 
@@ -44,20 +43,16 @@ function CodePreview({ text }: { text: string }): ReactElement {
 }
 
 export function StubScreen({ navigation, route }: ScreenProps<'Stub'>): ReactElement | null {
-  const global = useProject(({ globals }) => globals.find(({ id }) => id === route.params.globalId));
-  if (!global) return null;
+  const stored = useProject(({ globals }) => globals.find(({ id }) => id === route.params.globalId));
+  const [language, setLanguage] = useState<StubLanguage>();
+  if (!stored) return null;
+  const global = { ...stored, language: language ?? stored.language };
   const { name, text } = generateStub(global);
-  const { id, autoloadName } = global;
   return (
     <Screen>
       <Header title={name} back={{ label: 'Back', onPress: navigation.goBack }} />
       <View style={[layout.column, layout.padded]}>
-        <Segmented
-          label="Language"
-          options={LANGUAGE_OPTIONS}
-          value={global.language}
-          onChange={(language) => attempt(() => saveGlobal({ id, autoloadName, language }))}
-        />
+        <Segmented label="Language" options={LANGUAGE_OPTIONS} value={global.language} onChange={setLanguage} />
       </View>
       <CodePreview text={text} />
       <ActionBar>

@@ -3,7 +3,7 @@ import type { Project } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import { editsOf, mergeFixes, type MergedFix } from '@/lib/problems';
 import type { Tables } from '@/lib/storage/repository';
-import { writeDeclarations } from './project-actions';
+import { writeDeclarations } from './state-actions';
 import { Step, textChanges } from './step';
 import { useWorkspace, type Analysis } from './workspace-store';
 

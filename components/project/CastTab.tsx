@@ -7,12 +7,13 @@ import { deleteAction, ListRow } from '@/components/ui/ListRow';
 import { ActionBar, layout } from '@/components/ui/Screen';
 import { Swatch } from '@/components/ui/Swatch';
 import type { Character } from '@/lib/model/records';
+import { linesOf } from '@/lib/project';
 import { countSpeakers } from '@/lib/script';
 import { countOf } from '@/lib/text/words';
 import { openDialog } from '@/store/dialog-store';
-import { deleteCharacter } from '@/store/project-actions';
+import { deleteCharacter } from '@/store/state-actions';
 import { useProject } from '@/store/project-store';
-import { readFiles, useScripts } from '@/store/script-store';
+import { useWorkspace } from '@/store/workspace-store';
 import { CharacterForm } from './CharacterForm';
 
 const openForm = (character?: Character): Promise<unknown> =>
@@ -21,11 +22,12 @@ const openForm = (character?: Character): Promise<unknown> =>
 /** Null until the linter has read the files. It is only counted while the tab shows. */
 function useSpeakerCounts(): Map<string, number> | null {
   const isFocused = useIsFocused();
-  const linted = useScripts((scripts) => (isFocused && scripts.status === 'ready' ? scripts.linted : null));
+  const project = useWorkspace(({ analysis }) => (isFocused && analysis ? analysis.project : null));
   return useMemo(
     () =>
-      linted && readFiles().reduce((counts, file) => countSpeakers(file.lines(), counts), new Map<string, number>()),
-    [linted],
+      project &&
+      project.scripts.reduce((counts, script) => countSpeakers(linesOf(script), counts), new Map<string, number>()),
+    [project],
   );
 }
 

@@ -10,8 +10,8 @@ import { Tappable } from '@/components/ui/Tappable';
 import { themedStyles } from '@/hooks/use-palette';
 import type { Character } from '@/lib/model/records';
 import { checkCharacterName } from '@/lib/model/validation';
-import { saveCharacter } from '@/store/project-actions';
-import { useProject } from '@/store/project-store';
+import { writeCharacter } from '@/store/state-actions';
+import { changeProject, currentProject, useProject } from '@/store/project-store';
 
 const COLOURS = Object.entries(CAST_COLOURS);
 
@@ -34,7 +34,7 @@ export function CharacterForm({ character, onClose }: { character?: Character; o
       submitLabel="Save"
       form={form}
       onSubmit={({ name, colorHex, note }) =>
-        saveCharacter({ id: character?.id, name: name.trim(), colorHex, note: note.trim() })
+        changeProject(writeCharacter({ id: character?.id, name: name.trim(), colorHex, note: note.trim() }))
       }
       onClose={onClose}
     >
@@ -44,7 +44,7 @@ export function CharacterForm({ character, onClose }: { character?: Character; o
             control={form.control}
             name="name"
             label="Name"
-            check={(name) => checkCharacterName(name, others)}
+            check={(name) => checkCharacterName(name, others, currentProject().addonVersion)}
             autoFocus
             autoCapitalize="words"
             onSubmitEditing={submit}

@@ -8,10 +8,10 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { deleteAction, ListRow } from '@/components/ui/ListRow';
 import { ActionBar, layout } from '@/components/ui/Screen';
 import type { GlobalWithMembers, MemberKind, StateMember } from '@/lib/model/records';
-import { formatParams } from '@/lib/model/validation';
+import { signatureOf } from '@/lib/model/signature';
 import { countOf } from '@/lib/text/words';
 import { openDialog } from '@/store/dialog-store';
-import { deleteGlobal, deleteMember } from '@/store/project-actions';
+import { deleteGlobal, deleteMember } from '@/store/state-actions';
 import { useProject } from '@/store/project-store';
 import { GlobalForm } from './GlobalForm';
 import { MemberForm } from './MemberForm';
@@ -23,12 +23,7 @@ const openGlobalForm = (global?: GlobalWithMembers): Promise<unknown> =>
   openDialog((close) => <GlobalForm global={global} onClose={close} />);
 
 const openMemberForm = (global: GlobalWithMembers, member?: StateMember): Promise<unknown> =>
-  openDialog((close) => <MemberForm global={global} member={member} onClose={close} />);
-
-function signatureOf({ kind, name, type, params, defaultValue }: StateMember): string {
-  if (kind === 'property') return `${name}: ${type}${defaultValue === null ? '' : ` = ${defaultValue}`}`;
-  return `${name}(${formatParams(params)})${kind === 'method' && type !== 'void' ? `: ${type}` : ''}`;
-}
+  openDialog((close) => <MemberForm autoloadName={global.autoloadName} member={member} onClose={close} />);
 
 function GlobalRow({ global }: { global: GlobalWithMembers }): ReactElement {
   const members = countOf(global.members.length, 'member');

@@ -1,34 +1,33 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { ChoiceField, TextField } from '@/components/ui/fields';
+import { CheckField, ChoiceField, TextField } from '@/components/ui/fields';
 import { FormDialog } from '@/components/ui/FormDialog';
 import type { GlobalWithMembers } from '@/lib/model/records';
 import { checkAutoloadName, type Complaint } from '@/lib/model/validation';
-import { saveGlobal } from '@/store/project-actions';
-import { useProject } from '@/store/project-store';
+import { writeGlobal } from '@/store/state-actions';
+import { changeProject, useProject } from '@/store/project-store';
 import { useSettings } from '@/store/settings-store';
 import { LANGUAGE_OPTIONS } from './options';
 
 export function GlobalForm({ global, onClose }: { global?: GlobalWithMembers; onClose: () => void }): ReactElement {
   const defaultLanguage = useSettings((settings) => settings.defaultLanguage);
   const form = useForm({
-    defaultValues: { autoloadName: global?.autoloadName ?? '', language: global?.language ?? defaultLanguage },
+    defaultValues: {
+      autoloadName: global?.autoloadName ?? '',
+      language: global?.language ?? defaultLanguage,
+      shortcut: global?.shortcut ?? false,
+    },
   });
   const globals = useProject((state) => state.globals);
   const others = globals.filter(({ id }) => id !== global?.id).map(({ autoloadName }) => autoloadName);
-  const check = (name: string): Complaint =>
-    checkAutoloadName(
-      name,
-      others,
-      global?.members.map((member) => member.name),
-    );
+  const check = (name: string): Complaint => checkAutoloadName(name, others, global?.members);
   return (
     <FormDialog
       title={global ? 'Edit global' : 'New global'}
       submitLabel="Save"
       form={form}
-      onSubmit={({ autoloadName, language }) =>
-        saveGlobal({ id: global?.id, autoloadName: autoloadName.trim(), language })
+      onSubmit={({ autoloadName, ...rest }) =>
+        changeProject(writeGlobal({ ...rest, id: global?.id, autoloadName: autoloadName.trim() }))
       }
       onClose={onClose}
     >
@@ -44,6 +43,12 @@ export function GlobalForm({ global, onClose }: { global?: GlobalWithMembers; on
             onSubmitEditing={submit}
           />
           <ChoiceField control={form.control} name="language" label="Language" options={LANGUAGE_OPTIONS} />
+          <CheckField
+            control={form.control}
+            name="shortcut"
+            label="State Autoload Shortcut"
+            detail="Tick this if the game lists it under that setting. Its members then need no using line."
+          />
         </>
       )}
     </FormDialog>

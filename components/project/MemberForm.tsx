@@ -2,14 +2,23 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ChoiceField, TextField } from '@/components/ui/fields';
 import { FormDialog } from '@/components/ui/FormDialog';
-import type { GlobalWithMembers, MemberKind, StateMember } from '@/lib/model/records';
-import { checkMemberName, checkParams, checkType, formatParams, parseParams } from '@/lib/model/validation';
-import { checkDefault } from '@/lib/stub';
-import { saveMember } from '@/store/project-actions';
+import type { MemberKind, StateMember } from '@/lib/model/records';
+import {
+  checkDefault,
+  checkParams,
+  checkReturnType,
+  checkType,
+  formatParams,
+  isVoid,
+  parseParams,
+} from '@/lib/model/signature';
+import { checkMember } from '@/lib/model/validation';
+import { changeProject, useProject } from '@/store/project-store';
+import { writeMember } from '@/store/state-actions';
 import { KIND_OPTIONS } from './options';
 
 interface Props {
-  global: GlobalWithMembers;
+  autoloadName: string;
   member?: StateMember;
   onClose: () => void;
 }
@@ -23,12 +32,13 @@ interface Values {
   doc: string;
 }
 
-export function MemberForm({ global, member, onClose }: Props): ReactElement {
+export function MemberForm({ autoloadName, member, onClose }: Props): ReactElement {
   const form = useForm<Values>({
     defaultValues: {
       kind: member?.kind ?? 'property',
       name: member?.name ?? '',
-      type: member?.type ?? '',
+      // An empty return type means void, so a method that becomes a property does not take it along.
+      type: member && !isVoid(member.type) ? member.type : '',
       params: formatParams(member?.params ?? []),
       defaultValue: member?.defaultValue ?? '',
       doc: member?.doc ?? '',
@@ -36,21 +46,23 @@ export function MemberForm({ global, member, onClose }: Props): ReactElement {
   });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
-  const others = global.members.filter(({ id }) => id !== member?.id).map(({ name }) => name);
+  const global = useProject(({ globals }) => globals.find((each) => each.autoloadName === autoloadName));
+  const others = global?.members.filter(({ id }) => id !== member?.id) ?? [];
   const save = (values: Values): Promise<void> =>
-    saveMember({
-      id: member?.id,
-      globalId: global.id,
-      kind,
-      name: values.name.trim(),
-      type: kind === 'signal' ? '' : values.type.trim() || (kind === 'method' ? 'void' : 'Variant'),
-      params: kind === 'property' ? [] : parseParams(values.params),
-      defaultValue: (kind === 'property' && values.defaultValue.trim()) || null,
-      doc: values.doc.trim(),
-    });
+    changeProject(
+      writeMember(autoloadName, {
+        id: member?.id,
+        kind,
+        name: values.name.trim(),
+        type: kind === 'signal' ? '' : values.type.trim() || (kind === 'method' ? 'void' : 'Variant'),
+        params: kind === 'property' ? [] : parseParams(values.params),
+        defaultValue: (kind === 'property' && values.defaultValue.trim()) || null,
+        doc: values.doc.trim(),
+      }),
+    );
   return (
     <FormDialog
-      title={member ? 'Edit member' : `New member of ${global.autoloadName}`}
+      title={member ? 'Edit member' : `New member of ${autoloadName}`}
       submitLabel="Save"
       form={form}
       onSubmit={save}
@@ -63,7 +75,7 @@ export function MemberForm({ global, member, onClose }: Props): ReactElement {
             control={control}
             name="name"
             label="Name"
-            check={(name) => checkMemberName(name, others, global.autoloadName)}
+            check={(name) => checkMember({ kind, name }, others, autoloadName)}
             autoFocus={!member}
             onSubmitEditing={submit}
           />
@@ -73,7 +85,7 @@ export function MemberForm({ global, member, onClose }: Props): ReactElement {
               name="type"
               label={kind === 'method' ? 'Return type' : 'Type'}
               placeholder={kind === 'method' ? 'void' : 'int, bool, String…'}
-              check={checkType}
+              check={kind === 'method' ? checkReturnType : checkType}
               onSubmitEditing={submit}
             />
           )}
@@ -92,8 +104,8 @@ export function MemberForm({ global, member, onClose }: Props): ReactElement {
               control={control}
               name="params"
               label="Parameters"
-              placeholder="item: String, count: int"
-              check={checkParams}
+              placeholder={kind === 'method' ? 'item: String, count: int = 1' : 'amount: int'}
+              check={(text) => checkParams(text, kind)}
               onSubmitEditing={submit}
             />
           )}

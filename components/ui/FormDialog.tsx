@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { messageOf } from '@/lib/model/user-error';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -11,7 +11,7 @@ interface FormProps<Values extends FieldValues> {
   title: string;
   submitLabel: string;
   form: UseFormReturn<Values>;
-  /** If this fails, the form stays open with all that was typed. */
+  /** If this fails or gives false, the form stays open with all that was typed. */
   onSubmit: (values: Values) => Promise<unknown>;
   onClose: () => void;
   children: (submit: () => void) => ReactNode;
@@ -26,9 +26,16 @@ export function FormDialog<Values extends FieldValues>({
   children,
 }: FormProps<Values>): ReactElement {
   const [failure, setFailure] = useState<string | null>(null);
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, isSubmitted } = form.formState;
+  const { control, trigger } = form;
+  const typed = useWatch({ control });
+  // One field's error may be mended in another, such as a default by its type.
+  useEffect(() => void (isSubmitted && trigger()), [typed, isSubmitted, trigger]);
   const save = form.handleSubmit((values) =>
-    onSubmit(values).then(onClose, (error: unknown) => setFailure(messageOf(error, NOT_SAVED))),
+    onSubmit(values).then(
+      (outcome) => outcome !== false && onClose(),
+      (error: unknown) => setFailure(messageOf(error, NOT_SAVED)),
+    ),
   );
   const submit = (): void => void (isSubmitting || save());
   const dismiss = async (): Promise<void> => {

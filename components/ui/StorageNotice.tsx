@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useAutosave } from '@/store/autosave-store';
-import { useScripts } from '@/store/script-store';
+import { useWorkspace } from '@/store/workspace-store';
 import { Notice } from './Notice';
 
 export function StorageNotice(): ReactElement | null {
   const isSaveFailing = useAutosave((autosave) => autosave.isFailing);
-  const isUnread = useScripts((scripts) => scripts.status === 'failed');
+  const isUnread = useWorkspace((workspace) => workspace.status === 'failed');
   if (isSaveFailing)
     return (
       <Notice severity="error">

@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { measures, space, typeScale } from '@/design-tokens';
 import { themedStyles, usePalette } from '@/hooks/use-palette';
 import type { Complaint } from '@/lib/model/validation';
+import { CheckRow } from './CheckRow';
 import { useReadAloud } from './read-aloud';
 import { Segmented } from './Segmented';
 import { Type } from './Type';
@@ -87,6 +88,15 @@ export function ChoiceField<Values extends FieldValues>({
       <Segmented label={label} options={options} value={field.value} onChange={field.onChange} />
     </Labelled>
   );
+}
+
+export function CheckField<Values extends FieldValues>({
+  control,
+  name,
+  ...words
+}: FieldProps<Values> & { detail?: string }): ReactElement {
+  const { field } = useController({ control, name });
+  return <CheckRow {...words} isChecked={field.value} onChange={field.onChange} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -15,9 +15,9 @@ export interface GodotType {
 
 type Row = [gdscript: string, csharp: string, gdscriptZero: string, csharpZero: string];
 
-const STRUCTS = words(
-  'Vector2 Vector2i Vector3 Vector3i Vector4 Vector4i Rect2 Rect2i Transform2D Transform3D Plane Quaternion Basis Projection Color Callable Signal',
-);
+const STRUCTS = words('Vector2 Vector2i Vector3 Vector3i Vector4 Vector4i Rect2 Rect2i Plane Callable Signal');
+/** These start as the identity in GDScript, where C#'s `default` is all zeros. */
+const TRANSFORMS = words('Transform2D Transform3D Quaternion Basis Projection');
 const PACKED_ELEMENTS = {
   Byte: 'byte',
   Int32: 'int',
@@ -44,6 +44,8 @@ const ROWS: Row[] = [
   ['Object', 'GodotObject', 'null', 'null'],
   ['AABB', 'Aabb', 'AABB()', 'default'],
   ['RID', 'Rid', 'RID()', 'default'],
+  ['Color', 'Color', 'Color()', 'new Color(0f, 0f, 0f)'],
+  ...TRANSFORMS.map((name): Row => [name, name, `${name}()`, `${name}.Identity`]),
   ...STRUCTS.map((name): Row => [name, name.replace(/i$/, 'I'), `${name}()`, 'default']),
   ...Object.entries(PACKED_ELEMENTS).map(([name, element]): Row => [
     `Packed${name}Array`,
@@ -104,3 +106,7 @@ export function findType(written: string): GodotType | undefined {
     zero: { gdscript: type.zero.gdscript, csharp: `new ${csharp}()` },
   };
 }
+
+/** The type that a stub writes: `Array` for an array of the game's own class, and `Variant` for such a class. */
+export const nearestType = (written: string): GodotType =>
+  findType(written) ?? findType(written.replace(/\[[^]*/, '')) ?? VARIANT;

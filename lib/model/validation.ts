@@ -1,8 +1,8 @@
 import { BUILT_IN_NAMES, CSHARP_KEYWORDS, GDSCRIPT_KEYWORDS } from '@/lib/godot/names';
-import { RESERVED_BY_NODE } from '@/lib/godot/reserved';
+import { clashInCsharp, isReservedInCsharp, RESERVED_BY_NODE } from '@/lib/godot/reserved';
 import { isEngineType } from '@/lib/godot/types';
-import { isIdentifier } from '@/lib/script';
-import type { Param } from './records';
+import { countSpeakers, isIdentifier, readLine, tokenise, type AddonVersion } from '@/lib/script';
+import { SCENE_GROUP, type StateMember } from './records';
 
 /** What is wrong with a field, or undefined when nothing is. */
 export type Complaint = string | undefined;
@@ -27,59 +27,67 @@ export function checkFileName(name: string, others: readonly string[]): Complain
   return checkLength(name, MAX_FILE_NAME);
 }
 
-export function checkCharacterName(name: string, others: readonly string[]): Complaint {
+/** Whether the name's chip writes an ordinary line of that speaker's. */
+export function isSpeakerName(name: string, version: AddonVersion): boolean {
+  const line = readLine(`${name}: Hello`, version);
+  return line.kind === 'speech' && countSpeakers([line]).has(name);
+}
+
+export function checkCharacterName(name: string, others: readonly string[], version: AddonVersion): Complaint {
   if (name.includes(':')) return 'A name cannot hold a colon.';
   if (others.includes(name)) return 'A character already has this name.';
-  return checkLength(name, MAX_CHARACTER_NAME);
+  return (
+    checkLength(name, MAX_CHARACTER_NAME) ??
+    (isSpeakerName(name, version) ? undefined : `The game would not take "${name}" for the speaker of a line.`)
+  );
+}
+
+const NOT_AN_IDENTIFIER = 'Use letters, digits and "_", and do not start with a digit.';
+
+function checkDialogueName(name: string): Complaint {
+  if (name === '') return 'Enter a name.';
+  if (!isIdentifier(name)) return NOT_AN_IDENTIFIER;
+  return tokenise(`${name} `)[0].type === 'name' ? undefined : `"${name}" is a keyword.`;
 }
 
 /** Valid in dialogue, in GDScript and in C#. */
-function checkIdentifier(name: string): Complaint {
-  if (name === '') return 'Enter a name.';
-  if (!isIdentifier(name) || /[^\p{L}\p{Nd}_]/u.test(name))
-    return 'Use letters, digits and "_", and do not start with a digit.';
+export function checkIdentifier(name: string): Complaint {
+  if (/[^\p{L}\p{Nd}_]/u.test(name)) return NOT_AN_IDENTIFIER;
   if (GDSCRIPT_KEYWORDS.has(name)) return `"${name}" is a keyword.`;
-  return isEngineType(name) ? `"${name}" is one of Godot's own types.` : undefined;
+  return isEngineType(name) ? `"${name}" is one of Godot's own types.` : checkDialogueName(name);
 }
 
-export function checkAutoloadName(name: string, others: readonly string[], members: readonly string[] = []): Complaint {
+function checkAgainstNode(name: string): Complaint {
+  if (RESERVED_BY_NODE.has(name)) return `Every Node already has "${name}". Choose another name.`;
+  return isReservedInCsharp(name) ? `In C#, every Node already has "${name}". Choose another name.` : undefined;
+}
+
+export type NamedMember = Pick<StateMember, 'kind' | 'name'>;
+
+/** A C# class cannot hold a member of its own name, be it one that a signal brings. */
+const takesClassName = (member: NamedMember, autoloadName: string): boolean =>
+  member.name === autoloadName || clashInCsharp(member, { kind: 'class', name: autoloadName });
+
+export function checkAutoloadName(
+  name: string,
+  others: readonly string[],
+  members: readonly NamedMember[] = [],
+): Complaint {
+  if (name === '') return 'Enter a name.';
   if (CSHARP_KEYWORDS.has(name)) return `"${name}" is a keyword.`;
   if (BUILT_IN_NAMES.has(name) || name === 'Godot') return `"${name}" is already a name in Godot.`;
-  if (RESERVED_BY_NODE.has(name)) return `Every Node already has "${name}".`;
   if (others.some((other) => fileNameKey(other) === fileNameKey(name))) return 'A global already has this name.';
-  return members.includes(name) ? 'One of its members has this name.' : checkIdentifier(name);
+  if (members.some((member) => takesClassName(member, name))) return 'One of its members has this name.';
+  return checkAgainstNode(name) ?? checkIdentifier(name);
 }
 
-export function checkMemberName(name: string, others: readonly string[], autoloadName: string): Complaint {
-  if (RESERVED_BY_NODE.has(name)) return `Every Node already has "${name}". Choose another name.`;
-  if (name === autoloadName) return 'A member cannot share the name of its global.';
-  return others.includes(name) ? 'This global already has a member with this name.' : checkIdentifier(name);
-}
-
-/** Reads `item: String, count: int`. A comma inside `Dictionary[String, int]` does not part parameters. */
-export function parseParams(text: string): Param[] {
-  return (text.match(/(?:\[[^\]]*\]|[^,])+/g) ?? [])
-    .filter((part) => part.trim() !== '')
-    .map((part) => {
-      const [name, ...type] = part.split(':');
-      return { name: name.trim(), type: type.join(':').trim() };
-    });
-}
-
-export const formatParams = (params: readonly Param[]): string =>
-  params.map(({ name, type }) => (type ? `${name}: ${type}` : name)).join(', ');
-
-export const checkType = (type: string): Complaint =>
-  type === '' || /^[\p{L}_][\p{L}\p{Nd}_.]*(?:\[[\p{L}\p{Nd}_., ]+\])?$/u.test(type)
-    ? undefined
-    : 'Write a type such as int, String or Array[String].';
-
-export function checkParams(text: string): Complaint {
-  const params = parseParams(text);
-  for (const [index, { name, type }] of params.entries()) {
-    const complaint = checkIdentifier(name) ?? checkType(type);
-    if (complaint) return `Parameter ${index + 1}: ${complaint}`;
-    if (params.findIndex((other) => other.name === name) < index) return `Two parameters are named "${name}".`;
-  }
-  return undefined;
+/** The Scene group has no stub, so any name that dialogue can write will do there. */
+export function checkMember(member: NamedMember, others: readonly NamedMember[], autoloadName: string): Complaint {
+  const { name } = member;
+  if (others.some((other) => other.name === name)) return 'There is already a member with this name.';
+  if (autoloadName === SCENE_GROUP) return checkDialogueName(name);
+  if (takesClassName(member, autoloadName)) return 'A member cannot share the name of its global.';
+  const clash = others.find((other) => clashInCsharp(member, other));
+  if (clash) return `In C#, this name clashes with the ${clash.kind} "${clash.name}". Choose another name.`;
+  return checkAgainstNode(name) ?? checkIdentifier(name);
 }

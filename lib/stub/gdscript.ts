@@ -1,9 +1,12 @@
-import type { StubMember } from './members';
+import type { StubMember, StubParam } from './members';
+
+const parameter = ({ name, type, fallback }: StubParam): string =>
+  `${name}: ${type.gdscript}${fallback ? ` = ${fallback.gdscript}` : ''}`;
 
 function declaration({ kind, name, type, params, initial }: StubMember): string {
-  const list = params.map((param) => `${param.name}: ${param.type.gdscript}`).join(', ');
+  const list = params.map(parameter).join(', ');
   if (kind === 'signal') return `signal ${name}(${list})`;
-  if (kind === 'property') return `var ${name}: ${type!.gdscript} = ${(initial ?? type!.zero).gdscript}`;
+  if (kind === 'property') return `var ${name}: ${type!.gdscript} = ${initial!.gdscript}`;
   return `func ${name}(${list}) -> ${type ? `${type.gdscript}: return ${type.zero.gdscript}` : 'void: pass'}`;
 }
 

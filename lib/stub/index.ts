@@ -3,8 +3,6 @@ import { writeCsharp } from './csharp';
 import { writeGdscript } from './gdscript';
 import { prepareMember } from './members';
 
-export { checkDefault } from './members';
-
 export interface Stub {
   name: string;
   text: string;

@@ -1,126 +1,172 @@
-import { VARIANT, type GodotType } from '@/lib/godot/types';
-import { tokenise, type ExpressionToken } from '@/lib/script';
+import { findType, VARIANT, type GodotType } from '@/lib/godot/types';
+import { UserError } from '@/lib/model/user-error';
+import {
+  fits,
+  floatLiteral,
+  intLiteral,
+  NAMED_NUMBERS,
+  readNumeral,
+  readQuoted,
+  refuse,
+  refuseType,
+  same,
+  TEXT_TYPES,
+  textLiteral,
+  type Literal,
+  type Numeral,
+} from './scalars';
+import { colourFromText, fromComponents, fromConstant } from './structs';
+import { tokensOf, type Token } from './tokens';
 
-/** One value, written for each stub language. */
-export interface Literal {
-  gdscript: string;
-  csharp: string;
-}
-
-const TEXT_TYPES = ['String', 'StringName', 'NodePath'];
-const COMPONENT_COUNTS: Record<string, number[]> = {
-  Vector2: [2],
-  Vector2i: [2],
-  Vector3: [3],
-  Vector3i: [3],
-  Vector4: [4],
-  Vector4i: [4],
-  Color: [3, 4],
-};
-const MAX_INT = 2 ** 31 - 1;
 const MAX_LENGTH = 1000;
+const QUOTE = /^[&^]?["'“„‘]/;
+const LOOKS_LIKE_CODE = /^(?:null|[\w.]+\([^]*\)|[A-Z]\w*\.[A-Z][A-Z\d_]+)$/;
+const ONLY_VALUES = 'The stub can only write a plain value here, not a sum, a call or a name from the game.';
 
-const same = (text: string): Literal => ({ gdscript: text, csharp: text });
+const listOf = (items: readonly Literal[], language: keyof Literal): string =>
+  items.map((item) => item[language]).join(', ');
 
-/** Line separators and direction marks would end the line in C#, or be refused by GDScript. */
-function textLiteral(text: string): Literal {
-  const escape = (character: string): string => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
-  return same(JSON.stringify(text).replace(/[\u0085\u200e\u200f\u2028-\u202e\u2066-\u2069]/g, escape));
-}
+const initialiser = ({ csharp }: GodotType, items: string): string => `new ${csharp} { ${items && `${items} `}}`;
 
-/** Reads a literal token by token and writes it anew, so that nothing the writer typed reaches the stub as code. */
+/** Reads a value token by token and writes it anew, so that nothing the writer typed reaches the stub as code. */
 class LiteralReader {
   private at = 0;
 
-  constructor(private readonly tokens: readonly ExpressionToken[]) {}
+  constructor(private readonly tokens: readonly Token[]) {}
 
-  whole(type: GodotType): Literal | null {
+  whole(type: GodotType): Literal {
     const literal = this.value(type);
-    return this.at === this.tokens.length ? literal : null;
+    return this.at === this.tokens.length ? literal : refuse(ONLY_VALUES);
   }
 
-  private take(type: string): boolean {
-    return this.tokens[this.at]?.type === type && ++this.at > 0;
+  private peek(ahead = 0): Token | undefined {
+    return this.tokens[this.at + ahead];
   }
 
-  private list<Item>(closer: string, readItem: () => Item | null): Item[] | null {
+  private next(): Token {
+    return this.tokens[this.at++] ?? refuse('This value ends too soon. Is a closing bracket missing?');
+  }
+
+  private take(symbol: string): boolean {
+    return this.peek()?.text === symbol && ++this.at > 0;
+  }
+
+  private list<Item>(closer: string, readItem: () => Item): Item[] {
     const items: Item[] = [];
     while (!this.take(closer)) {
-      const item = items.length === 0 || this.take(',') ? readItem() : null;
-      if (item === null) return null;
-      items.push(item);
+      items.push(readItem());
+      if (!this.take(',') && this.peek()?.text !== closer) refuse(`A comma or "${closer}" is missing.`);
     }
     return items;
   }
 
-  private value(type: GodotType): Literal | null {
-    const token: ExpressionToken | undefined = this.tokens[this.at++];
-    const fits = (...bases: string[]): boolean => type === VARIANT || bases.includes(type.base);
-    switch (token?.type) {
-      case 'number': {
-        const number = Number(token.text);
-        if (!token.text.includes('.') && Math.abs(number) <= MAX_INT && fits('int')) return same(String(number));
-        return fits('float') && Math.abs(number) < 1e21
-          ? same(Number.isInteger(number) ? number.toFixed(1) : String(number))
-          : null;
-      }
-      case 'string':
-        return fits(...TEXT_TYPES) ? textLiteral(token.text.replace(/^&/, '').slice(1, -1)) : null;
-      case 'name':
-        if (token.text === 'null') return type.zero.gdscript === 'null' ? type.zero : null;
-        return /^(?:true|false)$/i.test(token.text) && fits('bool') ? same(token.text.toLowerCase()) : null;
-      case '[':
-        return fits('Array') ? this.array(type) : null;
-      case '{':
-        return fits('Dictionary') ? this.dictionary(type) : null;
-      case 'call':
-        return fits(token.text) ? this.components(token.text) : null;
-      default:
-        return null;
-    }
+  private numeral(): Numeral | undefined {
+    const sign = this.peek()?.text;
+    const skip = Number(sign === '-' || sign === '+');
+    const token = this.peek(skip);
+    if (!token || (token.type !== 'number' && !NAMED_NUMBERS.has(token.text))) return undefined;
+    this.at += skip + 1;
+    return readNumeral(token.text, sign === '-' ? -1 : 1);
   }
 
-  private array(type: GodotType): Literal | null {
-    const items = this.list(']', () => this.value(type.elements[0] ?? VARIANT));
-    if (!items) return null;
-    const name = type === VARIANT ? 'Godot.Collections.Array' : type.csharp;
+  private value(type: GodotType): Literal {
+    const numeral = this.numeral();
+    if (numeral) {
+      if (type.base === 'int' || (type === VARIANT && numeral.isInt)) return intLiteral(numeral.value);
+      return fits(type, 'float') ? floatLiteral(numeral.value, 'double') : refuseType(type);
+    }
+    const token = this.next();
+    if (token.type === 'text') return this.text(token.text, type);
+    if (token.type === 'name') return this.named(token.text, type);
+    if (token.text === '[') return this.array(type);
+    if (token.text === '{') return this.dictionary(type);
+    return refuse(QUOTE.test(token.text) ? 'This text has no closing quote.' : ONLY_VALUES);
+  }
+
+  private text(token: string, type: GodotType): Literal {
+    const { text, base } = readQuoted(token);
+    if (type.base === 'Color') return colourFromText(type, text);
+    return fits(type, ...TEXT_TYPES) ? textLiteral(text, type === VARIANT ? base : type.base) : refuseType(type);
+  }
+
+  private named(name: string, type: GodotType): Literal {
+    if (name === 'null') return type.zero.gdscript === 'null' ? type.zero : refuseType(type);
+    if (/^(?:true|false)$/i.test(name)) return fits(type, 'bool') ? same(name.toLowerCase()) : refuseType(type);
+    const isConstant = this.take('.');
+    if (!isConstant && !this.take('('))
+      return fits(type, ...TEXT_TYPES) ? refuse(`Put text in quotes: "${name}".`) : refuseType(type);
+    const own = findType(name);
+    if (own?.base !== name || own.zero.gdscript === 'null') return refuse(ONLY_VALUES);
+    if (!fits(type, name)) return refuseType(type);
+    if (!isConstant) return this.constructed(type === VARIANT ? own : type);
+    const constant = this.next().text;
+    return this.take('(') ? refuse(ONLY_VALUES) : fromConstant(own, constant);
+  }
+
+  /** What follows `Type(`. */
+  private constructed(type: GodotType): Literal {
+    if (this.take(')')) return { ...type.zero, csharp: type.zero.csharp.replace(/^default$/, `$&(${type.csharp})`) };
+    if (this.peek()?.type !== 'text' && this.peek()?.text !== '[')
+      return fromComponents(
+        type,
+        this.list(')', () => this.numeral()?.value ?? refuse(ONLY_VALUES)),
+      );
+    const [literal, extra] = this.list(')', () => this.value(type));
+    return extra ? refuse(ONLY_VALUES) : literal;
+  }
+
+  private array(expected: GodotType): Literal {
+    const packed = /^Packed([A-Z][a-z]+(?:\d(?!\d))?)\d*Array$/.exec(expected.base)?.[1];
+    if (!packed && !fits(expected, 'Array')) return refuseType(expected);
+    const type = expected === VARIANT ? findType('Array')! : expected;
+    const items = this.list(']', () =>
+      packed ? this.packedItem(packed, type) : this.value(type.elements[0] ?? VARIANT),
+    );
+    const gdscript = `[${listOf(items, 'gdscript')}]`;
     return {
-      gdscript: `[${items.map((item) => item.gdscript).join(', ')}]`,
-      csharp: `new ${name} { ${items.map((item) => item.csharp).join(', ')} }`.replace('{  }', '{ }'),
+      gdscript: packed ? `${type.base}(${gdscript})` : gdscript,
+      csharp: initialiser(type, listOf(items, 'csharp')),
     };
   }
 
-  private dictionary(type: GodotType): Literal | null {
-    const pairs = this.list('}', (): [Literal, Literal] | null => {
-      const key = this.value(type.elements[0] ?? VARIANT);
-      const value = key && this.take(':') ? this.value(type.elements[1] ?? VARIANT) : null;
-      return key && value && [key, value];
+  private packedItem(element: string, array: GodotType): Literal {
+    if (array.csharp === 'float[]') return floatLiteral(this.numeral()?.value ?? refuseType(array), 'float');
+    const item = this.value(findType(element === 'Byte' ? 'int' : element)!);
+    const isOverByte = element === 'Byte' && (Number(item.csharp) & 0xff) !== Number(item.csharp);
+    return isOverByte ? refuse('A byte runs from 0 to 255.') : item;
+  }
+
+  private dictionary(expected: GodotType): Literal {
+    if (!fits(expected, 'Dictionary')) return refuseType(expected);
+    const type = expected === VARIANT ? findType('Dictionary')! : expected;
+    const [keyType = VARIANT, valueType = VARIANT] = type.elements;
+    const pairs = this.list('}', () => {
+      const isBare = this.peek()?.type === 'name' && this.peek(1)?.text === '=';
+      const key = isBare ? this.text(`"${this.next().text}"`, keyType) : this.value(keyType);
+      return this.take(':') || this.take('=') ? [key, this.value(valueType)] : refuse('A key needs ":" and a value.');
     });
-    if (!pairs || new Set(pairs.map(([key]) => key.gdscript)).size < pairs.length) return null;
-    const name = type === VARIANT ? 'Godot.Collections.Dictionary' : type.csharp;
+    if (new Set(pairs.map(([key]) => key.gdscript.replace(/^&/, ''))).size < pairs.length)
+      refuse('Two keys are the same.');
     return {
       gdscript: `{${pairs.map(([key, value]) => `${key.gdscript}: ${value.gdscript}`).join(', ')}}`,
-      csharp: `new ${name} {${pairs.map(([key, value]) => ` { ${key.csharp}, ${value.csharp} }`).join(',')} }`,
+      csharp: initialiser(type, pairs.map((pair) => `{ ${listOf(pair, 'csharp')} }`).join(', ')),
     };
-  }
-
-  private components(name: string): Literal | null {
-    const isWhole = name.endsWith('i');
-    const numbers = this.list(')', () => {
-      const number = this.take('number') ? Number(this.tokens[this.at - 1].text) : NaN;
-      return Math.abs(number) <= MAX_INT && (!isWhole || Number.isInteger(number)) ? number : null;
-    });
-    if (!numbers || !Object.hasOwn(COMPONENT_COUNTS, name) || !COMPONENT_COUNTS[name].includes(numbers.length))
-      return null;
-    const csharp = numbers.map((number) => (isWhole ? number : `${number}f`)).join(', ');
-    return { gdscript: `${name}(${numbers.join(', ')})`, csharp: `new ${name.replace(/i$/, 'I')}(${csharp})` };
   }
 }
 
-/** Null when the text is not a value of that type. For a text type, words without quotes are the text itself. */
-export function readLiteral(written: string, type: GodotType): Literal | null {
-  if (written.length > MAX_LENGTH) return null;
-  const isText = TEXT_TYPES.includes(type.base);
-  const straightened = written.trim().replace(/^“([^]*)”$/, '"$1"');
-  return new LiteralReader(tokenise(straightened)).whole(type) ?? (isText ? textLiteral(written) : null);
+function read(written: string, type: GodotType): Literal {
+  if (written.length > MAX_LENGTH) refuse(`Use at most ${MAX_LENGTH.toLocaleString('en-US')} characters.`);
+  const isBareText = TEXT_TYPES.includes(type.base) && !/^r"/.test(written) && !QUOTE.test(written);
+  if (isBareText && !LOOKS_LIKE_CODE.test(written)) return textLiteral(written, type.base);
+  return new LiteralReader(tokensOf(written)).whole(type);
+}
+
+/** The value, or why the stub cannot hold it. For a text type, words without quotes are the text itself. */
+export function readLiteral(written: string, type: GodotType): { literal?: Literal; complaint?: string } {
+  try {
+    return { literal: read(written.trim(), type) };
+  } catch (error) {
+    if (error instanceof UserError) return { complaint: error.message };
+    throw error;
+  }
 }

@@ -1,7 +1,15 @@
-import { findType, VARIANT, type GodotType } from '@/lib/godot/types';
+import { findType, nearestType, type GodotType } from '@/lib/godot/types';
 import type { MemberKind, StateMember } from '@/lib/model/records';
-import type { Complaint } from '@/lib/model/validation';
-import { readLiteral, type Literal } from './literals';
+import { isVoid } from '@/lib/model/signature';
+import { readLiteral } from './literals';
+import type { Literal } from './scalars';
+
+export interface StubParam {
+  name: string;
+  type: GodotType;
+  /** Makes it optional. */
+  fallback?: Literal;
+}
 
 /** A member with everything the writer typed made safe to write as code or as a comment. */
 export interface StubMember {
@@ -9,8 +17,9 @@ export interface StubMember {
   name: string;
   /** Null for a signal, and for a method that returns nothing. */
   type: GodotType | null;
-  params: { name: string; type: GodotType }[];
-  initial: Literal | null;
+  params: StubParam[];
+  /** A property's first value. */
+  initial?: Literal;
   doc: string;
   /** What could not be written as code. */
   notes: string[];
@@ -21,25 +30,28 @@ const oneLine = (text: string): string => text.replace(/[\s\p{Cc}\u202a-\u202e\u
 export function prepareMember(member: StateMember): StubMember {
   const notes: string[] = [];
   const typeOf = (written: string, label: string): GodotType => {
-    const type = findType(written);
-    if (!type && written.trim() !== '') notes.push(`${label}: ${oneLine(written)}`);
-    return type ?? VARIANT;
+    if (written.trim() !== '' && !findType(written)) notes.push(`${label}: ${oneLine(written)}`);
+    return nearestType(written);
+  };
+  const valueOf = (written: string | null, type: GodotType, label: string): Literal => {
+    const literal = written ? readLiteral(written, type).literal : undefined;
+    if (written && !literal) notes.push(`${label}: ${oneLine(written)}`);
+    return literal ?? type.zero;
   };
   const { kind, name } = member;
-  const isVoid = kind === 'signal' || (kind === 'method' && ['', 'void'].includes(member.type.trim().toLowerCase()));
-  const type = isVoid ? null : typeOf(member.type, 'Declared type');
-  const params =
-    kind === 'property'
-      ? []
-      : member.params.map((param) => ({ name: param.name, type: typeOf(param.type, `Type of ${param.name}`) }));
-  const written = kind === 'property' ? member.defaultValue : null;
-  const initial = written && type ? readLiteral(written, type) : null;
-  if (written && !initial) notes.push(`Declared default: ${oneLine(written)}`);
-  return { kind, name, type, params, initial, doc: oneLine(member.doc), notes };
-}
-
-export function checkDefault(written: string, typeName: string): Complaint {
-  const type = findType(typeName);
-  if (written === '' || !type || type.zero.csharp === 'null' || readLiteral(written, type)) return undefined;
-  return ['bool', 'int', 'float'].includes(type.base) ? `This is not a value of type ${type.gdscript}.` : undefined;
+  const common = { kind, name, doc: oneLine(member.doc), notes };
+  if (kind === 'property') {
+    const type = typeOf(member.type, 'Declared type');
+    return { ...common, type, params: [], initial: valueOf(member.defaultValue, type, 'Declared default') };
+  }
+  const returns = kind === 'method' && member.type.trim() !== '' && !isVoid(member.type);
+  return {
+    ...common,
+    type: returns ? typeOf(member.type, 'Declared type') : null,
+    params: member.params.map(({ name, type: written, defaultValue }) => {
+      const type = typeOf(written, `Type of ${name}`);
+      const isOptional = kind === 'method' && defaultValue !== undefined;
+      return { name, type, fallback: isOptional ? valueOf(defaultValue, type, `Default of ${name}`) : undefined };
+    }),
+  };
 }

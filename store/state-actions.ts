@@ -1,0 +1,92 @@
+import type { Autoload } from '@/lib/game';
+import type { Declaration } from '@/lib/lint';
+import type { Character, Project, StateGlobal, StateMember } from '@/lib/model/records';
+import { SCENE_GROUP } from '@/lib/model/records';
+import { UserError } from '@/lib/model/user-error';
+import { checkAutoloadName, checkMember, type Complaint, type NamedMember } from '@/lib/model/validation';
+import type { Tables } from '@/lib/storage/repository';
+import { changeProject, readGlobals } from './project-store';
+import { services } from './services';
+import { useSettings } from './settings-store';
+import { useWorkspace } from './workspace-store';
+
+/** A record from a form, which has an id only when it is being edited. */
+type Draft<Row, Given extends keyof Row> = Omit<Row, 'id' | Given> & { id?: string };
+
+export type Write = (tables: Tables, project: Project) => Promise<unknown>;
+
+const gameAutoload = (autoloadName: string): Autoload | undefined =>
+  useWorkspace.getState().analysis?.names.game?.autoloads.find(({ name }) => name === autoloadName);
+
+function newGlobal(projectId: string, autoloadName: string): StateGlobal {
+  const script = gameAutoload(autoloadName)?.scriptPath;
+  const language = script ? (script.endsWith('.cs') ? 'csharp' : 'gdscript') : useSettings.getState().defaultLanguage;
+  return { id: services.newId(), projectId, autoloadName, language, shortcut: false, syncedHash: null };
+}
+
+export const writeCharacter =
+  ({ id = services.newId(), ...character }: Draft<Character, 'projectId'>): Write =>
+  (tables, project) =>
+    tables.characters.save({ ...character, id, projectId: project.id });
+
+export const writeGlobal =
+  ({ id, ...global }: Draft<StateGlobal, 'projectId' | 'syncedHash'>): Write =>
+  (tables, project) =>
+    id
+      ? tables.globals.update(id, global)
+      : tables.globals.save({ ...newGlobal(project.id, global.autoloadName), ...global });
+
+/** The Scene group and the game's own autoloads get their record with their first member. */
+export const writeMember =
+  (autoloadName: string, { id = services.newId(), ...member }: Draft<StateMember, 'globalId'>): Write =>
+  async (tables, project) => {
+    let global = (await tables.globals.list(project.id)).find((each) => each.autoloadName === autoloadName);
+    if (!global) await tables.globals.save((global = newGlobal(project.id, autoloadName)));
+    await tables.members.save({ ...member, id, globalId: global.id });
+  };
+
+export const deleteCharacter = (id: string): Promise<void> => changeProject((tables) => tables.characters.delete(id));
+
+export const deleteGlobal = (id: string): Promise<void> => changeProject((tables) => tables.globals.delete(id));
+
+export const deleteMember = (id: string): Promise<void> => changeProject((tables) => tables.members.delete(id));
+
+/** Holds a declaration to the rules of the Game State forms. */
+export function checkDeclaration(
+  { autoloadName, member }: Declaration,
+  globals: readonly { autoloadName: string; members: readonly NamedMember[] }[],
+): Complaint {
+  const global = globals.find((each) => each.autoloadName === autoloadName);
+  const isKnown = global !== undefined || autoloadName === SCENE_GROUP || gameAutoload(autoloadName) !== undefined;
+  const others = globals.map((each) => each.autoloadName);
+  const complaint = isKnown ? undefined : checkAutoloadName(autoloadName, others);
+  return complaint ?? (member && checkMember(member, global?.members ?? [], autoloadName));
+}
+
+/** What is already declared is left as it is. */
+export async function writeDeclarations(
+  tables: Tables,
+  project: Project,
+  declarations: readonly Declaration[],
+): Promise<void> {
+  const globals = await readGlobals(tables, project.id);
+  for (const { autoloadName, member } of declarations) {
+    let global = globals.find((each) => each.autoloadName === autoloadName);
+    if (global?.members.some(({ name }) => name === member?.name)) continue;
+    const complaint = checkDeclaration({ autoloadName, member }, globals);
+    if (complaint) throw new UserError(`${member?.name ?? autoloadName} cannot be declared. ${complaint}`);
+    if (!global) {
+      const created = newGlobal(project.id, autoloadName);
+      await tables.globals.save(created);
+      globals.push((global = { ...created, members: [] }));
+    }
+    if (!member) continue;
+    const { kind, name, type, doc = '' } = member;
+    const params = (member.params ?? []).map(({ defaultValue, ...param }) =>
+      defaultValue === undefined ? param : { ...param, defaultValue: defaultValue ?? '' },
+    );
+    const row = { id: services.newId(), globalId: global.id, kind, name, type, params, defaultValue: null, doc };
+    await tables.members.save(row);
+    global.members.push(row);
+  }
+}
