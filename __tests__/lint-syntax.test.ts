@@ -45,7 +45,7 @@ describe('one problem, whose first fix mends it', () => {
     ['Mira: (So (far) (so good', '1 unbalanced_bracket error', 'Mira: (So (far) (so good))'],
     ['Mira: [Do give("a")]', '1 misread_syntax warning', 'Mira: [do give("a")]'],
     ['% do give("a")', '1 misread_syntax warning', '%\n\tdo give("a")'],
-    ['~ a\n\u3000=> a', '2 misread_syntax warning', '~ a\n=> a'],
+    ['~ a\n\u3000=> a', '2 space_indent warning', '~ a\n=> a'],
     ['Mira: Well?\n-Yes', '2 misread_syntax warning', 'Mira: Well?\n- Yes'],
     ['Mira: Hi. [if a /]', '1 misread_syntax warning', 'if a\n\tMira: Hi.'],
     ['using the key, she left', '1 invalid_syntax error', '\\using the key, she left'],

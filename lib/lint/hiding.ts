@@ -1,8 +1,10 @@
 import { groupBy } from '@/lib/collections';
 import type { Part } from '@/lib/project';
+import { isSpoken } from '@/lib/script';
 import type { Check, Finding } from './analysis';
 import { HANDLERS } from './handlers';
 import { FLOW_HANDLERS } from './handlers/flow';
+import { SLIP_HANDLERS } from './handlers/slips';
 
 /** A finding at its place in a file. */
 export interface Located {
@@ -22,26 +24,70 @@ interface Rule {
   echoes: readonly Check[];
   key: Key;
   echoKey?: Key;
+  /** Spares an echo that has a cause of its own after all. */
+  spares?: (cause: Finding, echo: Finding) => boolean;
 }
 
 const checksOf = (handlers: object): Check[] => Object.keys(handlers) as Check[];
 
 const EVERY_CHECK: readonly Check[] = [...checksOf(HANDLERS), 'worded'];
+const SLIPS = checksOf(SLIP_HANDLERS);
+const FAULTY_CODE: readonly Check[] = ['refused-code', 'unreadable-code'];
+
+const sameLine: Key = ({ line }) => line;
+
+function outlivesSlip(slip: Finding, echo: Finding): boolean {
+  if (!('guesses' in slip)) return false;
+  const { line } = slip.spot;
+  const { meant, span } = slip.guesses[0];
+  if (echo.check === 'space-indent') return span.start >= line.start;
+  if (echo.check === 'unknown-cue') return meant.jump?.target === line.jump!.target;
+  return echo.check === 'loose-bracket' && isSpoken(meant) && echo.span.start >= span.end;
+}
 
 /** Applied in this order, each to what the earlier ones left. */
 const RULES: readonly Rule[] = [
-  // A jump to a cue whose own line has a slip is left to that line's problem.
+  // Until a line is read as it was meant, what else seems wrong in it comes of the wrong reading.
+  { causes: SLIPS, echoes: EVERY_CHECK.filter((check) => !SLIPS.includes(check)), key: sameLine, spares: outlivesSlip },
+  // A loose bracket shifts where the line's tags end.
+  {
+    causes: ['loose-bracket'],
+    echoes: [
+      ...FAULTY_CODE,
+      'code-bracket',
+      'unpaired-condition-tag',
+      'unclosed-jump-value',
+      'unread-gate',
+      'ignored-gate',
+    ],
+    key: sameLine,
+    spares: (cause, echo) =>
+      FAULTY_CODE.includes(echo.check) && 'loose' in cause && cause.loose.every(({ opener }) => opener === '('),
+  },
+  {
+    causes: [...FAULTY_CODE, 'code-bracket', 'ignored-gate', 'misplaced-gate'],
+    echoes: ['unpaired-condition-tag', 'unread-gate'],
+    key: sameLine,
+  },
+  { causes: FAULTY_CODE, echoes: ['ignored-gate', 'misplaced-gate'], key: sameLine },
+  // A jump to a cue, or through an import, whose own line has a slip is left to that line's problem.
   {
     causes: EVERY_CHECK,
     echoes: ['unknown-cue'],
     key: ({ finding }) => finding.meantCue,
     echoKey: ({ finding }) => finding.spot.line.jump?.target,
   },
-  // Where a section does not compile, where its lines lead is a guess.
+  {
+    causes: [...SLIPS, 'skipped-import'],
+    echoes: ['unknown-cue'],
+    key: ({ finding }) => ('meantAlias' in finding ? finding.meantAlias : undefined),
+    echoKey: ({ finding }) => finding.spot.line.jump?.target.split('/', 1)[0],
+  },
+  // Where a section does not compile, or is misread, where its lines lead is a guess.
   {
     causes: EVERY_CHECK,
     echoes: checksOf(FLOW_HANDLERS),
-    key: ({ finding, part }) => (finding.refused ? part : undefined),
+    key: ({ finding, part }) => (finding.refused || finding.check === 'misread-start' ? part : undefined),
     echoKey: ({ part }) => part,
   },
 ];
@@ -49,19 +95,26 @@ const RULES: readonly Rule[] = [
 /** One of these stands for all of its kind in a file. */
 const ONCE_A_FILE: readonly Check[] = [];
 
-/** Decides, for the whole linter, which finding hides which, so that one cause gives one problem. Keeps the order. */
+/**
+ * Decides, for the whole linter, which finding hides which, so that one cause gives one problem. A cause takes on the
+ * refusal of what it hides. Keeps the order.
+ */
 export function withoutEchoes(found: readonly Located[]): readonly Located[] {
   if (found.length < 2) return found;
   const byCheck = groupBy(found, ({ finding }) => finding.check);
   const hidden = new Set<Located>(ONCE_A_FILE.flatMap((check) => byCheck.get(check)?.slice(1) ?? []));
   const among = (checks: readonly Check[]): Located[] =>
-    [...byCheck].flatMap(([check, located]) => (checks.includes(check) ? located : []));
-  for (const { causes, echoes, key, echoKey = key } of RULES) {
-    const suspects = among(echoes);
-    if (suspects.length === 0) continue;
-    const keys = new Set(among(causes).map((cause) => (hidden.has(cause) ? undefined : key(cause))));
-    keys.delete(undefined);
-    if (keys.size > 0) for (const suspect of suspects) if (keys.has(echoKey(suspect))) hidden.add(suspect);
+    [...byCheck].flatMap(([check, all]) => (checks.includes(check) ? all.filter((each) => !hidden.has(each)) : []));
+  for (const { causes, echoes, key, echoKey = key, spares } of RULES) {
+    if (![causes, echoes].every((checks) => checks.some((check) => byCheck.has(check)))) continue;
+    const byKey = groupBy(among(causes), key);
+    byKey.delete(undefined);
+    for (const echo of byKey.size > 0 ? among(echoes) : []) {
+      const cause = byKey.get(echoKey(echo))?.find(({ finding }) => !spares?.(finding, echo.finding));
+      if (!cause) continue;
+      hidden.add(echo);
+      if (echo.finding.refused && !cause.finding.refused) cause.finding = { ...cause.finding, refused: true };
+    }
   }
   return hidden.size > 0 ? found.filter((located) => !hidden.has(located)) : found;
 }

@@ -12,3 +12,7 @@ export const unescaped = (written: string): string =>
 
 /** Makes the game speak a line that starts like syntax. */
 export const escapeEdit = (line: Line): TextEdit => insertion(line.head, '\\');
+
+/** Makes narration of a line that the game would give a speaker. */
+export const escapeColonEdits = ({ text, body, speechEnd }: Line): TextEdit[] =>
+  [...text.slice(body, speechEnd).matchAll(/(?<!\\): /g)].map(({ index }) => insertion(body + index, '\\'));

@@ -1,6 +1,6 @@
 import { CUT, isCueName, readLine, skipSpaceBack, type AddonVersion, type Line } from '@/lib/script';
 import { applyEdits, insertion, replacement, type Span } from '@/lib/text/edits';
-import { isTarget } from './bodies';
+import { isTarget, rarityOf } from './bodies';
 import { isSymbol, plainText } from './fold';
 import { cluesOf, type Guess } from './guess';
 import { COSTS, spellingsOf, typedAt, type Spelling } from './spellings';
@@ -46,8 +46,7 @@ function guessAt(line: Line, text: string, start: number, version: AddonVersion)
       const guess = { syntax: 'inline-jump', marker, span, edits, meant, name } as const;
       if (name === '') return [{ ...guess, likeness: 'unfinished', cost, clues: [] }];
       const clues = cluesOf({ code: name[0] === '{' || (isWhole && isCueName(name) && text.startsWith('=>', start)) });
-      const isOdd = isCutShort || (marker !== ARROWS[0] && name.startsWith('END'));
-      return [{ ...guess, likeness, cost: cost + (isOdd ? COSTS.whole : 0), clues }];
+      return [{ ...guess, likeness, cost: cost + rarityOf(marker) + (isCutShort ? COSTS.whole : 0), clues }];
     }),
   );
 }

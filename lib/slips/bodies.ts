@@ -21,7 +21,11 @@ export const startsSmall = (text: string): boolean => text !== '' && text[0] !==
 const codeFit = (reading: Reading | null): Fit | null =>
   reading && { clues: cluesOf({ code: reading.isCode }), name: reading.name };
 
-export const condition: Judge = ({ rest }) => codeFit(readCondition(rest));
+export const condition: Judge = ({ rest, likeness }) => {
+  const reading = readCondition(rest);
+  // A few words of narration are no condition just because they could be one.
+  return likeness === 'missing' && !reading?.isCode && !startsSmall(rest) ? null : codeFit(reading);
+};
 
 export const cases: Judge = ({ rest }) => codeFit(readCases(rest));
 
@@ -46,6 +50,9 @@ export const action: Judge = ({ marker, written, rest, likeness, isGlued, cost }
 export const isTarget = (text: string): boolean =>
   END_TARGETS.includes(text) || isCueName(text) || (text.startsWith('{{') && text.endsWith('}}'));
 
+/** Few jumps return, so "=<" is more likely a slip for the plain arrow. */
+export const rarityOf = (arrow: string): number => (arrow === '=> ' ? 0 : COSTS.doubled / 2);
+
 export const target: Judge = ({ marker, written, rest, cost }) => {
   if (!isTarget(rest)) return null;
   // One symbol before one word is a common way to quote or to list, and two are not.
@@ -54,8 +61,7 @@ export const target: Judge = ({ marker, written, rest, cost }) => {
     code: isArrow || rest[0] === '{' || isNamedLikeCode(rest),
     'lower-case': rest[0] === '{' || (written !== '' && startsSmall(rest)),
   });
-  const returnsFromEnd = marker === '=>< ' && END_TARGETS.includes(rest);
-  return { clues, name: rest, cost: cost + (returnsFromEnd ? COSTS.whole : 0) };
+  return { clues, name: rest, cost: cost + rarityOf(marker) };
 };
 
 export const cueName: Judge = ({ rest }) =>
@@ -89,7 +95,9 @@ export const speech: Judge = (attempt, meant) => {
   if (isEnclosed(attempt) || (kind === 'random' && attempt.likeness === 'missing' && attempt.written === ''))
     return null;
   const hasSpeaker = speaker !== '' && !startsSmall(speaker) && !/^[\d%|]/.test(speaker);
-  return { clues: cluesOf({ spoken: hasSpeaker || jump !== null || gate !== null }), name: speaker };
+  const spoken = hasSpeaker || jump !== null || gate !== null;
+  // "%s" and "%d" are placeholders.
+  return { clues: cluesOf({ spoken, 'lower-case': attempt.isGlued && startsSmall(attempt.rest) }), name: speaker };
 };
 
 export const remark: Judge = (attempt, meant) => {

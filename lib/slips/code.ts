@@ -1,4 +1,4 @@
-import { isDot, readExpression, treeOf, walkExpression, type ExpressionNode } from '@/lib/script';
+import { isDot, readExpression, treeOf, walkExpression, type Expression, type ExpressionNode } from '@/lib/script';
 import { plainText } from './fold';
 
 /** Text that reads as one expression. */
@@ -38,25 +38,33 @@ function isWrittenLikeCode(node: ExpressionNode): boolean {
   }
 }
 
-/**
- * The compiler accepts "Tom: Hello" and "Well, no" as expressions, so this asks for a tree with no loose parts.
- * A keyboard that spoils a keyword also curls quotes, so those pass.
- */
+/** The compiler accepts "Tom: Hello" and "Well, no", so this asks for more: a tree with no loose parts. */
+export function isWhole(expression: Expression, takesCases: boolean): boolean {
+  const { source, fault, tokens } = expression;
+  if (fault || tokens.some((token) => token.type === ':' && !source.includes('{'))) return false;
+  if (tokens.some((token) => isDot(token) && source[token.end] === ' ')) return false;
+  const tree = treeOf(expression);
+  let isWhole = true;
+  walkExpression(tree, (node, parent) => {
+    const isCase =
+      takesCases && (node.kind === 'sequence' ? !parent && source.includes(',') : parent?.kind === 'comparison');
+    isWhole &&= isCase || (node.kind !== 'missing' && node.kind !== 'sequence');
+  });
+  return isWhole;
+}
+
+/** A keyboard that spoils a keyword also curls quotes, so those pass. */
 function read(written: string, isCondition: boolean, takesCases = false): Reading | null {
   if (written.length > MAX_LENGTH || SENTENCE_END.test(written)) return null;
   const source = isCondition && written.endsWith(':') ? written.slice(0, -1) : written;
   const expression = readExpression(source.replace(/[“”]/g, plainText), isCondition);
-  const { fault, tokens } = expression;
-  if (fault || tokens.some((token) => token.type === ':' && !source.includes('{'))) return null;
-  if (tokens.some((token) => isDot(token) && source[token.end] === ' ')) return null;
+  if (!isWhole(expression, takesCases)) return null;
   const reading = { tree: treeOf(expression), isCode: false, name: '' };
-  let isWhole = true;
   walkExpression(reading.tree, (node) => {
-    isWhole &&= takesCases || (node.kind !== 'missing' && node.kind !== 'sequence');
     reading.isCode ||= isWrittenLikeCode(node);
     if ('name' in node && node.receiver === null) reading.name ||= node.name.text;
   });
-  return isWhole ? reading : null;
+  return reading;
 }
 
 export const readValue = (source: string): Reading | null => read(source, false);
@@ -74,7 +82,8 @@ export interface Action extends Reading {
 }
 
 export function readAction(source: string): Action | null {
-  const reading = read(source, false);
+  // The game runs a call whatever bracket or colon trails it, so scripts have them.
+  const reading = read(source.replace(/(?<=\))(?::| ?\[[^[\]]*\])$/, ''), false);
   if (!reading) return null;
   const { tree } = reading;
   if (tree.kind === 'call') return { ...reading, effect: 'calls' };

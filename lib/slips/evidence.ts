@@ -18,7 +18,7 @@ const SURE_IF_FOLDED: Standard = { doubts: [0, NEVER, NEVER, NEVER], weights: {}
 
 const STANDARDS: Record<Syntax, Standard> = {
   cue: {
-    doubts: [0, 1, 2, 3],
+    doubts: [-5, 1, 2, 3],
     weights: {
       'wanted-cue': 3,
       'stray-space': 2,
@@ -28,7 +28,6 @@ const STANDARDS: Record<Syntax, Standard> = {
       'other-syntax': -1,
       'in-menu': -2,
       body: -3,
-      'known-cue': -VITAL,
       'continues-speech': -VITAL,
     },
   },
@@ -41,13 +40,13 @@ const STANDARDS: Record<Syntax, Standard> = {
       'in-menu': 2,
       capital: 1,
       rare: 1,
-      'other-syntax': -1,
+      'other-syntax': -3,
       'continues-speech': -VITAL,
     },
   },
   random: {
-    doubts: [1, 2, 3, 3],
-    weights: { 'in-group': 2, 'firm-body': 2, spoken: 1, 'known-speaker': 1, rare: 1 },
+    doubts: [1, 2, 4, 4],
+    weights: { 'in-group': 3, 'firm-body': 2, spoken: 1, 'known-speaker': 1, rare: 1, 'lower-case': -1 },
   },
   simultaneous: {
     doubts: [VITAL + 1, VITAL + 2, VITAL + 3, NEVER],
@@ -81,18 +80,18 @@ const STANDARDS: Record<Syntax, Standard> = {
   variation: { doubts: [0, 0, NEVER, NEVER], weights: {} },
   label: SURE_IF_FOLDED,
   'line-id': { doubts: [1, 2, NEVER, NEVER], weights: { code: 1, 'other-ids': 1 } },
-  prose: { doubts: [0, 0, 0, 0], weights: { code: VITAL, body: -1 } },
+  prose: { doubts: [0, 0, 0, 0], weights: { code: 1, body: -1 } },
 };
 
 const COLUMNS = { folded: 0, edited: 1, begun: 1, replaced: 2, missing: 3 } as const;
 
 /** By how much a guess's evidence exceeds its doubt. It stands at 0 or more. */
-export function marginOf(guess: Guess, holds: (evidence: Evidence, weight: number) => boolean): number {
+export function marginOf(guess: Guess, holds: (evidence: Evidence) => boolean): number {
   if (guess.likeness === 'unfinished') return 0;
   const { doubts, weights } = STANDARDS[guess.syntax];
   let margin = -doubts[COLUMNS[guess.likeness]];
   for (const [evidence, weight] of Object.entries(weights) as [Evidence, number][]) {
-    if ((guess.clues as Evidence[]).includes(evidence) || holds(evidence, weight)) margin += weight;
+    if ((guess.clues as Evidence[]).includes(evidence) || holds(evidence)) margin += weight;
   }
   return margin;
 }

@@ -165,9 +165,6 @@ function guessOf(line: Line, start: number, offset: number, match: Match, versio
   ];
 }
 
-const isSoundFrame = (line: Line, start: number): boolean =>
-  line.code.some(({ frame, role, expression }) => frame?.start === start && role !== 'stray' && !expression.fault);
-
 function hasStrayBrace(line: Line): boolean {
   for (let at = line.text.indexOf('{', line.body); at >= 0; at = line.text.indexOf('{', at + 2)) {
     if (line.text[at + 1] !== '{') return true;
@@ -181,10 +178,12 @@ function searchLine(line: Line, version: AddonVersion): Guess[] {
   OPENER.lastIndex = line.body;
   for (let tried = 0; tried < MAX_OPENERS && OPENER.test(text); tried++) {
     const at = OPENER.lastIndex - 1;
-    const sound = line.code.find(({ frame }) => frame?.start === at && isSoundFrame(line, at));
-    if (text[at - 1] === '\\') continue;
-    if (sound && !/[{}]/.test(text[sound.frame!.end] ?? '')) OPENER.lastIndex = sound.frame!.end;
-    else guesses.push(...matchesAt(text, at).flatMap((match) => guessOf(line, at, 0, match, version)));
+    const sound = line.code.find(
+      ({ frame, role, expression }) => frame?.start === at && role !== 'stray' && !expression.fault,
+    );
+    if (sound) OPENER.lastIndex = sound.frame!.end;
+    else if (text[at - 1] !== '\\')
+      guesses.push(...matchesAt(text, at).flatMap((match) => guessOf(line, at, 0, match, version)));
   }
   return guesses;
 }

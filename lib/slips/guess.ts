@@ -54,21 +54,24 @@ export type NeighbourEvidence =
   | 'after-speech'
   | 'after-gap'
   | 'unreached' // Nothing runs on into it.
-  | 'goes-on' // The next statement is beside it.
   | 'above-cues'
   | 'beside-comment'
   | 'continues-speech';
 
 /** What the rest of the file shows. All but `rare` and `other-ids` are about the guess's `name`. */
-export type FileEvidence =
-  | 'known-name'
-  | 'known-cue'
-  | 'wanted-cue' // A jump leads to it, and no cue has it.
-  | 'known-speaker'
-  | 'other-ids'
-  | 'rare'; // Too few lines are written so for it to be the writer's style.
+const FILE_EVIDENCE = [
+  'known-name',
+  'known-cue',
+  'wanted-cue', // A jump leads to it, and no cue has it.
+  'known-speaker',
+  'other-ids',
+  'rare', // Too few lines are written so for it to be the writer's style.
+] as const;
 
-export type Evidence = Clue | NeighbourEvidence | FileEvidence;
+export type Evidence = Clue | NeighbourEvidence | (typeof FILE_EVIDENCE)[number];
+
+export const isFileEvidence = (evidence: Evidence): boolean =>
+  (FILE_EVIDENCE as readonly Evidence[]).includes(evidence);
 
 /** A line that the writer may have meant, where the game reads another. */
 export interface Guess {

@@ -5,10 +5,12 @@ import type { Guess } from './guess';
 import { guessMarkers } from './markers';
 import { guessProse } from './prose';
 
+export { readValue } from './code';
+export { mendExpression } from './expressions';
 export { marginOf, standing } from './evidence';
 export { fold, isSymbol, plainForm, plainText } from './fold';
 export { guessFrames } from './frames';
-export type { Evidence, FileEvidence, Guess, NeighbourEvidence, Syntax } from './guess';
+export { isFileEvidence, type Evidence, type Guess, type NeighbourEvidence, type Syntax } from './guess';
 export { guessSpeaker } from './speakers';
 export { COSTS, editCost, type Likeness } from './spellings';
 

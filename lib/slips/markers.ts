@@ -1,4 +1,12 @@
-import { contentOf, escapeEdit, MUTATION_KEYWORDS, readLine, type AddonVersion, type Line } from '@/lib/script';
+import {
+  contentOf,
+  escapeEdit,
+  MUTATION_KEYWORDS,
+  readLine,
+  type AddonVersion,
+  type Line,
+  type LineKind,
+} from '@/lib/script';
 import { applyEdits, insertion, replacement } from '@/lib/text/edits';
 import { distance } from 'fastest-levenshtein';
 import * as judges from './bodies';
@@ -34,10 +42,20 @@ const MARKERS: readonly Marker[] = [
   marker('import ', 'import', judges.importedFile),
 ];
 
+/** What a line that is already syntax could be a slip for. Only speech could be any of them. */
+const MISTAKEN_FOR: Partial<Record<LineKind, readonly Syntax[]>> = {
+  response: ['cue', 'jump'],
+  cue: ['cue', 'response'],
+  jump: ['jump', 'mutation'],
+  mutation: ['jump', 'mutation'],
+  else: ['else', 'elif'],
+  elif: ['else', 'elif'],
+};
+
 const BLOCKS: readonly Syntax[] = ['if', 'elif', 'when', 'while', 'match'];
 /** Where a marker is gone or replaced, nothing points to one of these longer forms. */
 const VARIANTS = ['=>< ', 'else if ', 'do! ', '$>> '];
-const FIRST_WORD = /^[^\s:]{1,12}(?: +|:?$)/;
+const FIRST_WORD = /^[!-9;-~’]{1,12}(?: +|:?$)|^[→⇒] */;
 
 /** The weight of a `%` is part of its marker, and may stand on either side of a slip. */
 function randomMarker(content: string): Marker {
@@ -56,7 +74,13 @@ function spellingsFor(typed: Typed, { text, syntax }: Marker, line: Line): Spell
   const isWord = !isSymbol(text[0]);
   const word = FIRST_WORD.exec(contentOf(line))?.[0].replace(/:$/, '');
   const key = text.trim();
-  if (word && key.length > 1 && isWord !== isSymbol(word[0]) && (isWord || word.trim().length <= key.length)) {
+  if (
+    word &&
+    key.length > 1 &&
+    isWord !== isSymbol(word[0]) &&
+    (isWord || word.trim().length <= key.length) &&
+    (line.kind === 'speech' || !isWord)
+  ) {
     const cost = COSTS.whole + distance(fold(word), key);
     spellings.push({ end: line.head + word.length, likeness: 'replaced', cost, isGlued: false });
   }
@@ -81,7 +105,8 @@ function guessWith(line: Line, text: string, each: Marker, spelling: Spelling, v
   if (!fit || (rest === '' && each.syntax !== 'else' && each.syntax !== 'random')) return null;
   const { clues = [], name = '', cost = spelling.cost } = fit;
   if (isDropped) clues.push('stray-space');
-  if (line.kind !== 'speech') clues.push('other-syntax');
+  if (line.kind !== 'speech' && (likeness === 'missing' || readMeant().code[0]?.expression.fault)) return null;
+  if (line.kind !== 'speech' || written === ': ') clues.push('other-syntax');
   return { syntax: each.syntax, marker: each.text, likeness, span, edits, meant: readMeant(), cost, clues, name };
 }
 
@@ -109,10 +134,14 @@ export function guessMarkers(line: Line, version: AddonVersion): Guess[] {
   const text = line.text.slice(0, line.end);
   const typed = typedAt(text, line.head);
   const markers = line.head > line.start ? MARKERS : [...MARKERS, randomMarker(content)];
-  const guesses = markers.flatMap((each) =>
-    unfinished.length > 0 && each.syntax !== 'else'
-      ? []
-      : spellingsFor(typed, each, line).flatMap((spelling) => guessWith(line, text, each, spelling, version) ?? []),
-  );
+  const isOpen = ({ syntax }: Marker): boolean =>
+    unfinished.length > 0
+      ? syntax === 'else' && 'else'.startsWith(content)
+      : (MISTAKEN_FOR[line.kind]?.includes(syntax) ?? true);
+  const guesses = markers
+    .filter(isOpen)
+    .flatMap((each) =>
+      spellingsFor(typed, each, line).flatMap((spelling) => guessWith(line, text, each, spelling, version) ?? []),
+    );
   return [...guesses, ...unfinished];
 }

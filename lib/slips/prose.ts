@@ -1,5 +1,6 @@
 import { contentOf, escapeEdit, readLine, type AddonVersion, type Line } from '@/lib/script';
 import { applyEdits } from '@/lib/text/edits';
+import { plainText } from './fold';
 import { cluesOf, type Guess } from './guess';
 
 const CODE_MARK = /[_=()[\]{}<>"]|\w\.\w/;
@@ -9,7 +10,7 @@ export function guessProse(line: Line, version: AddonVersion): Guess[] {
   const marker = line.text.slice(line.head, line.body);
   const isLongerWord = !marker.endsWith(' ') && /^[a-z]/.test(line.text[line.body] ?? '');
   const isRefused = line.code.length > 0 ? line.code[0].expression.fault !== null : isLongerWord;
-  if (!isRefused || line.gate || marker[0] === '$' || CODE_MARK.test(contentOf(line))) return [];
+  if (!isRefused || line.gate || marker[0] === '$' || CODE_MARK.test(plainText(contentOf(line)))) return [];
   if (!/^\s?\p{L}/u.test(line.text.slice(line.body, line.body + 2))) return [];
   const edits = [escapeEdit(line)];
   const meant = readLine(applyEdits(line.text, edits), version);

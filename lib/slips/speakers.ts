@@ -24,6 +24,8 @@ export function guessSpeaker(line: Line, name: string, version: AddonVersion): G
     const meant = readLine(applyEdits(line.text, edits), version);
     const words = text.slice(end).replace(FIRST_WORDS, '');
     if (meant.speaker !== name || text[end] === '/' || (text[start] === '\\' && text[start + 1] === ':')) return [];
+    // One more letter before a sound colon makes another name, which is for the check of spellings to weigh.
+    if (line.speechStart === end && line.speaker !== '' && /[\p{L}\d]/u.test(text[start])) return [];
     const clues = cluesOf({
       // It shares the colon's key or lies beside it, and no sentence has one after its first name.
       code: likeness === 'replaced' && plainForm(text[start]) === ';',

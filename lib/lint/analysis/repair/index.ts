@@ -1,21 +1,49 @@
-import { checkBlocks } from '../../rules/invalid-syntax/blocks';
-import { checkExpressions } from '../../rules/invalid-syntax/expressions';
-import type { WordedFinding } from '../../rules/legacy';
-import { orphanBranch } from '../../rules/orphan-branch';
-import { overIndent } from '../../rules/over-indent';
-import { spaceIndent } from '../../rules/space-indent';
-import { unbalancedBracket } from '../../rules/unbalanced-bracket';
-import type { Analysis } from '../analysis';
+import type { Spot } from '@/lib/script';
+import type { Analysis, Found } from '../analysis';
+import type { SectionAnalysis } from '../section';
+import { findBracketFaults, type BracketFinding } from './brackets';
+import { findFaultyCode, type ExpressionFinding } from './expressions';
+import { indentEnd } from './indents';
+import type { TreeSlip } from './structure';
+import { isIndentFault } from './tree-faults';
 
-export type RepairFinding = never;
+type TreeCheck = 'over-indent' | 'orphan-branch' | 'broken-block';
 
-export const repairAnalysis: Analysis<RepairFinding | WordedFinding> = {
-  section(section, report, context) {
-    overIndent.section!(section, report, context);
-    orphanBranch.section!(section, report, context);
-    unbalancedBracket.section!(section, report, context);
-    checkBlocks(section, report);
-    checkExpressions(section, report, context.version);
+export type TreeFinding = {
+  [Check in TreeCheck]: Found<Check, { slip: TreeSlip; section: SectionAnalysis }>;
+}[TreeCheck];
+
+/** `refused-indent` is special spaces that the compiler does not count, and so refuses the lines around them. */
+export type IndentFinding = Found<'space-indent'> | Found<'refused-indent'>;
+
+export type RepairFinding = TreeFinding | IndentFinding | BracketFinding | ExpressionFinding;
+
+/** A too-deep block starts at the comment on its first line, if that is indented with it. The compiler agrees. */
+export function blockStart({ lines }: SectionAnalysis, { fault, node }: TreeSlip): Spot {
+  const line = lines[node.index - 1];
+  if (fault !== 'too-deep' || line?.kind !== 'comment' || line.depth !== lines[node.index].depth)
+    return { line: lines[node.index], index: node.index, offset: node.offset };
+  return { line, index: node.index - 1, offset: node.offset - line.text.length - 1 };
+}
+
+function treeFinding(section: SectionAnalysis, slip: TreeSlip): TreeFinding {
+  const { fault, refused } = slip;
+  const spot = blockStart(section, slip);
+  const isOrphan = fault === 'orphan' || fault === 'stray-when';
+  const check = isIndentFault(fault) ? 'over-indent' : isOrphan ? 'orphan-branch' : 'broken-block';
+  return { check, spot, span: spot.line, refused, slip, section };
+}
+
+/** Faults that trying small changes can explain: in the tree, in indents, in brackets and in expressions. */
+export const repairAnalysis: Analysis<RepairFinding> = {
+  section(section, report) {
+    section.slips.forEach((slip) => report(treeFinding(section, slip)));
+    section.spaceIndented.forEach((spot) => {
+      const span = { start: 0, end: indentEnd(spot.line) };
+      const refused = span.end > spot.line.start && section.misread.get(spot.index)?.refused;
+      report(refused ? { check: 'refused-indent', spot, span, refused } : { check: 'space-indent', spot, span });
+    });
+    findBracketFaults(section, report);
+    findFaultyCode(section, report);
   },
-  file: spaceIndent.file,
 };

@@ -1,7 +1,94 @@
-import type { WordedFinding } from '../../rules/legacy';
-import { misreadSyntax } from '../../rules/misread-syntax';
-import type { Analysis } from '../analysis';
+import { groupBy, lazily } from '@/lib/collections';
+import { across, inFile, speakersOf, type Script } from '@/lib/project';
+import { standing, type Evidence, type Guess } from '@/lib/slips';
+import { sliceOf } from '@/lib/text/edits';
+import type { Analysis, FileContext, Found } from '../analysis';
+import { analysisOf } from '../section';
+import { isKnownName } from './known-names';
+import type { Suspect } from './neighbours';
+import { speakerSuspects, type PlacedSuspect } from './speakers';
 
-export type SlipFinding = never;
+type SlipCheck =
+  | 'misread-start'
+  | 'unfinished-line'
+  | 'misread-speaker'
+  | 'misread-arrow'
+  | 'misread-tag'
+  | 'prose-as-code'
+  | 'refused-prose';
 
-export const slipAnalysis: Analysis<SlipFinding | WordedFinding> = misreadSyntax;
+/** `guesses` are those that stand, likeliest first. */
+export type SlipFinding = {
+  [Check in SlipCheck]: Found<Check, { guesses: readonly Guess[]; meantAlias: string | undefined }>;
+}[SlipCheck];
+
+/** With more lines than this that start the same way, it is the writer's style. */
+const MAX_RARE = 3;
+
+function checkFor({ syntax, likeness, marker }: Guess, refused: boolean): SlipCheck {
+  if (syntax === 'prose') return refused ? 'refused-prose' : 'prose-as-code';
+  if (syntax === 'speaker') return 'misread-speaker';
+  if (syntax === 'inline-jump') return 'misread-arrow';
+  if (likeness === 'begun' || likeness === 'unfinished') return 'unfinished-line';
+  return marker[0] === '[' || marker[0] === '{' ? 'misread-tag' : 'misread-start';
+}
+
+function weigher(script: Script, { project, scope }: FileContext) {
+  const openings = lazily(() =>
+    groupBy(
+      script.parts.flatMap(({ section }) => section.nodes.filter(({ line }) => line.kind === 'speech')),
+      ({ line }) => line.text[line.head],
+    ),
+  );
+  const isMissing = (target: string): boolean => project.resolveJump(script, target).kind === 'missing';
+  const targets = lazily(() => new Set(across(script, ({ jumps }) => jumps).map(({ line }) => line.jump!.target)));
+  const hasIds = lazily(() => script.parts.some(({ section }) => section.ids.length > 0));
+  return ({ node: { line }, shown }: Suspect, evidence: Evidence, { name, span }: Guess): boolean => {
+    switch (evidence) {
+      case 'known-name':
+        return name !== '' && isKnownName(name, script, scope);
+      case 'known-cue':
+        return !isMissing(name);
+      case 'wanted-cue':
+        return isMissing(name) && targets().has(name);
+      case 'known-speaker':
+        return speakersOf(script).has(name);
+      case 'other-ids':
+        return hasIds();
+      case 'rare':
+        return (
+          shown.rare ?? (sliceOf(line.text, span).trim() === '' || !openings().get(line.text[line.head])?.[MAX_RARE])
+        );
+      default:
+        return shown[evidence] === true;
+    }
+  };
+}
+
+function suspectsIn(script: Script): PlacedSuspect[] {
+  const suspects: PlacedSuspect[] = [];
+  script.parts.forEach((part) => analysisOf(part.section).suspects.forEach((each) => suspects.push({ ...each, part })));
+  return suspects;
+}
+
+/** Lines that the game reads otherwise than their neighbours and their file show them to be meant. */
+export const slipAnalysis: Analysis<SlipFinding> = {
+  file(script, report, context) {
+    const holds = weigher(script, context);
+    const reported = new Set<number>();
+    for (const suspect of [...suspectsIn(script), ...speakerSuspects(script, context.version)]) {
+      const { part, node } = suspect;
+      const spot = inFile(part, node);
+      const guesses = standing(suspect.guesses, (evidence, guess) => holds(suspect, evidence, guess));
+      if (guesses.length === 0 || reported.has(spot.index)) continue;
+      reported.add(spot.index);
+      const [best] = guesses;
+      const isRefusedCode = best.syntax === 'prose' && !node.ignored && node.line.code.length > 0;
+      const refused = isRefusedCode || analysisOf(part.section).misread.get(node.index)?.refused === true;
+      const meantCue = best.syntax === 'cue' && best.name !== '' ? best.name : undefined;
+      const meantAlias = best.syntax === 'import' ? best.meant.name : undefined;
+      const span = best.span.end > best.span.start ? best.span : node.line;
+      report({ check: checkFor(best, refused), spot, span, refused, meantCue, meantAlias, guesses });
+    }
+  },
+};

@@ -1,11 +1,12 @@
 import type { Found, Report } from '../analysis';
 import type { SectionAnalysis } from '../section';
+import { skippedImport, type SkippedImport } from './imports';
 
 export type IgnoredFinding =
   | Found<'elif-without-condition'>
   | Found<'text-after-else', { isInMatch: boolean }>
   | Found<'ignored-random'>
-  | Found<'skipped-import'>
+  | SkippedImport
   /** `position` is the `if`'s, in the section's mended tree. */
   | Found<'split-menu', { section: SectionAnalysis; position: number }>;
 
@@ -37,8 +38,7 @@ export function findIgnoredSyntax(section: SectionAnalysis, report: Report<Ignor
       report({ check: 'ignored-random', spot, span: { start: line.start, end: line.head - 1 } });
   });
   section.directives.forEach((spot) => {
-    if (spot.line.kind === 'import' && !spot.line.importPath)
-      report({ check: 'skipped-import', spot, span: spot.line });
+    if (spot.line.kind === 'import' && !spot.line.importPath) report(skippedImport(spot));
   });
   findSplitMenus(section, report);
 }

@@ -1,24 +1,15 @@
-import { findingAt, type WordedFinding } from '../../rules/legacy';
-import { checkSpeech } from '../../rules/misread-syntax/speech';
 import type { Analysis } from '../analysis';
 import { findIgnoredSyntax, type IgnoredFinding } from './ignored';
 import { findRefusedLines, type RefusedFinding } from './refused';
+import { findSpeechFaults, type SpeechFinding } from './speech';
 
-export type SyntaxFinding = RefusedFinding | IgnoredFinding;
+export type SyntaxFinding = RefusedFinding | IgnoredFinding | SpeechFinding;
 
 /** Lines that are read as the writer meant them, and break a rule of their own kind. */
-export const syntaxAnalysis: Analysis<SyntaxFinding | WordedFinding> = {
-  section(section, report, { version }) {
-    const reportUnlessMisread = (finding: SyntaxFinding | WordedFinding): void => {
-      if (!section.misread.has(finding.spot.index)) report(finding);
-    };
+export const syntaxAnalysis: Analysis<SyntaxFinding> = {
+  section(section, report) {
     findRefusedLines(section, report);
-    findIgnoredSyntax(section, reportUnlessMisread);
-    checkSpeech(
-      section,
-      (spot, span, message, ...fixes) =>
-        reportUnlessMisread(findingAt(spot, span, { code: 'misread_syntax', severity: 'warning', message, fixes })),
-      version,
-    );
+    findIgnoredSyntax(section, report);
+    findSpeechFaults(section, report);
   },
 };

@@ -36,14 +36,13 @@ export function findRefusedLines(section: SectionAnalysis, report: Report<Refuse
   });
   section.jumps.forEach((node) => {
     const jump = node.line.jump!;
-    if (jump.target.startsWith('{{') && !jump.target.includes('}}') && !section.loose.has(node))
+    if (jump.target.startsWith('{{') && !jump.target.includes('}}'))
       report({ check: 'unclosed-jump-value', ...at(node, jump) });
   });
   section.unusual.forEach((node) => {
     const { line } = node;
     if (line.isSimultaneous && contentOf(line).includes(' =>'))
       report({ check: 'simultaneous-jump', ...at(node, line.jump ?? line) });
-    if (line.kind === 'response' && line.hasUnreadGate && !section.loose.has(node))
-      report({ check: 'unread-gate', ...at(node, line) });
+    if (line.kind === 'response' && line.hasUnreadGate) report({ check: 'unread-gate', ...at(node, line) });
   });
 }

@@ -15,7 +15,7 @@ function asElif(spot: Spot, title: string): DraftFix[] {
   return [lineFix(spot, title, replacement({ start: line.head, end: line.end - condition.length }, 'elif '))];
 }
 
-export const IGNORED_HANDLERS: Handlers<Exclude<IgnoredFinding, { check: 'split-menu' }>> = {
+export const IGNORED_HANDLERS: Handlers<Exclude<IgnoredFinding, { check: 'split-menu' | 'skipped-import' }>> = {
   'elif-without-condition': {
     code: 'misread_syntax',
     describe: ({ spot }) => ({
@@ -28,8 +28,6 @@ export const IGNORED_HANDLERS: Handlers<Exclude<IgnoredFinding, { check: 'split-
     describe({ spot, isInMatch }) {
       const { line } = spot;
       const fixes = isInMatch ? [] : asElif(spot, 'Change to "elif"');
-      if (/^:?\.$/.test(restOf(line)))
-        fixes.push(lineFix(spot, 'Remove the full stop', { start: line.end - 1, end: line.end, text: '' }));
       return { message: `The game ignores ${quote(restOf(line))} after "else".`, fixes };
     },
   },
@@ -42,16 +40,6 @@ export const IGNORED_HANDLERS: Handlers<Exclude<IgnoredFinding, { check: 'split-
         message: 'The game ignores "%" before this kind of line, so it is not random.',
         fixes: line.kind === 'mutation' ? [lineFix(spot, 'Make it a "%" block', split)] : [],
       };
-    },
-  },
-  'skipped-import': {
-    code: 'misread_syntax',
-    describe({ spot }) {
-      const { text, start } = spot.line;
-      const straight = [...text.matchAll(/[“”]/g)].map(({ index }) => ({ start: index, end: index + 1, text: '"' }));
-      const fixes = straight.length > 0 ? [lineFix(spot, 'Straighten the quotes', ...straight)] : [];
-      if (start > 0) fixes.push(lineFix(spot, 'Unindent this line', { start: 0, end: start, text: '' }));
-      return { message: 'The game skips this line. An import is unindented: import "res://a.dialogue" as name', fixes };
     },
   },
 };

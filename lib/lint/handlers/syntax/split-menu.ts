@@ -1,10 +1,10 @@
 import { gateEnding, type AddonVersion, type TreeNode } from '@/lib/script';
 import { insertion, shifted, sliceOf, type TextEdit } from '@/lib/text/edits';
 import type { SectionAnalysis } from '../../analysis/section';
-import { reindent } from '../../analysis/tree-fixes';
 import type { IgnoredFinding } from '../../analysis/syntax/ignored';
 import { editFix } from '../fixes';
 import type { DraftFix, Handler } from '../handler';
+import { reindent } from '../repair/tree-fixes';
 
 /** Drops the `if` and puts its condition on each of its responses. */
 function foldIntoResponses(section: SectionAnalysis, position: number, version: AddonVersion): DraftFix[] {

@@ -1,5 +1,4 @@
-import { placeNode, readLine, type AddonVersion, type TreeNode } from '@/lib/script';
-import type { Misreading } from './misreadings';
+import { isStatement, placeNode, type AddonVersion, type Line, type TreeNode } from '@/lib/script';
 import { compilerRefuses, isIndentFault, treeFaultOf, type TreeFault } from './tree-faults';
 import { proposeRepairs, type Draft, type FaultSite, type TreeRepair } from './tree-repairs';
 
@@ -14,10 +13,10 @@ export interface TreeSlip {
   repairs: TreeRepair[];
 }
 
-/** A line that was meant to open a block, or was not. */
-export interface BlockMisreading {
-  node: TreeNode;
-  misreading: Misreading;
+/** A line that the game reads otherwise than it was meant. */
+export interface Misread {
+  meant: Line;
+  /** The compiler refuses the lines around it because of that. */
   refused: boolean;
 }
 
@@ -96,15 +95,10 @@ function chooseRepairs(
 }
 
 /** Applies the misreadings, and blames each for the compile errors that vanish between it and the next. */
-function draftMisreadings(
-  drafts: Draft[],
-  misread: ReadonlyMap<number, BlockMisreading>,
-  refused: ReadonlySet<number>,
-  version: AddonVersion,
-): void {
+function draftMisreadings(drafts: Draft[], misread: ReadonlyMap<number, Misread>, refused: ReadonlySet<number>): void {
   for (const draft of drafts) {
-    const meant = misread.get(draft.written.index)?.misreading.meant;
-    if (meant !== undefined) draft.line = readLine(meant, version);
+    const meant = misread.get(draft.written.index)?.meant;
+    if (meant) Object.assign(draft, { line: isStatement(meant) ? meant : null, depth: meant.depth });
   }
   const left = tryRepair(drafts, [], { from: 0, to: drafts.length }, null);
   let latest = misread.values().next().value!;
@@ -121,7 +115,7 @@ function draftMisreadings(
  */
 export function recoverStructure(
   written: readonly TreeNode[],
-  misread: ReadonlyMap<number, BlockMisreading>,
+  misread: ReadonlyMap<number, Misread>,
   version: AddonVersion,
 ): Structure {
   const refused = new Set<number>();
@@ -133,7 +127,7 @@ export function recoverStructure(
     positionOf.set(node.index, position);
     return { written: node, line: node.line, depth: node.depth };
   });
-  if (misread.size > 0) draftMisreadings(drafts, misread, refused, version);
+  if (misread.size > 0) draftMisreadings(drafts, misread, refused);
 
   const slips: TreeSlip[] = [];
   const reported = new Set<number>();

@@ -2,7 +2,7 @@ import { isSpoken, readLine, type AddonVersion, type Line, type TreeNode } from 
 import { applyEdits, replacement } from '@/lib/text/edits';
 import { isIndentFault, type TreeFault } from './tree-faults';
 
-/** A statement as the writer most likely meant it. `line` is null once it is judged an accidental repeat. */
+/** A statement as the writer most likely meant it. `line` is null for an accidental repeat, or what was meant as no statement. */
 export interface Draft {
   written: TreeNode;
   line: Line | null;

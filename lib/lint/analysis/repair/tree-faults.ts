@@ -4,6 +4,7 @@ export type TreeFault =
   | 'too-deep'
   | 'under-cue'
   | 'under-speech'
+  | 'continued-id'
   | 'swallowed'
   | 'dropped'
   | 'orphan'
@@ -16,7 +17,14 @@ export type TreeFault =
   | 'early-jump';
 
 const ACCEPTED: readonly TreeFault[] = ['swallowed', 'dropped', 'orphan', 'empty-loop'];
-const INDENT_FAULTS: readonly TreeFault[] = ['too-deep', 'under-cue', 'under-speech', 'swallowed', 'dropped'];
+const INDENT_FAULTS: readonly TreeFault[] = [
+  'too-deep',
+  'under-cue',
+  'under-speech',
+  'continued-id',
+  'swallowed',
+  'dropped',
+];
 
 export const compilerRefuses = (fault: TreeFault): boolean => !ACCEPTED.includes(fault);
 
@@ -38,7 +46,8 @@ function caseFault(node: TreeNode): TreeFault | null {
 
 function continuationFault(node: TreeNode, parent: TreeNode): TreeFault | null {
   const { line } = node;
-  if (line.kind !== 'speech' || line.speaker !== '' || line.markup?.id || isContinuation(parent)) return 'under-speech';
+  if (line.kind !== 'speech' || line.speaker !== '' || isContinuation(parent)) return 'under-speech';
+  if (line.markup?.id) return 'continued-id';
   return line.isRandom || line.isSimultaneous ? 'swallowed' : null;
 }
 

@@ -1,0 +1,50 @@
+import { conditionalsIn, type Tag } from '@/lib/script';
+import type { Found, Report } from '../analysis';
+import type { SectionAnalysis } from '../section';
+import type { LooseBracket } from './prose-brackets';
+
+export type BracketFinding =
+  /** `loose` holds all of the line's. */
+  | Found<'loose-bracket', { bracket: LooseBracket; loose: readonly LooseBracket[] }>
+  | Found<'aside-over-lines'>
+  | Found<'unpaired-condition-tag', { tag: Tag }>;
+
+/** Pairs each "(" left open with a ")" on a later line of the same cue. */
+function pairAsides(section: SectionAnalysis): { opening: Set<LooseBracket>; closing: Set<LooseBracket> } {
+  const asides = { opening: new Set<LooseBracket>(), closing: new Set<LooseBracket>() };
+  let open: LooseBracket[] = [];
+  let nextCue = 0;
+  for (const [node, loose] of section.loose) {
+    for (; section.cues[nextCue]?.index < node.index; nextCue++) open = [];
+    for (const bracket of loose) {
+      if (bracket.opener !== '(') continue;
+      if (bracket.type === 'unclosed') open.push(bracket);
+      if (bracket.type !== 'unopened' || open.length === 0) continue;
+      asides.opening.add(open.pop()!);
+      asides.closing.add(bracket);
+    }
+  }
+  return asides;
+}
+
+function findLooseBrackets(section: SectionAnalysis, report: Report<BracketFinding>): void {
+  const { opening, closing } = pairAsides(section);
+  for (const [spot, loose] of section.loose) {
+    const bracket =
+      loose.find((each) => !opening.has(each) && !closing.has(each)) ?? loose.find((each) => opening.has(each));
+    if (!bracket) continue;
+    const { text } = spot.line;
+    const span = { start: bracket.at, end: bracket.at + (text[bracket.at + 1] === text[bracket.at] ? 2 : 1) };
+    if (opening.has(bracket)) report({ check: 'aside-over-lines', spot, span });
+    else report({ check: 'loose-bracket', spot, span, bracket, loose });
+  }
+}
+
+/** What lacks its partner in speech. Expressions answer for their own brackets. */
+export function findBracketFaults(section: SectionAnalysis, report: Report<BracketFinding>): void {
+  if (section.loose.size > 0) findLooseBrackets(section, report);
+  section.tagged.forEach((spot) => {
+    const tag = conditionalsIn(spot.line).unpaired;
+    if (tag) report({ check: 'unpaired-condition-tag', spot, span: tag, tag });
+  });
+}

@@ -1,0 +1,42 @@
+import { addTo } from '@/lib/collections';
+import { speakersOf, type Part, type Script } from '@/lib/project';
+import type { AddonVersion } from '@/lib/script';
+import { guessSpeaker } from '@/lib/slips';
+import { analysisOf } from '../section';
+import type { Suspect } from './neighbours';
+
+export type PlacedSuspect = Suspect & { part: Part };
+
+/** With more lines than this that open on a speaker's name, the writer narrates what the speakers do. */
+const MAX_RARE = 2;
+const MAX_NAME = 60;
+
+/** The lines that start with the name of one of the file's speakers, and are not read as theirs. */
+export function speakerSuspects(script: Script, version: AddonVersion): PlacedSuspect[] {
+  const speakers = speakersOf(script);
+  const lengthsByInitial = new Map<string, number[]>();
+  speakers.forEach((_, { 0: initial, length }) => {
+    if (length <= MAX_NAME && !lengthsByInitial.get(initial)?.includes(length))
+      addTo(lengthsByInitial, initial, length);
+  });
+  const suspects: PlacedSuspect[] = [];
+  let narrated = 0;
+  script.parts.forEach((part) => {
+    const { unvoiced } = analysisOf(part.section);
+    for (let index = 0; index < unvoiced.length; index++) {
+      const node = unvoiced[index];
+      const { text, body, speaker, kind } = node.line;
+      const lengths = lengthsByInitial.get(text[body]);
+      if (lengths === undefined || (speaker !== '' && speakers.get(speaker) !== 1)) continue;
+      const names = lengths.map((length) => text.slice(body, body + length)).filter((name) => speakers.has(name));
+      if (names.length === 0) continue;
+      if (speaker === '' && kind === 'speech' && names.some((name) => !/\w/.test(text[body + name.length] ?? '')))
+        narrated++;
+      const guesses = names.flatMap((name) => (name === speaker ? [] : guessSpeaker(node.line, name, version)));
+      const shown = { 'continues-speech': node.parent?.line.kind === 'speech' };
+      if (guesses.length > 0) suspects.push({ part, node, guesses, shown });
+    }
+  });
+  for (const { shown } of suspects) shown.rare = narrated <= MAX_RARE;
+  return suspects;
+}

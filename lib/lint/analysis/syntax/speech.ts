@@ -1,0 +1,54 @@
+import { isRealTag, isSentence, type Line, type Tag, type TreeNode } from '@/lib/script';
+import type { Found, Report } from '../analysis';
+import { isContinuation } from '../repair/tree-faults';
+import type { SectionAnalysis } from '../section';
+
+export type SpeechFinding =
+  | Found<'ignored-gate', { tag: Tag }>
+  /** `standsAlone` is true for speech that could be put under an `if`. */
+  | Found<'misplaced-gate', { tag: Tag; standsAlone: boolean }>
+  | Found<'sentence-speaker'>
+  | Found<'continued-jump', { speechDepth: number }>;
+
+/** An `[if …]` on a response or at the start of a `%` line, which this addon version does not read as its condition. */
+export function ignoredGate(line: Line): Tag | undefined {
+  if ((line.kind !== 'response' && !line.isRandom) || line.gate || line.text.includes('[/if]')) return undefined;
+  return line.markup?.tags.find(
+    (tag) => tag.name === 'if' && isRealTag(line, tag) && (line.kind === 'response' || tag.start === line.body),
+  );
+}
+
+function findGateFault(spot: TreeNode, section: SectionAnalysis, report: Report<SpeechFinding>): void {
+  const { line } = spot;
+  const ignored = ignoredGate(line);
+  if (ignored) return report({ check: 'ignored-gate', spot, span: ignored, tag: ignored });
+  const tag = line.markup!.tags.find(({ name, end }) => name === 'if' && line.text[end - 2] === '/');
+  if (!tag || (section.version === 3 && line.kind === 'speech')) return;
+  const standsAlone = line.kind === 'speech' && !line.isRandom && !line.isSimultaneous && !isContinuation(spot);
+  report({ check: 'misplaced-gate', spot, span: tag, tag, standsAlone });
+}
+
+function findContinuedJumps(section: SectionAnalysis, report: Report<SpeechFinding>): void {
+  let continued: Set<number> | undefined;
+  section.jumps.forEach((spot) => {
+    const { line, parent } = spot;
+    if (line.kind !== 'speech' || !isContinuation(spot)) return;
+    continued ??= new Set(section.meant.filter(isContinuation).map(({ index }) => index));
+    const span = { start: line.jump!.arrow, end: line.end };
+    if (continued.has(spot.index)) report({ check: 'continued-jump', spot, span, speechDepth: parent!.depth });
+  });
+}
+
+/** Parts of spoken lines that the game passes over, or takes for something else. */
+export function findSpeechFaults(section: SectionAnalysis, report: Report<SpeechFinding>): void {
+  section.tagged.forEach((node) => {
+    if (node.line.kind === 'response' || node.line.isRandom || node.line.text.includes('/]'))
+      findGateFault(node, section, report);
+  });
+  section.unusual.forEach((spot) => {
+    const { line } = spot;
+    if (isSentence(line.speaker) && !isContinuation(spot))
+      report({ check: 'sentence-speaker', spot, span: { start: line.body, end: line.speechStart - 1 } });
+  });
+  if (section.version === 4) findContinuedJumps(section, report);
+}

@@ -1,0 +1,114 @@
+import { MAX_BRACKET_DEPTH, type Code, type ExpressionFault, type Spot } from '@/lib/script';
+import { mendExpression, plainText } from '@/lib/slips';
+import { editBetween, insertion, replacement, shifted, sliceOf, type Span } from '@/lib/text/edits';
+import type { Cause, ExpressionFinding } from '../../analysis/repair/expressions';
+import { isKnownName } from '../../analysis/slips/known-names';
+import { lineFix, switchVersionFix } from '../fixes';
+import type { Description, DraftFix, HandlerContext, Handlers } from '../handler';
+import { quote } from '../wording';
+import { mendTitle } from './titles';
+
+export const TOO_DEEP = `Brackets are nested more than ${MAX_BRACKET_DEPTH} deep, which is the limit.`;
+
+function expressionFixes(spot: Spot, { expression, role, start }: Code, { script, scope }: HandlerContext): DraftFix[] {
+  const { source } = expression;
+  const isCondition = role === 'condition' || role === 'subject';
+  return mendExpression(expression, { isCondition, isKnown: (name) => isKnownName(name, script, scope) }).map(
+    (mended) => lineFix(spot, mendTitle(source, mended), shifted(editBetween(source, mended), start)),
+  );
+}
+
+function faultMessage(fault: ExpressionFault): string {
+  if (fault.type === 'empty') return 'The game expects an expression here, and there is none.';
+  const { text } = fault.token;
+  const token = quote(text);
+  switch (fault.type) {
+    case 'character':
+      if (/^&?["']$/.test(text)) return 'A quote on this line has no partner.';
+      if (/^&?["']$/.test(plainText(text))) return 'Code needs straight quotes, and this one is curly.';
+      if (text === '&&' || text === '||') return `${token} needs a space after it.`;
+      if (plainText(text) === '') return 'The game cannot read this invisible character in code.';
+      return `The game cannot read ${text.trim() ? token : 'this special space'} in code.`;
+    case 'assignment':
+      return `A condition cannot assign with ${token}. To compare, write "==".`;
+    case 'two-indexes':
+      return 'Only one index can stand between these square brackets.';
+    case 'neighbours':
+      return /^-\d/.test(text)
+        ? `The game reads ${token} as a negative number. To subtract, add a space.`
+        : `The game cannot read ${token} straight after ${quote(fault.before.text)}.`;
+    default:
+      return `Something is missing after ${token}.`;
+  }
+}
+
+function describeStray(spot: Spot, frame: Span): Description {
+  const { text } = spot.line;
+  const at = frame.start + sliceOf(text, frame).search(/[^[]/);
+  const keyword = /do|set|if|\$>/.exec(text.slice(at, frame.end).replaceAll('[', ''))![0];
+  const capital = replacement({ start: at, end: at + 1 }, text[at].toUpperCase());
+  return {
+    message: `The game reads ${quote(sliceOf(text, frame))} as code, because it starts with "${keyword}".`,
+    fixes: keyword === '$>' ? [] : [lineFix(spot, 'Start with a capital', capital)],
+  };
+}
+
+function describeOverrun(spot: Spot, frame: Span, gateEnd: number): Description {
+  const { text, kind } = spot.line;
+  const withSpace = { start: frame.start - 1, end: gateEnd };
+  const isMovable =
+    kind === 'response' &&
+    text[withSpace.start] === ' ' &&
+    !text.includes('[if ', gateEnd) &&
+    !text.includes('[/if]', gateEnd);
+  const move = [replacement(withSpace, ''), insertion(frame.end, sliceOf(text, withSpace))];
+  return {
+    message: 'The game reads this condition on to the last "]" of the line, so it must be the last tag.',
+    fixes: isMovable ? [lineFix(spot, 'Move the condition last', ...move)] : [],
+  };
+}
+
+function describe(
+  { spot, code, cause }: { spot: Spot; code: Code; cause: Cause },
+  context: HandlerContext,
+): Description {
+  const frame = code.frame!;
+  switch (cause.type) {
+    case 'stray-tag':
+      return describeStray(spot, frame);
+    case 'overrun':
+      return describeOverrun(spot, frame, cause.end);
+    case 'other-version':
+      return {
+        message: 'This condition is in version 4\'s form. Version 3 has no " /" before the "]".',
+        fixes: [
+          lineFix(spot, 'Rewrite for version 3', replacement({ start: frame.end - ' /]'.length, end: frame.end }, ']')),
+          switchVersionFix(context.version),
+        ],
+      };
+    case 'expression':
+      return { message: faultMessage(cause.fault), fixes: expressionFixes(spot, code, context) };
+  }
+}
+
+export const EXPRESSION_HANDLERS: Handlers<ExpressionFinding> = {
+  'refused-code': { code: 'invalid_syntax', describe },
+  'unreadable-code': { code: 'misread_syntax', describe },
+  'code-bracket': {
+    code: 'unbalanced_bracket',
+    severity: () => 'error',
+    describe({ spot, span, code, fault: { type } }, context) {
+      const bracket = quote(sliceOf(spot.line.text, span));
+      const ending =
+        type === 'unclosed'
+          ? 'is never closed'
+          : type === 'unopened'
+            ? 'closes nothing'
+            : 'does not match the bracket that is open';
+      return {
+        message: type === 'nesting' ? TOO_DEEP : `This ${bracket} ${ending}.`,
+        fixes: expressionFixes(spot, code, context),
+      };
+    },
+  },
+};

@@ -1,0 +1,76 @@
+import { escapeColonEdits, gateEnding, type AddonVersion, type Spot, type Tag } from '@/lib/script';
+import { insertion, replacement, sliceOf } from '@/lib/text/edits';
+import type { SpeechFinding } from '../../analysis/syntax/speech';
+import { lineFix, switchVersionFix } from '../fixes';
+import type { Description, Handlers } from '../handler';
+
+const conditionIn = (text: string, tag: Tag): string =>
+  text
+    .slice(tag.start + '[if'.length, tag.end - 1)
+    .replace(/\/\s*$/, '')
+    .trim();
+
+function describeIgnoredGate(spot: Spot, tag: Tag, version: AddonVersion): Description {
+  const { line } = spot;
+  const written = sliceOf(line.text, tag);
+  const condition = conditionIn(line.text, tag);
+  const mended = `[if ${condition}${gateEnding(version)}`;
+  if (written !== mended) {
+    const isOtherVersion = version === 4 && written === `[if ${condition}]`;
+    return {
+      message: `The game will ignore this condition. Version ${version} writes it [if …${gateEnding(version)}.`,
+      fixes: [
+        lineFix(spot, `Rewrite for version ${version}`, replacement(tag, mended)),
+        ...(isOtherVersion ? [switchVersionFix(version)] : []),
+      ],
+    };
+  }
+  const isLeading = line.kind === 'response' && tag.start === line.body && tag.end < line.speechEnd;
+  const withSpace = { start: tag.start, end: tag.end + Number(line.text[tag.end] === ' ') };
+  return {
+    message: 'The game will ignore this condition, because no space sets it apart from the text.',
+    fixes: [
+      isLeading
+        ? lineFix(spot, 'Move the condition last', replacement(withSpace, ''), insertion(line.speechEnd, ` ${written}`))
+        : lineFix(spot, 'Add the space', insertion(line.kind === 'response' ? tag.start : tag.end, ' ')),
+    ],
+  };
+}
+
+export const SPEECH_HANDLERS: Handlers<SpeechFinding> = {
+  'ignored-gate': {
+    code: 'misread_syntax',
+    describe: ({ spot, tag }, { version }) => describeIgnoredGate(spot, tag, version),
+  },
+  'misplaced-gate': {
+    code: 'misread_syntax',
+    describe({ spot, tag, standsAlone }) {
+      const { text, body, start, depth } = spot.line;
+      const withSpace = { start: tag.start - Number(tag.start > body && text[tag.start - 1] === ' '), end: tag.end };
+      const header = insertion(start, `if ${conditionIn(text, tag)}\n${'\t'.repeat(depth + 1)}`);
+      return {
+        message: 'Only a response or "%" line can have this condition. The game will always say this.',
+        fixes: standsAlone ? [lineFix(spot, 'Put it under an "if"', header, replacement(withSpace, ''))] : [],
+      };
+    },
+  },
+  'sentence-speaker': {
+    code: 'misread_syntax',
+    describe({ spot }) {
+      return {
+        message: 'The game will show everything before this colon as the name of a speaker.',
+        fixes: [lineFix(spot, 'Escape the colon', ...escapeColonEdits(spot.line))],
+      };
+    },
+  },
+  'continued-jump': {
+    code: 'misread_syntax',
+    describe({ spot, span, speechDepth }) {
+      const ownLine = replacement({ start: spot.line.speechEnd, end: span.start }, `\n${'\t'.repeat(speechDepth)}`);
+      return {
+        message: 'Version 4 ignores a jump on a continued line.',
+        fixes: [lineFix(spot, 'Give the jump its own line', ownLine)],
+      };
+    },
+  },
+};

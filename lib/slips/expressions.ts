@@ -1,0 +1,156 @@
+import { readExpression, type Expression, type ExpressionFault, type ExpressionToken } from '@/lib/script';
+import { applyEdits, insertion, replacement, type TextEdit } from '@/lib/text/edits';
+import { bracketTrials, quoteTrials, type Trial } from './closers';
+import { isWhole } from './code';
+import { fold, isSymbol, plainText } from './fold';
+import { COSTS, editCost } from './spellings';
+
+export interface Setting {
+  isCondition: boolean;
+  isKnown(name: string): boolean;
+}
+
+const MAX_SEARCHED_LENGTH = 300;
+const WORD_OPERATORS = ['and', 'or', 'not', 'in'];
+/** In the order that settles a tie. */
+const OPERATORS = [...WORD_OPERATORS, '==', '>=', '<=', '!=', '+=', '-=', '*=', '/=', '&&', '||'];
+const SYMBOLS = [...'=>()[]{}.,"_<+-'];
+const UNKNOWN_NAME_COST = 0.35;
+
+const trial = (cost: number, ...edits: TextEdit[]): Trial => ({ cost, edits });
+
+const replaceEach = (source: string, pattern: RegExp, text: (found: string) => string): TextEdit[] =>
+  [...source.matchAll(pattern)].map(({ 0: found, index }) =>
+    replacement({ start: index, end: index + found.length }, text(found)),
+  );
+
+/** The source with plain characters for all that the game cannot read. What stands in strings is kept. */
+function* plainSources(source: string): Generator<string> {
+  const straight = source.replace(/[“”„‟«»＂]/g, '"');
+  for (const quoted of [straight, straight.replace(/[‘’‚`´]/g, "'")]) {
+    const unknown = readExpression(quoted, false).tokens.filter(({ type }) => type === 'unknown');
+    yield applyEdits(
+      quoted,
+      unknown.map((token) => replacement(token, plainText(token.text))),
+    );
+  }
+}
+
+/** One or two tokens in a row that are an operator, but for one slip. */
+function* operatorTrials({ source, tokens }: Expression): Generator<Trial> {
+  for (const [index, first] of tokens.entries()) {
+    for (const last of tokens.slice(index, index + 2)) {
+      const span = { start: first.start, end: last.start + last.text.length };
+      const written = source.slice(span.start, span.end);
+      const isSplit = written.includes(' ');
+      for (const operator of OPERATORS) {
+        const cost = fold(written) === operator ? COSTS.spacing : isSplit ? null : editCost(fold(written), operator);
+        if (cost === null) continue;
+        // The game reads these as operators only with a space after them.
+        const needsSpaces = !operator.endsWith('=');
+        const before = needsSpaces && /[\w")\]]/.test(source[span.start - 1] ?? '') ? ' ' : '';
+        const after = needsSpaces && source[span.end] !== ' ' ? ' ' : '';
+        yield trial(cost, replacement(span, before + operator + after));
+      }
+    }
+  }
+}
+
+/** A name that has an operator stuck to it, or that a space has cut in two. */
+function* nameTrials({ source, tokens }: Expression): Generator<Trial> {
+  for (const [index, { type, text, start, end }] of tokens.entries()) {
+    for (const operator of type === 'string' ? [] : WORD_OPERATORS) {
+      if (text.startsWith(operator)) yield trial(COSTS.dropped, insertion(start + operator.length, ' '));
+      if (text.endsWith(operator)) yield trial(COSTS.dropped, insertion(start + text.length - operator.length, ' '));
+    }
+    const gap = { start: end, end: tokens[index + 1]?.start ?? end };
+    if (source[end] !== ' ') continue;
+    yield trial(COSTS.stray, replacement(gap, ''));
+    for (const joint of '_.') yield trial(COSTS.whole, replacement(gap, joint));
+  }
+}
+
+/** Any symbol dropped, swapped with its neighbour, or changed for another. */
+function* symbolTrials({ source, tokens }: Expression): Generator<Trial> {
+  const places = tokens.flatMap(({ type, start, end }) =>
+    type === 'string' ? [start, end - 1] : type === 'comment' ? [] : [end - 1],
+  );
+  for (const at of places) {
+    const span = { start: at, end: at + 1 };
+    const [before, own, after] = [source[at - 1], source[at], source[at + 1]];
+    if (!isSymbol(own) && own <= '~') continue;
+    const isTrailing = after === undefined && '.;,'.includes(own);
+    yield trial(own === before || isTrailing ? COSTS.doubled : COSTS.stray, replacement(span, ''));
+    if (after) yield trial(COSTS.stray, replacement({ start: at, end: at + 2 }, after + own));
+    if (before) yield trial(COSTS.stray, replacement({ start: at - 1, end: at + 1 }, own + before));
+    for (const symbol of SYMBOLS) yield trial(COSTS.stray, replacement(span, symbol));
+  }
+}
+
+/** What other languages accept, and the addon spells another way. */
+function* habitTrials({ source }: Expression): Generator<Trial> {
+  yield trial(COSTS.spacing, ...replaceEach(source, /(?<=[A-Za-z_)\]]\w*) ?-(?=\d)/g, () => ' - '));
+  yield trial(COSTS.dropped, ...replaceEach(source, /(?<![\w)\]])(?=\.\d)|(?<=\b\d+\.)(?!\d)/g, () => '0'));
+  yield trial(COSTS.dropped, ...replaceEach(source, /(?<![=!<>+*/-])=(?!=)|\bis\b/g, () => '=='));
+  yield trial(COSTS.spacing, ...replaceEach(source, / ?(?:&&|\|\|) ?/g, (found) => ` ${found.trim()} `));
+  yield trial(COSTS.spacing, ...replaceEach(source, /\b(?:and|or|not|in)\b/gi, (word) => word.toLowerCase()));
+  yield trial(
+    COSTS.spacing,
+    ...replaceEach(source, /(?:"[^"]*"|[\w.]+) not in [\w.]+/g, (test) => `not (${test.replace(' not in ', ' in ')})`),
+  );
+}
+
+/** Two values with nothing between them. */
+function* gapTrials(
+  source: string,
+  left: ExpressionToken,
+  right: ExpressionToken,
+  isCondition: boolean,
+): Generator<Trial> {
+  const gap = { start: left.end, end: right.start };
+  // A dropped operator leaves both of its spaces behind.
+  const cost = gap.end - gap.start > 1 ? COSTS.doubled : COSTS.stray;
+  if (/[([{][^)\]}]*$/.test(source.slice(0, gap.start))) yield trial(COSTS.dropped, insertion(gap.start, ','));
+  for (const operator of isCondition ? ['==', '>', '<'] : ['=', '+='])
+    yield trial(cost, replacement(gap, ` ${operator} `));
+}
+
+function* trialsFor(expression: Expression, fault: ExpressionFault, isCondition: boolean): Generator<Trial> {
+  const { source } = expression;
+  if (fault.type === 'character') {
+    for (const plain of plainSources(source)) yield trial(0, replacement({ start: 0, end: source.length }, plain));
+    yield* quoteTrials(expression, fault.token.text === "'" ? "'" : '"');
+  }
+  yield* bracketTrials(expression, fault);
+  yield* habitTrials(expression);
+  yield* operatorTrials(expression);
+  if (fault.type === 'neighbours') yield* gapTrials(source, fault.before, fault.token, isCondition);
+  yield* nameTrials(expression);
+  yield* symbolTrials(expression);
+}
+
+/** What speaks against code that compiles: names that nobody knows, loose parts, and strings that swallow code. */
+function oddness(expression: Expression, { isKnown }: Setting): number {
+  return expression.tokens.reduce(
+    (sum, { type, text }) => {
+      if (type === 'string')
+        return sum + (text.match(/[()[\]{},=]|^. | .$| (?:and|or|in) |^..$/g)?.length ?? 0) * COSTS.spacing * 2;
+      return (type === 'name' || type === 'call' || type === 'index') && !isKnown(text) ? sum + UNKNOWN_NAME_COST : sum;
+    },
+    isWhole(expression, true) ? 0 : COSTS.whole,
+  );
+}
+
+/** What a refused expression may have been meant as, likeliest first. The compiler accepts each of them. */
+export function mendExpression(expression: Expression, setting: Setting): string[] {
+  const { source, fault } = expression;
+  if (!fault || source.length > MAX_SEARCHED_LENGTH) return [];
+  const costs = new Map<string, number>();
+  for (const { cost, edits } of trialsFor(expression, fault, setting.isCondition)) {
+    const mended = readExpression(applyEdits(source, edits), setting.isCondition);
+    if (mended.fault) continue;
+    costs.set(mended.source, Math.min(costs.get(mended.source) ?? Infinity, cost + oddness(mended, setting)));
+  }
+  const ranked = [...costs].sort((a, b) => a[1] - b[1]);
+  return ranked.filter(([, cost]) => cost < ranked[0][1] + COSTS.nearKey).map(([mended]) => mended);
+}
