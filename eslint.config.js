@@ -32,6 +32,22 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
+    files: ['hooks/**', 'store/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@|\\.\\.)/(app|components)/',
+              message: 'Screens call hooks and stores, never the other way round.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: PURE.map((folder) => `lib/${folder}/**`),
     rules: {
       'no-restricted-imports': [

@@ -1,14 +1,16 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { palettes } from '@/design-tokens';
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
+import { askAboutUnreadDrafts } from '@/components/project/unread-drafts';
 import { DialogHost } from '@/components/ui/Dialog';
-import { ToastHost } from '@/components/ui/toasts';
+import { attempt, ToastHost } from '@/components/ui/toasts';
 import { usePalette } from '@/hooks/use-palette';
 import { EditorScreen } from './EditorScreen';
 import { LibraryScreen } from './LibraryScreen';
 import { PlayScreen } from './PlayScreen';
+import { ProblemsScreen } from './ProblemsScreen';
 import { ProjectScreen } from './ProjectScreen';
 import type { Routes } from './routes';
 import { SettingsScreen } from './SettingsScreen';
@@ -19,6 +21,7 @@ const Stack = createNativeStackNavigator<Routes>();
 export function Navigator(): ReactElement {
   const palette = usePalette();
   const base = palette === palettes.dark ? DarkTheme : DefaultTheme;
+  useEffect(() => attempt(askAboutUnreadDrafts), []);
   return (
     <>
       <CrashBoundary>
@@ -31,6 +34,7 @@ export function Navigator(): ReactElement {
               <Stack.Screen name="Library" component={LibraryScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="Project" component={ProjectScreen} />
+              <Stack.Screen name="Problems" component={ProblemsScreen} />
               {/* A swipe from anywhere would fight the paged snippet bar and text selection. */}
               <Stack.Screen name="Editor" component={EditorScreen} options={{ fullScreenGestureEnabled: false }} />
               <Stack.Screen name="Play" component={PlayScreen} />

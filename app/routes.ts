@@ -4,6 +4,7 @@ export type Routes = {
   Library: undefined;
   Settings: undefined;
   Project: undefined;
+  Problems: undefined;
   /** `goTo` moves the cursor there, each time it is given. */
   Editor: { fileId: string; goTo?: { line: number; column: number } };
   Play: { fileId: string };

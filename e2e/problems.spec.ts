@@ -45,7 +45,7 @@ test('the drawer groups repeats of a name, and Declare adds it without leaving t
   await expect(app.problem('\\d+')).toHaveCount(1);
   await expect(app.button('Show 1 more use')).toBeVisible();
   await app.tap('Declare Audio.play');
-  await expect(app.text('This file is ready for the game.')).toBeVisible();
+  await expect(app.text('Ready for the game, as far as lint can see.')).toBeVisible();
   await app.tap('Close', 'Back');
   await app.tab('Game State');
   await expect(app.row('play(value: String, value_2: int)')).toBeVisible();
@@ -82,10 +82,12 @@ test('with warnings off they leave the marks, the drawer and the badges', async 
   await app.setting('Warnings', 'Off');
   await page.reload();
   await app.write('=>END\n=> nowhere');
-  await expect(app.problemsButton).toHaveAccessibleName('Problems: 1 error');
+  await expect(app.problemsButton).toHaveAccessibleName('Problems: 1 error, 1 warning switched off');
   await expect(page.getByTestId('warning-mark')).toHaveCount(0);
   await app.tap('Back');
-  await expect(app.row('scene.dialogue')).toHaveAccessibleName('scene.dialogue, 2 lines, 1 error');
+  await expect(app.row('scene.dialogue')).toHaveAccessibleName(
+    'scene.dialogue, 2 lines, 1 error, 1 warning switched off',
+  );
 });
 
 test('a file over 5,000 lines shows the notice, and is still linted', async ({ app, page }) => {

@@ -110,17 +110,21 @@ export function saveBeforeLeaving(): void {
   void saveNow();
 }
 
-/** Takes in the drafts that an earlier launch did not get into the database. Gives the files whose draft cannot be read. */
-export async function recoverDrafts(): Promise<FileSummary[]> {
-  const unreadable: FileSummary[] = [];
-  for (const fileId of await draftedFileIds()) {
+/**
+ * Takes in the drafts that an earlier launch did not get into the database. One that cannot be read stays where it is,
+ * for the next launch to try, and its file is among those given back. Null if the drafts cannot even be listed.
+ */
+export async function recoverDrafts(): Promise<FileSummary[] | null> {
+  const fileIds = await draftedFileIds().catch(() => null);
+  const unread: FileSummary[] = [];
+  for (const fileId of fileIds ?? []) {
     const file = await services.repository.read((tables) => tables.files.get(fileId));
     const draft = await readDraft(fileId).catch(() => null);
     drafted.add(fileId);
-    if (file && !draft) unreadable.push(file);
+    if (file && !draft) unread.push(file);
     else if (file && draft && draft.at >= file.updatedAt) unsaved.set(fileId, draft);
     else discardUnsaved(fileId);
   }
   await saveNow();
-  return unreadable;
+  return fileIds && unread;
 }

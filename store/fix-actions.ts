@@ -1,3 +1,4 @@
+import { groupBy, oncePer } from '@/lib/collections';
 import type { Fix, LintProblem } from '@/lib/lint';
 import type { Project } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
@@ -37,9 +38,16 @@ export function analysisHolding(problem: LintProblem): Analysis {
 
 export const stepForFix = (problem: LintProblem, fix: Fix): Step => stepOf(fix, analysisHolding(problem));
 
-/** The problems of one cause that are shown, in every file. */
-export const problemsLike = (problem: LintProblem, { reports }: Analysis): LintProblem[] =>
-  [...reports.values()].flatMap(({ problems }) => problems.filter(({ cause }) => cause === problem.cause));
+const byCause = oncePer(({ reports }: Analysis) =>
+  groupBy(
+    [...reports.values()].flatMap(({ problems }) => problems),
+    ({ cause }) => cause,
+  ),
+);
+
+/** The problems of its cause that are shown, in every file. */
+export const problemsLike = ({ cause }: LintProblem, analysis: Analysis): readonly LintProblem[] =>
+  byCause(analysis).get(cause) ?? [];
 
 /** Best first. */
 export async function fixesForAllLike(problem: LintProblem): Promise<FixForAll[]> {

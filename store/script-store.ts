@@ -2,9 +2,8 @@ import { create } from 'zustand';
 import type { LintProblem } from '@/lib/lint';
 import { pathOf } from '@/lib/model/records';
 import type { PlayFile } from '@/lib/play';
-import { countWarnings } from '@/lib/problems';
 import { linesOf } from '@/lib/project';
-import { patchFiles, useProject } from './project-store';
+import { useProject } from './project-store';
 import { analysed, useWorkspace, type Workspace } from './workspace-store';
 
 export { lintNow, setText, textOf } from './workspace-store';
@@ -35,7 +34,4 @@ useWorkspace.subscribe(({ status, analysis }, previous) => {
   const reports = [...(analysis?.reports ?? [])];
   const problems = new Map(reports.map(([id, report]) => [id, report.problems]));
   useScripts.setState({ status, problems, linted: analysis?.texts ?? new Map() });
-  patchFiles(
-    new Map(reports.map(([id, { counts }]) => [id, { errorCount: counts.error, warningCount: countWarnings(counts) }])),
-  );
 });

@@ -1,6 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createDeviceGateway } from '@/lib/files/device-gateway';
+import type { FileSummary } from '@/lib/model/records';
 import { messageOf } from '@/lib/model/user-error';
 import { claimDatabase } from '@/lib/storage/claim-database';
 import { openExpoConnection } from '@/lib/storage/expo-connection';
@@ -10,7 +11,11 @@ import { refreshLibrary } from './library-store';
 import { services, type Services } from './services';
 import { useSettings } from './settings-store';
 
-type Startup = { phase: 'opening' | 'waiting' | 'ready' } | { phase: 'failed'; message: string };
+type Startup =
+  | { phase: 'opening' | 'waiting' }
+  /** The files whose draft could not be read, or null if no draft could be looked for. */
+  | { phase: 'ready'; unreadDrafts: readonly FileSummary[] | null }
+  | { phase: 'failed'; message: string };
 
 export const useStartup = create<Startup>(() => ({ phase: 'opening' }));
 
@@ -28,9 +33,9 @@ export async function startUp(): Promise<void> {
       fingerprint: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     };
     Object.assign(services, device);
-    await recoverDrafts();
+    const unreadDrafts = await recoverDrafts();
     await refreshLibrary();
-    useStartup.setState({ phase: 'ready' });
+    useStartup.setState({ phase: 'ready', unreadDrafts });
   } catch (error) {
     const message = messageOf(
       error,

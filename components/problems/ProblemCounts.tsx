@@ -1,32 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { measures, space } from '@/design-tokens';
-import { Icon } from '@/components/ui/Icon';
-import { Type } from '@/components/ui/Type';
-import type { SeverityCounts } from '@/lib/lint';
-import { countOf } from '@/lib/text/words';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Type, type Tone } from '@/components/ui/Type';
+import { countHidden, isAllClear, type ProblemTally } from '@/lib/problems';
 
-const SEVERITIES = ['error', 'warning'] as const;
+function Count({ icon, tone, count }: { icon: IconName; tone: Tone; count: number }): ReactElement | null {
+  if (count === 0) return null;
+  return (
+    <View style={styles.count}>
+      <Icon name={icon} tone={tone} isSmall />
+      <Type kind="small" tone={tone} maxFontSizeMultiplier={measures.barTextScale}>
+        {count}
+      </Type>
+    </View>
+  );
+}
 
-export const describeCounts = (counts: SeverityCounts): string =>
-  SEVERITIES.filter((severity) => counts[severity] > 0)
-    .map((severity) => countOf(counts[severity], severity))
-    .join(', ') || 'no problems';
-
-/** Each severity has its own shape as well as its own colour. */
-export function ProblemCounts({ counts }: { counts: SeverityCounts }): ReactElement {
-  const present = SEVERITIES.filter((severity) => counts[severity] > 0);
+/** Each kind has its own shape as well as its own colour. Hidden warnings rule out the tick. */
+export function ProblemCounts({ counts }: { counts: ProblemTally }): ReactElement {
   return (
     <View style={styles.counts}>
-      {present.length === 0 && <Icon name="check" tone="clean" isSmall />}
-      {present.map((severity) => (
-        <View key={severity} style={styles.count}>
-          <Icon name={severity} tone={severity} isSmall />
-          <Type kind="small" tone={severity} maxFontSizeMultiplier={measures.barTextScale}>
-            {counts[severity]}
-          </Type>
-        </View>
-      ))}
+      {isAllClear(counts) && <Icon name="check" tone="clean" isSmall />}
+      <Count icon="error" tone="error" count={counts.error} />
+      <Count icon="warning" tone="warning" count={counts.warning} />
+      <Count icon="visibility-off" tone="muted" count={countHidden(counts)} />
     </View>
   );
 }

@@ -11,15 +11,17 @@ import type { LintProblem } from '@/lib/lint';
 interface Props {
   problem: LintProblem;
   lineText: string;
+  /** In a list of several files. */
+  fileName?: string;
   onPress: () => void;
-  /** Its buttons. */
+  /** Its rows of buttons. */
   children?: ReactNode;
 }
 
 const EXCERPT_LEAD = 24;
 const EXCERPT_LENGTH = 120;
 
-export function ProblemItem({ problem, lineText, onPress, children }: Props): ReactElement {
+export function ProblemItem({ problem, lineText, fileName, onPress, children }: Props): ReactElement {
   const styles = useStyles();
   const { severity, line, column, endColumn, message, code } = problem;
   const from = Math.max(0, column - 1 - EXCERPT_LEAD);
@@ -27,7 +29,7 @@ export function ProblemItem({ problem, lineText, onPress, children }: Props): Re
   return (
     <View style={styles.item}>
       <Tappable
-        label={`${severity === 'error' ? 'Error' : 'Warning'}, line ${line}: ${message}`}
+        label={`${severity === 'error' ? 'Error' : 'Warning'}, line ${line}: ${message}${fileName ? ` In ${fileName}` : ''}`}
         style={styles.summary}
         onPress={onPress}
       >
@@ -38,6 +40,11 @@ export function ProblemItem({ problem, lineText, onPress, children }: Props): Re
             {code}
           </Type>
         </View>
+        {fileName && (
+          <Type kind="small" tone="muted" numberOfLines={2}>
+            {fileName}
+          </Type>
+        )}
         <Type kind="quote">{message}</Type>
         <Type kind="quote" tone="muted" numberOfLines={1} style={styles.excerpt}>
           {(from > 0 ? '…' : '') + cut(from, column - 1).trimStart()}
@@ -47,7 +54,7 @@ export function ProblemItem({ problem, lineText, onPress, children }: Props): Re
           {cut(endColumn - 1, lineText.length)}
         </Type>
       </Tappable>
-      {children && <View style={layout.wrap}>{children}</View>}
+      {children}
     </View>
   );
 }

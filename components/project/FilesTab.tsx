@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { describeCounts, ProblemCounts } from '@/components/problems/ProblemCounts';
+import { AllProblemsButton } from '@/components/problems/AllProblemsButton';
+import { ProblemCounts } from '@/components/problems/ProblemCounts';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { deleteAction, ListRow, type RowAction } from '@/components/ui/ListRow';
 import { ActionBar, layout } from '@/components/ui/Screen';
 import { attempt } from '@/components/ui/toasts';
+import { useFileCounts } from '@/hooks/use-file-counts';
 import { fileNameOf, type FileSummary } from '@/lib/model/records';
+import { describeCounts } from '@/lib/problems';
 import { countOf } from '@/lib/text/words';
 import { openDialog } from '@/store/dialog-store';
 import { deleteFile, duplicateFile } from '@/store/project-actions';
 import { useProject } from '@/store/project-store';
-import { useSettings } from '@/store/settings-store';
 import { FileForm } from './FileForm';
 import { IMPORT_FAILED, importMoreFiles } from './import-flow';
 
@@ -22,8 +24,7 @@ const openForm = (file?: FileSummary): Promise<unknown> =>
 
 const FileRow = memo(function FileRow({ file }: { file: FileSummary }): ReactElement {
   const navigation = useNavigation();
-  const warningsOn = useSettings((settings) => settings.warningsOn);
-  const counts = { error: file.errorCount, warning: warningsOn ? file.warningCount : 0 };
+  const counts = useFileCounts(file);
   const name = fileNameOf(file);
   const folder = file.sourcePath?.split('/').at(-2);
   const actions: RowAction[] = [
@@ -35,9 +36,9 @@ const FileRow = memo(function FileRow({ file }: { file: FileSummary }): ReactEle
     <ListRow
       title={name}
       detail={countOf(file.lineCount, 'line') + (folder ? ` · ${folder}/` : '')}
-      status={describeCounts(counts)}
+      status={counts ? describeCounts(counts) : 'checking'}
       leading={<Icon name="notes" />}
-      trailing={<ProblemCounts counts={counts} />}
+      trailing={counts && <ProblemCounts counts={counts} />}
       actions={actions}
       onPress={() => navigation.navigate('Editor', { fileId: file.id })}
     />
@@ -48,6 +49,7 @@ export function FilesTab(): ReactElement {
   const files = useProject((state) => state.files);
   return (
     <View style={layout.fill}>
+      {files.length > 0 && <AllProblemsButton />}
       {files.length === 0 ? (
         <EmptyState icon="notes" title="No files yet" advice="Start a new file, or import the ones from your game." />
       ) : (

@@ -56,10 +56,3 @@ export interface LintProblem {
   /** Best first. */
   readonly fixes: readonly Fix[];
 }
-
-export type SeverityCounts = Record<Severity, number>;
-
-export function countBySeverity(problems: readonly LintProblem[]): SeverityCounts {
-  const error = problems.filter(({ severity }) => severity === 'error').length;
-  return { error, warning: problems.length - error };
-}

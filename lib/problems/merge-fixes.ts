@@ -99,7 +99,10 @@ export async function mergeFixes(problem: LintProblem, group: readonly LintProbl
   const others = group.filter((other) => other !== problem);
   const merged: MergedFix[] = [];
   for (const [rank, model] of problem.fixes.entries()) {
-    if (!isRepeatable(model)) continue;
+    if (!isRepeatable(model)) {
+      if (rank === 0) merged.push({ fix: model, uses: group.length });
+      continue;
+    }
     const merger = new Merger(model);
     merger.add(model);
     for (const other of others) {
@@ -108,7 +111,7 @@ export async function mergeFixes(problem: LintProblem, group: readonly LintProbl
       await pace();
     }
     const { fix, uses } = merger;
-    if (merged.length === 0 || editsOf(fix).length > editsOf(model).length) merged.push({ fix, uses });
+    if (rank === 0 || editsOf(fix).length > editsOf(model).length) merged.push({ fix, uses });
   }
   return merged;
 }

@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { Checking } from '@/components/problems/Checking';
+import { fixAllLike } from '@/components/problems/fix-all';
+import { ProblemList } from '@/components/problems/ProblemList';
+import { UndoBar } from '@/components/problems/UndoBar';
+import { Header, Screen } from '@/components/ui/Screen';
+import { StorageNotice } from '@/components/ui/StorageNotice';
+import { useShortPaths } from '@/hooks/use-short-paths';
+import type { Fix, LintProblem } from '@/lib/lint';
+import { groupByCause, type FileReport } from '@/lib/problems';
+import { stepForFix } from '@/store/fix-actions';
+import { StepHistory } from '@/store/step-history';
+import { useWorkspace, type Analysis } from '@/store/workspace-store';
+import type { ScreenProps } from './routes';
+
+/** Under the Editor the list stands still, so that it costs the typing nothing. */
+function useAnalysisInView(): Analysis | null {
+  const isFocused = useIsFocused();
+  const [held, hold] = useState<Analysis | null>(null);
+  const analysis = useWorkspace((workspace) => (isFocused ? workspace.analysis : held));
+  if (analysis !== held) hold(analysis);
+  return analysis;
+}
+
+function wholeReport({ reports, counts }: Analysis): FileReport {
+  const files = [...reports.values()];
+  return {
+    problems: files.flatMap(({ problems }) => problems),
+    ignored: files.flatMap(({ ignored }) => ignored),
+    counts,
+  };
+}
+
+export function ProblemsScreen({ navigation }: ScreenProps<'Problems'>): ReactElement {
+  const analysis = useAnalysisInView();
+  const report = useMemo(() => analysis && wholeReport(analysis), [analysis]);
+  const fileNames = useShortPaths(0);
+  const [history] = useState(() => new StepHistory());
+
+  const open = useCallback(
+    ({ fileId, line, column }: LintProblem) => navigation.push('Editor', { fileId, goTo: { line, column } }),
+    [navigation],
+  );
+  const fix = useCallback(
+    (problem: LintProblem, offered: Fix) => history.perform(stepForFix(problem, offered), offered.title),
+    [history],
+  );
+  const fixAll = useCallback(
+    async (problem: LintProblem) => {
+      const news = await fixAllLike(problem, (step) => history.perform(step, 'Fix all like this'));
+      if (news) history.store.setState({ news });
+    },
+    [history],
+  );
+
+  return (
+    <Screen>
+      <Header title="All problems" back={{ label: 'Back', onPress: navigation.goBack }} />
+      <StorageNotice />
+      {analysis && report ? (
+        <ProblemList
+          List={FlatList}
+          analysis={analysis}
+          report={report}
+          gather={groupByCause}
+          fileNames={fileNames}
+          onOpen={open}
+          onFix={fix}
+          onFixAll={fixAll}
+        />
+      ) : (
+        <Checking />
+      )}
+      <UndoBar history={history} />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand';
+import { UserError } from '@/lib/model/user-error';
+import type { Step } from './step';
+
+interface Entry {
+  step: Step;
+  title: string;
+}
+
+interface StepHistoryState {
+  past: readonly Entry[];
+  future: readonly Entry[];
+  /** What last happened, for the writer to read. */
+  news: string | null;
+}
+
+/** The steps made on one visit to a screen that has no Editor to keep them. */
+export class StepHistory {
+  readonly store: StoreApi<StepHistoryState> = createStore<StepHistoryState>(() => ({
+    past: [],
+    future: [],
+    news: null,
+  }));
+  /** A quick second Undo waits for the first, and so takes the step before it. */
+  private readonly turns = new Mutex();
+
+  perform(step: Step, title: string): Promise<void> {
+    return this.turns.runExclusive(async () => {
+      await step.apply();
+      this.store.setState(({ past }) => ({ past: [...past, { step, title }], future: [], news: `Done: ${title}` }));
+    });
+  }
+
+  undo(): Promise<void> {
+    return this.move('past', 'future', 'Undone', (step) => step.undo());
+  }
+
+  redo(): Promise<void> {
+    return this.move('future', 'past', 'Redone', (step) => step.apply());
+  }
+
+  private move(
+    from: 'past' | 'future',
+    to: 'past' | 'future',
+    verb: string,
+    run: (step: Step) => Promise<void>,
+  ): Promise<void> {
+    return this.turns.runExclusive(async () => {
+      const { [from]: sources, [to]: targets } = this.store.getState();
+      const entry = sources.at(-1);
+      if (!entry) return;
+      const rest = { [from]: sources.slice(0, -1) };
+      try {
+        await run(entry.step);
+      } catch (error) {
+        // A step that later edits have overtaken would block those before it for good.
+        if (error instanceof UserError)
+          this.store.setState({ ...rest, news: `Not ${verb.toLowerCase()}: ${entry.title}` });
+        throw error;
+      }
+      this.store.setState({ ...rest, [to]: [...targets, entry], news: `${verb}: ${entry.title}` });
+    });
+  }
+}
