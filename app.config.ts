@@ -1,18 +1,21 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
 const APP_ID = 'app.cueline.editor';
+/** On a clear ground, and small enough for the circle that Android cuts from an icon or a splash image. */
+const MARK = './assets/mark.png';
 
 const config: ExpoConfig = {
   name: 'Cueline',
   slug: 'cueline',
-  version: '1.0.0',
+  version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   backgroundColor: '#000000',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#000000' },
+    adaptiveIcon: { foregroundImage: MARK, monochromeImage: MARK, backgroundColor: '#000000' },
     allowBackup: false,
     // A debug build loads its JavaScript over the network, and so needs INTERNET.
     blockedPermissions: [
@@ -23,6 +26,19 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    // An app built with Xcode 27 stops at launch unless it adopts UIKit's scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark-light.png',
+        imageWidth: 200,
+        backgroundColor: '#FFFFFF',
+        dark: { image: MARK, backgroundColor: '#000000' },
+      },
+    ],
+  ],
 };
 
 export default config;

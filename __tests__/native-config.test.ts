@@ -1,0 +1,30 @@
+import { execFileSync } from 'node:child_process';
+import { palettes } from '@/design-tokens';
+
+const resolved = JSON.parse(
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CUELINE_DEBUG_BUILD: '' },
+  }),
+);
+const { android, ios } = resolved._internal.modResults;
+const { manifest } = android.manifest;
+
+test('a release build asks Android for no permission but vibration', () => {
+  const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+  expect(asked.map(({ $ }) => $['android:name'])).toEqual(['android.permission.VIBRATE']);
+});
+
+test('a release build opts out of cloud backup', () => {
+  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+test('iOS starts through a scene delegate, as Xcode 27 demands', () => {
+  const [scene] = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  expect(scene.UISceneDelegateClassName).toBe('EXExpoAppSceneDelegate');
+});
+
+test("the splash stands on the app's own ground, light and dark", () => {
+  const groundIn = ({ resources }) => resources.color.find(({ $ }) => $.name === 'splashscreen_background')._;
+  expect([android.colors, android.colorsNight].map(groundIn)).toEqual([palettes.light.ground, palettes.dark.ground]);
+  expect(ios.infoPlist.UILaunchStoryboardName).toBe('SplashScreen');
+});
