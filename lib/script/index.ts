@@ -5,6 +5,7 @@ export * from './expression-tree';
 export * from './highlight';
 export * from './identifiers';
 export * from './imports';
+export * from './known-tags';
 export * from './line';
 export * from './read-line';
 export * from './sections';

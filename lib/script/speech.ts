@@ -147,12 +147,16 @@ function readInlineJump(line: Line, masked: string): void {
   line.speechEnd = skipSpaceBack(masked, from + arrow.index, line.body);
 }
 
+/** Godot keeps a special space before the colon, which makes another speaker of the name. */
+const speakerIn = (written: string): string =>
+  written[written.length - 1] > ' ' ? written.trimStart() : written.trim();
+
 function readSpeaker(line: Line, masked: string): number {
   SPEAKER_COLON.lastIndex = line.body;
   for (let colon = SPEAKER_COLON.exec(masked); colon; colon = SPEAKER_COLON.exec(masked)) {
     if (SPEAKER_COLON.lastIndex > line.speechEnd) break;
     if (masked[colon.index - 1] === '\\') continue;
-    line.speaker = withoutCuts(masked.slice(line.body, colon.index)).trim();
+    line.speaker = speakerIn(withoutCuts(masked.slice(line.body, colon.index)));
     line.speechStart = SPEAKER_COLON.lastIndex;
     return colon.index;
   }
@@ -167,7 +171,7 @@ export function readSpeech(line: Line, version: AddonVersion): void {
     line.isPlain = true;
     const colon = text.indexOf(': ', body);
     if (colon < 0 || colon + 1 >= line.end) return;
-    line.speaker = text.slice(body, colon).trim();
+    line.speaker = speakerIn(text.slice(body, colon));
     line.speechStart = colon + 2;
     return;
   }

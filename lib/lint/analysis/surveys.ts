@@ -1,26 +1,45 @@
-import type { Project, Script } from '@/lib/project';
+import { speakersOfSection, type Project, type Script } from '@/lib/project';
 import { Census, type Counts } from './census';
 import { countIds } from './links/line-ids';
+import type { Misspellings } from './spelling/likeness';
+import { SpeakerSpelling } from './spelling/speakers';
+import { countStringUses, misspeltValues } from './spelling/values';
 
 /** What only the whole project can settle. It is the same object for as long as no file's problems depend on a change. */
 export interface Surveys {
   /** The uses of each line id that has more than one. */
   repeatedIds: Counts;
+  misspeltSpeakers: Misspellings;
+  misspeltValues: Misspellings;
 }
+
+const areAlike = (a: Misspellings, b: Misspellings): boolean =>
+  a.size === b.size && [...a].every(([key, meant]) => b.get(key) === meant);
 
 export class Surveyor {
   private readonly ids = new Census(countIds);
-  private latest: Surveys = { repeatedIds: new Map() };
+  private readonly speakers = new Census(speakersOfSection);
+  private readonly strings = new Census(countStringUses);
+  private readonly spelling = new SpeakerSpelling();
+  private cast: readonly string[] = [];
+  private latest: Surveys = { repeatedIds: new Map(), misspeltSpeakers: new Map(), misspeltValues: new Map() };
 
   take(script: Script): void {
-    this.ids.take(script);
+    for (const census of [this.ids, this.speakers, this.strings]) census.take(script);
   }
 
-  survey(project: Project, _cast: readonly string[]): Surveys {
-    const { totals } = this.ids;
-    const changed = [...this.ids.settle(project)];
-    if (changed.some(([key, before]) => before > 1 || (totals.get(key) ?? 0) > 1))
-      this.latest = { repeatedIds: new Map([...totals].filter(([, count]) => count > 1)) };
+  survey(project: Project, cast: readonly string[]): Surveys {
+    const { ids, speakers, strings } = this;
+    if ([...ids.settle(project)].some(([key, before]) => before > 1 || (ids.totals.get(key) ?? 0) > 1))
+      this.latest = { ...this.latest, repeatedIds: new Map([...ids.totals].filter(([, count]) => count > 1)) };
+    if (speakers.settle(project).size > 0 || cast !== this.cast)
+      this.adopt('misspeltSpeakers', this.spelling.misspelt(speakers.totals, cast));
+    if (strings.settle(project).size > 0) this.adopt('misspeltValues', misspeltValues(strings.totals));
+    this.cast = cast;
     return this.latest;
+  }
+
+  private adopt(survey: 'misspeltSpeakers' | 'misspeltValues', found: Misspellings): void {
+    if (!areAlike(found, this.latest[survey])) this.latest = { ...this.latest, [survey]: found };
   }
 }

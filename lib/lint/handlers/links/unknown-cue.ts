@@ -1,6 +1,7 @@
-import { oncePer } from '@/lib/collections';
+import { groupBy, oncePer } from '@/lib/collections';
 import type { Script } from '@/lib/project';
 import { isCueName, nameSpan, type Jump, type Spot } from '@/lib/script';
+import { fold } from '@/lib/slips';
 import { insertion, replacement, sliceOf, type Span } from '@/lib/text/edits';
 import { isSubsequence, NameIndex } from '@/lib/text/nearest';
 import type { CueFinding } from '../../analysis/links/cues';
@@ -9,6 +10,7 @@ import type { DraftFix, Handler, HandlerContext } from '../handler';
 import { didYouMean, quote } from '../wording';
 
 const targetIndex = oncePer(({ project, script }: HandlerContext) => new NameIndex(project.targetsFrom(script)));
+const foldedTargets = oncePer(({ project, script }: HandlerContext) => groupBy(project.targetsFrom(script), fold));
 const references = oncePer(({ project, script }: HandlerContext) => project.referencesInto(script));
 
 /** The target with its cue's new name, if the writer has just renamed that cue. */
@@ -64,7 +66,8 @@ function withCueRenamed(change: DraftFix, cue: Spot, target: string, context: Ha
 
 export const unknownCue: Handler<CueFinding & { check: 'unknown-cue' }> = {
   code: 'unknown_jump',
-  subject: ({ jump }) => jump.target,
+  // Without the alias, so that one cue's broken jumps are one cause in every file.
+  subject: ({ jump: { target } }) => target.slice(target.indexOf('/') + 1),
   describe({ spot, jump }, context) {
     const { script } = context;
     const { target } = jump;
@@ -77,8 +80,7 @@ export const unknownCue: Handler<CueFinding & { check: 'unknown-cue' }> = {
         fixes: [changeFix(spot, jump, followed), ...creations],
       };
     }
-    const near = targetIndex(context)
-      .nearest(target)
+    const near = (foldedTargets(context).get(fold(target)) ?? targetIndex(context).nearest(fold(target)))
       .filter((name) => name === 'END!' || isCueName(name))
       .slice(0, 2);
     const changes = near.map((name) => changeFix(spot, jump, name));
@@ -86,8 +88,8 @@ export const unknownCue: Handler<CueFinding & { check: 'unknown-cue' }> = {
     return {
       message: `No cue named ${quote(target)}.${didYouMean(near)}`,
       fixes: [
-        ...layoutFixes(spot, jump),
         ...(unused ? withCueRenamed(changes[0], unused, target, context) : changes),
+        ...layoutFixes(spot, jump),
         ...creations,
       ],
     };

@@ -1,0 +1,77 @@
+import * as fc from 'fast-check';
+import { Linter } from '@/lib/lint';
+import { ProjectReader, readProject } from '@/lib/project';
+import { SEEDED } from './support/scripts';
+
+const filesOf = (texts) => Object.entries(texts).map(([path, content]) => ({ id: path, path, content }));
+
+function destination(texts, target, uids) {
+  const project = readProject(filesOf(texts), 4, uids);
+  const { kind, script, cue } = project.resolveJump(project.scripts[0], target);
+  return kind === 'cue' ? `${script.path}:${cue.index + 1}` : kind;
+}
+
+test.each([
+  ['start', 'main.dialogue:4'],
+  ['END!', 'end'],
+  ['{{next}}', 'computed'],
+  ['inn/greet', 'story/inn.dialogue:1'],
+  ['inn/gate', 'missing'],
+  ['gone/anywhere', 'unchecked'],
+  ['other/greet', 'missing'],
+])('a jump to %j leads to %s', (target, expected) => {
+  const imports = [
+    '"res://story/inn.dialogue" as inn',
+    '"res://yard.dialogue" as inn',
+    '"res://gone.dialogue" as gone',
+  ];
+  const texts = {
+    'main.dialogue': `${imports.map((rest) => `import ${rest}\n`).join('')}~ start\n~ start`,
+    'old/inn.dialogue': '\n~ greet',
+    'story/inn.dialogue': '~ greet',
+    'yard.dialogue': '~ gate',
+  };
+  expect(destination(texts, target)).toBe(expected);
+});
+
+test('an import finds its file by a uid, and in either Unicode form', () => {
+  const cafe = { 'cafe\u0301.dialogue': '~ greet' };
+  const byUid = { 'main.dialogue': 'import "uid://b1" as inn', ...cafe };
+  expect(destination({ 'main.dialogue': 'import "res://café.dialogue" as inn', ...cafe }, 'inn/greet')).toMatch(/:1$/);
+  expect(destination(byUid, 'inn/greet', { 'uid://b1': 'café.dialogue' })).toMatch(/:1$/);
+  expect(destination(byUid, 'inn/greet')).toBe('unchecked');
+});
+
+test('an edit keeps the other files, sections and links', () => {
+  const reader = new ProjectReader();
+  const read = (last) => reader.read(filesOf({ a: `import "res://b" as bb\n~ one\n~ two\n${last}`, b: '~ three' }), 4);
+  const [before, after] = [read('A.'), read('B.')];
+  expect(after.links).toBe(before.links);
+  expect(after.script('b')).toBe(before.script('b'));
+  expect(after.script('a').parts[1].section).toBe(before.script('a').parts[1].section);
+  expect(read('B.')).toBe(after);
+});
+
+test('lint after changes to any file equals lint from scratch', () => {
+  const names = fc.constantFrom('aa', 'bb', 'cc');
+  const line = fc.oneof(
+    names.map((name) => `import "res://${name}.dialogue" as ${name}`),
+    fc.tuple(names, fc.constantFrom('inn', 'Inn')).map(([alias, cue]) => `=> ${alias}/${cue}`),
+    fc.constantFrom('~ inn', '~ Inn', '=> inn', 'A. [ID:x]', 'B. [ID:y]', 'Junipr: A.', 'Juniper: A.\n'.repeat(4)),
+    fc.constantFrom('set rank = "captain"', 'set rank = pick()', '- Salute [if rank == "captian" /]'),
+  );
+  const change = fc.tuple(names, fc.option(fc.array(line, { maxLength: 5 })));
+  fc.assert(
+    fc.property(fc.array(change, { minLength: 4, maxLength: 8 }), (changes) => {
+      const linter = new Linter();
+      const texts = {};
+      for (const [name, lines] of changes) {
+        if (lines) texts[`${name}.dialogue`] = lines.join('\n');
+        else delete texts[`${name}.dialogue`];
+        const input = { files: filesOf(texts), globals: [], addonVersion: 4 };
+        expect(linter.lint(input)).toEqual(new Linter().lint(input));
+      }
+    }),
+    SEEDED,
+  );
+});
