@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Checking } from '@/components/problems/Checking';
@@ -7,22 +6,14 @@ import { ProblemList } from '@/components/problems/ProblemList';
 import { UndoBar } from '@/components/problems/UndoBar';
 import { Header, Screen } from '@/components/ui/Screen';
 import { StorageNotice } from '@/components/ui/StorageNotice';
+import { useAnalysisInView } from '@/hooks/use-analysis-in-view';
 import { useShortPaths } from '@/hooks/use-short-paths';
 import type { Fix, LintProblem } from '@/lib/lint';
 import { groupByCause, type FileReport } from '@/lib/problems';
 import { stepForFix } from '@/store/fix-actions';
 import { StepHistory } from '@/store/step-history';
-import { useWorkspace, type Analysis } from '@/store/workspace-store';
+import type { Analysis } from '@/store/workspace-store';
 import type { ScreenProps } from './routes';
-
-/** Under the Editor the list stands still, so that it costs the typing nothing. */
-function useAnalysisInView(): Analysis | null {
-  const isFocused = useIsFocused();
-  const [held, hold] = useState<Analysis | null>(null);
-  const analysis = useWorkspace((workspace) => (isFocused ? workspace.analysis : held));
-  if (analysis !== held) hold(analysis);
-  return analysis;
-}
 
 function wholeReport({ reports, counts }: Analysis): FileReport {
   const files = [...reports.values()];
