@@ -19,6 +19,9 @@ snapshotChecks(MARKUP_HANDLERS, [
   ['bracket-in-inline-if', 'Mira: [if title in ["sir", "madam"]]Welcome.[/if]'],
   ['mutation-in-inline-else', 'Mira: [if gold > 5]In.[do give("key")][else]Out.[do give("lamp")][/if]'],
   ['colon-in-code', 'A cart comes. [do stock.merge({"ale": 2})] It stops.'],
+  ['extra-inline-branch', 'Mira: [if gold > 5]In.[elif gold > 2]Wait.[/if]'],
+  ['extra-inline-branch', 'Mira: [if gold > 5]In[if met] again[/if].[/if]'],
+  ['tag-in-speaker', '[if met]Mira: Welcome back.[/if]'],
   ['single-braces', 'Mira: You have {GameState.gold} coins.', declared],
   ['shown-backslash', 'Mira: Bring me\n\t\\- a lamp', { version: 3 }],
 ]);
@@ -31,6 +34,9 @@ test.each([
   ['M: A[wait = 1]', 'M: A[wait=1]'],
   ['M: A[ wait=1]', 'M: A[wait=1]'],
   ['M: A[wait=0,5]', 'M: A[wait=0.5]'],
+  ['M: A[wait=-1]', 'M: A[wait=1]'],
+  ['[wait=1]M: A', 'M: [wait=1]A'],
+  ['[[One: a|Two]]', '[[One\\: a|Two]]'],
   ['M: A[wait=.5]', 'M: A[wait=0.5]'],
   ['M: A[wait=500ms]', 'M: A[wait=0.5]'],
   ['M: A[wait==1]', 'M: A[wait=1]'],
@@ -70,6 +76,8 @@ test.each([
   'Mira: [if GameState.has_key][b][else][i][/if]A[/b]',
   'Mira: [if GameState.has_key][do GameState.rest()]A[else]B[/if]',
   '{{GameState.title}}: {{GameState.gold}}',
+  '[[Mira|Tom]]: [color=red]A[/color]',
+  '% [if GameState.met /] Mira: A',
   'Mira: Note: [do debug({"a": 1})]',
   'Mira: The note says {burn this}, {name} and {GameState}.',
 ])('stays quiet on %j', (text) => {

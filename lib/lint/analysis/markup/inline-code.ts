@@ -1,4 +1,13 @@
-import { conditionalsIn, type Code, type Conditional, type Line, type TreeNode } from '@/lib/script';
+import {
+  conditionalsIn,
+  isRealTag,
+  KNOWN_TAGS,
+  type Code,
+  type Conditional,
+  type Line,
+  type Tag,
+  type TreeNode,
+} from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 import type { Found, Report } from '../analysis';
 import type { SectionAnalysis } from '../section';
@@ -6,7 +15,19 @@ import type { SectionAnalysis } from '../section';
 export type BrokenCode =
   | Found<'bracket-in-inline-if', { code: Code }>
   | Found<'mutation-in-inline-else', { conditional: Conditional }>
-  | Found<'colon-in-code'>;
+  | Found<'extra-inline-branch', { tag: Tag }>
+  | Found<'colon-in-code'>
+  /** `tags` holds all the addon's tags in the speaker. */
+  | Found<'tag-in-speaker', { tags: readonly Tag[] }>;
+
+/** An inline condition has one `[else]` at most, and holds no other condition. */
+function extraBranch(line: Line, { open, otherwise, close }: Conditional): Tag | undefined {
+  const isBranch = (tag: Tag): boolean =>
+    tag.name === 'else' ? tag !== otherwise : /^(?:el(?:se)?)?if$/.test(tag.name);
+  return line.markup!.tags.find(
+    (tag) => tag.start > open.start && tag.start < close.start && isBranch(tag) && isRealTag(line, tag),
+  );
+}
 
 function checkConditionals(spot: TreeNode, report: Report<BrokenCode>): void {
   const { line } = spot;
@@ -14,6 +35,8 @@ function checkConditionals(spot: TreeNode, report: Report<BrokenCode>): void {
     const { code, otherwise, close } = conditional;
     if (code.expression.fault) continue;
     if (code.expression.source.includes(']')) report({ check: 'bracket-in-inline-if', spot, span: code, code });
+    const tag = extraBranch(line, conditional);
+    if (tag) report({ check: 'extra-inline-branch', spot, span: tag, tag });
     const mutation =
       otherwise &&
       line.code.find(({ role, start }) => role === 'mutation' && start > otherwise.start && start < close.start);
@@ -21,15 +44,36 @@ function checkConditionals(spot: TreeNode, report: Report<BrokenCode>): void {
   }
 }
 
-/** The `[do …]` or `{{…}}` in which the game finds the colon that ends a speaker. */
+/** The `[do …]`, `{{…}}` or `[[…]]` in which the game finds the colon that ends a speaker. */
 function codeRoundColon({ text, code, speechStart, speechEnd }: Line): Span | undefined {
   const tag = code.find(
     ({ role, frame }) => role !== 'stray' && frame && frame.start < speechStart && frame.end > speechStart,
   );
   if (tag) return tag.frame!;
-  const start = text.lastIndexOf('{{', speechStart - 1);
-  const end = text.indexOf('}}', start) + 2;
-  return start >= 0 && end > speechStart && end <= speechEnd ? { start, end } : undefined;
+  const between = (opener: string, closer: string): Span | undefined => {
+    const start = text.lastIndexOf(opener, speechStart - 1);
+    const end = text.indexOf(closer, start) + closer.length;
+    return start >= 0 && end > speechStart && end <= speechEnd ? { start, end } : undefined;
+  };
+  return between('{{', '}}') ?? between('[[', ']]');
+}
+
+/** In a speaker's name the game fills in `{{…}}` and `[[…]]`, and acts on none of its tags. */
+function addonTagsInSpeaker(line: Line): Tag[] {
+  const isAddons = (tag: Tag): boolean =>
+    KNOWN_TAGS.get(tag.name)?.isAddons
+      ? line.text[tag.start + tag.name.length + 1] === '='
+      : line.code.some(({ frame }) => frame === tag);
+  return (line.markup?.tags ?? []).filter(
+    (tag) => tag.start >= line.body && tag.end < line.speechStart && isRealTag(line, tag) && isAddons(tag),
+  );
+}
+
+function findInSpeaker(spot: TreeNode): BrokenCode | undefined {
+  const span = codeRoundColon(spot.line);
+  if (span) return { check: 'colon-in-code', spot, span };
+  const tags = addonTagsInSpeaker(spot.line);
+  return tags.length > 0 ? { check: 'tag-in-speaker', spot, span: tags[0], tags } : undefined;
 }
 
 const MAY_OPEN_CODE = /[[{]/;
@@ -40,9 +84,9 @@ export function findBrokenCode({ nodes }: SectionAnalysis, report: Report<Broken
     const spot = nodes[index];
     const { line } = spot;
     if (line.isPlain) continue;
-    const span = line.speaker !== '' && MAY_OPEN_CODE.test(line.speaker) && codeRoundColon(line);
-    if (span) report({ check: 'colon-in-code', spot, span });
-    else if (line.markup !== null && (line.code.length > 1 || line.code[0]?.expression.source.includes(']')))
+    const inSpeaker = line.speaker !== '' && MAY_OPEN_CODE.test(line.speaker) && findInSpeaker(spot);
+    if (inSpeaker) report(inSpeaker);
+    else if (line.markup !== null && line.code.length > 0 && line.text.includes('[/if]'))
       checkConditionals(spot, report);
   }
 }

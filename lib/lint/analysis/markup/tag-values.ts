@@ -19,7 +19,7 @@ function isWait(value: string, scope: Scope, version: AddonVersion): boolean {
   // Early releases of version 3 read the value as a plain number.
   if (/^\d+(?:\.\d+)?(?: |$)/.test(value) || (version === 3 && /^\.\d+$/.test(value))) return true;
   const expression = readExpression(value.split(' ')[0], false);
-  if (expression.fault) return false;
+  if (expression.fault || value[0] === '-') return false;
   const tree = treeOf(expression);
   if (tree.kind === 'name' && !tree.receiver) return scope.find(tree.name.text).source !== 'unknown';
   return tree.kind !== 'sequence';

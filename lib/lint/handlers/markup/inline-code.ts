@@ -7,10 +7,11 @@ import {
   type Code,
   type ExpressionNode,
 } from '@/lib/script';
-import { applyEdits, replacement, shifted, sliceOf } from '@/lib/text/edits';
+import { applyEdits, insertion, replacement, shifted, sliceOf } from '@/lib/text/edits';
 import type { BrokenCode } from '../../analysis/markup/inline-code';
 import { lineFix } from '../fixes';
 import type { Handlers } from '../handler';
+import { quote } from '../wording';
 
 /** The same code with `a[key]` as a call, and `x in [a, b]` as comparisons. */
 function withoutBrackets(node: ExpressionNode, source: string, isWhole = false): string {
@@ -58,6 +59,37 @@ export const INLINE_CODE_HANDLERS: Handlers<BrokenCode> = {
       fixes: [lineFix(spot, 'Make [else] an [if] of its own', replacement(otherwise!, `[/if][if ${negated(code)}]`))],
     }),
   },
+  'extra-inline-branch': {
+    code: 'misread_syntax',
+    describe: ({ tag }) => ({
+      message:
+        tag.name === 'if'
+          ? 'The game cannot put one inline [if] inside another, and shows this one as text.'
+          : 'An inline [if] has one plain [else] at most. The game will not choose this branch.',
+      fixes: [],
+    }),
+  },
+  'tag-in-speaker': {
+    code: 'misread_syntax',
+    describe({ spot, tags }) {
+      const { line } = spot;
+      const written = tags.map((tag) => sliceOf(line.text, tag));
+      const isClosedInSpeaker = line.speaker.includes('[/');
+      const afterSpeaker = lineFix(
+        spot,
+        'Move it after the speaker',
+        ...tags.map((tag) => replacement(tag, '')),
+        insertion(line.speechStart, written.join('')),
+      );
+      return {
+        message: `The game takes all before the colon for the speaker, and shows ${quote(written[0])} in the name.`,
+        fixes: [
+          ...(isClosedInSpeaker ? [] : [afterSpeaker]),
+          lineFix(spot, 'Escape the colon', ...escapeColonEdits(line)),
+        ],
+      };
+    },
+  },
   'colon-in-code': {
     code: 'misread_syntax',
     describe({ spot, span }, { version }) {
@@ -66,7 +98,8 @@ export const INLINE_CODE_HANDLERS: Handlers<BrokenCode> = {
       const spaces = [...sliceOf(line.text, span).matchAll(/"[^"]*"|'[^']*'|: +/g)]
         .filter(({ 0: found }) => found[0] === ':')
         .map(({ 0: found, index }) => shifted({ start: index, end: index + found.length, text: ':' }, span.start));
-      const isEnough = readLine(applyEdits(line.text, spaces), version).speechStart === line.body;
+      const isEnough =
+        line.text[span.start + 1] !== '[' && readLine(applyEdits(line.text, spaces), version).speechStart === line.body;
       return {
         message: 'The game takes all before the colon in this code for the name of a speaker.',
         fixes: [
