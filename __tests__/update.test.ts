@@ -1,8 +1,11 @@
 import { Cancelled } from '@/lib/files/job';
 import { checkNewName, createFile, deleteFile, renameFile } from '@/store/file-actions';
+import { ignoreWarning } from '@/store/ignore-actions';
 import { takeOffers } from '@/store/import-actions';
-import { currentProject, useProject } from '@/store/project-store';
+import { saveCursor } from '@/store/project-actions';
+import { currentProject, openProject, useProject } from '@/store/project-store';
 import { services } from '@/store/services';
+import { analysed } from '@/store/workspace-store';
 import { disk, fileAt, fillDisk, held, link, saveAll, told, type, under, updateFromFolder } from './support/round-trip';
 import { importAndOpen, importMore, installServices, openAsProject, storedText } from './support/services';
 import { zipOf } from './support/zips';
@@ -138,4 +141,38 @@ test('an update leaves the Cast and the Game State, and one that changes no text
   atDesk({ a: 'A2' });
   await updateFromFolder();
   expect(useProject.getState()).toMatchObject({ characters: [mira], globals: [global] });
+});
+
+describe("the writer's marks in a file", () => {
+  const SCENE = '~ start\nMira: Hello.\nMira: Goodbye.\n=> END';
+  const warnings = async () =>
+    (await analysed()).reports.get(fileAt('story/a.dialogue').id).problems.map(({ line }) => line);
+
+  test.each([
+    ['lines come in above', `# One\n# Two\n${SCENE}`, 'Mira: Good‸bye.'],
+    ['its line is reworded', `# One\n${SCENE.replace('Goodbye', 'Farewell')}`, 'Mira: Farewell.‸'],
+    ['the text shrinks', '~ other', '~ other‸'],
+  ])('the cursor stays with its line when %s', async (_, text, line) => {
+    await openGame({ a: SCENE });
+    saveCursor(fileAt('story/a.dialogue').id, SCENE.indexOf('bye'));
+    atDesk({ a: text });
+    await updateFromFolder();
+    const { cursor } = fileAt('story/a.dialogue');
+    expect(`${text.slice(0, cursor)}‸${text.slice(cursor)}`.split('\n')).toContain(line);
+  });
+
+  test('an ignored warning follows its line, also after a relaunch, and ends when the line changes', async () => {
+    const text = '~ start\nIf has_key\n=> END';
+    await openGame({ a: text });
+    await ignoreWarning((await analysed()).reports.get(fileAt('story/a.dialogue').id).problems[0]);
+    atDesk({ a: `# One\n${text}` });
+    await updateFromFolder();
+    const { id } = currentProject();
+    await openProject('none');
+    await openProject(id);
+    expect(await warnings()).toEqual([]);
+    atDesk({ a: `# One\n${text.replace('key', 'map')}` });
+    await updateFromFolder();
+    expect(await warnings()).toEqual([3]);
+  });
 });

@@ -1,29 +1,67 @@
-import type { Game } from '@/lib/game';
+import { isGameFile, readGamePaced, type Game, type GameFile } from '@/lib/game';
+import { UserError } from '@/lib/model/user-error';
 import type { AddonVersion } from '@/lib/script';
+import { counting, type Job } from './job';
+import { isWithin, joinPath, within } from './paths';
 import { refusalOf, type Refusal } from './read-script';
-import type { Source } from './source';
-import { decodeText, MEGABYTE } from './text';
+import { GAME_SETTINGS, type Source } from './source';
+import { MEGABYTE } from './text';
 
 /** `unread` are the files that the game was learnt without. */
 export type GameReading = { game: Game; unread: string[] } | { refusal: Refusal };
 
 /** Scenes with meshes or tile maps in them can be far larger than any script. */
-const MAX_GAME_FILE_BYTES = 8 * MEGABYTE;
+const MAX_GAME_FILE_BYTES = 16 * MEGABYTE;
+const MAX_GAME_TEXT = 200 * MEGABYTE;
 
-/** Null for a file that is too large, damaged or not UTF-8. */
+/** Null for a file that is too large, damaged or not text. A stray byte is let through, as C#'s compiler does. */
 async function textAt(source: Source, path: string): Promise<string | null> {
   try {
     const file = await source.open(path);
-    return file.size > MAX_GAME_FILE_BYTES ? null : decodeText(await file.bytes());
+    if (file.size > MAX_GAME_FILE_BYTES) return null;
+    const text = new TextDecoder().decode(await file.bytes());
+    return text.includes('\0') ? null : text;
   } catch (error) {
     refusalOf(path, error);
     return null;
   }
 }
 
-/** From the addon's `plugin.cfg`, when the source holds it. */
-export async function readAddonVersion(source: Source): Promise<AddonVersion | null> {
-  const config = source.paths.find((path) => /(?:^|\/)dialogue_manager\/plugin\.cfg$/i.test(path));
+/** From the game's root. Godot passes over a folder that holds a game of its own. */
+function pathsInGame({ paths, roots }: Source, root: string): string[] {
+  const inner = roots.filter((other) => other !== root && isWithin(root, other));
+  return paths.flatMap((path) => (inner.some((other) => isWithin(other, path)) ? [] : (within(root, path) ?? [])));
+}
+
+async function learn(source: Source, root: string, job: Job): Promise<GameReading> {
+  const paths = pathsInGame(source, root).filter(isGameFile);
+  // A game learnt without them would put a warning on every name that they declare.
+  if (!paths.some((path) => /^(?!addons\/).*\.(?:gd|cs|tscn)$/.test(path)))
+    throw new UserError(`This ${source.kind} holds none of them.`);
+  const files: GameFile[] = [];
+  const unread: string[] = [];
+  let length = 0;
+  for (const [index, path] of paths.entries()) {
+    await job.step(counting('Reading game file', index, paths));
+    const text = await textAt(source, joinPath(root, path));
+    if (text === null) unread.push(path);
+    else files.push({ path, text });
+    length += text?.length ?? 0;
+    if (length > MAX_GAME_TEXT) throw new UserError('Its scripts and scenes hold more than the limit of 200 MB.');
+  }
+  if (unread.includes(GAME_SETTINGS)) throw new UserError(`Its ${GAME_SETTINGS} could not be read.`);
+  const game = await readGamePaced(files, (done) => job.progress.tell(counting('Learning from file', done - 1, files)));
+  return { game, unread };
+}
+
+/** What the scripts and scenes of the game at `root` declare. A game that is refused does not stop its dialogue. */
+export const readGameIn = (source: Source, root: string, job: Job): Promise<GameReading> =>
+  learn(source, root, job).catch((error: unknown) => ({ refusal: refusalOf(root, error) }));
+
+/** From the addon's `plugin.cfg`, when the source holds it under `root`. */
+export async function readAddonVersion(source: Source, root: string): Promise<AddonVersion | null> {
+  const configs = source.paths.filter((path) => /(?:^|\/)dialogue_manager\/plugin\.cfg$/i.test(path));
+  const [config] = configs.filter((path) => isWithin(root, path)).sort((a, b) => a.length - b.length);
   const major = /^version\s*=\s*"v?(\d+)/m.exec((config && (await textAt(source, config))) ?? '')?.[1];
   if (!major) return null;
   return Number(major) >= 4 ? 4 : 3;

@@ -1,10 +1,11 @@
 import { countLines, newFile, type DialogueFile, type Project } from '@/lib/model/records';
 import { MAX_FILE_NAME } from '@/lib/model/validation';
+import { followCursor } from './follow-cursor';
 import type { Tools } from './job';
 import { NamePool } from './names';
 
 export type PlacedFile = DialogueFile & { sourcePath: string };
-export type FileChanges = Partial<Pick<DialogueFile, 'content' | 'sourcePath' | 'syncedHash' | 'isSpare'>>;
+export type FileChanges = Partial<Pick<DialogueFile, 'content' | 'sourcePath' | 'syncedHash' | 'isSpare' | 'cursor'>>;
 
 /** A working copy of a project and its files. A job changes it freely, and the changes are stored at once or never. */
 export class Holdings {
@@ -61,9 +62,14 @@ export class Holdings {
     const file = this.file(id);
     const keys = Object.keys(changes) as (keyof FileChanges)[];
     if (keys.every((key) => file[key] === changes[key])) return;
-    const lineCount = changes.content === undefined ? file.lineCount : countLines(changes.content);
-    this.now.set(id, { ...file, ...changes, lineCount });
+    this.now.set(id, { ...file, ...changes });
     if (this.before.has(id)) this.fileChanges.set(id, { ...this.fileChanges.get(id), ...changes });
+  }
+
+  replaceText(id: string, content: string): void {
+    const file = this.file(id);
+    this.change(id, { content, cursor: followCursor(file.content, content, file.cursor) });
+    this.now.set(id, { ...this.file(id), lineCount: countLines(content) });
   }
 
   /** `name` has been taken from `names`. */
@@ -74,7 +80,7 @@ export class Holdings {
   }
 
   /** Keeps a version of a file that would otherwise be lost, under a name such as `intro_mine`. */
-  addSpare(name: string, mark: string, content: string): DialogueFile {
-    return this.add(this.names.takeMarked(name, mark), content, { isSpare: true });
+  addSpare(name: string, mark: string, content: string, cursor = 0): DialogueFile {
+    return this.add(this.names.takeMarked(name, mark), content, { isSpare: true, cursor });
   }
 }

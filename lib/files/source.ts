@@ -27,6 +27,8 @@ export interface Source extends Contents {
   roots: string[];
 }
 
+export const GAME_SETTINGS = 'project.godot';
+
 const MAX_ZIP_BYTES = 100 * MEGABYTE;
 const MAX_SCRIPTS = 2000;
 const MAX_TEXT_BYTES = 50 * MEGABYTE;
@@ -52,7 +54,7 @@ async function readSource(contents: Contents, job: Job): Promise<Source> {
     }
     if (textBytes > MAX_TEXT_BYTES) throw pastLimit('50 MB of dialogue');
   }
-  const roots = contents.paths.filter((path) => baseName(path) === 'project.godot').map(folderOf);
+  const roots = contents.paths.filter((path) => baseName(path) === GAME_SETTINGS).map(folderOf);
   return { ...contents, scripts, refused, roots: roots.sort((a, b) => a.length - b.length) };
 }
 

@@ -3,14 +3,14 @@ import { fileNameOf, pathOf, type DialogueFile } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
 import type { AddonVersion } from '@/lib/script';
 import { align, widenPaths, type AskAlignment } from './align';
-import { readAddonVersion, type GameReading } from './game-files';
+import { readAddonVersion, readGameIn, type GameReading } from './game-files';
 import type { Holdings } from './holdings';
 import type { Job } from './job';
 import { baseName } from './paths';
 import type { ImportBatch } from './read-import';
 import { nameOf, type Incoming } from './read-script';
 import type { ImportOutcome, ReportLine } from './report';
-import type { Source } from './source';
+import { mainRoot, type Source } from './source';
 import { refusalLine, takeNames, update, type AskConflicts } from './update';
 
 export interface UpdateQuestions {
@@ -58,7 +58,9 @@ async function takeSource(
     ? widenPaths(holdings, source, known)
     : await align(holdings, source, job, questions.alignment);
   if (source.kind === 'folder') holdings.changeProject({ folderAlignment: alignment });
-  report.addonVersion ??= await readAddonVersion(source);
+  const root = mainRoot(source, alignment.inSource);
+  if (root !== null) report.reading = await readGameIn(source, root, job);
+  report.addonVersion ??= await readAddonVersion(source, root ?? '');
   const { lines, leftOut } = await update(holdings, source, alignment, job, questions.conflicts);
   report.lines.push(...lines);
   report.leftOut.push(...leftOut);

@@ -53,9 +53,10 @@ function settle(holdings: Holdings, { mine, theirs }: Pair, verdict: 'unchanged'
   holdings.change(mine.id, { sourcePath: path, syncedHash: hash, isSpare: false });
   if (verdict === 'unchanged') return { outcome: 'unchanged', path };
   if (verdict === 'mine') return { outcome: 'kept', path };
-  holdings.change(mine.id, { content });
+  holdings.replaceText(mine.id, content);
   if (verdict === 'theirs') return { outcome: 'taken', path };
-  return { outcome: 'keptBoth', path, detail: fileNameOf(holdings.addSpare(nameOf(theirs), 'mine', mine.content)) };
+  const spare = holdings.addSpare(nameOf(theirs), 'mine', mine.content, mine.cursor);
+  return { outcome: 'keptBoth', path, detail: fileNameOf(spare) };
 }
 
 function describeUnpaired(holdings: Holdings, pairs: readonly Pair[], source: Source, alignment: Alignment): Line[] {
