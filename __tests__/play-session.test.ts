@@ -55,8 +55,7 @@ test('reading goes on at the first new entry, and stays put when an answer adds 
   const unread = () => session.store.getState().unread;
   expect(unread().from).toBe(0);
   session.answer({ type: 'continue' });
-  const before = unread();
-  expect(before.from).toBe(1);
+  expect(unread()).toEqual({ from: 1, isNew: true });
   remember(session, true);
-  expect(unread()).toBe(before);
+  expect(unread()).toEqual({ from: 1, isNew: false });
 });

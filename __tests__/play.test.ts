@@ -50,6 +50,10 @@ test('=>< comes back from an imported file, and END! does not', () => {
   expect(said(play(text, [], { others: { inn: '~ quit\n=> END!\n~ greet\nHello.' } }))).toEqual(['Hello.', 'Back.']);
 });
 
+test('the transcript marks where play comes back into a cue', () => {
+  expect(play('~ a\n=>< b\nBack.\n=> END\n~ b').transcript[2]).toMatchObject({ text: 'a', line: 3, isReturn: true });
+});
+
 test('an expression jump asks for its target', () => {
   const text = '=> {{place}}\n~ a\nA.\n=> END\n~ b\nB.';
   expect(play(text).prompt.targets).toEqual(['a', 'b', 'END', 'END!']);

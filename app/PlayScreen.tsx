@@ -11,12 +11,10 @@ import { useFileName } from '@/store/project-store';
 import { useWorkspace, type Analysis } from '@/store/workspace-store';
 import type { ScreenProps } from './routes';
 
-const MAY_DIFFER = 'so the game would refuse it. Play may differ once they are mended.';
-
 function FaultNotice({ fileId, isImported }: { fileId: string; isImported: boolean }): ReactElement {
   const name = useFileName(fileId);
   return (
-    <Notice severity="warning">{`${isImported ? `The imported file "${name}"` : 'This file'} has errors, ${MAY_DIFFER}`}</Notice>
+    <Notice severity="warning">{`${isImported ? `The imported file "${name}"` : 'This file'} has errors. Play may differ once they are mended.`}</Notice>
   );
 }
 

@@ -12,12 +12,17 @@ import {
 } from '@/lib/play';
 import type { Analysis } from './workspace-store';
 
+/** The first transcript entry that the writer has yet to read. The screen goes there only while it is new. */
+export interface Unread {
+  from: number;
+  isNew: boolean;
+}
+
 export interface PlaySessionState {
   /** Empty until a start cue is chosen. */
   history: readonly PlayState[];
   remembered: ReadonlyMap<string, { text: string; holds: boolean }>;
-  /** The first transcript entry that the writer has yet to read. A new object asks the screen to go there. */
-  unread: { from: number };
+  unread: Unread;
 }
 
 const asksTheSame = (a: PlayState, b: PlayState): boolean =>
@@ -28,7 +33,7 @@ export class PlaySession {
   readonly store: StoreApi<PlaySessionState> = createStore<PlaySessionState>(() => ({
     history: [],
     remembered: new Map(),
-    unread: { from: 0 },
+    unread: { from: 0, isNew: true },
   }));
   readonly stage: Stage;
   private cue: string | null = null;
@@ -55,10 +60,7 @@ export class PlaySession {
 
   answer(answer: Answer): void {
     const { history } = this.store.getState();
-    const state = history[history.length - 1];
-    const next = answerPlay(this.stage, state, answer, this.truths);
-    if (next.transcript.length > state.transcript.length) this.show([...history, next], state.transcript.length);
-    else this.store.setState({ history: [...history, next] });
+    this.moveOn([...history, answerPlay(this.stage, history[history.length - 1], answer, this.truths)]);
   }
 
   decide({ key, text }: Condition, holds: boolean, remember: boolean): void {
@@ -73,7 +75,7 @@ export class PlaySession {
     this.store.setState({ remembered: new Map([...remembered].filter(([other]) => other !== key)) });
     const { truths } = this;
     const reopened = history.map((state) => reopenPlay(this.stage, state, key, truths));
-    this.store.setState({ history: reopened.filter((state, at) => at === 0 || !asksTheSame(reopened[at - 1], state)) });
+    this.moveOn(reopened.filter((state, at) => at === 0 || !asksTheSame(reopened[at - 1], state)));
   }
 
   /** From the first step, this goes back to the choice of cue. */
@@ -82,12 +84,19 @@ export class PlaySession {
     this.show(history, history.at(-1)?.transcript.length ?? 0);
   }
 
+  private moveOn(history: readonly PlayState[]): void {
+    const { history: before, unread } = this.store.getState();
+    const read = before[before.length - 1].transcript.length;
+    if (history[history.length - 1].transcript.length > read) this.show(history, read);
+    else this.store.setState({ history, unread: { from: unread.from, isNew: false } });
+  }
+
   /** The rounds of a loop are not worth reading, so its card comes first. */
   private show(history: readonly PlayState[], unreadFrom: number): void {
     const state = history.at(-1);
     this.store.setState({
       history,
-      unread: { from: state?.prompt.type === 'loop' ? state.transcript.length : unreadFrom },
+      unread: { from: state?.prompt.type === 'loop' ? state.transcript.length : unreadFrom, isNew: true },
     });
   }
 }

@@ -4,6 +4,7 @@ import { space } from '@/design-tokens';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/Screen';
 import type { Entry } from '@/lib/play';
+import type { Unread } from '@/store/play-store';
 import type { OpenLine } from './open-line';
 import { TranscriptEntry } from './TranscriptEntry';
 
@@ -14,7 +15,7 @@ interface Props {
   /** The file that play started in. */
   fileId: string;
   entries: readonly Entry[];
-  unread: { from: number };
+  unread: Unread;
   onOpen: OpenLine;
   children: ReactNode;
 }
@@ -23,21 +24,17 @@ interface Props {
 export function Transcript({ fileId, entries, unread, onOpen, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const unreadTop = useRef(0);
-  /** The `unread` from which the writer has since moved on by hand. */
-  const left = useRef<object>(null);
-  const [widened, setWidened] = useState({ unread, before: PAGE, after: PAGE });
-  const shown = widened.unread === unread ? widened : { unread, before: PAGE, after: PAGE };
+  const paged = { from: unread.from, before: PAGE, after: PAGE };
+  const [widened, setWidened] = useState<typeof paged | null>(null);
+  const shown = widened?.from === unread.from ? widened : paged;
   const first = Math.max(0, unread.from - shown.before);
   const later = entries.length - unread.from - shown.after;
 
   const follow = (): void => {
-    if (left.current !== unread) scroller.current?.scrollTo({ y: unreadTop.current - space.huge, animated: false });
+    if (unread.isNew && shown === paged)
+      scroller.current?.scrollTo({ y: unreadTop.current - space.huge, animated: false });
   };
-  const letGo = (): void => void (left.current = unread);
-  const widen = (side: 'before' | 'after'): void => {
-    letGo();
-    setWidened({ ...shown, [side]: shown[side] + PAGE });
-  };
+  const widen = (side: 'before' | 'after'): void => setWidened({ ...shown, [side]: shown[side] + PAGE });
   const rows = entries
     .slice(first, unread.from + shown.after)
     .map((entry, at) => (
@@ -54,13 +51,7 @@ export function Transcript({ fileId, entries, unread, onOpen, children }: Props)
   );
   rows.splice(unread.from - first, 0, marker);
   return (
-    <ScrollView
-      ref={scroller}
-      testID="transcript"
-      contentContainerStyle={layout.column}
-      onContentSizeChange={follow}
-      onLayout={follow}
-    >
+    <ScrollView ref={scroller} testID="transcript" contentContainerStyle={layout.column} onContentSizeChange={follow}>
       {first > 0 && <Button label="Show earlier lines" style={styles.more} onPress={() => widen('before')} />}
       {rows}
       {later > 0 && <Button label="Show later lines" style={styles.more} onPress={() => widen('after')} />}

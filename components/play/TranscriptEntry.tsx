@@ -19,7 +19,7 @@ function textOf(entry: Entry): string {
     case 'response':
       return `> ${entry.text}`;
     case 'cue':
-      return `~ ${entry.text}`;
+      return entry.isReturn ? `Back in ${entry.text}` : `~ ${entry.text}`;
     default:
       return entry.text;
   }
@@ -41,7 +41,7 @@ function Speaker({ name, isSimultaneous }: { name: string; isSimultaneous: boole
 }
 
 function FileName({ fileId }: { fileId: string }): ReactElement {
-  return <>{` in ${useFileName(fileId)}`}</>;
+  return <>{` (${useFileName(fileId)})`}</>;
 }
 
 interface Props {

@@ -111,7 +111,7 @@ export class Run {
       case 'match':
         return this.offerCases(stop);
       case 'cue':
-        this.trail.log(stop, { type: 'cue', text: node.line.name });
+        this.trail.log(stop, { type: 'cue', text: node.line.name, isReturn: false });
         return this.moveOn(stop, order.into(node));
       default:
         return this.leave(stop, order.into(node));
@@ -260,6 +260,7 @@ export class Run {
     const back = this.returns.at(-1);
     if (!back) return { type: 'ended' };
     this.returns = this.returns.slice(0, -1);
+    this.trail.logReturn(back);
     return this.moveTo(back);
   }
 }

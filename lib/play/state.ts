@@ -55,7 +55,8 @@ export type Happening =
   | ({ type: 'say'; isSimultaneous: boolean } & Speech)
   | { type: 'response'; text: string; tags: string[] }
   | { type: 'condition'; text: string; holds: boolean }
-  | { type: 'cue' | 'mutation' | 'random' | 'match' | 'note'; text: string };
+  | { type: 'cue'; text: string; isReturn: boolean }
+  | { type: 'mutation' | 'random' | 'match' | 'note'; text: string };
 
 export type Entry = Happening & { fileId: string; line: number };
 

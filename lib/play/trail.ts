@@ -27,6 +27,14 @@ export class Trail {
       if (answer?.holds !== undefined) this.log(place, { type: 'condition', text: answer.text, holds: answer.holds });
   }
 
+  /** Marks the boundary where play comes back into the middle of a cue. */
+  logReturn(place: Place): void {
+    const { node, part } = place;
+    if (!node || node.line.kind === 'cue') return;
+    const cue = part.section.cues.findLast(({ index }) => index < node.index);
+    this.log(place, { type: 'cue', text: cue?.line.name ?? 'top of the file', isReturn: true });
+  }
+
   note(place: Place, name: keyof typeof NOTES): void {
     this.log(place, { type: 'note', text: NOTES[name] });
   }
