@@ -13,8 +13,8 @@ const sections = readFileSync(join(__dirname, '../docs/lint.md'), 'utf8')
     ]),
   );
 
-test('the reference covers all nine codes', () => {
-  expect(new Set(sections.map(([code]) => code)).size).toBe(9);
+test('the reference covers all ten codes', () => {
+  expect(new Set(sections.map(([code]) => code)).size).toBe(10);
 });
 
 test.each(sections)(

@@ -68,7 +68,9 @@ test('lint after edits equals lint from scratch', () => {
 
 test('a line gets the same problems at the top level as inside a block', () => {
   const problemsOf = (text, version, indent) =>
-    lint(text, options(version)).map(({ code, severity, column }) => [code, severity, column - indent]);
+    lint(text, options(version))
+      .filter(({ code }) => code !== 'broken_flow')
+      .map(({ code, severity, column }) => [code, severity, column - indent]);
   const anyStatement = anyLine.map((line) => line.trim()).filter((line) => !/import|^using /.test(line));
   fc.assert(
     fc.property(anyStatement, anyVersion, (line, version) => {

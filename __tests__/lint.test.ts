@@ -35,7 +35,7 @@ describe('across a project', () => {
 
   test('a change to another file, the globals or the version reaches a file that did not change', () => {
     const linter = new Linter();
-    const text = 'import "res://inn.dialogue" as inn\n=> inn/greet\n- Pay [if silver /]';
+    const text = 'import "res://inn.dialogue" as inn\n=>< inn/greet\n- Pay [if silver /]';
     const run = (inn, options) => brief(lint(text, { linter, others: { 'inn.dialogue': inn }, ...options }));
     expect(run('~ greet')).toEqual([]);
     expect(run('~ welcome')).toEqual(['2 unknown_jump error']);

@@ -45,7 +45,7 @@ function lineAfter(project: Project, from: Stop): Place | null {
   return jump.returns ? cue : placeOf(cue, orderAt(cue).after(cue.node));
 }
 
-const isRolled = (jump: Stop): boolean =>
+export const isRolled = (jump: Stop): boolean =>
   jump.node.line.gate !== null || (orderAt(jump).groupOf(jump.node)?.length ?? 0) > 1;
 
 function passedOver(found: ReturnType<typeof menuFrom>, kept: Place | null): LookAhead['trap'] {
