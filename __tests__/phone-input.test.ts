@@ -11,19 +11,27 @@ function openPhone(platform, marked) {
   const text = marked.replace('¦', '');
   const editor = new Editor(fileNamed('a'), text, () => undefined);
   const link = new PhoneInputLink(editor);
-  const input = new NativeInput(platform, link.written.content.text, {
-    onChange: (...report) => link.takeText(...report),
+  let reportedCount = 0;
+  let sent = link.written;
+  // What TextInput and ScriptInput do in one commit.
+  const draw = () => {
+    const { eventCount, content, selection } = link.written;
+    input.setProps(content, reportedCount);
+    if (link.written === sent) return;
+    input.setTextAndSelection(eventCount, content === sent.content ? null : content.text, selection.start, selection.end);
+    sent = link.written;
+  };
+  const input = new NativeInput(platform, link.written.content, {
+    onChange: (reported, eventCount) => link.takeText(reported, (reportedCount = eventCount)),
     onSelectionChange: (selection) => link.takeSelection(selection),
+    onHandled: draw,
   });
-  let sent = link.written.content;
-  link.connect(({ eventCount, content, selection }) => {
-    input.setTextAndSelection(eventCount, content === sent ? null : content.text, selection.start, selection.end);
-    sent = content;
-  });
+  link.connect(() => undefined);
   const settle = () => {
     do {
       input.deliverEvents();
       jest.advanceTimersByTime(0);
+      input.commit(draw);
       input.runCommands();
     } while (input.events.length > 0);
   };
@@ -112,10 +120,11 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     expect([result(), input.replacements]).toEqual(['~ start\nMira: Hello\nTo¦', 0]);
   });
 
-  test('an input that began empty is given its text once, at the first new line', () => {
+  test('an input that began empty is given its text only at the first new line', () => {
     const { input, press, settle } = openPhone(platform, '');
     const counts = [...'a\nb\n'].map((key) => (press(key), settle(), input.replacements));
-    expect(counts).toEqual([0, 1, 1, 1]);
+    // Once by its props, and once by the command.
+    expect(counts).toEqual([0, 2, 2, 2]);
   });
 
   test('however keys and our edits cross, the result is that of slow typing', () => {

@@ -1,4 +1,4 @@
-import { highlight, isCueName, readExpression, readLine, resolveImport, splitSections } from '@/lib/script';
+import { highlight, isCueName, readExpression, readLine, splitSections } from '@/lib/script';
 
 const read = (text, version = 4) => readLine(text, version);
 
@@ -77,12 +77,6 @@ test('cue names take Han, kana, Cyrillic and emoji, but not accents, Hangul or a
     'начало',
     '😀_1',
   ]);
-});
-
-test('an import means the file with the longest matching end of its path', () => {
-  const files = [{ path: 'game/a/intro.dialogue' }, { path: 'game/b/intro.dialogue' }, { path: 'my_outro.dialogue' }];
-  expect(resolveImport('res://b/intro.dialogue', files)).toBe(files[1]);
-  expect(resolveImport('res://outro.dialogue', files)).toBeUndefined();
 });
 
 test('sections start at unindented cues only', () => {

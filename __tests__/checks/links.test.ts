@@ -45,3 +45,11 @@ test('jumps follow a cue that was just renamed, in importing files too', () => {
     '=> tavern\n\n~ tavern\n=> END\n',
   ]);
 });
+
+test('an import means the file with the longest matching end of its path', () => {
+  const paths = ['game/a/intro.dialogue', 'game/b/intro.dialogue', 'my_outro.dialogue'];
+  const files = paths.map((path) => ({ id: path, path, content: 'import "res://b/intro.dialogue" as intro' }));
+  const project = readProject(files, 4);
+  expect(project.scriptAt('res://b/intro.dialogue').path).toBe(paths[1]);
+  expect(project.scriptAt('res://outro.dialogue')).toBeUndefined();
+});

@@ -4,7 +4,6 @@ export * from './expression-tokens';
 export * from './expression-tree';
 export * from './highlight';
 export * from './identifiers';
-export * from './imports';
 export * from './known-tags';
 export * from './line';
 export * from './read-line';
