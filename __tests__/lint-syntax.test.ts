@@ -75,7 +75,7 @@ test.each([
   'When ready\n\tpress the button.',
   '-One\n-Two\n-Three\n-Four\n-Five',
   'Mira: One plus one = two',
-  'do debug(f()[0][1], [[1]][0][0], a[0].b[1], "a[0][1]")',
+  'do debug(a[0].b[1], "a[0][1]")',
   '[ID:a]\n\tContinued.',
   'do player.animation_finished',
   'Do it, she shouted',

@@ -153,7 +153,9 @@ class Parser {
 
   private named(receiver: ExpressionNode | null, isOptional: boolean): ExpressionNode {
     const type = this.nextType();
-    const name = isNameToken(type) ? wordOf(this.take()) : { text: '', start: this.end, end: this.end };
+    // After a dot the addon takes a number for a name, so `.5` is no fraction.
+    const name =
+      isNameToken(type) || type === 'number' ? wordOf(this.take()) : { text: '', start: this.end, end: this.end };
     const start = receiver?.start ?? name.start;
     if (type === 'call') {
       const args = this.bracketed();

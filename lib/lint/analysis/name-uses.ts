@@ -1,7 +1,7 @@
 import { CLOSER_OF, isCloser, isDot, type Code, type ExpressionToken } from '@/lib/script';
 import { freeName } from '@/lib/text/words';
 import type { DeclaredMember } from '../rules/legacy';
-import { isNamedLikeSignal } from './signals';
+import { isNamedLikeSignal } from './code/statements';
 
 type Tokens = readonly ExpressionToken[];
 

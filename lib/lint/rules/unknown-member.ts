@@ -1,8 +1,7 @@
 import { BUILT_IN_NAMES, GDSCRIPT_FUNCTIONS, GDSCRIPT_KEYWORDS, NODE_MEMBERS } from '@/lib/godot/names';
 import { isDot, isIdentifier, type Code, type ExpressionToken, type Spot } from '@/lib/script';
-import { insertion, replacement, shifted, type Span, type TextEdit } from '@/lib/text/edits';
-import { countOf } from '@/lib/text/words';
-import { guessMember, isName, leadingNames, readCall } from '../analysis/name-uses';
+import { replacement, shifted, type Span, type TextEdit } from '@/lib/text/edits';
+import { guessMember, isName, leadingNames } from '../analysis/name-uses';
 import { didYouMean, findingAt, lineFix, quote, type DeclaredMember, type Fix } from './legacy';
 import type { GameState } from '../analysis/game-state';
 import type { SectionAnalysis } from '../analysis/section';
@@ -43,41 +42,13 @@ function declareFix(autoloadName: string, member?: DeclaredMember): Fix[] {
   ];
 }
 
-/** A declared member used as the wrong kind of thing. */
-function misuse(code: Code, at: number, member: DeclaredMember): Complaint | null {
-  const { tokens } = code.expression;
-  const token = tokens[at];
-  const complain = (message: string, ...changes: Complaint['changes']): Complaint => ({
-    span: nameSpan(token),
-    message: `${quote(member.name)} ${message}`,
-    changes,
-    declares: [],
-  });
-  const wanted = member.params?.length ?? 0;
-  if (token.type !== 'call') {
-    if (member.kind !== 'method' || isDot(tokens[at + 1])) return null;
-    const call: Complaint['changes'] =
-      wanted === 0 && token.type === 'name' ? [['Add "()"', insertion(token.end, '()')]] : [];
-    return complain('is a method, and the game only calls it with "()" after its name.', ...call);
-  }
-  const { args, end } = readCall(tokens, at);
-  if (member.kind === 'signal')
-    return complain('is a signal, and is sent with ".emit()".', ['Add ".emit"', insertion(token.end - 1, '.emit')]);
-  if (member.kind === 'property') {
-    const brackets = { start: token.end - 1, end: tokens[end - 1].end };
-    const uncall: Complaint['changes'] = args.length === 0 ? [['Remove "()"', replacement(brackets, '')]] : [];
-    return complain('is a property, so it cannot be called.', ...uncall);
-  }
-  return args.length === wanted ? null : complain(`takes ${countOf(wanted, 'argument')}, but is given ${args.length}.`);
-}
-
 function checkQualified(code: Code, first: number, { state }: SectionContext): Complaint | null {
   const { tokens } = code.expression;
   const global = tokens[first].text;
   const token: ExpressionToken | undefined = tokens[first + 2];
   if (!isDot(tokens[first + 1]) || !isName(token)) return null;
   const member = state.globals.get(global)!.get(token.text);
-  if (member) return misuse(code, first + 2, member);
+  if (member) return null;
   if (NODE_MEMBERS.has(token.text)) return null;
   const owner: string | undefined = state.ownersOf(token.text)[0];
   const near = owner ? [] : state.nearestMember(global, token.text).slice(0, 1);
@@ -119,7 +90,7 @@ function undeclared(code: Code, at: number, { state, usings }: SectionContext): 
 }
 
 function checkName(code: Code, at: number, context: SectionContext): Complaint | null {
-  const { state, usings } = context;
+  const { state } = context;
   const { text } = code.expression.tokens[at];
   if (state.globals.has(text)) return checkQualified(code, at, context);
   const owners = state.ownersOf(text);
@@ -128,11 +99,7 @@ function checkName(code: Code, at: number, context: SectionContext): Complaint |
       ? null
       : undeclared(code, at, context);
   }
-  const used = owners.filter((owner) => usings.includes(owner));
-  const complaints = (used.length > 0 ? used : owners).map((owner) =>
-    misuse(code, at, state.globals.get(owner)!.get(text)!),
-  );
-  return complaints.includes(null) ? null : complaints[0];
+  return null;
 }
 
 function checkUsing({ line }: Spot, { state }: SectionContext): Complaint | null {

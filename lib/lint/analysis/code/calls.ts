@@ -1,0 +1,96 @@
+import { VARIANT, type Member, type Parameter, type Type } from '@/lib/game';
+import { ungrouped, type CallNode, type NameNode } from '@/lib/script';
+import type { Typed, Walk } from './findings';
+import { lookUpMember } from './members';
+import { converts, isCollection, isKnown, isNumber, isText, untyped } from './value-rules';
+import { asValue, checkElement, checkNotFrozen, elementOf, entryOf } from './values';
+
+/** The only typed lists that the addon can pass to a method. */
+const PASSABLE_ELEMENTS: readonly string[] = ['String', 'int', 'float', 'Vector2', 'Vector3'];
+const GIVES_ELEMENT = /^(?:front|back|get|min|max|pick_random|pop_\w+)$/;
+const CHANGES_COLLECTION = /^(?:erase|insert|resize|set|get_or_add|pop_\w+)$/;
+
+function checkArgument(value: Typed, param: Parameter, callee: Member, walk: Walk): void {
+  const { type } = param;
+  const { node: span, items } = value;
+  if (!converts(value.type, type)) {
+    walk.faults.push({ check: 'unlike-argument', span, callee: callee.name, param, value });
+  } else if (type.elements.length === 0 || callee.origin === 'engine' || callee.kind === 'signal') {
+    return;
+  } else if (type.base === 'Dictionary') {
+    if (ungrouped(span).kind === 'dictionary')
+      walk.faults.push({ check: 'untyped-collection', span, value, wanted: type });
+  } else if (isKnown(type.elements[0]) && !PASSABLE_ELEMENTS.includes(type.elements[0].name)) {
+    walk.faults.push({ check: 'unsupported-parameter', span, callee: callee.name, param });
+  } else {
+    items?.forEach((item) => checkElement(item, type.elements[0], { node: span, type }, walk));
+  }
+}
+
+/** Gives the arguments as values. */
+function checkArguments(node: CallNode, callee: Member, args: readonly Typed[], walk: Walk): Typed[] {
+  const { params } = callee;
+  let least = params.length;
+  while (least > 0 && params[least - 1].isOptional) least--;
+  const most = callee.isVariadic ? Infinity : params.length;
+  const fits = least <= args.length && args.length <= most;
+  if (!fits) walk.faults.push({ check: 'argument-count', span: node.name, node, name: callee.name, least, most });
+  return args.map((arg, at) => {
+    const param: Parameter | undefined = fits ? params[at] : undefined;
+    // The game waits for a signal, and passes on what it carries.
+    if (arg.type.base === 'Signal') return untyped(arg.node);
+    const wanted = param?.type ?? VARIANT;
+    const value = asValue(arg, walk, callee.origin === 'addon' ? undefined : wanted);
+    if (param) checkArgument(value, param, callee, walk);
+    return value;
+  });
+}
+
+/** The engine's table says `Variant` where a typed collection wants its own key or element type. */
+function collectionResult(callee: Member, owner: Typed, args: readonly Typed[], walk: Walk): Type {
+  if (callee.type.base === 'void' || CHANGES_COLLECTION.test(callee.name)) checkNotFrozen(owner, walk);
+  if (owner.type.elements.length === 0) return callee.type;
+  args.forEach((arg, at) => {
+    const role = callee.params[at]?.name;
+    if (role === 'key') checkElement(arg, elementOf(owner.type, walk), owner, walk);
+    else if (role === 'value' || role === 'what') checkElement(arg, entryOf(owner.type, walk), owner, walk);
+  });
+  return owner.type.base === 'Array' && GIVES_ELEMENT.test(callee.name) ? entryOf(owner.type, walk) : callee.type;
+}
+
+/** `wait` takes seconds, or the input actions to wait for. With anything else it never ends. */
+function checkWait(callee: Member, value: Typed, walk: Walk): void {
+  const { type, node } = value;
+  const isNumeral = node.kind === 'literal' && isText(type) && /^[\d.]+$/.test(String(node.value));
+  if (!isKnown(type) || isNumber(type) || type.base === 'Array' || (isText(type) && !isNumeral)) return;
+  const param = { ...callee.params[0], type: walk.names.type('float') };
+  walk.faults.push({ check: 'unlike-argument', span: node, callee: callee.name, param, value });
+}
+
+/** The signal that `owner.emit_signal("name")` names, as if it were written `owner.name`. */
+export function signalNamedBy({ name, receiver, args }: CallNode): NameNode | null {
+  const first = args[0];
+  if (name.text !== 'emit_signal' || first?.kind !== 'literal' || typeof first.value !== 'string') return null;
+  const span = { start: first.end - 1 - first.value.length, end: first.end - 1 };
+  return { kind: 'name', receiver, name: { ...span, text: first.value }, isOptional: false, ...span };
+}
+
+/** Checks the arguments of a call whose name has been looked up, and gives its result. */
+export function checkCall(node: CallNode, call: Typed, given: readonly Typed[], walk: Walk): Typed {
+  const { member: callee, owner } = call;
+  if (!callee) {
+    given.forEach((arg) => asValue(arg, walk, VARIANT));
+    return untyped(node);
+  }
+  const signal = owner?.member?.kind === 'signal' && callee.name === 'emit' ? owner.member : undefined;
+  const args = checkArguments(node, signal ?? callee, given, walk);
+  if (!owner) {
+    if (callee.origin === 'addon' && args.length > 0 && /^wait$/i.test(callee.name)) checkWait(callee, args[0], walk);
+  } else if (isCollection(owner.type)) {
+    return { ...call, type: collectionResult(callee, owner, args, walk) };
+  } else {
+    const named = signalNamedBy(node);
+    if (named) lookUpMember(named, owner, walk);
+  }
+  return call.type.base === 'Signal' ? untyped(node) : call;
+}

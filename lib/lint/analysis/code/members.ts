@@ -1,0 +1,62 @@
+import { VARIANT, type Member } from '@/lib/game';
+import type { Named, Typed, Walk } from './findings';
+import { isKnown, untyped } from './value-rules';
+import { asValue, isMethodName } from './values';
+
+/** The values whose members the addon can reach. Plain numbers and flags have none, which `Names` tells. */
+const REACHABLE =
+  /^(?:Object|String|StringName|Array|PackedStringArray|Dictionary|Vector[234]|Quaternion|Color|Signal|Callable|int|float|bool|null)$/;
+
+/** On a dictionary these are far likelier to be its methods than its keys. */
+const DICTIONARY_QUESTIONS: readonly string[] = ['size', 'is_empty'];
+
+export const isWordOperator = (text: string): boolean =>
+  text === 'not' || text === 'and' || text === 'or' || text === 'in';
+
+function lookUpLeading(node: Named, walk: Walk): Member | undefined {
+  const { name: span } = node;
+  const name = span.text;
+  const meaning = walk.scope.find(name, node.kind === 'call');
+  if (meaning.source === 'needs_using')
+    walk.faults.push({ check: 'missing-using', span, name, node, autoloads: meaning.autoloads });
+  else if (meaning.member) return meaning.member;
+  else if (isWordOperator(name)) walk.faults.push({ check: 'glued-operator', span, word: span });
+  else if (meaning.source === 'unknown') walk.faults.push({ check: 'unknown-name', span, name, node });
+  return meaning.member;
+}
+
+export function lookUpMember(node: Named, { type: owner, member: holder }: Typed, walk: Walk): Member | undefined {
+  if (!isKnown(owner)) return undefined;
+  const { name: span } = node;
+  const name = span.text;
+  if (owner.base !== 'Object' && !REACHABLE.test(owner.base)) {
+    walk.faults.push({ check: 'sealed-value', span, node, owner });
+    return undefined;
+  }
+  const isCall = node.kind === 'call';
+  const isQuestion = owner.base === 'Dictionary' && holder?.origin !== 'addon' && DICTIONARY_QUESTIONS.includes(name);
+  const member = owner.member(name, isCall || isQuestion);
+  if (!member && !owner.isOpen(isCall)) walk.faults.push({ check: 'unknown-member', span, name, node, owner });
+  if (walk.version === 3 && member?.origin === 'engine' && owner.base !== 'Object' && /^[A-Z][a-z]/.test(name)) {
+    if (owner.base === 'Dictionary') return undefined;
+    walk.faults.push({ check: 'newer-member', span, node, owner });
+  }
+  return member;
+}
+
+/** A method's name may stand before `.call()` or `.bind()`. Before anything else, its own brackets are missing. */
+export function asOwner(typed: Typed, { name }: Named, walk: Walk): Typed {
+  const isCallable = isMethodName(typed) && typed.type.member(name.text, true) !== undefined;
+  return asValue(typed, walk, isCallable ? VARIANT : undefined);
+}
+
+/** The type of a name, or of what a call gives. */
+export function resolve(node: Named, owner: Typed | undefined, walk: Walk): Typed {
+  const member = owner ? lookUpMember(node, owner, walk) : lookUpLeading(node, walk);
+  if (!member) return { node, type: owner?.type.elements[1] ?? VARIANT, owner };
+  const isMethod = member.kind === 'method';
+  if (node.kind === 'name') return { node, type: isMethod ? walk.names.type('Callable') : member.type, member, owner };
+  if (isMethod) return { node, type: member.type, member, owner };
+  walk.faults.push({ check: 'called-value', span: node.name, node, member });
+  return untyped(node);
+}

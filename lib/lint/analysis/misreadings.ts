@@ -1,2 +1,0 @@
-export { escapeEdit } from '@/lib/script';
-export { KEEP_AS_TEXT } from '../handlers/wording';

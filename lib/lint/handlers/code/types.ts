@@ -1,0 +1,113 @@
+import { ungrouped } from '@/lib/script';
+import { insertion, replacement } from '@/lib/text/edits';
+import { countOf } from '@/lib/text/words';
+import type { TypeFinding } from '../../analysis/code/findings';
+import { isList, isText } from '../../analysis/code/value-rules';
+import type { Handlers } from '../handler';
+import { quote } from '../wording';
+import { conversionFixes, literalFix } from './conversions';
+import { unlikeArithmetic, unlikeComparison } from './operators';
+import { inCode } from './source';
+import { inWords } from './type-words';
+
+const CODE = 'wrong_type';
+
+export const TYPE_HANDLERS: Handlers<TypeFinding> = {
+  'unlike-comparison': inCode(CODE, unlikeComparison),
+  'unlike-arithmetic': inCode(CODE, unlikeArithmetic),
+  'unlike-element': inCode(CODE, ({ value, wanted, collection }, source) => ({
+    message: `${source.quoted(collection.node)} needs ${inWords(wanted)} here, so the game never finds or stores ${inWords(value.type)}.`,
+    fixes: literalFix(value, wanted, source),
+  })),
+  'unlike-assignment': inCode(CODE, ({ target, value }, source, context) => {
+    const { base } = target.type;
+    const outcome =
+      base === value.type.base
+        ? 'stores the bare number of'
+        : base === 'int' && isText(value.type)
+          ? 'stores only the digits of'
+          : 'leaves it unchanged when given';
+    return {
+      message: `${source.quoted(target.node)} holds ${inWords(target.type)}, so the game ${outcome} ${inWords(value.type)}.`,
+      fixes: conversionFixes(value, target, source, context),
+    };
+  }),
+  'unlike-argument': inCode(CODE, ({ callee, param, value }, source, context) => ({
+    message: `${quote(callee)} takes ${inWords(param.type)} here, and the game's call fails with ${inWords(value.type)}.`,
+    fixes: conversionFixes(value, { node: value.node, type: param.type }, source, context),
+  })),
+  'lost-fraction': inCode(CODE, ({ target }, source) => ({
+    message: `${source.quoted(target.node)} holds whole numbers, so the game drops the fraction.`,
+    fixes: [],
+  })),
+  'untyped-collection': inCode(CODE, ({ wanted, assignment }, source) => {
+    const message = `The game refuses a plain ${isList(wanted) ? 'list' : 'dictionary'} where ${quote(wanted.name)} is needed.`;
+    if (!assignment) return { message, fixes: [] };
+    const { left, operator, right } = assignment;
+    const method = operator.text === '=' ? 'assign' : 'append_array';
+    const edits = [replacement({ start: left.end, end: right.start }, `.${method}(`), insertion(right.end, ')')];
+    return { message, fixes: source.fix(`Use ".${method}()"`, edits) };
+  }),
+  'unsupported-parameter': inCode(CODE, ({ callee, param }) => ({
+    message: `Dialogue cannot pass ${quote(param.type.name)}, so the game fails to call ${quote(callee)}.`,
+    fixes: [],
+  })),
+  'read-only': inCode(CODE, ({ target, member }, source) => ({
+    message: `${source.quoted(target.node)} is ${member.kind === 'method' || member.kind === 'signal' ? `a ${member.kind}` : 'constant'}, so the game cannot change it.`,
+    fixes: [],
+  })),
+  'unsettable-part': inCode(CODE, ({ owner }, source) => ({
+    message: `The game cannot set one part of ${inWords(owner.type)}. Set the whole of ${source.quoted(owner.node)}.`,
+    fixes: [],
+  })),
+  'bare-node-property': inCode(CODE, ({ name }) => ({
+    message: `The game cannot set a node's own ${quote(name)} by its bare name. Put its owner and a dot before it.`,
+    fixes: [],
+  })),
+  'division-by-zero': inCode(CODE, () => ({ message: 'The game fails on a division by zero.', fixes: [] })),
+  'wrong-format': inCode(CODE, ({ wanted, given }) => ({
+    message: `This text has places for ${countOf(wanted, 'value')} and is given ${given}, so the game fails to fill it in.`,
+    fixes: [],
+  })),
+  'no-value': inCode(CODE, ({ node }, source) => ({
+    message: `${source.quoted(node)} returns nothing, so the game gets null here.`,
+    fixes: [],
+  })),
+  'collection-condition': inCode(CODE, ({ value: { node, type } }, source) => ({
+    message: `The game fails when ${inWords(type)} is a whole condition. Ask whether it is empty.`,
+    fixes: source.fix('Test that it is not empty', [
+      replacement(
+        node,
+        type.base.startsWith('Packed') && type.base !== 'PackedStringArray'
+          ? `not (not ${source.text(node)})`
+          : `not ${source.receiver(ungrouped(node))}.is_empty()`,
+      ),
+    ]),
+  })),
+  'awaited-signal': inCode(CODE, ({ node }, source) => ({
+    message: `${source.quoted(node)} is a signal, so the game stops here until it is sent, and then gets null.`,
+    fixes: [],
+  })),
+  'not-indexable': inCode(CODE, ({ node: { target, key, open, end }, owner }, source) => {
+    const name = key.kind === 'literal' && typeof key.value === 'string' && !isText(owner) ? `.${key.value}` : null;
+    const letter = isText(owner) && key.kind === 'literal' && key.type === 'int' ? `.substr(${key.value}, 1)` : null;
+    return {
+      message: `${source.quoted(target)} is ${inWords(owner)}, and the game can only index a list or a dictionary.`,
+      fixes: source.change({ start: open, end }, name ?? letter),
+    };
+  }),
+  'wrong-index': inCode(CODE, ({ key }, source, { names }) => ({
+    message: `A list is indexed by a number, and the game fails on ${inWords(key.type)}.`,
+    fixes: literalFix(key, names.type('int'), source),
+  })),
+  'negative-index': inCode(CODE, ({ node: { target, key, open, end } }, source) => {
+    const back = source.text(key).slice(1);
+    return {
+      message: 'Dialogue cannot count from the end of a list, so the game fails on a negative index.',
+      fixes: source.change(
+        { start: open, end },
+        back === '1' ? '.back()' : `[${source.text(target)}.size() - ${back}]`,
+      ),
+    };
+  }),
+};
