@@ -40,8 +40,8 @@ export function ProblemsScreen({ navigation }: ScreenProps<'Problems'>): ReactEl
   );
   const fixAll = useCallback(
     async (problem: LintProblem) => {
-      const news = await fixAllLike(problem, (step) => history.perform(step, 'Fix all like this'));
-      if (news) history.store.setState({ news });
+      const news = await fixAllLike(problem, (step, title) => history.perform(step, title));
+      if (news) history.report(news);
     },
     [history],
   );

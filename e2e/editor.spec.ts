@@ -6,7 +6,6 @@ test('a branching scene is written from an empty file with the keys, chips and c
   await app.declareGameState();
   await app.tab('Files');
   await app.createFile('scene');
-  await app.openFile('scene');
   const steps = [
     ['~ cue', 'start'],
     ['Mira', 'Welcome. '],

@@ -45,7 +45,7 @@ test('the drawer groups repeats of a name, and Declare adds it without leaving t
   await expect(app.problem('\\d+')).toHaveCount(1);
   await expect(app.button('Show 1 more use')).toBeVisible();
   await app.tap('Declare Audio.play');
-  await expect(app.text('Ready for the game, as far as lint can see.')).toBeVisible();
+  await expect(app.text('names were only checked against the Game State')).toBeVisible();
   await app.tap('Close', 'Back');
   await app.tab('Game State');
   await expect(app.row('play(value: String, value_2: int)')).toBeVisible();

@@ -40,6 +40,10 @@ export function discardUnsaved(fileId: string): void {
   if (unsaved.size === 0 && useAutosave.getState().isFailing) useAutosave.setState({ isFailing: false });
 }
 
+export function discardUnsavedIn(projectId: string): void {
+  for (const [fileId, draft] of unsaved) if (draft.projectId === projectId) discardUnsaved(fileId);
+}
+
 /** A second copy outside the database, for when that is failing or the app may end before it answers. */
 function keepDrafts(): void {
   for (const [fileId, draft] of unsaved) {

@@ -49,9 +49,10 @@ const byCause = oncePer(({ reports }: Analysis) =>
 export const problemsLike = ({ cause }: LintProblem, analysis: Analysis): readonly LintProblem[] =>
   byCause(analysis).get(cause) ?? [];
 
-/** Best first. */
-export async function fixesForAllLike(problem: LintProblem): Promise<FixForAll[]> {
+/** The ways to fix it and the others of its cause, best first, and how many problems those are. */
+export async function fixesForAllLike(problem: LintProblem): Promise<{ alike: number; offers: FixForAll[] }> {
   const analysis = analysisHolding(problem);
-  const merged = await mergeFixes(problem, problemsLike(problem, analysis));
-  return merged.map((each) => ({ ...each, step: stepOf(each.fix, analysis) }));
+  const group = problemsLike(problem, analysis);
+  const merged = await mergeFixes(problem, group);
+  return { alike: group.length, offers: merged.map((each) => ({ ...each, step: stepOf(each.fix, analysis) })) };
 }

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { newProject, type ProjectSummary } from '@/lib/model/records';
 import type { AddonVersion } from '@/lib/script';
 import type { Tables } from '@/lib/storage/repository';
+import { discardUnsavedIn } from './autosave-store';
 import { services } from './services';
 
 export const useLibrary = create<{ projects: ProjectSummary[] }>(() => ({ projects: [] }));
@@ -26,4 +27,7 @@ export async function createProject(name: string, addonVersion: AddonVersion): P
 export const editProject = (id: string, name: string, addonVersion: AddonVersion): Promise<void> =>
   changeLibrary((tables) => tables.projects.update(id, { name, addonVersion, updatedAt: Date.now() }));
 
-export const deleteProject = (id: string): Promise<void> => changeLibrary((tables) => tables.projects.delete(id));
+export async function deleteProject(id: string): Promise<void> {
+  await changeLibrary((tables) => tables.projects.delete(id));
+  discardUnsavedIn(id);
+}

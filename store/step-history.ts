@@ -32,6 +32,11 @@ export class StepHistory {
     });
   }
 
+  /** Words the last step's outcome more fully than its title could beforehand. */
+  report(news: string): void {
+    this.store.setState({ news });
+  }
+
   undo(): Promise<void> {
     return this.move('past', 'future', 'Undone', (step) => step.undo());
   }

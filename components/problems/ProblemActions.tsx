@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/components/ui/Screen';
-import { attempt } from '@/components/ui/toasts';
+import { announce, attempt } from '@/components/ui/toasts';
 import type { Fix, LintProblem } from '@/lib/lint';
 import { isRepeatable } from '@/lib/problems';
 import { ignoreWarning } from '@/store/ignore-actions';
@@ -20,6 +20,12 @@ interface Props extends FixHandlers {
   isRepeated: boolean;
   /** The button that unfolds its group. */
   children?: ReactNode;
+}
+
+async function ignore(problem: LintProblem): Promise<void> {
+  await ignoreWarning(problem);
+  // Another use of the same name may take the row's place, which would look as if nothing had happened.
+  announce(`Ignored until line ${problem.line} changes.`);
 }
 
 function FixAllButton({ onFixAll }: { onFixAll: () => Promise<unknown> }): ReactElement {
@@ -42,7 +48,7 @@ export function ProblemActions({ problem, isRepeated, onFix, onFixAll, children 
       ))}
       {isRepeated && fixes.some(isRepeatable) && <FixAllButton onFixAll={() => onFixAll(problem)} />}
       {severity === 'warning' && (
-        <LinkButton label="Ignore" icon="visibility-off" onPress={() => attempt(() => ignoreWarning(problem))} />
+        <LinkButton label="Ignore" icon="visibility-off" onPress={() => attempt(() => ignore(problem))} />
       )}
       {children}
     </View>

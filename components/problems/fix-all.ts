@@ -6,27 +6,21 @@ import type { Step } from '@/store/step';
 import { analysed } from '@/store/workspace-store';
 
 function labelOf({ fix, uses, step: { texts } }: FixForAll): string {
-  return `${fix.title}\n${countOf(uses, 'use')}${texts.length > 0 ? ` in ${countOf(texts.length, 'file')}` : ''}`;
+  return `${fix.title}\n${countOf(uses, 'problem')}${texts.length > 0 ? ` in ${countOf(texts.length, 'file')}` : ''}`;
 }
 
 /** Asks which fix, where there is a choice, and makes it through `perform`. Gives what came of it, unless cancelled. */
 export async function fixAllLike(
   problem: LintProblem,
-  perform: (step: Step) => Promise<void>,
+  perform: (step: Step, title: string) => Promise<void>,
 ): Promise<string | undefined> {
-  const offers = await fixesForAllLike(problem);
+  const { alike, offers } = await fixesForAllLike(problem);
   const choices = offers.map((offer) => ({ label: labelOf(offer), value: offer }));
   const chosen = offers.length > 1 ? await choose('Fix all like this', choices) : offers[0];
   if (!chosen) return undefined;
-  await perform(chosen.step);
-  const changed = chosen.step.texts.length;
+  const changed = `${countOf(chosen.step.texts.length, 'file')} changed`;
+  await perform(chosen.step, `Fix all like this, ${changed}`);
   const left = problemsLike(problem, await analysed()).length;
-  return [
-    // Without a subject, a title quotes only the first of the lines.
-    problem.subject !== '' && `${chosen.fix.title}:`,
-    changed > 0 ? `${countOf(changed, 'file')} changed.` : 'no file needed a change.',
-    left > 0 && `${left.toLocaleString('en-US')} like it ${left === 1 ? 'is' : 'are'} left.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const fixed = left > 0 ? `${Math.max(0, alike - left).toLocaleString('en-US')} of ` : '';
+  return `Fixed ${fixed}${countOf(alike, 'problem')}, ${changed}.`;
 }

@@ -10,26 +10,32 @@ import { deleteAction, ListRow, type RowAction } from '@/components/ui/ListRow';
 import { ActionBar, layout } from '@/components/ui/Screen';
 import { attempt } from '@/components/ui/toasts';
 import { useFileCounts } from '@/hooks/use-file-counts';
+import { useReveal } from '@/hooks/use-reveal';
+import { useShortPaths } from '@/hooks/use-short-paths';
+import { folderOf } from '@/lib/files/paths';
 import { fileNameOf, type FileSummary } from '@/lib/model/records';
 import { describeCounts } from '@/lib/problems';
 import { countOf } from '@/lib/text/words';
 import { openDialog } from '@/store/dialog-store';
-import { deleteFile, duplicateFile } from '@/store/project-actions';
+import { deleteFile, duplicateFile } from '@/store/file-actions';
 import { useProject } from '@/store/project-store';
 import { FileForm } from './FileForm';
 import { IMPORT_FAILED, importMoreFiles } from './import-flow';
 
-const openForm = (file?: FileSummary): Promise<unknown> =>
-  openDialog((close) => <FileForm file={file} onClose={close} />);
+interface RowProps {
+  file: FileSummary;
+  /** The end of its folder's path. Empty at the top of the game, or while it has no place there. */
+  folder: string;
+  onDuplicated: (fileId: string) => void;
+}
 
-const FileRow = memo(function FileRow({ file }: { file: FileSummary }): ReactElement {
+const FileRow = memo(function FileRow({ file, folder, onDuplicated }: RowProps): ReactElement {
   const navigation = useNavigation();
   const counts = useFileCounts(file);
   const name = fileNameOf(file);
-  const folder = file.sourcePath?.split('/').at(-2);
   const actions: RowAction[] = [
-    { label: 'Rename', icon: 'edit', run: () => openForm(file) },
-    { label: 'Duplicate', icon: 'content-copy', run: () => duplicateFile(file) },
+    { label: 'Rename', icon: 'edit', run: () => openDialog((close) => <FileForm file={file} onClose={close} />) },
+    { label: 'Duplicate', icon: 'content-copy', run: () => duplicateFile(file).then(onDuplicated) },
     deleteAction(name, 'Its text cannot be brought back.', () => deleteFile(file.id)),
   ];
   return (
@@ -46,7 +52,15 @@ const FileRow = memo(function FileRow({ file }: { file: FileSummary }): ReactEle
 });
 
 export function FilesTab(): ReactElement {
+  const navigation = useNavigation();
   const files = useProject((state) => state.files);
+  const paths = useShortPaths(1);
+  const [list, reveal] = useReveal(files);
+  const open = (fileId: string): void => {
+    reveal(fileId);
+    navigation.navigate('Editor', { fileId });
+  };
+  const create = (): void => void openDialog((close) => <FileForm onCreated={open} onClose={close} />);
   return (
     <View style={layout.fill}>
       {files.length > 0 && <AllProblemsButton />}
@@ -54,8 +68,11 @@ export function FilesTab(): ReactElement {
         <EmptyState icon="notes" title="No files yet" advice="Start a new file, or import the ones from your game." />
       ) : (
         <FlatList
+          {...list}
           data={files}
-          renderItem={({ item }) => <FileRow file={item} />}
+          renderItem={({ item }) => (
+            <FileRow file={item} folder={folderOf(paths.get(item.id)!)} onDuplicated={reveal} />
+          )}
           initialNumToRender={12}
           windowSize={7}
           contentContainerStyle={layout.column}
@@ -68,7 +85,7 @@ export function FilesTab(): ReactElement {
           style={layout.grow}
           onPress={() => attempt(importMoreFiles, IMPORT_FAILED)}
         />
-        <Button label="New file" icon="add" look="primary" style={layout.grow} onPress={() => openForm()} />
+        <Button label="New file" icon="add" look="primary" style={layout.grow} onPress={create} />
       </ActionBar>
     </View>
   );

@@ -63,6 +63,7 @@ export class App {
   async createFile(name) {
     await this.tap('New file');
     await this.submit({ 'File name': name }, 'Create');
+    await expect(this.script).toBeVisible();
   }
 
   async openFile(name) {
