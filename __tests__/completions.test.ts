@@ -5,7 +5,8 @@ import { Names } from '@/lib/game';
 import { readProject } from '@/lib/project';
 import { applyEdits } from '@/lib/text/edits';
 import { parse, show } from './support/cursor';
-import { GLOBALS } from './support/lint';
+import { lanternGame } from './support/lantern-game';
+import { GLOBALS, lint } from './support/lint';
 import { anyScript, anyVersion, SEEDED } from './support/scripts';
 
 const method = (name, type, params = []) => ({ kind: 'method', name, type, params });
@@ -68,7 +69,70 @@ test("the game's names come first, each with its home and type", () => {
     'lamp_off: Inn · method',
     'lamp_broke: Inn · signal',
   ]);
-  expect(labels('do g¦').slice(0, 3).sort()).toEqual(['GameState', 'give', 'gold']);
+  expect(labels('do g¦')).toEqual(['gold', 'give', 'GameState']);
+  expect(labels('do G¦')[0]).toBe('GameState');
+  expect(labels('do ge¦')).toContain('get_node');
+});
+
+test('the names that the scripts use most come before the rest', () => {
+  expect(labels('do lamp_off()\ndo lamp_off()\n~ a\nHi {{Inn.lamp_count()}}\ndo lam¦').slice(0, 3)).toEqual([
+    'lamp_off',
+    'lamp_count',
+    'lamps',
+  ]);
+  expect(labels('set has_key = true\nset has_key = ¦').slice(0, 2)).toEqual(['has_key', 'true']);
+});
+
+test('a name that two homes have is offered for each, and bare only where the game finds it', () => {
+  const names = new Names(
+    ['', 'Music', 'Movie'].map((autoloadName) => ({ autoloadName, members: [method('play', 'void')] })),
+  );
+  const results = (marked) => completions(marked, { names }).items.map(({ result }) => result.split('do ')[1]);
+  expect(results('do pla¦')).toEqual(['play()¦', 'Music.play()¦', 'Movie.play()¦']);
+  expect(results('using Music\ndo pla¦')).toEqual(['play()¦', 'Movie.play()¦']);
+});
+
+test('after "using" come the globals that the file does not use yet', () => {
+  expect(labels('using Inn\nusing ¦')).toEqual(['GameState', 'Quests']);
+  expect(first('using qu¦')).toBe('using Quests¦');
+  expect(completions('using Inn¦').isWhole).toBe(true);
+});
+
+describe('with a game that was read', () => {
+  const game = lanternGame();
+  const names = new Names([], game);
+
+  test.each([
+    ['do open_g¦', 'do open_gate()¦', 'Scene · method'],
+    ['Hi {{visi¦', 'Hi {{visitor¦}}', 'Scene · property'],
+    ['do ring_b¦', 'do Sound.ring_bell()¦', 'Sound · method'],
+    ['using Saves\ndo ring_b¦', 'using Saves\ndo Sound.ring_bell()¦', 'Sound · method'],
+    ['do keeper.wal¦', 'do keeper.walk_to(¦)', 'Actor · method'],
+    ['do keeper.face(Act¦', 'do keeper.face(Actor.¦', 'class'],
+    ['do keeper.face(Actor.Facing.L¦', 'do keeper.face(Actor.Facing.LEFT¦', 'Facing · Facing'],
+    ['set GameState.lantern.b¦', 'set GameState.lantern.brightness¦', 'Lantern · float'],
+    ['if GameState.items.is_e¦', 'if GameState.items.is_empty()¦', 'Array[String] · method → bool'],
+    ['if GameState.items[0].begins¦', 'if GameState.items[0].begins_with(¦)', 'String · method → bool'],
+    ['if keeper.get_tree().pau¦', 'if keeper.get_tree().paused¦', 'SceneTree · bool'],
+  ])('%j becomes %j', (marked, result, detail) => {
+    expect(completions(marked, { names }).items[0]).toMatchObject({ result, detail });
+  });
+
+  test('constants and enums are offered only where a value can stand', () => {
+    expect(labels('if GameState.M¦', { names })).toEqual(['Mood', 'MAX_OIL', 'mood']);
+    expect(labels('do GameState.M¦', { names })).toEqual(['mood']);
+  });
+
+  test('every name that is offered is one that lint finds', () => {
+    const lines = ['do ¦', 'if ¦', 'do GameState.¦', 'do keeper.¦', 'if keeper.tra¦'].flatMap((marked) =>
+      completions(marked, { names }).items.map(({ result }) => result.replace('¦', '')),
+    );
+    const whole = lines.filter((line) => !line.endsWith('.'));
+    const faults = lint(whole.join('\n\tHi.\n'), { game }).filter(
+      ({ code, message }) => code === 'missing_using' || (code === 'unknown_member' && !/argument/.test(message)),
+    );
+    expect([whole.length > 30, faults.map(({ message }) => message)]).toEqual([true, []]);
+  });
 });
 
 test.each([

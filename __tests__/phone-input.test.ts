@@ -18,7 +18,12 @@ function openPhone(platform, marked) {
     const { eventCount, content, selection } = link.written;
     input.setProps(content, reportedCount);
     if (link.written === sent) return;
-    input.setTextAndSelection(eventCount, content === sent.content ? null : content.text, selection.start, selection.end);
+    input.setTextAndSelection(
+      eventCount,
+      content === sent.content ? null : content.text,
+      selection.start,
+      selection.end,
+    );
     sent = link.written;
   };
   const input = new NativeInput(platform, link.written.content, {

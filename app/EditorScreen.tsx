@@ -10,7 +10,7 @@ import { ScriptView } from '@/components/editor/ScriptView';
 import { SnippetBar } from '@/components/editor/SnippetBar';
 import { StatusStrip } from '@/components/editor/StatusStrip';
 import { SuggestionBar } from '@/components/editor/SuggestionBar';
-import { SuggestionSheet, type Suggestion } from '@/components/editor/SuggestionSheet';
+import { SuggestionSheet, type SuggestionList } from '@/components/editor/SuggestionSheet';
 import { ProblemDrawer } from '@/components/problems/ProblemDrawer';
 import { Header, layout, Screen } from '@/components/ui/Screen';
 import { StorageNotice } from '@/components/ui/StorageNotice';
@@ -22,7 +22,7 @@ import { useFileName } from '@/store/project-store';
 import { lintNow } from '@/store/workspace-store';
 import type { ScreenProps } from './routes';
 
-type OpenSheet = 'problems' | { title: string; suggestions: readonly Suggestion[] } | null;
+type OpenSheet = 'problems' | SuggestionList | null;
 
 function EditorPanes({
   editor,
@@ -33,10 +33,6 @@ function EditorPanes({
   const [isFinding, setFinding] = useState(false);
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const closeSheet = useCallback(() => setSheet(null), []);
-  const showAll = useCallback(
-    (title: string, suggestions: readonly Suggestion[]) => setSheet({ title, suggestions }),
-    [],
-  );
 
   const openProblems = (): void => {
     lintNow();
@@ -74,7 +70,7 @@ function EditorPanes({
           <ScriptView editor={editor} isFinding={isFinding} />
           <KeepsKeyboard>
             <StatusStrip editor={editor} isUnderDrawer={sheet === 'problems'} onOpenProblems={openProblems} />
-            <SuggestionBar editor={editor} onShowAll={showAll} />
+            <SuggestionBar editor={editor} onShowAll={setSheet} />
             <SnippetBar editor={editor} />
           </KeepsKeyboard>
         </Screen>

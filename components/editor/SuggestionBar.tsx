@@ -1,21 +1,23 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { Selection } from '@/lib/editing/change';
 import { completionsAt, type Completion, type Completions } from '@/lib/editing/completions';
+import type { Outline } from '@/lib/editing/outline';
 import { insertSpeaker } from '@/lib/editing/snippets';
 import type { Editor } from '@/store/editor-store';
 import { useProject } from '@/store/project-store';
 import { SuggestionRow } from './SuggestionRow';
-import type { Suggestion } from './SuggestionSheet';
+import type { Suggestion, SuggestionList } from './SuggestionSheet';
 
 interface Props {
   editor: Editor;
-  onShowAll: (title: string, suggestions: readonly Suggestion[]) => void;
+  onShowAll: (list: SuggestionList) => void;
 }
 
 const MAX_DOCKED = 12;
 
-function completionsOf({ state: { document, selection, outline }, version }: Editor, limit?: number): Completions {
+function completionsOf({ state: { document, selection, outline }, version }: Editor, limit: number): Completions {
   return completionsAt(document.text, selection, { outline, version }, limit);
 }
 
@@ -49,17 +51,18 @@ const SpeakerChips = memo(function SpeakerChips({
     <SuggestionRow
       title="Speakers"
       suggestions={[...(longer ? [suggestionOf(editor, longer)] : []), ...speakers.slice(0, MAX_DOCKED).map(chipOf)]}
-      onShowAll={() => onShowAll('Speakers', speakers.map(chipOf))}
+      onShowAll={() => onShowAll({ title: 'Speakers', first: (count) => speakers.slice(0, count).map(chipOf) })}
     />
   );
 });
 
-/** Completions while a name is being typed, and otherwise the speaker chips. */
-export function SuggestionBar({ editor, onShowAll }: Props): ReactElement {
-  const [text, selection, outline] = useStore(
-    editor.store,
-    useShallow((state) => [state.document.text, state.selection, state.outline] as const),
-  );
+type Place = readonly [text: string, selection: Selection, outline: Outline];
+
+const Suggestions = memo(function Suggestions({
+  editor,
+  place: [text, selection, outline],
+  onShowAll,
+}: Props & { place: Place }): ReactElement {
   const { items, isWhole } = completionsAt(text, selection, { outline, version: editor.version }, MAX_DOCKED);
   if (items.length === 0 || isWhole) return <SpeakerChips editor={editor} longer={items[0]} onShowAll={onShowAll} />;
   const suggest = (all: readonly Completion[]): Suggestion[] =>
@@ -68,7 +71,18 @@ export function SuggestionBar({ editor, onShowAll }: Props): ReactElement {
     <SuggestionRow
       title="Completions"
       suggestions={suggest(items)}
-      onShowAll={() => onShowAll('Completions', suggest(completionsOf(editor).items))}
+      onShowAll={() =>
+        onShowAll({ title: 'Completions', first: (count) => suggest(completionsOf(editor, count).items) })
+      }
     />
   );
+});
+
+/** Completions while a name is being typed, and otherwise the speaker chips. They wait until the typed line is drawn. */
+export function SuggestionBar(props: Props): ReactElement {
+  const place = useStore(
+    props.editor.store,
+    useShallow((state): Place => [state.document.text, state.selection, state.outline]),
+  );
+  return <Suggestions {...props} place={useDeferredValue(place)} />;
 }

@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { measures, space } from '@/design-tokens';
 import { layout } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
@@ -16,14 +16,18 @@ export interface Suggestion {
   insert: () => void;
 }
 
-interface Props {
+export interface SuggestionList {
   title: string;
-  suggestions: readonly Suggestion[];
-  onClose: () => void;
+  /** A game has thousands of names, so they are looked up as the list is scrolled. */
+  first: (count: number) => readonly Suggestion[];
 }
 
-export function SuggestionSheet({ title, suggestions, onClose }: Props): ReactElement {
+const PAGE = 40;
+
+export function SuggestionSheet({ title, first, onClose }: SuggestionList & { onClose: () => void }): ReactElement {
   const styles = useStyles();
+  const [count, setCount] = useState(PAGE);
+  const suggestions = useMemo(() => first(count), [first, count]);
   const renderItem = ({ item: { label, detail, colour, insert } }: { item: Suggestion }): ReactElement => (
     <Tappable
       label={label}
@@ -45,7 +49,12 @@ export function SuggestionSheet({ title, suggestions, onClose }: Props): ReactEl
   );
   return (
     <Sheet title={title} onClose={onClose}>
-      <BottomSheetFlatList data={suggestions} renderItem={renderItem} initialNumToRender={16} />
+      <BottomSheetFlatList
+        data={suggestions}
+        renderItem={renderItem}
+        initialNumToRender={16}
+        onEndReached={() => setCount(suggestions.length + PAGE)}
+      />
     </Sheet>
   );
 }

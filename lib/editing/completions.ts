@@ -1,4 +1,4 @@
-import { readLine, type AddonVersion } from '@/lib/script';
+import { readLine, type AddonVersion, type Line } from '@/lib/script';
 import { lineAround, writeOver, type Change, type Selection } from './change';
 import { codeSiteAt, PROBE } from './code-site';
 import { nameCompletions } from './name-completions';
@@ -25,24 +25,33 @@ export interface Vocabulary {
 const MAX_LINE_LENGTH = 2000;
 const NONE: Completions = { items: [], isWhole: false };
 
-function targetCompletions(text: string, cursor: number, { outline, version }: Vocabulary, limit: number): Completions {
+/** Where a jump's target or a `using` line's name starts, and what it could be. */
+function wordsFor(line: Line, { targets, code }: Outline): { start: number; words: readonly string[] } | null {
+  if (line.jump) return { start: line.jump.start, words: targets };
+  if (line.kind !== 'using' || !code) return null;
+  const { names, scope } = code.context;
+  const words = [...names.globals.keys()].filter((name) => name + PROBE === line.name || !scope.usings.includes(name));
+  return { start: line.end - line.name.length, words };
+}
+
+function wordCompletions(text: string, cursor: number, { outline, version }: Vocabulary, limit: number): Completions {
   const span = lineAround(text, cursor);
-  const { jump } = readLine(text.slice(span.start, cursor) + PROBE, version);
-  if (!jump) return NONE;
+  const place = wordsFor(readLine(text.slice(span.start, cursor) + PROBE, version), outline);
+  if (!place) return NONE;
   const range = {
-    start: span.start + jump.start,
+    start: span.start + place.start,
     end: cursor + /^[^\s[]*/.exec(text.slice(cursor, span.end))![0].length,
   };
   const typed = text.slice(range.start, cursor);
   const prefix = typed.toLowerCase();
-  const items = outline.targets
+  const items = place.words
     .filter((name) => {
       const lower = name.toLowerCase();
       return name !== typed && (lower.startsWith(prefix) || lower.startsWith(prefix, lower.indexOf('/') + 1));
     })
     .slice(0, limit)
     .map((name) => ({ label: name, detail: '', change: writeOver(range, name) }));
-  return { items, isWhole: outline.targets.includes(typed) };
+  return { items, isWhole: place.words.includes(typed) };
 }
 
 /** What could be written at the cursor, by the reader's own idea of where expressions and jump targets stand. */
@@ -55,7 +64,7 @@ export function completionsAt(
   const cursor = selection.end;
   if (selection.start !== cursor || cursor - lineAround(text, cursor).start > MAX_LINE_LENGTH) return NONE;
   const site = codeSiteAt(text, cursor, vocabulary.version);
-  if (site === undefined) return targetCompletions(text, cursor, vocabulary, limit);
-  const { scope } = vocabulary.outline;
-  return site && scope ? nameCompletions(site, scope, limit) : NONE;
+  if (site === undefined) return wordCompletions(text, cursor, vocabulary, limit);
+  const { code } = vocabulary.outline;
+  return site && code ? nameCompletions(site, code.context, code.project, limit) : NONE;
 }

@@ -1,20 +1,19 @@
-import { oncePer } from '@/lib/collections';
-import type { Names, Scope } from '@/lib/game';
+import type { Names } from '@/lib/game';
 import type { LintProblem } from '@/lib/lint';
-import { partAt, type Project, type Script, type Section } from '@/lib/project';
-import { countSpeakers } from '@/lib/script';
+import type { CodeContext } from '@/lib/lint/analysis/code';
+import { partAt, speakersOf, type Project, type Script } from '@/lib/project';
 
 /** The names that the editor offers in a file. */
 export interface Outline {
   /** What a jump could name. */
   targets: readonly string[];
   /** Null until the project is read. */
-  scope: Scope | null;
+  code: { context: CodeContext; project: Project } | null;
   /** The Cast and the file's speakers, most used first. */
   speakers: readonly string[];
 }
 
-export const EMPTY_OUTLINE: Outline = { targets: [], scope: null, speakers: [] };
+export const EMPTY_OUTLINE: Outline = { targets: [], code: null, speakers: [] };
 
 interface Sources {
   project: Project;
@@ -24,13 +23,9 @@ interface Sources {
   problems: readonly LintProblem[];
 }
 
-const speakersIn = oncePer((section: Section) => countSpeakers(section.lines));
-
-function speakersOf(script: Script, { cast, problems }: Sources): string[] {
+function chipsOf(script: Script, { cast, problems }: Sources): string[] {
   const uses = new Map(cast.map((name) => [name, 0]));
-  for (const { section } of script.parts) {
-    for (const [name, count] of speakersIn(section)) uses.set(name, (uses.get(name) ?? 0) + count);
-  }
+  for (const [name, count] of speakersOf(script)) uses.set(name, count);
   // A chip would spread the slip.
   for (const { line, column } of problems.filter(({ code }) => code === 'misspelt_name')) {
     const { section, firstLine } = partAt(script, line - 1);
@@ -40,8 +35,8 @@ function speakersOf(script: Script, { cast, problems }: Sources): string[] {
   return [...uses].sort((a, b) => b[1] - a[1]).map(([name]) => name);
 }
 
-export const outlineOf = (script: Script, sources: Sources): Outline => ({
-  targets: sources.project.targetsFrom(script),
-  scope: sources.names.scope(script.usings),
-  speakers: speakersOf(script, sources),
-});
+export function outlineOf(script: Script, sources: Sources): Outline {
+  const { project, names } = sources;
+  const context = { version: project.version, names, scope: names.scope(script.usings) };
+  return { targets: project.targetsFrom(script), code: { context, project }, speakers: chipsOf(script, sources) };
+}
