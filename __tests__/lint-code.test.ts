@@ -1,6 +1,6 @@
-import { afterFirstFix, brief, GLOBALS, lint } from './support/lint';
+import { afterFirstFix, brief, SHORTCUTS, lint } from './support/lint';
 
-const declared = { globals: GLOBALS };
+const declared = { globals: SHORTCUTS };
 
 test.each([
   ['if not(a)\n\tA.', '1 misread_syntax warning', 'if not (a)\n\tA.'],
@@ -38,7 +38,7 @@ test.each([
     { kind: 'signal', name: 'bell', type: '', params: [] },
     { kind: 'property', name: 'locked', type: 'bool' },
   ];
-  expect(brief(lint(text, { globals: [{ autoloadName: 'GameState', members }] }))).toEqual(problems);
+  expect(brief(lint(text, { globals: [{ autoloadName: 'GameState', shortcut: true, members }] }))).toEqual(problems);
 });
 
 test('an uncalled method is one problem', () => {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterFirstFix, GLOBALS, lint } from './support/lint';
+import { afterFirstFix, GLOBALS, lint, SHORTCUTS } from './support/lint';
 
 const sections = readFileSync(join(__dirname, '../docs/lint.md'), 'utf8')
   .split(/^## /m)
@@ -13,14 +13,14 @@ const sections = readFileSync(join(__dirname, '../docs/lint.md'), 'utf8')
     ]),
   );
 
-test('the reference covers all ten codes', () => {
-  expect(new Set(sections.map(([code]) => code)).size).toBe(10);
+test('the reference covers all eleven codes', () => {
+  expect(new Set(sections.map(([code]) => code)).size).toBe(11);
 });
 
 test.each(sections)(
   'the example of %s has that problem, and its first fix gives the text shown',
   (code, example, fixed) => {
-    const options = { globals: GLOBALS };
+    const options = { globals: code === 'missing_using' ? GLOBALS : SHORTCUTS };
     expect(lint(example, options).map((problem) => problem.code)).toEqual([code]);
     expect(afterFirstFix(example, options)).toBe(fixed);
     expect(lint(fixed, options)).toEqual([]);

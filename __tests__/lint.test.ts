@@ -1,8 +1,8 @@
 import { Linter, lintProject } from '@/lib/lint';
 import { EXTREME_SCRIPTS } from './support/extreme-scripts';
-import { brief, GLOBALS, lint } from './support/lint';
+import { brief, SHORTCUTS, lint } from './support/lint';
 
-const declared = { globals: GLOBALS };
+const declared = { globals: SHORTCUTS };
 
 test('a fault that the compiler never reads is only a warning', () => {
   expect(brief(lint('=> END\n\t=> nowhere'))).toEqual(['2 over_indent warning', '2 unknown_jump warning']);

@@ -78,6 +78,7 @@ const { version_major: major, version_minor: minor, version_patch: patch } = api
 const table = {
   source: `Godot ${major}.${minor}.${patch} (MIT), godot --dump-extension-api`,
   singletons: namesOf(api.singletons.filter(({ type }) => inGames.some(({ name }) => name === type))),
+  functions: namesOf(api.utility_functions),
   editorClasses: namesOf(api.classes.filter((each) => !inGames.includes(each))),
   nodeCallbacks: namesOf(node.flatMap(({ methods }) => methods.filter((each) => each.is_virtual))),
   nodeEnums: namesOf(node.flatMap(({ enums }) => enums)),

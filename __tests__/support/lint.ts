@@ -15,6 +15,8 @@ export const GLOBALS = [
   { autoloadName: 'Quests', members: [{ kind: 'property', name: 'stage', type: 'int' }] },
 ];
 
+export const SHORTCUTS = GLOBALS.map((global) => ({ ...global, shortcut: true }));
+
 export function lint(text, { version = 4, globals = [], others = {}, game, cast, linter = new Linter() } = {}) {
   const files = Object.entries({ 'main.dialogue': text, ...others }).map(([path, content]) => ({
     id: path,

@@ -1,5 +1,5 @@
 import { groupBy, lazily } from '@/lib/collections';
-import { engineType, hasEngineSubclass } from '@/lib/godot/engine';
+import { engineFamily, engineType } from '@/lib/godot/engine';
 import type { Declaration, Game, GameClass, GameNode } from './game';
 import { Hierarchy, type Ancestry } from './hierarchy';
 import {
@@ -13,7 +13,7 @@ import {
   withCollections,
   type TypeFinder,
 } from './layers';
-import { anyOf, OPEN_LAYER, Type, VARIANT, type Layer, type Member } from './type';
+import { eitherType, guessed, OPEN_LAYER, Type, VARIANT, type Layer, type Member } from './type';
 
 const nameOf = ({ name, id }: GameClass): string =>
   name ?? id.slice(Math.max(id.lastIndexOf('/'), id.lastIndexOf(':')) + 1);
@@ -29,10 +29,11 @@ export class GameTypes {
   /** What type names mean inside a class, or outside any. */
   readonly finderIn = keyed((context: GameClass | undefined): TypeFinder =>
     withCollections((written) => {
-      if (written === '' || engineType(written)) return this.engineInstance(written);
+      if (written === '' || engineType(written)?.isValue) return plainType(written);
       const found = this.hierarchy.lookUp(written, context);
-      if (!found) return plainType(written);
-      return 'id' in found ? this.instanceOf(found) : this.enumOf(found).value;
+      const types = found.map((each) => ('id' in each ? this.instanceOf(each) : this.enumOf(each).value));
+      if (engineType(written)) types.push(this.engineInstance(written));
+      return types.length > 0 ? types.reduce(eitherType) : plainType(written);
     }),
   );
 
@@ -47,7 +48,7 @@ export class GameTypes {
   /** The members of exactly this class. */
   layersOf({ classes, engineClass = '' }: Ancestry): Layer[] {
     const engine = engineType(engineClass) ? engineLayers(engineClass) : [OPEN_LAYER];
-    return [...classes.map(this.ownLayer), ...engine, ...(classes[0]?.isCSharp ? [inPascalCase(engine)] : [])];
+    return [...classes.map(this.ownLayer), ...engine, ...(classes[0]?.isCSharp ? [this.csharpLayer(engineClass)] : [])];
   }
 
   /** The members of any of these classes, found by name and not by asking each class. */
@@ -87,6 +88,8 @@ export class GameTypes {
       }),
   );
 
+  private readonly csharpLayer = keyed((engineClass: string) => inPascalCase(engineLayers(engineClass)));
+
   private readonly enumOf = keyed(({ name, values = [] }: Declaration) => enumType(name, values));
 
   private readonly ownLayer = keyed((owner: GameClass): Layer => {
@@ -99,32 +102,41 @@ export class GameTypes {
     return owner.isOpen ? { ...layer, open: 'all' } : layer;
   });
 
+  private readonly nodes = lazily((): GameNode[] => [...this.game.nodes, ...this.game.autoloads]);
+
   /** Every sort of object that the game has: each class, and each node's pairing of script and engine class. */
   private readonly sorts = lazily((): Ancestry[] => [
     ...this.game.classes.map((each) => this.hierarchy.ancestryOf(each)),
-    ...[...this.game.nodes, ...this.game.autoloads]
-      .filter(({ scriptPath }) => scriptPath)
-      .map((node) => this.ancestryOf(node)),
+    ...this.nodes().flatMap((node) => (node.scriptPath ? [this.ancestryOf(node)] : [])),
   ]);
 
   /** A variable's object may be of any class below the one that it is declared as, and the game asks the object. */
-  private withSubclasses(name: string, declared: Ancestry, isBelow: (sort: Ancestry) => boolean): Type {
-    return new Type(name, 'Object', () => {
-      const below = this.sorts().filter(isBelow);
-      return [...this.layersOf(declared), { ...anyOf(below.flatMap((sort) => this.layersOf(sort))), isGuess: true }];
-    });
+  private withSubclasses(name: string, declared: Ancestry, findBelow: () => Ancestry[]): Type {
+    const below = guessed(() => findBelow().flatMap((sort) => this.layersOf(sort)));
+    return new Type(name, 'Object', () => [...this.layersOf(declared), below]);
   }
 
   private readonly instanceOf = keyed((script: GameClass): Type => {
     const ancestry = this.hierarchy.ancestryOf(script);
     // A plain C# class reaches dialogue as whatever the addon can convert it to.
     if (script.isCSharp && !ancestry.engineClass) return VARIANT;
-    return this.withSubclasses(nameOf(script), ancestry, ({ classes }) => classes.includes(script));
+    return this.withSubclasses(nameOf(script), ancestry, () =>
+      this.sorts().filter(({ classes }) => classes.includes(script)),
+    );
   });
 
   private readonly engineInstance = keyed((name: string): Type => {
     const plain = plainType(name);
-    if (plain.base !== 'Object' || hasEngineSubclass(name)) return plain;
-    return this.withSubclasses(name, { classes: [], engineClass: name }, ({ engineClass }) => engineClass === name);
+    if (plain.base !== 'Object') return plain;
+    return this.withSubclasses(name, { classes: [], engineClass: name }, () => {
+      const family = new Set(engineFamily(name));
+      // A node of an extension's class could be of any family.
+      const mayBelong = ({ nodeClass = name }: GameNode): boolean => family.has(nodeClass) || !engineType(nodeClass);
+      return [
+        ...[...family].map((engineClass) => ({ classes: [], engineClass })),
+        ...this.sorts().filter(({ engineClass = '' }) => family.has(engineClass)),
+        ...this.nodes().flatMap((node) => (mayBelong(node) ? [this.ancestryOf(node)] : [])),
+      ];
+    });
   });
 }

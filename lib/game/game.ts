@@ -8,6 +8,8 @@ export interface Game {
   /** From `uid://…` to a dialogue file's path from the game's root. */
   dialogueUids: Record<string, string>;
   customTags: string[];
+  /** The calls that the game's own copy of the addon builds in, since old and altered copies have others. */
+  addonCalls: string[];
 }
 
 /** A node of a scene. Its name is empty where dialogue could not write it, or where it is only its class's. */
@@ -91,4 +93,5 @@ export const emptyGame = (): Game => ({
   nodes: [],
   dialogueUids: {},
   customTags: [],
+  addonCalls: [],
 });

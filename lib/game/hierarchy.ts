@@ -1,5 +1,5 @@
-import { lazily } from '@/lib/collections';
-import { engineClassNames, engineType } from '@/lib/godot/engine';
+import { addTo, lazily } from '@/lib/collections';
+import { engineAncestry, engineClassNames, engineType } from '@/lib/godot/engine';
 import type { Declaration, Game, GameClass } from './game';
 import { keyed } from './layers';
 
@@ -12,20 +12,27 @@ export interface Ancestry {
 /** C# respells acronyms: `HttpRequest` for `HTTPRequest`. */
 const engineClassesByLowerCase = lazily(() => new Map(engineClassNames().map((name) => [name.toLowerCase(), name])));
 
+const engineClassNamed = (name: string): string | undefined =>
+  engineType(name)?.isValue === false ? name : engineClassesByLowerCase().get(name.toLowerCase());
+
+/** Of two engine classes that a parent's name may lead to, the one that has the more members. */
+const lowerOf = (a: string | undefined, b: string | undefined): string | undefined =>
+  !a || (b && engineAncestry(b).length > engineAncestry(a).length) ? b : a;
+
 /** Which of a game's classes a name means, and what each one extends. */
 export class Hierarchy {
   private readonly byId = new Map<string, GameClass>();
-  private readonly byName = new Map<string, GameClass>();
+  private readonly byName = new Map<string, GameClass[]>();
   private readonly ancestries = new Map<GameClass, Ancestry>();
 
   constructor(game: Game) {
     for (const each of game.classes) {
       this.byId.set(each.id, each);
-      if (each.name && !this.byName.get(each.name)?.isGlobal) this.byName.set(each.name, each);
+      if (each.name) addTo(this.byName, each.name, each);
     }
     for (const { name, scriptPath } of game.autoloads) {
       const script = this.withId(scriptPath);
-      if (script && !this.byName.has(name)) this.byName.set(name, script);
+      if (script && !this.byName.has(name)) this.byName.set(name, [script]);
     }
   }
 
@@ -39,25 +46,32 @@ export class Hierarchy {
     // Set before the parent is looked for, so that classes which extend each other come to an end.
     const ancestry: Ancestry = { classes: [start] };
     this.ancestries.set(start, ancestry);
-    const parent = this.withId(start.parent) ?? this.lookUp(start.parent, this.outerOf(start));
-    if (parent && 'id' in parent && (!start.isCSharp || parent.isCSharp)) {
-      const { classes, engineClass } = this.ancestryOf(parent);
-      if (!classes.includes(start)) Object.assign(ancestry, { classes: [start, ...classes], engineClass });
-    } else {
-      const isKnown = engineType(start.parent)?.isValue === false;
-      ancestry.engineClass = isKnown ? start.parent : engineClassesByLowerCase().get(start.parent.toLowerCase());
-    }
+    const parents = this.parentsOf(start).map((parent) => this.ancestryOf(parent));
+    const inherited = parents.filter(({ classes }) => !classes.includes(start));
+    const engineClasses = [...inherited.map(({ engineClass }) => engineClass), engineClassNamed(start.parent)];
+    ancestry.classes = [...new Set([start, ...inherited.flatMap(({ classes }) => classes)])];
+    ancestry.engineClass = engineClasses.reduce(lowerOf);
     return ancestry;
   }
 
-  /** The class or enum that `Outer.Inner` means in a script. */
-  lookUp(written: string, context: GameClass | undefined): GameClass | Declaration | undefined {
+  /** The classes or enum that `Outer.Inner` may mean in a script. C# can have one name in several namespaces. */
+  lookUp(written: string, context: GameClass | undefined): (GameClass | Declaration)[] {
     const [first, ...rest] = written.split('.');
-    let found: GameClass | Declaration | undefined;
-    for (let outer = context; outer && !found; outer = this.outerOf(outer)) found = this.typesIn(outer).get(first);
-    found ??= this.byName.get(first);
-    for (const name of rest) found = found && 'id' in found ? this.typesIn(found).get(name) : undefined;
+    let inner: GameClass | Declaration | undefined;
+    for (let outer = context; outer && !inner; outer = this.outerOf(outer)) inner = this.typesIn(outer).get(first);
+    const isSeen = ({ isCSharp, isGlobal }: GameClass): boolean =>
+      context?.isCSharp ? isCSharp === true : !isCSharp || isGlobal === true || !context;
+    let found = inner ? [inner] : (this.byName.get(first) ?? []).filter(isSeen);
+    for (const name of rest) found = found.flatMap((each) => ('id' in each && this.typesIn(each).get(name)) || []);
     return found;
+  }
+
+  private parentsOf(child: GameClass): GameClass[] {
+    const byPath = this.withId(child.parent);
+    const found = byPath ? [byPath] : this.lookUp(child.parent, this.outerOf(child));
+    return found.filter(
+      (each): each is GameClass => 'id' in each && each !== child && !each.isCSharp === !child.isCSharp,
+    );
   }
 
   private outerOf({ id }: GameClass): GameClass | undefined {

@@ -1,4 +1,5 @@
 import { lazily } from '@/lib/collections';
+import { ADDON_SINGLETON } from './built-ins';
 import type { DeclaredGlobal, Game } from './game';
 import { Scope } from './scope';
 import { Sources, type Global } from './sources';
@@ -24,6 +25,11 @@ export class Names {
   /** The autoloads: the game's, then those that only the form has. */
   get globals(): ReadonlyMap<string, Global> {
     return this.sources().globals;
+  }
+
+  /** Whether a `using` line may name it. */
+  isAutoload(name: string): boolean {
+    return name === ADDON_SINGLETON || this.globals.has(name);
   }
 
   /** The names as a file with these `using` lines sees them. The same lines give the same object. */

@@ -1,4 +1,4 @@
-import { BUILT_IN_CALLS, BUILT_IN_VALUES, type Sources } from './sources';
+import { BUILT_IN_VALUES, type Sources } from './sources';
 import { distinct, fits, likeliest, type Layer, type Member, type Type } from './type';
 
 export type Found =
@@ -38,9 +38,9 @@ export class Scope {
 
   /** Every leading name, the likeliest sources first. What scenes inherit from the engine is left out unless asked for. */
   list(withEngine = false): Member[] {
-    const { globals, scene, sceneGuesses, sceneEngine, classes, singletons } = this.sources;
+    const { globals, scene, sceneGuesses, sceneEngine, classes, singletons, builtInCalls } = this.sources;
     const membersOf = (autoload: string): Member[] => this.typeOf(autoload).members().filter(isGamesOwn);
-    const others = [classes(), BUILT_IN_CALLS, BUILT_IN_VALUES, sceneGuesses(), singletons()];
+    const others = [classes(), builtInCalls(), BUILT_IN_VALUES, sceneGuesses(), singletons()];
     return distinct([
       ...this.reached.flatMap(membersOf),
       ...[...globals.values()].map(({ member }) => member),
@@ -80,14 +80,14 @@ export class Scope {
 
   /** Each place is looked in only if those before it have nothing of the right kind. */
   private *meanings(name: string, isCall: boolean): Generator<Meaning | undefined> {
-    const { globals, classes, singletons, isEmpty } = this.sources;
+    const { globals, classes, singletons, builtInCalls, isEmpty } = this.sources;
     const from = (source: 'built_in' | 'singleton' | 'class', layer: Layer): Found | undefined => {
       const [member] = layer.find(name);
       return member && { source, member };
     };
     const autoload = globals.get(name);
     yield autoload && { source: 'autoload', member: autoload.member };
-    yield from('built_in', isCall ? BUILT_IN_CALLS : BUILT_IN_VALUES);
+    yield from('built_in', isCall ? builtInCalls() : BUILT_IN_VALUES);
     const named = from('singleton', singletons()) ?? from('class', classes());
     const reached = this.inReach(name, isCall);
     yield named && reached && !isCall
@@ -96,7 +96,7 @@ export class Scope {
     yield named;
     if (isEmpty || this.reached.some((each) => this.typeOf(each).isOpen(isCall))) yield CANNOT_TELL;
     yield this.inGlobals('needs_using', name, isCall);
-    yield from('built_in', isCall ? BUILT_IN_VALUES : BUILT_IN_CALLS);
+    yield from('built_in', isCall ? BUILT_IN_VALUES : builtInCalls());
   }
 
   private search(name: string, isCall: boolean): Meaning {

@@ -27,7 +27,7 @@ export interface Global {
   isInGame: boolean;
 }
 
-export const BUILT_IN_CALLS = notationLayer(ADDON_CALLS, 'addon');
+const BUILT_IN_CALLS = notationLayer(ADDON_CALLS, 'addon');
 export const BUILT_IN_VALUES = notationLayer(ADDON_VALUES, 'addon');
 
 const ADDON_SCRIPT = 'addons/dialogue_manager/dialogue_manager.gd';
@@ -52,6 +52,11 @@ export class Sources {
     for (const { autoloadName } of declared)
       if (autoloadName !== SCENE_GROUP && !this.globals.has(autoloadName)) this.addGlobal(autoloadName);
   }
+
+  readonly builtInCalls = lazily((): Layer => {
+    const others = this.game.addonCalls.filter((name) => BUILT_IN_CALLS.find(name).length === 0);
+    return anyOf([BUILT_IN_CALLS, notationLayer(others.map((name) => ` ${name}(...)`).join(''), 'addon')]);
+  });
 
   /** The Scene group, and the members of the scripts that may be in a scene. */
   readonly scene = lazily((): Layer => {
@@ -115,7 +120,7 @@ export class Sources {
     const isSwitchedOn = this.declared.some(({ autoloadName, shortcut }) => autoloadName === name && shortcut);
     this.globals.set(name, {
       member: standingFor(name, new Type(name, 'Object', layers), autoload ? 'script' : 'form'),
-      shortcut: isSwitchedOn || autoload?.shortcut === true,
+      shortcut: autoload?.shortcut ?? isSwitchedOn,
       isInGame: autoload !== undefined,
     });
   }

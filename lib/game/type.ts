@@ -1,3 +1,4 @@
+import { lazily } from '@/lib/collections';
 import type { DeclarationKind } from './game';
 
 export interface Parameter {
@@ -109,10 +110,23 @@ function either(a: Member, b: Member): Member {
   };
 }
 
-function eitherType(a: Type, b: Type): Type {
+export function eitherType(a: Type, b: Type): Type {
   if (a === b) return a;
   if (a.base !== b.base) return VARIANT;
   return new Type(a.name === b.name ? a.name : a.base, a.base, () => [anyOf([...a.layers, ...b.layers])]);
+}
+
+/** The members that only some subclasses have. Gathering them takes a while, so it waits until one is wanted. */
+export function guessed(findLayers: () => readonly Layer[]): Layer {
+  const layer = lazily(() => anyOf(findLayers()));
+  return {
+    find: (name) => layer().find(name),
+    list: () => layer().list(),
+    get open() {
+      return layer().open;
+    },
+    isGuess: true,
+  };
 }
 
 /** One layer for a value that has the members of any one of `layers`. */

@@ -1,3 +1,4 @@
+import { groupBy, lazily } from '@/lib/collections';
 import type { Declaration } from '@/lib/game/game';
 import { words } from '@/lib/text/words';
 import table from './engine-table.json';
@@ -30,6 +31,12 @@ export function engineType(name: string): EngineType | undefined {
 /** The classes that a running game has. */
 export const engineClassNames = (): string[] => Object.keys(CLASSES);
 
+/** GDScript adds these to the engine's. */
+const LANGUAGE_FUNCTIONS = 'len range char ord assert preload print_debug is_instance_of int float bool';
+
+export const isGDScriptFunction = (name: string): boolean =>
+  ` ${table.functions} ${LANGUAGE_FUNCTIONS} `.includes(` ${name} `);
+
 export const editorClassNames = (): string[] => words(table.editorClasses);
 
 /** What a script that extends `Node` inherits and dialogue cannot use: its callbacks, and the names of its enums. */
@@ -41,8 +48,13 @@ export function engineAncestry(name: string): string[] {
   return type ? [name, ...engineAncestry(type.parent)] : [];
 }
 
-export const hasEngineSubclass = (name: string): boolean =>
-  Object.values(CLASSES).some((row) => row.startsWith(`${name} `));
+const childrenByParent = lazily(() => groupBy(engineClassNames(), (name) => engineType(name)!.parent));
+
+/** The class, and every class below it. */
+export const engineFamily = (name: string): string[] => [
+  name,
+  ...(childrenByParent().get(name) ?? []).flatMap(engineFamily),
+];
 
 /** Its own, then those that it inherits. */
 export const engineDeclarations = (name: string): Declaration[] =>

@@ -14,13 +14,6 @@ export const BUILT_IN_NAMES: ReadonlySet<string> = new Set([
   ...SINGLETONS,
 ]);
 
-/** GDScript's own functions that writers reach for, and that dialogue lacks. */
-export const GDSCRIPT_FUNCTIONS: ReadonlySet<string> = new Set(
-  words(
-    'print prints printerr randi randf randi_range randf_range min max abs clamp round floor ceil len range int float',
-  ),
-);
-
 export const GDSCRIPT_KEYWORDS: ReadonlySet<string> = new Set([
   ...words('and as assert await break breakpoint class class_name const continue elif else enum extends false for'),
   ...words('func if in is match namespace not null or pass preload return self signal static super trait true var'),

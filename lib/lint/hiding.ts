@@ -2,6 +2,7 @@ import { groupBy } from '@/lib/collections';
 import type { Part } from '@/lib/project';
 import { isSpoken } from '@/lib/script';
 import type { Check, Finding } from './analysis';
+import { resemblance } from './analysis/names/nearness';
 import { HANDLERS } from './handlers';
 import { FLOW_HANDLERS } from './handlers/flow';
 import { SLIP_HANDLERS } from './handlers/slips';
@@ -30,7 +31,7 @@ interface Rule {
 
 const checksOf = (handlers: object): Check[] => Object.keys(handlers) as Check[];
 
-const EVERY_CHECK: readonly Check[] = [...checksOf(HANDLERS), 'worded'];
+const EVERY_CHECK = checksOf(HANDLERS);
 const SLIPS = checksOf(SLIP_HANDLERS);
 const FAULTY_CODE: readonly Check[] = ['refused-code', 'unreadable-code'];
 
@@ -44,6 +45,13 @@ function outlivesSlip(slip: Finding, echo: Finding): boolean {
   if (echo.check === 'unknown-cue') return meant.jump?.target === line.jump!.target;
   return echo.check === 'loose-bracket' && isSpoken(meant) && echo.span.start >= span.end;
 }
+
+function usingMeantBy(finding: Finding): string | undefined {
+  const { kind, name } = 'guesses' in finding ? finding.guesses[0].meant : finding.spot.line;
+  return kind === 'using' ? name : undefined;
+}
+
+const isSameOrSlip = (typed: string, meant: string): boolean => typed === meant || resemblance(typed, meant) !== null;
 
 /** Applied in this order, each to what the earlier ones left. */
 const RULES: readonly Rule[] = [
@@ -83,6 +91,15 @@ const RULES: readonly Rule[] = [
     key: ({ finding }) => ('meantAlias' in finding ? finding.meantAlias : undefined),
     echoKey: ({ finding }) => finding.spot.line.jump?.target.split('/', 1)[0],
   },
+  // A `using` line that is only mistyped is not missing too.
+  {
+    causes: [...SLIPS, 'unknown-using'],
+    echoes: ['missing-using'],
+    key: ({ finding }) => (usingMeantBy(finding) ? 'using' : undefined),
+    echoKey: () => 'using',
+    spares: (cause, echo) =>
+      'autoloads' in echo && !echo.autoloads.some((name) => isSameOrSlip(usingMeantBy(cause)!, name)),
+  },
   // Where a section does not compile, or is misread, where its lines lead is a guess.
   {
     causes: EVERY_CHECK,
@@ -93,7 +110,7 @@ const RULES: readonly Rule[] = [
 ];
 
 /** One of these stands for all of its kind in a file. */
-const ONCE_A_FILE: readonly Check[] = [];
+const ONCE_A_FILE: readonly Check[] = ['missing-using'];
 
 /**
  * Decides, for the whole linter, which finding hides which, so that one cause gives one problem. A cause takes on the

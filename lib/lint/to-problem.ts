@@ -3,7 +3,6 @@ import { HANDLERS } from './handlers';
 import type { DraftFix, Handler, HandlerContext } from './handlers/handler';
 import type { Located } from './hiding';
 import type { Fix, LintProblem } from './problem';
-import { legacyHandler } from './rules/legacy';
 
 const MAX_FIXES = 3;
 
@@ -25,7 +24,7 @@ function placeFix(draft: DraftFix, fileId: string, origin: number): Fix {
 }
 
 export function toProblem({ finding, line, origin }: Located, context: HandlerContext): LintProblem {
-  const handler = (finding.check === 'worded' ? legacyHandler(finding) : HANDLERS[finding.check]) as Handler<Finding>;
+  const handler = HANDLERS[finding.check] as Handler<Finding>;
   const fileId = context.script.id;
   const subject = handler.subject?.(finding) ?? '';
   let worded: Pick<LintProblem, 'message' | 'fixes'> | undefined;

@@ -112,14 +112,11 @@ class CSharpReader {
       if (owner) addMember(owner, { kind: 'enum', name, type: '', values }, head.doc);
     } else if (keyword === 'class') {
       // Godot takes the class that is named like the file for the file's script.
-      const id = `/${this.path}`.endsWith(`/${name}.cs`) ? this.path : innerId(owner?.id ?? this.path, name);
-      const read: GameClass = {
-        id,
-        name,
-        parent: toGDScriptType(parent.replace(/.*\./, '')),
-        members: [],
-        isCSharp: true,
-      };
+      const isScript = !owner && `/${this.path}`.endsWith(`/${name}.cs`);
+      const id = isScript ? this.path : innerId(owner?.id ?? this.path, name);
+      const read: GameClass = { id, parent: toGDScriptType(parent.replace(/.*\./, '')), members: [], isCSharp: true };
+      if (owner) addMember(owner, { kind: 'class', name, type: id }, head.doc);
+      else read.name = name;
       if (/\bGlobalClass\b/.test(head.attributes)) read.isGlobal = true;
       this.classes.push(read);
       this.readBlock(read, depth + 1);

@@ -1,4 +1,6 @@
+import { ADDON_SINGLETON } from '../built-ins';
 import type { Autoload, Game, GameClass, GameFile, GameNode } from '../game';
+import { isAddonRuntime, readAddonCalls } from './addon';
 import { Unreadable } from './brackets';
 import { joinPartials, readCSharp } from './csharp';
 import { MAX_NESTING, rootedPath } from './declarations';
@@ -9,12 +11,13 @@ import { readScene, type Scene, type SceneNode } from './scene';
 
 const UID = /uid:\/\/\w+/;
 const IDENTIFIER = /^[^\s\d!-/:-@[-^`{-~][^\s!-/:-@[-^`{-~]*$/;
-const ADDON_AUTOLOAD = 'DialogueManager';
 
-/** Addons hold editor tools, which are not in a running scene. The stock balloon is. */
-const isGamesOwn = (path: string): boolean => !path.startsWith('addons/') || /balloon/i.test(path);
+const addonOf = (path: string): string | undefined => (path.startsWith('addons/') ? path.split('/', 2)[1] : undefined);
 
-/** Takes in a game's files one at a time and in any order, and links up what they say at the end. */
+/** The id of the script that a class lies in, or is. */
+const scriptOf = (id: string): string => id.replace(/(\.(?:gd|cs))::.*/, '$1');
+
+/** Takes in a game's files one at a time, and links up what they say at the end. */
 export class GameReader {
   private settings: ProjectSettings = { autoloads: [], shortcuts: [] };
   private readonly gdscript: GameClass[] = [];
@@ -25,7 +28,12 @@ export class GameReader {
   private readonly passedKeys = new Set<string>();
   /** Autoloads by name, and scripts that hand themselves over by path. */
   private readonly passedObjects = new Set<string>();
+  /** The scripts that speak of dialogue, and so may hand it an object of a class inside them. */
+  private readonly starters = new Set<string>();
+  /** The other addons that use this one. */
+  private readonly talkingAddons = new Set<string | undefined>();
   private readonly customTags = new Set<string>();
+  private addonCalls: string[] = [];
 
   add(file: GameFile): void {
     const { path } = file;
@@ -43,25 +51,42 @@ export class GameReader {
 
   finish(): Game {
     const classes = [...this.gdscript, ...joinPartials(this.csharp)];
-    const settings = this.settings.autoloads.filter(({ name }) => name !== ADDON_AUTOLOAD);
+    const settings = this.settings.autoloads.filter(({ name }) => name !== ADDON_SINGLETON);
     const autoloads = settings.map(({ name, target }) => this.autoload(name, this.pathOf(target)));
     const autoloadScenes = new Set(settings.map(({ target }) => this.pathOf(target)));
     const nodes = [...this.scenes].flatMap(([path, scene]) =>
-      isGamesOwn(path) ? scene.nodes.slice(autoloadScenes.has(path) ? 1 : 0).map((node) => this.resolved(node)) : [],
+      this.isGamesOwn(path)
+        ? scene.nodes.slice(autoloadScenes.has(path) ? 1 : 0).map((node) => this.resolved(node))
+        : [],
     );
-    const attached = new Set(nodes.map(({ script }) => script));
-    const apart = new Set(autoloads.map(({ name, scriptPath }) => (this.passedObjects.has(name) ? null : scriptPath)));
+    this.markInScene(classes, nodes, autoloads);
     for (const each of classes) {
-      const isPassed = this.passedObjects.has(each.id);
-      const isScript = !/\.(?:gd|cs)::/.test(each.id);
-      if (attached.has(each.id) || (isScript && isGamesOwn(each.id) && (isPassed || !apart.has(each.id))))
-        each.isInScene = true;
       each.parent = this.uids.get(each.parent) ?? each.parent;
       for (const member of each.members) if (member.kind === 'class') this.linkPreload(member);
     }
-    const { dialogueUids } = this;
+    const { dialogueUids, addonCalls } = this;
     const [passedKeys, customTags] = [[...this.passedKeys], [...this.customTags]];
-    return { autoloads, classes, passedKeys, nodes: distinctNodes(nodes), dialogueUids, customTags };
+    return { autoloads, classes, passedKeys, nodes: distinctNodes(nodes), dialogueUids, customTags, addonCalls };
+  }
+
+  /** Most addons hold editor tools, which are not in a running scene. The stock balloon is. */
+  private isGamesOwn(path: string): boolean {
+    const addon = addonOf(path);
+    return addon === undefined || this.talkingAddons.has(addon) || /balloon/i.test(path);
+  }
+
+  /** Any of the game's scripts may be the scene's, but an autoload's is only if it is attached or handed over too. */
+  private markInScene(classes: GameClass[], nodes: readonly SceneNode[], autoloads: readonly Autoload[]): void {
+    const { passedObjects: passed } = this;
+    const attached = new Set(nodes.map(({ script }) => script));
+    const apart = new Set(autoloads.map(({ name, scriptPath }) => (passed.has(name) ? null : scriptPath)));
+    for (const each of classes) {
+      const { id, name = id } = each;
+      const script = scriptOf(id);
+      const isLikely = script === id ? !apart.has(id) : this.starters.has(script);
+      if (attached.has(id) || (this.isGamesOwn(id) && (isLikely || passed.has(id) || passed.has(name))))
+        each.isInScene = true;
+    }
   }
 
   private addScript(id: string, text: string): void {
@@ -75,10 +100,14 @@ export class GameReader {
       this.gdscript.push({ id, parent: '', members: [], isOpen: true });
     }
     for (const tag of readCustomTags(text)) this.customTags.add(tag);
-    if (!isGamesOwn(id)) return;
-    const { keys, objects } = readHandovers(text);
-    for (const key of keys) this.passedKeys.add(key);
-    for (const name of objects) this.passedObjects.add(name === 'self' || name === 'this' ? id : name);
+    if (isAddonRuntime(id)) this.addonCalls = readAddonCalls(text);
+    const isTalking = addonOf(id) !== 'dialogue_manager' && text.includes(`${ADDON_SINGLETON}.`);
+    if (isTalking) this.talkingAddons.add(addonOf(id));
+    const handovers = isTalking || this.isGamesOwn(id) ? readHandovers(text) : undefined;
+    if (!handovers) return;
+    this.starters.add(id);
+    for (const key of handovers.keys) this.passedKeys.add(key);
+    for (const name of handovers.objects) this.passedObjects.add(name === 'self' || name === 'this' ? id : name);
   }
 
   private addScene(path: string, text: string): void {

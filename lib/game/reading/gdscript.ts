@@ -143,7 +143,8 @@ class GDScriptReader {
     }
     const items = this.takeList('(');
     const params = items.flatMap(readParam);
-    if (keyword === 'signal') return { kind: 'signal', name, type: '', params };
+    // Godot does not hold a signal to its parameters, and many scripts send values through one that lists none.
+    if (keyword === 'signal') return { kind: 'signal', name, type: '', params, isVariadic: params.length === 0 };
     const method: Declaration = { kind: 'method', name, type: this.take(RETURNED)?.[1] ?? '', params };
     if (items.length > params.length) method.isVariadic = true;
     return method;

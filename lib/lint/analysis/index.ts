@@ -1,4 +1,3 @@
-import type { WordedFinding } from '../rules/legacy';
 import type { Analysis } from './analysis';
 import { codeAnalysis, type CodeFinding } from './code';
 import { flowAnalysis, type FlowFinding } from './flow';
@@ -19,8 +18,7 @@ export type Finding =
   | NameFinding
   | MarkupFinding
   | FlowFinding
-  | SpellingFinding
-  | WordedFinding;
+  | SpellingFinding;
 
 export type Check = Finding['check'];
 

@@ -10,7 +10,7 @@ import { SLIP_HANDLERS } from './slips';
 import { SPELLING_HANDLERS } from './spelling';
 import { SYNTAX_HANDLERS } from './syntax';
 
-export const HANDLERS: Handlers<Exclude<Finding, { check: 'worded' }>> = {
+export const HANDLERS: Handlers<Finding> = {
   ...SLIP_HANDLERS,
   ...REPAIR_HANDLERS,
   ...SYNTAX_HANDLERS,

@@ -1,5 +1,19 @@
-import type { Analysis } from '../analysis';
+import { isIdentifier } from '@/lib/script';
+import type { Analysis, Found } from '../analysis';
+import type { NameUseFinding } from '../code/findings';
 
-export type NameFinding = never;
+export type UnknownUsing = Found<'unknown-using', { name: string }>;
 
-export const nameAnalysis: Analysis<NameFinding> = {};
+export type NameFinding = NameUseFinding | UnknownUsing;
+
+/** The walk over expressions meets every other name, and reports it from there. */
+export const nameAnalysis: Analysis<UnknownUsing> = {
+  section({ directives }, report, { names }) {
+    for (const spot of directives) {
+      const { kind, name, end } = spot.line;
+      if (kind !== 'using' || names.isEmpty || !isIdentifier(name) || names.isAutoload(name)) continue;
+      const span = { start: end - name.length, end };
+      report({ check: 'unknown-using', spot, span, name, refused: names.game !== undefined });
+    }
+  },
+};

@@ -1,0 +1,99 @@
+import { oncePer } from '@/lib/collections';
+import type { Member } from '@/lib/game';
+import { readExpression, type Code } from '@/lib/script';
+import { COSTS } from '@/lib/slips/spellings';
+import { applyEdits, replacement } from '@/lib/text/edits';
+import { words } from '@/lib/text/words';
+import { checkCode } from '../../analysis/code/check-code';
+import type { NameUseFinding } from '../../analysis/code/findings';
+import { resemblance, slipCost } from '../../analysis/names/nearness';
+import { analysisOf } from '../../analysis/section';
+import type { HandlerContext } from '../handler';
+
+/** What other languages call the same thing. */
+const SYNONYMS = [
+  'has contains includes include haskey containskey',
+  'size length len count',
+  'append push add',
+  'erase remove delete',
+  'find indexof index',
+  'is_empty empty',
+  'pop_back pop',
+  'pop_front shift',
+  'front first',
+  'back last',
+  'pick_random random choice sample',
+  'duplicate copy clone',
+  'begins_with startswith',
+  'to_upper upper uppercase touppercase upcase',
+  'to_lower lower lowercase tolowercase downcase',
+  'strip_edges strip trim',
+  'substr substring',
+  'null nil none undefined',
+  'debug print prints printerr print_debug',
+  'wait sleep delay',
+  'self this',
+].map(words);
+
+const MAX_TRIED = 8;
+const SHORT_WORD = 4;
+const FAULT_COST = 1;
+const ENGINE_COST = 0.25;
+const UNUSED_COST = 0.35;
+
+const namesUsed = oncePer(({ script }: HandlerContext) => {
+  const used = new Set<string>();
+  for (const { section } of script.parts)
+    for (const { code } of analysisOf(section).soundCode) for (const { text } of code.expression.tokens) used.add(text);
+  return used;
+});
+
+interface Candidate {
+  member: Member;
+  cost: number;
+}
+
+function search(name: string, members: readonly Member[], isLeading: boolean): Candidate[] {
+  const plain = name.toLowerCase();
+  const synonyms = SYNONYMS.find((group) => group.includes(plain) || group.includes(plain.replaceAll('_', '')));
+  const candidates: Candidate[] = [];
+  for (const member of members) {
+    const isGiven = member.origin === 'engine' || member.origin === 'addon';
+    // Godot has so many names that any short word is near one of them.
+    if (isLeading && member.origin === 'engine' && name.length <= SHORT_WORD) continue;
+    const isSynonym = isGiven && member.name !== name && synonyms?.includes(member.name);
+    const cost = (isGiven && isLeading ? slipCost : resemblance)(name, member.name);
+    if (isSynonym)
+      candidates.push({
+        member,
+        cost: Math.min(cost ?? Infinity, COSTS.doubled) + synonyms!.indexOf(member.name) / 100,
+      });
+    else if (cost !== null) candidates.push({ member, cost: cost + (member.origin === 'engine' ? ENGINE_COST : 0) });
+  }
+  return candidates.sort((a, b) => a.cost - b.cost).slice(0, MAX_TRIED);
+}
+
+const searches = oncePer((_members: readonly Member[]) => new Map<string, Candidate[]>());
+
+const faultsIn = (code: Code, context: HandlerContext): number =>
+  checkCode(code, context).faults.filter(({ check }) => check !== 'missing-using').length;
+
+/** The member that was most likely meant: near in spelling, sound in this place, and used elsewhere in the file. */
+export function likeliestOf(
+  members: readonly Member[],
+  finding: NameUseFinding,
+  context: HandlerContext,
+): Member | undefined {
+  const { name, node, code } = finding;
+  const known = searches(members);
+  if (!known.has(name)) known.set(name, search(name, members, finding.check === 'unknown-name'));
+  const before = faultsIn(code, context);
+  const ranked = known.get(name)!.flatMap(({ member, cost }) => {
+    const source = applyEdits(code.expression.source, [replacement(node.name, member.name)]);
+    const faults = faultsIn({ ...code, expression: readExpression(source, code.role === 'condition') }, context);
+    // Only a plain slip is offered when it leaves something else to mend.
+    if (faults >= before && (cost > COSTS.stray || (member.origin === 'engine' && !node.receiver))) return [];
+    return [{ member, cost: cost + faults * FAULT_COST + (namesUsed(context).has(member.name) ? 0 : UNUSED_COST) }];
+  });
+  return ranked.sort((a, b) => a.cost - b.cost)[0]?.member;
+}

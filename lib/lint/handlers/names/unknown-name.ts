@@ -1,0 +1,72 @@
+import { oncePer } from '@/lib/collections';
+import type { Scope } from '@/lib/game';
+import { engineType } from '@/lib/godot/engine';
+import { isIdentifier, type CallNode } from '@/lib/script';
+import { replacement, shifted } from '@/lib/text/edits';
+import { guessUse } from '../../analysis/code/name-use';
+import type { NameFinding } from '../../analysis/names';
+import { isGDScriptCall, oldEmitOf } from '../../analysis/names/homes';
+import { changeFix, lineFix } from '../fixes';
+import type { Description, Handler, HandlerContext } from '../handler';
+import { didYouMean, quote } from '../wording';
+import { declareFixes } from './declare';
+import { likeliestOf } from './likeliest';
+
+type Finding = NameFinding & { check: 'unknown-name' };
+
+const leadingNames = oncePer((scope: Scope) => scope.list(true));
+
+/** The name with its global in front, where this file needs that. */
+function reachable(name: string, isCall: boolean, scope: Scope): string {
+  const meaning = scope.find(name, isCall);
+  return meaning.source === 'needs_using' ? `${meaning.autoloads[0]}.${name}` : name;
+}
+
+function describeOldEmit({ spot, code }: Finding, call: CallNode, signal: string, scope: Scope): Description {
+  const message = 'The addon has no "emit" call. A signal is sent with its own ".emit()".';
+  if (!isIdentifier(signal)) return { message, fixes: [] };
+  const callee = `${reachable(signal, false, scope)}.emit`;
+  const edit = replacement({ start: call.start, end: call.args[1]?.start ?? call.args[0].end }, `${callee}(`);
+  return { message, fixes: [lineFix(spot, `Change to ${quote(`${callee}()`)}`, shifted(edit, code.start))] };
+}
+
+/** `CALM` for `Mood.CALM`. */
+function asEnumValue(name: string, scope: Scope): string | undefined {
+  const holder = leadingNames(scope).find(
+    ({ kind, type }) => kind === 'enum' && type.member(name)?.kind === 'constant',
+  );
+  return holder && `${reachable(holder.name, false, scope)}.${name}`;
+}
+
+function lackOf({ name, node }: Finding, { names }: HandlerContext): string {
+  if (isGDScriptCall(node)) return `Dialogue cannot call GDScript's ${quote(name)}.`;
+  if (engineType(name)) return `Dialogue cannot reach Godot's ${quote(name)}.`;
+  return `${quote(name)} is not ${names.game ? "in the game's scripts or" : 'declared'} in Game State.`;
+}
+
+export const unknownName: Handler<Finding> = {
+  code: 'unknown_member',
+  subject: ({ name }) => name,
+  describe(finding, context) {
+    const { spot, span, name, node, code } = finding;
+    const { scope } = context;
+    const signal = oldEmitOf(node);
+    if (node.kind === 'call' && signal !== undefined) return describeOldEmit(finding, node, signal, scope);
+    const near = likeliestOf(leadingNames(scope), finding, context);
+    const meant = asEnumValue(name, scope) ?? (near && reachable(near.name, node.kind === 'call', scope));
+    const changes = meant ? [meant] : [];
+    const { kind, type } = guessUse(code, node, context);
+    const isText = kind === 'property' && type === 'String';
+    const quoting = isText ? [lineFix(spot, 'Put it in quotes', replacement(span, `"${name}"`))] : [];
+    const declares = declareFixes(finding, context);
+    return {
+      message: lackOf(finding, context) + didYouMean(changes),
+      fixes: [
+        ...changes.map((text) => changeFix(spot, span, text)),
+        ...declares.slice(0, 1),
+        ...quoting,
+        ...declares.slice(1),
+      ],
+    };
+  },
+};
