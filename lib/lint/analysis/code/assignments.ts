@@ -1,3 +1,4 @@
+import type { Type } from '@/lib/game';
 import { ungrouped, type BinaryNode, type ExpressionNode } from '@/lib/script';
 import type { Typed, Walk } from './findings';
 import { checkArithmetic } from './operators';
@@ -9,6 +10,15 @@ function isWrittenOut(node: ExpressionNode): boolean {
   const inner = ungrouped(node);
   if (inner.kind === 'arithmetic') return isWrittenOut(inner.left) || isWrittenOut(inner.right);
   return inner.kind === 'array' || inner.kind === 'dictionary';
+}
+
+/** A collection that is declared with no types may still have them, so it gets the benefit of the doubt. */
+function lacksTypes(value: Typed, wanted: Type): boolean {
+  const { base, elements } = value.type;
+  if (!isCollection(value.type)) return false;
+  const differs = (element: Type, at: number): boolean =>
+    isKnown(element) && element.base !== (wanted.elements[at] ?? element).base;
+  return base !== wanted.base || elements.some(differs) || isWrittenOut(value.node);
 }
 
 function hasFraction(node: ExpressionNode): boolean {
@@ -49,7 +59,7 @@ export function checkAssignment(node: BinaryNode, named: Typed, value: Typed, wa
     walk.faults.push({ check: 'unlike-assignment', span: value.node, target: named, value: stored });
   } else if (type.base === 'int' && hasFraction(value.node) && operator !== '*=' && operator !== '/=') {
     walk.faults.push({ check: 'lost-fraction', span: value.node, target: named });
-  } else if (type.elements.some(isKnown) && isKnown(stored.type) && isWrittenOut(value.node)) {
+  } else if (type.elements.some(isKnown) && isKnown(stored.type) && lacksTypes(value, type)) {
     if (named.member?.origin !== 'engine')
       walk.faults.push({ check: 'untyped-collection', span: value.node, value, wanted: type, assignment: node });
   }

@@ -1,12 +1,13 @@
 import { VARIANT, type Member, type Parameter, type Type } from '@/lib/game';
-import { ungrouped, type CallNode, type NameNode } from '@/lib/script';
-import type { Typed, Walk } from './findings';
+import { ungrouped, type CallNode } from '@/lib/script';
+import type { Named, Typed, Walk } from './findings';
 import { lookUpMember } from './members';
 import { converts, isCollection, isKnown, isNumber, isText, untyped } from './value-rules';
 import { asValue, checkElement, checkNotFrozen, elementOf, entryOf } from './values';
 
 /** The only typed lists that the addon can pass to a method. */
 const PASSABLE_ELEMENTS: readonly string[] = ['String', 'int', 'float', 'Vector2', 'Vector3'];
+const NAMES_A_MEMBER = /^(?:emit_signal|call|call_deferred)$/;
 const GIVES_ELEMENT = /^(?:front|back|get|min|max|pick_random|pop_\w+)$/;
 const CHANGES_COLLECTION = /^(?:erase|insert|resize|set|get_or_add|pop_\w+)$/;
 
@@ -34,7 +35,7 @@ function checkArguments(node: CallNode, callee: Member, args: readonly Typed[], 
   while (least > 0 && params[least - 1].isOptional) least--;
   const most = callee.isVariadic ? Infinity : params.length;
   const fits = least <= args.length && args.length <= most;
-  if (!fits) walk.faults.push({ check: 'argument-count', span: node.name, node, name: callee.name, least, most });
+  if (!fits) walk.faults.push({ check: 'argument-count', span: node.name, callee, given: args.length, least, most });
   return args.map((arg, at) => {
     const param: Parameter | undefined = fits ? params[at] : undefined;
     // The game waits for a signal, and passes on what it carries.
@@ -59,20 +60,43 @@ function collectionResult(callee: Member, owner: Typed, args: readonly Typed[], 
 }
 
 /** `wait` takes seconds, or the input actions to wait for. With anything else it never ends. */
-function checkWait(callee: Member, value: Typed, walk: Walk): void {
+function checkWait(value: Typed, walk: Walk): void {
   const { type, node } = value;
   const isNumeral = node.kind === 'literal' && isText(type) && /^[\d.]+$/.test(String(node.value));
   if (!isKnown(type) || isNumber(type) || type.base === 'Array' || (isText(type) && !isNumeral)) return;
-  const param = { ...callee.params[0], type: walk.names.type('float') };
-  walk.faults.push({ check: 'unlike-argument', span: node, callee: callee.name, param, value });
+  walk.faults.push({ check: 'endless-wait', span: node, value });
 }
 
-/** The signal that `owner.emit_signal("name")` names, as if it were written `owner.name`. */
-export function signalNamedBy({ name, receiver, args }: CallNode): NameNode | null {
+/** `format` takes a list, a dictionary or an object, though the engine's table says `Variant`. */
+function checkFormatValues(callee: Member, value: Typed, walk: Walk): void {
+  if (value.type.base !== 'Array' && value.type.base !== 'Object')
+    checkArgument(value, { ...callee.params[0], type: walk.names.type('Dictionary') }, callee, walk);
+}
+
+/** The addon's own functions, where their signatures do not say all. */
+function checkBuiltIn(node: CallNode, callee: Member, args: readonly Typed[], walk: Walk): void {
+  if (args.length === 0) return;
+  if (/^wait$/i.test(callee.name)) checkWait(args[0], walk);
+  else if (callee.name === 'str' && args.length > 1)
+    walk.faults.push({ check: 'unjoined-text', span: { start: args[1].node.start, end: node.end - 1 }, node });
+  else if (callee.name === 'Color' && args.length > 2)
+    checkArgument(args[0], { ...callee.params[0], type: walk.names.type('float') }, callee, walk);
+}
+
+/** The member that `owner.emit_signal("name")` or `owner.call("name")` names, as if it were written `owner.name`. */
+export function memberNamedBy({ name, receiver, args }: CallNode): Named | null {
   const first = args[0];
-  if (name.text !== 'emit_signal' || first?.kind !== 'literal' || typeof first.value !== 'string') return null;
+  if (!NAMES_A_MEMBER.test(name.text) || first?.kind !== 'literal' || typeof first.value !== 'string') return null;
   const span = { start: first.end - 1 - first.value.length, end: first.end - 1 };
-  return { kind: 'name', receiver, name: { ...span, text: first.value }, isOptional: false, ...span };
+  const named = { receiver, name: { ...span, text: first.value }, isOptional: false, ...span };
+  return name.text === 'emit_signal' ? { ...named, kind: 'name' } : { ...named, kind: 'call', args: args.slice(1) };
+}
+
+function checkCallByName(node: CallNode, owner: Typed, args: readonly Typed[], walk: Walk): void {
+  const named = memberNamedBy(node);
+  const member = named && lookUpMember(named, owner, walk);
+  if (member?.kind === (named?.kind === 'call' ? 'method' : 'signal'))
+    checkArguments({ ...node, name: named!.name }, member, args.slice(1), walk);
 }
 
 /** Checks the arguments of a call whose name has been looked up, and gives its result. */
@@ -84,13 +108,10 @@ export function checkCall(node: CallNode, call: Typed, given: readonly Typed[], 
   }
   const signal = owner?.member?.kind === 'signal' && callee.name === 'emit' ? owner.member : undefined;
   const args = checkArguments(node, signal ?? callee, given, walk);
-  if (!owner) {
-    if (callee.origin === 'addon' && args.length > 0 && /^wait$/i.test(callee.name)) checkWait(callee, args[0], walk);
-  } else if (isCollection(owner.type)) {
-    return { ...call, type: collectionResult(callee, owner, args, walk) };
-  } else {
-    const named = signalNamedBy(node);
-    if (named) lookUpMember(named, owner, walk);
-  }
+  if (callee.origin === 'addon') checkBuiltIn(node, callee, args, walk);
+  else if (owner && isCollection(owner.type)) return { ...call, type: collectionResult(callee, owner, args, walk) };
+  else if (owner && isText(owner.type) && callee.name === 'format' && args.length > 0)
+    checkFormatValues(callee, args[0], walk);
+  else if (owner?.type.base === 'Object') checkCallByName(node, owner, args, walk);
   return call.type.base === 'Signal' ? untyped(node) : call;
 }

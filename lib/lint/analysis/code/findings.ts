@@ -37,9 +37,9 @@ interface NameFacts {
 interface MemberFacts {
   'uncalled-method': { node: NameNode; member: Member };
   'called-value': { node: CallNode; member: Member };
-  'argument-count': { node: CallNode; name: string; least: number; most: number };
+  'argument-count': { callee: Member; given: number; least: number; most: number };
   /** A member of a value that the addon cannot look inside. */
-  'sealed-value': { node: Named; owner: Type };
+  'sealed-value': { owner: Type };
   /** `Count`, `Length` or `IsEmpty` in version 3. */
   'newer-member': { node: Named; owner: Type };
 }
@@ -51,6 +51,7 @@ interface TypeFacts {
   'unlike-element': { value: Typed; wanted: Type; collection: Typed };
   'unlike-assignment': { target: Typed; value: Typed };
   'unlike-argument': { callee: string; param: Parameter; value: Typed };
+  'endless-wait': { value: Typed };
   'lost-fraction': { target: Typed };
   'untyped-collection': { value: Typed; wanted: Type; assignment?: BinaryNode };
   'unsupported-parameter': { callee: string; param: Parameter };
@@ -75,6 +76,9 @@ interface OrderFacts {
   /** Values that stand alone among the operands of `and` and `or`. */
   'bare-alternative': { chain: BinaryNode; values: readonly ExpressionNode[]; isCase: boolean };
   'leading-sign': { node: UnaryNode };
+  /** The game works out `part` whatever `test` gives. */
+  'useless-guard': { test: ExpressionNode; part: ExpressionNode };
+  'skipped-call': { test: ExpressionNode; part: ExpressionNode };
 }
 
 interface ReadingFacts {
@@ -83,6 +87,7 @@ interface ReadingFacts {
   'ignored-index': { node: IndexNode };
   /** `later` holds each index that follows another. */
   'chained-index': { later: readonly IndexNode[] };
+  'unjoined-text': { node: CallNode };
   'unquoted-key': { node: ExpressionNode };
   'logic-in-dictionary': { node: ExpressionNode };
   'stray-value': { items: readonly ExpressionNode[] };

@@ -5,6 +5,7 @@ import type { CodeFinding, Fault, NameUseFinding } from './findings';
 
 export { typeOf } from './check-code';
 export type { CodeContext, CodeFinding, NameUseFinding } from './findings';
+export { membersInReach } from './members';
 export { referencesTo, type Referent } from './references';
 
 const WAITING_KEYWORD = /(?:do|\$>) *$/;

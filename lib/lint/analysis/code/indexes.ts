@@ -27,7 +27,7 @@ export function checkIndex(node: IndexNode, owner: Typed, key: Typed, isTarget: 
   if (isChained && walk.version === 4) noteChained(node, walk);
   if (type.base === 'Dictionary') {
     checkElement(key, elementOf(type, walk), owner, walk);
-  } else if (isList(type)) {
+  } else if (isList(type) && !type.base.startsWith('PackedVector')) {
     const isNegative = node.key.kind === 'literal' && Number(node.key.value) < 0;
     if (isKnown(key.type) && !isNumber(key.type)) walk.faults.push({ check: 'wrong-index', span: key.node, key });
     else if (isNegative && !isTarget) walk.faults.push({ check: 'negative-index', span, node });

@@ -3,6 +3,7 @@ import type { BinaryNode, DictionaryNode, ExpressionNode, IndexNode, SequenceNod
 import { checkAssignment } from './assignments';
 import { checkCall } from './calls';
 import type { Named, Typed, Walk } from './findings';
+import { checkEagerLogic, checkLogicStatement } from './guards';
 import { checkIndex } from './indexes';
 import { asOwner, resolve } from './members';
 import { checkArithmetic, checkComparison } from './operators';
@@ -18,6 +19,8 @@ export interface Stance {
   isStatement?: boolean;
   /** It is tested, so an `=` in it was meant to compare. */
   isCondition?: boolean;
+  /** It is what an assignment stores. */
+  isAssigned?: boolean;
 }
 
 const PLAIN: Stance = {};
@@ -96,13 +99,15 @@ function inferComparison(node: BinaryNode, walk: Walk, { subject }: Stance): Typ
   return flag(node, walk);
 }
 
-function inferLogic(node: BinaryNode, walk: Walk, { subject, isStatement, isCondition }: Stance): Typed {
+function inferLogic(node: BinaryNode, walk: Walk, { subject, isStatement, isCondition, isAssigned }: Stance): Typed {
   const joints = jointsOf(node);
   const operands = operandsOf(joints).map((operand, at) =>
     isStatement && operand.kind === 'call'
       ? infer(operand, walk)
       : inferTruth(operand, walk, { isCondition, subject: at === 0 ? subject : undefined }),
   );
+  if (isStatement) checkLogicStatement(joints, operands, walk);
+  else if (walk.version === 3 || isAssigned) checkEagerLogic(operands, walk);
   const isCase = subject !== undefined && subject.base !== 'bool' && operands[0].node.kind !== 'comparison';
   return checkLogic(joints, operands, isCase, walk) ? flag(node, walk) : untyped(node);
 }
@@ -110,7 +115,11 @@ function inferLogic(node: BinaryNode, walk: Walk, { subject, isStatement, isCond
 function inferAssignment(node: BinaryNode, walk: Walk, { isCondition }: Stance): Typed {
   const { left, right } = node;
   const target = left.kind === 'index' ? inferIndex(left, true, walk) : infer(left, walk);
-  const value = asValue(infer(right, walk), walk, node.operator.text === '=' ? target.type : undefined);
+  const value = asValue(
+    infer(right, walk, { isAssigned: true }),
+    walk,
+    node.operator.text === '=' ? target.type : undefined,
+  );
   if (isCondition) walk.faults.push({ check: 'assigning-condition', span: node.operator, node });
   else if (left.kind !== 'name' && left.kind !== 'index') {
     if (left.kind !== 'missing') walk.faults.push({ check: 'unassignable', span: node.operator, node });

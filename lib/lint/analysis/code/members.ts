@@ -1,4 +1,5 @@
-import { VARIANT, type Member } from '@/lib/game';
+import { VARIANT, type Member, type Type } from '@/lib/game';
+import type { AddonVersion } from '@/lib/script';
 import type { Named, Typed, Walk } from './findings';
 import { isKnown, untyped } from './value-rules';
 import { asValue, isMethodName } from './values';
@@ -10,8 +11,15 @@ const REACHABLE =
 /** On a dictionary these are far likelier to be its methods than its keys. */
 const DICTIONARY_QUESTIONS: readonly string[] = ['size', 'is_empty'];
 
-export const isWordOperator = (text: string): boolean =>
-  text === 'not' || text === 'and' || text === 'or' || text === 'in';
+const isWordOperator = (text: string): boolean => text === 'not' || text === 'and' || text === 'or' || text === 'in';
+
+/** `Count`, `Length` and `IsEmpty`, which version 4 adds to value types. */
+const isTooNew = ({ origin, name }: Member, owner: Type, version: AddonVersion): boolean =>
+  version === 3 && origin === 'engine' && owner.base !== 'Object' && /^[A-Z][a-z]/.test(name);
+
+/** The members of a value that dialogue can use. */
+export const membersInReach = (owner: Type, version: AddonVersion): Member[] =>
+  REACHABLE.test(owner.base) ? owner.members().filter((member) => !isTooNew(member, owner, version)) : [];
 
 function lookUpLeading(node: Named, walk: Walk): Member | undefined {
   const { name: span } = node;
@@ -19,6 +27,8 @@ function lookUpLeading(node: Named, walk: Walk): Member | undefined {
   const meaning = walk.scope.find(name, node.kind === 'call');
   if (meaning.source === 'needs_using')
     walk.faults.push({ check: 'missing-using', span, name, node, autoloads: meaning.autoloads });
+  else if (meaning.source === 'built_in' && node.kind === 'name' && /^Vector.i$/.test(name))
+    walk.faults.push({ check: 'sealed-value', span, owner: walk.names.type(name) });
   else if (meaning.member) return meaning.member;
   else if (isWordOperator(name)) walk.faults.push({ check: 'glued-operator', span, word: span });
   else if (meaning.source === 'unknown') walk.faults.push({ check: 'unknown-name', span, name, node });
@@ -29,15 +39,15 @@ export function lookUpMember(node: Named, { type: owner, member: holder }: Typed
   if (!isKnown(owner)) return undefined;
   const { name: span } = node;
   const name = span.text;
-  if (owner.base !== 'Object' && !REACHABLE.test(owner.base)) {
-    walk.faults.push({ check: 'sealed-value', span, node, owner });
+  if (!REACHABLE.test(owner.base)) {
+    walk.faults.push({ check: 'sealed-value', span, owner });
     return undefined;
   }
   const isCall = node.kind === 'call';
   const isQuestion = owner.base === 'Dictionary' && holder?.origin !== 'addon' && DICTIONARY_QUESTIONS.includes(name);
   const member = owner.member(name, isCall || isQuestion);
   if (!member && !owner.isOpen(isCall)) walk.faults.push({ check: 'unknown-member', span, name, node, owner });
-  if (walk.version === 3 && member?.origin === 'engine' && owner.base !== 'Object' && /^[A-Z][a-z]/.test(name)) {
+  if (member && isTooNew(member, owner, walk.version)) {
     if (owner.base === 'Dictionary') return undefined;
     walk.faults.push({ check: 'newer-member', span, node, owner });
   }

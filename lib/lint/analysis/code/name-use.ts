@@ -1,6 +1,6 @@
 import { VARIANT, type Type } from '@/lib/game';
 import { treeOf, walkExpression, type Code, type ExpressionNode } from '@/lib/script';
-import { signalNamedBy } from './calls';
+import { memberNamedBy } from './calls';
 import { typeOf } from './check-code';
 import type { CodeContext, Named } from './findings';
 import { infer } from './infer';
@@ -60,7 +60,7 @@ export function guessUse(code: Code, node: Named, context: CodeContext): NameUse
     parents.set(each, parent);
     if (each.kind !== 'call') return;
     if (each.receiver === node && each.name.text === 'emit') emitted = each.args;
-    else if (signalNamedBy(each)?.start === node.start) emitted = each.args.slice(1);
+    else if (memberNamedBy(each)?.start === node.start) emitted = each.args.slice(1);
   });
   const parent = parents.get(node);
   const next = parent && 'receiver' in parent && parent.receiver === node ? parent : undefined;

@@ -2,7 +2,7 @@ import { SCENE_GROUP } from '@/lib/model/records';
 import type { Script } from '@/lib/project';
 import { nameSpan, treeOf, walkExpression } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
-import { signalNamedBy } from './calls';
+import { memberNamedBy } from './calls';
 import { typeOf } from './check-code';
 import type { CodeContext, Named } from './findings';
 
@@ -40,7 +40,7 @@ export function referencesTo(script: Script, referent: Referent, known: Omit<Cod
         if (code.role === 'stray' || !code.expression.source.includes(name)) continue;
         walkExpression(treeOf(code.expression), (node) => {
           if (node.kind !== 'name' && node.kind !== 'call') return;
-          for (const named of [node, node.kind === 'call' && signalNamedBy(node)])
+          for (const named of [node, node.kind === 'call' && memberNamedBy(node)])
             if (named && means(named, referent, context)) add(offset + lineOffset + code.start, named.name);
         });
       }

@@ -33,8 +33,11 @@ const isIdle = (node: ExpressionNode): boolean =>
   ((node.kind === 'comparison' || node.kind === 'arithmetic') && pathOf(node.left) !== null) || !hasEffect(node);
 
 function checkStatement(node: ExpressionNode, walk: Walk): void {
-  // The call is still made, and nothing was going to use its result.
-  if (node.kind === 'index' && node.target.kind === 'call') return checkStatement(node.target, walk);
+  if (node.kind === 'index' && node.target.kind === 'call') {
+    // The game makes the call, and then works out the brackets as a list that nothing uses.
+    checkStatement(node.target, walk);
+    return partsOf(node.key).forEach((item) => infer(item, walk));
+  }
   const before = walk.faults.length;
   const typed = infer(node, walk, { isStatement: true });
   if (node.kind === 'assignment' || walk.faults.slice(before).some(({ check }) => check !== 'missing-using')) return;

@@ -34,12 +34,20 @@ export const MEMBER_HANDLERS: Handlers<MemberFinding> = {
       fixes: args.length === 0 ? source.fix('Remove "()"', [replacement({ start: name.end, end }, '')]) : [],
     };
   }),
-  'argument-count': inCode(CODE, ({ node: { args }, name, least, most }) => ({
-    message: `${quote(name)} takes ${arity(least, most)} and is given ${args.length}, so the game's call fails.`,
-    fixes: [],
-  })),
-  'sealed-value': inCode(CODE, ({ node, owner }) => ({
-    message: `Dialogue cannot reach inside ${quote(owner.name)}, so the game fails on ${quote(node.name.text)}.`,
+  'argument-count': inCode(CODE, ({ callee, given, least, most }) => {
+    const outcome =
+      callee.kind === 'signal'
+        ? 'the game fails to call its listeners'
+        : callee.origin === 'addon' && given > most
+          ? 'the game ignores the rest'
+          : "the game's call fails";
+    return {
+      message: `${quote(callee.name)} takes ${arity(least, most)} and is given ${given}, so ${outcome}.`,
+      fixes: [],
+    };
+  }),
+  'sealed-value': inCode(CODE, ({ owner }) => ({
+    message: `Dialogue cannot reach inside ${quote(owner.name)}, so the game fails here.`,
     fixes: [],
   })),
   'newer-member': inCode(CODE, ({ node: { name }, owner }, source) => ({

@@ -1,9 +1,10 @@
-import { ungrouped, type ExpressionNode } from '@/lib/script';
-import { insertion, replacement, type TextEdit } from '@/lib/text/edits';
+import { insertion, replacement } from '@/lib/text/edits';
 import type { OrderFinding } from '../../analysis/code/findings';
-import { isAnd, jointsOf, operandsOf } from '../../analysis/code/order';
+import { isAnd, jointsOf } from '../../analysis/code/order';
 import type { DraftFix, HandlerContext, Handlers } from '../handler';
 import { quote } from '../wording';
+import { repeatedComparisons } from './alternatives';
+import { indexCallFix } from './indexes';
 import { regrouped } from './regrouping';
 import { around, inCode, type Source } from './source';
 
@@ -11,29 +12,6 @@ const CODE = 'misread_syntax';
 
 const regroupFix = (title: string, finding: OrderFinding, source: Source, context: HandlerContext): DraftFix[] =>
   source.fix(title, regrouped(finding, finding.code, finding.spot.line, context));
-
-/** Gives each bare value the left side and operator of the comparison before it. Null if one has none. */
-function repeatedComparisons(
-  { chain, values }: OrderFinding & { check: 'bare-alternative' },
-  source: Source,
-): TextEdit[] | null {
-  const joints = jointsOf(chain);
-  const operands = operandsOf(joints);
-  const edits: TextEdit[] = [];
-  let model: ExpressionNode | undefined;
-  for (const [at, operand] of operands.entries()) {
-    if (!values.includes(operand)) model = ungrouped(operand);
-    else if (model?.kind !== 'comparison') return null;
-    else {
-      edits.push(insertion(operand.start, source.text({ start: model.start, end: model.right.start })));
-      // "Is not this or that" means neither.
-      const joint = joints[at - 1];
-      if (model.operator.text === '!=' && !isAnd(joint))
-        edits.push(replacement(joint.operator, joint.operator.text === 'or' ? 'and' : '&&'));
-    }
-  }
-  return edits;
-}
 
 export const ORDER_HANDLERS: Handlers<OrderFinding> = {
   'not-before-comparison': inCode(CODE, (finding, source, context) => {
@@ -70,11 +48,26 @@ export const ORDER_HANDLERS: Handlers<OrderFinding> = {
       ],
     };
   }),
+  'useless-guard': inCode(CODE, ({ test, part, code }, source, { version }) => {
+    // A list's `get` fails past its end too.
+    const isEntry = part.kind === 'index' && !/\b(?:size|is_empty)\(/.test(source.text(test));
+    const dot = part.kind === 'call' && part.receiver && code.role !== 'mutation' ? part.receiver.end : null;
+    return {
+      message: `${version === 3 ? 'Version 3' : 'In an assignment the game'} works out this part too, whatever ${source.quoted(test)} gives.`,
+      fixes: isEntry
+        ? indexCallFix([part], code, source)
+        : source.fix('Use "?."', dot === null ? null : [insertion(dot, '?')]),
+    };
+  }),
+  'skipped-call': inCode(CODE, ({ test, part }, source) => ({
+    message: `${source.quoted(test)} returns nothing, so the game never gets to this call.`,
+    fixes: source.fix('Separate them with a comma', [replacement({ start: test.end, end: part.start }, ', ')]),
+  })),
   'bare-alternative': inCode(CODE, (finding, source) => {
     const { chain, values, isCase } = finding;
     if (!isCase)
       return {
-        message: `The game compares ${source.quoted(values[0])} with nothing, so this part never changes.`,
+        message: `The game takes ${source.quoted(values[0])} on its own as true or false, and compares it with nothing.`,
         fixes: source.fix('Repeat the comparison', repeatedComparisons(finding, source)),
       };
     const joints = jointsOf(chain);

@@ -62,8 +62,18 @@ export const READING_HANDLERS: Handlers<ReadingFinding> = {
     message: 'Version 4 cannot read two indexes in a row. Reach the inner value with ".get()" or ".set()".',
     fixes: [...indexCallFix(later, code, source), switchVersionFix(4)],
   })),
+  'unjoined-text': inCode(CODE, ({ node }, source) => {
+    const joined = node.args
+      .map((arg) => (arg.kind === 'literal' && arg.type === 'String' ? source.text(arg) : `str(${source.text(arg)})`))
+      .join(' + ');
+    const isTight = /^ *[.?%]/.test(source.whole.slice(node.end)) || /% *$/.test(source.whole.slice(0, node.start));
+    return {
+      message: 'In dialogue "str" takes one value, so the game ignores the rest.',
+      fixes: source.fix('Join them with "+"', [replacement(node, isTight ? `(${joined})` : joined)]),
+    };
+  }),
   'unquoted-key': inCode(CODE, ({ node }, source) => ({
-    message: `The game does not work out ${source.quoted(node)} as a key, so the dictionary comes out wrong.`,
+    message: `The game needs text in quotes for a key, and fails on ${source.quoted(node)}.`,
     fixes: node.kind === 'name' && !node.receiver ? source.fix('Put it in quotes', around(node, '"', '"')) : [],
   })),
   'logic-in-dictionary': inCode(CODE, ({ node }, source) => ({

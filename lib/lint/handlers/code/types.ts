@@ -2,7 +2,7 @@ import { ungrouped } from '@/lib/script';
 import { insertion, replacement } from '@/lib/text/edits';
 import { countOf } from '@/lib/text/words';
 import type { TypeFinding } from '../../analysis/code/findings';
-import { isList, isText } from '../../analysis/code/value-rules';
+import { isList, isNumber, isText } from '../../analysis/code/value-rules';
 import type { Handlers } from '../handler';
 import { quote } from '../wording';
 import { conversionFixes, literalFix } from './conversions';
@@ -16,19 +16,19 @@ export const TYPE_HANDLERS: Handlers<TypeFinding> = {
   'unlike-comparison': inCode(CODE, unlikeComparison),
   'unlike-arithmetic': inCode(CODE, unlikeArithmetic),
   'unlike-element': inCode(CODE, ({ value, wanted, collection }, source) => ({
-    message: `${source.quoted(collection.node)} needs ${inWords(wanted)} here, so the game never finds or stores ${inWords(value.type)}.`,
+    message: `${source.quoted(collection.node)} is for ${inWords(wanted)}, so the game never finds or stores ${inWords(value.type)} in it.`,
     fixes: literalFix(value, wanted, source),
   })),
   'unlike-assignment': inCode(CODE, ({ target, value }, source, context) => {
-    const { base } = target.type;
+    const given = inWords(value.type);
     const outcome =
-      base === value.type.base
-        ? 'stores the bare number of'
-        : base === 'int' && isText(value.type)
-          ? 'stores only the digits of'
-          : 'leaves it unchanged when given';
+      target.type.base === value.type.base
+        ? `stores only the number of ${given}`
+        : isNumber(target.type) && isText(value.type)
+          ? 'keeps only the digits of this text'
+          : `leaves it unchanged when given ${given}`;
     return {
-      message: `${source.quoted(target.node)} holds ${inWords(target.type)}, so the game ${outcome} ${inWords(value.type)}.`,
+      message: `${source.quoted(target.node)} holds ${inWords(target.type)}, so the game ${outcome}.`,
       fixes: conversionFixes(value, target, source, context),
     };
   }),
@@ -36,12 +36,16 @@ export const TYPE_HANDLERS: Handlers<TypeFinding> = {
     message: `${quote(callee)} takes ${inWords(param.type)} here, and the game's call fails with ${inWords(value.type)}.`,
     fixes: conversionFixes(value, { node: value.node, type: param.type }, source, context),
   })),
+  'endless-wait': inCode(CODE, ({ value }, source, { names }) => ({
+    message: `The game takes ${source.quoted(value.node)} for the name of an input action, and waits for ever.`,
+    fixes: literalFix(value, names.type('float'), source),
+  })),
   'lost-fraction': inCode(CODE, ({ target }, source) => ({
     message: `${source.quoted(target.node)} holds whole numbers, so the game drops the fraction.`,
     fixes: [],
   })),
   'untyped-collection': inCode(CODE, ({ wanted, assignment }, source) => {
-    const message = `The game refuses a plain ${isList(wanted) ? 'list' : 'dictionary'} where ${quote(wanted.name)} is needed.`;
+    const message = `The game refuses this ${isList(wanted) ? 'list' : 'dictionary'}, which is not typed as ${quote(wanted.name)}.`;
     if (!assignment) return { message, fixes: [] };
     const { left, operator, right } = assignment;
     const method = operator.text === '=' ? 'assign' : 'append_array';
@@ -89,6 +93,7 @@ export const TYPE_HANDLERS: Handlers<TypeFinding> = {
     fixes: [],
   })),
   'not-indexable': inCode(CODE, ({ node: { target, key, open, end }, owner }, source) => {
+    if (isList(owner)) return { message: `The game cannot index ${quote(owner.name)}.`, fixes: [] };
     const name = key.kind === 'literal' && typeof key.value === 'string' && !isText(owner) ? `.${key.value}` : null;
     const letter = isText(owner) && key.kind === 'literal' && key.type === 'int' ? `.substr(${key.value}, 1)` : null;
     return {
