@@ -1,9 +1,10 @@
 import { CUT, isCueName, readLine, skipSpaceBack, type AddonVersion, type Line } from '@/lib/script';
 import { applyEdits, insertion, replacement, type Span } from '@/lib/text/edits';
 import { isTarget, rarityOf } from './bodies';
-import { isSymbol, plainText } from './fold';
+import { isSymbol } from './fold';
+import { COSTS, leftoverCost } from './costs';
 import { cluesOf, type Guess } from './guess';
-import { COSTS, spellingsOf, typedAt, type Spelling } from './spellings';
+import { spellingsOf, typedAt, withLowered, type Spelling } from './spellings';
 
 const ARROWS = ['=> ', '=>< '];
 const ARROW_PART = /[=>＝＞》→⇒]/;
@@ -23,7 +24,7 @@ function spellingsAt(text: string, start: number, arrow: string): Spelling[] {
   const drawn = arrow === ARROWS[0] && DRAWN_ARROW.exec(text.slice(start, start + 4));
   return drawn
     ? [{ end: start + drawn[0].length, likeness: 'replaced', cost: COSTS.whole, isGlued: false }]
-    : spellingsOf(typedAt(text, start), arrow);
+    : withLowered(text, spellingsOf(typedAt(text, start), arrow));
 }
 
 function guessAt(line: Line, text: string, start: number, version: AddonVersion): Guess[] {
@@ -33,20 +34,19 @@ function guessAt(line: Line, text: string, start: number, version: AddonVersion)
     0,
   );
   return ARROWS.flatMap((marker) =>
-    spellingsAt(text, start, marker).flatMap(({ end, likeness, cost }): Guess[] => {
+    spellingsAt(text, start, marker).flatMap(({ end, likeness, cost, lowered = '' }): Guess[] => {
       const span: Span = { start, end };
-      const name = text.slice(end);
+      const name = lowered + text.slice(end);
       const isWhole = likeness === 'folded' && from < start;
       if (name === '' ? !isWhole : !isTarget(name)) return [];
-      const edits = name === '' ? [insertion(end, ' END')] : [replacement({ start: from, end }, ` ${marker}`)];
+      const edits =
+        name === '' ? [insertion(end, ' END')] : [replacement({ start: from, end }, ` ${marker}${lowered}`)];
       const meant = readLine(applyEdits(line.text, edits), version);
       if (!meant.jump || meant.text === line.text) return [];
-      // An arrow that leaves half of itself behind, as in "==>", was read too short.
-      const isCutShort = from === start && /[-=<>]/.test(plainText(text[start - 1]));
       const guess = { syntax: 'inline-jump', marker, span, edits, meant, name } as const;
       if (name === '') return [{ ...guess, likeness: 'unfinished', cost, clues: [] }];
       const clues = cluesOf({ code: name[0] === '{' || (isWhole && isCueName(name) && text.startsWith('=>', start)) });
-      return [{ ...guess, likeness, cost: cost + rarityOf(marker) + (isCutShort ? COSTS.whole : 0), clues }];
+      return [{ ...guess, likeness, cost: cost + rarityOf(marker, name) + leftoverCost(text, start, -1) * 2, clues }];
     }),
   );
 }

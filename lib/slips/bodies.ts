@@ -1,8 +1,9 @@
 import { END_TARGETS, isCueName, isIdentifier, type Line } from '@/lib/script';
 import { isNamedLikeCode, readAction, readCases, readCondition, type Reading } from './code';
 import { isSymbol, plainForm } from './fold';
+import { COSTS } from './costs';
 import { cluesOf, type Guess } from './guess';
-import { COSTS, type Spelling } from './spellings';
+import { type Spelling } from './spellings';
 
 /** A marker as it was written, and what follows it. */
 export interface Attempt extends Spelling {
@@ -21,37 +22,40 @@ export const startsSmall = (text: string): boolean => text !== '' && text[0] !==
 const codeFit = (reading: Reading | null): Fit | null =>
   reading && { clues: cluesOf({ code: reading.isCode }), name: reading.name };
 
-export const condition: Judge = ({ rest, likeness }) => {
+export function condition({ rest, likeness }: Attempt): Fit | null {
   const reading = readCondition(rest);
-  // A few words of narration are no condition just because they could be one.
-  return likeness === 'missing' && !reading?.isCode && !startsSmall(rest) ? null : codeFit(reading);
-};
+  // A name, or a few words of narration, are no condition just because they could be one.
+  const isWords = !startsSmall(rest) && (!reading?.isCode || /^\w+:?$/.test(rest));
+  return likeness === 'missing' && isWords ? null : codeFit(reading);
+}
 
 export const cases: Judge = ({ rest }) => codeFit(readCases(rest));
 
 export const nothing: Judge = ({ rest }) => (rest === '' || rest === ':' ? {} : null);
 
-export const action: Judge = ({ marker, written, rest, likeness, isGlued, cost }) => {
+export function action({ marker, written, rest, likeness, isGlued, cost }: Attempt): Fit | null {
   const reading = readAction(rest);
   if (!reading) return null;
   const { effect, isCode, name } = reading;
   if (effect === 'waits' && ((marker !== 'do ' && marker !== '$> ') || likeness === 'replaced')) return null;
   const isUnusual = marker === 'set ' ? effect !== 'assigns' : marker[0] === 'd' && effect === 'assigns';
-  // "settings = 5" more likely lacks its keyword than its space, unless the file knows of "tings".
-  const mayBeOneWord = isGlued && startsSmall(rest) && !isSymbol(written.at(-1)!);
+  // "door.open()" and "set_flag()" more likely lack their keyword than its space.
+  const mayBeOneWord = isGlued && /^\w+$/.test(written) && (isUnusual || /^[_\d]|^[a-z]{1,2}\b/.test(rest));
   const isSmall = written !== '' && written === written.toLowerCase();
+  const rarity = (isUnusual ? COSTS.spacing / 2 : 0) + (marker === 'do! ' || marker === '$>> ' ? COSTS.rarer : 0);
   return {
-    clues: cluesOf({ action: effect !== 'waits', code: isCode, 'lower-case': isSmall && !mayBeOneWord }),
+    clues: cluesOf({ action: effect !== 'waits', code: isCode, 'lower-case': isSmall && !isGlued }),
     name,
-    cost: cost + (isUnusual ? COSTS.spacing / 2 : 0) + (mayBeOneWord ? COSTS.whole : 0),
+    cost: cost + rarity + (mayBeOneWord ? COSTS.whole : 0),
   };
-};
+}
 
 export const isTarget = (text: string): boolean =>
   END_TARGETS.includes(text) || isCueName(text) || (text.startsWith('{{') && text.endsWith('}}'));
 
 /** Few jumps return, so "=<" is more likely a slip for the plain arrow. */
-export const rarityOf = (arrow: string): number => (arrow === '=> ' ? 0 : COSTS.doubled / 2);
+export const rarityOf = (arrow: string, name: string): number =>
+  arrow === '=> ' ? 0 : END_TARGETS.includes(name) ? COSTS.dropped : COSTS.rarer;
 
 export const target: Judge = ({ marker, written, rest, cost }) => {
   if (!isTarget(rest)) return null;
@@ -61,7 +65,7 @@ export const target: Judge = ({ marker, written, rest, cost }) => {
     code: isArrow || rest[0] === '{' || isNamedLikeCode(rest),
     'lower-case': rest[0] === '{' || (written !== '' && startsSmall(rest)),
   });
-  return { clues, name: rest, cost: cost + rarityOf(marker) };
+  return { clues, name: rest, cost: cost + rarityOf(marker, rest) };
 };
 
 export const cueName: Judge = ({ rest }) =>
@@ -77,23 +81,30 @@ export const importedFile: Judge = ({ rest }, meant) => (rest[0] === '"' && mean
 /** "* sigh *" and "« Hello »" are set between a pair of marks, which no marker is. */
 function isEnclosed({ written, rest }: Attempt): boolean {
   const [first, last] = [written[0], rest.at(-1)].map((character) => plainForm(character ?? ''));
-  return first !== '' && first !== '.' && (first === last || ['()', '[]', '<>'].includes(first + last));
+  return first !== '.' && isSymbol(first) && (first === last || ['()', '[]', '<>'].includes(first + last));
 }
+
+/** "I " and "a " are words, and ": " opens narration, so neither stands in a marker's place before speech. */
+const isOwnStart = ({ written, rest, likeness }: Attempt): boolean =>
+  likeness === 'replaced' &&
+  (written === ': ' || (/^\p{L}/u.test(written) && (!startsSmall(written) || startsSmall(rest))));
+
+const isProse = (attempt: Attempt): boolean => isEnclosed(attempt) || isOwnStart(attempt);
 
 export const option: Judge = (attempt, meant) => {
   const { written, rest, likeness } = attempt;
-  if (rest === '' || /^[->]/.test(plainForm(rest[0])) || isEnclosed(attempt)) return null;
+  if (rest === '' || /^[->]/.test(plainForm(rest[0])) || isProse(attempt)) return null;
   const { jump, gate, speaker } = meant();
   if (likeness === 'missing' && speaker !== '') return null;
   // Prose opens with a dash often enough, but seldom with a hyphen and a capital.
-  const isHyphen = likeness === 'folded' && !/[–—―]/.test(written) && !startsSmall(rest) && !/^[\d[.]/.test(rest);
+  const isHyphen =
+    plainForm(written[0] ?? '') === '-' && !/[–—―]|--/.test(written) && !startsSmall(rest) && !/^[\d[.]/.test(rest);
   return { clues: cluesOf({ code: jump !== null || gate !== null, capital: isHyphen }) };
 };
 
 export const speech: Judge = (attempt, meant) => {
   const { kind, speaker, jump, gate } = meant();
-  if (isEnclosed(attempt) || (kind === 'random' && attempt.likeness === 'missing' && attempt.written === ''))
-    return null;
+  if (isProse(attempt) || (kind === 'random' && attempt.likeness === 'missing' && attempt.written === '')) return null;
   const hasSpeaker = speaker !== '' && !startsSmall(speaker) && !/^[\d%|]/.test(speaker);
   const spoken = hasSpeaker || jump !== null || gate !== null;
   // "%s" and "%d" are placeholders.
@@ -102,7 +113,12 @@ export const speech: Judge = (attempt, meant) => {
 
 export const remark: Judge = (attempt, meant) => {
   const { written, rest, likeness } = attempt;
-  if ((likeness !== 'folded' && rest[0] !== ' ') || isEnclosed(attempt)) return null;
-  const isHeld = likeness === 'edited' && [...written].every(isSymbol);
+  if (
+    (likeness !== 'folded' && rest[0] !== ' ' && !(written.endsWith('#') && isSymbol(written[0]))) ||
+    isProse(attempt)
+  )
+    return null;
+  if (isOwnStart({ ...attempt, written: `${written} `, rest: rest.trim() })) return null;
+  const isHeld = likeness === 'edited' && written.endsWith('#');
   return { clues: cluesOf({ code: isHeld, spoken: meant().text.includes(': ') }) };
 };

@@ -1,6 +1,6 @@
 import { CLOSER_OF, type Expression, type ExpressionFault, type ExpressionToken, type TokenType } from '@/lib/script';
 import { insertion, replacement, type TextEdit } from '@/lib/text/edits';
-import { COSTS } from './spellings';
+import { COSTS } from './costs';
 
 /** A change to try on an expression. */
 export interface Trial {

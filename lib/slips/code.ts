@@ -56,7 +56,7 @@ export function isWhole(expression: Expression, takesCases: boolean): boolean {
 /** A keyboard that spoils a keyword also curls quotes, so those pass. */
 function read(written: string, isCondition: boolean, takesCases = false): Reading | null {
   if (written.length > MAX_LENGTH || SENTENCE_END.test(written)) return null;
-  const source = isCondition && written.endsWith(':') ? written.slice(0, -1) : written;
+  const source = isCondition ? written.replace(/:+$/, '') : written;
   const expression = readExpression(source.replace(/[“”]/g, plainText), isCondition);
   if (!isWhole(expression, takesCases)) return null;
   const reading = { tree: treeOf(expression), isCode: false, name: '' };

@@ -11,10 +11,12 @@ interface Standard {
 const VITAL = 10;
 const NEVER = Infinity;
 
-const BLOCK = { code: 1, 'known-name': 1, body: 1, 'firm-body': 1 };
+const BLOCK = { code: 1, 'known-name': 1, body: 1, 'firm-body': 1, 'in-match': -2 };
 const ACTION = { action: 1, code: 1, 'known-name': 1, 'lower-case': 1 };
-const TARGET = { 'known-cue': 2, code: 1, 'lower-case': 1, 'stray-space': 1 };
-const SURE_IF_FOLDED: Standard = { doubts: [0, NEVER, NEVER, NEVER], weights: {} };
+const TARGET = { 'known-cue': 2, code: 1, 'lower-case': 1, 'stray-space': 1, 'other-syntax': -1, body: -2 };
+/** Of two readings that stand, one with a name that the file knows is likelier than one that is an edit nearer. */
+const NAMING: readonly Evidence[] = ['known-name', 'known-cue', 'wanted-cue', 'known-label'];
+const NAMING_LEAD = 1.5;
 
 const STANDARDS: Record<Syntax, Standard> = {
   cue: {
@@ -71,15 +73,18 @@ const STANDARDS: Record<Syntax, Standard> = {
   mutation: { doubts: [1, 2, 3, 2], weights: ACTION },
   using: { doubts: [2, 3, NEVER, NEVER], weights: { 'above-cues': 2, code: 1, 'known-name': 1 } },
   import: { doubts: [0, 0, 0, 0], weights: {} },
-  speaker: { doubts: [0, 0, 2, 2], weights: { code: 2, capital: 1, rare: 1, 'continues-speech': -1 } },
+  speaker: {
+    doubts: [2, 2, 4, 4],
+    weights: { 'known-speaker': 2, code: 2, capital: 1, rare: 1, 'continues-speech': -1 },
+  },
   'inline-jump': { doubts: [2, 2, 2, NEVER], weights: { 'known-cue': 2, code: 2 } },
-  'inline-condition': { doubts: [1, 1, NEVER, NEVER], weights: { paired: 2, code: 1, 'known-name': 1 } },
+  'inline-condition': { doubts: [1, 1, 2, 3], weights: { paired: 2, code: 1, 'known-name': 1 } },
   'inline-branch': { doubts: [1, 1, NEVER, NEVER], weights: { paired: 1 } },
-  'inline-mutation': { doubts: [1, 2, NEVER, NEVER], weights: ACTION },
-  value: { doubts: [0, 0, NEVER, NEVER], weights: {} },
+  'inline-mutation': { doubts: [1, 2, 3, 3], weights: ACTION },
+  value: { doubts: [0, 0, NEVER, NEVER], weights: { 'known-name': 0 } },
   variation: { doubts: [0, 0, NEVER, NEVER], weights: {} },
-  label: SURE_IF_FOLDED,
-  'line-id': { doubts: [1, 2, NEVER, NEVER], weights: { code: 1, 'other-ids': 1 } },
+  label: { doubts: [0, 2, NEVER, NEVER], weights: { code: 2, 'known-label': 1, rare: 1 } },
+  'line-id': { doubts: [1, 3, NEVER, NEVER], weights: { code: 1, 'other-ids': 2, rare: 1 } },
   prose: { doubts: [0, 0, 0, 0], weights: { code: 1, body: -1 } },
 };
 
@@ -98,9 +103,12 @@ export function marginOf(guess: Guess, holds: (evidence: Evidence) => boolean): 
 
 /** The guesses that stand, likeliest first. */
 export function standing(guesses: readonly Guess[], holds: (evidence: Evidence, guess: Guess) => boolean): Guess[] {
+  const leadOf = (guess: Guess): number =>
+    NAMING.some((each) => each in STANDARDS[guess.syntax].weights && holds(each, guess)) ? NAMING_LEAD : 0;
   return guesses
     .map((guess) => ({ guess, margin: marginOf(guess, (evidence) => holds(evidence, guess)) }))
     .filter(({ margin }) => margin >= 0)
-    .sort((a, b) => b.margin - a.margin || a.guess.cost - b.guess.cost)
+    .map(({ guess, margin }) => ({ guess, rank: margin + leadOf(guess) }))
+    .sort((a, b) => b.rank - a.rank || a.guess.cost - b.guess.cost)
     .map(({ guess }) => guess);
 }

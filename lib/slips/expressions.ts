@@ -1,12 +1,14 @@
 import { readExpression, type Expression, type ExpressionFault, type ExpressionToken } from '@/lib/script';
 import { applyEdits, insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { bracketTrials, quoteTrials, type Trial } from './closers';
-import { isWhole } from './code';
+import { isWhole, readAction } from './code';
 import { fold, isSymbol, plainText } from './fold';
-import { COSTS, editCost } from './spellings';
+import { shareKey } from './keys';
+import { COSTS, editCost, substitutionCost } from './costs';
 
 export interface Setting {
   isCondition: boolean;
+  isMutation: boolean;
   isKnown(name: string): boolean;
 }
 
@@ -14,7 +16,8 @@ const MAX_SEARCHED_LENGTH = 300;
 const WORD_OPERATORS = ['and', 'or', 'not', 'in'];
 /** In the order that settles a tie. */
 const OPERATORS = [...WORD_OPERATORS, '==', '>=', '<=', '!=', '+=', '-=', '*=', '/=', '&&', '||'];
-const SYMBOLS = [...'=>()[]{}.,"_<+-'];
+const KEYWORD = /^(?:if|elif|while|match|when|do|set)$/;
+const SYMBOLS = [...'=>()[]{}.,"_<+- '];
 const UNKNOWN_NAME_COST = 0.35;
 
 const trial = (cost: number, ...edits: TextEdit[]): Trial => ({ cost, edits });
@@ -26,13 +29,15 @@ const replaceEach = (source: string, pattern: RegExp, text: (found: string) => s
 
 /** The source with plain characters for all that the game cannot read. What stands in strings is kept. */
 function* plainSources(source: string): Generator<string> {
-  const straight = source.replace(/[“”„‟«»＂]/g, '"');
-  for (const quoted of [straight, straight.replace(/[‘’‚`´]/g, "'")]) {
-    const unknown = readExpression(quoted, false).tokens.filter(({ type }) => type === 'unknown');
-    yield applyEdits(
-      quoted,
-      unknown.map((token) => replacement(token, plainText(token.text))),
+  const straight = source.replace(/«\s?|\s?»|[“”„‟＂「」]/g, '"');
+  for (const quoted of [source, straight, straight.replace(/[‘’‚`´]/g, "'")]) {
+    // Chinese punctuation passes for part of a name.
+    const odd = readExpression(quoted, false).tokens.filter(
+      ({ type, text }) => type === 'unknown' || (type !== 'string' && /[。、]/.test(text)),
     );
+    const plain = ({ text, start }: ExpressionToken): TextEdit =>
+      replacement({ start, end: start + text.length }, plainText(text));
+    yield applyEdits(quoted, odd.map(plain)).trimEnd();
   }
 }
 
@@ -56,16 +61,24 @@ function* operatorTrials({ source, tokens }: Expression): Generator<Trial> {
   }
 }
 
-/** A name that has an operator stuck to it, or that a space has cut in two. */
+/** A name that has an operator stuck to it, that a space has cut in two, or that is one too many. */
 function* nameTrials({ source, tokens }: Expression): Generator<Trial> {
   for (const [index, { type, text, start, end }] of tokens.entries()) {
     for (const operator of type === 'string' ? [] : WORD_OPERATORS) {
       if (text.startsWith(operator)) yield trial(COSTS.dropped, insertion(start + operator.length, ' '));
       if (text.endsWith(operator)) yield trial(COSTS.dropped, insertion(start + text.length - operator.length, ' '));
     }
-    const gap = { start: end, end: tokens[index + 1]?.start ?? end };
+    const next: ExpressionToken | undefined = tokens[index + 1];
+    const isSpare =
+      next?.text === text || (index === 0 && KEYWORD.test(text)) || (!next && /^\W/.test(text) && type === 'name');
+    if (isSpare)
+      yield trial(
+        COSTS.doubled,
+        replacement(next ? { start, end: next.start } : { start: tokens[index - 1]?.end ?? 0, end }, ''),
+      );
     if (source[end] !== ' ') continue;
-    yield trial(COSTS.stray, replacement(gap, ''));
+    const gap = { start: end, end: next?.start ?? end };
+    yield trial(next?.type === '(' || next?.type === '[' ? COSTS.spacing : COSTS.stray, replacement(gap, ''));
     for (const joint of '_.') yield trial(COSTS.whole, replacement(gap, joint));
   }
 }
@@ -78,17 +91,25 @@ function* symbolTrials({ source, tokens }: Expression): Generator<Trial> {
   for (const at of places) {
     const span = { start: at, end: at + 1 };
     const [before, own, after] = [source[at - 1], source[at], source[at + 1]];
-    if (!isSymbol(own) && own <= '~') continue;
-    const isTrailing = after === undefined && '.;,'.includes(own);
+    if (!isSymbol(own) && own <= '~') {
+      for (const symbol of SYMBOLS.filter((each) => shareKey(own, each)))
+        yield trial(COSTS.nearKey, replacement(span, symbol));
+      continue;
+    }
+    const isTrailing = after === undefined ? '.;,'.includes(own) : own + after === '. ';
     yield trial(own === before || isTrailing ? COSTS.doubled : COSTS.stray, replacement(span, ''));
+    if (own === before && own === after) yield trial(COSTS.doubled, replacement({ start: at, end: at + 2 }, ''));
     if (after) yield trial(COSTS.stray, replacement({ start: at, end: at + 2 }, after + own));
     if (before) yield trial(COSTS.stray, replacement({ start: at - 1, end: at + 1 }, own + before));
-    for (const symbol of SYMBOLS) yield trial(COSTS.stray, replacement(span, symbol));
+    for (const symbol of SYMBOLS) yield trial(substitutionCost(own, symbol) + COSTS.spacing, replacement(span, symbol));
   }
 }
 
-/** What other languages accept, and the addon spells another way. */
+/** What other languages accept and the addon spells another way, and what a keyboard makes of two spaces. */
 function* habitTrials({ source }: Expression): Generator<Trial> {
+  yield trial(COSTS.doubled, ...replaceEach(source, /\. [A-Z](?![A-Z])/g, (found) => found.slice(1).toLowerCase()));
+  yield trial(COSTS.spacing, ...replaceEach(source, /<>/g, () => '!='));
+  yield trial(COSTS.spacing, ...replaceEach(source, /\{\{[^{}]*\}\}/g, (value) => value.slice(2, -2).trim()));
   yield trial(COSTS.spacing, ...replaceEach(source, /(?<=[A-Za-z_)\]]\w*) ?-(?=\d)/g, () => ' - '));
   yield trial(COSTS.dropped, ...replaceEach(source, /(?<![\w)\]])(?=\.\d)|(?<=\b\d+\.)(?!\d)/g, () => '0'));
   yield trial(COSTS.dropped, ...replaceEach(source, /(?<![=!<>+*/-])=(?!=)|\bis\b/g, () => '=='));
@@ -117,10 +138,8 @@ function* gapTrials(
 
 function* trialsFor(expression: Expression, fault: ExpressionFault, isCondition: boolean): Generator<Trial> {
   const { source } = expression;
-  if (fault.type === 'character') {
-    for (const plain of plainSources(source)) yield trial(0, replacement({ start: 0, end: source.length }, plain));
-    yield* quoteTrials(expression, fault.token.text === "'" ? "'" : '"');
-  }
+  for (const plain of plainSources(source)) yield trial(0, replacement({ start: 0, end: source.length }, plain));
+  if (fault.type === 'character') yield* quoteTrials(expression, fault.token.text === "'" ? "'" : '"');
   yield* bracketTrials(expression, fault);
   yield* habitTrials(expression);
   yield* operatorTrials(expression);
@@ -129,15 +148,19 @@ function* trialsFor(expression: Expression, fault: ExpressionFault, isCondition:
   yield* symbolTrials(expression);
 }
 
-/** What speaks against code that compiles: names that nobody knows, loose parts, and strings that swallow code. */
-function oddness(expression: Expression, { isKnown }: Setting): number {
-  return expression.tokens.reduce(
+const UNEVEN_SPACE = /  |^ | $|\w[*/+]\w|[,=<>]\w| [.,]/g;
+
+/** What speaks against code that compiles: unknown names, loose parts, strings that swallow code, and doing nothing. */
+function oddness(expression: Expression, { isKnown, isMutation }: Setting): number {
+  const { source, tokens } = expression;
+  const isSound = isWhole(expression, true) && (!isMutation || readAction(source) !== null || tokens.length === 1);
+  return tokens.reduce(
     (sum, { type, text }) => {
       if (type === 'string')
         return sum + (text.match(/[()[\]{},=]|^. | .$| (?:and|or|in) |^..$/g)?.length ?? 0) * COSTS.spacing * 2;
       return (type === 'name' || type === 'call' || type === 'index') && !isKnown(text) ? sum + UNKNOWN_NAME_COST : sum;
     },
-    isWhole(expression, true) ? 0 : COSTS.whole,
+    (isSound ? 0 : COSTS.whole) + (source.match(UNEVEN_SPACE)?.length ?? 0) * COSTS.spacing * 2,
   );
 }
 

@@ -1,11 +1,12 @@
 /** Each plain character, and what keyboards type in its place that Unicode does not count as a form of it. */
 const LOOK_ALIKES: Record<string, string> = {
-  '-': '‐‑‒–—―−ー',
-  '~': '〜∼˜⁓',
+  '-': '‐‑‒–—―−ー➖',
+  '~': '〜〰∼˜⁓',
   '"': '“”„‟«»″',
   "'": '‘’‚′`´',
-  '[': '【〔',
-  ']': '】〕',
+  '[': '【〔「',
+  ']': '】〕」',
+  '#': '♯',
   '>': '》〉›',
   '<': '《〈‹',
   '.': '。',

@@ -64,6 +64,7 @@ const FILE_EVIDENCE = [
   'known-cue',
   'wanted-cue', // A jump leads to it, and no cue has it.
   'known-speaker',
+  'known-label',
   'other-ids',
   'rare', // Too few lines are written so for it to be the writer's style.
 ] as const;
@@ -87,7 +88,7 @@ export interface Guess {
   meant: Line;
   cost: number;
   clues: Clue[];
-  /** The cue, speaker or variable that the meant line names. */
+  /** The cue, speaker, label or variable that the meant line names. */
   name: string;
 }
 

@@ -3,16 +3,17 @@ import { guessArrows } from './arrows';
 import { isTarget } from './bodies';
 import type { Guess } from './guess';
 import { guessMarkers } from './markers';
-import { guessProse } from './prose';
+import { CODE_MARK, guessProse } from './prose';
 
 export { readValue } from './code';
+export { COSTS, editCost } from './costs';
 export { mendExpression } from './expressions';
 export { marginOf, standing } from './evidence';
 export { fold, isSymbol, plainForm, plainText } from './fold';
-export { guessFrames } from './frames';
+export { guessBrokenFrames, guessFrames, syntaxIn } from './frames';
 export { isFileEvidence, type Evidence, type Guess, type NeighbourEvidence, type Syntax } from './guess';
 export { guessSpeaker } from './speakers';
-export { COSTS, editCost, type Likeness } from './spellings';
+export type { Likeness } from './spellings';
 
 const NONE: readonly Guess[] = [];
 const PUNCTUATION = '\\x00-@[-`{-¿\\u2000-\\u2bff\\u3000-\\u303f\\u30fc\\ufe00-\\uffef';
@@ -22,6 +23,8 @@ const WORDS_START = new RegExp(`${LETTER}(?:${LETTER}|[ ']${LETTER})`, 'y');
 const NAME = new RegExp(`^${LETTER}(?:${LETTER}|[ .'\\d])*$`);
 /** No code has three words in a row, unless one is an operator. */
 const THREE_WORDS = /[A-Z][a-z]*,? (?!(?:and|or|in|not|if) )[A-Za-z]+ (?!(?:and|or|in) )[A-Za-z]+ /y;
+/** A key that was tapped, where holding it gives a marker. */
+const LONE_LETTER = /^[a-z] [^a-z]/;
 const MAX_REMEMBERED = 500;
 const names = new Map<string, boolean>();
 
@@ -37,7 +40,10 @@ function isName(speaker: string): boolean {
 function isSentence({ text, head, end }: Line): boolean {
   WORDS_START.lastIndex = THREE_WORDS.lastIndex = head;
   if (!WORDS_START.test(text)) return false;
-  return ('.?!…。？！'.includes(text[end - 1]) && end - head > 'else.:'.length) || THREE_WORDS.test(text);
+  return (
+    ('.?!…。？！'.includes(text[end - 1]) && end - head > 'else.:'.length) ||
+    (THREE_WORDS.test(text) && !CODE_MARK.test(text))
+  );
 }
 
 /** Nearly every line leaves here, so this must stay cheap. */
@@ -46,7 +52,9 @@ function mayStartOtherwise(line: Line): boolean {
   switch (line.kind) {
     case 'speech':
       if (line.start > line.depth && text[line.start - 2] !== ' ') return true;
-      return line.speaker === '' ? !line.isSimultaneous && !isSentence(line) : !isName(line.speaker);
+      if (line.isSimultaneous) return line.speaker === '' ? !text.includes(' ', body) : !isName(line.speaker);
+      if (text[body + 1] === ' ' && LONE_LETTER.test(text.slice(body, body + 3))) return true;
+      return line.speaker === '' ? !isSentence(line) : !isName(line.speaker);
     case 'response':
       return text[body] === '>' || (line.depth === 0 && !text.includes(' ', body));
     case 'jump':

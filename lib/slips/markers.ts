@@ -10,9 +10,10 @@ import {
 import { applyEdits, insertion, replacement } from '@/lib/text/edits';
 import { distance } from 'fastest-levenshtein';
 import * as judges from './bodies';
+import { COSTS } from './costs';
 import { fold, isSymbol, plainText } from './fold';
 import type { Guess, Syntax } from './guess';
-import { COSTS, spellingsOf, typedAt, type Spelling, type Typed } from './spellings';
+import { spellingsOf, typedAt, withLowered, type Spelling, type Typed } from './spellings';
 
 interface Marker {
   text: string;
@@ -52,10 +53,11 @@ const MISTAKEN_FOR: Partial<Record<LineKind, readonly Syntax[]>> = {
   elif: ['else', 'elif'],
 };
 
+const SPOKEN: readonly Syntax[] = ['response', 'random', 'simultaneous', 'comment'];
 const BLOCKS: readonly Syntax[] = ['if', 'elif', 'when', 'while', 'match'];
 /** Where a marker is gone or replaced, nothing points to one of these longer forms. */
 const VARIANTS = ['=>< ', 'else if ', 'do! ', '$>> '];
-const FIRST_WORD = /^[!-9;-~’]{1,12}(?: +|:?$)|^[→⇒] */;
+const FIRST_WORD = /^[!-9;-~’]{1,12}(?: +|:?$)|^[→⇒➡➔➜]\ufe0f?<? */;
 
 /** The weight of a `%` is part of its marker, and may stand on either side of a slip. */
 function randomMarker(content: string): Marker {
@@ -69,15 +71,17 @@ const hasStraySpace = ({ text, head, start }: Line): boolean =>
 
 /** The marker's slips, and the chances that another word stands in its place or none does. */
 function spellingsFor(typed: Typed, { text, syntax }: Marker, line: Line): Spelling[] {
-  const spellings = spellingsOf(typed, text);
-  if (VARIANTS.includes(text)) return spellings;
-  const isWord = !isSymbol(text[0]);
+  const spellings = SPOKEN.includes(syntax)
+    ? spellingsOf(typed, text)
+    : withLowered(typed.text, spellingsOf(typed, text));
   const word = FIRST_WORD.exec(contentOf(line))?.[0].replace(/:$/, '');
+  if (VARIANTS.includes(text) && !word?.trim().endsWith(text.trim().at(-1)!)) return spellings;
+  const isWord = !isSymbol(text[0]);
   const key = text.trim();
   if (
     word &&
     key.length > 1 &&
-    isWord !== isSymbol(word[0]) &&
+    isWord === /^[a-z\d]/i.test(word) &&
     (isWord || word.trim().length <= key.length) &&
     (line.kind === 'speech' || !isWord)
   ) {
@@ -85,20 +89,21 @@ function spellingsFor(typed: Typed, { text, syntax }: Marker, line: Line): Spell
     spellings.push({ end: line.head + word.length, likeness: 'replaced', cost, isGlued: false });
   }
   const mayVanish = isWord || syntax === 'cue' || hasStraySpace(line);
-  if (mayVanish && text !== '$> ')
+  if (mayVanish && text !== '$> ' && !VARIANTS.includes(text))
     spellings.push({ end: line.head, likeness: 'missing', cost: COSTS.whole, isGlued: false });
   return spellings;
 }
 
 function guessWith(line: Line, text: string, each: Marker, spelling: Spelling, version: AddonVersion): Guess | null {
-  const { likeness, end } = spelling;
+  const { likeness, end, isGlued, lowered = '' } = spelling;
   const isDropped = likeness === 'missing' && hasStraySpace(line);
-  const span = { start: line.head - Number(isDropped), end };
+  const isSpaceEarly = isGlued && likeness === 'folded' && hasStraySpace(line);
+  const span = { start: line.head - Number(isDropped || isSpaceEarly), end };
   const written = text.slice(line.head, end);
-  const rest = text.slice(end);
+  const rest = lowered + text.slice(end);
   if (written === each.text || (rest === '' && written === each.text.trim())) return null;
   const keepsSpace = isDropped && !each.text.endsWith(' ');
-  const edits = [replacement(span, rest === '' ? each.text.trim() : each.text + (keepsSpace ? ' ' : ''))];
+  const edits = [replacement(span, rest === '' ? each.text.trim() : each.text + (keepsSpace ? ' ' : lowered))];
   let meant: Line | undefined;
   const readMeant = (): Line => (meant ??= readLine(applyEdits(line.text, edits), version));
   const fit = each.judge({ ...spelling, marker: each.text, written, rest: keepsSpace ? ` ${rest}` : rest }, readMeant);
@@ -106,7 +111,7 @@ function guessWith(line: Line, text: string, each: Marker, spelling: Spelling, v
   const { clues = [], name = '', cost = spelling.cost } = fit;
   if (isDropped) clues.push('stray-space');
   if (line.kind !== 'speech' && (likeness === 'missing' || readMeant().code[0]?.expression.fault)) return null;
-  if (line.kind !== 'speech' || written === ': ') clues.push('other-syntax');
+  if (line.kind !== 'speech' || line.isSimultaneous || written === ': ') clues.push('other-syntax');
   return { syntax: each.syntax, marker: each.text, likeness, span, edits, meant: readMeant(), cost, clues, name };
 }
 

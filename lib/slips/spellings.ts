@@ -1,3 +1,4 @@
+import { COSTS, editCost } from './costs';
 import { isSymbol, plainForm } from './fold';
 
 /**
@@ -15,10 +16,11 @@ export interface Spelling {
   /** Just past what was written for the marker, and for its space if it ends with one. */
   end: number;
   likeness: Likeness;
-  /** How unlikely the slip is, from 0 to about 1. It only ranks guesses. */
   cost: number;
   /** No space parts it from what follows. */
   isGlued: boolean;
+  /** The first letter of what follows, where the keyboard made it a capital. `end` is then past that too. */
+  lowered?: string;
 }
 
 /** The first characters at some place, folded. */
@@ -30,44 +32,15 @@ export interface Typed {
   ends: number[];
 }
 
-const KEY_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
-const LONGEST_MARKER = 7;
+const MAX_FOLDED = 10;
 const MAX_SCANNED = 24;
-
-export const COSTS = { spacing: 0.1, doubled: 0.5, dropped: 0.6, nearKey: 0.7, substituted: 0.8, stray: 0.9, whole: 1 };
-
-function areNearKeys(a: string, b: string): boolean {
-  const [rowA, rowB] = [a, b].map((key) => KEY_ROWS.findIndex((row) => row.includes(key)));
-  if (rowA < 0 || rowB < 0 || Math.abs(rowA - rowB) > 1) return false;
-  return Math.abs(KEY_ROWS[rowA].indexOf(a) + rowA / 2 - KEY_ROWS[rowB].indexOf(b) - rowB / 2) <= 1;
-}
-
-/** The cost of the one edit that makes `meant` of `typed`, or null when it takes none or several. */
-export function editCost(typed: string, meant: string): number | null {
-  let at = 0;
-  while (at < typed.length && typed[at] === meant[at]) at++;
-  const agree = (typedSkip: number, meantSkip: number): boolean =>
-    typed.slice(at + typedSkip) === meant.slice(at + meantSkip);
-  switch (typed.length - meant.length) {
-    case 1:
-      return !agree(1, 0) ? null : typed[at] === typed[at - 1] ? COSTS.doubled : COSTS.stray;
-    case -1:
-      return agree(0, 1) ? COSTS.dropped : null;
-    case 0:
-      if (at === typed.length) return null;
-      if (typed[at] === meant[at + 1] && typed[at + 1] === meant[at] && agree(2, 2)) return COSTS.doubled;
-      if (!agree(1, 1)) return null;
-      if (isSymbol(typed[at]) !== isSymbol(meant[at])) return COSTS.whole;
-      return areNearKeys(typed[at], meant[at]) ? COSTS.nearKey : COSTS.substituted;
-    default:
-      return null;
-  }
-}
+/** No words start with a lone sign, a comma, or a small letter before a capital. */
+const STRAY_KEY = /^(?:[!-/:-@[-`{-~](?: |$)|[,;]|\.[^.\d]|[a-z][A-ZÀ-ÞА-Я])/;
 
 export function typedAt(text: string, from: number): Typed {
   const typed: Typed = { text, from, folded: '', ends: [] };
   const limit = Math.min(text.length, from + MAX_SCANNED);
-  for (let at = from; at < limit && typed.folded.length <= LONGEST_MARKER; at++) {
+  for (let at = from; at < limit && typed.folded.length < MAX_FOLDED; at++) {
     const plain = plainForm(text[at]).toLowerCase();
     if (plain === ' ') continue;
     typed.folded += plain;
@@ -83,11 +56,17 @@ function skipWhile(text: string, from: number, forms: readonly string[]): number
 
 const isWordCharacter = (character = ''): boolean => character > ' ' && (character === '_' || !isSymbol(character));
 
+function slipCost(written: string, key: string): number | null {
+  if (written === key) return 0;
+  // Two spaces type a full stop.
+  return written === `${key}.` || written === key + key ? COSTS.doubled : editCost(written, key);
+}
+
 function spellingOf({ text, from, folded, ends }: Typed, length: number, marker: string, key: string): Spelling | null {
   // A character that folds into several is taken whole or not at all.
   if (length === 0 || length > folded.length || ends[length - 1] === ends[length]) return null;
   const written = folded.slice(0, length);
-  const edit = written === key ? 0 : editCost(written, key);
+  const edit = slipCost(written, key);
   if (edit === null) return null;
 
   const last = skipWhile(text, ends[length - 1], ['']);
@@ -96,21 +75,21 @@ function spellingOf({ text, from, folded, ends }: Typed, length: number, marker:
   const isGlued = takesSpace && end === last && end < text.length;
   const isSplit = /\S\s/.test(text.slice(from, last)) && !marker.includes(' i');
   const cost = edit + (isGlued || isSplit ? COSTS.spacing : 0);
-  const hasLetters = [...written].some(isWordCharacter);
   if (edit === 0) {
-    const runsOn = isGlued && isWordCharacter(written.at(-1)) && isWordCharacter(text[end]);
-    if (!runsOn) return { end, likeness: 'folded', cost, isGlued };
-    // Any longer word starts with something, so this counts as the one edit.
-    return text.slice(from, last).replace(' ', '') === key
-      ? { end, likeness: 'edited', cost: COSTS.dropped, isGlued }
-      : null;
+    // Any longer word starts with something, so running on counts as the one edit.
+    if (isGlued && isWordCharacter(written.at(-1)) && isWordCharacter(text[end]))
+      return { end, likeness: 'edited', cost: isSplit ? COSTS.doubled : COSTS.dropped, isGlued };
+    const isStray = isGlued && STRAY_KEY.test(text.slice(end, end + 2));
+    return isStray
+      ? { end, likeness: 'edited', cost: COSTS.whole + cost, isGlued }
+      : { end, likeness: 'folded', cost, isGlued };
   }
+  const hasLetters = [...written].some(isWordCharacter);
   // A key beside the space bar, struck for it, is the only edit that leaves a word glued.
-  const replacesSpace = isGlued && written.startsWith(key);
+  const replacesSpace = isGlued && length === key.length + 1 && written.startsWith(key);
   if (isGlued && !replacesSpace && (hasLetters || key.length === 1)) return null;
-  if (isSplit && hasLetters && !(written.endsWith(key) && isSymbol(written[0]))) return null;
-  if (key.length > 1 || length > 1) return { end, likeness: 'edited', cost, isGlued };
-  return isSymbol(written) ? { end, likeness: 'replaced', cost, isGlued } : null;
+  if (isSplit && hasLetters && !(written.endsWith(key) && (isSymbol(written[0]) || written === key + key))) return null;
+  return { end, likeness: key.length > 1 || length > 1 ? 'edited' : 'replaced', cost, isGlued };
 }
 
 /** Every way in which the text starts with `marker` after at most one slip. */
@@ -118,5 +97,18 @@ export function spellingsOf(typed: Typed, marker: string): Spelling[] {
   const key = marker.toLowerCase().replaceAll(' ', '');
   const start = typed.folded.slice(0, 2);
   if (key.length > 1 && !start.includes(key[0]) && !start.includes(key[1])) return [];
-  return [key.length, key.length + 1, key.length - 1].flatMap((length) => spellingOf(typed, length, marker, key) ?? []);
+  const { length } = key;
+  const lengths = [length, length + 1, length - 1, length + 2, ...(length > 2 ? [length * 2] : [])];
+  return lengths.flatMap((each) => spellingOf(typed, each, marker, key) ?? []);
 }
+
+/** For a marker before a name: after a stray full stop, the keyboard also makes the name's first letter a capital. */
+export const withLowered = (text: string, spellings: Spelling[]): Spelling[] =>
+  spellings.flatMap((spelling) => {
+    const { end, cost } = spelling;
+    const [name] = (text.startsWith('. ', end - 2) && /^[A-Z](?![A-Z])\w*\.?/.exec(text.slice(end))) || [];
+    if (!name) return [spelling];
+    // An autoload's name has a capital of its own.
+    const lean = name.endsWith('.') || /.[A-Z]/.test(name) ? COSTS.spacing : -COSTS.spacing;
+    return [spelling, { ...spelling, end: end + 1, cost: cost + lean, lowered: name[0].toLowerCase() }];
+  });

@@ -59,7 +59,7 @@ function listSyntax(section: SectionAnalysis, node: TreeNode, guesses: readonly 
     section.loose.set(node, loose);
     return guesses;
   }
-  const frames = guessFrames(line, section.version, false);
+  const frames = guessFrames(line, section.version);
   return frames.length > 0 ? guesses.concat(frames) : guesses;
 }
 

@@ -12,7 +12,7 @@ const BRACKET = /[()[\]{}（）［］｛｝]/g;
 const OPENERS = '([{（［｛';
 const CLOSERS = ')]}）］｝';
 const SMILEY_EYES = /[:;=]['’]?[-^o]?$|\^_?\^$/;
-const LIST_MARKER = /(?:^|\s)(?:\d{1,2}|[a-z]|[ivx]{2,4})$/i;
+const LIST_MARKER = /(?:^|[\s\]]|\\n)(?:\d{1,2}|[a-z]|[ivx]{2,4})$/i;
 
 const WORDS = '[^()[\\]{}（）［］｛｝\\\\]*';
 /** Most lines have no brackets, or only simple pairs, which one pattern settles. */

@@ -1,5 +1,6 @@
 import { groupBy, lazily } from '@/lib/collections';
 import { across, inFile, speakersOf, type Script } from '@/lib/project';
+import { labelsOf, type Line } from '@/lib/script';
 import { standing, type Evidence, type Guess } from '@/lib/slips';
 import { sliceOf } from '@/lib/text/edits';
 import type { Analysis, FileContext, Found } from '../analysis';
@@ -24,13 +25,17 @@ export type SlipFinding = {
 
 /** With more lines than this that start the same way, it is the writer's style. */
 const MAX_RARE = 3;
+const TAG_START = 5;
 
-function checkFor({ syntax, likeness, marker }: Guess, refused: boolean): SlipCheck {
+const isFrame = ({ marker }: Guess): boolean => marker[0] === '[' || marker[0] === '{';
+
+function checkFor(guess: Guess, refused: boolean): SlipCheck {
+  const { syntax, likeness } = guess;
   if (syntax === 'prose') return refused ? 'refused-prose' : 'prose-as-code';
   if (syntax === 'speaker') return 'misread-speaker';
   if (syntax === 'inline-jump') return 'misread-arrow';
   if (likeness === 'begun' || likeness === 'unfinished') return 'unfinished-line';
-  return marker[0] === '[' || marker[0] === '{' ? 'misread-tag' : 'misread-start';
+  return isFrame(guess) ? 'misread-tag' : 'misread-start';
 }
 
 function weigher(script: Script, { project, scope }: FileContext) {
@@ -43,7 +48,21 @@ function weigher(script: Script, { project, scope }: FileContext) {
   const isMissing = (target: string): boolean => project.resolveJump(script, target).kind === 'missing';
   const targets = lazily(() => new Set(across(script, ({ jumps }) => jumps).map(({ line }) => line.jump!.target)));
   const hasIds = lazily(() => script.parts.some(({ section }) => section.ids.length > 0));
-  return ({ node: { line }, shown }: Suspect, evidence: Evidence, { name, span }: Guess): boolean => {
+  const labels = lazily(
+    () =>
+      new Set(
+        across(script, ({ tagged }) => tagged).flatMap(({ line }) =>
+          labelsOf(line).map((label) => label.split('=')[0]),
+        ),
+      ),
+  );
+  const isRare = (line: Line, guess: Guess): boolean => {
+    const written = sliceOf(line.text, guess.span);
+    if (isFrame(guess)) return script.content.split(written.slice(0, TAG_START), MAX_RARE + 2).length <= MAX_RARE + 1;
+    return written.trim() === '' || !openings().get(line.text[line.head])?.[MAX_RARE];
+  };
+  return ({ node: { line }, shown }: Suspect, evidence: Evidence, guess: Guess): boolean => {
+    const { name } = guess;
     switch (evidence) {
       case 'known-name':
         return name !== '' && isKnownName(name, script, scope);
@@ -55,10 +74,10 @@ function weigher(script: Script, { project, scope }: FileContext) {
         return speakersOf(script).has(name);
       case 'other-ids':
         return hasIds();
+      case 'known-label':
+        return labels().has(name);
       case 'rare':
-        return (
-          shown.rare ?? (sliceOf(line.text, span).trim() === '' || !openings().get(line.text[line.head])?.[MAX_RARE])
-        );
+        return shown.rare ?? isRare(line, guess);
       default:
         return shown[evidence] === true;
     }

@@ -1,6 +1,6 @@
 import { addTo } from '@/lib/collections';
 import { speakersOf, type Part, type Script } from '@/lib/project';
-import type { AddonVersion } from '@/lib/script';
+import type { AddonVersion, Line } from '@/lib/script';
 import { guessSpeaker } from '@/lib/slips';
 import { analysisOf } from '../section';
 import type { Suspect } from './neighbours';
@@ -10,6 +10,14 @@ export type PlacedSuspect = Suspect & { part: Part };
 /** With more lines than this that open on a speaker's name, the writer narrates what the speakers do. */
 const MAX_RARE = 2;
 const MAX_NAME = 60;
+/** A speaker with no other line shows only by the capitals, and by what is left of the colon. */
+const LIKE_A_SPEAKER = /(?:[A-ZÀ-ÞА-Я][a-zß-ÿа-яё]+\.? ?){1,3}(?=[;:；：]\S?\s?[^\s\da-zß-ÿа-я/])/y;
+
+function unknownName({ text, body, speaker, kind }: Line): string[] {
+  LIKE_A_SPEAKER.lastIndex = body;
+  const name = speaker === '' && kind === 'speech' && LIKE_A_SPEAKER.exec(text)?.[0];
+  return name ? [name.trim()] : [];
+}
 
 /** The lines that start with the name of one of the file's speakers, and are not read as theirs. */
 export function speakerSuspects(script: Script, version: AddonVersion): PlacedSuspect[] {
@@ -27,8 +35,9 @@ export function speakerSuspects(script: Script, version: AddonVersion): PlacedSu
       const node = unvoiced[index];
       const { text, body, speaker, kind } = node.line;
       const lengths = lengthsByInitial.get(text[body]);
-      if (lengths === undefined || (speaker !== '' && speakers.get(speaker) !== 1)) continue;
-      const names = lengths.map((length) => text.slice(body, body + length)).filter((name) => speakers.has(name));
+      if (speaker !== '' && speakers.get(speaker) !== 1) continue;
+      const known = lengths?.map((length) => text.slice(body, body + length)).filter((name) => speakers.has(name));
+      const names = known?.length ? known : unknownName(node.line);
       if (names.length === 0) continue;
       if (speaker === '' && kind === 'speech' && names.some((name) => !/\w/.test(text[body + name.length] ?? '')))
         narrated++;

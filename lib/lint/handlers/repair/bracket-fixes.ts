@@ -1,5 +1,5 @@
 import { CUT, gateEnding, readExpression, readLine, type AddonVersion, type Line, type Spot } from '@/lib/script';
-import { guessFrames, readValue, standing } from '@/lib/slips';
+import { guessBrokenFrames, readValue, syntaxIn } from '@/lib/slips';
 import { applyEdits, insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { closerFor, looseBrackets, type LooseBracket } from '../../analysis/repair/prose-brackets';
 import { ignoredGate } from '../../analysis/syntax/speech';
@@ -74,8 +74,6 @@ function* openingAttempts(line: Line, { at, opener }: LooseBracket, version: Add
   const whole = isDouble ? opener + opener : opener;
   const from = Math.max(line.body, at - MAX_SEARCHED);
   const words = [...text.slice(from, at).matchAll(/(?<![\w"#/$])[\w#/$]/g)].map(({ index }) => from + index).reverse();
-  const syntaxIn = ({ code, markup }: Line): number =>
-    code.length + (markup?.labels.length ?? 0) + Number(!!markup?.id);
   for (const start of opener === '(' ? [] : words) {
     if (syntaxIn(readLine(applyEdits(text, [insertion(start, whole)]), version)) > syntaxIn(line))
       yield add(line, start, whole);
@@ -91,8 +89,11 @@ function* attemptsFor(
   version: AddonVersion,
 ): Generator<Attempt> {
   const { type, at, opener } = bracket;
-  // The loose bracket is all the evidence that a slipped tag needs.
-  for (const { span, edits, meant } of standing(guessFrames(line, version, true), () => true)) {
+  // The loose bracket is all the evidence that a slipped tag needs, so only the cost of each is left to weigh.
+  const guesses = guessBrokenFrames(line, version).filter(
+    ({ likeness }) => likeness === 'folded' || likeness === 'edited',
+  );
+  for (const { span, edits, meant } of guesses.sort((a, b) => a.cost - b.cost)) {
     yield [
       `Change to ${quote(meant.text.slice(span.start, span.end + meant.text.length - line.text.length))}`,
       ...edits,
@@ -125,13 +126,15 @@ export function looseBracketFixes(
   version: AddonVersion,
 ): DraftFix[] {
   const { line } = spot;
-  const fixes = new Map<string, DraftFix>();
+  const fixes = new Map<string, { fix: DraftFix; faults: number }>();
   for (const [title, ...edits] of line.text.length > MAX_LINE ? [] : attemptsFor(line, bracket, loose, version)) {
     const mended = readLine(applyEdits(line.text, edits), version);
     const left = looseBrackets(mended);
     const isGone = left.every(({ type, opener }) => type !== bracket.type || opener !== bracket.opener);
     const helps = isGone && left.length < loose.length && faultsIn(mended) <= faultsIn(line);
-    if (helps && !fixes.has(mended.text)) fixes.set(mended.text, lineFix(spot, title, ...edits));
+    if (helps && !fixes.has(mended.text))
+      fixes.set(mended.text, { fix: lineFix(spot, title, ...edits), faults: left.length + faultsIn(mended) });
   }
-  return [...fixes.values()];
+  const ranked = [...fixes.values()].sort((a, b) => a.faults - b.faults).map(({ fix }) => fix);
+  return ranked.filter((fix, index) => ranked.findIndex(({ title }) => title === fix.title) === index);
 }

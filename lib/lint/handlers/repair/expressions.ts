@@ -13,9 +13,11 @@ export const TOO_DEEP = `Brackets are nested more than ${MAX_BRACKET_DEPTH} deep
 function expressionFixes(spot: Spot, { expression, role, start }: Code, { script, scope }: HandlerContext): DraftFix[] {
   const { source } = expression;
   const isCondition = role === 'condition' || role === 'subject';
-  return mendExpression(expression, { isCondition, isKnown: (name) => isKnownName(name, script, scope) }).map(
-    (mended) => lineFix(spot, mendTitle(source, mended), shifted(editBetween(source, mended), start)),
-  );
+  return mendExpression(expression, {
+    isCondition,
+    isMutation: role === 'mutation',
+    isKnown: (name) => isKnownName(name, script, scope),
+  }).map((mended) => lineFix(spot, mendTitle(source, mended), shifted(editBetween(source, mended), start)));
 }
 
 function faultMessage(fault: ExpressionFault): string {

@@ -1,0 +1,57 @@
+import { isSymbol } from './fold';
+import { areNearKeys } from './keys';
+
+/** How unlikely each kind of slip is. Costs only rank guesses. */
+export const COSTS = {
+  spacing: 0.1,
+  rarer: 0.25,
+  doubled: 0.5,
+  dropped: 0.6,
+  nearKey: 0.7,
+  substituted: 0.8,
+  stray: 0.9,
+  whole: 1,
+};
+
+export function substitutionCost(typed: string, meant: string): number {
+  if (areNearKeys(typed, meant)) return COSTS.nearKey;
+  return isSymbol(typed) === isSymbol(meant) ? COSTS.substituted : COSTS.whole;
+}
+
+/** The cost of the one edit that makes `meant` of `typed`, or null when it takes none or several. */
+export function editCost(typed: string, meant: string): number | null {
+  let at = 0;
+  while (at < typed.length && typed[at] === meant[at]) at++;
+  const agree = (typedSkip: number, meantSkip: number): boolean =>
+    typed.slice(at + typedSkip) === meant.slice(at + meantSkip);
+  switch (typed.length - meant.length) {
+    case 1:
+      return !agree(1, 0) ? null : typed[at] === typed[at - 1] ? COSTS.doubled : COSTS.stray;
+    case -1:
+      return agree(0, 1) ? COSTS.dropped : null;
+    case 0:
+      if (at === typed.length) return null;
+      if (typed[at] === meant[at + 1] && typed[at + 1] === meant[at] && agree(2, 2)) return COSTS.doubled;
+      return agree(1, 1) ? substitutionCost(typed[at], meant[at]) : null;
+    case 2:
+      // A key that is held down repeats.
+      return typed[at] === typed[at - 1] && typed[at + 1] === typed[at] && agree(2, 0) ? COSTS.stray : null;
+    default:
+      return null;
+  }
+}
+
+const OPENS_FRAME = /[[\]{}]/;
+const SITS_BY_A_WORD = /[\s.,:;!?…"'()*\-。，！？]/;
+
+/**
+ * What it costs to read syntax as ending at `edge` (`step` 1) or as starting there (`step` -1). A sign or a lone letter
+ * that is left stuck to it is more likely a part of the slip.
+ */
+export function leftoverCost(text: string, edge: number, step: 1 | -1): number {
+  const at = step === 1 ? edge : edge - 1;
+  const [left, beyond = ' '] = [text[at], text[at + step]];
+  if (left === undefined || left === ' ' || left === (step === 1 ? '[' : ']')) return 0;
+  const isAlone = beyond === ' ' && (step === -1 || !SITS_BY_A_WORD.test(left));
+  return isAlone || OPENS_FRAME.test(left) || (isSymbol(left) && !SITS_BY_A_WORD.test(left)) ? COSTS.dropped : 0;
+}
