@@ -5,6 +5,7 @@ import type { Check, Finding } from './analysis';
 import { resemblance } from './analysis/names/nearness';
 import { HANDLERS } from './handlers';
 import { FLOW_HANDLERS } from './handlers/flow';
+import { MARKUP_HANDLERS } from './handlers/markup';
 import { SLIP_HANDLERS } from './handlers/slips';
 
 /** A finding at its place in a file. */
@@ -33,6 +34,8 @@ const checksOf = (handlers: object): Check[] => Object.keys(handlers) as Check[]
 
 const EVERY_CHECK = checksOf(HANDLERS);
 const SLIPS = checksOf(SLIP_HANDLERS);
+const MARKUP = checksOf(MARKUP_HANDLERS);
+const INDENTS: readonly Check[] = ['space-indent', 'refused-indent'];
 const FAULTY_CODE: readonly Check[] = ['refused-code', 'unreadable-code'];
 
 const sameLine: Key = ({ line }) => line;
@@ -57,6 +60,19 @@ const isSameOrSlip = (typed: string, meant: string): boolean => typed === meant 
 const RULES: readonly Rule[] = [
   // Until a line is read as it was meant, what else seems wrong in it comes of the wrong reading.
   { causes: SLIPS, echoes: EVERY_CHECK.filter((check) => !SLIPS.includes(check)), key: sameLine, spares: outlivesSlip },
+  // After a special space the whole line is text to the game.
+  {
+    causes: INDENTS,
+    echoes: [...FAULTY_CODE, 'ignored-gate', 'misplaced-gate', 'unpaired-condition-tag', 'sentence-speaker'],
+    key: sameLine,
+    spares: ({ span, spot }) => span.end <= spot.line.start,
+  },
+  // A colon inside code or between paired tags cuts the line where no speaker was meant to end.
+  {
+    causes: ['colon-in-code', 'tag-split-by-colon'],
+    echoes: ['sentence-speaker', 'misspelt-speaker', 'tag-in-speaker', 'loose-bracket'],
+    key: sameLine,
+  },
   // A loose bracket shifts where the line's tags end.
   {
     causes: ['loose-bracket'],
@@ -78,6 +94,16 @@ const RULES: readonly Rule[] = [
     key: sameLine,
   },
   { causes: FAULTY_CODE, echoes: ['ignored-gate', 'misplaced-gate'], key: sameLine },
+  {
+    causes: [...INDENTS, 'loose-bracket', 'code-bracket', 'unread-gate'],
+    echoes: [...MARKUP, 'misspelt-speaker'],
+    key: sameLine,
+  },
+  { causes: ['extra-inline-branch'], echoes: ['unpaired-condition-tag'], key: sameLine },
+  { causes: ['ignored-gate', 'misplaced-gate', 'sentence-speaker'], echoes: ['tag-in-speaker'], key: sameLine },
+  { causes: ['tag-in-speaker'], echoes: ['misspelt-speaker'], key: sameLine },
+  // In `(gold => 5)` the "=" is half of a slipped operator.
+  { causes: ['missing-value'], echoes: ['assigning-condition'], key: sameLine },
   // A jump to a cue, or through an import, whose own line has a slip is left to that line's problem.
   {
     causes: EVERY_CHECK,

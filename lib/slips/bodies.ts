@@ -84,10 +84,9 @@ function isEnclosed({ written, rest }: Attempt): boolean {
   return first !== '.' && isSymbol(first) && (first === last || ['()', '[]', '<>'].includes(first + last));
 }
 
-/** "I " and "a " are words, and ": " opens narration, so neither stands in a marker's place before speech. */
+/** ": " opens narration, and a letter before a small one is a word, so neither stands in a marker's place. */
 const isOwnStart = ({ written, rest, likeness }: Attempt): boolean =>
-  likeness === 'replaced' &&
-  (written === ': ' || (/^\p{L}/u.test(written) && (!startsSmall(written) || startsSmall(rest))));
+  likeness === 'replaced' && (written.trim() === ':' || (/^\p{L}/u.test(written) && startsSmall(rest.trim())));
 
 const isProse = (attempt: Attempt): boolean => isEnclosed(attempt) || isOwnStart(attempt);
 
@@ -108,7 +107,10 @@ export const speech: Judge = (attempt, meant) => {
   const hasSpeaker = speaker !== '' && !startsSmall(speaker) && !/^[\d%|]/.test(speaker);
   const spoken = hasSpeaker || jump !== null || gate !== null;
   // "%s" and "%d" are placeholders.
-  return { clues: cluesOf({ spoken, 'lower-case': attempt.isGlued && startsSmall(attempt.rest) }), name: speaker };
+  return {
+    clues: cluesOf({ spoken, 'lower-case': attempt.isGlued && startsSmall(attempt.rest) }),
+    name: speaker || jump?.target,
+  };
 };
 
 export const remark: Judge = (attempt, meant) => {
@@ -118,7 +120,6 @@ export const remark: Judge = (attempt, meant) => {
     isProse(attempt)
   )
     return null;
-  if (isOwnStart({ ...attempt, written: `${written} `, rest: rest.trim() })) return null;
   const isHeld = likeness === 'edited' && written.endsWith('#');
   return { clues: cluesOf({ code: isHeld, spoken: meant().text.includes(': ') }) };
 };

@@ -48,7 +48,15 @@ const STANDARDS: Record<Syntax, Standard> = {
   },
   random: {
     doubts: [1, 2, 4, 4],
-    weights: { 'in-group': 3, 'firm-body': 2, spoken: 1, 'known-speaker': 1, rare: 1, 'lower-case': -1 },
+    weights: {
+      'in-group': 3,
+      'firm-body': 2,
+      spoken: 1,
+      'known-speaker': 1,
+      'known-cue': 1,
+      rare: 1,
+      'lower-case': -1,
+    },
   },
   simultaneous: {
     doubts: [VITAL + 1, VITAL + 2, VITAL + 3, NEVER],

@@ -1,4 +1,4 @@
-import { readExpression, type Expression, type ExpressionFault, type ExpressionToken } from '@/lib/script';
+import { readExpression, type Expression, type ExpressionToken } from '@/lib/script';
 import { applyEdits, insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { bracketTrials, quoteTrials, type Trial } from './closers';
 import { isWhole, readAction } from './code';
@@ -136,14 +136,14 @@ function* gapTrials(
     yield trial(cost, replacement(gap, ` ${operator} `));
 }
 
-function* trialsFor(expression: Expression, fault: ExpressionFault, isCondition: boolean): Generator<Trial> {
-  const { source } = expression;
+function* trialsFor(expression: Expression, isCondition: boolean): Generator<Trial> {
+  const { source, fault } = expression;
   for (const plain of plainSources(source)) yield trial(0, replacement({ start: 0, end: source.length }, plain));
-  if (fault.type === 'character') yield* quoteTrials(expression, fault.token.text === "'" ? "'" : '"');
-  yield* bracketTrials(expression, fault);
+  if (fault?.type === 'character') yield* quoteTrials(expression, fault.token.text === "'" ? "'" : '"');
+  if (fault) yield* bracketTrials(expression, fault);
   yield* habitTrials(expression);
   yield* operatorTrials(expression);
-  if (fault.type === 'neighbours') yield* gapTrials(source, fault.before, fault.token, isCondition);
+  if (fault?.type === 'neighbours') yield* gapTrials(source, fault.before, fault.token, isCondition);
   yield* nameTrials(expression);
   yield* symbolTrials(expression);
 }
@@ -164,14 +164,14 @@ function oddness(expression: Expression, { isKnown, isMutation }: Setting): numb
   );
 }
 
-/** What a refused expression may have been meant as, likeliest first. The compiler accepts each of them. */
+/** What an expression that is refused, or has loose parts, may have been meant as, likeliest first. The compiler accepts each of them. */
 export function mendExpression(expression: Expression, setting: Setting): string[] {
   const { source, fault } = expression;
-  if (!fault || source.length > MAX_SEARCHED_LENGTH) return [];
+  if (source.length > MAX_SEARCHED_LENGTH) return [];
   const costs = new Map<string, number>();
-  for (const { cost, edits } of trialsFor(expression, fault, setting.isCondition)) {
+  for (const { cost, edits } of trialsFor(expression, setting.isCondition)) {
     const mended = readExpression(applyEdits(source, edits), setting.isCondition);
-    if (mended.fault) continue;
+    if (mended.fault || mended.source === source || !(fault || isWhole(mended, true))) continue;
     costs.set(mended.source, Math.min(costs.get(mended.source) ?? Infinity, cost + oddness(mended, setting)));
   }
   const ranked = [...costs].sort((a, b) => a[1] - b[1]);

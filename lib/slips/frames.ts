@@ -53,7 +53,7 @@ function searchLine(line: Line, openers: RegExp, version: AddonVersion): Guess[]
   const sound = line.code.filter(({ frame, role, expression }) => frame && role !== 'stray' && !expression.fault);
   return [...line.text.matchAll(openers)]
     .map(({ index }) => index)
-    .filter((at) => at >= line.body && line.text[at - 1] !== '\\')
+    .filter((at) => at >= line.body && line.text[at] !== ' ' && line.text[at - 1] !== '\\')
     .filter((at) => !sound.some(({ frame }) => frame!.start <= at && at < frame!.end))
     .slice(0, MAX_OPENERS)
     .flatMap((at) => guessesAt(line, at, version));

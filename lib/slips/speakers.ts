@@ -1,10 +1,9 @@
 import { readLine, type AddonVersion, type Line } from '@/lib/script';
 import { applyEdits, replacement } from '@/lib/text/edits';
 import { startsSmall } from './bodies';
-import { isSymbol, plainForm } from './fold';
+import { plainForm } from './fold';
 import { COSTS } from './costs';
 import { cluesOf, type Guess } from './guess';
-import { shareKey } from './keys';
 import { spellingsOf, typedAt } from './spellings';
 
 const MARKER = ': ';
@@ -28,7 +27,6 @@ export function guessSpeaker(line: Line, name: string, version: AddonVersion): G
     if (meant.speaker !== name || text[end] === '/' || (text[start] === '\\' && text[start + 1] === ':')) return [];
     // One more letter before a sound colon makes another name, which is for the check of spellings to weigh.
     if (line.speechStart === end && line.speaker !== '' && /[\p{L}\d]/u.test(text[start])) return [];
-    if (likeness === 'replaced' && !isSymbol(text[start]) && !shareKey(text[start], ':')) return [];
     const clues = cluesOf({
       // It shares the colon's key or lies beside it, and no sentence has one after its first name.
       code: likeness === 'replaced' && plainForm(text[start]) === ';',

@@ -1,5 +1,6 @@
 import { COSTS, editCost } from './costs';
 import { isSymbol, plainForm } from './fold';
+import { shareKey } from './keys';
 
 /**
  * How near written text is to a piece of syntax.
@@ -89,7 +90,8 @@ function spellingOf({ text, from, folded, ends }: Typed, length: number, marker:
   const replacesSpace = isGlued && length === key.length + 1 && written.startsWith(key);
   if (isGlued && !replacesSpace && (hasLetters || key.length === 1)) return null;
   if (isSplit && hasLetters && !(written.endsWith(key) && (isSymbol(written[0]) || written === key + key))) return null;
-  return { end, likeness: key.length > 1 || length > 1 ? 'edited' : 'replaced', cost, isGlued };
+  if (key.length > 1 || length > 1) return { end, likeness: 'edited', cost, isGlued };
+  return /\p{L}/u.test(written) && !shareKey(written, key) ? null : { end, likeness: 'replaced', cost, isGlued };
 }
 
 /** Every way in which the text starts with `marker` after at most one slip. */

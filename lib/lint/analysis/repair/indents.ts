@@ -1,4 +1,5 @@
 import { buildTree, isStatement, opensBlock, readLine, type Line, type Spot, type TreeNode } from '@/lib/script';
+import { plainForm } from '@/lib/slips';
 import type { SectionAnalysis } from '../section';
 import { compilerRefuses, treeFaultOf } from './tree-faults';
 
@@ -11,7 +12,8 @@ const REFUSAL_WEIGHT = 10;
 
 /** Just past all the white space that starts a line. The game stops at the first space that is not ASCII. */
 export function indentEnd({ text, start, end }: Line): number {
-  while (start < end && text[start].trim() === '') start++;
+  const isUnseen = (at: number): boolean => text[at + 1] === '\t' && plainForm(text[at]) === '';
+  while (start < end && (text[start].trim() === '' || isUnseen(start))) start++;
   return start;
 }
 
@@ -33,7 +35,7 @@ const tabsIn = (line: Line): number => line.text.slice(0, indentEnd(line)).split
 const widthOf = (line: Line): number =>
   line.text
     .slice(0, indentEnd(line))
-    .replace(/\t|\\t/g, '')
+    .replace(/\t|\\t|\p{Cf}/gu, '')
     .replace(WIDE_SPACE, '  ').length;
 
 /** One unit for all of the lines gives the nesting that the writer sees. The game's own reading comes last. */
@@ -48,9 +50,15 @@ export function nestingsOf(spots: readonly Spot[]): Nesting[] {
   ];
 }
 
-/** The section's space-indented lines with tabs, by line index, in the first nesting that leaves the fewest faults. */
-export function withTabs(section: SectionAnalysis, nestings: readonly Nesting[]): Map<number, Line> {
-  let best = { cost: Infinity, converted: new Map<number, Line>() };
+/** A section's space-indented lines with tabs, and the lines that are then out of place. Both go by line index. */
+interface Conversion {
+  lines: Map<number, Line>;
+  faulty: Set<number>;
+}
+
+/** Converts in the first nesting that leaves the fewest faults. */
+export function withTabs(section: SectionAnalysis, nestings: readonly Nesting[]): Conversion {
+  let best = { cost: Infinity, lines: new Map<number, Line>(), faulty: new Set<number>() };
   for (const nesting of nestings) {
     const converted = new Map(
       section.spaceIndented.map(({ line, index }) => {
@@ -59,18 +67,21 @@ export function withTabs(section: SectionAnalysis, nestings: readonly Nesting[])
       }),
     );
     const { nodes } = buildTree(section.lines.map((line, index) => converted.get(index) ?? line));
+    const faulty = new Set<number>();
     const cost = nodes.reduce((sum, node, position) => {
       const fault = treeFaultOf(node, nodes[position + 1]);
-      return fault === null ? sum : sum + (compilerRefuses(fault) || fault === 'orphan' ? REFUSAL_WEIGHT : 1);
+      if (fault === null) return sum;
+      faulty.add(node.index);
+      return sum + (compilerRefuses(fault) || fault === 'orphan' ? REFUSAL_WEIGHT : 1);
     }, 0);
-    if (cost < best.cost) best = { cost, converted };
+    if (cost < best.cost) best = { cost, lines: converted, faulty };
     if (cost === 0) break;
   }
-  return best.converted;
+  return best;
 }
 
 /** Takes special spaces for the indent that they look like, so that the lines around them are not blamed. */
 export function mendSpecialIndents(section: SectionAnalysis, nodes: readonly TreeNode[]): void {
-  const converted = withTabs(section, nestingsOf(section.spaceIndented));
+  const converted = withTabs(section, nestingsOf(section.spaceIndented)).lines;
   for (const { index } of nodes) section.misread.set(index, { meant: converted.get(index)!, refused: false });
 }

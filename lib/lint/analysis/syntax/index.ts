@@ -1,4 +1,5 @@
 import type { Analysis } from '../analysis';
+import { findBadCueNames } from './cue-names';
 import { findIgnoredSyntax, type IgnoredFinding } from './ignored';
 import { findRefusedLines, type RefusedFinding } from './refused';
 import { findSpeechFaults, type SpeechFinding } from './speech';
@@ -12,4 +13,5 @@ export const syntaxAnalysis: Analysis<SyntaxFinding> = {
     findIgnoredSyntax(section, report);
     findSpeechFaults(section, report);
   },
+  file: (script, report, { project }) => findBadCueNames(script, report, project),
 };

@@ -1,11 +1,11 @@
-import { contentOf, isIdentifier, nameSpan, type TreeNode } from '@/lib/script';
+import { contentOf, isIdentifier, type TreeNode } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 import type { Found, Report } from '../analysis';
 import type { SectionAnalysis } from '../section';
-import { mendCueName } from './cue-names';
+import type { BadCueName } from './cue-names';
 
 export type RefusedFinding =
-  | Found<'bad-cue-name'>
+  | BadCueName
   | Found<'lone-id', { above: TreeNode | null }>
   | Found<'bad-using'>
   | Found<'unclosed-jump-value'>
@@ -22,9 +22,6 @@ function isLoneId(node: TreeNode, next: TreeNode | undefined): boolean {
 
 /** What the compiler refuses in a single line, its expressions aside. */
 export function findRefusedLines(section: SectionAnalysis, report: Report<RefusedFinding>): void {
-  section.badCues.forEach((node) =>
-    report({ check: 'bad-cue-name', ...at(node, nameSpan(node.line)), meantCue: mendCueName(node.line.name) }),
-  );
   if (section.ids.length > 0) {
     section.nodes.forEach((node, position, nodes) => {
       if (isLoneId(node, nodes[position + 1])) report({ check: 'lone-id', ...at(node, node.line), above: node.above });

@@ -1,10 +1,21 @@
+import type { Spot, Tag } from '@/lib/script';
 import { insertion, sliceOf } from '@/lib/text/edits';
 import type { BracketFinding } from '../../analysis/repair/brackets';
-import { lineFix } from '../fixes';
-import type { Handlers } from '../handler';
+import { changeFix, lineFix } from '../fixes';
+import type { DraftFix, Handlers } from '../handler';
 import { quote } from '../wording';
 import { looseBracketFixes, spokenEnd } from './bracket-fixes';
 import { TOO_DEEP } from './expressions';
+
+/** Other languages end a condition with `[endif]` and the like. */
+function closingFixes(spot: Spot, open: Tag): DraftFix[] {
+  const { line } = spot;
+  const foreign = line.markup!.tags.findLast((tag) => tag.start >= open.end && /if\]$/i.test(sliceOf(line.text, tag)));
+  return [
+    ...(foreign ? [changeFix(spot, foreign, '[/if]')] : []),
+    lineFix(spot, 'Add [/if]', insertion(Math.max(open.end, spokenEnd(line)), '[/if]')),
+  ];
+}
 
 export const BRACKET_HANDLERS: Handlers<BracketFinding> = {
   'loose-bracket': {
@@ -32,7 +43,7 @@ export const BRACKET_HANDLERS: Handlers<BracketFinding> = {
       tag.name === 'if'
         ? {
             message: 'This [if] has no [/if], so the game will ignore the condition.',
-            fixes: [lineFix(spot, 'Add [/if]', insertion(Math.max(tag.end, spokenEnd(spot.line)), '[/if]'))],
+            fixes: closingFixes(spot, tag),
           }
         : { message: `This [${tag.name}] has no [if …] before it.`, fixes: [] },
   },

@@ -10,7 +10,11 @@ import { mendTitle } from './titles';
 
 export const TOO_DEEP = `Brackets are nested more than ${MAX_BRACKET_DEPTH} deep, which is the limit.`;
 
-function expressionFixes(spot: Spot, { expression, role, start }: Code, { script, scope }: HandlerContext): DraftFix[] {
+export function expressionFixes(
+  spot: Spot,
+  { expression, role, start }: Code,
+  { script, scope }: HandlerContext,
+): DraftFix[] {
   const { source } = expression;
   const isCondition = role === 'condition' || role === 'subject';
   return mendExpression(expression, {

@@ -1,17 +1,21 @@
 import { oncePer } from '@/lib/collections';
 import type { Script } from '@/lib/project';
+import type { Spot } from '@/lib/script';
 import type { IndentFinding } from '../../analysis/repair';
 import { indentEnd, nestingsOf, withTabs } from '../../analysis/repair/indents';
-import { analysisOf } from '../../analysis/section';
+import { analysisOf, type SectionAnalysis } from '../../analysis/section';
 import { editFix } from '../fixes';
 import type { DraftFix, Handler, Handlers } from '../handler';
 
+const nestingsIn = oncePer(({ parts }: Script) =>
+  nestingsOf(parts.flatMap(({ section }) => analysisOf(section).spaceIndented)),
+);
+
 const conversionOf = oncePer((script: Script): DraftFix => {
-  const nestings = nestingsOf(script.parts.flatMap(({ section }) => analysisOf(section).spaceIndented));
   const edits = script.parts.flatMap((part) => {
     const section = analysisOf(part.section);
     if (section.spaceIndented.length === 0) return [];
-    const converted = withTabs(section, nestings);
+    const converted = withTabs(section, nestingsIn(script)).lines;
     return section.spaceIndented.map(({ line, index, offset }) => {
       const start = part.offset + offset;
       return { fileId: script.id, start, end: start + indentEnd(line), text: '\t'.repeat(converted.get(index)!.depth) };
@@ -19,6 +23,12 @@ const conversionOf = oncePer((script: Script): DraftFix => {
   });
   return editFix('Convert spaces to tabs', edits);
 });
+
+/** The conversion, where a line's fault comes only of how the game counts spaces. */
+export function curingConversion(section: SectionAnalysis, { index }: Spot, script: Script): DraftFix[] {
+  const isCured = section.spaceIndented.length > 0 && !withTabs(section, nestingsIn(script)).faulty.has(index);
+  return isCured ? [conversionOf(script)] : [];
+}
 
 const describe: Handler<IndentFinding>['describe'] = ({ spot, span }, { script }) => ({
   message:

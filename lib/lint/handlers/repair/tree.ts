@@ -1,10 +1,8 @@
-import { contentOf, escapeEdit } from '@/lib/script';
 import type { TreeFinding } from '../../analysis/repair';
 import type { TreeSlip } from '../../analysis/repair/structure';
 import type { TreeFault } from '../../analysis/repair/tree-faults';
-import { lineFix } from '../fixes';
 import type { Handlers } from '../handler';
-import { KEEP_AS_TEXT } from '../wording';
+import { curingConversion } from './indents';
 import { dropElseFix, moveIdFixes, slipFixes } from './tree-fixes';
 
 const BLOCK_MESSAGES: Partial<Record<TreeFault, (keyword: string) => string>> = {
@@ -38,9 +36,13 @@ function orphanMessage({ fault, node }: TreeSlip): string {
 export const TREE_HANDLERS: Handlers<TreeFinding> = {
   'over-indent': {
     code: 'over_indent',
-    describe: ({ section, slip }) => ({
+    describe: ({ section, slip }, { script }) => ({
       message: indentMessage(slip),
-      fixes: [...(slip.fault === 'continued-id' ? moveIdFixes(slip.node) : []), ...slipFixes(section, slip)],
+      fixes: [
+        ...curingConversion(section, slip.node, script),
+        ...(slip.fault === 'continued-id' ? moveIdFixes(slip.node) : []),
+        ...slipFixes(section, slip),
+      ],
     }),
   },
   'orphan-branch': {
@@ -56,15 +58,9 @@ export const TREE_HANDLERS: Handlers<TreeFinding> = {
   },
   'broken-block': {
     code: 'invalid_syntax',
-    describe({ spot, section, slip }) {
-      const mayBeProse = slip.fault === 'no-body' && /^\w+ [a-z]+$/.test(contentOf(spot.line));
-      return {
-        message: BLOCK_MESSAGES[slip.fault]!(slip.node.line.kind),
-        fixes: [
-          ...slipFixes(section, slip),
-          ...(mayBeProse ? [lineFix(spot, KEEP_AS_TEXT, escapeEdit(spot.line))] : []),
-        ],
-      };
-    },
+    describe: ({ section, slip }) => ({
+      message: BLOCK_MESSAGES[slip.fault]!(slip.node.line.kind),
+      fixes: slipFixes(section, slip),
+    }),
   },
 };

@@ -8,7 +8,7 @@ import { KEEP_AS_TEXT, quote } from '../wording';
 export const REFUSED_HANDLERS: Handlers<RefusedFinding> = {
   'bad-cue-name': {
     code: 'invalid_syntax',
-    describe({ spot, span, meantCue }) {
+    describe({ spot, span, names }) {
       const { name, text, start } = spot.line;
       const commentAt = name.indexOf(' #');
       const keepComment = commentAt < 0 ? [] : [insertion(0, `${text.slice(0, start)}${name.slice(commentAt + 1)}\n`)];
@@ -16,9 +16,7 @@ export const REFUSED_HANDLERS: Handlers<RefusedFinding> = {
         message: /^\d/.test(name)
           ? "A cue's name cannot start with a digit."
           : 'A cue\'s name can only hold plain letters, digits and "_".',
-        fixes: meantCue
-          ? [lineFix(spot, `Rename to ${quote(meantCue)}`, ...keepComment, replacement(span, meantCue))]
-          : [],
+        fixes: names.map((to) => lineFix(spot, `Rename to ${quote(to)}`, ...keepComment, replacement(span, to))),
       };
     },
   },

@@ -2,7 +2,7 @@ import { across } from '@/lib/project';
 import { isIdentifier } from '@/lib/script';
 import { editBetween, replacement, shifted } from '@/lib/text/edits';
 import { freeName } from '@/lib/text/words';
-import { mendCueName } from '../../analysis/syntax/cue-names';
+import { mendedCueNames } from '../../analysis/syntax/cue-names';
 import type { SkippedImport } from '../../analysis/syntax/imports';
 import { editFix, lineFix } from '../fixes';
 import type { DraftFix, Handler, HandlerContext } from '../handler';
@@ -11,7 +11,7 @@ import { quote } from '../wording';
 
 /** Names the import after its file, and has the jumps through it follow. */
 function renameFix({ spot, meantAlias = '', path }: SkippedImport, { script }: HandlerContext): DraftFix {
-  const stem = mendCueName(path.slice(path.lastIndexOf('/') + 1).replace(/\.dialogue$/, '')) ?? '';
+  const [stem = ''] = mendedCueNames(path.slice(path.lastIndexOf('/') + 1).replace(/\.dialogue$/, ''));
   const wanted = stem.length > 1 && isIdentifier(stem) ? stem : `${meantAlias}_file`;
   const alias = freeName(wanted, (name) => script.imports.some(({ line }) => line.name === name));
   const jumps = across(script, ({ jumps }) =>
