@@ -78,8 +78,11 @@ function matchesOfTag(written: string): readonly Match[] {
   return matches;
 }
 
+/** A short name, as in `[i f`, may be a piece of a keyword. */
 const isExact = ({ name, start, end }: Tag): boolean =>
-  KNOWN_TAGS.has(name) || ((name === 'else' || name === '/if') && end - start === name.length + 2);
+  KNOWN_TAGS.has(name)
+    ? name.length > 2 || end - start === name.length + 2
+    : (name === 'else' || name === '/if') && end - start === name.length + 2;
 
 /** As in `i[f` and `#[`. */
 const isSwapped = (text: string, at: number): boolean =>

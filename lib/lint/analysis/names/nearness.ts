@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { COSTS, editCost } from '@/lib/slips/spellings';
+import { COSTS, editCost } from '@/lib/slips/costs';
 
 const MIN_TYPO_LENGTH = 3;
 const MAX_LENGTH = 60;

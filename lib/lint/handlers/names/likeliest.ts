@@ -1,7 +1,7 @@
 import { oncePer } from '@/lib/collections';
 import type { Member } from '@/lib/game';
 import { readExpression, type Code } from '@/lib/script';
-import { COSTS } from '@/lib/slips/spellings';
+import { COSTS } from '@/lib/slips/costs';
 import { applyEdits, replacement } from '@/lib/text/edits';
 import { words } from '@/lib/text/words';
 import { checkCode } from '../../analysis/code/check-code';
