@@ -9,6 +9,7 @@ test.each([
   ['rolled-again', '% A. =>< a\n% B.\n=> END\n~ a\nIn.', [1], 4, ['A.', 'In.'], 'random'],
   ['taken-unpicked', '% [if a /] => a\n% [if b /] B.\n=> END\n~ a\nA.', [false, false], 4, ['A.'], 'ended'],
   ['taken-unpicked', '% [if a]\n\tA.\n% [if b] B.', [false, false], 3, ['A.'], 'ended'],
+  ['taken-unpicked', '% [if a /] =>< {{topic}}\nBack.\n~ a\nA.', [false, 'a'], 4, ['A.'], 'ended'],
   ['restarts', '~ first\nWell?\n- Chat => {{topic}}\n- Go', [3], 4, ['Well?', 'Well?'], 'response'],
   ['restarts', '~ first\nHi.\n% A.\n% => {{topic}}', [4], 4, ['Hi.', 'Hi.'], 'random'],
   ['passes', 'if a\n\tWell?\n\t- Chat => {{topic}}\nOn.', [true, 3], 4, ['Well?', 'On.'], 'ended'],
@@ -39,7 +40,11 @@ test('Play says that the game fails to bring a menu back from another file', () 
   expect([notes(state), state.prompt.type]).toEqual([[NOTES['wrong-file']], 'response']);
 });
 
-test('a menu after a mutation says that its question is gone', () => {
+test('a menu says when it is parted from the speech before it', () => {
+  expect(play('Soup?\nif open\n\t- Yes', [true]).prompt.note).toBe(NOTES['empty-balloon']);
+  expect(play('% Soup?\n\n- Yes', [1]).prompt.note).toBe(NOTES['empty-balloon']);
+  expect(play('% Soup?\n- Yes', [1]).prompt.note).toBeUndefined();
+  expect(play('Soup?\n- Yes\n\t- Hot', [2]).prompt.note).toBeUndefined();
   expect(play('Soup?\nset met = true\n- Yes', [null]).prompt.note).toBe(NOTES['empty-balloon']);
   expect(play('set met = true\nSoup?\n- Yes', [null]).prompt.note).toBeUndefined();
 });

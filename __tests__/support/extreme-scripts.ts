@@ -12,6 +12,22 @@ export const EXTREME_SCRIPTS = {
       (index) => `- Ask ${index}\n\tif gold > ${index}\n\t\tMira: Line ${index}.\n\tdo give("a")`,
     ),
   '10,000 unknown jumps': (scale) => numbered(10_000 * scale, (index) => `~ scene_${index}x\n=> scene_${index}`),
+  '5,000 elifs': (scale) => `if gold < 0\n\tA.\n${numbered(5_000 * scale, (index) => `elif gold == ${index}\n\tA.`)}`,
+  '5,000 covered elifs': (scale) =>
+    `if gold > 0\n\tA.\n${numbered(5_000 * scale, () => 'elif gold > 1 or gold > 2\n\tA.')}`,
+  '5,000 ifs that jump': (scale) => numbered(5_000 * scale, (index) => `if gold == ${index} or has_key\n\t=> END`),
+  '5,000 cases': (scale) => `match gold\n${numbered(5_000 * scale, (index) => `\twhen ${index}\n\t\t=> END`)}\nA.`,
+  '5,000 cues in a loop': (scale) =>
+    numbered(5_000 * scale, (index) => `~ cue_${index}\nset gold += 1\n=> cue_${(index + 1) % (5_000 * scale)}`),
+  '5,000 cues that call the next': (scale) =>
+    `${numbered(5_000 * scale, (index) => `~ cue_${index}\n=>< cue_${index + 1}`)}\n~ cue_${5_000 * scale}\n- Go`,
+  '5,000 calls before menus': (scale) =>
+    `${numbered(5_000 * scale, (index) => `~ cue_${index}\nA.\n=>< cue_${index + 1}\n- Go`)}\n~ cue_${5_000 * scale}\nA.`,
+  '5,000 answers that run on': (scale) =>
+    `${numbered(5_000 * scale, (index) => `- Ask => cue_${index}`)}\n${numbered(5_000 * scale, (index) => `~ cue_${index}\nA.`)}`,
+  '5,000 random jumps': (scale) =>
+    `~ start\nA.\n${numbered(5_000 * scale, (index) => `% [if gold == ${index} /] => start`)}\nA.`,
+  '5,000 silent whiles': (scale) => numbered(5_000 * scale, (index) => `while gold > ${index}\n\tset has_key = true`),
   '10,000 duplicate cues': (scale) => numbered(10_000 * scale, () => '~ start\nHello.'),
   '10,000 over-indents': (scale) => numbered(10_000 * scale, () => '- Ask\n\t\tMira: Yes?'),
   '10,000 orphans in one block': (scale) =>

@@ -126,6 +126,7 @@ const RULES: readonly Rule[] = [
     spares: (cause, echo) =>
       'autoloads' in echo && !echo.autoloads.some((name) => isSameOrSlip(usingMeantBy(cause)!, name)),
   },
+  { causes: ['split-roll'], echoes: ['never-played'], key: sameLine },
   // Where a section does not compile, or is misread, where its lines lead is a guess.
   {
     causes: EVERY_CHECK,

@@ -17,6 +17,7 @@ export function startPlay(stage: Stage, fileId: string, cue: string | null, reme
   const run = new Run(stage, remembered, {
     at,
     isPicked: false,
+    isUnderSpeech: false,
     returns: [],
     truths: new Map(),
     stretch: NEW_STRETCH,

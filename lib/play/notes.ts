@@ -16,5 +16,6 @@ export const NOTES = {
   passes: 'The game does not work out this jump. It goes on below the block instead.',
   'one-way': 'The game never comes back from a computed "=><" on this line.',
   'early-else': 'The game differs here: it fails at the end of an "else" that has a "when" below it.',
-  'empty-balloon': 'After a mutation, the game shows this menu without the line that came before.',
+  'empty-balloon':
+    'The game shows this menu on an empty balloon, because something stands between it and the last speech.',
 } as const satisfies Record<Oversight, string> & Record<string, string>;

@@ -29,8 +29,7 @@ export class Run {
   private at: Place;
   private isPicked: boolean;
   private returns: Returns;
-  /** The response that has just been picked was shown with a speech. */
-  private isUnderSpeech = false;
+  private isUnderSpeech: boolean;
   private readonly questions: Questions;
   private readonly trail: Trail;
   private readonly guard: LoopGuard;
@@ -40,7 +39,7 @@ export class Run {
     remembered: Truths,
     state: Omit<PlayState, 'prompt'>,
   ) {
-    ({ at: this.at, isPicked: this.isPicked, returns: this.returns } = state);
+    ({ at: this.at, isPicked: this.isPicked, isUnderSpeech: this.isUnderSpeech, returns: this.returns } = state);
     this.questions = new Questions(state.truths, remembered);
     this.trail = new Trail(state);
     this.guard = new LoopGuard(state.stretch);
@@ -54,9 +53,10 @@ export class Run {
       if (!guard.isRepeating) loopStart = trail.transcript.length;
       prompt = guard.hasRunOut ? { type: 'loop', isSilent: !trail.hasSpeechSince(loopStart) } : this.step();
     }
-    const { at, isPicked, returns } = this;
+    const { at, isPicked, isUnderSpeech, returns } = this;
     const { transcript, path } = trail;
-    return { at, isPicked, returns, truths: this.questions.truths, stretch: guard, transcript, path, prompt };
+    const { truths } = this.questions;
+    return { at, isPicked, isUnderSpeech, returns, truths, stretch: guard, transcript, path, prompt };
   }
 
   answer(answer: Answer): Prompt | null {
@@ -78,6 +78,7 @@ export class Run {
   moveTo(place: Place): Prompt | null {
     const problems = this.stage.blocked.get(place.script.id);
     if (problems) return { type: 'blocked', script: place.script, problems };
+    if (this.isPicked && this.at.node?.line.kind === 'response') this.isUnderSpeech = false;
     this.at = place;
     this.isPicked = false;
     this.questions.truths.clear();
@@ -158,8 +159,9 @@ export class Run {
 
   /** Leaves a speech or a mutation, from which the game looks ahead. */
   private leaveShown(stop: Stop): Prompt | null {
-    const { returns, trap } = lookAhead(this.stage.project, stop, this.returns);
+    const { returns, hasMenu, trap } = lookAhead(this.stage.project, stop, this.returns);
     this.returns = returns;
+    this.isUnderSpeech = hasMenu === true && stop.node.line.kind === 'speech';
     if (trap) this.trail.note(stop, trap.oversight);
     const isMenuNext = trap && trap.oversight !== 'wrong-file' && trap.oversight !== 'menu-dropped';
     return isMenuNext ? this.moveTo(trap.menu) : this.leave(stop, orderAt(stop).after(stop.node));
@@ -168,7 +170,7 @@ export class Run {
   private offer(stop: Stop, group: readonly Stop[]): Prompt | null {
     const { questions, trail } = this;
     if (stop.node.line.kind === 'response') {
-      const note = trail.mutationsSinceSpeech > 0 ? NOTES['empty-balloon'] : undefined;
+      const note = !this.isUnderSpeech && trail.endsInSpeech ? NOTES['empty-balloon'] : undefined;
       return questions.askInline(group) ?? { type: 'response', options: questions.optionsOf(group), note };
     }
     const options = questions.optionsOf(group);
@@ -178,9 +180,6 @@ export class Run {
     if (!isTakenUnpicked(stop.node)) return this.moveOn(stop, order.after(stop.node));
     trail.note(stop, 'taken-unpicked');
     trail.visit(stop, this.stage.joins.has(stop));
-    const jump = order.jumpOf(stop.node);
-    // The game follows a bare `=><` here without noting where to come back to.
-    if (jump && stop.node.line.kind === 'jump' && !isComputed(jump)) return this.goTo(stop, jump.target);
     return this.leave(stop, order.into(stop.node));
   }
 
@@ -189,7 +188,6 @@ export class Run {
     const group = beside(stop, orderAt(stop).groupOf(stop.node)!);
     const picked = group.find((each) => lineNumberOf(each) === line)!;
     const isResponse = picked.node.line.kind === 'response';
-    this.isUnderSpeech = trail.mutationsSinceSpeech === 0;
     for (const each of group)
       trail.logAnswers(each, [questions.gateOf(each), ...(isResponse ? questions.inlineConditionsOf(each) : [])]);
     trail.visit(picked, this.stage.joins.has(stop));
@@ -238,8 +236,11 @@ export class Run {
 
   private jump(stop: Stop, target: string): Prompt | null {
     const order = orderAt(stop);
+    const { isRandom, kind } = stop.node.line;
+    // The game follows a bare `% =><` that was not picked without noting where to come back to.
+    const isUnpicked = isRandom && kind === 'jump' && !this.isPicked;
     if (computedJumpTrap(order, stop.node, this.isUnderSpeech) === 'one-way') this.trail.note(stop, 'one-way');
-    else if (order.jumpOf(stop.node)!.returns) this.call(stop);
+    else if (order.jumpOf(stop.node)!.returns && !isUnpicked) this.call(stop);
     return this.goTo(stop, target);
   }
 

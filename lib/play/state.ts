@@ -80,6 +80,8 @@ export interface PlayState {
   at: Place;
   /** The line at hand has been picked from its menu or `%` group. */
   isPicked: boolean;
+  /** The next menu, or the one at hand, is shown together with the speech before it. */
+  isUnderSpeech: boolean;
   returns: Returns;
   /** The answers given or remembered so far for the line at hand. */
   truths: Truths;

@@ -39,15 +39,9 @@ export class Trail {
     this.log(place, { type: 'note', text: NOTES[name] });
   }
 
-  /** How many mutations have been played since the last speech, or -1 if anything else has. */
-  get mutationsSinceSpeech(): number {
-    let mutations = 0;
-    for (let at = this.transcript.length - 1; at >= 0; at--) {
-      const { type } = this.transcript[at];
-      if (type === 'mutation') mutations++;
-      else if (type !== 'cue') return type === 'say' ? mutations : -1;
-    }
-    return -1;
+  /** True when speech has been played since the last response. */
+  get endsInSpeech(): boolean {
+    return this.transcript.findLast(({ type }) => type === 'say' || type === 'response')?.type === 'say';
   }
 
   hasSpeechSince(start: number): boolean {

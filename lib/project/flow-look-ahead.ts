@@ -15,6 +15,8 @@ export type Oversight =
 
 export interface LookAhead {
   returns: Returns;
+  /** A menu is found, which a speech is shown with. */
+  hasMenu?: boolean;
   /** `at` is the line that is passed over. */
   trap?: { oversight: Oversight; at: Place; menu: Stop };
 }
@@ -39,7 +41,7 @@ export function menuFrom(project: Project, start: Place): { menu: Stop; jumps: S
 /** The line that a speech or mutation points to, if that is in its own file. */
 function lineAfter(project: Project, from: Stop): Place | null {
   const jump = orderAt(from).jumpOf(from.node);
-  if (!jump) return placeOf(from, orderAt(from).after(from.node));
+  if (!jump) return orderAt(from).leadsToGap(from.node) ? null : placeOf(from, orderAt(from).after(from.node));
   const cue = isComputed(jump) ? null : cueNamed(project, from.script, jump.target);
   if (cue?.script !== from.script) return null;
   return jump.returns ? cue : placeOf(cue, orderAt(cue).after(cue.node));
@@ -61,6 +63,7 @@ function lookPastEnd(project: Project, from: Stop, end: Place, returns: Returns)
   const left = project.version === 4 ? returns.slice(0, -1) : returns;
   const trapped = (oversight: Oversight, stack = left): LookAhead => ({
     returns: stack,
+    hasMenu: true,
     trap: { oversight, at: end, menu: found.menu },
   });
   if (isForeign) return trapped('wrong-file', returns);
@@ -68,7 +71,7 @@ function lookPastEnd(project: Project, from: Stop, end: Place, returns: Returns)
   if (end.node && (end.node.line.kind !== 'jump' || isRolled(end))) return trapped('line-skipped');
   if (project.version === 3) return trapped('menu-repeats');
   const trap = passedOver(found, null);
-  return trap ? { returns: left, trap } : { returns };
+  return { returns: trap ? left : returns, hasMenu: true, trap };
 }
 
 /**
@@ -83,5 +86,6 @@ export function lookAhead(project: Project, from: Stop, open: Returns): LookAhea
     return lookPastEnd(project, from, next, open);
   const call = orderAt(from).jumpOf(from.node)?.returns ? from : next.node && isCall(next.node.line) ? next : null;
   const returns = call ? withReturnTo(call, open) : open;
-  return from.node.line.kind === 'speech' ? { returns, trap: passedOver(menuFrom(project, next), call) } : { returns };
+  const found = from.node.line.kind === 'speech' ? menuFrom(project, next) : null;
+  return { returns, hasMenu: found !== null, trap: passedOver(found, call) };
 }

@@ -1,5 +1,5 @@
 import { oncePer } from '@/lib/collections';
-import { followsGap, type Jump, type Line, type TreeNode } from '@/lib/script';
+import { followsGap, isStatement, type Jump, type Line, type TreeNode } from '@/lib/script';
 import type { Section } from './section';
 
 /** Where play goes next. Null is off the end of the section. */
@@ -113,6 +113,16 @@ export class Order {
   /** Where a `=><` on this line comes back to. On a `%` line that is the next of its group, which is rolled again. */
   returnPoint(node: TreeNode): Next {
     return node.line.isRandom ? this.stepPast(node) : this.after(node);
+  }
+
+  /** The way out of a `%` group leads to the blank line or comment below it, where the game's look-ahead stops. */
+  leadsToGap(node: TreeNode): boolean {
+    const last = this.statementOf(node).at(-1)!;
+    const { parent, line } = last;
+    const next = this.siblingAfter(last);
+    if (next !== null) return line.isRandom && followsGap(next);
+    if (parent !== null) return parent.line.kind !== 'while' && this.leadsToGap(parent);
+    return line.isRandom && !isStatement(this.section.lines.at(-1)!);
   }
 
   /** In a `match`, the game has no way on from the end of an `else` that has a `when` below it. */

@@ -64,16 +64,14 @@ export function withReturnTo(call: Stop, returns: Returns): Returns {
 
 export const isComputed = ({ target }: Jump): boolean => target.startsWith('{{');
 
+export type ComputedJumpTrap = 'restarts' | 'passes' | 'one-way';
+
 /**
  * What the game makes of a computed jump that it gets wrong. It works one out only on a line that it arrives at, which
  * a response under speech and a later `%` line are not. It then `restarts` at the first cue, or at the end of a block
  * `passes` the jump by. On speech, a computed `=><` is `one-way`.
  */
-export function computedJumpTrap(
-  order: Order,
-  node: TreeNode,
-  isUnderSpeech: boolean,
-): 'restarts' | 'passes' | 'one-way' | null {
+export function computedJumpTrap(order: Order, node: TreeNode, isUnderSpeech: boolean): ComputedJumpTrap | null {
   const { line, parent } = node;
   if (line.jump === null || !isComputed(line.jump)) return null;
   const { returns } = line.jump;

@@ -1,34 +1,29 @@
 import { oncePer } from '@/lib/collections';
 import { place, type Project, type Script, type Section } from '@/lib/project';
 import { cueNamed } from '@/lib/project/flow';
-import { orderOf, waysInOf } from '@/lib/project/flow-order';
-import type { TreeNode } from '@/lib/script';
+import { continuesGroup, waysInOf } from '@/lib/project/flow-order';
 import type { Found, Report } from '../analysis';
 
 /** The spot is the last line of the cue `from`. */
 export type AnswerFinding = Found<'answer-runs-on', { from: string; into: string }>;
 
-/** The response that a jump ends: its own line, or the one that it is the last line under. */
-function responseOf(section: Section, node: TreeNode): TreeNode | null {
-  if (node.line.kind === 'response') return node;
-  const { parent } = node;
-  return parent?.line.kind === 'response' && !node.line.isRandom && !orderOf(section).siblingAfter(node)
-    ? parent
-    : null;
-}
-
-/** The jump targets of each of a section's menus that has several. */
-const menusOf = oncePer((section: Section): string[][] => {
-  const menus = new Map<TreeNode, string[]>();
-  for (const node of section.jumps) {
-    const { target } = node.line.jump!;
-    const response = target === 'END' ? null : responseOf(section, node);
-    if (!response) continue;
-    const [first] = orderOf(section).statementOf(response);
-    if (menus.has(first)) menus.get(first)!.push(target);
-    else menus.set(first, [target]);
+/** The targets of the jumps on or directly under each menu's responses, where a menu has several. */
+const menusOf = oncePer(({ jumps }: Section): string[][] => {
+  const menus: string[][] = [];
+  /** By the line index of a response. */
+  const menuAt: (string[] | undefined)[] = [];
+  for (let at = 0; at < jumps.length; at++) {
+    const { line, parent } = jumps[at];
+    const response = line.kind === 'response' ? jumps[at] : line.isRandom ? null : parent;
+    if (line.jump!.target === 'END' || response?.line.kind !== 'response') continue;
+    let known = response;
+    while (!menuAt[known.index] && continuesGroup(known)) known = known.previous!;
+    const targets = (menuAt[response.index] = menuAt[known.index] ?? []);
+    // Only a response's last jump stands for its answer.
+    if (targets.length > 0 && known === response) targets[targets.length - 1] = line.jump!.target;
+    else if (targets.push(line.jump!.target) === 2) menus.push(targets);
   }
-  return [...menus.values()].filter((targets) => targets.length > 1);
+  return menus;
 });
 
 const menusIn = oncePer(({ parts }: Script) => {

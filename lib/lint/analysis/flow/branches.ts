@@ -42,11 +42,17 @@ function coverOf(section: Section, branch: TreeNode, claim: Claim, tested: Teste
   return null;
 }
 
+/** After `== true` and `== false`, an `else` is still there for a value that is null. */
+const isFallback = ({ line, previous }: TreeNode): boolean =>
+  line.kind === 'else' &&
+  (previous?.line.code[0]?.expression.tokens.some(({ text }) => text === 'true' || text === 'false') ?? false);
+
 /** Follows what each test of a section tells the next, for as long as nothing is played in between. */
 export class BranchChecker {
   /** By line index: what is known in a branch's body, and once its test has failed. */
   private readonly inside: (Tested | undefined)[] = [];
   private readonly failed: (Tested | undefined)[] = [];
+  private readonly waiting: (boolean | undefined)[] = [];
 
   constructor(
     private readonly section: Section,
@@ -56,9 +62,13 @@ export class BranchChecker {
   /** Takes each `if`, `elif`, `else` and `when` in turn. */
   check(node: TreeNode): void {
     const { kind, code } = node.line;
+    // One test alone leaves both ways open, so its claim is read only when a second test follows it.
+    if (kind === 'else' && this.isPutOff(node.previous)) return this.putOff(node);
     const tested = this.testedBefore(node);
-    if (tested.knowledge.isImpossible) {
-      this.reportCovered(node, null);
+    if (kind === 'if' && tested === UNTESTED) {
+      this.putOff(node);
+    } else if (tested.knowledge.isImpossible) {
+      if (!isFallback(node)) this.reportCovered(node, null);
     } else if (kind === 'when') {
       this.checkCase(node, tested);
     } else if (code.length > 0) {
@@ -70,14 +80,30 @@ export class BranchChecker {
     }
   }
 
+  private putOff(node: TreeNode): void {
+    this.waiting[node.index] = true;
+  }
+
+  private isPutOff(node: TreeNode | null): boolean {
+    return node !== null && this.waiting[node.index] === true;
+  }
+
+  private catchUp(node: TreeNode): void {
+    if (!this.isPutOff(node)) return;
+    this.waiting[node.index] = false;
+    if (node.line.kind === 'if') this.checkCondition(node, UNTESTED);
+    else this.inside[node.index] = this.testedBefore(node);
+  }
+
   private testedBefore({ line, parent, previous, above }: TreeNode): Tested {
-    if (previous === null) return (parent !== null && this.inside[parent.index]) || UNTESTED;
-    const failed = this.failed[previous.index];
-    if (failed === undefined) return UNTESTED;
-    if (line.kind !== 'if') return failed;
+    const source = previous ?? parent;
     // A new `if` is like an `elif` when every branch above it jumps away.
-    const node = above!.line.jump && orderOf(this.section).siblingAfter(previous);
-    return node && waysInOf(this.section).get(node) === 1 ? failed : UNTESTED;
+    const isNewIf = previous !== null && line.kind === 'if';
+    if (source === null || (isNewIf && above!.line.jump === null)) return UNTESTED;
+    this.catchUp(source);
+    const tested = (previous ? this.failed : this.inside)[source.index] ?? UNTESTED;
+    if (!isNewIf || tested === UNTESTED) return tested;
+    return waysInOf(this.section).get(orderOf(this.section).siblingAfter(source)) === 1 ? tested : UNTESTED;
   }
 
   private checkCondition(node: TreeNode, tested: Tested): void {

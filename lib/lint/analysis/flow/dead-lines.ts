@@ -1,5 +1,5 @@
 import type { Section } from '@/lib/project';
-import { isCall, orderOf, waysInOf } from '@/lib/project/flow-order';
+import { continuesStatement, isCall, orderOf, waysInOf } from '@/lib/project/flow-order';
 import type { TreeNode } from '@/lib/script';
 import type { Found, Report } from '../analysis';
 
@@ -11,6 +11,20 @@ export const isPlainJump = ({ line }: TreeNode): boolean => line.kind === 'jump'
 /** Play takes such a line along with another, or the compiler drops it. */
 const isCarried = ({ line, parent, ignored }: TreeNode): boolean =>
   ignored || line.isSimultaneous || (parent !== null && (parent.line.kind === 'speech' || parent.line.jump !== null));
+
+/** A quick look at the line below a jump: false if some branch of the statement above it surely goes on. */
+export function mayCutOff(below: TreeNode): boolean {
+  if (below.previous === null || continuesStatement(below)) return below.line.isSimultaneous;
+  let member = below.previous;
+  if (member.line.kind === 'match' && member !== below.above) {
+    member = below.above!;
+    while (member.parent !== below.previous) member = member.parent!;
+  }
+  const { kind } = member.line;
+  if (kind === 'if' || kind === 'elif' || kind === 'when') return false;
+  for (; continuesStatement(member); member = member.previous!) if (member.above!.line.jump === null) return false;
+  return true;
+}
 
 export function findDeadLines(section: Section, report: Report<DeadLinesFinding>): void {
   const reached = waysInOf(section);

@@ -1,50 +1,77 @@
-import type { Section } from '@/lib/project';
-import { isComputed } from '@/lib/project/flow';
-import { continuesGroup, continuesStatement } from '@/lib/project/flow-order';
+import { oncePer } from '@/lib/collections';
+import type { Script, Section } from '@/lib/project';
+import { isComputed, type Stop } from '@/lib/project/flow';
 import type { TreeNode } from '@/lib/script';
-import type { Analysis, Report } from '../analysis';
+import type { Analysis, FileContext, Report } from '../analysis';
 import { findRunOnAnswers, type AnswerFinding } from './answers';
 import { BranchChecker, type BranchFinding } from './branches';
-import { findDeadLines, type DeadLinesFinding } from './dead-lines';
-import { checkComputedJump, checkQuestion, checkRandomGroup, type GroupFinding } from './groups';
-import { findLookAheadTraps, type LookAheadFinding } from './look-ahead';
-import { findSilentLoops, type LoopFinding } from './silent-loops';
+import { checkComputedJump, type ComputedJumpFinding } from './computed-jumps';
+import { findDeadLines, mayCutOff, type DeadLinesFinding } from './dead-lines';
+import { findLookAheadTraps, riskyJumpsIn, type LookAheadFinding } from './look-ahead';
+import { checkFarQuestion, checkQuestion, partingsIn, type QuestionFinding } from './questions';
+import { checkRolls, type RollFinding } from './rolls';
+import { findSilentLoops, loopStartsIn, type LoopFinding } from './silent-loops';
 
 export type FlowFinding =
-  DeadLinesFinding | BranchFinding | GroupFinding | AnswerFinding | LoopFinding | LookAheadFinding;
+  | DeadLinesFinding
+  | BranchFinding
+  | RollFinding
+  | ComputedJumpFinding
+  | QuestionFinding
+  | AnswerFinding
+  | LoopFinding
+  | LookAheadFinding;
 
 /** One walk picks out the few lines that need a closer look. */
 function checkSection(section: Section, report: Report<FlowFinding>): void {
   const { nodes } = section;
   let branches: BranchChecker | undefined;
+  let rolls: TreeNode[] | undefined;
   let mayHaveDeadLines = false;
   for (let at = 0; at < nodes.length; at++) {
     const node = nodes[at];
     const { line } = node;
-    if (line.isPlain && !line.isRandom) continue;
+    if (line.isRandom) (rolls ??= []).push(node);
+    if (line.isPlain) continue;
     const { kind, jump } = line;
-    const below: TreeNode | undefined = nodes[at + 1];
-    if (line.isRandom && !continuesGroup(node)) checkRandomGroup(section, node, report);
     if (jump !== null) {
       if (isComputed(jump)) checkComputedJump(section, node, report);
-      if (below !== undefined && !jump.returns && !continuesStatement(below)) mayHaveDeadLines = true;
-    } else if (kind === 'mutation') {
-      if (below !== undefined && node.previous?.line.kind === 'speech') checkQuestion(section, node, report);
-    } else if (kind === 'if' || kind === 'elif' || kind === 'else' || kind === 'when') {
-      (branches ??= new BranchChecker(section, report)).check(node);
-    } else if (kind === 'while') {
-      mayHaveDeadLines = true;
+      if (!jump.returns && at + 1 < nodes.length && mayCutOff(nodes[at + 1])) mayHaveDeadLines = true;
+    } else if (kind !== 'speech') {
+      if ((kind === 'mutation' || kind === 'if' || kind === 'match') && node.previous?.line.kind === 'speech')
+        checkQuestion(section, at, report);
+      if (kind === 'if' || kind === 'elif' || kind === 'else' || kind === 'when')
+        (branches ??= new BranchChecker(section, report)).check(node);
+      else if (kind === 'while') mayHaveDeadLines = true;
     }
   }
+  if (rolls) checkRolls(section, rolls, report);
   if (mayHaveDeadLines) findDeadLines(section, report);
 }
 
-export const flowAnalysis: Analysis<FlowFinding> = {
-  section: checkSection,
-  file(script, report, { project }) {
-    const readable = new Set([script, ...project.importsOf(script).values()].filter((each) => each !== undefined));
-    findRunOnAnswers(project, script, report);
-    findSilentLoops(project, script, readable, report);
-    findLookAheadTraps(project, script, readable, report);
-  },
-};
+/** The lines of a section that only the whole file can judge. Most sections have none. */
+const leadsOf = oncePer((section: Section) => {
+  const loops = loopStartsIn(section);
+  const jumps = riskyJumpsIn(section);
+  const partings = partingsIn(section);
+  return loops.length + jumps.length + partings.length > 0 ? { loops, jumps, partings } : null;
+});
+
+function checkFile(script: Script, report: Report<FlowFinding>, { project }: FileContext): void {
+  const loops: Stop[] = [];
+  const jumps: Stop[] = [];
+  for (let at = 0; at < script.parts.length; at++) {
+    const part = script.parts[at];
+    const leads = leadsOf(part.section);
+    if (leads === null) continue;
+    for (const node of leads.loops) loops.push({ script, part, node });
+    for (const node of leads.jumps) jumps.push({ script, part, node });
+    for (const node of leads.partings) checkFarQuestion(project, { script, part, node }, report);
+  }
+  const readable = new Set([script, ...project.importsOf(script).values()].filter((each) => each !== undefined));
+  findRunOnAnswers(project, script, report);
+  findSilentLoops(project, loops, readable, report);
+  findLookAheadTraps(project, jumps, readable, report);
+}
+
+export const flowAnalysis: Analysis<FlowFinding> = { section: checkSection, file: checkFile };

@@ -3,20 +3,23 @@ import { place, type Project, type Script, type Section } from '@/lib/project';
 import { cueNamed, keyOf, orderAt, placeOf, returnPointOf, type Place, type Stop } from '@/lib/project/flow';
 import { isRolled, lookAhead, menuFrom, type Oversight } from '@/lib/project/flow-look-ahead';
 import { continuesGroup, orderOf } from '@/lib/project/flow-order';
-import type { TreeNode } from '@/lib/script';
+import type { Line, TreeNode } from '@/lib/script';
 import type { Found, Report } from '../analysis';
 
 /** The spot is the jump that goes wrong, and `at` the line that the game passes over. */
 export type LookAheadFinding = Found<'menu-after-jump', { oversight: Oversight; at: Place }>;
 
-/** Longer walks are cut short, which keeps the work linear. */
-const MAX_WALK = 1000;
+/** A file's walks are cut short once they have passed this many lines, which bounds the work. */
+const MAX_WALKED = 5000;
+
+/** The look-ahead stops at these. */
+const WALLS = new Set<Line['kind']>(['speech', 'mutation', 'if', 'match', 'while']);
 
 /** The lines that play can reach from a place before it returns, without those of the cues that it calls. */
-function walkFrom(project: Project, start: Place, readable: ReadonlySet<Script>): Place[] {
+function walkFrom(project: Project, start: Place, readable: ReadonlySet<Script>, limit: number): Place[] {
   const reached = new Map([[keyOf(start), start]]);
   for (const at of reached.values()) {
-    if (!at.node || reached.size > MAX_WALK) continue;
+    if (!at.node || reached.size > limit) continue;
     const order = orderAt(at);
     const jump = order.jumpOf(at.node);
     const cue = jump && !jump.returns ? cueNamed(project, at.script, jump.target) : null;
@@ -51,9 +54,18 @@ function trapOnReturn(project: Project, call: Stop, walk: (start: Place) => Plac
 type Facts = Pick<LookAheadFinding, 'oversight' | 'at'>;
 
 /** The jumps that the look-ahead can get wrong. */
-const riskyJumpsOf = oncePer((section: Section) =>
-  section.jumps.filter((node) => node.line.jump!.returns || (node.line.isRandom && !continuesGroup(node))),
-);
+export function riskyJumpsIn({ jumps, lines }: Section): TreeNode[] {
+  const risky: TreeNode[] = [];
+  for (let at = 0; at < jumps.length; at++) {
+    const node = jumps[at];
+    const { line } = node;
+    if (!line.jump!.returns && !(line.isRandom && !continuesGroup(node))) continue;
+    const below: Line | undefined = lines[node.index + 1];
+    const isWalledIn = below?.depth === line.depth && WALLS.has(below.kind) && node.previous?.line.kind !== 'cue';
+    if (line.isRandom || !isWalledIn || below.isSimultaneous) risky.push(node);
+  }
+  return risky;
+}
 
 /** The speech that a cue or a jump comes straight after. */
 const speechBeforeJumpsOf = oncePer((section: Section): TreeNode[] =>
@@ -66,31 +78,35 @@ const speechBeforeJumpsOf = oncePer((section: Section): TreeNode[] =>
 
 export function findLookAheadTraps(
   project: Project,
-  script: Script,
+  jumps: readonly Stop[],
   readable: ReadonlySet<Script>,
   report: Report<LookAheadFinding>,
 ): void {
   const walks = new Map<string, Place[]>();
+  let walked = 0;
   const walk = (start: Place): Place[] => {
-    if (!walks.has(keyOf(start))) walks.set(keyOf(start), walkFrom(project, start, readable));
-    return walks.get(keyOf(start))!;
+    const reached = walks.get(keyOf(start)) ?? walkFrom(project, start, readable, MAX_WALKED - walked);
+    walks.set(keyOf(start), reached);
+    return (walked += reached.length) > MAX_WALKED ? [] : reached;
   };
   const reportAt = ({ part, node }: Stop, { oversight, at }: Facts): void =>
     report({ check: 'menu-after-jump', spot: place(part, node), span: node.line, oversight, at });
 
   /** Jumps straight to a menu, which go wrong if speech leads straight to them. */
   const exposed = new Map<string, Stop>();
-  for (const part of script.parts) {
-    if (part.section.jumps.length === 0) continue;
-    for (const node of riskyJumpsOf(part.section)) {
-      const jump = { script, part, node };
-      const trap = node.line.jump!.returns ? trapOnReturn(project, jump, walk) : null;
-      const matters = isRolled(jump) || (node.previous?.line.kind === 'cue' && !isBareEnd(returnPointOf(jump)));
-      if (trap) reportAt(jump, trap);
-      else if (matters && menuFrom(project, jump)) exposed.set(keyOf(jump), jump);
-    }
+  for (const jump of jumps) {
+    const { line, previous } = jump.node;
+    const trap = line.jump!.returns ? trapOnReturn(project, jump, walk) : null;
+    if (trap) reportAt(jump, trap);
+    else if (
+      menuFrom(project, jump) &&
+      (isRolled(jump) || (previous?.line.kind === 'cue' && !isBareEnd(returnPointOf(jump))))
+    )
+      exposed.set(keyOf(jump), jump);
   }
-  for (const part of exposed.size > 0 ? script.parts : []) {
+  if (exposed.size === 0) return;
+  const { script } = jumps[0];
+  for (const part of script.parts) {
     for (const node of speechBeforeJumpsOf(part.section)) {
       const { trap } = lookAhead(project, { script, part, node }, []);
       const jump = trap && exposed.get(keyOf(trap.at));

@@ -1,4 +1,3 @@
-import { oncePer } from '@/lib/collections';
 import { place, type Project, type Script, type Section } from '@/lib/project';
 import {
   cueNamed,
@@ -12,7 +11,7 @@ import {
   type Stop,
 } from '@/lib/project/flow';
 import { orderOf, type Next } from '@/lib/project/flow-order';
-import { isDot, type Line, type TreeNode } from '@/lib/script';
+import { contentOf, isDot, type Line, type TreeNode } from '@/lib/script';
 import type { Found, Report } from '../analysis';
 import { conditionClaim } from './claims';
 import { Knowledge } from './knowledge';
@@ -36,9 +35,11 @@ interface Way {
 
 /** Longer loops are let be, which keeps the work linear. */
 const MAX_LOOP = 200;
+const UNAWAITED = /^(?:do!|\$>>) /;
 
 const tokensOf = (line: Line) => line.code[0]?.expression.tokens ?? [];
 const makesCall = (line: Line): boolean => tokensOf(line).some(({ type }) => type === 'call');
+const isAssignment = (line: Line): boolean => tokensOf(line).some(({ type }) => type === 'assignment');
 
 /** True for a line that shows nothing and cannot wait. A call or a signal might, and a `%` line might go elsewhere. */
 function isSilent({ line }: TreeNode): boolean {
@@ -48,7 +49,7 @@ function isSilent({ line }: TreeNode): boolean {
     case 'else':
       return !line.isRandom;
     case 'mutation':
-      return tokensOf(line).some(({ type }) => type === 'assignment');
+      return isAssignment(line) || UNAWAITED.test(contentOf(line));
     case 'if':
     case 'elif':
     case 'while':
@@ -71,14 +72,18 @@ function goesOnSilently(section: Section, start: TreeNode): boolean {
 }
 
 /** Every silent loop passes one of these. */
-const startsOf = oncePer((section: Section): TreeNode[] =>
-  section.nodes.filter((node, at) => {
-    const { kind } = node.line;
-    if (kind !== 'cue' && kind !== 'while') return false;
-    const below = section.nodes[at + 1];
-    return (!below || isSilent(below)) && isSilent(node) && goesOnSilently(section, node);
-  }),
-);
+export function loopStartsIn(section: Section): TreeNode[] {
+  const { nodes, cues, text } = section;
+  const isOnlyAtTop = cues.length === 1 && cues[0] === nodes[0] && !text.includes('while ');
+  const starts: TreeNode[] = [];
+  for (let at = 0; at < (isOnlyAtTop ? 1 : nodes.length); at++) {
+    const node = nodes[at];
+    if (node.line.kind !== 'cue' && node.line.kind !== 'while') continue;
+    if (at + 1 < nodes.length && !isSilent(nodes[at + 1])) continue;
+    if (isSilent(node) && goesOnSilently(section, node)) starts.push(node);
+  }
+  return starts;
+}
 
 function waysFrom(project: Project, at: Stop, returns: Returns): Way[] {
   const { jump, kind } = at.node.line;
@@ -126,7 +131,7 @@ function closerOf(script: Script, loop: readonly Step[]): Stop | undefined {
 /** A depth-first search over silent lines, which looks at each once for every return that is open there. */
 export function findSilentLoops(
   project: Project,
-  script: Script,
+  starts: readonly Stop[],
   readable: ReadonlySet<Script>,
   report: Report<LoopFinding>,
 ): void {
@@ -138,7 +143,7 @@ export function findSilentLoops(
 
   function judge(loop: readonly Step[]): void {
     const tests = loop.filter(({ taken }) => taken!.holds !== undefined);
-    const closer = closerOf(script, loop);
+    const closer = closerOf(starts[0].script, loop);
     if (!closer || closers.has(keyOf(closer)) || !isEndless(tests, loop)) return;
     closers.add(keyOf(closer));
     report({
@@ -159,14 +164,12 @@ export function findSilentLoops(
     else if (depth >= 0 && path.length - depth <= MAX_LOOP) judge(path.slice(depth));
   }
 
-  for (const part of script.parts) {
-    for (const node of startsOf(part.section)) {
-      enter({ to: { script, part, node }, returns: [] });
-      for (let step = path.at(-1); step; step = path.at(-1)) {
-        step.taken = step.ways.pop();
-        if (step.taken) enter(step.taken);
-        else depths.set(keyFor(step.at, path.pop()!.returns), -1);
-      }
+  for (const start of starts) {
+    enter({ to: start, returns: [] });
+    for (let step = path.at(-1); step; step = path.at(-1)) {
+      step.taken = step.ways.pop();
+      if (step.taken) enter(step.taken);
+      else depths.set(keyFor(step.at, path.pop()!.returns), -1);
     }
   }
 }

@@ -1,18 +1,35 @@
+import type { ComputedJumpTrap } from '@/lib/project/flow';
 import { insertion } from '@/lib/text/edits';
 import type { FlowFinding } from '../../analysis/flow';
-import { lineFix } from '../fixes';
+import { editFix, lineFix } from '../fixes';
 import type { Handlers } from '../handler';
 import { quote } from '../wording';
 import { BRANCH_HANDLERS } from './branches';
-import { GROUP_HANDLERS } from './groups';
+import { jumpOnOwnLine } from './edits';
 import { menuAfterJump } from './menu-after-jump';
 import { neverPlayed } from './never-played';
+import { partedQuestion } from './parted-question';
+import { ROLL_HANDLERS } from './rolls';
+
+const COMPUTED_JUMP_MESSAGES: Record<ComputedJumpTrap, string> = {
+  restarts: 'The game does not work out a jump here, and goes to the first cue instead.',
+  passes: 'The game does not work out a jump here, and goes on below the block instead.',
+  'one-way': 'The game never comes back from a computed "=><" that shares its line with text.',
+};
 
 export const FLOW_HANDLERS: Handlers<FlowFinding> = {
   ...BRANCH_HANDLERS,
-  ...GROUP_HANDLERS,
+  ...ROLL_HANDLERS,
   'never-played': neverPlayed,
   'menu-after-jump': menuAfterJump,
+  'parted-question': partedQuestion,
+  'computed-jump': {
+    code: 'broken_flow',
+    describe: ({ spot, trap, isFollowed }) => ({
+      message: COMPUTED_JUMP_MESSAGES[trap],
+      fixes: isFollowed ? [] : [editFix('Put the jump on its own line', jumpOnOwnLine(spot))],
+    }),
+  },
   'answer-runs-on': {
     code: 'broken_flow',
     describe: ({ spot, from, into }) => ({
