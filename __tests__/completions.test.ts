@@ -92,6 +92,11 @@ test('a name that two homes have is offered for each, and bare only where the ga
   expect(results('using Music\ndo pla¦')).toEqual(['play()¦', 'Movie.play()¦']);
 });
 
+test('a name that dialogue cannot write is not offered', () => {
+  const names = new Names([{ autoloadName: '', members: ['rêver', 'rest'].map((name) => method(name, 'void')) }]);
+  expect(labels('do r¦', { names })).toEqual(['rest', 'roll_dice', 'RollDice']);
+});
+
 test('after "using" come the globals that the file does not use yet', () => {
   expect(labels('using Inn\nusing ¦')).toEqual(['GameState', 'Quests']);
   expect(first('using qu¦')).toBe('using Quests¦');
@@ -121,6 +126,14 @@ describe('with a game that was read', () => {
   test('constants and enums are offered only where a value can stand', () => {
     expect(labels('if GameState.M¦', { names })).toEqual(['Mood', 'MAX_OIL', 'mood']);
     expect(labels('do GameState.M¦', { names })).toEqual(['mood']);
+  });
+
+  test('members that the addon cannot reach are left out', () => {
+    expect(labels('if keeper.transform.¦', { names })).toEqual([]);
+    expect([3, 4].map((version) => labels('if GameState.items.Cou¦', { names, version }))).toEqual([
+      ['count'],
+      ['Count', 'count'],
+    ]);
   });
 
   test('every name that is offered is one that lint finds', () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync } from 'expo-haptics';
 import { AppState, Dimensions, StyleSheet, View } from 'react-native';
@@ -88,6 +88,22 @@ test('at another text size the input keeps what was typed, and both layers have 
     expect(layer).toHaveStyle({ fontSize: 16, lineHeight: 22, textAlign: 'left' });
     expect(layer).toHaveProp('allowFontScaling', false);
   }
+  act(() => Dimensions.set({ window }));
+});
+
+test('at large text on a narrow phone, the bars stop growing and the keys take another page', async () => {
+  await openEditor('=> nowhere');
+  const window = Dimensions.get('window');
+  const pagesAt = (fontScale) => {
+    act(() => Dimensions.set({ window: { ...window, width: 320, fontScale } }));
+    return screen.getAllByTestId('snippet-page').length;
+  };
+  expect([1, 2].map(pagesAt)).toEqual([3, 4]);
+  const strip = await screen.findByRole('button', { name: 'Problems: 1 error' });
+  const scales = within(strip)
+    .getAllByText(/./)
+    .map(({ props }) => props.maxFontSizeMultiplier);
+  expect(scales).toEqual([1.2, 1.2, 1.2]);
   act(() => Dimensions.set({ window }));
 });
 

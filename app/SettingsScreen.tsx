@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { measures } from '@/design-tokens';
 import { LANGUAGE_OPTIONS } from '@/components/project/options';
 import { Header, layout, Screen } from '@/components/ui/Screen';
@@ -19,6 +19,8 @@ const THEMES = [
   { label: 'Light', value: 'light' },
 ] as const;
 const TAB_WIDTHS = ([2, 3, 4] as const).map((value) => ({ label: String(value), value }));
+/** With less room than this for a row's words, its control goes below them. */
+const MIN_WORDS_WIDTH = 120;
 
 interface RowProps<Key extends keyof Settings> extends Pick<SegmentedProps<Settings[Key]>, 'label' | 'options'> {
   setting: Key;
@@ -27,9 +29,10 @@ interface RowProps<Key extends keyof Settings> extends Pick<SegmentedProps<Setti
 
 function SettingRow<Key extends keyof Settings>({ setting, advice, ...control }: RowProps<Key>): ReactElement {
   const value = useSettings((settings) => settings[setting]);
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={useStyles().row}>
-      <View style={layout.fill}>
+      <View style={[layout.grow, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}>
         <Type>{control.label}</Type>
         <Type kind="tiny" tone="muted">
           {advice}
@@ -57,7 +60,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <SettingRow
           setting="colouringOn"
           label="Colouring"
-          advice="Turn it off if the cursor and the text do not line up. Off also hides line numbers and marks. Lint goes on working."
+          advice="Turn it off if the cursor and the text do not line up. Off also hides line numbers and underlines, but lint still runs."
           options={ON_OFF}
         />
       </ScrollView>
@@ -66,5 +69,5 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { ...layout.row, ...layout.padded, borderBottomWidth: measures.rule, borderColor: palette.rule },
+  row: { ...layout.row, ...layout.wrap, ...layout.padded, borderBottomWidth: measures.rule, borderColor: palette.rule },
 }));

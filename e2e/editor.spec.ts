@@ -37,7 +37,7 @@ test('a branching scene is written from an empty file with the keys, chips and c
     await app.type(typed);
   }
   await app.problemsButton.click();
-  await expect(app.text('This file is ready for the game.')).toBeVisible();
+  await expect(app.text('Lint sees nothing wrong')).toBeVisible();
   await app.tap('Close');
   expect((await app.exportedText()).split('\n')).toEqual([
     '~ start',
@@ -197,6 +197,7 @@ test('the input and the coloured rows wrap alike, near the screen and far from i
 
 test('with colouring off the input shows its own text, and lint goes on', async ({ app, page }) => {
   await app.tap('Settings');
+  await expect(app.text('Off also hides line numbers')).toBeVisible();
   await app.setting('Colouring', 'Off');
   await app.setting('Theme', 'Light');
   await app.tap('Back');

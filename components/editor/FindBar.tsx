@@ -41,7 +41,7 @@ export function FindBar({ editor, onClose }: { editor: Editor; onClose: () => vo
         onChangeText={search}
         onSubmitEditing={next}
       />
-      <Type kind="tiny" tone="muted" aria-live="polite">
+      <Type kind="tiny" tone="muted" aria-live="polite" maxFontSizeMultiplier={measures.barTextScale}>
         {query === '' ? '' : count}
       </Type>
       <IconButton

@@ -6,12 +6,13 @@ import { layout } from '@/components/ui/Screen';
 import { themedStyles } from '@/hooks/use-palette';
 import { pressSnippet, SNIPPET_KEYS, type SnippetKey } from '@/lib/editing/snippets';
 import type { Editor } from '@/store/editor-store';
-import { BarKey } from './BarKey';
+import { BarKey, barKeyWidth } from './BarKey';
 
 const DOTS_WIDTH = measures.dot + space.small;
-/** From this width on, all the keys fit on one page. */
-const WIDE = 860;
-const PAGES = [SNIPPET_KEYS.slice(0, 5), SNIPPET_KEYS.slice(5, 11), SNIPPET_KEYS.slice(11)];
+/** Where each page starts, with the fewest pages first. */
+const PAGINGS = [[0], [0, 5, 11], [0, 4, 8, 12]].map((starts) =>
+  starts.map((start, index) => SNIPPET_KEYS.slice(start, starts[index + 1])),
+);
 const HINTS: Partial<Record<SnippetKey, string>> = {
   '=>': 'Jump',
   '=><': 'Jump and return',
@@ -21,11 +22,18 @@ const HINTS: Partial<Record<SnippetKey, string>> = {
   '⇤': 'Unindent',
 };
 
+function pagesFor(width: number, fontScale: number): SnippetKey[][] {
+  const fits = (keys: SnippetKey[]): boolean =>
+    keys.reduce((sum, key) => sum + barKeyWidth(key, fontScale), space.hair) <= width;
+  return PAGINGS.find((pages) => pages.every(fits)) ?? PAGINGS[PAGINGS.length - 1];
+}
+
 export const SnippetBar = memo(function SnippetBar({ editor }: { editor: Editor }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const width = useWindowDimensions().width - insets.left - insets.right - DOTS_WIDTH;
-  const pages = width >= WIDE ? [SNIPPET_KEYS] : PAGES;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth - insets.left - insets.right - DOTS_WIDTH;
+  const pages = pagesFor(width, fontScale);
   const [page, setPage] = useState(0);
   return (
     <View role="toolbar" aria-label="Snippets" style={styles.bar}>
@@ -38,7 +46,7 @@ export const SnippetBar = memo(function SnippetBar({ editor }: { editor: Editor 
         onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
       >
         {pages.map((keys) => (
-          <View key={keys[0]} style={[styles.page, { width }]}>
+          <View key={keys[0]} testID="snippet-page" style={[styles.page, { width }]}>
             {keys.map((key) => (
               <BarKey
                 key={key}

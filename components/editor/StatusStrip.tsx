@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { measures, space } from '@/design-tokens';
 import { FixButton } from '@/components/problems/FixButton';
 import { ProblemCounts } from '@/components/problems/ProblemCounts';
+import { layout } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
 import { attempt } from '@/components/ui/toasts';
 import { Type } from '@/components/ui/Type';
@@ -24,10 +25,15 @@ function CursorPosition({ editor, isShort }: { editor: Editor; isShort: boolean 
   );
 }
 
+const NONE_SHOWN = { error: 0, warning: 0 };
+const NONE_HIDDEN = { ignored: 0, switchedOff: 0 };
+
+const hasOnlyHidden = (counts: ProblemTally): boolean => counts.error + counts.warning === 0 && !isAllClear(counts);
+
 function statusOf(counts: ProblemTally | null): string {
   if (!counts) return 'Checking…';
   if (isAllClear(counts)) return 'No problems';
-  return countHidden(counts) > 0 ? describeCounts({ ...counts, error: 0, warning: 0 }) : 'Show problems';
+  return countHidden(counts) > 0 ? describeCounts({ ...counts, ...NONE_SHOWN }) : 'Show problems';
 }
 
 interface Props {
@@ -46,10 +52,17 @@ export function StatusStrip({ editor, isUnderDrawer, onOpenProblems }: Props): R
   return (
     <View style={styles.strip}>
       <Tappable label={`Problems: ${summary}`} style={styles.summary} onPress={onOpenProblems}>
-        <View>
-          {counts && <ProblemCounts counts={counts} />}
-          {problem && <CursorPosition editor={editor} isShort />}
-        </View>
+        {counts && !hasOnlyHidden(counts) && (
+          <View>
+            <ProblemCounts counts={{ ...counts, ...NONE_HIDDEN }} />
+            {problem && (
+              <View style={layout.row}>
+                <CursorPosition editor={editor} isShort />
+                {countHidden(counts) > 0 && <ProblemCounts counts={{ ...counts, ...NONE_SHOWN }} />}
+              </View>
+            )}
+          </View>
+        )}
         <Type
           kind="tiny"
           tone={problem ? 'text' : 'muted'}
@@ -71,6 +84,6 @@ export function StatusStrip({ editor, isUnderDrawer, onOpenProblems }: Props): R
 const useStyles = themedStyles((palette) => ({
   strip: { flexDirection: 'row', borderTopWidth: measures.rule, borderColor: palette.rule },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.small, paddingHorizontal: space.small },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
   fix: { maxWidth: '28%', borderRadius: 0 },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { measures, space } from '@/design-tokens';
 import { IconButton } from '@/components/ui/Button';
@@ -19,17 +19,21 @@ const FEW = 3;
 
 export function SuggestionRow({ title, suggestions, onShowAll }: Props): ReactElement {
   const styles = useStyles();
+  const row = useRef<ScrollView>(null);
+  const best = suggestions[0]?.label;
+  useEffect(() => void row.current?.scrollTo({ x: 0, animated: false }), [best]);
   return (
     <View role="toolbar" aria-label={title} style={styles.bar}>
       <ScrollView
+        ref={row}
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.keys}
       >
         {suggestions.length === 0 && (
-          <Type kind="tiny" tone="muted" style={styles.hint}>
-            Speakers from this file and the Cast show here.
+          <Type kind="tiny" tone="muted" maxFontSizeMultiplier={measures.barTextScale} style={styles.hint}>
+            Speakers and the Cast show here.
           </Type>
         )}
         {suggestions.map(({ label, detail, colour, insert }) => (
@@ -39,13 +43,7 @@ export function SuggestionRow({ title, suggestions, onShowAll }: Props): ReactEl
             hint={detail}
             tone="text"
             leading={colour && <Swatch colour={colour} isSmall />}
-            trailing={
-              detail ? (
-                <Type kind="tiny" tone="muted" maxFontSizeMultiplier={measures.barTextScale}>
-                  {detail}
-                </Type>
-              ) : null
-            }
+            detail={detail}
             onPress={insert}
           />
         ))}

@@ -1,5 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { measures, space } from '@/design-tokens';
 import { layout } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
@@ -39,12 +40,14 @@ export function SuggestionSheet({ title, first, onClose }: SuggestionList & { on
       }}
     >
       {colour && <Swatch colour={colour} isSmall />}
-      <Type kind="script" numberOfLines={1} style={layout.fill}>
-        {label}
-      </Type>
-      <Type kind="tiny" tone="muted">
-        {detail}
-      </Type>
+      <View style={styles.words}>
+        <Type kind="script" style={styles.part}>
+          {label}
+        </Type>
+        <Type kind="tiny" tone="muted" style={styles.part}>
+          {detail}
+        </Type>
+      </View>
     </Tappable>
   );
   return (
@@ -61,4 +64,13 @@ export function SuggestionSheet({ title, first, onClose }: SuggestionList & { on
 
 const useStyles = themedStyles((palette) => ({
   item: { ...layout.row, paddingHorizontal: space.medium, borderBottomWidth: measures.rule, borderColor: palette.rule },
+  words: {
+    ...layout.fill,
+    ...layout.row,
+    flexWrap: 'wrap',
+    rowGap: 0,
+    justifyContent: 'space-between',
+    paddingVertical: space.tight,
+  },
+  part: { maxWidth: '100%' },
 }));

@@ -1,7 +1,8 @@
 import { oncePer } from '@/lib/collections';
 import type { Member, Scope, Type } from '@/lib/game';
-import { typeOf, type CodeContext } from '@/lib/lint/analysis/code';
+import { membersInReach, typeOf, type CodeContext } from '@/lib/lint/analysis/code';
 import type { Project } from '@/lib/project';
+import { identifierEnd, type AddonVersion } from '@/lib/script';
 import { writeOver, type Change } from './change';
 import type { CodeSite } from './code-site';
 import type { Completion, Completions } from './completions';
@@ -20,12 +21,17 @@ interface Entry {
 function entriesOf(members: readonly Member[], isMixed: boolean): Entry[] {
   const lettersFor = ({ name, origin }: Member): number =>
     isMixed && origin === 'engine' ? 2 : Number(name.startsWith('_') || origin === 'addon');
-  return members.map((member) => ({ key: member.name.toLowerCase(), member, letters: lettersFor(member) }));
+  // A game may have names that dialogue cannot write, such as accented ones.
+  const writable = members.filter(({ name }) => identifierEnd(name, 0) === name.length);
+  return writable.map((member) => ({ key: member.name.toLowerCase(), member, letters: lettersFor(member) }));
 }
 
 const leadingEntries = oncePer((scope: Scope) => entriesOf(scope.list(true), true));
 
-const memberEntries = oncePer((type: Type) => entriesOf(type.members(), type.members().some(isGamesOwn)));
+function memberEntries(owner: Type, version: AddonVersion): Entry[] {
+  const members = membersInReach(owner, version);
+  return entriesOf(members, members.some(isGamesOwn));
+}
 
 /** The names that the scripts use most come first, and then those whose capitals match. */
 function matching(entries: readonly Entry[], { typed, need }: CodeSite, counts: NameCounts): Member[] {
@@ -53,7 +59,7 @@ function changeFor({ member, qualifier, isOwner }: Offer, { range, rest, closers
 /** Stops at `limit`, so that a key costs one scan of the names and a few look-ups. */
 export function nameCompletions(site: CodeSite, context: CodeContext, project: Project, limit: number): Completions {
   const owner = site.receiver && typeOf(site.receiver, context);
-  const entries = owner ? memberEntries(owner) : leadingEntries(context.scope);
+  const entries = owner ? memberEntries(owner, context.version) : leadingEntries(context.scope);
   const items: Completion[] = [];
   let isWhole = false;
   for (const member of matching(entries, site, nameCountsIn(project))) {
