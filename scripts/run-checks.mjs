@@ -41,7 +41,8 @@ check('Jest', 'jest --json --outputFile test-results/jest.json', {
   read: (report) => [report.numPassedTests, report.numFailedTests, report.numPendingTests],
 });
 
-if (hasConformance) check('Conformance', `node "${join(conformanceDir, 'score.mjs')}" rules slips thumbs real runtime traps`);
+if (hasConformance)
+  check('Conformance', `node "${join(conformanceDir, 'score.mjs')}" rules slips thumbs real runtime traps`);
 else
   skip(
     'the conformance scores, and the tests on walks and real games',

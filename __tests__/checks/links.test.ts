@@ -53,3 +53,11 @@ test('an import means the file with the longest matching end of its path', () =>
   expect(project.scriptAt('res://b/intro.dialogue').path).toBe(paths[1]);
   expect(project.scriptAt('res://outro.dialogue')).toBeUndefined();
 });
+
+test.each([
+  ['=> END. ', '=> END'],
+  ['=> END 🙂', '=> END'],
+  ['~ start\nA.\n=> start right now', '~ start\nA.\n=> start'],
+])('what strays in after the target of %j is removed', (text, fixed) => {
+  expect(afterFirstFix(text)).toBe(fixed);
+});

@@ -78,6 +78,7 @@ test.each([
   '{{GameState.title}}: {{GameState.gold}}',
   '[[Mira|Tom]]: [color=red]A[/color]',
   '% [if GameState.met /] Mira: A',
+  'Mira: [font_size={38}]A[/font_size]',
   'Mira: Note: [do debug({"a": 1})]',
   'Mira: The note says {burn this}, {name} and {GameState}.',
 ])('stays quiet on %j', (text) => {

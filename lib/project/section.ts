@@ -21,6 +21,8 @@ export interface Section {
   directives: readonly Spot[];
   cues: readonly TreeNode[];
   jumps: readonly TreeNode[];
+  /** Spoken lines that are not plain. */
+  marked: readonly TreeNode[];
   /** Lines that hold `[…]`. */
   tagged: readonly TreeNode[];
   /** Lines that hold `[ID:…]`. */
@@ -32,17 +34,19 @@ export function readSection(text: string, version: AddonVersion, known?: KnownLi
   const { nodes, directives } = buildTree(lines);
   const cues: TreeNode[] = [];
   const jumps: TreeNode[] = [];
+  const marked: TreeNode[] = [];
   const tagged: TreeNode[] = [];
   const ids: TreeNode[] = [];
   for (let index = 0; index < nodes.length; index++) {
     const node = nodes[index];
     const { line } = node;
     if (line.isPlain) continue;
-    if (line.kind === 'cue') cues.push(node);
+    if (line.kind === 'speech' || line.kind === 'response') marked.push(node);
+    else if (line.kind === 'cue') cues.push(node);
     if (line.jump !== null) jumps.push(node);
     if (line.markup === null) continue;
     tagged.push(node);
     if (line.markup.id !== null) ids.push(node);
   }
-  return { text, version, lines, nodes, directives, cues, jumps, tagged, ids };
+  return { text, version, lines, nodes, directives, cues, jumps, marked, tagged, ids };
 }

@@ -64,7 +64,7 @@ function listSyntax(section: SectionAnalysis, node: TreeNode, guesses: readonly 
 }
 
 function analyseSection(read: Section): SectionAnalysis {
-  const { text, version, lines, nodes, directives, cues, jumps, tagged, ids } = read;
+  const { text, version, lines, nodes, directives, cues, jumps, marked, tagged, ids } = read;
   const section: SectionAnalysis = {
     text,
     version,
@@ -73,6 +73,7 @@ function analyseSection(read: Section): SectionAnalysis {
     directives,
     cues,
     jumps,
+    marked,
     tagged,
     ids,
     badCues: [],

@@ -1,4 +1,4 @@
-import type { AddonVersion, Spot } from '@/lib/script';
+import type { AddonVersion, Line, Spot } from '@/lib/script';
 import { replacement, shifted, type Span, type TextEdit } from '@/lib/text/edits';
 import type { DraftFix } from './handler';
 import { quote } from './wording';
@@ -9,11 +9,17 @@ export const editFix = (title: string, edits: readonly (TextEdit & { fileId?: st
   edits,
 });
 
+/** A keyboard makes ". " of two spaces, so a final full stop goes with the space after it. */
+const withTrailingSpace = ({ text, end }: Line, edit: TextEdit): TextEdit =>
+  edit.start < end && edit.end === end && text[end - 1] === '.' && !edit.text.endsWith('.')
+    ? { ...edit, end: text.length }
+    : edit;
+
 /** A fix made of edits measured within one line. */
 export const lineFix = (spot: Spot, title: string, ...edits: TextEdit[]): DraftFix =>
   editFix(
     title,
-    edits.map((edit) => shifted(edit, spot.offset)),
+    edits.map((edit) => shifted(withTrailingSpace(spot.line, edit), spot.offset)),
   );
 
 export const changeFix = (spot: Spot, span: Span, text: string): DraftFix =>

@@ -29,6 +29,12 @@ function extraBranch(line: Line, { open, otherwise, close }: Conditional): Tag |
   );
 }
 
+/** False for a lone `[if …]`, `[else]` and `[/if]` with no bracket in the condition, as most are. */
+const mayBreakConditional = ({ markup, code }: Line): boolean =>
+  code.length > 1 ||
+  code[0].expression.source.includes(']') ||
+  markup!.tags.length > (markup!.masked.includes('[else]') ? 3 : 2);
+
 function checkConditionals(spot: TreeNode, report: Report<BrokenCode>): void {
   const { line } = spot;
   for (const conditional of conditionalsIn(line).pairs) {
@@ -76,17 +82,13 @@ function findInSpeaker(spot: TreeNode): BrokenCode | undefined {
   return tags.length > 0 ? { check: 'tag-in-speaker', spot, span: tags[0], tags } : undefined;
 }
 
-const MAY_OPEN_CODE = /[[{]/;
-
 /** Sound code that the text round it breaks. */
-export function findBrokenCode({ nodes }: SectionAnalysis, report: Report<BrokenCode>): void {
-  for (let index = 0; index < nodes.length; index++) {
-    const spot = nodes[index];
-    const { line } = spot;
-    if (line.isPlain) continue;
-    const inSpeaker = line.speaker !== '' && MAY_OPEN_CODE.test(line.speaker) && findInSpeaker(spot);
+export function findBrokenCode({ marked }: SectionAnalysis, report: Report<BrokenCode>): void {
+  for (let index = 0; index < marked.length; index++) {
+    const spot = marked[index];
+    const { speaker, markup, code } = spot.line;
+    const inSpeaker = (speaker.includes('{{') || (markup !== null && speaker.includes('['))) && findInSpeaker(spot);
     if (inSpeaker) report(inSpeaker);
-    else if (line.markup !== null && line.code.length > 0 && line.text.includes('[/if]'))
-      checkConditionals(spot, report);
+    else if (code.length > 0 && markup !== null && mayBreakConditional(spot.line)) checkConditionals(spot, report);
   }
 }

@@ -1,11 +1,15 @@
 import type { Scope } from '@/lib/game';
-import { isSpoken, readExpression, type TreeNode } from '@/lib/script';
+import { readExpression, type TreeNode } from '@/lib/script';
 import type { Found, Report, SectionContext } from '../analysis';
 import type { SectionAnalysis } from '../section';
 
 export type ShownSyntax = Found<'single-braces'> | Found<'shown-backslash'>;
 
-const SINGLE_BRACES = /(?:^|[^{])\{[^{}\n]{1,200}\}(?!\})/;
+function hasSingleBrace(text: string): boolean {
+  let at = text.indexOf('{');
+  while (at >= 0 && text[at + 1] === '{') at = text.indexOf('{', at + 2);
+  return at >= 0;
+}
 
 /** A game may fill in `{name}` by itself, so a name that only a scene's script has does not count. */
 function isDeclaredValue(source: string, scope: Scope): boolean {
@@ -28,18 +32,16 @@ function findSingleBraces(spot: TreeNode, report: Report<ShownSyntax>, scope: Sc
 
 /** Marks that were meant for the game, and that the player would see. */
 export function findShownSyntax(
-  { text, nodes }: SectionAnalysis,
+  { marked }: SectionAnalysis,
   report: Report<ShownSyntax>,
   { names, scope, version }: SectionContext,
 ): void {
-  const mayHaveBraces = !names.isEmpty && text.includes('{') && SINGLE_BRACES.test(text);
-  const mayHaveBackslash = version === 3 && text.includes('\\-');
-  if (!mayHaveBraces && !mayHaveBackslash) return;
-  for (const spot of nodes) {
-    const { line } = spot;
-    if (line.isPlain || !isSpoken(line)) continue;
-    if (mayHaveBraces) findSingleBraces(spot, report, scope);
-    if (mayHaveBackslash && spot.parent?.line.kind === 'speech' && line.text.startsWith('\\-', line.head))
-      report({ check: 'shown-backslash', spot, span: { start: line.head, end: line.head + 2 } });
+  const hasNames = !names.isEmpty;
+  for (let index = 0; index < marked.length; index++) {
+    const spot = marked[index];
+    const { text, head } = spot.line;
+    if (hasNames && hasSingleBrace(text)) findSingleBraces(spot, report, scope);
+    if (version === 3 && spot.parent?.line.kind === 'speech' && text.startsWith('\\-', head))
+      report({ check: 'shown-backslash', spot, span: { start: head, end: head + 2 } });
   }
 }

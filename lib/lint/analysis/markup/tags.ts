@@ -1,4 +1,4 @@
-import { FOREIGN_TAGS, KNOWN_TAGS, type KnownTag, type TreeNode } from '@/lib/script';
+import { FOREIGN_TAGS, isRealTag, KNOWN_TAGS, type KnownTag, type TreeNode } from '@/lib/script';
 import { editCost } from '@/lib/slips';
 import type { Found, Report, SectionContext } from '../analysis';
 import type { SectionAnalysis } from '../section';
@@ -22,7 +22,7 @@ function addUses(node: TreeNode, uses: TagUse[]): void {
   const { text, markup } = node.line;
   for (let index = 0; index < markup!.tags.length; index++) {
     const span = markup!.tags[index];
-    if (CODE_TAGS.has(span.name) || text[span.start - 1] === '\\') continue;
+    if (CODE_TAGS.has(span.name) || text[span.start + 1] === '#' || !isRealTag(node.line, span)) continue;
     const written = readTag(text.slice(span.start, span.end));
     if (written && (written.text === '[/code]' || uses[uses.length - 1]?.written.text !== '[code]'))
       uses.push({ node, span, written, meant: written.known?.name });

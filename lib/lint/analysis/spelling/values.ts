@@ -1,22 +1,21 @@
 import { groupBy, oncePer } from '@/lib/collections';
 import { inFile, type Script, type Section } from '@/lib/project';
-import { treeOf, ungrouped, walkExpression, type Code, type ExpressionNode, type TreeNode } from '@/lib/script';
+import { treeOf, ungrouped, walkExpression, type Expression, type ExpressionNode } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 import type { Found, Report } from '../analysis';
 import type { Counts } from '../census';
-import { analysisOf } from '../section';
+import { analysisOf, type CodeUse } from '../section';
 import { isSlipFor, type Misspellings } from './likeness';
 
 export type MisspeltValue = Found<'misspelt-value', { member: string; meant: string }>;
 
-/** A string that a member is given or is held against. A value that is worked out has no `text`. */
+/** A value that a member is given, or a string that it is held against. */
 interface StringUse {
-  node: TreeNode;
-  isGiven: boolean;
+  /** The member, a space, one of the marks below, and the string. */
+  key: string;
   /** Its last name only, since `title` and `GameState.title` may be the same. */
   member: string;
-  text: string | undefined;
-  /** Within the line, and inside the quotes. */
+  /** Within the expression, and inside the quotes. */
   span: Span;
 }
 
@@ -26,45 +25,49 @@ const WORKED_OUT = '*';
 const MAY_HOLD_USE = /["']|[^=!<>+\-*/]= *[^-\d =]/;
 const NONE: Counts = new Map();
 
-const keyOf = ({ isGiven, member, text }: StringUse): string =>
-  text === undefined ? `${member} ${WORKED_OUT}` : `${member} ${isGiven ? GIVEN : TESTED}${text}`;
-
 const itemsOf = (node: ExpressionNode): readonly ExpressionNode[] => ('items' in node ? node.items : [node]);
 
-function addUses(node: TreeNode, code: Code, uses: StringUse[]): void {
-  const add = (holder: ExpressionNode, written: ExpressionNode, isGiven: boolean): void => {
-    const value = ungrouped(written);
-    if (holder.kind !== 'name') return;
-    const text = value.kind === 'literal' && typeof value.value === 'string' ? value.value : undefined;
-    if (text === undefined && (!isGiven || value.kind === 'literal')) return;
-    const end = code.start + value.end - 1;
-    uses.push({ node, isGiven, member: holder.name.text, text, span: { start: end - (text?.length ?? 0), end } });
-  };
-  const tree = treeOf(code.expression);
-  const subject = node.line.kind === 'when' && node.parent?.line.kind === 'match' && node.parent.line.code[0];
-  if (subject) for (const item of itemsOf(tree)) add(treeOf(subject.expression), item, false);
-  walkExpression(tree, (part) => {
-    if (part.kind === 'assignment') add(part.left, part.operator.text === '=' ? part.right : part, true);
-    if (part.kind !== 'comparison') return;
-    const { left, operator, right } = part;
-    if (operator.text === 'in' && right.kind === 'array') for (const item of right.items) add(left, item, false);
-    if (operator.text !== '==' && operator.text !== '!=') return;
-    add(left, right, false);
-    add(right, left, false);
-  });
+function useOf(holder: ExpressionNode, written: ExpressionNode, isGiven: boolean): StringUse[] {
+  const value = ungrouped(written);
+  if (holder.kind !== 'name') return [];
+  const member = holder.name.text;
+  if (value.kind !== 'literal') return isGiven ? [{ key: `${member} ${WORKED_OUT}`, member, span: value }] : [];
+  if (typeof value.value !== 'string') return [];
+  const span = { start: value.end - 1 - value.value.length, end: value.end - 1 };
+  return [{ key: `${member} ${isGiven ? GIVEN : TESTED}${value.value}`, member, span }];
 }
 
-const usesIn = oncePer((section: Section): StringUse[] => {
+function usesInNode(node: ExpressionNode): StringUse[] {
+  if (node.kind === 'assignment') return useOf(node.left, node.operator.text === '=' ? node.right : node, true);
+  if (node.kind !== 'comparison') return [];
+  const { left, operator, right } = node;
+  if (operator.text === 'in' && right.kind === 'array') return right.items.flatMap((item) => useOf(left, item, false));
+  return operator.text === '==' || operator.text === '!='
+    ? useOf(left, right, false).concat(useOf(right, left, false))
+    : [];
+}
+
+const usesInExpression = oncePer((expression: Expression): StringUse[] => {
   const uses: StringUse[] = [];
-  analysisOf(section).soundCode.forEach(({ node, code }) => {
-    if (MAY_HOLD_USE.test(code.expression.source)) addUses(node, code, uses);
-  });
+  if (MAY_HOLD_USE.test(expression.source))
+    walkExpression(treeOf(expression), (node) => void uses.push(...usesInNode(node)));
   return uses;
 });
 
+function usesIn({ node: { line, parent }, code: { expression } }: CodeUse): StringUse[] {
+  const subject = line.kind === 'when' && parent?.line.kind === 'match' && parent.line.code[0].expression;
+  if (!subject || subject.fault || !MAY_HOLD_USE.test(expression.source)) return usesInExpression(expression);
+  return itemsOf(treeOf(expression)).flatMap((item) => useOf(treeOf(subject), item, false));
+}
+
 export function countStringUses(section: Section): Counts {
-  const uses = usesIn(section);
-  return uses.length > 0 ? new Map(uses.map((use) => [keyOf(use), 1])) : NONE;
+  const { soundCode } = analysisOf(section);
+  let counts: Map<string, number> | undefined;
+  for (let index = 0; index < soundCode.length; index++) {
+    const uses = usesIn(soundCode[index]);
+    for (let at = 0; at < uses.length; at++) (counts ??= new Map()).set(uses[at].key, 1);
+  }
+  return counts ?? NONE;
 }
 
 /** The tests for a string that their member is never given, where it is given one very like it. */
@@ -85,10 +88,13 @@ export function misspeltValues(counts: Counts): Misspellings {
 
 export function findMisspeltValues(script: Script, report: Report<MisspeltValue>, misspelt: Misspellings): void {
   for (const part of script.parts) {
-    for (const use of usesIn(part.section)) {
-      const meant = misspelt.get(keyOf(use));
-      if (meant !== undefined)
-        report({ check: 'misspelt-value', spot: inFile(part, use.node), span: use.span, member: use.member, meant });
+    for (const use of analysisOf(part.section).soundCode) {
+      for (const { key, member, span } of usesIn(use)) {
+        const meant = misspelt.get(key);
+        if (meant === undefined) continue;
+        const inLine = { start: use.code.start + span.start, end: use.code.start + span.end };
+        report({ check: 'misspelt-value', spot: inFile(part, use.node), span: inLine, member, meant });
+      }
     }
   }
 }

@@ -23,6 +23,13 @@ function followedName(target: string, { project, script, renamedCues }: HandlerC
   return renamed && target.slice(0, cueAt) + renamed.to;
 }
 
+function nearTargets(target: string, context: HandlerContext): string[] {
+  const near = foldedTargets(context).get(fold(target)) ?? targetIndex(context).nearest(fold(target));
+  // What follows a sound target may have strayed in, but a comment or a condition has a fix that keeps it.
+  const firstWord = /^\S+(?= [^#[])/.exec(target)?.[0];
+  return near.length > 0 || !firstWord ? near : (foldedTargets(context).get(fold(firstWord)) ?? []);
+}
+
 /** Slips in the jump's own line, which a nearer name would not mend. */
 function layoutFixes(spot: Spot, jump: Jump): DraftFix[] {
   const { line } = spot;
@@ -80,7 +87,7 @@ export const unknownCue: Handler<CueFinding & { check: 'unknown-cue' }> = {
         fixes: [changeFix(spot, jump, followed), ...creations],
       };
     }
-    const near = (foldedTargets(context).get(fold(target)) ?? targetIndex(context).nearest(fold(target)))
+    const near = nearTargets(target, context)
       .filter((name) => name === 'END!' || isCueName(name))
       .slice(0, 2);
     const changes = near.map((name) => changeFix(spot, jump, name));
