@@ -72,13 +72,15 @@ describe('a file with no place', () => {
     expect(disk()).toEqual({ ...GAME, 'game/shop/inn.dialogue': 'I2' });
   });
 
-  test('is proposed for the only file of its name, and for none of several', async () => {
-    await importAndOpen({ 'c.dialogue': 'C', 'a.dialogue': 'A' });
-    fillDisk({ 'game/shop/a.dialogue': 'Another A' });
+  test('is proposed for the only file of its name or its text, and else for none of several', async () => {
+    await importAndOpen({ 'c.dialogue': 'C', 'a.dialogue': 'A third', 'b.dialogue': 'B\n' });
+    fillDisk({ 'game/shop/a.dialogue': 'Another A', 'game/shop/b.dialogue': 'Another B' });
+    type('b.dialogue', 'B2');
     type('c.dialogue', 'C2');
     expect(told(await saveAll())).toEqual([
       'skipped a.dialogue: No folder was chosen for it.',
       'written shop/c.dialogue',
+      'written story/b.dialogue',
     ]);
   });
 

@@ -1,4 +1,5 @@
 import { Cancelled } from '@/lib/files/job';
+import { shareAll } from '@/store/export-actions';
 import { checkNewName, createFile, deleteFile, renameFile } from '@/store/file-actions';
 import { ignoreWarning } from '@/store/ignore-actions';
 import { takeOffers } from '@/store/import-actions';
@@ -82,6 +83,20 @@ test('a later zip updates by path, whatever wraps it, and in either Unicode form
   await importAndOpen({ 'v1.zip': await zip('game-v1', 'café', 'One') });
   await importMore({ 'v2.zip': await zip('game-v2', 'café'.normalize('NFD'), 'Two') });
   expect(Object.values(await held())).toEqual(['Two']);
+});
+
+test('a text that was shared is no change made at the desk when it comes back', async () => {
+  await openGame({ a: 'A', b: 'B' });
+  type('story/a.dialogue', 'Shared A');
+  type('story/b.dialogue', 'Shared B');
+  await shareAll();
+  await updateFromFolder();
+  type('story/a.dialogue', 'Later A');
+  atDesk({ a: 'Shared A', b: 'Desk' });
+  expect(told(await updateFromFolder())).toEqual([
+    'kept story/a.dialogue',
+    'keptBoth story/b.dialogue: b_mine.dialogue',
+  ]);
 });
 
 test('a rename keeps the folder, and no update brings back a renamed or deleted file unasked', async () => {

@@ -1,19 +1,39 @@
 import sanitize from 'sanitize-filename';
 import { foldersAbove } from '@/lib/files/paths';
-import type { TextFile } from '@/lib/files/gateway';
 import { Places } from '@/lib/files/save-places';
-import { DIALOGUE_EXTENSION, fileNameOf, type FileSummary, type GlobalWithMembers } from '@/lib/model/records';
+import {
+  DIALOGUE_EXTENSION,
+  fileNameOf,
+  pathOf,
+  type DialogueFile,
+  type FileSummary,
+  type GlobalWithMembers,
+} from '@/lib/model/records';
 import { generateStub } from '@/lib/stub';
 import { holdProject, storeHoldings } from './holdings';
-import { currentProject } from './project-store';
+import { currentProject, patchFiles } from './project-store';
 import type { Prompts } from './prompts';
 import { services } from './services';
 import { textOf } from './workspace-store';
 
 export { saveStubToFolder } from './save-actions';
 
+/** So that these texts, coming back from the game, are not taken for changes made there. A failure only costs a question. */
+async function noteShared(files: readonly Pick<DialogueFile, 'id' | 'content'>[]): Promise<void> {
+  const changes = new Map<string, { sharedHash: string }>();
+  for (const { id, content } of files) changes.set(id, { sharedHash: await services.fingerprint(content) });
+  patchFiles(changes);
+  await services.repository
+    .write(async (tables) => {
+      for (const [id, change] of changes) await tables.files.update(id, change);
+    })
+    .catch(() => undefined);
+}
+
 export async function shareFile(file: FileSummary): Promise<void> {
-  await services.gateway.shareFile(fileNameOf(file), await textOf(file.id));
+  const content = await textOf(file.id);
+  await services.gateway.shareFile(fileNameOf(file), content);
+  await noteShared([{ id: file.id, content }]);
 }
 
 export function shareStub(global: GlobalWithMembers): Promise<void> {
@@ -21,14 +41,16 @@ export function shareStub(global: GlobalWithMembers): Promise<void> {
   return services.gateway.shareFile(name, text);
 }
 
-const shareZip = (files: readonly TextFile[]): Promise<void> =>
-  services.gateway.shareZip(`${sanitize(currentProject().name, { replacement: '_' }) || 'dialogue'}.zip`, files);
+async function shareZip(files: readonly DialogueFile[], nameInZip: (file: DialogueFile) => string): Promise<void> {
+  await services.gateway.shareZip(
+    `${sanitize(currentProject().name, { replacement: '_' }) || 'dialogue'}.zip`,
+    files.map((file) => ({ name: nameInZip(file), text: file.content })),
+  );
+  await noteShared(files);
+}
 
 /** Every file, at the zip's root. */
-export async function shareAll(): Promise<void> {
-  const { files } = await holdProject();
-  await shareZip(files.map((file) => ({ name: fileNameOf(file), text: file.content })));
-}
+export const shareAll = async (): Promise<void> => shareZip((await holdProject()).files, fileNameOf);
 
 /** Each file at its own path, so that the zip unpacks over the game. Gives the names of those that were left out. */
 export async function shareAllInFolders(prompts: Prompts): Promise<string[]> {
@@ -45,6 +67,6 @@ export async function shareAllInFolders(prompts: Prompts): Promise<string[]> {
       holdings.change(homeless[index].id, { sourcePath: placement.path, syncedHash: null, isSpare: false });
   }
   await storeHoldings(holdings);
-  await shareZip(holdings.placed.map(({ sourcePath, content }) => ({ name: sourcePath, text: content })));
+  await shareZip(holdings.placed, pathOf);
   return holdings.files.filter(({ sourcePath }) => sourcePath === null).map(fileNameOf);
 }

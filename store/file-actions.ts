@@ -47,7 +47,13 @@ export async function renameFile(file: FileSummary, name: string): Promise<void>
   await changeProject(async (tables, project) => {
     const left = leaveBehind(project, file);
     const earlier = left.find(({ path }) => sameName(path, sourcePath ?? ''));
-    await tables.files.update(file.id, { name, sourcePath, syncedHash: earlier?.hash ?? null, isSpare: false });
+    await tables.files.update(file.id, {
+      name,
+      sourcePath,
+      syncedHash: earlier?.hash ?? null,
+      sharedHash: null,
+      isSpare: false,
+    });
     await tables.projects.update(project.id, { leftBehind: left.filter((other) => other !== earlier) });
   });
 }

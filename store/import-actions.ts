@@ -89,7 +89,11 @@ export async function takeOffers({ replacements, additions }: TakenOffers): Prom
   const holdings = await holdProject();
   // Where two would replace one file, the other stays beside it.
   const newerOf = new Map(replacements.map(({ newerId, olderId }) => [olderId, newerId]));
-  for (const [olderId, newerId] of newerOf) holdings.replaceText(olderId, holdings.file(newerId).content);
+  for (const [olderId, newerId] of newerOf) {
+    const { content, syncedHash: sharedHash } = holdings.file(newerId);
+    holdings.replaceText(olderId, content);
+    holdings.change(olderId, { sharedHash });
+  }
   addScripts(holdings, additions);
   await storeHoldings(holdings, async (tables) => {
     for (const newerId of newerOf.values()) await tables.files.delete(newerId);

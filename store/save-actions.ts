@@ -6,7 +6,14 @@ import { nameOf } from '@/lib/files/read-script';
 import { countOutcome, type ReportLine, type SaveOutcome } from '@/lib/files/report';
 import { save } from '@/lib/files/save';
 import { planSave, type Outgoing } from '@/lib/files/save-plan';
-import { DIALOGUE_EXTENSION, fileNameOf, pathOf, type Alignment, type GlobalWithMembers } from '@/lib/model/records';
+import {
+  DIALOGUE_EXTENSION,
+  fileNameOf,
+  knownHashes,
+  pathOf,
+  type Alignment,
+  type GlobalWithMembers,
+} from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import type { Tables } from '@/lib/storage/repository';
 import { generateStub } from '@/lib/stub';
@@ -62,15 +69,16 @@ export async function saveFilesToFolder(fileIds: readonly string[], prompts: Pro
   const outside: SaveReport['lines'] = [];
   for (const file of fileIds.map((id) => holdings.file(id))) {
     const { id, content: text, sourcePath, syncedHash, isSpare } = file;
+    const name = baseName(pathOf(file));
     const path = sourcePath === null ? null : toSource(alignment, sourcePath);
     if (sourcePath !== null && path === null) outside.push({ outcome: 'outside', path: sourcePath });
-    else outgoing.push({ id, name: baseName(pathOf(file)), text, path, syncedHash, isSpare });
+    else
+      outgoing.push({ id, name, text, path, wasThere: syncedHash !== null, knownHashes: knownHashes(file), isSpare });
   }
   const ownedPaths = holdings.placed.flatMap(({ sourcePath }) => toSource(alignment, sourcePath) ?? []);
   const scope = { folder, top: alignment.inSource, ownedPaths, extension: DIALOGUE_EXTENSION };
   const lines = await save(folder, await planSave(scope, outgoing, job, prompts.places), job, prompts.writes, {
-    synced: ({ file, path }, syncedHash) =>
-      holdings.change(file.id, { sourcePath: toProject(alignment, path), syncedHash, isSpare: false }),
+    synced: ({ file, path }, hash) => holdings.settleAt(file.id, toProject(alignment, path)!, hash),
     damaged({ file, path }, oldText) {
       // So that no update takes the remains for a change made at the desk.
       holdings.change(file.id, { syncedHash: null });
@@ -84,7 +92,15 @@ export async function saveStubToFolder(global: GlobalWithMembers, prompts: Promp
   const opened = await openForSaving(prompts);
   const { folder, alignment, job } = opened;
   const { name, text } = generateStub(global);
-  const stub = { id: global.id, name, text, path: null, syncedHash: global.syncedHash, isSpare: false };
+  const stub = {
+    id: global.id,
+    name,
+    text,
+    path: null,
+    wasThere: false,
+    knownHashes: global.syncedHash ? [global.syncedHash] : [],
+    isSpare: false,
+  };
   const scope = { folder, top: alignment.inSource, ownedPaths: [], extension: name.slice(name.lastIndexOf('.')) };
   // Its place is remembered by the file of its name, whose path the question before replacing it shows.
   const askPlace: Prompts['places'] = async (question) =>

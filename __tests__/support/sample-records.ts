@@ -20,6 +20,7 @@ export const file = {
   content: `~ start\n${'\tミラ: "It\'s 😀" \\ \n'.repeat(300)}=> END`,
   sourcePath: 'story/商店 1.0.dialogue',
   syncedHash: 'abc',
+  sharedHash: null,
   isSpare: false,
   lineCount: 302,
   errorCount: 1,

@@ -30,6 +30,8 @@ function isCertain([best, rival]: readonly Candidate[], holdings: Holdings, sour
   const isProjectTop = best.inProject === '';
   // With folders left over on both sides, act1/inn and act2/inn would pass for one another.
   if (best.isNamed ? isSourceTop || isProjectTop : isSourceTop && isProjectTop) return true;
+  // In a game's own paths no folder is a mere wrapper, so one of another name may only be a copy of it.
+  if (holdings.project.isRooted && source.kind === 'folder' && !best.isNamed) return false;
   const ours = holdings.placed.filter(({ sourcePath }) => isWithin(best.inProject, sourcePath));
   const theirs = source.scripts.filter(({ path }) => isWithin(best.inSource, path));
   return best.same >= CONVINCING_SHARE * Math.min(ours.length, theirs.length);

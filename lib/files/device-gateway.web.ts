@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { UserError } from '@/lib/model/user-error';
 import { PermissionRevoked, type FileGateway, type FolderEntry, type FolderLink, type Readable } from './gateway';
-import { baseName, folderOf, segmentsOf } from './paths';
+import { baseName, folderOf, joinPath, segmentsOf } from './paths';
 import { encodeText } from './text';
 import { buildZip } from './zip';
 
@@ -29,6 +29,8 @@ function explainRevocation(error: unknown): never {
 /** Like iOS, a page forgets its folders when it closes. The picker opens where it was last used. */
 export function createDeviceGateway(): FileGateway {
   const folders = new Map<string, FileSystemDirectoryHandle>();
+  /** By `uri/path`. Finding a folder again from the top takes a round trip for each level. */
+  const listed = new Map<string, FileSystemDirectoryHandle>();
 
   async function linkFolder(): Promise<FolderLink | null> {
     if (!('showDirectoryPicker' in window))
@@ -44,6 +46,8 @@ export function createDeviceGateway(): FileGateway {
   }
 
   async function folderAt(uri: string, path: string, create = false): Promise<FileSystemDirectoryHandle> {
+    const known = create ? undefined : listed.get(joinPath(uri, path));
+    if (known) return known;
     let directory = folders.get(uri)!;
     for (const segment of segmentsOf(path)) directory = await directory.getDirectoryHandle(segment, { create });
     return directory;
@@ -72,8 +76,10 @@ export function createDeviceGateway(): FileGateway {
     async listFolder(uri, path) {
       try {
         const entries: FolderEntry[] = [];
-        for await (const { name, kind } of (await folderAt(uri, path)).values())
-          entries.push({ name, isFolder: kind === 'directory' });
+        for await (const entry of (await folderAt(uri, path)).values()) {
+          if (entry.kind === 'directory') listed.set(joinPath(joinPath(uri, path), entry.name), entry);
+          entries.push({ name: entry.name, isFolder: entry.kind === 'directory' });
+        }
         return entries;
       } catch (error) {
         if (path === '' && isNamed(error, 'NotFoundError')) throw new PermissionRevoked();

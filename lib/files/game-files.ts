@@ -1,7 +1,7 @@
 import { isGameFile, readGamePaced, type Game, type GameFile } from '@/lib/game';
 import { UserError } from '@/lib/model/user-error';
 import type { AddonVersion } from '@/lib/script';
-import { counting, type Job } from './job';
+import { counting, readEach, type Job } from './job';
 import { isWithin, joinPath, within } from './paths';
 import { refusalOf, type Refusal } from './read-script';
 import { GAME_SETTINGS, type Source } from './source';
@@ -38,17 +38,15 @@ async function learn(source: Source, root: string, job: Job): Promise<GameReadin
   // A game learnt without them would put a warning on every name that they declare.
   if (!paths.some((path) => /^(?!addons\/).*\.(?:gd|cs|tscn)$/.test(path)))
     throw new UserError(`This ${source.kind} holds none of them.`);
-  const files: GameFile[] = [];
-  const unread: string[] = [];
   let length = 0;
-  for (const [index, path] of paths.entries()) {
-    await job.step(counting('Reading game file', index, paths));
+  const results = await readEach(job, 'Reading game file', paths, async (path) => {
     const text = await textAt(source, joinPath(root, path));
-    if (text === null) unread.push(path);
-    else files.push({ path, text });
     length += text?.length ?? 0;
     if (length > MAX_GAME_TEXT) throw new UserError('Its scripts and scenes hold more than the limit of 200 MB.');
-  }
+    return { path, text };
+  });
+  const files = results.filter((file): file is GameFile => file.text !== null);
+  const unread = results.flatMap(({ path, text }) => (text === null ? path : []));
   if (unread.includes(GAME_SETTINGS)) throw new UserError(`Its ${GAME_SETTINGS} could not be read.`);
   const game = await readGamePaced(files, (done) => job.progress.tell(counting('Learning from file', done - 1, files)));
   return { game, unread };

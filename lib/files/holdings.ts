@@ -5,7 +5,9 @@ import type { Tools } from './job';
 import { NamePool } from './names';
 
 export type PlacedFile = DialogueFile & { sourcePath: string };
-export type FileChanges = Partial<Pick<DialogueFile, 'content' | 'sourcePath' | 'syncedHash' | 'isSpare' | 'cursor'>>;
+export type FileChanges = Partial<
+  Pick<DialogueFile, 'content' | 'sourcePath' | 'syncedHash' | 'sharedHash' | 'isSpare' | 'cursor'>
+>;
 
 /** A working copy of a project and its files. A job changes it freely, and the changes are stored at once or never. */
 export class Holdings {
@@ -64,6 +66,14 @@ export class Holdings {
     if (keys.every((key) => file[key] === changes[key])) return;
     this.now.set(id, { ...file, ...changes });
     if (this.before.has(id)) this.fileChanges.set(id, { ...this.fileChanges.get(id), ...changes });
+  }
+
+  /** Notes that the game holds the text of this hash at the file's place. */
+  settleAt(id: string, sourcePath: string, syncedHash: string): void {
+    const file = this.file(id);
+    // A zip that is still on its way to the game may be unpacked later.
+    const sharedHash = syncedHash === file.syncedHash ? file.sharedHash : null;
+    this.change(id, { sourcePath, syncedHash, sharedHash, isSpare: false });
   }
 
   replaceText(id: string, content: string): void {

@@ -34,6 +34,32 @@ export function createJob({ newId, fingerprint }: Tools, progress: Progress): Jo
 export const counting = (doing: string, index: number, all: readonly unknown[]): string =>
   `${doing} ${index + 1} of ${all.length}`;
 
+/** Most of a read is spent waiting for the system. */
+const READS_AT_ONCE = 8;
+
+/** Gives the results in the items' order. The first error ends it. */
+export async function readEach<Item, Result>(
+  job: Job,
+  doing: string,
+  items: readonly Item[],
+  read: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  const errors: unknown[] = [];
+  const queue = items.entries();
+  const work = async (): Promise<void> => {
+    for (const [index, item] of queue) {
+      if (errors.length > 0) return;
+      await job.step(counting(doing, index, items));
+      results[index] = await read(item);
+    }
+  };
+  // All must have stopped before the job ends, or a late one would tell of its progress after that.
+  await Promise.all(Array.from({ length: READS_AT_ONCE }, () => work().catch((error: unknown) => errors.push(error))));
+  if (errors.length > 0) throw errors[0];
+  return results;
+}
+
 /** An answer, unless the question was dismissed. */
 export function orCancel<Answer>(answer: Answer | null | undefined): Answer {
   if (answer === null || answer === undefined) throw new Cancelled();

@@ -1,5 +1,5 @@
 import { groupBy } from '@/lib/collections';
-import { fileNameOf, type DialogueFile } from '@/lib/model/records';
+import { fileNameOf, knownHashes, type DialogueFile } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
 import type { Holdings } from './holdings';
 import { baseName } from './paths';
@@ -42,7 +42,7 @@ export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): { p
   // A file with no place takes that of a namesake with its text, or of its only namesake, which is then a question.
   for (const mine of holdings.files.filter(({ sourcePath }) => sourcePath === null)) {
     const namesakes = namesakesOf(mine);
-    const known = namesakes.filter(({ hash, content }) => hash === mine.syncedHash || content === mine.content);
+    const known = namesakes.filter(({ hash, content }) => knownHashes(mine).includes(hash) || content === mine.content);
     const [theirs, ...others] = known.length > 0 ? known : namesakes;
     if (!theirs || others.length > 0) continue;
     fresh.delete(theirs);

@@ -11,6 +11,7 @@ export interface Homeless {
   folder: string | null;
   /** The folders that hold a file of its name which is none of the project's. */
   namesakes: string[];
+  isSpare: boolean;
 }
 
 export interface PlaceQuestion {
@@ -27,9 +28,11 @@ export type AskPlaces = (question: PlaceQuestion) => Promise<readonly (string | 
 
 export type Placement = { path: string } | { whyLeftOut: string };
 
-interface Unplaced {
+export interface Unplaced {
   name: string;
   isSpare: boolean;
+  /** The folders that it may have come from, going by its text. */
+  origins?: readonly string[];
 }
 
 /** The part of a folder tree that the project's files can go to. */
@@ -82,11 +85,12 @@ export class Places {
   }
 
   /** Nothing is proposed for a spare, nor where the usual folder would mean choosing between namesakes. */
-  private propose({ name, isSpare }: Unplaced, usual: string): Homeless {
+  private propose({ name, isSpare, origins = [] }: Unplaced, usual: string): Homeless {
     const namesakes = this.namesakesOf(name);
-    if (namesakes.length === 1) return { name, namesakes, folder: namesakes[0] };
+    const likely = origins.length > 0 ? origins : namesakes;
+    if (likely.length === 1) return { name, namesakes, isSpare, folder: likely[0] };
     const isInDoubt = isSpare || namesakes.length > 1 || this.isOwned(joinPath(usual, name));
-    return { name, namesakes, folder: isInDoubt ? null : usual };
+    return { name, namesakes, isSpare, folder: isInDoubt ? null : usual };
   }
 
   private isOwned(path: string): boolean {

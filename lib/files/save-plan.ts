@@ -1,9 +1,10 @@
 import { counting, type Job } from './job';
 import type { LinkedFolder } from './linked-folder';
+import { joinPath } from './paths';
 import { refusalOf } from './read-script';
 import type { ReportLine, SaveOutcome } from './report';
 import { bytesAt } from './safe-write';
-import { Places, type AskPlaces } from './save-places';
+import { Places, type AskPlaces, type Unplaced } from './save-places';
 import { decodeText } from './text';
 
 export interface Outgoing {
@@ -13,7 +14,10 @@ export interface Outgoing {
   text: string;
   /** In the linked folder. Null when it has no place yet. */
   path: string | null;
-  syncedHash: string | null;
+  /** It has been in the folder before. */
+  wasThere: boolean;
+  /** Of the texts that it may replace without a warning. */
+  knownHashes: readonly string[];
   isSpare: boolean;
 }
 
@@ -44,10 +48,22 @@ export interface SavePlan {
 }
 
 async function findingOf(file: Outgoing, path: string, old: Uint8Array | null, job: Job): Promise<Finding> {
-  if (!old) return file.path === path && file.syncedHash !== null ? 'gone' : 'nothing';
+  if (!old) return file.path === path && file.wasThere ? 'gone' : 'nothing';
   const found = decodeText(old);
   if (found === file.text) return 'same';
-  return found !== null && (await job.fingerprint(found)) === file.syncedHash ? 'ours' : 'foreign';
+  return found !== null && file.knownHashes.includes(await job.fingerprint(found)) ? 'ours' : 'foreign';
+}
+
+/** Of several folders with a file of its name, those where that is this file as the app last saw it. */
+async function originsOf(file: Outgoing, namesakes: string[], folder: LinkedFolder, job: Job): Promise<string[]> {
+  const origins: string[] = [];
+  for (const namesake of namesakes.length > 1 ? namesakes : []) {
+    await job.step('Matching files');
+    const path = joinPath(namesake, file.name);
+    const finds = await findingOf(file, path, await bytesAt(folder, path).catch(() => null), job);
+    if (finds === 'same' || finds === 'ours') origins.push(namesake);
+  }
+  return origins;
 }
 
 /** Finds a place for each file, asking for those that have none, and looks at what is there. It writes nothing. */
@@ -77,7 +93,10 @@ export async function planSave(
   if (places.usual === null) for (const write of writes.values()) if (write.finds === 'gone') write.finds = 'nothing';
   // A file that has gone from its place may have been moved.
   const homeless = missing.filter(({ path, name }) => path === null || places.namesakesOf(name).length === 1);
-  for (const [index, placement] of (await places.place(homeless, ask)).entries()) {
+  const unplaced: Unplaced[] = [];
+  for (const file of homeless)
+    unplaced.push({ ...file, origins: await originsOf(file, places.namesakesOf(file.name), folder, job) });
+  for (const [index, placement] of (await places.place(unplaced, ask)).entries()) {
     const file = homeless[index];
     writes.delete(file);
     if ('path' in placement) await look(file, placement.path);

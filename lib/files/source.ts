@@ -2,7 +2,7 @@ import { DIALOGUE_EXTENSION } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import { freeName } from '@/lib/text/words';
 import type { PickedFile, Readable } from './gateway';
-import { Cancelled, counting, type Job } from './job';
+import { Cancelled, readEach, type Job } from './job';
 import type { LinkedFolder } from './linked-folder';
 import { baseName, folderOf, isDialogue, isHidden, isWithin, segmentsOf, withoutExtension } from './paths';
 import { readScript, refusalOf, type Incoming, type Refusal } from './read-script';
@@ -40,20 +40,19 @@ async function readSource(contents: Contents, job: Job): Promise<Source> {
   const pastLimit = (limit: string): Error =>
     new UserError(`This ${contents.kind} holds more than the limit of ${limit}.`);
   if (paths.length > MAX_SCRIPTS) throw pastLimit('2,000 dialogue files');
-  const scripts: Incoming[] = [];
-  const refused: Refusal[] = [];
   let textBytes = 0;
-  for (const [index, path] of paths.entries()) {
-    await job.step(counting('Reading dialogue file', index, paths));
-    try {
-      const file = await contents.open(path);
-      if (file.size <= MAX_FILE_BYTES) textBytes += file.size;
-      scripts.push(await readScript(path, file, job));
-    } catch (error) {
-      refused.push(refusalOf(path, error));
-    }
+  const read = async (path: string): Promise<Incoming> => {
+    const file = await contents.open(path);
+    if (file.size <= MAX_FILE_BYTES) textBytes += file.size;
+    return readScript(path, file, job);
+  };
+  const results = await readEach(job, 'Reading dialogue file', paths, async (path) => {
+    const result = await read(path).catch((error: unknown) => refusalOf(path, error));
     if (textBytes > MAX_TEXT_BYTES) throw pastLimit('50 MB of dialogue');
-  }
+    return result;
+  });
+  const scripts = results.filter((result) => 'content' in result);
+  const refused = results.filter((result) => 'reason' in result);
   const roots = contents.paths.filter((path) => baseName(path) === GAME_SETTINGS).map(folderOf);
   return { ...contents, scripts, refused, roots: roots.sort((a, b) => a.length - b.length) };
 }

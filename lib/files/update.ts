@@ -43,14 +43,14 @@ export function addScripts(holdings: Holdings, scripts: readonly Incoming[]): Li
 /** Null when it has changed on both sides. */
 async function compare({ mine, theirs, base }: Pair, job: Job): Promise<'unchanged' | Resolution | null> {
   if (mine.content === theirs.content) return 'unchanged';
-  if (theirs.hash === base) return 'mine';
+  if (theirs.hash === base || theirs.hash === mine.sharedHash) return 'mine';
   return (await job.fingerprint(mine.content)) === base ? 'theirs' : null;
 }
 
 /** With both kept, theirs has the place, so that the game stays as it is until the writer has merged the two. */
 function settle(holdings: Holdings, { mine, theirs }: Pair, verdict: 'unchanged' | Resolution): Line {
   const { path, hash, content } = theirs;
-  holdings.change(mine.id, { sourcePath: path, syncedHash: hash, isSpare: false });
+  holdings.settleAt(mine.id, path, hash);
   if (verdict === 'unchanged') return { outcome: 'unchanged', path };
   if (verdict === 'mine') return { outcome: 'kept', path };
   holdings.replaceText(mine.id, content);

@@ -47,6 +47,8 @@ export interface FileSummary {
   sourcePath: string | null;
   /** Of the text last imported or written to the linked folder. */
   syncedHash: string | null;
+  /** Of a text that has since been shared or come in loose, so that the game may hold it instead. */
+  sharedHash: string | null;
   /** Another version of one of the project's files, which the game has no use for unless the writer says so. */
   isSpare: boolean;
   lineCount: number;
@@ -133,6 +135,10 @@ export const fileNameOf = (file: { name: string }): string => file.name + DIALOG
 /** The path that `import` lines are matched against. */
 export const pathOf = (file: FileSummary): string => file.sourcePath ?? fileNameOf(file);
 
+/** Of the texts that the app has handed to the game or taken from it, which hold nothing that the writer has not seen. */
+export const knownHashes = ({ syncedHash, sharedHash }: FileSummary): string[] =>
+  [syncedHash, sharedHash].filter((hash) => hash !== null);
+
 export function countLines(text: string): number {
   let count = 1;
   for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
@@ -148,6 +154,6 @@ export function newProject(id: string, name: string, addonVersion: AddonVersion)
 
 export function newFile(id: string, projectId: string, name: string, content: string): DialogueFile {
   const counts = { lineCount: countLines(content), errorCount: 0, warningCount: 0, cursor: 0 };
-  const unplaced = { sourcePath: null, syncedHash: null, isSpare: false };
+  const unplaced = { sourcePath: null, syncedHash: null, sharedHash: null, isSpare: false };
   return { id, projectId, name, content, ...unplaced, ...counts, updatedAt: Date.now() };
 }

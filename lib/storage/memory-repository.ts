@@ -81,7 +81,6 @@ function tablesOf(data: Data): Tables {
     },
     files: {
       ...files,
-      getMany: async (ids) => ids.flatMap((id) => data.files.get(id) ?? []),
       listSummaries: async (id) => (await files.list(id)).map(({ content: _content, ...summary }) => summary),
     },
     characters: ofProject(data.characters),

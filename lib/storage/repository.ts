@@ -27,11 +27,7 @@ export interface ChildCollection<Row extends { id: string }> extends Collection<
 
 export interface Tables {
   projects: Collection<Project> & { list(): Promise<ProjectSummary[]> };
-  files: ChildCollection<DialogueFile> & {
-    listSummaries(projectId: string): Promise<FileSummary[]>;
-    /** Those of them that exist, in no order. */
-    getMany(ids: readonly string[]): Promise<DialogueFile[]>;
-  };
+  files: ChildCollection<DialogueFile> & { listSummaries(projectId: string): Promise<FileSummary[]> };
   characters: ChildCollection<Character>;
   globals: ChildCollection<StateGlobal>;
   members: ChildCollection<StateMember>;

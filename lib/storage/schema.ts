@@ -29,6 +29,7 @@ export const files = sqliteTable(
     name: text('name').notNull(),
     sourcePath: text('source_path'),
     syncedHash: text('synced_hash'),
+    sharedHash: text('shared_hash'),
     isSpare: integer('is_spare', { mode: 'boolean' }).notNull().default(false),
     lineCount: integer('line_count').notNull(),
     errorCount: integer('error_count').notNull(),

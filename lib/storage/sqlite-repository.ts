@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { inTransaction, type Connection } from './connection';
@@ -64,11 +64,6 @@ function tablesOf(db: SqliteRemoteDatabase): Tables {
     },
     files: {
       ...children(db, files, files.projectId),
-      getMany: (ids) =>
-        db
-          .select()
-          .from(files)
-          .where(inArray(files.id, [...ids])),
       listSummaries: (projectId) =>
         db.select(summary).from(files).where(eq(files.projectId, projectId)).orderBy(ADDED_ORDER),
     },

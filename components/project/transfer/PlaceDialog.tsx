@@ -15,7 +15,7 @@ type Answer = string | null;
 const FIRST_ROWS = 10;
 const FIRST_FOLDERS = 30;
 
-export const describeFolder = (folder: string): string => (folder === '' ? 'the top' : `${folder}/`);
+const describeFolder = (folder: string): string => (folder === '' ? 'the top' : `${folder}/`);
 
 function FolderBrowser(props: {
   title: string;
@@ -52,9 +52,10 @@ function FolderBrowser(props: {
   );
 }
 
-function noteOn({ namesakes }: Homeless, answer: Answer): string | null {
+function noteOn({ namesakes, isSpare }: Homeless, answer: Answer): string | null {
   if (answer !== null && namesakes.includes(answer))
     return namesakes.length === 1 ? 'The only file of this name is there.' : 'A file of this name is there.';
+  if (isSpare) return 'A second version of another file. Delete it once you have merged the two.';
   return namesakes.length > 1 ? `This name is in ${namesakes.slice(0, 3).map(describeFolder).join(', ')}` : null;
 }
 
@@ -81,7 +82,7 @@ function PlaceDialog(props: { question: PlaceQuestion; onClose: (answers?: Answe
         )}
         <ValueRow
           label="Goes to"
-          value={answer === null ? 'nowhere: left out' : describeFolder(answer)}
+          value={answer === null ? 'nowhere' : describeFolder(answer)}
           onPress={() => browse(file.name, answer, (index) => index === at)}
         />
       </View>

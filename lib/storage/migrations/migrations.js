@@ -2,7 +2,7 @@
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_first_release.sql';
-import m0001 from './0001_game_and_ignores.sql';
+import m0001 from './0001_game_ignores_and_places.sql';
 
   export default {
     journal,

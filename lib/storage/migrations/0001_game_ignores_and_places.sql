@@ -23,6 +23,7 @@ CREATE TABLE `new_dialogue_files` (
 	`name` text NOT NULL,
 	`source_path` text,
 	`synced_hash` text,
+	`shared_hash` text,
 	`is_spare` integer DEFAULT false NOT NULL,
 	`line_count` integer NOT NULL,
 	`error_count` integer NOT NULL,
@@ -35,7 +36,7 @@ CREATE TABLE `new_dialogue_files` (
 --> statement-breakpoint
 -- Release 1 took a second zip's files in as `name_2`, with no path. Those are spares.
 INSERT INTO `new_dialogue_files`
-SELECT `id`, `project_id`, `name`, `source_path`, `synced_hash`,
+SELECT `id`, `project_id`, `name`, `source_path`, `synced_hash`, NULL,
 	`source_path` IS NULL AND `synced_hash` IS NOT NULL AND `name` GLOB '*[0-9]'
 		AND `project_id` || '/' || lower(rtrim(`name`, '0123456789')) IN (
 			SELECT `project_id` || '/' || lower(`name`) || '_' FROM `dialogue_files` WHERE `source_path` IS NOT NULL
