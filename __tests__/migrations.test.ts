@@ -1,15 +1,60 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { MIGRATIONS } from '@/lib/storage/migrate';
 import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
+import { openProject } from '@/store/project-store';
+import { analysed } from '@/store/workspace-store';
+import { RELEASE_1_1 } from './support/release-1.1-records';
+import { disk, fillDisk, saveAll, told, under } from './support/round-trip';
 import { ALL_RECORDS, readAll } from './support/sample-records';
+import { installServices } from './support/services';
 import { openSqlite } from './support/sqlite';
 
-// Written by release 1.0.0, and never to be written again: every later release must open it whole.
-const openReleaseOne = () => openSqlite(readFileSync(join(__dirname, 'fixtures/release-1.db')));
+// Each was written by its release, and is never to be written again: every later release must open it whole.
+const openRelease = (version) => openSqlite(readFileSync(join(__dirname, `fixtures/release-${version}.db`)));
+const openReleaseOne = () => openRelease('1');
 
 test('a database from release 1 opens whole', async () => {
   expect(await readAll(await openSqliteRepository(await openReleaseOne()))).toEqual(ALL_RECORDS);
+});
+
+test('a database from release 1.1 opens whole', async () => {
+  const repository = await openSqliteRepository(await openRelease('1.1'));
+  const added = await repository.read(async (tables) => ({
+    games: [await tables.games.get('p')],
+    ignores: await tables.ignores.listInProject('p'),
+  }));
+  expect({ ...(await readAll(repository)), ...added }).toEqual(RELEASE_1_1);
+});
+
+test("release 1.1's learnt game and ignored warning still hold in lint", async () => {
+  await installServices(await openSqliteRepository(await openRelease('1.1')));
+  await openProject('p');
+  const { problems } = (await analysed()).reports.get('spare');
+  expect(problems.map(({ line, check }) => [line, check])).toEqual([[3, 'misspelt-tag']]);
+});
+
+test("a project that release 1 doubled is saved to the game's own files, and its copies are left out", async () => {
+  const connection = await openReleaseOne();
+  const add = (name, path, text) =>
+    connection.query(
+      `INSERT INTO dialogue_files (id, project_id, name, source_path, synced_hash, line_count, error_count,
+        warning_count, updated_at, content) VALUES (?, 'p', ?, ?, ?, 1, 0, 0, 0, ?)`,
+      [name, name, path, createHash('sha256').update('Old').digest('hex'), text],
+    );
+  await connection.exec('DELETE FROM dialogue_files');
+  await add('Inn', 'game-main/story/Inn.dialogue', 'Edited');
+  await add('inn_2', null, 'Old');
+  await installServices(await openSqliteRepository(connection));
+  await openProject('p');
+  const game = { 'project.godot': '', 'story/Inn.dialogue': 'Old' };
+  fillDisk(under('content://game', game));
+  expect(told(await saveAll())).toEqual([
+    'skipped inn_2.dialogue: No folder was chosen for it.',
+    'written story/Inn.dialogue',
+  ]);
+  expect(disk()).toEqual(under('content://game', { ...game, 'story/Inn.dialogue': 'Edited' }));
 });
 
 test('a migration that fails half-way changes nothing', async () => {
