@@ -24,6 +24,12 @@ export interface LookAhead {
 /** The longest run of cues and jumps that is followed, which also ends a circle of them. */
 const MAX_HOPS = 100;
 
+/** The line below a cue that opens its section is known without working out the section's order. */
+function belowCue(cue: Stop): Place {
+  const { nodes } = cue.part.section;
+  return placeOf(cue, cue.node === nodes[0] ? (nodes[1] ?? null) : orderAt(cue).after(cue.node));
+}
+
 /** The menu that cues and jumps of one file lead straight to, with the jumps on the way. */
 export function menuFrom(project: Project, start: Place): { menu: Stop; jumps: Stop[] } | null {
   const jumps: Stop[] = [];
@@ -33,7 +39,7 @@ export function menuFrom(project: Project, start: Place): { menu: Stop; jumps: S
     if (kind === 'response') return { menu: at, jumps };
     if (kind !== 'cue' && kind !== 'jump') break;
     if (jump) jumps.push(at);
-    at = jump ? cueNamed(project, at.script, jump.target) : placeOf(at, orderAt(at).after(at.node));
+    at = jump ? cueNamed(project, at.script, jump.target) : belowCue(at);
   }
   return null;
 }
@@ -44,7 +50,7 @@ function lineAfter(project: Project, from: Stop): Place | null {
   if (!jump) return orderAt(from).leadsToGap(from.node) ? null : placeOf(from, orderAt(from).after(from.node));
   const cue = isComputed(jump) ? null : cueNamed(project, from.script, jump.target);
   if (cue?.script !== from.script) return null;
-  return jump.returns ? cue : placeOf(cue, orderAt(cue).after(cue.node));
+  return jump.returns ? cue : belowCue(cue);
 }
 
 export const isRolled = (jump: Stop): boolean =>

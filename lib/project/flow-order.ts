@@ -173,7 +173,9 @@ export const waysInOf = oncePer((section: Section): ReadonlyMap<Next, number> =>
   const ways = new Map<Next, number>([section.nodes[0] ?? null, ...section.cues].map((entry) => [entry, 0]));
   // A map's iterator also visits the entries that are added while it runs.
   for (const node of ways.keys()) {
-    if (node !== null) for (const next of new Set(order.waysOn(node))) ways.set(next, (ways.get(next) ?? 0) + 1);
+    const onward = node === null ? [] : order.waysOn(node);
+    for (let at = 0; at < onward.length; at++)
+      if (onward.indexOf(onward[at]) === at) ways.set(onward[at], (ways.get(onward[at]) ?? 0) + 1);
   }
   return ways;
 });

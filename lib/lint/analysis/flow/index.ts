@@ -4,7 +4,7 @@ import { isComputed, type Stop } from '@/lib/project/flow';
 import type { TreeNode } from '@/lib/script';
 import type { Analysis, FileContext, Report } from '../analysis';
 import { findRunOnAnswers, type AnswerFinding } from './answers';
-import { BranchChecker, type BranchFinding } from './branches';
+import { checkBranches, type BranchFinding } from './branches';
 import { checkComputedJump, type ComputedJumpFinding } from './computed-jumps';
 import { findDeadLines, mayCutOff, type DeadLinesFinding } from './dead-lines';
 import { findLookAheadTraps, riskyJumpsIn, type LookAheadFinding } from './look-ahead';
@@ -25,26 +25,25 @@ export type FlowFinding =
 /** One walk picks out the few lines that need a closer look. */
 function checkSection(section: Section, report: Report<FlowFinding>): void {
   const { nodes } = section;
-  let branches: BranchChecker | undefined;
+  let branches: TreeNode[] | undefined;
   let rolls: TreeNode[] | undefined;
   let mayHaveDeadLines = false;
   for (let at = 0; at < nodes.length; at++) {
     const node = nodes[at];
     const { line } = node;
     if (line.isRandom) (rolls ??= []).push(node);
-    if (line.isPlain) continue;
     const { kind, jump } = line;
     if (jump !== null) {
       if (isComputed(jump)) checkComputedJump(section, node, report);
       if (!jump.returns && at + 1 < nodes.length && mayCutOff(nodes[at + 1])) mayHaveDeadLines = true;
-    } else if (kind !== 'speech') {
+    } else if (kind !== 'speech' && kind !== 'response') {
       if ((kind === 'mutation' || kind === 'if' || kind === 'match') && node.previous?.line.kind === 'speech')
         checkQuestion(section, at, report);
-      if (kind === 'if' || kind === 'elif' || kind === 'else' || kind === 'when')
-        (branches ??= new BranchChecker(section, report)).check(node);
+      if (kind === 'if' || kind === 'elif' || kind === 'else' || kind === 'when') (branches ??= []).push(node);
       else if (kind === 'while') mayHaveDeadLines = true;
     }
   }
+  if (branches && branches.length > 1) checkBranches(section, branches, report);
   if (rolls) checkRolls(section, rolls, report);
   if (mayHaveDeadLines) findDeadLines(section, report);
 }

@@ -3,7 +3,7 @@ import { place, type Project, type Script, type Section } from '@/lib/project';
 import { cueNamed, keyOf, orderAt, placeOf, returnPointOf, type Place, type Stop } from '@/lib/project/flow';
 import { isRolled, lookAhead, menuFrom, type Oversight } from '@/lib/project/flow-look-ahead';
 import { continuesGroup, orderOf } from '@/lib/project/flow-order';
-import type { Line, TreeNode } from '@/lib/script';
+import { isStatement, type Line, type TreeNode } from '@/lib/script';
 import type { Found, Report } from '../analysis';
 
 /** The spot is the jump that goes wrong, and `at` the line that the game passes over. */
@@ -53,6 +53,14 @@ function trapOnReturn(project: Project, call: Stop, walk: (start: Place) => Plac
 
 type Facts = Pick<LookAheadFinding, 'oversight' | 'at'>;
 
+function isWallBelow(lines: readonly Line[], node: TreeNode): boolean {
+  let at = node.index + 1;
+  while (at < lines.length && !isStatement(lines[at])) at++;
+  const below: Line | undefined = lines[at];
+  if (!below || below.depth > node.depth || below.isSimultaneous || below.isRandom) return false;
+  return WALLS.has(below.kind) || (below.kind === 'jump' && below.jump!.target === 'END');
+}
+
 /** The jumps that the look-ahead can get wrong. */
 export function riskyJumpsIn({ jumps, lines }: Section): TreeNode[] {
   const risky: TreeNode[] = [];
@@ -60,9 +68,7 @@ export function riskyJumpsIn({ jumps, lines }: Section): TreeNode[] {
     const node = jumps[at];
     const { line } = node;
     if (!line.jump!.returns && !(line.isRandom && !continuesGroup(node))) continue;
-    const below: Line | undefined = lines[node.index + 1];
-    const isWalledIn = below?.depth === line.depth && WALLS.has(below.kind) && node.previous?.line.kind !== 'cue';
-    if (line.isRandom || !isWalledIn || below.isSimultaneous) risky.push(node);
+    if (line.isRandom || node.previous?.line.kind === 'cue' || !isWallBelow(lines, node)) risky.push(node);
   }
   return risky;
 }

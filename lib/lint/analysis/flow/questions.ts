@@ -4,6 +4,7 @@ import { menuFrom } from '@/lib/project/flow-look-ahead';
 import { continuesGroup, orderOf } from '@/lib/project/flow-order';
 import type { Line, TreeNode } from '@/lib/script';
 import type { Found, Report } from '../analysis';
+import { isAssignment, makesCall } from './tokens';
 
 /** The lines from `first` to `last` stand between `question` and its menu. The finding's section starts at `origin`. */
 export type QuestionFinding = Found<
@@ -12,9 +13,16 @@ export type QuestionFinding = Found<
 >;
 
 const UNSHOWN = new Set<Line['kind']>(['mutation', 'if', 'elif', 'else', 'match', 'when']);
-/** A question mark, with nothing but punctuation and tags after it in a line's last characters. */
-const ASKS = /[?？؟][^\p{L}\p{N}[]*(?:\[[^\]]*\]\s*)*$/u;
-const MAX_TAIL = 80;
+const QUESTION_MARK = /[?？؟]/;
+
+/** Takes the line that follows speech. */
+function followsQuestion({ above }: TreeNode): boolean {
+  const { text, speechStart, speechEnd } = above!.line;
+  return QUESTION_MARK.test(text.slice(speechStart, speechEnd));
+}
+
+const onlyAssigns = ({ line }: TreeNode): boolean =>
+  line.kind !== 'mutation' || (isAssignment(line) && !makesCall(line));
 
 /** The speech that opens the statement above a line, unless it jumps away. */
 function questionAbove(section: Section, first: TreeNode): TreeNode | null {
@@ -35,9 +43,12 @@ export function checkQuestion(section: Section, position: number, report: Report
     if (nodes[at].line.kind === 'mutation') spot ??= nodes[at];
   }
   if (!spot || at === nodes.length || nodes[at].depth > first.depth) return;
+  const endsBlock = nodes[at].depth < first.depth;
   // What ends a response is its outcome, and no question for the next menu.
-  if (nodes[at].depth < first.depth && first.parent?.line.kind === 'response') return;
-  const next = nodes[at].depth === first.depth ? nodes[at] : orderOf(section).after(last);
+  if (endsBlock ? first.parent?.line.kind === 'response' : nodes[at].line.kind !== 'response') return;
+  // After a statement, a call may stage the scene for the menu on purpose.
+  if (!followsQuestion(first) && (endsBlock || !nodes.slice(position, at).every(onlyAssigns))) return;
+  const next = endsBlock ? orderOf(section).after(last) : nodes[at];
   const question = next?.line.kind === 'response' && !continuesGroup(next) && questionAbove(section, first);
   if (question) report({ check: 'parted-question', section, origin: 0, spot, span: spot.line, question, first, last });
 }
@@ -47,9 +58,7 @@ function firstAfterQuestion(last: TreeNode | null): TreeNode | null {
   if (last?.line.kind !== 'mutation') return null;
   let first = last;
   while (first.previous?.line.kind === 'mutation') first = first.previous;
-  if (first.previous?.line.kind !== 'speech') return null;
-  const { text, speechEnd } = first.above!.line;
-  return ASKS.test(text.slice(Math.max(0, speechEnd - MAX_TAIL), speechEnd)) ? first : null;
+  return first.previous?.line.kind === 'speech' && followsQuestion(first) ? first : null;
 }
 
 /** The mutations that end a question's cue, or that a jump follows. */

@@ -15,6 +15,7 @@ import { contentOf, isDot, type Line, type TreeNode } from '@/lib/script';
 import type { Found, Report } from '../analysis';
 import { conditionClaim } from './claims';
 import { Knowledge } from './knowledge';
+import { isAssignment, makesCall, tokensOf } from './tokens';
 
 /** `isTested` when the loop has conditions, none of which it can change. */
 export type LoopFinding = Found<'silent-loop', { isTested: boolean }>;
@@ -36,10 +37,6 @@ interface Way {
 /** Longer loops are let be, which keeps the work linear. */
 const MAX_LOOP = 200;
 const UNAWAITED = /^(?:do!|\$>>) /;
-
-const tokensOf = (line: Line) => line.code[0]?.expression.tokens ?? [];
-const makesCall = (line: Line): boolean => tokensOf(line).some(({ type }) => type === 'call');
-const isAssignment = (line: Line): boolean => tokensOf(line).some(({ type }) => type === 'assignment');
 
 /** True for a line that shows nothing and cannot wait. A call or a signal might, and a `%` line might go elsewhere. */
 function isSilent({ line }: TreeNode): boolean {
