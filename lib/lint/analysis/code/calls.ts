@@ -2,7 +2,7 @@ import { VARIANT, type Member, type Parameter, type Type } from '@/lib/game';
 import { ungrouped, type CallNode } from '@/lib/script';
 import type { Named, Typed, Walk } from './findings';
 import { lookUpMember } from './members';
-import { converts, isCollection, isKnown, isNumber, isText, untyped } from './value-rules';
+import { converts, isCollection, isKnown, isNumber, isText, NULL, untyped } from './value-rules';
 import { asValue, checkElement, checkNotFrozen, elementOf, entryOf } from './values';
 
 /** The only typed lists that the addon can pass to a method. */
@@ -50,7 +50,11 @@ function checkArguments(node: CallNode, callee: Member, args: readonly Typed[], 
 /** The engine's table says `Variant` where a typed collection wants its own key or element type. */
 function collectionResult(callee: Member, owner: Typed, args: readonly Typed[], walk: Walk): Type {
   if (callee.type.base === 'void' || CHANGES_COLLECTION.test(callee.name)) checkNotFrozen(owner, walk);
-  if (owner.type.elements.length === 0) return callee.type;
+  if (owner.type.elements.length === 0) {
+    // Whatever the dictionary holds, the code must also work with the default.
+    const fallback = owner.type.base === 'Dictionary' && callee.name.startsWith('get') ? args[1]?.type : undefined;
+    return fallback && fallback !== NULL ? fallback : callee.type;
+  }
   args.forEach((arg, at) => {
     const role = callee.params[at]?.name;
     if (role === 'key') checkElement(arg, elementOf(owner.type, walk), owner, walk);

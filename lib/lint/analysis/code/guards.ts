@@ -2,6 +2,7 @@ import { sameItems } from '@/lib/collections';
 import { pathOf, ungrouped, walkExpression, type BinaryNode, type ExpressionNode } from '@/lib/script';
 import type { Typed, Walk } from './findings';
 import { isAnd } from './order';
+import { isList } from './value-rules';
 
 /** What a test makes sure of about `subject`: that it has `key`, has any items, or is not null. */
 type Guard = { subject: ExpressionNode | null } & ({ of: 'key'; key: ExpressionNode } | { of: 'items' | 'object' });
@@ -35,7 +36,8 @@ function needsGuard(node: ExpressionNode, guard: Guard): boolean {
 
 /** The part of `operand` that fails whenever `test` should have kept the game from it. */
 function guardedPart({ node: test, type }: Typed, operand: ExpressionNode): ExpressionNode | undefined {
-  const guard: Guard | undefined = type.base === 'Object' ? { subject: test, of: 'object' } : guardOf(test);
+  const ofItself = type.base === 'Object' ? 'object' : isList(type) ? 'items' : undefined;
+  const guard: Guard | undefined = ofItself ? { subject: test, of: ofItself } : guardOf(test);
   let part: ExpressionNode | undefined;
   if (guard) walkExpression(operand, (node) => (part ??= needsGuard(node, guard) ? node : undefined));
   return part;

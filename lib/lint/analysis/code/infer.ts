@@ -40,7 +40,8 @@ function missing(node: ExpressionNode, walk: Walk): Typed {
 function inferArgument(node: ExpressionNode, walk: Walk): Typed {
   if (node.kind !== 'assignment' || node.operator.text !== '=') return infer(node, walk);
   walk.faults.push({ check: 'named-argument', span: { start: node.start, end: node.operator.end }, node });
-  return infer(node.right, walk);
+  infer(node.right, walk);
+  return untyped(node);
 }
 
 function inferNamed(node: Named, walk: Walk): Typed {

@@ -1,8 +1,8 @@
-import { treeOf, ungrouped, walkExpression, type BinaryNode, type ExpressionNode } from '@/lib/script';
+import { ungrouped, type BinaryNode, type ExpressionNode } from '@/lib/script';
 import { insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import type { OrderFinding } from '../../analysis/code/findings';
 import { isAnd, jointsOf, operandsOf } from '../../analysis/code/order';
-import type { Source } from './source';
+import { around, type Source } from './source';
 
 type BareAlternative = OrderFinding & { check: 'bare-alternative' };
 
@@ -16,10 +16,8 @@ const leadOf = (model: BinaryNode, source: Source): string =>
   source.text({ start: model.start, end: model.right.start });
 
 /** `x == ("a" or "b")`: the comparison moves inside the brackets. */
-function intoGroup({ chain, code }: BareAlternative, source: Source): TextEdit[] | null {
-  const comparisons: BinaryNode[] = [];
-  walkExpression(treeOf(code.expression), (node) => node.kind === 'comparison' && comparisons.push(node));
-  const model = comparisons.find(({ right }) => ungrouped(right) === chain);
+function intoGroup({ chain }: BareAlternative, source: Source): TextEdit[] | null {
+  const model = source.operations('comparison').find(({ right }) => ungrouped(right) === chain);
   if (!model) return null;
   const joints = jointsOf(chain);
   return [
@@ -48,6 +46,10 @@ export function repeatedComparisons(finding: BareAlternative, source: Source): T
     else if (before && !isMembership)
       edits.push(insertion(value.start, leadOf(model, source)), ...jointFor(joints[at - 1], model));
     else return null;
+    // The alternatives belong together, whatever else the condition asks.
+    const isLast = before && !values.includes(operands[at + 1]);
+    if (isLast && !isAnd(joints[at - 1]) && model.operator.text !== '!=' && joints.some(isAnd))
+      edits.push(...around({ start: before.start, end: value.end }, '(', ')'));
   }
   return edits;
 }

@@ -1,8 +1,8 @@
 import type { Type } from '@/lib/game';
 import { readExpression, treeOf, ungrouped, type LiteralNode } from '@/lib/script';
-import { replacement } from '@/lib/text/edits';
+import { replacement, type Span } from '@/lib/text/edits';
 import { typeOf } from '../../analysis/code/check-code';
-import type { CodeContext, Typed } from '../../analysis/code/findings';
+import type { Typed } from '../../analysis/code/findings';
 import { isEnumValue, isNumber, isText } from '../../analysis/code/value-rules';
 import type { DraftFix } from '../handler';
 import { around, type Source } from './source';
@@ -28,26 +28,33 @@ export function literalFix({ node }: Typed, wanted: Type, source: Source): Draft
   return isString && isNumber(wanted) && NUMERAL.test(written) ? rewrite('Remove the quotes', written) : [];
 }
 
-/** `"calm"` as `Inn.Mood.CALM`, where the enum is found beside `peer` or on its own. */
-function enumFix({ value, ...span }: LiteralNode, peer: Typed, source: Source, context: CodeContext): DraftFix[] {
+/** `"calm"` as `Inn.Mood.CALM`, where the enum is found beside `peer`, on its own, or in a global. */
+function enumFix(literal: LiteralNode, { owner, type }: Typed, source: Source): DraftFix[] {
   const key = (name: string): string => name.toLowerCase().replace(/[ _]/g, '');
-  const beside = peer.owner ? [`${source.text(peer.owner.node)}.${peer.type.name}`] : [];
-  for (const path of [...beside, peer.type.name]) {
+  const { context } = source;
+  const beside = owner ? [`${source.text(owner.node)}.`] : [];
+  const inGlobals = [...context.names.globals.keys()].map((name) => `${name}.`);
+  for (const prefix of [...beside, '', ...inGlobals]) {
+    const path = prefix + type.name;
     const match = typeOf(treeOf(readExpression(path, false)), context)
       .members()
-      .find(({ name, type }) => type === peer.type && key(name) === key(String(value)));
-    if (match) return source.change(span, `${path}.${match.name}`);
+      .find((member) => member.type === type && key(member.name) === key(String(literal.value)));
+    const fixes = match ? source.guessChange(literal, `${path}.${match.name}`) : [];
+    if (fixes.length > 0) return fixes;
   }
   return [];
 }
 
-export const strFix = ({ node }: Typed, source: Source): DraftFix[] =>
-  source.fix('Wrap it in "str()"', around(node, 'str(', ')'));
+export const strFix = (nodes: readonly Span[], source: Source): DraftFix[] =>
+  source.fix(
+    'Wrap it in "str()"',
+    nodes.flatMap((node) => around(node, 'str(', ')')),
+  );
 
 /** Ways to make `value` a value of the same type as `peer`. */
-export function conversionFixes(value: Typed, peer: Typed, source: Source, context: CodeContext): DraftFix[] {
+export function conversionFixes(value: Typed, peer: Typed, source: Source): DraftFix[] {
   const { node, type } = value;
-  if (node.kind !== 'literal') return isText(peer.type) && isNumber(type) ? strFix(value, source) : [];
+  if (node.kind !== 'literal') return isText(peer.type) && isNumber(type) ? strFix([node], source) : [];
   const fixes = literalFix(value, peer.type, source);
-  return fixes.length === 0 && isEnumValue(peer.type) ? enumFix(node, peer, source, context) : fixes;
+  return fixes.length === 0 && isEnumValue(peer.type) ? enumFix(node, peer, source) : fixes;
 }

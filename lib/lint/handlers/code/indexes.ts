@@ -1,4 +1,4 @@
-import { treeOf, walkExpression, type BinaryNode, type Code, type IndexNode } from '@/lib/script';
+import type { BinaryNode, IndexNode } from '@/lib/script';
 import { insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import type { DraftFix } from '../handler';
 import type { Source } from './source';
@@ -19,9 +19,8 @@ function asCall(node: IndexNode, assignment: BinaryNode | undefined, source: Sou
 }
 
 /** Rewrites indexes that the game cannot apply as calls that it can make. */
-export function indexCallFix(indexes: readonly IndexNode[], code: Code, source: Source): DraftFix[] {
-  const assignments: BinaryNode[] = [];
-  walkExpression(treeOf(code.expression), (node) => node.kind === 'assignment' && assignments.push(node));
+export function indexCallFix(indexes: readonly IndexNode[], source: Source): DraftFix[] {
+  const assignments = source.operations('assignment');
   const assignmentTo = (node: IndexNode): BinaryNode | undefined => assignments.find(({ left }) => left === node);
   const rewrites = indexes.map((node) => asCall(node, assignmentTo(node), source));
   if (rewrites.includes(null)) return [];

@@ -1,7 +1,9 @@
+import type { BinaryNode, ExpressionNode } from '@/lib/script';
 import { insertion, replacement } from '@/lib/text/edits';
+import { typeOf } from '../../analysis/code/check-code';
 import type { Typed, TypeFinding } from '../../analysis/code/findings';
-import { isCollection, isList, isNumber, isText } from '../../analysis/code/value-rules';
-import type { Description, DraftFix, HandlerContext } from '../handler';
+import { isCollection, isKnown, isList, isNumber, isText } from '../../analysis/code/value-rules';
+import type { Description, DraftFix } from '../handler';
 import { quote } from '../wording';
 import { conversionFixes, literalFix, strFix } from './conversions';
 import type { Source } from './source';
@@ -15,12 +17,13 @@ const sizeFix = (list: Typed, other: Typed, source: Source): DraftFix[] =>
 export function unlikeComparison(
   { operator, left, right, isCase }: TypeFinding & { check: 'unlike-comparison' },
   source: Source,
-  context: HandlerContext,
 ): Description {
   const [first, second] = [inWords(left.type), inWords(right.type)];
   if (operator === 'in') return { message: `The game fails when it looks for ${first} in ${second}.`, fixes: [] };
+  // Text is ordered by the alphabet, so quotes would not mend `title > 3`.
+  const isEquality = operator === '==' || operator === '!=';
   const written = (value: Typed, peer: Typed): DraftFix[] =>
-    value.node.kind === 'literal' ? conversionFixes(value, peer, source, context) : [];
+    value.node.kind === 'literal' && (isEquality || !isText(peer.type)) ? conversionFixes(value, peer, source) : [];
   const fixes = [
     ...written(right, left),
     ...written(left, right),
@@ -35,6 +38,14 @@ export function unlikeComparison(
     return { message: `This compares ${first} with ${second}, so the game goes by their bare numbers.`, fixes };
   return { message: `The game fails on ${quote(operator)} with ${first} on each side.`, fixes };
 }
+
+/** In `"Day " + day + " of " + last`, what else is joined on after `join` and is not text. */
+const laterNonTexts = (join: BinaryNode, source: Source): ExpressionNode[] =>
+  source.operations('arithmetic').flatMap(({ start, end, operator, right }) => {
+    if (start !== join.start || end <= join.end || operator.text !== '+') return [];
+    const type = typeOf(right, source.context);
+    return isKnown(type) && !isText(type) ? [right] : [];
+  });
 
 function arithmeticFixes(
   { node, left, right }: TypeFinding & { check: 'unlike-arithmetic' },
@@ -53,7 +64,10 @@ function arithmeticFixes(
   const mend = (odd: Typed, other: Typed): DraftFix[] => {
     if (isNumber(other.type)) return [...literalFix(odd, other.type, source), ...sizeFix(odd, other, source)];
     if (!isJoin || !isText(other.type)) return [];
-    return odd.node.kind === 'literal' ? literalFix(odd, other.type, source) : strFix(odd, source);
+    const later = laterNonTexts(node, source);
+    return odd.node.kind === 'literal' && later.length === 0
+      ? literalFix(odd, other.type, source)
+      : strFix([odd.node, ...later], source);
   };
   return [...mend(right, left), ...(node.kind === 'assignment' ? [] : mend(left, right))];
 }

@@ -1,41 +1,38 @@
 import { insertion, replacement } from '@/lib/text/edits';
 import type { OrderFinding } from '../../analysis/code/findings';
 import { isAnd, jointsOf } from '../../analysis/code/order';
-import type { DraftFix, HandlerContext, Handlers } from '../handler';
+import type { Handlers } from '../handler';
 import { quote } from '../wording';
 import { repeatedComparisons } from './alternatives';
 import { indexCallFix } from './indexes';
 import { regrouped } from './regrouping';
-import { around, inCode, type Source } from './source';
+import { around, inCode } from './source';
 
 const CODE = 'misread_syntax';
 
-const regroupFix = (title: string, finding: OrderFinding, source: Source, context: HandlerContext): DraftFix[] =>
-  source.fix(title, regrouped(finding, finding.code, finding.spot.line, context));
-
 export const ORDER_HANDLERS: Handlers<OrderFinding> = {
-  'not-before-comparison': inCode(CODE, (finding, source, context) => {
+  'not-before-comparison': inCode(CODE, (finding, source) => {
     const { not, comparison } = finding;
     return {
       message: `The game applies ${quote(not.operator.text)} to ${source.quoted(not.operand)} alone, before ${quote(comparison.operator.text)}.`,
-      fixes: regroupFix('Bracket the comparison', finding, source, context),
+      fixes: source.fix('Bracket the comparison', regrouped(finding, source)),
     };
   }),
-  'or-before-and': inCode(CODE, (finding, source, context) => ({
+  'or-before-and': inCode(CODE, (finding, source) => ({
     message: 'The game goes from left to right here, so it works out "or" before "and". GDScript does "and" first.',
     fixes: [
-      ...regroupFix('Do "and" first', finding, source, context),
+      ...source.fix('Do "and" first', regrouped(finding, source)),
       ...source.fix(
         'Do "or" first',
         finding.lateAnds.flatMap(({ left }) => around(left, '(', ')')),
       ),
     ],
   })),
-  'chained-comparison': inCode(CODE, (finding, source, context) => ({
+  'chained-comparison': inCode(CODE, (finding, source) => ({
     message: `The game compares the true or false of ${source.quoted(finding.first)} with what follows, and fails.`,
-    fixes: regroupFix('Split it with "and"', finding, source, context),
+    fixes: source.fix('Split it with "and"', regrouped(finding, source)),
   })),
-  'leading-sign': inCode(CODE, (finding, source, context) => {
+  'leading-sign': inCode(CODE, (finding, source) => {
     const { operator, operand, start } = finding.node;
     const isSwapped = /[^=!<>+\-*/]=$/.test(source.whole.slice(0, start)) && operand.start > operator.end;
     const title =
@@ -44,18 +41,18 @@ export const ORDER_HANDLERS: Handlers<OrderFinding> = {
       message: `The game fails on ${quote(operator.text)} with nothing before it, unless it is part of a number like -5.`,
       fixes: [
         ...(isSwapped ? source.change({ start: start - 1, end: operator.end }, `${operator.text}=`) : []),
-        ...regroupFix(title, finding, source, context),
+        ...source.guess(title, regrouped(finding, source)),
       ],
     };
   }),
-  'useless-guard': inCode(CODE, ({ test, part, code }, source, { version }) => {
+  'useless-guard': inCode(CODE, ({ test, part, code }, source) => {
     // A list's `get` fails past its end too.
-    const isEntry = part.kind === 'index' && !/\b(?:size|is_empty)\(/.test(source.text(test));
+    const isEntry = part.kind === 'index' && test.kind !== 'name' && !/\b(?:size|is_empty)\(/.test(source.text(test));
     const dot = part.kind === 'call' && part.receiver && code.role !== 'mutation' ? part.receiver.end : null;
     return {
-      message: `${version === 3 ? 'Version 3' : 'In an assignment the game'} works out this part too, whatever ${source.quoted(test)} gives.`,
+      message: `${source.context.version === 3 ? 'Version 3' : 'In an assignment the game'} works out this part too, whatever ${source.quoted(test)} gives.`,
       fixes: isEntry
-        ? indexCallFix([part], code, source)
+        ? indexCallFix([part], source)
         : source.fix('Use "?."', dot === null ? null : [insertion(dot, '?')]),
     };
   }),

@@ -28,7 +28,7 @@ function idleMutation({ node, spot, code }: ReadingFinding & { check: 'idle-muta
   }
   const content = contentOf(spot.line);
   const fixes =
-    node.kind === 'name' && !content.startsWith('set') ? source.fix('Add "()"', [insertion(node.end, '()')]) : [];
+    node.kind === 'name' && !content.startsWith('set') ? source.guess('Add "()"', [insertion(node.end, '()')]) : [];
   if (!code.frame && /^(?:do|set) [a-z]+$/.test(content))
     fixes.push(lineFix(spot, KEEP_AS_TEXT, escapeEdit(spot.line)));
   return { message: 'This assigns nothing, calls nothing and waits for no known signal, so it has no effect.', fixes };
@@ -47,20 +47,20 @@ export const READING_HANDLERS: Handlers<ReadingFinding> = {
     const text = String(node.value);
     return {
       message: `This condition is only text, so the game finds it always ${text === '' ? 'false' : 'true'}.`,
-      fixes: source.fix('Remove the quotes', [replacement(node, text)]),
+      fixes: source.guess('Remove the quotes', [replacement(node, text)]),
     };
   }),
   'glued-operator': inCode(CODE, ({ word }, source) => ({
     message: `Without a space after it, the game reads ${quote(word.text)} as a name.`,
     fixes: source.fix('Add the space', [insertion(word.end, ' ')]),
   })),
-  'ignored-index': inCode(CODE, ({ node, code }, source) => ({
+  'ignored-index': inCode(CODE, ({ node }, source) => ({
     message: `The game only indexes a name, so it ignores this and uses the whole of ${source.quoted(node.target)}.`,
-    fixes: indexCallFix([node], code, source),
+    fixes: indexCallFix([node], source),
   })),
-  'chained-index': inCode('invalid_syntax', ({ later, code }, source) => ({
+  'chained-index': inCode('invalid_syntax', ({ later }, source) => ({
     message: 'Version 4 cannot read two indexes in a row. Reach the inner value with ".get()" or ".set()".',
-    fixes: [...indexCallFix(later, code, source), switchVersionFix(4)],
+    fixes: [...indexCallFix(later, source), switchVersionFix(4)],
   })),
   'unjoined-text': inCode(CODE, ({ node }, source) => {
     const joined = node.args
@@ -91,7 +91,7 @@ export const READING_HANDLERS: Handlers<ReadingFinding> = {
   })),
   'named-argument': inCode(CODE, ({ node: { start, left, right } }, source) => ({
     message: `Arguments have no names, so the game tries to set ${source.quoted(left)} here.`,
-    fixes: source.fix('Remove the name', [replacement({ start, end: right.start }, '')]),
+    fixes: source.guess('Remove the name', [replacement({ start, end: right.start }, '')]),
   })),
   unassignable: inCode(CODE, ({ node }, source) => ({
     message: `The game cannot assign to ${source.quoted(node.left)}, and fails.`,

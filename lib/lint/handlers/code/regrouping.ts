@@ -1,9 +1,6 @@
-import { VARIANT } from '@/lib/game';
-import { readExpression, type Code, type Line } from '@/lib/script';
 import { applyEdits, editBetween, insertion, replacement, sliceOf, type TextEdit } from '@/lib/text/edits';
-import { checkCode } from '../../analysis/code/check-code';
-import type { CodeContext, Fault } from '../../analysis/code/findings';
-import { around } from './source';
+import type { Fault } from '../../analysis/code/findings';
+import { around, type Source } from './source';
 
 const MAX_ROUNDS = 20;
 
@@ -17,7 +14,7 @@ function regroupingEdits(fault: Fault, text: string): TextEdit[] | null {
     case 'chained-comparison': {
       const { node, first } = fault;
       const middle = sliceOf(text, first.right);
-      // A call in the middle would be made twice.
+      // The middle is worked out twice, which would roll a die twice.
       if (/\broll_?dice\(/i.test(middle) || first.left.kind === 'missing') return null;
       const joint = insertion(first.end, ` and ${middle}`);
       const needsBrackets = first.left.kind === 'not' || /(?:\bor|\|\|) *$/.test(text.slice(0, node.start));
@@ -37,16 +34,17 @@ function regroupingEdits(fault: Fault, text: string): TextEdit[] | null {
   }
 }
 
-/** Mends `fault`, and then every other fault of order in its expression, so that one fix gives GDScript's result. */
-export function regrouped(fault: Fault, code: Code, line: Line, context: CodeContext): TextEdit[] | null {
-  const { source } = code.expression;
-  let text = source;
-  let edits = regroupingEdits(fault, text);
-  for (let round = 0; edits && round < MAX_ROUNDS; round++) {
-    const mended = (text = applyEdits(text, edits));
-    const expression = readExpression(mended, false);
-    const { faults } = checkCode({ ...code, expression }, context, line.kind === 'when' ? VARIANT : undefined);
-    edits = faults.map((each) => regroupingEdits(each, mended)).find((each) => each !== null) ?? null;
+/** Mends `fault` and every other fault of order in its expression, so that one fix gives GDScript's result. */
+export function regrouped(fault: Fault, source: Source): TextEdit[] | null {
+  if (!regroupingEdits(fault, source.whole)) return null;
+  let text = source.whole;
+  for (let round = 0; round < MAX_ROUNDS; round++) {
+    const faults = source.faultsIn(text);
+    // A `not` before a chain is meant for all of it.
+    const ranked = [...faults.filter(({ check }) => check === 'chained-comparison'), ...faults];
+    const edits = ranked.map((each) => regroupingEdits(each, text)).find((each) => each !== null);
+    if (!edits) break;
+    text = applyEdits(text, edits);
   }
-  return text === source ? null : [editBetween(source, text)];
+  return text === source.whole ? null : [editBetween(source.whole, text)];
 }

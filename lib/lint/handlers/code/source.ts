@@ -1,8 +1,19 @@
-import { readExpression, type Code, type ExpressionNode, type Spot } from '@/lib/script';
+import { VARIANT } from '@/lib/game';
+import {
+  readExpression,
+  treeOf,
+  walkExpression,
+  type BinaryNode,
+  type Code,
+  type ExpressionNode,
+  type Spot,
+} from '@/lib/script';
 import { applyEdits, insertion, replacement, shifted, sliceOf, type Span, type TextEdit } from '@/lib/text/edits';
+import { checkCode } from '../../analysis/code/check-code';
+import type { CodeContext, Fault } from '../../analysis/code/findings';
 import type { ProblemCode } from '../../problem';
 import { lineFix } from '../fixes';
-import type { Description, DraftFix, Handler, HandlerContext } from '../handler';
+import type { Description, DraftFix, Handler } from '../handler';
 import { quote } from '../wording';
 
 interface InCode {
@@ -21,7 +32,10 @@ const TIGHT_KINDS: readonly string[] = ['literal', 'name', 'call', 'index', 'gro
 export class Source {
   readonly whole: string;
 
-  constructor(private readonly finding: InCode) {
+  constructor(
+    private readonly finding: InCode,
+    readonly context: CodeContext,
+  ) {
     this.whole = finding.code.expression.source;
   }
 
@@ -39,6 +53,23 @@ export class Source {
     return TIGHT_KINDS.includes(node.kind) ? this.text(node) : `(${this.text(node)})`;
   }
 
+  /** What would be wrong with `text` in this expression's place. */
+  faultsIn(text: string): readonly Fault[] {
+    const { spot, code } = this.finding;
+    const subject = spot.line.kind === 'when' ? VARIANT : undefined;
+    return checkCode({ ...code, expression: readExpression(text, false) }, this.context, subject).faults;
+  }
+
+  /** Parents come before their children. */
+  operations(kind: BinaryNode['kind']): BinaryNode[] {
+    const found: BinaryNode[] = [];
+    walkExpression(
+      treeOf(this.finding.code.expression),
+      (node) => node.kind === kind && found.push(node as BinaryNode),
+    );
+    return found;
+  }
+
   /** Nothing, if there are no edits or the compiler would refuse their result. */
   fix(title: string, edits: readonly TextEdit[] | null): DraftFix[] {
     const { spot, code } = this.finding;
@@ -46,15 +77,26 @@ export class Source {
     return [lineFix(spot, title, ...edits.map((edit) => shifted(edit, code.start)))];
   }
 
-  change(span: Span, text: string | null): DraftFix[] {
-    if (text === null) return [];
-    const shown = /^"[^"]*"$/.test(text) ? quote(text.slice(1, -1)) : quote(text);
-    return this.fix(`Change to ${shown}`, [replacement(span, text)]);
+  /** A fix that may not be what was meant, so it is dropped if it brings a new kind of fault. */
+  guess(title: string, edits: readonly TextEdit[] | null): DraftFix[] {
+    if (!edits) return [];
+    const known = new Set(this.faultsIn(this.whole).map(({ check }) => check));
+    return this.faultsIn(applyEdits(this.whole, edits)).every(({ check }) => known.has(check))
+      ? this.fix(title, edits)
+      : [];
+  }
+
+  change(span: Span, text: string): DraftFix[] {
+    return this.fix(`Change to ${quote(text)}`, [replacement(span, text)]);
+  }
+
+  guessChange(span: Span, text: string): DraftFix[] {
+    return this.guess(`Change to ${quote(text)}`, [replacement(span, text)]);
   }
 }
 
 /** A handler whose wording reads the expression's source. */
 export const inCode = <Finding extends InCode>(
   code: ProblemCode,
-  describe: (finding: Finding, source: Source, context: HandlerContext) => Description,
-): Handler<Finding> => ({ code, describe: (finding, context) => describe(finding, new Source(finding), context) });
+  describe: (finding: Finding, source: Source) => Description,
+): Handler<Finding> => ({ code, describe: (finding, context) => describe(finding, new Source(finding, context)) });

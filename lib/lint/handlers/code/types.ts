@@ -19,7 +19,7 @@ export const TYPE_HANDLERS: Handlers<TypeFinding> = {
     message: `${source.quoted(collection.node)} is for ${inWords(wanted)}, so the game never finds or stores ${inWords(value.type)} in it.`,
     fixes: literalFix(value, wanted, source),
   })),
-  'unlike-assignment': inCode(CODE, ({ target, value }, source, context) => {
+  'unlike-assignment': inCode(CODE, ({ target, value }, source) => {
     const given = inWords(value.type);
     const outcome =
       target.type.base === value.type.base
@@ -29,16 +29,16 @@ export const TYPE_HANDLERS: Handlers<TypeFinding> = {
           : `leaves it unchanged when given ${given}`;
     return {
       message: `${source.quoted(target.node)} holds ${inWords(target.type)}, so the game ${outcome}.`,
-      fixes: conversionFixes(value, target, source, context),
+      fixes: conversionFixes(value, target, source),
     };
   }),
-  'unlike-argument': inCode(CODE, ({ callee, param, value }, source, context) => ({
+  'unlike-argument': inCode(CODE, ({ callee, param, value }, source) => ({
     message: `${quote(callee)} takes ${inWords(param.type)} here, and the game's call fails with ${inWords(value.type)}.`,
-    fixes: conversionFixes(value, { node: value.node, type: param.type }, source, context),
+    fixes: conversionFixes(value, { node: value.node, type: param.type }, source),
   })),
-  'endless-wait': inCode(CODE, ({ value }, source, { names }) => ({
+  'endless-wait': inCode(CODE, ({ value }, source) => ({
     message: `The game takes ${source.quoted(value.node)} for the name of an input action, and waits for ever.`,
-    fixes: literalFix(value, names.type('float'), source),
+    fixes: literalFix(value, source.context.names.type('float'), source),
   })),
   'lost-fraction': inCode(CODE, ({ target }, source) => ({
     message: `${source.quoted(target.node)} holds whole numbers, so the game drops the fraction.`,
@@ -96,14 +96,15 @@ export const TYPE_HANDLERS: Handlers<TypeFinding> = {
     if (isList(owner)) return { message: `The game cannot index ${quote(owner.name)}.`, fixes: [] };
     const name = key.kind === 'literal' && typeof key.value === 'string' && !isText(owner) ? `.${key.value}` : null;
     const letter = isText(owner) && key.kind === 'literal' && key.type === 'int' ? `.substr(${key.value}, 1)` : null;
+    const rewrite = name ?? letter;
     return {
       message: `${source.quoted(target)} is ${inWords(owner)}, and the game can only index a list or a dictionary.`,
-      fixes: source.change({ start: open, end }, name ?? letter),
+      fixes: rewrite === null ? [] : source.guessChange({ start: open, end }, rewrite),
     };
   }),
-  'wrong-index': inCode(CODE, ({ key }, source, { names }) => ({
+  'wrong-index': inCode(CODE, ({ key }, source) => ({
     message: `A list is indexed by a number, and the game fails on ${inWords(key.type)}.`,
-    fixes: literalFix(key, names.type('int'), source),
+    fixes: literalFix(key, source.context.names.type('int'), source),
   })),
   'negative-index': inCode(CODE, ({ node: { target, key, open, end } }, source) => {
     const back = source.text(key).slice(1);
