@@ -1,11 +1,18 @@
 import { MAX_BRACKET_DEPTH } from './expression';
-import { isCloser, isDot, type ExpressionToken, type TokenType } from './expression-tokens';
+import { isCloser, type ExpressionToken, type TokenType } from './expression-tokens';
 import type { BinaryNode, DictionaryNode, ExpressionNode, LiteralNode, Word } from './expression-tree';
 
 /** The addon stops reading here too, and the limit keeps every walk over a tree within the stack. */
 const MAX_TOKENS = 1000;
 
 const LEVEL = { assignment: 1, logic: 2, comparison: 3, not: 4, sum: 5, product: 6, value: 7 } as const;
+
+const LEVEL_OF: Partial<Record<TokenType, number>> = {
+  assignment: LEVEL.assignment,
+  logic: LEVEL.logic,
+  comparison: LEVEL.comparison,
+  operator: LEVEL.product,
+};
 
 const KEYWORD_VALUES = new Map<string, boolean | null>([
   ['true', true],
@@ -16,10 +23,7 @@ const KEYWORD_VALUES = new Map<string, boolean | null>([
 const isNameToken = (type: TokenType | undefined): boolean => type === 'name' || type === 'call' || type === 'index';
 const wordOf = ({ text, start }: ExpressionToken): Word => ({ text, start, end: start + text.length });
 
-function levelOf({ type, text }: ExpressionToken): number {
-  if (type === 'operator') return text === '+' || text === '-' ? LEVEL.sum : LEVEL.product;
-  return type === 'comparison' || type === 'logic' || type === 'assignment' ? LEVEL[type] : 0;
-}
+const isSign = ({ text }: ExpressionToken): boolean => text === '+' || text === '-';
 
 function literalOf({ type, text, start, end }: ExpressionToken): LiteralNode {
   if (type === 'number') {
@@ -39,18 +43,17 @@ function literalOf({ type, text, start, end }: ExpressionToken): LiteralNode {
   return { kind: 'literal', type: value === null ? 'null' : 'bool', value, start, end };
 }
 
-/** The addon reads `5 -1` as a subtraction, though `gold -1` is refused. */
-function withSubtractions(tokens: readonly ExpressionToken[]): ExpressionToken[] {
-  const result: ExpressionToken[] = [];
-  for (let at = 0; at < tokens.length; at++) {
-    const token = tokens[at];
-    const { type, text, start, end } = token;
-    if (type === 'number' && text[0] === '-' && tokens[at - 1]?.type === 'number') {
-      result.push({ type: 'operator', text: '-', start, end: start + 1 });
-      result.push({ type, text: text.slice(1), start: start + 1, end });
-    } else if (type !== 'comment') result.push(token);
+/** The addon reads `5 -1` as a subtraction, though `gold -1` is refused. A comment can only be last. */
+function withSubtractions(written: readonly ExpressionToken[]): readonly ExpressionToken[] {
+  let tokens = written[written.length - 1]?.type === 'comment' ? written.slice(0, -1) : written;
+  for (let at = tokens.length - 1; at > 0; at--) {
+    if (tokens[at].type !== 'number' || tokens[at - 1].type !== 'number' || tokens[at].text[0] !== '-') continue;
+    const { text, start, end } = tokens[at];
+    const minus: ExpressionToken = { type: 'operator', text: '-', start, end: start + 1 };
+    const number: ExpressionToken = { type: 'number', text: text.slice(1), start: start + 1, end };
+    tokens = [...tokens.slice(0, at), minus, number, ...tokens.slice(at + 1)];
   }
-  return result;
+  return tokens;
 }
 
 class Parser {
@@ -62,6 +65,10 @@ class Parser {
   constructor(private readonly tokens: readonly ExpressionToken[]) {}
 
   whole(): ExpressionNode {
+    const first = this.operation(LEVEL.assignment);
+    if (this.at === this.tokens.length) return first;
+    // Few expressions hold more than one value, so those are read again.
+    this.at = this.depth = this.end = 0;
     const items = this.items();
     while (this.at < this.tokens.length) {
       this.take();
@@ -116,19 +123,23 @@ class Parser {
   }
 
   private operation(lowest: number): ExpressionNode {
-    let left = this.operand(lowest);
-    for (let next = this.tokens[this.at]; next && levelOf(next) >= lowest; next = this.tokens[this.at]) {
+    const { tokens } = this;
+    const first: ExpressionToken | undefined = tokens[this.at];
+    const isUnary = first?.type === 'not' || (first?.type === 'operator' && isSign(first));
+    let left = isUnary ? this.unary(lowest) : this.chain(this.value());
+    while (this.at < tokens.length) {
+      const { type } = tokens[this.at];
+      const level = type === 'operator' && isSign(tokens[this.at]) ? LEVEL.sum : (LEVEL_OF[type] ?? 0);
+      if (level < lowest) break;
       const operator = this.take();
-      const right = this.operation(levelOf(operator) + 1);
-      const kind = (operator.type === 'operator' ? 'arithmetic' : operator.type) as BinaryNode['kind'];
+      const right = this.operation(level + 1);
+      const kind = (type === 'operator' ? 'arithmetic' : type) as BinaryNode['kind'];
       left = { kind, operator, left, right, start: left.start, end: this.end };
     }
     return left;
   }
 
-  private operand(lowest: number): ExpressionNode {
-    const next: ExpressionToken | undefined = this.tokens[this.at];
-    if (!next || (next.type !== 'not' && levelOf(next) !== LEVEL.sum)) return this.chain(this.value());
+  private unary(lowest: number): ExpressionNode {
     const operator = this.take();
     const kind = operator.type === 'not' ? 'not' : 'sign';
     const operand = this.operation(kind === 'not' ? Math.max(lowest, LEVEL.not) : LEVEL.value);
@@ -137,12 +148,10 @@ class Parser {
 
   private chain(first: ExpressionNode): ExpressionNode {
     for (let node = first; ;) {
-      if (isDot(this.tokens[this.at])) {
-        const isOptional = this.take().type === 'optional-dot';
-        node = this.named(node, isOptional);
-      } else if (this.nextType() === '[') {
-        node = this.indexed(node, this.take().start);
-      } else return node;
+      const type = this.tokens[this.at]?.type;
+      if (type === 'dot' || type === 'optional-dot') node = this.named(node, this.take().type !== 'dot');
+      else if (type === '[') node = this.indexed(node, this.take().start);
+      else return node;
     }
   }
 

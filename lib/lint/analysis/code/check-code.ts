@@ -40,9 +40,8 @@ export function checkCode({ expression, role }: Code, context: CodeContext, subj
   return verdict;
 }
 
-/** What a `when` line's cases are compared with. Undefined for any other line. */
-export function subjectOf(line: Line, parent: Line | undefined, context: CodeContext): Type | undefined {
-  if (line.kind !== 'when') return undefined;
+/** What the cases of a `when` under `parent` are compared with. */
+export function subjectOf(parent: Line | undefined, context: CodeContext): Type {
   const tested = parent?.kind === 'match' ? parent.code[0] : undefined;
   return tested && !tested.expression.fault ? checkCode(tested, context).type : VARIANT;
 }

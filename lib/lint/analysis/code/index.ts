@@ -23,7 +23,8 @@ export const codeAnalysis: Analysis<CodeFinding | NameUseFinding> = {
     const { soundCode } = section;
     for (let index = 0; index < soundCode.length; index++) {
       const { node, code } = soundCode[index];
-      const { faults } = checkCode(code, context, subjectOf(node.line, node.parent?.line, context));
+      const subject = node.line.kind === 'when' ? subjectOf(node.parent?.line, context) : undefined;
+      const { faults } = checkCode(code, context, subject);
       for (let at = 0; at < faults.length; at++) {
         const fault = faults[at];
         if (fault.check === 'idle-mutation' && fault.mayWait && waits(node.line, code)) continue;

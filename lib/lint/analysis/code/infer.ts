@@ -24,6 +24,7 @@ export interface Stance {
 }
 
 const PLAIN: Stance = {};
+export const TESTED: Stance = { isCondition: true };
 
 export const valueOf = (node: ExpressionNode, walk: Walk, stance = PLAIN): Typed =>
   asValue(infer(node, walk, stance), walk);
@@ -102,11 +103,12 @@ function inferComparison(node: BinaryNode, walk: Walk, { subject }: Stance): Typ
 
 function inferLogic(node: BinaryNode, walk: Walk, { subject, isStatement, isCondition, isAssigned }: Stance): Typed {
   const joints = jointsOf(node);
-  const operands = operandsOf(joints).map((operand, at) =>
-    isStatement && operand.kind === 'call'
-      ? infer(operand, walk)
-      : inferTruth(operand, walk, { isCondition, subject: at === 0 ? subject : undefined }),
-  );
+  const nodes = operandsOf(joints);
+  const operands: Typed[] = [];
+  for (let at = 0; at < nodes.length; at++) {
+    const stance = at === 0 && subject ? { subject } : isCondition ? TESTED : PLAIN;
+    operands.push(isStatement && nodes[at].kind === 'call' ? infer(nodes[at], walk) : inferTruth(nodes[at], walk, stance));
+  }
   if (isStatement) checkLogicStatement(joints, operands, walk);
   else if (walk.version === 3 || isAssigned) checkEagerLogic(operands, walk);
   const isCase = subject !== undefined && subject.base !== 'bool' && operands[0].node.kind !== 'comparison';

@@ -1,12 +1,15 @@
 import { VARIANT, type Member, type Type } from '@/lib/game';
 import type { AddonVersion } from '@/lib/script';
+import { words } from '@/lib/text/words';
 import type { Named, Typed, Walk } from './findings';
 import { isKnown, untyped } from './value-rules';
 import { asValue, isMethodName } from './values';
 
 /** The values whose members the addon can reach. Plain numbers and flags have none, which `Names` tells. */
-const REACHABLE =
-  /^(?:Object|String|StringName|Array|PackedStringArray|Dictionary|Vector[234]|Quaternion|Color|Signal|Callable|int|float|bool|null)$/;
+const REACHABLE: ReadonlySet<string> = new Set([
+  ...words('Object String StringName Array PackedStringArray Dictionary Vector2 Vector3 Vector4 Quaternion Color'),
+  ...words('Signal Callable int float bool null'),
+]);
 
 /** On a dictionary these are far likelier to be its methods than its keys. */
 const DICTIONARY_QUESTIONS: readonly string[] = ['size', 'is_empty'];
@@ -19,7 +22,7 @@ const isTooNew = ({ origin, name }: Member, owner: Type, version: AddonVersion):
 
 /** The members of a value that dialogue can use. */
 export const membersInReach = (owner: Type, version: AddonVersion): Member[] =>
-  REACHABLE.test(owner.base) ? owner.members().filter((member) => !isTooNew(member, owner, version)) : [];
+  REACHABLE.has(owner.base) ? owner.members().filter((member) => !isTooNew(member, owner, version)) : [];
 
 function lookUpLeading(node: Named, walk: Walk): Member | undefined {
   const { name: span } = node;
@@ -39,7 +42,7 @@ export function lookUpMember(node: Named, { type: owner, member: holder }: Typed
   if (!isKnown(owner)) return undefined;
   const { name: span } = node;
   const name = span.text;
-  if (!REACHABLE.test(owner.base)) {
+  if (!REACHABLE.has(owner.base)) {
     walk.faults.push({ check: 'sealed-value', span, owner });
     return undefined;
   }

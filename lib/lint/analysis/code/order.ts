@@ -1,4 +1,4 @@
-import type { BinaryNode, ExpressionNode, UnaryNode } from '@/lib/script';
+import { ungrouped, type BinaryNode, type ExpressionNode, type UnaryNode } from '@/lib/script';
 import type { Typed, Walk } from './findings';
 import { isEnumValue, isKnown } from './value-rules';
 
@@ -14,10 +14,11 @@ export function jointsOf(chain: BinaryNode): BinaryNode[] {
   return joints.reverse();
 }
 
-export const operandsOf = (joints: readonly BinaryNode[]): ExpressionNode[] => [
-  joints[0].left,
-  ...joints.map(({ right }) => right),
-];
+export function operandsOf(joints: readonly BinaryNode[]): ExpressionNode[] {
+  const operands = [joints[0].left];
+  for (let at = 0; at < joints.length; at++) operands.push(joints[at].right);
+  return operands;
+}
 
 /** The addon's compiler drops each pair of `not`s. */
 export function withoutDoubleNots(node: ExpressionNode): ExpressionNode {
@@ -47,10 +48,11 @@ function checkLateAnds(joints: readonly BinaryNode[], walk: Walk): void {
   if (runs.length > 0) walk.faults.push({ check: 'or-before-and', span: runs[0], runs, lateAnds });
 }
 
-const isFixedValue = ({ node, type, member }: Typed): boolean =>
-  node.kind === 'literal'
-    ? node.type !== 'bool' && node.type !== 'null'
-    : member?.kind === 'constant' && isEnumValue(type);
+function isFixedValue({ node, type, member }: Typed): boolean {
+  if (member) return member.kind === 'constant' && isEnumValue(type);
+  const value = ungrouped(node);
+  return value.kind === 'literal' && value.type !== 'bool' && value.type !== 'null';
+}
 
 export function checkLogic(
   joints: readonly BinaryNode[],
@@ -59,8 +61,7 @@ export function checkLogic(
   walk: Walk,
 ): boolean {
   const chain = joints[joints.length - 1];
-  const isListOfCases = isCase && operands.some(({ type }) => isKnown(type) && type.base !== 'bool');
-  const values = operands.filter((each) => isFixedValue(each) || (isListOfCases && !mayBeFlag(each)));
+  const values = operands.filter(isCase ? (each) => !mayBeFlag(each) : isFixedValue);
   if (values.length > 0) {
     const nodes = values.map(({ node }) => node);
     walk.faults.push({ check: 'bare-alternative', span: nodes[0], chain, values: nodes, isCase });

@@ -1,7 +1,7 @@
 import { VARIANT, type Type } from '@/lib/game';
 import { pathOf, ungrouped, walkExpression, type ExpressionNode } from '@/lib/script';
 import type { Typed, Walk } from './findings';
-import { infer, valueOf } from './infer';
+import { infer, TESTED, valueOf } from './infer';
 import { checkComparison } from './operators';
 import { isCollection, isKnown, isText } from './value-rules';
 import { asValue, checkNotSignal, isMethodName } from './values';
@@ -13,7 +13,7 @@ export const isNamedLikeSignal = (name: string): boolean =>
   EVENT_WORD.test(name.replace(/(?<=[a-z])(?=[A-Z])/g, '_').toLowerCase());
 
 /** Whether running it can change anything: it assigns a value or calls something. */
-export function hasEffect(tree: ExpressionNode): boolean {
+function hasEffect(tree: ExpressionNode): boolean {
   let found = false;
   walkExpression(tree, (node) => {
     found ||= node.kind === 'call' || (node.kind === 'assignment' && node.right.kind !== 'missing');
@@ -40,7 +40,8 @@ function checkStatement(node: ExpressionNode, walk: Walk): void {
   }
   const before = walk.faults.length;
   const typed = infer(node, walk, { isStatement: true });
-  if (node.kind === 'assignment' || walk.faults.slice(before).some(({ check }) => check !== 'missing-using')) return;
+  if (node.kind === 'assignment') return;
+  if (walk.faults.length > before && walk.faults.slice(before).some(({ check }) => check !== 'missing-using')) return;
   if (node.kind === 'call') {
     // No method of a String changes it.
     if (typed.member && typed.owner && isText(typed.owner.type))
@@ -52,11 +53,12 @@ function checkStatement(node: ExpressionNode, walk: Walk): void {
 
 /** The game runs each of several statements on one line. */
 export function checkMutation(tree: ExpressionNode, walk: Walk): void {
-  for (const node of partsOf(tree)) checkStatement(node, walk);
+  if (tree.kind === 'sequence') tree.items.forEach((node) => checkStatement(node, walk));
+  else checkStatement(tree, walk);
 }
 
 export function checkCondition(tree: ExpressionNode, walk: Walk): void {
-  const value = valueOf(tree, walk, { isCondition: true });
+  const value = valueOf(tree, walk, TESTED);
   const node = ungrouped(tree);
   if (isCollection(value.type)) walk.faults.push({ check: 'collection-condition', span: tree, value });
   else if (node.kind === 'literal' && typeof node.value === 'string')

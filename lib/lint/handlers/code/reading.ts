@@ -3,6 +3,7 @@ import { insertion, replacement } from '@/lib/text/edits';
 import type { ReadingFinding } from '../../analysis/code/findings';
 import { lineFix, switchVersionFix } from '../fixes';
 import type { Description, Handlers } from '../handler';
+import { expressionFixes } from '../repair/expressions';
 import { KEEP_AS_TEXT, quote } from '../wording';
 import { indexCallFix } from './indexes';
 import { around, inCode, type Source } from './source';
@@ -80,11 +81,11 @@ export const READING_HANDLERS: Handlers<ReadingFinding> = {
     message: 'Version 4 mixes up the entries of a dictionary when "and" or "or" stands outside brackets.',
     fixes: source.fix('Add brackets', around(node, '(', ')')),
   })),
-  'stray-value': inCode(CODE, ({ items }, source) => ({
+  'stray-value': inCode(CODE, ({ items, spot, code }, source) => ({
     message: `No operator joins this to ${source.quoted(items[0])}, so the game ignores it.`,
-    fixes: [],
+    fixes: expressionFixes(spot, code, source.context),
   })),
-  'missing-value': inCode(CODE, () => ({ message: 'A value is missing here, so the game fails.', fixes: [] })),
+  'missing-value': inCode(CODE, ({ spot, code }, source) => ({ message: 'A value is missing here, so the game fails.', fixes: expressionFixes(spot, code, source.context) })),
   'assigning-condition': inCode(CODE, ({ node: { operator } }, source) => ({
     message: `${quote(operator.text)} assigns, so the game changes the value here and does not compare it.`,
     fixes: operator.text === '=' ? source.change(operator, '==') : [],

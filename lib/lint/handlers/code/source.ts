@@ -10,10 +10,10 @@ import {
 } from '@/lib/script';
 import { applyEdits, insertion, replacement, shifted, sliceOf, type Span, type TextEdit } from '@/lib/text/edits';
 import { checkCode } from '../../analysis/code/check-code';
-import type { CodeContext, Fault } from '../../analysis/code/findings';
+import type { Fault } from '../../analysis/code/findings';
 import type { ProblemCode } from '../../problem';
 import { lineFix } from '../fixes';
-import type { Description, DraftFix, Handler } from '../handler';
+import type { Description, DraftFix, Handler, HandlerContext } from '../handler';
 import { quote } from '../wording';
 
 interface InCode {
@@ -34,7 +34,7 @@ export class Source {
 
   constructor(
     private readonly finding: InCode,
-    readonly context: CodeContext,
+    readonly context: HandlerContext,
   ) {
     this.whole = finding.code.expression.source;
   }
