@@ -13,8 +13,8 @@ const sections = readFileSync(join(__dirname, '../docs/lint.md'), 'utf8')
     ]),
   );
 
-test('the reference covers all eleven codes', () => {
-  expect(new Set(sections.map(([code]) => code)).size).toBe(11);
+test('the reference covers all twelve codes', () => {
+  expect(new Set(sections.map(([code]) => code)).size).toBe(12);
 });
 
 test.each(sections)(

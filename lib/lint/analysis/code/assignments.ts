@@ -29,7 +29,13 @@ function hasFraction(node: ExpressionNode): boolean {
 function isSettable(node: BinaryNode, target: Typed, walk: Walk): boolean {
   const { member, owner, node: span } = target;
   const before = walk.faults.length;
-  if (span.kind === 'name' && owner && isKnown(owner.type) && owner.type.base !== 'Object' && owner.type.base !== 'Dictionary') {
+  if (
+    span.kind === 'name' &&
+    owner &&
+    isKnown(owner.type) &&
+    owner.type.base !== 'Object' &&
+    owner.type.base !== 'Dictionary'
+  ) {
     if (member) walk.faults.push({ check: 'unsettable-part', span, node, owner });
   } else if (owner && isCollection(owner.type)) {
     checkNotFrozen(owner, walk);

@@ -107,7 +107,9 @@ function inferLogic(node: BinaryNode, walk: Walk, { subject, isStatement, isCond
   const operands: Typed[] = [];
   for (let at = 0; at < nodes.length; at++) {
     const stance = at === 0 && subject ? { subject } : isCondition ? TESTED : PLAIN;
-    operands.push(isStatement && nodes[at].kind === 'call' ? infer(nodes[at], walk) : inferTruth(nodes[at], walk, stance));
+    operands.push(
+      isStatement && nodes[at].kind === 'call' ? infer(nodes[at], walk) : inferTruth(nodes[at], walk, stance),
+    );
   }
   if (isStatement) checkLogicStatement(joints, operands, walk);
   else if (walk.version === 3 || isAssigned) checkEagerLogic(operands, walk);

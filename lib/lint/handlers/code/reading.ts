@@ -83,9 +83,15 @@ export const READING_HANDLERS: Handlers<ReadingFinding> = {
   })),
   'stray-value': inCode(CODE, ({ items, spot, code }, source) => ({
     message: `No operator joins this to ${source.quoted(items[0])}, so the game ignores it.`,
-    fixes: expressionFixes(spot, code, source.context),
+    // A comma could stand for "and" or for "or".
+    fixes: source.text({ start: items[0].end, end: items[1].start }).includes(',')
+      ? []
+      : expressionFixes(spot, code, source.context),
   })),
-  'missing-value': inCode(CODE, ({ spot, code }, source) => ({ message: 'A value is missing here, so the game fails.', fixes: expressionFixes(spot, code, source.context) })),
+  'missing-value': inCode(CODE, ({ node, spot, code }, source) => ({
+    message: 'A value is missing here, so the game fails.',
+    fixes: source.whole.slice(node.end).trim() === '' ? [] : expressionFixes(spot, code, source.context),
+  })),
   'assigning-condition': inCode(CODE, ({ node: { operator } }, source) => ({
     message: `${quote(operator.text)} assigns, so the game changes the value here and does not compare it.`,
     fixes: operator.text === '=' ? source.change(operator, '==') : [],

@@ -23,11 +23,10 @@ function regroupingEdits(fault: Fault, text: string): TextEdit[] | null {
     }
     case 'leading-sign': {
       const { operator, operand, start } = fault.node;
+      // The compiler refuses a sign after any operator that could bind tighter than the product.
       const sign = { start, end: operand.start };
       if (operator.text === '+') return [replacement(sign, '')];
-      if (/^\d/.test(sliceOf(text, operand))) return [replacement(sign, '-')];
-      const isDivisor = /[/%] *$/.test(text.slice(0, start));
-      return isDivisor ? [replacement(sign, '(-1 * '), insertion(operand.end, ')')] : [replacement(sign, '-1 * ')];
+      return [replacement(sign, /^\d/.test(sliceOf(text, operand)) ? '-' : '-1 * ')];
     }
     default:
       return null;
