@@ -8,6 +8,7 @@ import { DialogHost } from '@/components/ui/Dialog';
 import { attempt, ToastHost } from '@/components/ui/toasts';
 import { usePalette } from '@/hooks/use-palette';
 import { EditorScreen } from './EditorScreen';
+import { FoundScreen } from './FoundScreen';
 import { LibraryScreen } from './LibraryScreen';
 import { PlayScreen } from './PlayScreen';
 import { ProblemsScreen } from './ProblemsScreen';
@@ -38,6 +39,7 @@ export function Navigator(): ReactElement {
               {/* A swipe from anywhere would fight the paged snippet bar and text selection. */}
               <Stack.Screen name="Editor" component={EditorScreen} options={{ fullScreenGestureEnabled: false }} />
               <Stack.Screen name="Play" component={PlayScreen} />
+              <Stack.Screen name="Found" component={FoundScreen} />
               <Stack.Screen name="Stub" component={StubScreen} />
             </Stack.Navigator>
           </NavigationContainer>

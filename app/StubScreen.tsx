@@ -1,69 +1,78 @@
-import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
 import { space } from '@/design-tokens';
 import { runFolderSave, runShare } from '@/components/project/export-flow';
 import { LANGUAGE_OPTIONS } from '@/components/project/options';
 import { Button } from '@/components/ui/Button';
 import { copyText } from '@/components/ui/copy-text';
+import { Notice } from '@/components/ui/Notice';
 import { ActionBar, Header, layout, Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Type } from '@/components/ui/Type';
 import type { StubLanguage } from '@/lib/model/records';
+import { scriptMembersOf } from '@/lib/model/script-members';
 import { generateStub } from '@/lib/stub';
-import { saveStubToFolder, shareStub } from '@/store/export-actions';
+import { shareStub } from '@/store/export-actions';
 import { useProject } from '@/store/project-store';
+import { saveStubToFolder } from '@/store/save-actions';
+import { gameAutoload } from '@/store/state-actions';
+import { useWorkspace } from '@/store/workspace-store';
 import type { ScreenProps } from './routes';
 
-function CodePreview({ text }: { text: string }): ReactElement {
-  return (
-    <ScrollView
-      testID="stub"
-      contentContainerStyle={[layout.column, { paddingVertical: space.small, paddingRight: space.small }]}
-    >
-      {text
-        .trimEnd()
-        .split('\n')
-        .map((line, index) => (
-          <View key={index} style={[layout.row, { alignItems: 'flex-start' }]}>
-            <Type
-              kind="quote"
-              tone="muted"
-              aria-hidden
-              style={{ minWidth: space.huge + space.tight, textAlign: 'right' }}
-            >
-              {index + 1}
-            </Type>
-            <Type kind="quote" tone={/^\s*(?:#|\/\/)/.test(line) ? 'muted' : 'text'} selectable style={layout.fill}>
-              {line}
-            </Type>
-          </View>
-        ))}
-    </ScrollView>
-  );
-}
+const renderLine = ({ item: line, index }: { item: string; index: number }): ReactElement => (
+  <View style={[layout.row, { alignItems: 'flex-start' }]}>
+    <Type kind="quote" tone="muted" aria-hidden style={{ minWidth: space.huge + space.tight, textAlign: 'right' }}>
+      {index + 1}
+    </Type>
+    <Type kind="quote" tone={/^\s*(?:#|\/\/)/.test(line) ? 'muted' : 'text'} selectable style={layout.fill}>
+      {line}
+    </Type>
+  </View>
+);
 
 export function StubScreen({ navigation, route }: ScreenProps<'Stub'>): ReactElement | null {
   const stored = useProject(({ globals }) => globals.find(({ id }) => id === route.params.globalId));
+  const names = useWorkspace(({ analysis }) => analysis?.names);
   const [language, setLanguage] = useState<StubLanguage>();
-  if (!stored) return null;
-  const global = { ...stored, language: language ?? stored.language };
-  const { name, text } = generateStub(global);
+  const preview = useMemo(() => {
+    if (!stored) return null;
+    const { autoloadName } = stored;
+    const autoload = gameAutoload(autoloadName);
+    const script = autoload && (autoload.scriptPath ?? `the script of ${autoloadName}`);
+    const written = new Set(scriptMembersOf(autoloadName, names).map(({ name }) => name));
+    const members = stored.members.filter(({ name }) => !written.has(name));
+    const global = { ...stored, members, language: language ?? stored.language };
+    return { global, script, ...generateStub(global, script) };
+  }, [stored, names, language]);
+  if (!preview) return null;
+  const { global, script, name, text } = preview;
   return (
     <Screen>
-      <Header title={name} back={{ label: 'Back', onPress: navigation.goBack }} />
+      <Header title={script ? global.autoloadName : name} back={{ label: 'Back', onPress: navigation.goBack }} />
+      {script && <Notice severity="warning">{`A stub never replaces ${script}. Copy these members into it.`}</Notice>}
       <View style={[layout.column, layout.padded]}>
         <Segmented label="Language" options={LANGUAGE_OPTIONS} value={global.language} onChange={setLanguage} />
       </View>
-      <CodePreview text={text} />
+      <FlatList
+        testID="stub"
+        data={text.trimEnd().split('\n')}
+        initialNumToRender={50}
+        renderItem={renderLine}
+        contentContainerStyle={[layout.column, { paddingVertical: space.small, paddingRight: space.small }]}
+      />
       <ActionBar>
-        <Button label="Copy" style={layout.grow} onPress={() => copyText(text)} />
-        <Button label="Share" style={layout.grow} onPress={() => runShare(() => shareStub(global))} />
-        <Button
-          label="Save to folder"
-          look="primary"
-          style={layout.grow}
-          onPress={() => runFolderSave((confirm) => saveStubToFolder(global, confirm))}
-        />
+        <Button label="Copy" look={script ? 'primary' : 'plain'} style={layout.grow} onPress={() => copyText(text)} />
+        {!script && (
+          <>
+            <Button label="Share" style={layout.grow} onPress={() => runShare(() => shareStub(global))} />
+            <Button
+              label="Save to folder"
+              look="primary"
+              style={layout.grow}
+              onPress={() => runFolderSave((prompts) => saveStubToFolder(global, prompts))}
+            />
+          </>
+        )}
       </ActionBar>
     </Screen>
   );

@@ -8,6 +8,7 @@ export type Routes = {
   /** `goTo` moves the cursor there, each time it is given. */
   Editor: { fileId: string; goTo?: { line: number; column: number } };
   Play: { fileId: string };
+  Found: undefined;
   Stub: { globalId: string };
 };
 

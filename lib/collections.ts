@@ -32,3 +32,10 @@ export function lazily<Value>(compute: () => Value): () => Value {
   let value: Value | undefined;
   return () => (value ??= compute());
 }
+
+/** A copy of the set, with the item added or taken away. */
+export function toggled<Item>(items: ReadonlySet<Item>, item: Item): Set<Item> {
+  const copy = new Set(items);
+  if (!copy.delete(item)) copy.add(item);
+  return copy;
+}

@@ -16,8 +16,6 @@ import type { Prompts } from './prompts';
 import { services } from './services';
 import { textOf } from './workspace-store';
 
-export { saveStubToFolder } from './save-actions';
-
 /** So that these texts, coming back from the game, are not taken for changes made there. A failure only costs a question. */
 async function noteShared(files: readonly Pick<DialogueFile, 'id' | 'content'>[]): Promise<void> {
   const changes = new Map<string, { sharedHash: string }>();

@@ -1,13 +1,14 @@
+import { CAST_COLOURS } from '@/design-tokens';
 import type { Autoload } from '@/lib/game';
 import type { Declaration } from '@/lib/lint';
-import type { Character, Project, StateGlobal, StateMember } from '@/lib/model/records';
-import { SCENE_GROUP } from '@/lib/model/records';
+import { SCENE_GROUP, type Character, type Project, type StateGlobal, type StateMember } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import { checkAutoloadName, checkMember, type Complaint, type NamedMember } from '@/lib/model/validation';
 import type { Tables } from '@/lib/storage/repository';
 import { changeProject, readGlobals } from './project-store';
 import { services } from './services';
 import { useSettings } from './settings-store';
+import { Step } from './step';
 import { useWorkspace } from './workspace-store';
 
 /** A record from a form, which has an id only when it is being edited. */
@@ -15,7 +16,7 @@ type Draft<Row, Given extends keyof Row> = Omit<Row, 'id' | Given> & { id?: stri
 
 export type Write = (tables: Tables, project: Project) => Promise<unknown>;
 
-const gameAutoload = (autoloadName: string): Autoload | undefined =>
+export const gameAutoload = (autoloadName: string): Autoload | undefined =>
   useWorkspace.getState().analysis?.names.game?.autoloads.find(({ name }) => name === autoloadName);
 
 function newGlobal(projectId: string, autoloadName: string): StateGlobal {
@@ -28,6 +29,23 @@ export const writeCharacter =
   ({ id = services.newId(), ...character }: Draft<Character, 'projectId'>): Write =>
   (tables, project) =>
     tables.characters.save({ ...character, id, projectId: project.id });
+
+const COLOURS = Object.values(CAST_COLOURS);
+
+/** The colour that a character gets when this many are there before it. */
+export const nextColour = (castSize: number): string => COLOURS[castSize % COLOURS.length];
+
+/** Adds those of the speakers who are not in the Cast. */
+export const casting = (speakers: readonly string[]): Step =>
+  new Step({
+    async write(tables, project) {
+      const cast = new Set((await tables.characters.list(project.id)).map(({ name }) => name));
+      for (const name of speakers.filter((each) => !cast.has(each))) {
+        await writeCharacter({ name, colorHex: nextColour(cast.size), note: '' })(tables, project);
+        cast.add(name);
+      }
+    },
+  });
 
 export const writeGlobal =
   ({ id, ...global }: Draft<StateGlobal, 'projectId' | 'syncedHash'>): Write =>
@@ -52,7 +70,7 @@ export const deleteGlobal = (id: string): Promise<void> => changeProject((tables
 export const deleteMember = (id: string): Promise<void> => changeProject((tables) => tables.members.delete(id));
 
 /** Holds a declaration to the rules of the Game State forms. */
-export function checkDeclaration(
+function checkDeclaration(
   { autoloadName, member }: Declaration,
   globals: readonly { autoloadName: string; members: readonly NamedMember[] }[],
 ): Complaint {
@@ -90,3 +108,10 @@ export async function writeDeclarations(
     global.members.push(row);
   }
 }
+
+export const declaring = (declarations: readonly Declaration[]): Step =>
+  new Step({ write: (tables, project) => writeDeclarations(tables, project, declarations) });
+
+/** The Scene group has no script, and an autoload of the game's has one already. */
+export const hasOwnStub = ({ autoloadName }: StateGlobal): boolean =>
+  autoloadName !== SCENE_GROUP && !gameAutoload(autoloadName);

@@ -1,66 +1,95 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import { UndoBar } from '@/components/problems/UndoBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
 import { deleteAction, ListRow } from '@/components/ui/ListRow';
+import { ListHeading, PlainRow } from '@/components/ui/rows';
 import { ActionBar, layout } from '@/components/ui/Screen';
 import { Swatch } from '@/components/ui/Swatch';
+import { attempt } from '@/components/ui/toasts';
+import { useAnalysisInView } from '@/hooks/use-analysis-in-view';
+import { speakersIn, speakersToOffer } from '@/lib/lint/cast';
 import type { Character } from '@/lib/model/records';
-import { linesOf } from '@/lib/project';
-import { countSpeakers } from '@/lib/script';
-import { countOf } from '@/lib/text/words';
+import { countOf, joinDetails } from '@/lib/text/words';
 import { openDialog } from '@/store/dialog-store';
-import { deleteCharacter } from '@/store/state-actions';
 import { useProject } from '@/store/project-store';
-import { useWorkspace } from '@/store/workspace-store';
+import { casting, deleteCharacter } from '@/store/state-actions';
+import { StepHistory } from '@/store/step-history';
 import { CharacterForm } from './CharacterForm';
 
-const openForm = (character?: Character): Promise<unknown> =>
-  openDialog((close) => <CharacterForm character={character} onClose={close} />);
-
-/** Null until the linter has read the files. It is only counted while the tab shows. */
-function useSpeakerCounts(): Map<string, number> | null {
-  const isFocused = useIsFocused();
-  const project = useWorkspace(({ analysis }) => (isFocused && analysis ? analysis.project : null));
-  return useMemo(
-    () =>
-      project &&
-      project.scripts.reduce((counts, script) => countSpeakers(linesOf(script), counts), new Map<string, number>()),
-    [project],
-  );
-}
+/** A character, or the name of a speaker who is not in the Cast. */
+type Entry = Character | string;
 
 export function CastTab(): ReactElement {
   const characters = useProject((state) => state.characters);
-  const counts = useSpeakerCounts();
-  const renderItem = ({ item }: { item: Character }): ReactElement => (
-    <ListRow
-      title={item.name}
-      detail={[counts ? countOf(counts.get(item.name) ?? 0, 'line') : 'Counting…', item.note]
-        .filter(Boolean)
-        .join(' · ')}
-      leading={<Swatch colour={item.colorHex} />}
-      onPress={() => openForm(item)}
-      actions={[
-        { label: 'Edit', icon: 'edit', run: () => openForm(item) },
-        deleteAction(item.name, 'No text in your files changes.', () => deleteCharacter(item.id)),
-      ]}
-    />
-  );
+  const project = useAnalysisInView()?.project;
+  const [history] = useState(() => new StepHistory());
+  const lines = useMemo(() => project && speakersIn(project), [project]);
+  const offered = useMemo(() => {
+    const cast = characters.map(({ name }) => name);
+    return project && lines ? speakersToOffer(project, lines, cast) : [];
+  }, [project, lines, characters]);
+
+  const linesOf = (name: string): string => (lines ? countOf(lines.get(name) ?? 0, 'line') : 'Counting…');
+  const edit = (character?: Character): Promise<unknown> =>
+    openDialog((close) => <CharacterForm character={character} history={history} onClose={close} />);
+  const add = (names: readonly string[]): void =>
+    attempt(() =>
+      history.perform(casting(names), `Add ${names.length === 1 ? names[0] : countOf(names.length, 'speaker')}`),
+    );
+
+  const renderItem = ({ item }: { item: Entry }): ReactElement =>
+    typeof item === 'string' ? (
+      <>
+        {item === offered[0] && (
+          <ListHeading title="Found in your scripts" detail={`${countOf(offered.length, 'speaker')} not in the Cast`}>
+            <Button label="Add all" onPress={() => add(offered)} />
+          </ListHeading>
+        )}
+        <PlainRow
+          label={`Add ${item}, ${linesOf(item)}`}
+          title={item}
+          detail={linesOf(item)}
+          leading={<Icon name="person-outline" isSmall />}
+          sign="add"
+          onPress={() => add([item])}
+        />
+      </>
+    ) : (
+      <ListRow
+        title={item.name}
+        detail={joinDetails(linesOf(item.name), item.note)}
+        leading={<Swatch colour={item.colorHex} />}
+        onPress={() => edit(item)}
+        actions={[
+          { label: 'Edit', icon: 'edit', run: () => edit(item) },
+          deleteAction(item.name, 'No text in your files changes.', () => deleteCharacter(item.id)),
+        ]}
+      />
+    );
+
   return (
     <View style={layout.fill}>
-      {characters.length === 0 ? (
+      {characters.length + offered.length === 0 ? (
         <EmptyState
           icon="people-outline"
           title="No characters yet"
           advice="Each character becomes a chip above the keyboard."
         />
       ) : (
-        <FlatList data={characters} extraData={counts} renderItem={renderItem} contentContainerStyle={layout.column} />
+        <FlatList<Entry>
+          data={[...characters, ...offered]}
+          keyExtractor={(entry) => (typeof entry === 'string' ? `speaker ${entry}` : entry.id)}
+          windowSize={7}
+          renderItem={renderItem}
+          contentContainerStyle={layout.column}
+        />
       )}
+      <UndoBar history={history} />
       <ActionBar>
-        <Button label="Add character" icon="add" look="primary" style={layout.grow} onPress={() => openForm()} />
+        <Button label="Add character" icon="add" look="primary" style={layout.grow} onPress={() => edit()} />
       </ActionBar>
     </View>
   );

@@ -10,20 +10,27 @@ import { Tappable } from '@/components/ui/Tappable';
 import { themedStyles } from '@/hooks/use-palette';
 import type { Character } from '@/lib/model/records';
 import { checkCharacterName } from '@/lib/model/validation';
-import { writeCharacter } from '@/store/state-actions';
-import { changeProject, currentProject, useProject } from '@/store/project-store';
+import { currentProject, useProject } from '@/store/project-store';
+import { nextColour, writeCharacter } from '@/store/state-actions';
+import type { StepHistory } from '@/store/step-history';
+import { saveRenaming } from './rename-flow';
 
 const COLOURS = Object.entries(CAST_COLOURS);
 
-export function CharacterForm({ character, onClose }: { character?: Character; onClose: () => void }): ReactElement {
+interface Props {
+  character?: Character;
+  history: StepHistory;
+  onClose: () => void;
+}
+
+export function CharacterForm({ character, history, onClose }: Props): ReactElement {
   const styles = useStyles();
   const characters = useProject((state) => state.characters);
   const others = characters.filter(({ id }) => id !== character?.id).map(({ name }) => name);
-  const nextColour = COLOURS[characters.length % COLOURS.length][1];
   const form = useForm({
     defaultValues: {
       name: character?.name ?? '',
-      colorHex: character?.colorHex ?? nextColour,
+      colorHex: character?.colorHex ?? nextColour(characters.length),
       note: character?.note ?? '',
     },
   });
@@ -34,7 +41,11 @@ export function CharacterForm({ character, onClose }: { character?: Character; o
       submitLabel="Save"
       form={form}
       onSubmit={({ name, colorHex, note }) =>
-        changeProject(writeCharacter({ id: character?.id, name: name.trim(), colorHex, note: note.trim() }))
+        saveRenaming(
+          writeCharacter({ id: character?.id, name: name.trim(), colorHex, note: note.trim() }),
+          character && { kind: 'character', from: character.name, to: name.trim() },
+          history,
+        )
       }
       onClose={onClose}
     >

@@ -13,12 +13,13 @@ import { countOf } from '@/lib/text/words';
 import { shareAll, shareFile, shareStub } from '@/store/export-actions';
 import { useProject } from '@/store/project-store';
 import { saveFilesToFolder } from '@/store/save-actions';
+import { hasOwnStub } from '@/store/state-actions';
 import { useWorkspace } from '@/store/workspace-store';
 import { runFolderSave, runLinkFolder, runShare, runShareInFolders } from './export-flow';
 import { IMPORT_FAILED, updateFromFolder } from './import-flow';
 
 export function ExportTab(): ReactElement | null {
-  const { project, files, globals } = useProject();
+  const { project, files, globals: declared } = useProject();
   const reports = useWorkspace(({ analysis }) => analysis?.reports);
   // A choice made here lasts until another file is opened.
   const [choice, setChoice] = useState<{ id: string; whileOpened: string | null } | null>(null);
@@ -27,6 +28,7 @@ export function ExportTab(): ReactElement | null {
   const wanted = choice?.whileOpened === lastOpenedFileId ? choice.id : lastOpenedFileId;
   const file = files.find(({ id }) => id === wanted) ?? files.at(0);
   const faulty = files.filter(({ id, errorCount }) => (reports?.get(id)?.counts.error ?? errorCount) > 0);
+  const globals = declared.filter(hasOwnStub);
   const hasFolders = files.some(({ sourcePath }) => sourcePath?.includes('/'));
   const saveFiles = (fileIds: string[]): void => runFolderSave((prompts) => saveFilesToFolder(fileIds, prompts));
 

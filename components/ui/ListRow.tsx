@@ -6,6 +6,7 @@ import { themedStyles } from '@/hooks/use-palette';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { choose, confirmDelete } from './questions';
+import { RowWords } from './rows';
 import { layout } from './Screen';
 import { Tappable } from './Tappable';
 import { attempt } from './toasts';
@@ -89,12 +90,7 @@ export function ListRow({ title, detail, status, leading, trailing, onPress, act
           onPress={() => isSwiped || onPress()}
         >
           {leading}
-          <View style={layout.fill}>
-            <Type numberOfLines={2}>{title}</Type>
-            <Type kind="small" tone="muted" numberOfLines={2}>
-              {detail}
-            </Type>
-          </View>
+          <RowWords title={title} detail={detail} />
           {trailing}
         </Tappable>
         <IconButton label={`Actions for ${title}`} icon="more-vert" onPress={() => attempt(openMenu)} />

@@ -74,6 +74,8 @@ export interface Character {
 /** The `autoloadName` of the group that holds the names which the running scene supplies. It has no stub. */
 export const SCENE_GROUP = '';
 
+export const groupTitle = (autoloadName: string): string => (autoloadName === SCENE_GROUP ? 'Scene' : autoloadName);
+
 export interface StateGlobal {
   id: string;
   projectId: string;

@@ -20,3 +20,6 @@ export const listSome = (items: readonly string[], limit: number): string =>
 
 /** A list written as one string, with spaces between its items. */
 export const words = (text: string): string[] => text.split(' ');
+
+/** `property · Coins in the purse`, without the parts that are empty. */
+export const joinDetails = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');

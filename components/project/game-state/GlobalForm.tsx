@@ -4,12 +4,20 @@ import { CheckField, ChoiceField, TextField } from '@/components/ui/fields';
 import { FormDialog } from '@/components/ui/FormDialog';
 import type { GlobalWithMembers } from '@/lib/model/records';
 import { checkAutoloadName, type Complaint } from '@/lib/model/validation';
-import { writeGlobal } from '@/store/state-actions';
-import { changeProject, useProject } from '@/store/project-store';
+import { useProject } from '@/store/project-store';
 import { useSettings } from '@/store/settings-store';
-import { LANGUAGE_OPTIONS } from './options';
+import { gameAutoload, writeGlobal } from '@/store/state-actions';
+import type { StepHistory } from '@/store/step-history';
+import { LANGUAGE_OPTIONS } from '../options';
+import { saveRenaming } from '../rename-flow';
 
-export function GlobalForm({ global, onClose }: { global?: GlobalWithMembers; onClose: () => void }): ReactElement {
+interface Props {
+  global?: GlobalWithMembers;
+  history: StepHistory;
+  onClose: () => void;
+}
+
+export function GlobalForm({ global, history, onClose }: Props): ReactElement {
   const defaultLanguage = useSettings((settings) => settings.defaultLanguage);
   const form = useForm({
     defaultValues: {
@@ -20,14 +28,22 @@ export function GlobalForm({ global, onClose }: { global?: GlobalWithMembers; on
   });
   const globals = useProject((state) => state.globals);
   const others = globals.filter(({ id }) => id !== global?.id).map(({ autoloadName }) => autoloadName);
-  const check = (name: string): Complaint => checkAutoloadName(name, others, global?.members);
+  // A global may be renamed to the autoload that the programmer made of it.
+  const check = (name: string): Complaint =>
+    !global && gameAutoload(name)
+      ? 'The game already has this autoload. Open it in the list to add members.'
+      : checkAutoloadName(name, others, global?.members);
   return (
     <FormDialog
       title={global ? 'Edit global' : 'New global'}
       submitLabel="Save"
       form={form}
       onSubmit={({ autoloadName, ...rest }) =>
-        changeProject(writeGlobal({ ...rest, id: global?.id, autoloadName: autoloadName.trim() }))
+        saveRenaming(
+          writeGlobal({ ...rest, id: global?.id, autoloadName: autoloadName.trim() }),
+          global && { kind: 'global', from: global.autoloadName, to: autoloadName.trim() },
+          history,
+        )
       }
       onClose={onClose}
     >

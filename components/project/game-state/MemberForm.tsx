@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ChoiceField, TextField } from '@/components/ui/fields';
 import { FormDialog } from '@/components/ui/FormDialog';
-import type { MemberKind, StateMember } from '@/lib/model/records';
+import { groupTitle, type MemberKind, type StateMember } from '@/lib/model/records';
+import { scriptMembersOf } from '@/lib/model/script-members';
 import {
   checkDefault,
   checkParams,
@@ -12,14 +13,18 @@ import {
   isVoid,
   parseParams,
 } from '@/lib/model/signature';
-import { checkMember } from '@/lib/model/validation';
-import { changeProject, useProject } from '@/store/project-store';
+import { checkMember, type Complaint } from '@/lib/model/validation';
+import { useProject } from '@/store/project-store';
 import { writeMember } from '@/store/state-actions';
-import { KIND_OPTIONS } from './options';
+import type { StepHistory } from '@/store/step-history';
+import { useWorkspace } from '@/store/workspace-store';
+import { KIND_OPTIONS } from '../options';
+import { saveRenaming } from '../rename-flow';
 
 interface Props {
   autoloadName: string;
   member?: StateMember;
+  history: StepHistory;
   onClose: () => void;
 }
 
@@ -32,7 +37,7 @@ interface Values {
   doc: string;
 }
 
-export function MemberForm({ autoloadName, member, onClose }: Props): ReactElement {
+export function MemberForm({ autoloadName, member, history, onClose }: Props): ReactElement {
   const form = useForm<Values>({
     defaultValues: {
       kind: member?.kind ?? 'property',
@@ -48,8 +53,14 @@ export function MemberForm({ autoloadName, member, onClose }: Props): ReactEleme
   const kind = useWatch({ control, name: 'kind' });
   const global = useProject(({ globals }) => globals.find((each) => each.autoloadName === autoloadName));
   const others = global?.members.filter(({ id }) => id !== member?.id) ?? [];
-  const save = (values: Values): Promise<void> =>
-    changeProject(
+  const names = useWorkspace(({ analysis }) => analysis?.names);
+  // A member may be renamed to what the programmer has called it.
+  const checkName = (name: string): Complaint =>
+    !member && scriptMembersOf(autoloadName, names).some((each) => each.name === name)
+      ? "The game's script already has this member."
+      : checkMember({ kind, name }, others, autoloadName);
+  const save = (values: Values): Promise<boolean> =>
+    saveRenaming(
       writeMember(autoloadName, {
         id: member?.id,
         kind,
@@ -59,10 +70,12 @@ export function MemberForm({ autoloadName, member, onClose }: Props): ReactEleme
         defaultValue: (kind === 'property' && values.defaultValue.trim()) || null,
         doc: values.doc.trim(),
       }),
+      member && { kind: 'member', global: autoloadName, from: member.name, to: values.name.trim() },
+      history,
     );
   return (
     <FormDialog
-      title={member ? 'Edit member' : `New member of ${autoloadName}`}
+      title={member ? 'Edit member' : `New member of ${groupTitle(autoloadName)}`}
       submitLabel="Save"
       form={form}
       onSubmit={save}
@@ -75,7 +88,7 @@ export function MemberForm({ autoloadName, member, onClose }: Props): ReactEleme
             control={control}
             name="name"
             label="Name"
-            check={(name) => checkMember({ kind, name }, others, autoloadName)}
+            check={checkName}
             autoFocus={!member}
             onSubmitEditing={submit}
           />

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { space } from '@/design-tokens';
+import { Checking } from '@/components/problems/Checking';
+import { UndoBar } from '@/components/problems/UndoBar';
+import { Button } from '@/components/ui/Button';
+import { CheckRow } from '@/components/ui/CheckRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ActionBar, Header, layout, Screen } from '@/components/ui/Screen';
+import { attempt } from '@/components/ui/toasts';
+import { useShortPaths } from '@/hooks/use-short-paths';
+import { useUndeclared } from '@/hooks/use-undeclared';
+import type { UndeclaredName } from '@/lib/lint/undeclared';
+import { groupTitle } from '@/lib/model/records';
+import { signatureOf } from '@/lib/model/signature';
+import { countOf, joinDetails } from '@/lib/text/words';
+import { declaring } from '@/store/state-actions';
+import { StepHistory } from '@/store/step-history';
+import type { ScreenProps } from './routes';
+
+const PLACES_SHOWN = 2;
+
+function detailOf({ declaration, uses, likelyMeant }: UndeclaredName, fileNames: ReadonlyMap<string, string>): string {
+  const { autoloadName, member } = declaration;
+  const places = uses.slice(0, PLACES_SHOWN).map(({ fileId, line }) => `${fileNames.get(fileId)}:${line}`);
+  return [
+    likelyMeant && `Likely a slip for ${likelyMeant}`,
+    joinDetails(member ? `${member.kind} of ${groupTitle(autoloadName)}` : 'global', countOf(uses.length, 'use')),
+    [...new Set(places), ...(uses.length > PLACES_SHOWN ? ['…'] : [])].join(', '),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+const titleOf = ({ label, declaration: { member } }: UndeclaredName): string =>
+  member ? signatureOf({ ...member, name: label }) : label;
+
+export function FoundScreen({ navigation }: ScreenProps<'Found'>): ReactElement {
+  const found = useUndeclared();
+  const fileNames = useShortPaths(0);
+  const [history] = useState(() => new StepHistory());
+  const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
+  /** The list that was last declared from. It stays in view until the scripts have been gone through again. */
+  const [spent, setSpent] = useState<typeof found>(null);
+  const isTicked = ({ label, likelyMeant }: UndeclaredName): boolean => choices.get(label) ?? !likelyMeant;
+  const ticked = found?.filter(isTicked) ?? [];
+  const label = `Declare ${countOf(ticked.length, 'name')}`;
+
+  const declare = async (): Promise<void> => {
+    setSpent(found);
+    await history.perform(declaring(ticked.map(({ declaration }) => declaration)), label).catch((error: unknown) => {
+      setSpent(null);
+      throw error;
+    });
+  };
+  const renderItem = ({ item }: { item: UndeclaredName }): ReactElement => (
+    <View style={{ paddingHorizontal: space.medium, paddingVertical: space.hair }}>
+      <CheckRow
+        label={titleOf(item)}
+        detail={detailOf(item, fileNames)}
+        isScript
+        isChecked={isTicked(item)}
+        onChange={(isChecked) => setChoices(new Map(choices).set(item.label, isChecked))}
+      />
+    </View>
+  );
+
+  return (
+    <Screen>
+      <Header title="Found in your scripts" back={{ label: 'Back', onPress: navigation.goBack }} />
+      {!found && <Checking />}
+      {found?.length === 0 && (
+        <EmptyState
+          icon="check"
+          tone="clean"
+          title="Nothing to declare"
+          advice="Names that your scripts use and the Game State lacks show here."
+        />
+      )}
+      {found && found.length > 0 && (
+        <FlatList
+          data={found}
+          keyExtractor={(name) => name.label}
+          windowSize={7}
+          renderItem={renderItem}
+          contentContainerStyle={layout.column}
+        />
+      )}
+      <UndoBar history={history} />
+      {found && found.length > 0 && (
+        <ActionBar>
+          <Button
+            label={label}
+            look="primary"
+            style={layout.grow}
+            disabled={ticked.length === 0 || spent === found}
+            onPress={() => attempt(declare)}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}

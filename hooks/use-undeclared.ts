@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { oncePer } from '@/lib/collections';
+import { findUndeclared, type UndeclaredName } from '@/lib/lint/undeclared';
+import type { Analysis } from '@/store/workspace-store';
+import { useAnalysisInView } from './use-analysis-in-view';
+
+const undeclaredIn = oncePer(({ project, names }: Analysis) => findUndeclared(project, names));
+
+/** Null until they have first been looked for. After a change, the last ones stay until the new ones are there. */
+export function useUndeclared(): readonly UndeclaredName[] | null {
+  const analysis = useAnalysisInView();
+  const [found, setFound] = useState<readonly UndeclaredName[] | null>(null);
+  useEffect(() => {
+    let isWanted = true;
+    if (analysis) void undeclaredIn(analysis).then((names) => isWanted && setFound(names));
+    return () => void (isWanted = false);
+  }, [analysis]);
+  return found;
+}

@@ -1,0 +1,18 @@
+import { checkCharacterName } from '@/lib/model/validation';
+import { speakersOf, type Project, type Speakers } from '@/lib/project';
+import { SpeakerSpelling } from './analysis/spelling/speakers';
+
+export function speakersIn({ scripts }: Project): Speakers {
+  const lines = new Map<string, number>();
+  for (const script of scripts)
+    speakersOf(script).forEach((count, name) => lines.set(name, (lines.get(name) ?? 0) + count));
+  return lines;
+}
+
+/** The speakers who could join the Cast, most lines first. A misspelt one is left out, or it would lose its warning. */
+export function speakersToOffer(project: Project, lines: Speakers, cast: readonly string[]): string[] {
+  const misspelt = new SpeakerSpelling().misspelt(lines, cast);
+  return [...lines.keys()]
+    .filter((name) => !misspelt.has(name) && !checkCharacterName(name, cast, project.version))
+    .sort((a, b) => lines.get(b)! - lines.get(a)!);
+}
