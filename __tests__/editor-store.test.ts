@@ -73,13 +73,13 @@ test('leaving saves at once', async () => {
 });
 
 test('a fix is one undo step, and still lands right after more typing', async () => {
-  await open('~ tavern\n=> tavren');
+  await open('~ tavern\nMira: Hi.\n=> tavren');
   const [problem] = editor.state.problems;
   editor.type(`# note\n${editor.state.document.shown}`);
   await settle(editor.applyFix(problem, problem.fixes[0]));
-  expect([editor.state.document.text, editor.state.problems]).toEqual(['# note\n~ tavern\n=> tavern', []]);
+  expect([editor.state.document.text, editor.state.problems]).toEqual(['# note\n~ tavern\nMira: Hi.\n=> tavern', []]);
   await settle(editor.undo());
-  expect(editor.state.document.text).toBe('# note\n~ tavern\n=> tavren');
+  expect(editor.state.document.text).toBe('# note\n~ tavern\nMira: Hi.\n=> tavren');
 });
 
 test('a fix leaves the cursor after it, and its undo puts the cursor back', async () => {
