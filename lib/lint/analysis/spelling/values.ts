@@ -27,7 +27,7 @@ const NONE: Counts = new Map();
 
 const itemsOf = (node: ExpressionNode): readonly ExpressionNode[] => ('items' in node ? node.items : [node]);
 
-function useOf(holder: ExpressionNode, written: ExpressionNode, isGiven: boolean): StringUse[] {
+function stringUse(holder: ExpressionNode, written: ExpressionNode, isGiven: boolean): StringUse[] {
   const value = ungrouped(written);
   if (holder.kind !== 'name') return [];
   const member = holder.name.text;
@@ -38,12 +38,13 @@ function useOf(holder: ExpressionNode, written: ExpressionNode, isGiven: boolean
 }
 
 function usesInNode(node: ExpressionNode): StringUse[] {
-  if (node.kind === 'assignment') return useOf(node.left, node.operator.text === '=' ? node.right : node, true);
+  if (node.kind === 'assignment') return stringUse(node.left, node.operator.text === '=' ? node.right : node, true);
   if (node.kind !== 'comparison') return [];
   const { left, operator, right } = node;
-  if (operator.text === 'in' && right.kind === 'array') return right.items.flatMap((item) => useOf(left, item, false));
+  if (operator.text === 'in' && right.kind === 'array')
+    return right.items.flatMap((item) => stringUse(left, item, false));
   return operator.text === '==' || operator.text === '!='
-    ? useOf(left, right, false).concat(useOf(right, left, false))
+    ? stringUse(left, right, false).concat(stringUse(right, left, false))
     : [];
 }
 
@@ -57,7 +58,7 @@ const usesInExpression = oncePer((expression: Expression): StringUse[] => {
 function usesIn({ node: { line, parent }, code: { expression } }: CodeUse): StringUse[] {
   const subject = line.kind === 'when' && parent?.line.kind === 'match' && parent.line.code[0].expression;
   if (!subject || subject.fault || !MAY_HOLD_USE.test(expression.source)) return usesInExpression(expression);
-  return itemsOf(treeOf(expression)).flatMap((item) => useOf(treeOf(subject), item, false));
+  return itemsOf(treeOf(expression)).flatMap((item) => stringUse(treeOf(subject), item, false));
 }
 
 export function countStringUses(section: Section): Counts {
