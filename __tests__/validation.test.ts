@@ -42,6 +42,7 @@ test.each([
   [checkMemberName('method GetTree', [], 'A'), 'C#'],
   [checkMemberName('method _Ready', [], 'A'), 'C#'],
   [checkMemberName('method ToString', [], 'A'), 'C#'],
+  [checkMemberName('signal lock', [], 'A'), 'keyword'],
   [checkMemberName('SignalName', [], 'A'), 'C#'],
   [checkMemberName('diedEventHandler', ['signal died'], 'A'), 'signal "died"'],
   [checkMemberName('signal died', ['method diedEventHandler'], 'A'), 'method "diedEventHandler"'],
@@ -56,6 +57,7 @@ test.each([
   [checkParams('a, a', 'method'), 'Two parameters'],
   [checkParams('a: int = 1, b: int', 'method'), 'Parameter 2: It needs a default'],
   [checkParams('a: int = "x"', 'method'), 'Parameter 1: This is not a value of type int'],
+  [checkParams('Godot', 'method'), 'C#'],
   [checkParams('a =', 'method'), 'after "="'],
   [checkParams('a: int = 1', 'signal'), 'signal'],
 ])('refusal %# says what is wrong: %s', (complaint, mentioned) => {

@@ -1,7 +1,7 @@
 import { lazily } from '@/lib/collections';
 import { words } from '@/lib/text/words';
-import engine from './engine-classes.json';
-import { NODE_MEMBERS } from './names';
+import { nodeInternals } from './engine';
+import { CSHARP_KEYWORDS, NODE_MEMBERS } from './names';
 
 /** `get_tree` and `GET_TREE` as `GetTree`, which is how Godot spells its names in C#. */
 export const pascalCase = (name: string): string =>
@@ -12,10 +12,9 @@ export const pascalCase = (name: string): string =>
 /** A script that extends `Node` does not compile, or overrides the engine, if it declares one of these. */
 export const RESERVED_BY_NODE: ReadonlySet<string> = new Set([
   ...NODE_MEMBERS,
-  ...engine.nodeConstants,
-  ...engine.nodeCallbacks,
+  ...nodeInternals(),
   // The engine's own list of callbacks leaves out those of Object.
-  ...words('_init _static_init _notification _get _set _get_property_list _to_string _validate_property script'),
+  ...words('_init _static_init _notification _get _set _get_property_list _to_string _validate_property'),
   ...words('_property_can_revert _property_get_revert _iter_init _iter_next _iter_get'),
 ]);
 
@@ -49,3 +48,9 @@ function isTakenBy(owner: Named, { kind, name }: Named): boolean {
 
 /** In C# a signal takes several names beside its own. */
 export const clashInCsharp = (a: Named, b: Named): boolean => isTakenBy(a, b) || isTakenBy(b, a);
+
+/** Godot's generator writes a signal's name without the `@` that frees a keyword. */
+export const isKeywordSignal = ({ kind, name }: Named): boolean => kind === 'signal' && CSHARP_KEYWORDS.has(name);
+
+/** A parameter of one of these names would hide what the stub's own code, or the generated code, reaches by it. */
+export const HIDDEN_BY_PARAMETER: readonly string[] = ['Godot', 'SignalName'];

@@ -1,5 +1,5 @@
 import { words } from '@/lib/text/words';
-import engine from './engine-classes.json';
+import { editorClassNames, engineClassNames, engineType } from './engine';
 import { SINGLETONS } from './names';
 
 /** A type that Godot knows, as each stub language writes it. */
@@ -76,11 +76,11 @@ const BY_SPELLING = new Map([
 export const VARIANT = TYPES.get('Variant')!;
 
 export const isEngineType = (name: string): boolean =>
-  TYPES.has(name) || engine.classes.includes(name) || engine.editorClasses.includes(name);
+  TYPES.has(name) || engineType(name) !== undefined || editorClassNames().includes(name);
 
 /** There are nearly a thousand classes, so they are looked up when asked for and not tabled at start-up. */
 function findClass(spelling: string): GodotType | undefined {
-  const name = engine.classes.find((each) => each.toLowerCase() === spelling);
+  const name = engineClassNames().find((each) => each.toLowerCase() === spelling);
   if (!name) return undefined;
   // C# respells acronyms and `Thread`, and makes singletons static, so those classes go by their base there.
   const csharp = /[A-Z]{2}|^Thread$/.test(name) || SINGLETONS.has(name) ? 'GodotObject' : `Godot.${name}`;

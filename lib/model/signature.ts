@@ -1,3 +1,4 @@
+import { HIDDEN_BY_PARAMETER } from '@/lib/godot/reserved';
 import { findType, nearestType } from '@/lib/godot/types';
 import { readLiteral } from '@/lib/stub/literals';
 import { splitOutside } from '@/lib/stub/tokens';
@@ -76,6 +77,7 @@ export function checkParams(text: string, kind: MemberKind): Complaint {
     const { name, type } = param;
     const complaint = checkIdentifier(name) ?? checkType(type) ?? checkOptional(param, params[index - 1], kind);
     if (complaint) return `Parameter ${index + 1}: ${complaint}`;
+    if (HIDDEN_BY_PARAMETER.includes(name)) return `In C#, a parameter cannot be named "${name}".`;
     if (params.findIndex((other) => other.name === name) < index) return `Two parameters are named "${name}".`;
   }
   return undefined;

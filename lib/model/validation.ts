@@ -1,5 +1,5 @@
 import { BUILT_IN_NAMES, CSHARP_KEYWORDS, GDSCRIPT_KEYWORDS } from '@/lib/godot/names';
-import { clashInCsharp, isReservedInCsharp, RESERVED_BY_NODE } from '@/lib/godot/reserved';
+import { clashInCsharp, isKeywordSignal, isReservedInCsharp, RESERVED_BY_NODE } from '@/lib/godot/reserved';
 import { isEngineType } from '@/lib/godot/types';
 import { countSpeakers, isIdentifier, readLine, tokenise, type AddonVersion } from '@/lib/script';
 import { SCENE_GROUP, type StateMember } from './records';
@@ -87,6 +87,7 @@ export function checkMember(member: NamedMember, others: readonly NamedMember[],
   if (others.some((other) => other.name === name)) return 'There is already a member with this name.';
   if (autoloadName === SCENE_GROUP) return checkDialogueName(name);
   if (takesClassName(member, autoloadName)) return 'A member cannot share the name of its global.';
+  if (isKeywordSignal(member)) return `In C#, a signal cannot be named "${name}", which is a keyword.`;
   const clash = others.find((other) => clashInCsharp(member, other));
   if (clash) return `In C#, this name clashes with the ${clash.kind} "${clash.name}". Choose another name.`;
   return checkAgainstNode(name) ?? checkIdentifier(name);

@@ -1,5 +1,5 @@
 import { CSHARP_KEYWORDS } from '@/lib/godot/names';
-import { clashInCsharp, isReservedInCsharp } from '@/lib/godot/reserved';
+import { clashInCsharp, isKeywordSignal, isReservedInCsharp } from '@/lib/godot/reserved';
 import type { StubMember, StubParam } from './members';
 
 const INDENT = '    ';
@@ -44,7 +44,7 @@ function declaration(member: StubMember, taken: ReadonlySet<string>): string[] {
 
 /** The form refuses these names, but an earlier release may have stored them. */
 const isUnusable = (member: StubMember, signals: readonly StubMember[]): boolean =>
-  isReservedInCsharp(member.name) || signals.some((signal) => clashInCsharp(signal, member));
+  isReservedInCsharp(member.name) || isKeywordSignal(member) || signals.some((signal) => clashInCsharp(signal, member));
 
 export function writeCsharp(header: readonly string[], className: string, members: readonly StubMember[]): string {
   const taken = new Set([className, ...members.map(({ name }) => name)]);
