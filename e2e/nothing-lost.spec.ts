@@ -121,3 +121,19 @@ test('storage that would not open says so, and opens whole on a second try', asy
   await next.tap('Try again');
   await expectScene(next, 'One');
 });
+
+test('a draft that cannot be read is named at launch, and the file opens as it was saved', async ({ app, page }) => {
+  await app.write('One');
+  await app.type(', two');
+  await page.evaluate(() => {
+    document.dispatchEvent(new Event('visibilitychange'));
+    window.draftKey = Object.keys(localStorage).find((key) => key.startsWith('draft:'));
+  });
+  await expect.poll(() => drafts(page)).not.toContain('One, two');
+  await page.evaluate(() => localStorage.setItem(window.draftKey, '{"text":"One, tw'));
+  await page.reload();
+  await expect(app.dialog).toContainText('scene.dialogue in scene is as it was last saved');
+  await app.tap('Discard draft');
+  await expectScene(app, 'One, two');
+  expect(await drafts(page)).not.toContain('One, tw');
+});

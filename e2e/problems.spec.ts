@@ -25,18 +25,18 @@ test("a real game's file: find its fault, make another, and keep the edit", asyn
 });
 
 test('a fix from the strip keeps the keyboard up, and is one undo step', async ({ app }) => {
-  await app.write('~ tavern\n');
+  await app.write('~ tavern\nAle?\n');
   await app.type('=> tavren');
   await app.tap('Change to "tavern"');
-  await app.expectScript('~ tavern\n=> tavern');
+  await app.expectScript('~ tavern\nAle?\n=> tavern');
   await expect(app.script).toBeFocused();
   await expect(app.problemsButton).toContainText('No problems');
   await app.tap('Undo');
-  await app.expectScript('~ tavern\n=> tavren');
+  await app.expectScript('~ tavern\nAle?\n=> tavren');
   await app.tap('Undo');
-  await app.expectScript('~ tavern\n');
+  await app.expectScript('~ tavern\nAle?\n');
   await app.tap('Redo', 'Redo');
-  await app.expectScript('~ tavern\n=> tavern');
+  await app.expectScript('~ tavern\nAle?\n=> tavern');
 });
 
 test('the drawer groups repeats of a name, and Declare adds it without leaving the editor', async ({ app }) => {
@@ -68,12 +68,12 @@ test('the exact range is underlined and the gutter marked, and both move with th
         spans.filter((span) => span.style.textDecorationLine === 'underline').map((span) => span.textContent),
       );
   await app.write('- Go => nowhere\n=>END');
-  await expect.poll(underlined).toEqual(['nowhere', '=>END']);
+  await expect.poll(underlined).toEqual(['nowhere', '=>']);
   const before = await page.getByTestId('error-mark').boundingBox();
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 5000);
   await app.press('Control+Home', 'Enter');
-  expect(await underlined()).toEqual(['nowhere', '=>END']);
+  expect(await underlined()).toEqual(['nowhere', '=>']);
   expect((await page.getByTestId('error-mark').boundingBox()).y).toBe(before.y + 20);
 });
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import { measures, space } from '@/design-tokens';
 import { Icon } from '@/components/ui/Icon';
@@ -12,26 +13,29 @@ import { useWorkspace } from '@/store/workspace-store';
 import { ProblemCounts } from './ProblemCounts';
 
 export function AllProblemsButton(): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
   const counts = useWorkspace(useShallow(({ analysis }) => analysis?.counts));
   const waiting = useWorkspace(({ status }) => (status === 'failed' ? 'not checked' : 'checking…'));
   return (
     <Tappable
       label={`All problems, ${counts ? describeCounts(counts) : waiting}`}
-      style={useStyles().button}
+      style={styles.button}
       onPress={() => navigation.navigate('Problems')}
     >
       <Icon name="checklist" tone="accent" />
-      <Type kind="label" tone="accent" style={layout.fill}>
-        All problems
-      </Type>
-      {counts ? (
-        <ProblemCounts counts={counts} />
-      ) : (
-        <Type kind="small" tone="muted">
-          {waiting}
+      <View style={styles.words}>
+        <Type kind="label" tone="accent">
+          All problems
         </Type>
-      )}
+        {counts ? (
+          <ProblemCounts counts={counts} />
+        ) : (
+          <Type kind="small" tone="muted">
+            {waiting}
+          </Type>
+        )}
+      </View>
       <Icon name="chevron-right" />
     </Tappable>
   );
@@ -48,4 +52,5 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: measures.rule,
     borderColor: palette.rule,
   },
+  words: { ...layout.fill, ...layout.wrap, rowGap: 0, alignItems: 'center', justifyContent: 'space-between' },
 }));

@@ -44,7 +44,7 @@ export function ProblemList({ report, gather, List, ...shared }: Props): ReactEl
 
   const summary = (countHidden(counts) > 0 || (shared.fileNames && !isAllClear(counts))) && (
     <View style={styles.summary}>
-      <Type kind="small" tone="muted" style={layout.fill}>
+      <Type kind="small" tone="muted" style={styles.totals}>
         {describeCounts(counts)}
       </Type>
       {counts.ignored > 0 && (
@@ -92,10 +92,14 @@ export function ProblemList({ report, gather, List, ...shared }: Props): ReactEl
 const useStyles = themedStyles((palette) => ({
   summary: {
     ...layout.column,
-    ...layout.row,
+    ...layout.wrap,
+    rowGap: 0,
+    alignItems: 'center',
+    alignContent: 'center',
     minHeight: measures.touch + measures.rule,
     paddingHorizontal: space.medium,
     borderBottomWidth: measures.rule,
     borderColor: palette.rule,
   },
+  totals: { flexGrow: 1, flexShrink: 1, paddingVertical: space.tight },
 }));

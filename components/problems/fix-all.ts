@@ -22,5 +22,7 @@ export async function fixAllLike(
   await perform(chosen.step, `Fix all like this, ${changed}`);
   const left = problemsLike(problem, await analysed()).length;
   const fixed = left > 0 ? `${Math.max(0, alike - left).toLocaleString('en-US')} of ` : '';
-  return `Fixed ${fixed}${countOf(alike, 'problem')}, ${changed}.`;
+  const outcome = `Fixed ${fixed}${countOf(alike, 'problem')}, ${changed}.`;
+  // Without a subject, a title may quote only the first of the lines.
+  return problem.subject === '' ? outcome : `${chosen.fix.title}: ${outcome}`;
 }

@@ -1,0 +1,161 @@
+import { groupByCause, mergeFixes, rowsOf } from '@/lib/problems';
+import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
+import { saveNow } from '@/store/autosave-store';
+import { fixesForAllLike, stepForFix } from '@/store/fix-actions';
+import { ignoreWarning } from '@/store/ignore-actions';
+import { currentProject } from '@/store/project-store';
+import { StepHistory } from '@/store/step-history';
+import { analysed } from '@/store/workspace-store';
+import { importAndOpen, installServices, storedText } from './support/services';
+import { openSqlite } from './support/sqlite';
+import { reportIn, retype, textIn } from './support/workspace';
+
+let connection;
+let history;
+const firstIn = (name) => reportIn(name).problems[0];
+
+async function fixAll(problem) {
+  const [best] = (await fixesForAllLike(problem)).offers;
+  await history.perform(best.step, best.fix.title);
+  return best;
+}
+
+beforeEach(async () => {
+  connection = await openSqlite();
+  await installServices(await openSqliteRepository(connection));
+  history = new StepHistory();
+});
+afterEach(saveNow);
+
+describe('Fix all', () => {
+  const FILES = { a: '~ tavern\n- A => tavren\n- B => tavren', b: '~ tavern\nHi.\n=> tavren', c: '~ tavre\n=> tavren' };
+  const texts = () => Object.keys(FILES).map(textIn);
+  beforeEach(() => importAndOpen(Object.fromEntries(Object.entries(FILES).map(([n, t]) => [`${n}.dialogue`, t]))));
+
+  test('writes the same name wherever it fits, and no other name elsewhere', async () => {
+    const { uses, step } = await fixAll(firstIn('a'));
+    expect([uses, step.texts.length, await storedText('b')]).toEqual([3, 2, '~ tavern\nHi.\n=> tavern']);
+    expect(texts()).toEqual([FILES.a.replaceAll('tavren', 'tavern'), '~ tavern\nHi.\n=> tavern', FILES.c]);
+  });
+
+  test('is undone and redone as one step', async () => {
+    await fixAll(firstIn('a'));
+    const fixed = texts();
+    await history.undo();
+    expect([texts(), await storedText('b')]).toEqual([Object.values(FILES), FILES.b]);
+    await history.redo();
+    expect([texts(), history.store.getState().news]).toEqual([fixed, 'Redone: Change to "tavern"']);
+  });
+
+  test('creates a missing cue once in each file', async () => {
+    const { offers } = await fixesForAllLike(firstIn('a'));
+    await offers.find(({ fix }) => fix.title.startsWith('Create')).step.apply();
+    expect(texts().map((text) => text.split('~ tavren').length - 1)).toEqual([1, 1, 1]);
+  });
+
+  test('is not undone over later typing, and then no longer blocks the steps before it', async () => {
+    await history.perform(stepForFix(firstIn('c'), firstIn('c').fixes[0]), 'One');
+    await fixAll(firstIn('a'));
+    await retype('b', 'Newer');
+    await expect(history.undo()).rejects.toThrow('b.dialogue has been edited');
+    expect(textIn('a')).not.toContain('tavren');
+    await history.undo();
+    expect(textIn('c')).toBe(FILES.c);
+  });
+
+  test('refuses a problem of a text that has since changed', async () => {
+    const stale = firstIn('a');
+    await retype('a', `# Note\n${FILES.a}`);
+    await expect(fixesForAllLike(stale)).rejects.toThrow('The text has changed');
+  });
+});
+
+test('Fix all mends a fault with no name line by line, and leaves an ignored one', async () => {
+  await importAndOpen({ 'a.dialogue': '~ a\n=>END\n~ b\n=>END', 'b.dialogue': '~ c\nHi.\n=>c' });
+  await ignoreWarning(firstIn('a'));
+  await fixAll(firstIn('a'));
+  expect([textIn('a'), textIn('b')]).toEqual(['~ a\n=>END\n~ b\n=> END', '~ c\nHi.\n=> c']);
+});
+
+test('a fix of the project is undone too, and changes nothing when storage refuses it', async () => {
+  await importAndOpen({ 'a.dialogue': '- Pay [if rich]\n- Go' });
+  const toVersion3 = () => {
+    const fix = firstIn('a').fixes.find(({ kind }) => kind === 'version');
+    return history.perform(stepForFix(firstIn('a'), fix), fix.title);
+  };
+  connection.failOn = (statement) => statement.includes('"updated_at" = ');
+  await expect(toVersion3()).rejects.toThrow();
+  connection.failOn = null;
+  expect([(await analysed()).project.version, history.store.getState().past]).toEqual([4, []]);
+  await toVersion3();
+  expect(currentProject().addonVersion).toBe(3);
+  await history.undo();
+  expect(currentProject().addonVersion).toBe(4);
+});
+
+describe('a renamed cue', () => {
+  const inn = (cue) => `~ start\n- In => tavern\n- Out => END\n${cue}\nMira: Ale?\nMira: Or wine?\n=> END`;
+  const importer = (alias) => `import "res://inn.dialogue" as ${alias}\n~ start\n=> ${alias}/tavern`;
+  const firstFixes = () => ['inn', 'road'].map((name) => firstIn(name).fixes[0].title);
+  beforeEach(() =>
+    importAndOpen({
+      'inn.dialogue': inn('~ tavern'),
+      'road.dialogue': importer('inn'),
+      'town.dialogue': importer('pub'),
+      'other.dialogue': '~ start\n=> tavern',
+    }),
+  );
+
+  test.each([
+    ['at once', [inn('~ bar')]],
+    ['key by key, through an empty name', ['~ tav', '~ ', '~', '~ b', '~ bar'].map(inn)],
+    ['twice', ['~ cellar', '~ bar'].map(inn)],
+    ['with other edits', [`# New\n${inn('~ bar')}\n`]],
+    ['before other edits', [inn('~ bar'), `# New\n\n${inn('~ bar')}`]],
+  ])('is followed by the first fix when retyped %s', async (_, texts) => {
+    await retype('inn', ...texts);
+    expect(firstFixes()).toEqual(['Change to "bar"', 'Change to "inn/bar"']);
+  });
+
+  test.each(['inn', 'road'])('is followed in every file from %s, under each alias', async (name) => {
+    await retype('inn', inn('~ bar'));
+    const { step } = await fixAll(firstIn(name));
+    expect([step.texts.length, textIn('town'), textIn('other')]).toEqual([
+      3,
+      importer('pub').replace('tavern', 'bar'),
+      '~ start\n=> tavern',
+    ]);
+    expect((await analysed()).counts.error).toBe(1);
+  });
+
+  test('is not made up when the scene was deleted and another written elsewhere', async () => {
+    await retype('inn', '~ stable\nTom: Hay.\n=> END\n~ start\n- In => tavern\n- Out => END');
+    expect(firstIn('inn').fixes[0].title).toBe('Create cue "tavern"');
+  });
+
+  test('is forgotten once the old name is back', async () => {
+    await retype('inn', inn('~ bar'), inn('~ tavern'), `${inn('~ tavern')}\n~ bar`, `${inn('# Gone')}\n~ bar`);
+    expect(firstIn('inn').fixes[0].title).toBe('Create cue "tavern"');
+  });
+});
+
+test('of two fixes that overlap, only the first is made', async () => {
+  const problem = (start, end) => ({
+    subject: '',
+    fixes: [{ kind: 'edit', title: 'Mend', edits: [{ fileId: 'a', start, end, text: `${start}` }] }],
+  });
+  const group = [problem(4, 8), problem(6, 9), problem(4, 4), problem(8, 9), problem(0, 4)];
+  const [{ fix, uses }] = await mergeFixes(group[0], group);
+  expect([uses, fix.edits.map(({ start }) => start)]).toEqual([3, [0, 4, 8]]);
+});
+
+test("a project's list has errors first, one row a cause, and unfolds in file order", async () => {
+  await importAndOpen({ 'a.dialogue': '~ a\n=>END\n~ b\n=> lost', 'b.dialogue': '~ a\n- A => gone\n- B => lost' });
+  const groups = groupByCause([...(await analysed()).reports.values()].flatMap(({ problems }) => problems));
+  const listed = (unfolded) => rowsOf(groups, new Set(unfolded)).map(({ problem }) => problem.line);
+  expect([listed([]), listed([groups[0].key])]).toEqual([
+    [4, 2, 2],
+    [4, 3, 2, 2],
+  ]);
+  expect(groups.map(({ problems }) => problems[0].severity)).toEqual(['error', 'error', 'warning']);
+});
