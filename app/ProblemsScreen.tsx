@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import { Checking } from '@/components/problems/Checking';
 import { fixAllLike } from '@/components/problems/fix-all';
 import { ProblemList } from '@/components/problems/ProblemList';
 import { UndoBar } from '@/components/problems/UndoBar';
+import { PlaceKeepingList } from '@/components/ui/PlaceKeepingList';
 import { Header, Screen } from '@/components/ui/Screen';
 import { StorageNotice } from '@/components/ui/StorageNotice';
 import { useAnalysisInView } from '@/hooks/use-analysis-in-view';
@@ -52,7 +52,7 @@ export function ProblemsScreen({ navigation }: ScreenProps<'Problems'>): ReactEl
       <StorageNotice />
       {analysis && report ? (
         <ProblemList
-          List={FlatList}
+          List={PlaceKeepingList}
           analysis={analysis}
           report={report}
           gather={groupByCause}

@@ -117,7 +117,7 @@ test('"Ready for the game" waits until the game\'s files have been read', async 
   await expect(app.text("the game's files have not been read")).toBeVisible();
   await expect(app.text('Ready for the game')).toHaveCount(0);
   await app.tap('Back');
-  await app.pickFiles({ 'game.zip': await zipOf({ 'project.godot': 'config_version=5\n' }) });
+  await app.pickFiles({ 'game.zip': await zipOf({ 'project.godot': 'config_version=5', 'inn.gd': 'extends Node' }) });
   await app.tap('OK');
   await app.row('All problems').click();
   await expect(app.text('Ready for the game, as far as lint can see.')).toBeVisible();

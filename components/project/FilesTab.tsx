@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { AllProblemsButton } from '@/components/problems/AllProblemsButton';
 import { ProblemCounts } from '@/components/problems/ProblemCounts';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { deleteAction, ListRow, type RowAction } from '@/components/ui/ListRow';
+import { PlaceKeepingList } from '@/components/ui/PlaceKeepingList';
 import { ActionBar, layout } from '@/components/ui/Screen';
 import { attempt } from '@/components/ui/toasts';
 import { useFileCounts } from '@/hooks/use-file-counts';
@@ -67,7 +68,7 @@ export function FilesTab(): ReactElement {
       {files.length === 0 ? (
         <EmptyState icon="notes" title="No files yet" advice="Start a new file, or import the ones from your game." />
       ) : (
-        <FlatList
+        <PlaceKeepingList
           {...list}
           data={files}
           renderItem={({ item }) => (
