@@ -39,6 +39,7 @@ test.each([
   'do Inn.call("serve", "soup")',
   'do wait("ui_accept")',
   'do rest() [gold]',
+  'set title = anything % met',
 ])('%j is sound in both versions', (line) => {
   expect([checksOf(line, 4), checksOf(line, 3)]).toEqual([[], []]);
 });
@@ -58,6 +59,8 @@ test.each([
   ['do Inn.call("serve")', 'argument-count'],
   ['do Inn.call("srve", "soup")', 'unknown-member'],
   ['do Inn.emit_signal("paid", title)', 'unlike-argument'],
+  ['do serve(door_opened)', 'awaited-signal'],
+  ['set anything += true', 'unlike-arithmetic'],
   ['do rest() [glod]', 'unknown-name'],
 ])('%j is one %s', (line, check) => {
   expect(checksOf(line)).toEqual([check]);

@@ -3,7 +3,7 @@ import { ungrouped, type CallNode } from '@/lib/script';
 import type { Named, Typed, Walk } from './findings';
 import { lookUpMember } from './members';
 import { converts, isCollection, isKnown, isNumber, isText, NULL, untyped } from './value-rules';
-import { asValue, checkElement, checkNotFrozen, elementOf, entryOf } from './values';
+import { asValue, checkElement, checkNotFrozen, checkNotSignal, elementOf, entryOf } from './values';
 
 /** The only typed lists that the addon can pass to a method. */
 const PASSABLE_ELEMENTS: readonly string[] = ['String', 'int', 'float', 'Vector2', 'Vector3'];
@@ -38,9 +38,12 @@ function checkArguments(node: CallNode, callee: Member, args: readonly Typed[], 
   if (!fits) walk.faults.push({ check: 'argument-count', span: node.name, callee, given: args.length, least, most });
   return args.map((arg, at) => {
     const param: Parameter | undefined = fits ? params[at] : undefined;
-    // The game waits for a signal, and passes on what it carries.
-    if (arg.type.base === 'Signal') return untyped(arg.node);
     const wanted = param?.type ?? VARIANT;
+    if (arg.type.base === 'Signal') {
+      // The game waits for a signal, and passes on what it carries.
+      if (isKnown(wanted)) checkNotSignal(arg, walk);
+      return untyped(arg.node);
+    }
     const value = asValue(arg, walk, callee.origin === 'addon' ? undefined : wanted);
     if (param) checkArgument(value, param, callee, walk);
     return value;

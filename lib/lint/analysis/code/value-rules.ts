@@ -18,6 +18,7 @@ export const isEnumValue = ({ base, name }: Type): boolean => base === 'int' && 
 const isVector = ({ base }: Type): boolean => base.startsWith('Vector');
 const isScalable = (type: Type): boolean => isVector(type) || type.base === 'Color' || type.base === 'Quaternion';
 const isTransform = ({ base }: Type): boolean => /^(?:Transform|Basis|Projection|Quaternion)/.test(base);
+const hasNoArithmetic = ({ base }: Type): boolean => base === 'bool' || base === 'Dictionary' || base === 'Object';
 const areOtherEnums = (a: Type, b: Type): boolean => isEnumValue(a) && isEnumValue(b) && a.name !== b.name;
 
 /** Godot converts freely between the types of one family when it passes or stores a value. */
@@ -61,7 +62,8 @@ export function canCompare(operator: string, a: Type, b: Type): boolean {
 /** The name of the type that `+ - * / %` gives, or null where Godot has no such operation. */
 export function resultOf(operator: string, a: Type, b: Type): string | null {
   if (operator === '%' && isText(a)) return 'String';
-  if (!isKnown(a) || !isKnown(b)) return 'Variant';
+  if (!isKnown(a) || !isKnown(b))
+    return hasNoArithmetic(a) || (operator !== '%' && hasNoArithmetic(b)) ? null : 'Variant';
   if (a.base === 'int' && b.base === 'int') return 'int';
   if (operator === '%') return /^Vector.i$/.test(a.base) && (b.base === a.base || b.base === 'int') ? a.base : null;
   if (isNumber(a) && isNumber(b)) return 'float';
