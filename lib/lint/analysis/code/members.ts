@@ -11,6 +11,8 @@ const REACHABLE: ReadonlySet<string> = new Set([
   ...words('Signal Callable int float bool null'),
 ]);
 
+export const isReachable = ({ base }: Type): boolean => REACHABLE.has(base);
+
 /** On a dictionary these are far likelier to be its methods than its keys. */
 const DICTIONARY_QUESTIONS: readonly string[] = ['size', 'is_empty'];
 
@@ -22,7 +24,7 @@ const isTooNew = ({ origin, name }: Member, owner: Type, version: AddonVersion):
 
 /** The members of a value that dialogue can use. */
 export const membersInReach = (owner: Type, version: AddonVersion): Member[] =>
-  REACHABLE.has(owner.base) ? owner.members().filter((member) => !isTooNew(member, owner, version)) : [];
+  isReachable(owner) ? owner.members().filter((member) => !isTooNew(member, owner, version)) : [];
 
 function lookUpLeading(node: Named, walk: Walk): Member | undefined {
   const { name: span } = node;
@@ -42,7 +44,7 @@ export function lookUpMember(node: Named, { type: owner, member: holder }: Typed
   if (!isKnown(owner)) return undefined;
   const { name: span } = node;
   const name = span.text;
-  if (!REACHABLE.has(owner.base)) {
+  if (!isReachable(owner)) {
     walk.faults.push({ check: 'sealed-value', span, owner });
     return undefined;
   }

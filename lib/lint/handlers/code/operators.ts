@@ -1,12 +1,12 @@
 import type { BinaryNode, ExpressionNode } from '@/lib/script';
-import { insertion, replacement } from '@/lib/text/edits';
+import { replacement } from '@/lib/text/edits';
 import { typeOf } from '../../analysis/code/check-code';
 import type { Typed, TypeFinding } from '../../analysis/code/findings';
 import { isCollection, isKnown, isList, isNumber, isText } from '../../analysis/code/value-rules';
 import type { Description, DraftFix } from '../handler';
 import { quote } from '../wording';
 import { conversionFixes, literalFix, strFix } from './conversions';
-import type { Source } from './source';
+import { asMethodCall, type Source } from './source';
 import { inWords } from './type-words';
 
 const sizeFix = (list: Typed, other: Typed, source: Source): DraftFix[] =>
@@ -54,11 +54,7 @@ function arithmeticFixes(
   const operator = node.operator.text;
   const method = { '+=': 'append', '-=': 'erase' }[operator];
   if (method && isCollection(left.type) && !isCollection(right.type)) {
-    const call = [
-      replacement({ start: left.node.end, end: right.node.start }, `.${method}(`),
-      insertion(node.end, ')'),
-    ];
-    return isList(left.type) || method === 'erase' ? source.fix(`Use ".${method}()"`, call) : [];
+    return isList(left.type) || method === 'erase' ? source.fix(`Use ".${method}()"`, asMethodCall(node, method)) : [];
   }
   const isJoin = operator[0] === '+';
   const mend = (odd: Typed, other: Typed): DraftFix[] => {

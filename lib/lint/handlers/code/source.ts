@@ -26,6 +26,12 @@ export const around = ({ start, end }: Span, before: string, after: string): Tex
   insertion(end, after),
 ];
 
+/** Turns `a = b` into `a.method(b)`. */
+export const asMethodCall = ({ left, right }: BinaryNode, method: string): TextEdit[] => [
+  replacement({ start: left.end, end: right.start }, `.${method}(`),
+  insertion(right.end, ')'),
+];
+
 const TIGHT_KINDS: readonly string[] = ['literal', 'name', 'call', 'index', 'group', 'array', 'dictionary'];
 
 /** The text of the expression that a finding is about. Spans and edits count from its start, as its nodes do. */

@@ -1,13 +1,14 @@
 import { ungrouped } from '@/lib/script';
-import { insertion, replacement } from '@/lib/text/edits';
+import { replacement } from '@/lib/text/edits';
 import { countOf } from '@/lib/text/words';
 import type { TypeFinding } from '../../analysis/code/findings';
+import { isReachable } from '../../analysis/code/members';
 import { isList, isNumber, isText } from '../../analysis/code/value-rules';
 import type { Handlers } from '../handler';
 import { quote } from '../wording';
 import { conversionFixes, literalFix } from './conversions';
 import { unlikeArithmetic, unlikeComparison } from './operators';
-import { inCode } from './source';
+import { asMethodCall, inCode } from './source';
 import { inWords } from './type-words';
 
 const CODE = 'wrong_type';
@@ -47,10 +48,8 @@ export const TYPE_HANDLERS: Handlers<TypeFinding> = {
   'untyped-collection': inCode(CODE, ({ wanted, assignment }, source) => {
     const message = `The game refuses this ${isList(wanted) ? 'list' : 'dictionary'}, which is not typed as ${quote(wanted.name)}.`;
     if (!assignment) return { message, fixes: [] };
-    const { left, operator, right } = assignment;
-    const method = operator.text === '=' ? 'assign' : 'append_array';
-    const edits = [replacement({ start: left.end, end: right.start }, `.${method}(`), insertion(right.end, ')')];
-    return { message, fixes: source.fix(`Use ".${method}()"`, edits) };
+    const method = assignment.operator.text === '=' ? 'assign' : 'append_array';
+    return { message, fixes: source.fix(`Use ".${method}()"`, asMethodCall(assignment, method)) };
   }),
   'unsupported-parameter': inCode(CODE, ({ callee, param }) => ({
     message: `Dialogue cannot pass ${quote(param.type.name)}, so the game fails to call ${quote(callee)}.`,
@@ -80,11 +79,10 @@ export const TYPE_HANDLERS: Handlers<TypeFinding> = {
   'collection-condition': inCode(CODE, ({ value: { node, type } }, source) => ({
     message: `The game fails when ${inWords(type)} is a whole condition. Ask whether it is empty.`,
     fixes: source.fix('Test that it is not empty', [
+      // The addon cannot call the methods of most packed lists.
       replacement(
         node,
-        type.base.startsWith('Packed') && type.base !== 'PackedStringArray'
-          ? `not (not ${source.text(node)})`
-          : `not ${source.receiver(ungrouped(node))}.is_empty()`,
+        isReachable(type) ? `not ${source.receiver(ungrouped(node))}.is_empty()` : `not (not ${source.text(node)})`,
       ),
     ]),
   })),
