@@ -3,7 +3,9 @@ import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
 import { saveNow } from '@/store/autosave-store';
 import { fixesForAllLike, stepForFix } from '@/store/fix-actions';
 import { ignoreWarning } from '@/store/ignore-actions';
-import { currentProject } from '@/store/project-store';
+import { currentProject, useProject } from '@/store/project-store';
+import { Step } from '@/store/step';
+import { writeDeclarations } from '@/store/state-actions';
 import { StepHistory } from '@/store/step-history';
 import { analysed } from '@/store/workspace-store';
 import { importAndOpen, installServices, storedText } from './support/services';
@@ -75,6 +77,23 @@ test('Fix all mends a fault with no name line by line, and leaves an ignored one
   await ignoreWarning(firstIn('a'));
   await fixAll(firstIn('a'));
   expect([textIn('a'), textIn('b')]).toEqual(['~ a\n=>END\n~ b\n=> END', '~ c\nHi.\n=> c']);
+});
+
+test('Fix all declares every member that an unknown global is asked for, and Undo takes them all back', async () => {
+  await importAndOpen({
+    'a.dialogue': 'do Audio.play("bell")\ndo Audio.stop()',
+    'b.dialogue': 'do Audio.play("door")',
+  });
+  await new Step({ write: (tables, project) => writeDeclarations(tables, project, [{ autoloadName: 'Inn' }]) }).apply();
+  const declared = () => useProject.getState().globals.map(({ members }) => members.map(({ name }) => name));
+  const { fix } = await fixAll(firstIn('a'));
+  expect([fix.title, declared(), (await analysed()).counts.warning]).toEqual([
+    'Declare Audio.play and 1 more',
+    [[], ['play', 'stop']],
+    0,
+  ]);
+  await history.undo();
+  expect(declared()).toEqual([[]]);
 });
 
 test('a fix of the project is undone too, and changes nothing when storage refuses it', async () => {

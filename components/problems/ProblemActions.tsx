@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { layout } from '@/components/ui/Screen';
 import { announce, attempt } from '@/components/ui/toasts';
 import type { Fix, LintProblem } from '@/lib/lint';
-import { isRepeatable } from '@/lib/problems';
 import { ignoreWarning } from '@/store/ignore-actions';
 import { FixButton } from './FixButton';
 import { LinkButton } from './LinkButton';
@@ -46,7 +45,7 @@ export function ProblemActions({ problem, isRepeated, onFix, onFixAll, children 
       {fixes.map((fix, index) => (
         <FixButton key={index} title={fix.title} onPress={() => attempt(() => onFix(problem, fix))} />
       ))}
-      {isRepeated && fixes.some(isRepeatable) && <FixAllButton onFixAll={() => onFixAll(problem)} />}
+      {isRepeated && fixes.length > 0 && <FixAllButton onFixAll={() => onFixAll(problem)} />}
       {severity === 'warning' && (
         <LinkButton label="Ignore" icon="visibility-off" onPress={() => attempt(() => ignore(problem))} />
       )}

@@ -11,21 +11,27 @@ export interface MergedFix {
 export const editsOf = (fix: Fix): readonly FileEdit[] =>
   fix.kind === 'edit' || fix.kind === 'declare' ? fix.edits : [];
 
-/** A fix of the Game State or the project alone mends every use as it is. */
-export const isRepeatable = (fix: Fix): boolean => editsOf(fix).length > 0;
+const declarationsOf = (fix: Fix): readonly Declaration[] => (fix.kind === 'declare' ? fix.declarations : []);
+
+/** A fix of a setting has none, and mends every use as it is. */
+const countParts = (fix: Fix): number => editsOf(fix).length + declarationsOf(fix).length;
 
 const ALIAS = /"[^"/\s]+\//g;
-const DETAILS = /".*"|\d+/g;
+
+const titleOf = ({ title }: Fix): string => title.replace(ALIAS, '"');
+const verbOf = ({ title }: Fix): string => title.split(' ', 1)[0];
+const homeOf = (fix: Fix): string | undefined => declarationsOf(fix)[0]?.autoloadName;
 
 /**
- * The other problem's fix that does the same. For a name, it must write that very name, through whatever alias its
- * file has. For a fault with no name, it is the fix of the same rank and kind, whose title quotes its own line.
+ * The other problem's fix that does the same. For a name, it writes that very name, through whatever alias its file
+ * has, or declares its own member in the same place. For a fault with no name, it has the same rank and verb.
  */
 function fixLike(model: Fix, rank: number, { subject, fixes }: LintProblem): Fix | undefined {
-  const isAlike = (fix: Fix | undefined, ignored: RegExp): boolean =>
-    fix?.kind === model.kind && fix.title.replace(ignored, '"') === model.title.replace(ignored, '"');
-  const same = fixes.find((fix) => isAlike(fix, ALIAS));
-  return same ?? (subject === '' && isAlike(fixes[rank], DETAILS) ? fixes[rank] : undefined);
+  const kin = fixes.filter(({ kind }) => kind === model.kind);
+  const same = kin.find((fix) => titleOf(fix) === titleOf(model));
+  if (same) return same;
+  if (model.kind === 'declare') return kin.find((fix) => homeOf(fix) === homeOf(model));
+  return subject === '' ? kin.find((fix) => fix === fixes[rank] && verbOf(fix) === verbOf(model)) : undefined;
 }
 
 const isSame = (a: FileEdit, b: FileEdit): boolean => a.start === b.start && a.end === b.end && a.text === b.text;
@@ -52,9 +58,10 @@ class Merger {
   get fix(): Fix {
     const { title, kind } = this.model;
     const edits = [...this.edits.values()].flat();
-    return kind === 'declare'
-      ? { kind, title, edits, declarations: [...this.declarations.values()] }
-      : { kind: 'edit', title, edits };
+    if (kind !== 'declare') return { kind: 'edit', title, edits };
+    const declarations = [...this.declarations.values()];
+    const more = declarations.length - declarationsOf(this.model).length;
+    return { kind, title: more > 0 ? `${title} and ${more} more` : title, edits, declarations };
   }
 
   private take(fix: Fix): boolean {
@@ -64,7 +71,7 @@ class Merger {
       if (!this.edits.has(edit.fileId)) this.edits.set(edit.fileId, []);
       this.edits.get(edit.fileId)!.splice(this.countUpTo(edit.fileId, edit.start), 0, edit);
     }
-    for (const each of fix.kind === 'declare' ? fix.declarations : []) {
+    for (const each of declarationsOf(fix)) {
       const key = `${each.autoloadName}.${each.member?.name ?? ''}`;
       if (!this.declarations.has(key)) this.declarations.set(key, each);
     }
@@ -99,7 +106,7 @@ export async function mergeFixes(problem: LintProblem, group: readonly LintProbl
   const others = group.filter((other) => other !== problem);
   const merged: MergedFix[] = [];
   for (const [rank, model] of problem.fixes.entries()) {
-    if (!isRepeatable(model)) {
+    if (countParts(model) === 0) {
       if (rank === 0) merged.push({ fix: model, uses: group.length });
       continue;
     }
@@ -111,7 +118,7 @@ export async function mergeFixes(problem: LintProblem, group: readonly LintProbl
       await pace();
     }
     const { fix, uses } = merger;
-    if (rank === 0 || editsOf(fix).length > editsOf(model).length) merged.push({ fix, uses });
+    if (rank === 0 || countParts(fix) > countParts(model)) merged.push({ fix, uses });
   }
   return merged;
 }
