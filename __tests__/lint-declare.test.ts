@@ -100,6 +100,7 @@ describe('the names found in the scripts', () => {
     ['{{Inn.rooms}}{{Inn.rooms}}{{Inn.roms}}', { 'Inn.roms': 'Inn.rooms' }],
     ['{{Tavern.rooms}}{{Tavern.beds}}{{Tavren.beds}}', { 'Tavren.beds': 'Tavern.beds' }],
     ['{{GameState.glod}}{{haskey}}', { 'GameState.glod': 'GameState.gold', haskey: 'has_key' }],
+    ['{{gordon}}{{gordon}}{{gordan}}', { gordan: 'gordon' }],
     ['{{door_1}}{{door_1}}{{door_1}}{{door_2}}', {}],
     ['{{get_mood()}}{{get_mood()}}{{set_mood()}}', {}],
   ])('mark the likely slips in %s', async (text, expected) => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { engineClassNames, engineType } from '@/lib/godot/engine';
 import { listDeclarations } from '@/lib/godot/notation';
-import { pascalCase, RESERVED_BY_NODE } from '@/lib/godot/reserved';
+import { pascalCase, reservedByNode } from '@/lib/godot/reserved';
 import { findType, nearestType } from '@/lib/godot/types';
 import { checkDefault, checkParams, parseParams } from '@/lib/model/signature';
 import { checkMember } from '@/lib/model/validation';
@@ -61,7 +61,7 @@ const NEAR_CSHARP = words('object string value base event Colors System Variant 
 
 /** Names that stand close to what C# and Godot's generators take, alone and beside a `gold` of each kind. */
 function nameCases() {
-  const alone = [...NEAR_CSHARP, ...[...RESERVED_BY_NODE].map(pascalCase)].map((name) => [name]);
+  const alone = [...NEAR_CSHARP, ...[...reservedByNode()].map(pascalCase)].map((name) => [name]);
   const pairs = NEAR_GOLD.flatMap((name) => KINDS.map((kind) => [name, member(kind, 'gold')]));
   return [...alone, ...pairs].flatMap(([name, ...others]) =>
     KINDS.filter((kind) => !checkMember({ kind, name }, others, 'Stub')).map((kind) => ({

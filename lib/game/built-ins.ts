@@ -1,3 +1,6 @@
+import { engineSingletons } from '@/lib/godot/engine';
+import { findDeclaration } from '@/lib/godot/notation';
+
 /* What the addon adds to Godot, in the form that `lib/godot/notation.ts` reads. */
 
 const vector = (name: string, axes: string, type: string): string =>
@@ -36,3 +39,9 @@ export const ADDED_PROPERTIES = new Map(
 );
 
 export const ADDON_SINGLETON = 'DialogueManager';
+
+export const singletonNames = (): string[] => [...engineSingletons(), ADDON_SINGLETON];
+
+/** Whether dialogue can use the name with no declaration. */
+export const isBuiltInName = (name: string): boolean =>
+  findDeclaration(ADDON_CALLS + ADDON_VALUES, name) !== undefined || singletonNames().includes(name);

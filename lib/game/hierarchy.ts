@@ -1,5 +1,5 @@
-import { addTo, lazily } from '@/lib/collections';
-import { engineAncestry, engineClassNames, engineType } from '@/lib/godot/engine';
+import { addTo } from '@/lib/collections';
+import { engineAncestry, engineClassSpelt } from '@/lib/godot/engine';
 import type { Declaration, Game, GameClass } from './game';
 import { keyed } from './layers';
 
@@ -8,12 +8,6 @@ export interface Ancestry {
   classes: GameClass[];
   engineClass?: string;
 }
-
-/** C# respells acronyms: `HttpRequest` for `HTTPRequest`. */
-const engineClassesByLowerCase = lazily(() => new Map(engineClassNames().map((name) => [name.toLowerCase(), name])));
-
-const engineClassNamed = (name: string): string | undefined =>
-  engineType(name)?.isValue === false ? name : engineClassesByLowerCase().get(name.toLowerCase());
 
 /** Of two engine classes that a parent's name may lead to, the one that has the more members. */
 const lowerOf = (a: string | undefined, b: string | undefined): string | undefined =>
@@ -48,7 +42,7 @@ export class Hierarchy {
     this.ancestries.set(start, ancestry);
     const parents = this.parentsOf(start).map((parent) => this.ancestryOf(parent));
     const inherited = parents.filter(({ classes }) => !classes.includes(start));
-    const engineClasses = [...inherited.map(({ engineClass }) => engineClass), engineClassNamed(start.parent)];
+    const engineClasses = [...inherited.map(({ engineClass }) => engineClass), engineClassSpelt(start.parent)];
     ancestry.classes = [...new Set([start, ...inherited.flatMap(({ classes }) => classes)])];
     ancestry.engineClass = engineClasses.reduce(lowerOf);
     return ancestry;

@@ -1,8 +1,8 @@
 import { lazily } from '@/lib/collections';
-import { ENGINE_SINGLETONS, engineType } from '@/lib/godot/engine';
+import { engineType } from '@/lib/godot/engine';
 import { findType } from '@/lib/godot/types';
 import { SCENE_GROUP } from '@/lib/model/records';
-import { ADDON_CALLS, ADDON_SINGLETON, ADDON_VALUES } from './built-ins';
+import { ADDON_CALLS, ADDON_SINGLETON, ADDON_VALUES, singletonNames } from './built-ins';
 import { emptyGame, type DeclaredGlobal, type DeclaredMember, type Game, type GameNode } from './game';
 import { GameTypes } from './game-types';
 import {
@@ -94,7 +94,7 @@ export class Sources {
 
   readonly singletons = lazily((): Layer =>
     layerOf(
-      [...ENGINE_SINGLETONS, ADDON_SINGLETON].map((name) => ({ name })),
+      singletonNames().map((name) => ({ name })),
       ({ name }) => {
         const node = name === ADDON_SINGLETON ? { name, scriptPath: ADDON_SCRIPT } : { name, nodeClass: name };
         return standingFor(name, new Type(name, 'Object', () => this.layersOf(node)), 'engine');

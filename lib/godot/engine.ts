@@ -1,7 +1,7 @@
 import { groupBy, lazily } from '@/lib/collections';
 import type { Declaration } from '@/lib/game/game';
 import { words } from '@/lib/text/words';
-import table from './engine-table.json';
+import type engineTable from './engine-table.json';
 import { findDeclaration, listDeclarations } from './notation';
 
 /** A class or a value type of Godot's. */
@@ -15,32 +15,45 @@ export interface EngineType {
   isOpen: boolean;
 }
 
-const VALUES: Record<string, string> = table.values;
-const CLASSES: Record<string, string> = table.classes;
+type Table = Omit<typeof engineTable, 'values' | 'classes'> & Record<'values' | 'classes', Record<string, string>>;
 
-export const ENGINE_SINGLETONS: readonly string[] = words(table.singletons);
+/** An import would load it as the app starts. */
+const table = lazily((): Table => require('./engine-table.json'));
+
+const hasWord = (list: string, word: string): boolean => ` ${list} `.includes(` ${word} `);
+
+export const engineSingletons = lazily((): readonly string[] => words(table().singletons));
 
 export function engineType(name: string): EngineType | undefined {
-  const isValue = Object.hasOwn(VALUES, name);
-  if (!isValue && !Object.hasOwn(CLASSES, name)) return undefined;
-  const row = isValue ? VALUES[name] : CLASSES[name];
+  const { values, classes } = table();
+  const isValue = Object.hasOwn(values, name);
+  if (!isValue && !Object.hasOwn(classes, name)) return undefined;
+  const row = isValue ? values[name] : classes[name];
   const gap = row.indexOf(' ');
   return { isValue, parent: gap < 0 ? row : row.slice(0, gap), members: row, isOpen: row.endsWith('*') };
 }
 
 /** The classes that a running game has. */
-export const engineClassNames = (): string[] => Object.keys(CLASSES);
+export const engineClassNames = (): string[] => Object.keys(table().classes);
 
 /** GDScript adds these to the engine's. */
 const LANGUAGE_FUNCTIONS = 'len range char ord assert preload print_debug is_instance_of int float bool';
 
 export const isGDScriptFunction = (name: string): boolean =>
-  ` ${table.functions} ${LANGUAGE_FUNCTIONS} `.includes(` ${name} `);
+  hasWord(`${table().functions} ${LANGUAGE_FUNCTIONS}`, name);
 
-export const editorClassNames = (): string[] => words(table.editorClasses);
+export const isEditorClass = (name: string): boolean => hasWord(table().editorClasses, name);
 
-/** What a script that extends `Node` inherits and dialogue cannot use: its callbacks, and the names of its enums. */
-export const nodeInternals = (): string[] => words(`${table.nodeCallbacks} ${table.nodeEnums}`);
+/** All that a script which extends `Node` inherits, its callbacks and the names of its enums included. */
+export const namesOnNode = (): string[] => [
+  ...engineDeclarations('Node').map(({ name }) => name),
+  ...words(`${table().nodeCallbacks} ${table().nodeEnums}`),
+];
+
+const classesByLowerCase = lazily(() => new Map(engineClassNames().map((name) => [name.toLowerCase(), name])));
+
+/** C# and writers both respell classes: `HttpRequest` for `HTTPRequest`. */
+export const engineClassSpelt = (name: string): string | undefined => classesByLowerCase().get(name.toLowerCase());
 
 /** The class, its parent, and so on up to `Object`. Empty for a name that Godot does not know. */
 export function engineAncestry(name: string): string[] {
@@ -57,7 +70,7 @@ export const engineFamily = (name: string): string[] => [
 ];
 
 /** Its own, then those that it inherits. */
-export const engineDeclarations = (name: string): Declaration[] =>
+const engineDeclarations = (name: string): Declaration[] =>
   engineAncestry(name).flatMap((each) => listDeclarations(engineType(each)!.members));
 
 export const hasEngineMember = (type: string, name: string): boolean =>
@@ -72,4 +85,4 @@ export function findAccessor(members: string, name: string): Declaration | undef
 }
 
 /** As the constants of `Color` spell them: `ALICE_BLUE`. */
-export const colourNames = (): string[] => VALUES.Color.match(/\w+(?==)/g)!;
+export const colourNames = (): string[] => table().values.Color.match(/\w+(?==)/g)!;

@@ -1,7 +1,7 @@
 import { lazily } from '@/lib/collections';
 import { words } from '@/lib/text/words';
-import { nodeInternals } from './engine';
-import { CSHARP_KEYWORDS, NODE_MEMBERS } from './names';
+import { namesOnNode } from './engine';
+import { CSHARP_KEYWORDS } from './names';
 
 /** `get_tree` and `GET_TREE` as `GetTree`, which is how Godot spells its names in C#. */
 export const pascalCase = (name: string): string =>
@@ -10,18 +10,20 @@ export const pascalCase = (name: string): string =>
     .replace(/^(_?)([a-z])|_(.)/g, (_, lead = '', first, later) => lead + (first ?? later).toUpperCase());
 
 /** A script that extends `Node` does not compile, or overrides the engine, if it declares one of these. */
-export const RESERVED_BY_NODE: ReadonlySet<string> = new Set([
-  ...NODE_MEMBERS,
-  ...nodeInternals(),
-  // The engine's own list of callbacks leaves out those of Object.
-  ...words('_init _static_init _notification _get _set _get_property_list _to_string _validate_property'),
-  ...words('_property_can_revert _property_get_revert _iter_init _iter_next _iter_get'),
-]);
+export const reservedByNode = lazily(
+  () =>
+    new Set([
+      ...namesOnNode(),
+      // The engine's own list of callbacks leaves out those of Object.
+      ...words('_init _static_init _notification _get _set _get_property_list _to_string _validate_property'),
+      ...words('_property_can_revert _property_get_revert _iter_init _iter_next _iter_get'),
+    ]),
+);
 
 const csharpNodeNames = lazily(
   () =>
     new Set([
-      ...[...RESERVED_BY_NODE].map(pascalCase),
+      ...[...reservedByNode()].map(pascalCase),
       ...words('Equals Finalize GetHashCode GetType MemberwiseClone ReferenceEquals Dispose NativeInstance ToSignal'),
       ...words('InstanceFromId IsInstanceIdValid IsInstanceValid GetChildOrNull GetOwnerOrNull GetParentOrNull'),
       // What Godot's source generators add to every class, and the namespace that values are reached through.

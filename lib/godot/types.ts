@@ -1,6 +1,5 @@
 import { words } from '@/lib/text/words';
-import { editorClassNames, engineClassNames, engineType } from './engine';
-import { SINGLETONS } from './names';
+import { engineClassSpelt, engineSingletons, engineType, isEditorClass } from './engine';
 
 /** A type that Godot knows, as each stub language writes it. */
 export interface GodotType {
@@ -76,14 +75,13 @@ const BY_SPELLING = new Map([
 export const VARIANT = TYPES.get('Variant')!;
 
 export const isEngineType = (name: string): boolean =>
-  TYPES.has(name) || engineType(name) !== undefined || editorClassNames().includes(name);
+  TYPES.has(name) || engineType(name) !== undefined || isEditorClass(name);
 
-/** There are nearly a thousand classes, so they are looked up when asked for and not tabled at start-up. */
 function findClass(spelling: string): GodotType | undefined {
-  const name = engineClassNames().find((each) => each.toLowerCase() === spelling);
+  const name = engineClassSpelt(spelling);
   if (!name) return undefined;
   // C# respells acronyms and `Thread`, and makes singletons static, so those classes go by their base there.
-  const csharp = /[A-Z]{2}|^Thread$/.test(name) || SINGLETONS.has(name) ? 'GodotObject' : `Godot.${name}`;
+  const csharp = /[A-Z]{2}|^Thread$/.test(name) || engineSingletons().includes(name) ? 'GodotObject' : `Godot.${name}`;
   return typeOf([name, csharp, 'null', 'null']);
 }
 

@@ -26,8 +26,8 @@ interface Use {
   home: Home;
 }
 
-/** A rare name is used at most this often, and less than half as often as the one that it is near. */
-const RARE = 2;
+/** A slip is seldom made more than twice, unless the line was copied. */
+const isRareBeside = (uses: number, others: number): boolean => others >= uses * (uses <= 2 ? 2 : 5);
 
 const labelOf = (name: string, { autoloadName, member }: Home, isLeading: boolean): string =>
   member && (!isLeading || autoloadName === name) ? `${autoloadName}.${member.name}` : name;
@@ -77,8 +77,9 @@ function slipFinder(uses: ReadonlyMap<string, readonly Use[]>, names: Names): (l
   }
   const commoner = (owner: string, name: string): string | undefined => {
     const own = siblingsOf(owner).get(name)!;
-    if (own > RARE) return undefined;
-    for (const [other, times] of siblingsOf(owner)) if (times >= own * 2 && isLikelySlip(name, other)) return other;
+    if (own === Infinity) return undefined;
+    for (const [other, times] of siblingsOf(owner))
+      if (isRareBeside(own, times) && isLikelySlip(name, other)) return other;
     return undefined;
   };
   return (label) => {

@@ -1,5 +1,6 @@
-import { BUILT_IN_NAMES, CSHARP_KEYWORDS, GDSCRIPT_KEYWORDS } from '@/lib/godot/names';
-import { clashInCsharp, isKeywordSignal, isReservedInCsharp, RESERVED_BY_NODE } from '@/lib/godot/reserved';
+import { isBuiltInName } from '@/lib/game/built-ins';
+import { CSHARP_KEYWORDS, GDSCRIPT_KEYWORDS } from '@/lib/godot/names';
+import { clashInCsharp, isKeywordSignal, isReservedInCsharp, reservedByNode } from '@/lib/godot/reserved';
 import { isEngineType } from '@/lib/godot/types';
 import { countSpeakers, isIdentifier, readLine, tokenise, type AddonVersion } from '@/lib/script';
 import { SCENE_GROUP, type StateMember } from './records';
@@ -58,7 +59,7 @@ export function checkIdentifier(name: string): Complaint {
 }
 
 function checkAgainstNode(name: string): Complaint {
-  if (RESERVED_BY_NODE.has(name)) return `Every Node already has "${name}". Choose another name.`;
+  if (reservedByNode().has(name)) return `Every Node already has "${name}". Choose another name.`;
   return isReservedInCsharp(name) ? `In C#, every Node already has "${name}". Choose another name.` : undefined;
 }
 
@@ -75,7 +76,7 @@ export function checkAutoloadName(
 ): Complaint {
   if (name === '') return 'Enter a name.';
   if (CSHARP_KEYWORDS.has(name)) return `"${name}" is a keyword.`;
-  if (BUILT_IN_NAMES.has(name) || name === 'Godot') return `"${name}" is already a name in Godot.`;
+  if (isBuiltInName(name) || name === 'Godot') return `"${name}" is already a name in Godot.`;
   if (others.some((other) => fileNameKey(other) === fileNameKey(name))) return 'A global already has this name.';
   if (members.some((member) => takesClassName(member, name))) return 'One of its members has this name.';
   return checkAgainstNode(name) ?? checkIdentifier(name);

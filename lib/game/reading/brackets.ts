@@ -10,7 +10,7 @@ export const CSHARP_MARKS = new RegExp(String.raw`[()[\]{},;]|${CSHARP_TEXT}`, '
 export const CSHARP_HEAD_MARKS = new RegExp(String.raw`[([{};=]|#.*|${CSHARP_TEXT}`, 'g');
 const CSHARP_BLOCK_MARKS = new RegExp(`[{}]|${CSHARP_TEXT}`, 'g');
 
-/** The script's brackets do not pair, so nothing after them can be trusted. */
+/** The script's brackets do not pair, or it holds what is not code, so no reading of it can be trusted. */
 export class Unreadable extends Error {}
 
 export function nextMark(marks: RegExp, text: string, at: number): RegExpExecArray | null {

@@ -25,6 +25,7 @@ const FURTHER_NAME = new RegExp(String.raw`^(${NAME})\s*(?:=|$)`);
 const SIGNAL_SUFFIX = /EventHandler$/;
 /** Longer than any real declaration, and short enough for the patterns above. */
 const MAX_HEAD = 400;
+const MAX_OPERATOR = 'operator  !'.length;
 
 const withoutModifiers = (text: string): string => text.slice(0, MAX_HEAD).replace(MODIFIERS, '');
 const countOf = (text: string, mark: string): number => text.split(mark).length - 1;
@@ -86,7 +87,8 @@ class CSharpReader {
       const mark = nextMark(CSHARP_HEAD_MARKS, this.text, this.at);
       if (!mark) break;
       const found = mark[0];
-      if (!head.params) head.words = (head.words + this.text.slice(this.at, mark.index)).trimStart();
+      if (!head.params && head.words.length < MAX_HEAD)
+        head.words = (head.words + this.text.slice(this.at, mark.index)).trimStart();
       this.at = mark.index + found.length;
       if (found === '[') {
         const inside = this.takeList().join();
@@ -98,6 +100,7 @@ class CSharpReader {
         if (withoutModifiers(head.words) === '') head.words += '()';
         else head.params ??= items;
       } else if (found.startsWith('///')) head.doc += found.slice(3).replace(/<[^<>]*>/g, '');
+      else if (found === '=' && !head.params && /\boperator\b/.test(head.words.slice(-MAX_OPERATOR))) continue;
       else if (found.length === 1 && !isComment(found)) head.stop = found;
     }
     head.words = head.words.trimEnd();
@@ -128,7 +131,7 @@ class CSharpReader {
     if (head.stop === '{') this.at = skipBlock(this.text, this.at);
     const [first, ...others] = joinGenerics(declared.split(','));
     const [, written, name] = TYPE_AND_NAME.exec(first.trim()) ?? [];
-    if (!owner || !name || declared.startsWith('event ')) return;
+    if (!owner || !name || /^event |\boperator\b/.test(declared)) return;
     const type = toGDScriptType(written);
     const add = (member: Declaration): void => {
       if (/\bstatic\s/.test(head.words)) member.isStatic = true;

@@ -7,6 +7,7 @@ import { MAX_NESTING, rootedPath } from './declarations';
 import { readGDScript } from './gdscript';
 import { readCustomTags, readHandovers } from './handovers';
 import { readProjectSettings, type ProjectSettings } from './project-settings';
+import { salvage } from './salvage';
 import { readScene, type Scene, type SceneNode } from './scene';
 
 const UID = /uid:\/\/\w+/;
@@ -97,7 +98,7 @@ export class GameReader {
     } catch (error) {
       // A pattern that meets a string of many megabytes runs out of stack.
       if (!(error instanceof Unreadable || error instanceof RangeError)) throw error;
-      this.gdscript.push({ id, parent: '', members: [], isOpen: true });
+      this.gdscript.push(salvage(id, text));
     }
     for (const tag of readCustomTags(text)) this.customTags.add(tag);
     if (isAddonRuntime(id)) this.addonCalls = readAddonCalls(text);

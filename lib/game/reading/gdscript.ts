@@ -9,13 +9,16 @@ const STATEMENT = new RegExp(
   String.raw`(static[ \t]+)?(var|func|const|signal|enum|class_name|class|extends)\b${GAP}(${NAME})?${GAP}`,
   'y',
 );
-const ANNOTATION = /@\w+[ \t]*/y;
+/** Godot 3 wrote the commonest ones with no `@`. */
+const ANNOTATION = /(?:@\w+|(?:onready|export|tool|pass)\b)[ \t]*/y;
 const PARENT = new RegExp(String.raw`extends${GAP}(?:["']([^"'\n]*)["'](\.\w+)?|(${NAME}(?:\.${NAME})*))`, 'y');
 const RETURNED = new RegExp(String.raw`${GAP}->${GAP}(${TYPE})`, 'y');
 const TYPE_AND_VALUE = new RegExp(String.raw`(:)?${GAP}(?!set\b|get\b)(${TYPE})?${GAP}(?:=${GAP}(.*))?`, 'y');
 const PARAM = new RegExp(String.raw`^(${NAME})\s*(:)?\s*(${TYPE})?\s*(?:=\s*([^]*))?`);
 const PRELOADED_SCRIPT = /^preload\(\s*["']([^"']*\.gd|uid:[^"']*)["']\s*\)$/;
 const LONG_STRING = /#.*|"""[^]*?(?:"""|$)|'''[^]*?(?:'''|$)|"(?:[^"\\\n]+|\\.)*"?|'(?:[^'\\\n]+|\\.)*'?/g;
+/** What may stand where a statement does: nothing, or an unindented line of a long list or string. */
+const NO_STATEMENT = /[ \t\r]*(?:$|#|[)\]}])|.*(?:["',:]|[)\]}]\r?$|\r?\n\s*[)\]}])/my;
 const INDENT = /[ \t]*/y;
 
 /** What `:=` makes of a value, where its text alone shows that. */
@@ -99,12 +102,13 @@ class GDScriptReader {
   }
 
   private readStatement(owner: GameClass): void {
-    while (this.text[this.at] === '@' && this.take(ANNOTATION)) {
+    while (this.take(ANNOTATION)) {
       this.takeList('(');
       this.take(INDENT);
     }
     if (this.readParent(owner)) return;
     const statement = this.take(STATEMENT);
+    if (!statement && !this.take(NO_STATEMENT)) throw new Unreadable();
     if (!statement) return;
     const { 1: isStatic, 2: keyword, 3: name } = statement;
     const { doc } = this;

@@ -7,9 +7,16 @@ const MAX_EDITS = 3;
 
 const folded = (name: string): string => name.toLowerCase().replaceAll('_', '');
 
+const CASE_BIT = 32;
+
+/** One slip cannot change both ends of a name, which rules out most of a game's thousands at little cost. */
+const sharesAnEnd = (a: string, b: string): boolean =>
+  ((a.charCodeAt(0) ^ b.charCodeAt(0)) & ~CASE_BIT) === 0 ||
+  ((a.charCodeAt(a.length - 1) ^ b.charCodeAt(b.length - 1)) & ~CASE_BIT) === 0;
+
 /** How unlikely it is that one slip, or another style such as `hasKey` for `has_key`, made `typed` of `meant`. */
 export function slipCost(typed: string, meant: string): number | null {
-  if (typed === meant || Math.abs(typed.length - meant.length) > MAX_EDITS) return null;
+  if (typed === meant || Math.abs(typed.length - meant.length) > MAX_EDITS || !sharesAnEnd(typed, meant)) return null;
   const [written, wanted] = [folded(typed), folded(meant)];
   if (written === wanted) return COSTS.spacing;
   if (Math.max(typed.length, meant.length) < MIN_TYPO_LENGTH) return null;
@@ -19,8 +26,9 @@ export function slipCost(typed: string, meant: string): number | null {
 
 /** `slipCost`, or more for a name that is a few edits away, or that has a word more or less: `get_gold` for `gold`. */
 export function resemblance(typed: string, meant: string): number | null {
+  if (typed === meant || typed.length > MAX_LENGTH || !sharesAnEnd(typed, meant)) return null;
   const slip = slipCost(typed, meant);
-  if (slip !== null || typed === meant || typed.length > MAX_LENGTH) return slip;
+  if (slip !== null) return slip;
   const [shorter, longer] = typed.length < meant.length ? [typed, meant] : [meant, typed];
   const allowed = Math.min(MAX_EDITS, shorter.length >> 2);
   const edits = longer.length - shorter.length > allowed ? Infinity : distance(folded(typed), folded(meant));
@@ -29,11 +37,12 @@ export function resemblance(typed: string, meant: string): number | null {
   return isPart && shorter.length >= MIN_TYPO_LENGTH && shorter.length * 2 >= longer.length ? MAX_EDITS : null;
 }
 
-/** Names such as `door_1` and `door_2`, or `get_x` and `set_x`, are near on purpose, and no finger strays that far. */
+/** Stricter than `slipCost`, since names such as `door_1` and `door_2`, or `get_x` and `set_x`, are near on purpose. */
 export function isLikelySlip(typed: string, meant: string): boolean {
   const withoutDigits = (name: string): string => name.replace(/_?\d+/g, '');
   const cost = slipCost(typed, meant) ?? Infinity;
   if (cost <= COSTS.spacing) return true;
   if (meant.length <= MIN_TYPO_LENGTH || withoutDigits(typed) === withoutDigits(meant)) return false;
-  return cost <= COSTS.stray && cost !== COSTS.substituted;
+  const hasSameEnds = typed[0] === meant[0] && typed.at(-1) === meant.at(-1);
+  return cost <= COSTS.stray && (cost !== COSTS.substituted || hasSameEnds);
 }

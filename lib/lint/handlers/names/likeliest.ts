@@ -1,5 +1,5 @@
 import { oncePer } from '@/lib/collections';
-import type { Member } from '@/lib/game';
+import { isGamesOwn, type Member } from '@/lib/game';
 import { readExpression, type Code } from '@/lib/script';
 import { COSTS } from '@/lib/slips/costs';
 import { applyEdits, replacement } from '@/lib/text/edits';
@@ -53,24 +53,31 @@ interface Candidate {
   cost: number;
 }
 
-function search(name: string, members: readonly Member[], isLeading: boolean): Candidate[] {
-  const plain = name.toLowerCase();
-  const synonyms = SYNONYMS.find((group) => group.includes(plain) || group.includes(plain.replaceAll('_', '')));
-  const candidates: Candidate[] = [];
+function synonymsIn(members: readonly Member[], name: string): Candidate[] {
+  const spellings = [name.toLowerCase(), name.toLowerCase().replaceAll('_', '')];
+  const group = SYNONYMS.find((each) => spellings.some((spelling) => each.includes(spelling))) ?? [];
+  return group.flatMap((synonym) => {
+    const member = members.find((each) => each.name === synonym && !isGamesOwn(each));
+    return member && synonym !== name ? [{ member, cost: COSTS.doubled }] : [];
+  });
+}
+
+function nearIn(members: readonly Member[], name: string, costOf: typeof slipCost): Candidate[] {
+  const near: Candidate[] = [];
   for (const member of members) {
-    const isGiven = member.origin === 'engine' || member.origin === 'addon';
-    // Godot has so many names that any short word is near one of them.
-    if (isLeading && member.origin === 'engine' && name.length <= SHORT_WORD) continue;
-    const isSynonym = isGiven && member.name !== name && synonyms?.includes(member.name);
-    const cost = (isGiven && isLeading ? slipCost : resemblance)(name, member.name);
-    if (isSynonym)
-      candidates.push({
-        member,
-        cost: Math.min(cost ?? Infinity, COSTS.doubled) + synonyms!.indexOf(member.name) / 100,
-      });
-    else if (cost !== null) candidates.push({ member, cost: cost + (member.origin === 'engine' ? ENGINE_COST : 0) });
+    const cost = costOf(name, member.name);
+    if (cost !== null) near.push({ member, cost: cost + (member.origin === 'engine' ? ENGINE_COST : 0) });
   }
-  return candidates.sort((a, b) => a.cost - b.cost).slice(0, MAX_TRIED);
+  return near;
+}
+
+function search(name: string, members: readonly Member[], isLeading: boolean): Candidate[] {
+  // Godot has so many leading names that any word is somewhat like one, and any short word is a slip away.
+  const isTelling = ({ member }: Candidate): boolean =>
+    !isLeading || member.origin !== 'engine' || name.length > SHORT_WORD;
+  const slips = [...synonymsIn(members, name), ...nearIn(members, name, slipCost).filter(isTelling)];
+  const near = slips.length > 0 ? slips : nearIn(isLeading ? members.filter(isGamesOwn) : members, name, resemblance);
+  return near.sort((a, b) => a.cost - b.cost).slice(0, MAX_TRIED);
 }
 
 const searches = oncePer((_members: readonly Member[]) => new Map<string, Candidate[]>());
