@@ -127,10 +127,11 @@ test.each([
   ['{{Inn.lod}}', '{{Inn.lord}}'],
   ['{{Inn.lamp}}{{Inn.amp}}', '{{Inn.lamp}}{{Inn.lamp}}'],
   ['{{Inn.camp}}{{Inn.amp}}', '{{Inn.camp}}{{Inn.camp}}'],
+  ['{{Inn.guests.length}}', '{{Inn.guests.size()}}'],
   ['{{Inn.isOpenLate}}', '{{Inn.is_open_late}}'],
 ])('the near name in %j is the one that suits its place', (text, fixed) => {
   const game = gameOf({
-    'Inn.gd': 'extends Node\nvar lord\nvar camp\nvar lamp\nvar is_open_late\nfunc load():\n\tpass',
+    'Inn.gd': 'extends Node\nvar lord\nvar guests := []\nvar camp\nvar lamp\nvar is_open_late\nfunc load():\n\tpass',
   });
   expect(afterFirstFix(text, { game })).toBe(fixed);
 });

@@ -1,5 +1,5 @@
 import { oncePer } from '@/lib/collections';
-import type { Member, Scope, Type } from '@/lib/game';
+import { isGamesOwn, type Member, type Scope, type Type } from '@/lib/game';
 import { membersInReach, typeOf, type CodeContext } from '@/lib/lint/analysis/code';
 import type { Project } from '@/lib/project';
 import { identifierEnd, type AddonVersion } from '@/lib/script';
@@ -7,7 +7,7 @@ import { writeOver, type Change } from './change';
 import type { CodeSite } from './code-site';
 import type { Completion, Completions } from './completions';
 import { nameCountsIn, type NameCounts } from './name-counts';
-import { detailOf, isGamesOwn, leadingOffers, offerOn, suits, type Offer } from './offers';
+import { detailOf, leadingOffers, offerOn, suits, type Offer } from './offers';
 
 /** A member with its name ready for matching, since a game has thousands. */
 interface Entry {

@@ -1,5 +1,5 @@
 import { groupBy, oncePer } from '@/lib/collections';
-import type { Found, Meaning, Member, Names, Type } from '@/lib/game';
+import { isGamesOwn, type Found, type Meaning, type Member, type Names, type Type } from '@/lib/game';
 import type { CodeContext } from '@/lib/lint/analysis/code';
 import type { Need } from './code-site';
 
@@ -20,8 +20,6 @@ const HOMES: Record<Exclude<Found['source'], 'global' | 'needs_using'>, string> 
   singleton: 'Godot',
   class: 'class',
 };
-
-export const isGamesOwn = ({ origin }: Member): boolean => origin === 'form' || origin === 'script';
 
 const isContainer = ({ kind }: Member): boolean => kind === 'enum' || kind === 'class';
 

@@ -1,5 +1,5 @@
 import { BUILT_IN_VALUES, type Sources } from './sources';
-import { distinct, fits, likeliest, type Layer, type Member, type Type } from './type';
+import { distinct, fits, isGamesOwn, likeliest, type Layer, type Member, type Type } from './type';
 
 export type Found =
   | { source: 'built_in' | 'autoload' | 'scene' | 'singleton' | 'class'; member: Member }
@@ -10,8 +10,6 @@ export type Meaning = Found | { source: 'unknown' | 'cannot_tell'; member?: unde
 
 const UNKNOWN: Meaning = { source: 'unknown' };
 const CANNOT_TELL: Meaning = { source: 'cannot_tell' };
-
-const isGamesOwn = (member: Member): boolean => member.origin !== 'engine';
 
 /** What the leading names of one file mean. */
 export class Scope {

@@ -79,6 +79,8 @@ export const OPEN_LAYER: Layer = { find: () => [], list: () => [], open: 'all' }
 /** What has no known type. */
 export const VARIANT = new Type('Variant', 'Variant', () => [OPEN_LAYER]);
 
+export const isGamesOwn = ({ origin }: Member): boolean => origin === 'form' || origin === 'script';
+
 /** The game looks a call up among methods, and anything else among values. */
 export const fits = (member: Member, isCall: boolean): boolean => (member.kind === 'method') === isCall;
 

@@ -63,8 +63,8 @@ function slipFinder(uses: ReadonlyMap<string, readonly Use[]>, names: Names): (l
   const siblingsOf = (owner: string): Map<string, number> => {
     if (!counts.has(owner)) {
       const known = owner === '' ? names.scope([]).list() : (names.globals.get(owner)?.member.type.members() ?? []);
-      const own = known.filter(({ origin }) => origin !== 'engine');
-      counts.set(owner, new Map(own.map(({ name }) => [name, Infinity])));
+      const telling = known.filter(({ origin }) => origin !== 'engine');
+      counts.set(owner, new Map(telling.map(({ name }) => [name, Infinity])));
     }
     return counts.get(owner)!;
   };

@@ -18,10 +18,11 @@ const sharesAnEnd = (a: string, b: string): boolean =>
 export function slipCost(typed: string, meant: string): number | null {
   if (typed === meant || Math.abs(typed.length - meant.length) > MAX_EDITS || !sharesAnEnd(typed, meant)) return null;
   const [written, wanted] = [folded(typed), folded(meant)];
-  if (written === wanted) return COSTS.spacing;
+  const edit = editCost(typed, meant);
+  if (written === wanted) return edit === null ? COSTS.spacing : COSTS.spacing / 2;
   if (Math.max(typed.length, meant.length) < MIN_TYPO_LENGTH) return null;
   const loose = editCost(written, wanted);
-  return editCost(typed, meant) ?? (loose && loose + COSTS.doubled);
+  return edit ?? (loose && loose + COSTS.doubled);
 }
 
 /** `slipCost`, or more for a name that is a few edits away, or that has a word more or less: `get_gold` for `gold`. */

@@ -40,6 +40,7 @@ const SHORT_WORD = 4;
 const FAULT_COST = 1;
 const ENGINE_COST = 0.25;
 const UNUSED_COST = 0.35;
+const BRACKETS_COST = 0.2;
 
 const namesUsed = oncePer(({ script }: HandlerContext) => {
   const used = new Set<string>();
@@ -58,7 +59,7 @@ function synonymsIn(members: readonly Member[], name: string): Candidate[] {
   const group = SYNONYMS.find((each) => spellings.some((spelling) => each.includes(spelling))) ?? [];
   return group.flatMap((synonym) => {
     const member = members.find((each) => each.name === synonym && !isGamesOwn(each));
-    return member && synonym !== name ? [{ member, cost: COSTS.doubled }] : [];
+    return member && synonym !== name ? [{ member, cost: 0 }] : [];
   });
 }
 
@@ -85,22 +86,31 @@ const searches = oncePer((_members: readonly Member[]) => new Map<string, Candid
 const faultsIn = (code: Code, context: HandlerContext): number =>
   checkCode(code, context).faults.filter(({ check }) => check !== 'missing-using').length;
 
-/** The member that was most likely meant: near in spelling, sound in this place, and used elsewhere in the file. */
+/** The name that was most likely meant: near in spelling, sound in this place, and used elsewhere in the file. */
 export function likeliestOf(
   members: readonly Member[],
   finding: NameUseFinding,
   context: HandlerContext,
-): Member | undefined {
+): string | undefined {
   const { name, node, code } = finding;
   const known = searches(members);
   if (!known.has(name)) known.set(name, search(name, members, finding.check === 'unknown-name'));
   const before = faultsIn(code, context);
+  const faultsWith = (text: string): number => {
+    const source = applyEdits(code.expression.source, [replacement(node.name, text)]);
+    return faultsIn({ ...code, expression: readExpression(source, code.role === 'condition') }, context);
+  };
   const ranked = known.get(name)!.flatMap(({ member, cost }) => {
-    const source = applyEdits(code.expression.source, [replacement(node.name, member.name)]);
-    const faults = faultsIn({ ...code, expression: readExpression(source, code.role === 'condition') }, context);
+    const isMethod = member.kind === 'method';
+    const spellings = isMethod && node.kind === 'name' ? [member.name, `${member.name}()`] : [member.name];
     // Only a plain slip is offered when it leaves something else to mend.
-    if (faults >= before && (cost > COSTS.stray || (member.origin === 'engine' && !node.receiver))) return [];
-    return [{ member, cost: cost + faults * FAULT_COST + (namesUsed(context).has(member.name) ? 0 : UNUSED_COST) }];
+    const isPlain = cost <= COSTS.stray && (isMethod || node.kind === 'name') && (isGamesOwn(member) || node.receiver);
+    const unused = namesUsed(context).has(member.name) ? 0 : UNUSED_COST;
+    return spellings.flatMap((text) => {
+      const faults = faultsWith(text);
+      const added = text === member.name ? 0 : BRACKETS_COST;
+      return faults < before || isPlain ? [{ text, cost: cost + faults * FAULT_COST + unused + added }] : [];
+    });
   });
-  return ranked.sort((a, b) => a.cost - b.cost)[0]?.member;
+  return ranked.sort((a, b) => a.cost - b.cost)[0]?.text;
 }

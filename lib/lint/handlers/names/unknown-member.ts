@@ -1,5 +1,5 @@
 import { oncePer } from '@/lib/collections';
-import type { Names, Type } from '@/lib/game';
+import { isGamesOwn, type Names, type Type } from '@/lib/game';
 import type { NameFinding } from '../../analysis/names';
 import { isGlobal } from '../../analysis/names/homes';
 import { changeFix } from '../fixes';
@@ -17,7 +17,7 @@ function rightOwner({ name, node, owner }: Finding, names: Names): string | unde
   if (!isGlobal(owner, names)) return undefined;
   return [...names.globals.keys()].find((global) => {
     const member = names.globals.get(global)!.member.type.member(name, node.kind === 'call');
-    return member && member.origin !== 'engine';
+    return member && isGamesOwn(member);
   });
 }
 
@@ -37,7 +37,7 @@ export const unknownMember: Handler<Finding> = {
       return { message: `${lack} It belongs to ${other}.`, fixes: [changeFix(spot, receiver, other), ...declares] };
     }
     const near = likeliestOf(membersOf(owner), finding, context);
-    const changes = near ? [near.name] : [];
+    const changes = near ? [near] : [];
     return {
       message: lack + didYouMean(changes),
       fixes: [...changes.map((text) => changeFix(spot, span, text)), ...declares],

@@ -17,15 +17,16 @@ type Finding = NameFinding & { check: 'unknown-name' };
 const leadingNames = oncePer((scope: Scope) => scope.list(true));
 
 /** The name with its global in front, where this file needs that. */
-function reachable(name: string, isCall: boolean, scope: Scope): string {
-  const meaning = scope.find(name, isCall);
-  return meaning.source === 'needs_using' ? `${meaning.autoloads[0]}.${name}` : name;
+function reachable(written: string, scope: Scope, isCall = false): string {
+  const name = written.replace('()', '');
+  const meaning = scope.find(name, isCall || name !== written);
+  return meaning.source === 'needs_using' ? `${meaning.autoloads[0]}.${written}` : written;
 }
 
 function describeOldEmit({ spot, code }: Finding, call: CallNode, signal: string, scope: Scope): Description {
   const message = 'The addon has no "emit" call. A signal is sent with its own ".emit()".';
   if (!isIdentifier(signal)) return { message, fixes: [] };
-  const callee = `${reachable(signal, false, scope)}.emit`;
+  const callee = `${reachable(signal, scope)}.emit`;
   const edit = replacement({ start: call.start, end: call.args[1]?.start ?? call.args[0].end }, `${callee}(`);
   return { message, fixes: [lineFix(spot, `Change to ${quote(`${callee}()`)}`, shifted(edit, code.start))] };
 }
@@ -35,7 +36,7 @@ function asEnumValue(name: string, scope: Scope): string | undefined {
   const holder = leadingNames(scope).find(
     ({ kind, type }) => kind === 'enum' && type.member(name)?.kind === 'constant',
   );
-  return holder && `${reachable(holder.name, false, scope)}.${name}`;
+  return holder && `${reachable(holder.name, scope)}.${name}`;
 }
 
 function lackOf({ name, node }: Finding, { names }: HandlerContext): string {
@@ -53,7 +54,7 @@ export const unknownName: Handler<Finding> = {
     const signal = oldEmitOf(node);
     if (node.kind === 'call' && signal !== undefined) return describeOldEmit(finding, node, signal, scope);
     const near = likeliestOf(leadingNames(scope), finding, context);
-    const meant = asEnumValue(name, scope) ?? (near && reachable(near.name, node.kind === 'call', scope));
+    const meant = asEnumValue(name, scope) ?? (near && reachable(near, scope, node.kind === 'call'));
     const changes = meant ? [meant] : [];
     const { kind, type } = guessUse(code, node, context);
     const isText = kind === 'property' && type === 'String';
