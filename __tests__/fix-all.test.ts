@@ -79,6 +79,15 @@ test('Fix all mends a fault with no name line by line, and leaves an ignored one
   expect([textIn('a'), textIn('b')]).toEqual(['~ a\n=>END\n~ b\n=> END', '~ c\nHi.\n=> c']);
 });
 
+test('Fix all mends a misspelt tag whatever its value, and says that the fixes differ', async () => {
+  await importAndOpen({ 'a.dialogue': 'Mira: One[wiat=1].\nMira: Two[wiat=2].' });
+  const { fix } = await fixAll(firstIn('a'));
+  expect([fix.title, textIn('a')]).toEqual([
+    'Change to "[wait=1]" and the like',
+    'Mira: One[wait=1].\nMira: Two[wait=2].',
+  ]);
+});
+
 test('Fix all declares every member that an unknown global is asked for, and Undo takes them all back', async () => {
   await importAndOpen({
     'a.dialogue': 'do Audio.play("bell")\ndo Audio.stop()',

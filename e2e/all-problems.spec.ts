@@ -42,7 +42,7 @@ test('Fix all mends every file, says how many, and is one step to undo', async (
   await app.row('All problems').click();
   await app.tap('Fix all like this');
   await app.dialog.getByRole('button', { name: 'Change to "tavern" 3 problems in 2 files' }).click();
-  await expect(news(page)).toHaveText('Change to "tavern": Fixed 3 problems, 2 files changed.');
+  await expect(news(page)).toHaveText('Fixed 3 problems, 2 files changed: Change to "tavern"');
   await expect(app.problem(ANY_LINE)).toHaveCount(1);
   await app.tap('Undo');
   await expect(app.text('3 errors, 1 warning')).toBeVisible();
@@ -68,7 +68,7 @@ test("a cue renamed in the Editor is followed into importing files, and the Edit
   await app.problemsButton.click();
   await expect(app.problem(2)).toContainText('"tavern" is now named "bar"');
   await app.tap('Fix all like this');
-  await expect(app.text('Fixed 2 problems, 2 files changed.')).toBeVisible();
+  await expect(app.text('Fixed 2 problems, 2 files changed')).toBeVisible();
   await app.tap('Close');
   await app.expectScript('~ start\n=> bar\n~ bar');
   await app.tap('Undo');

@@ -46,24 +46,39 @@ function keptWhileSame<Value>(): Keeper<Value> {
 
 const jsonOf = oncePer<object, string>(JSON.stringify);
 
-const keptReport = oncePer<readonly LintProblem[], Keeper<FileReport>>(keptWhileSame);
+interface Reading {
+  project: Project;
+  settings: LintSettings;
+}
+
+interface Reported {
+  report: FileReport;
+  ignores: readonly IgnoredWarning[];
+  warningsOn: boolean;
+}
 
 /** Analyses one project again and again, keeping what an edit has left alone. */
 export class Analyser {
   private readonly reader = new ProjectReader();
   private readonly linter = new ProjectLinter();
   private readonly renames = new RenameWatcher();
+  private latest: (Sources & Reading) | undefined;
+  /** By the list of problems, which lint keeps for as long as it holds. */
+  private readonly reported = new WeakMap<readonly LintProblem[], Reported>();
   private readonly keptGame = keptWhileSame<Game | undefined>();
   private readonly keptNames = keptWhileSame<Names>();
   private readonly keptCast = keptWhileSame<string[]>();
 
-  /** Does the bulk of `analyse` ahead of it, in pieces between which the screen can draw. */
+  /** Does the bulk of `analyse` ahead of it, in pieces between which the screen can draw. A file that needs no work is no piece. */
   *prepare(sources: Sources): Generator<unknown> {
     const { records, texts } = sources;
-    for (const file of records.files)
-      yield this.linter.prepare(this.reader.prepare(sourceOf(file, texts), records.project!.addonVersion));
+    const { addonVersion } = records.project!;
+    const known = this.latest?.project.version === addonVersion ? this.latest.texts : undefined;
+    for (const file of records.files.filter(({ id }) => texts.get(id) !== known?.get(id)))
+      yield this.linter.prepare(this.reader.prepare(sourceOf(file, texts), addonVersion));
     const { project, settings } = this.read(sources);
-    for (const script of project.scripts) yield this.linter.lintFile(project, script, settings);
+    for (const script of project.scripts)
+      if (!this.reported.has(this.linter.lintFile(project, script, settings))) yield;
   }
 
   analyse(sources: Sources, ignores: readonly IgnoredWarning[], warningsOn: boolean): Analysis {
@@ -72,15 +87,23 @@ export class Analyser {
     const reports = new Map<string, FileReport>();
     let counts = NO_PROBLEMS;
     this.linter.lint(project, settings).forEach((found, fileId) => {
-      const own = ignoresByFile.get(fileId) ?? NONE;
-      const report = keptReport(found)([warningsOn, ...own], () => reportOn(found, own, warningsOn));
+      const report = this.report(found, ignoresByFile.get(fileId) ?? NONE, warningsOn);
       reports.set(fileId, report);
-      counts = addTallies(counts, report.counts);
+      if (found.length > 0) counts = addTallies(counts, report.counts);
     });
     return { texts: sources.texts, project, names: settings.names, reports, counts };
   }
 
-  private read({ records, texts }: Sources): { project: Project; settings: LintSettings } {
+  private report(found: readonly LintProblem[], ignores: readonly IgnoredWarning[], warningsOn: boolean): FileReport {
+    const known = this.reported.get(found);
+    if (known?.warningsOn === warningsOn && sameItems(known.ignores, ignores)) return known.report;
+    const report = reportOn(found, ignores, warningsOn);
+    this.reported.set(found, { report, ignores, warningsOn });
+    return report;
+  }
+
+  private read({ records, texts }: Sources): Reading {
+    if (this.latest?.records === records && this.latest.texts === texts) return this.latest;
     const { globals, game: stored } = records;
     const game = this.keptGame([stored?.learnt], () => (stored ? (JSON.parse(stored.learnt) as Game) : undefined));
     const names = this.keptNames([jsonOf(globals), game], () => new Names(globals, game));
@@ -88,6 +111,8 @@ export class Analyser {
     const cast = this.keptCast(castNames, () => castNames);
     const files = records.files.map((file) => sourceOf(file, texts));
     const project = this.reader.read(files, records.project!.addonVersion, game?.dialogueUids);
-    return { project, settings: { names, cast, renamedCues: this.renames.see(project) } };
+    const settings = { names, cast, renamedCues: this.renames.see(project) };
+    this.latest = { records, texts, project, settings };
+    return this.latest;
   }
 }

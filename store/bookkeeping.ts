@@ -13,6 +13,7 @@ function countsIn(analysis: Analysis | null, fileId: string): StoredCounts | und
 /** The stored counts only draw the list before the next launch's lint, so a failure here loses nothing. */
 export function storeCounts(files: readonly FileSummary[], before: Analysis | null, after: Analysis): void {
   const changed = files.filter((file) => {
+    if (before?.reports.get(file.id) === after.reports.get(file.id)) return false;
     const [was, now] = [countsIn(before, file.id) ?? file, countsIn(after, file.id)!];
     return was.errorCount !== now.errorCount || was.warningCount !== now.warningCount;
   });

@@ -57,11 +57,13 @@ async function writeChanges(tables: Tables, changes: readonly RecordChange[]): P
   const byTable = groupBy(changes, ({ table }) => table);
   for (const table of TABLES) {
     const rows: Collection<Row> = tables[table];
+    const added: Row[] = [];
     for (const { id, from, to } of byTable.get(table) ?? []) {
       if (!to) await rows.delete(id);
       else if (from) await rows.update(id, to);
-      else await rows.save(to);
+      else added.push(to);
     }
+    await rows.save(...added);
   }
 }
 

@@ -18,11 +18,9 @@ export async function fixAllLike(
   const choices = offers.map((offer) => ({ label: labelOf(offer), value: offer }));
   const chosen = offers.length > 1 ? await choose('Fix all like this', choices) : offers[0];
   if (!chosen) return undefined;
-  const changed = `${countOf(chosen.step.texts.length, 'file')} changed`;
-  await perform(chosen.step, `Fix all like this, ${changed}`);
+  const files = countOf(chosen.step.texts.length, 'file');
+  await perform(chosen.step, `Fix all like this (${chosen.fix.title})`);
   const left = problemsLike(problem, await analysed()).length;
   const fixed = left > 0 ? `${Math.max(0, alike - left).toLocaleString('en-US')} of ` : '';
-  const outcome = `Fixed ${fixed}${countOf(alike, 'problem')}, ${changed}.`;
-  // Without a subject, a title may quote only the first of the lines.
-  return problem.subject === '' ? outcome : `${chosen.fix.title}: ${outcome}`;
+  return `Fixed ${fixed}${countOf(alike, 'problem')}, ${files} changed: ${chosen.fix.title}`;
 }

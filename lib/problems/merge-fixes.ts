@@ -24,14 +24,16 @@ const homeOf = (fix: Fix): string | undefined => declarationsOf(fix)[0]?.autoloa
 
 /**
  * The other problem's fix that does the same. For a name, it writes that very name, through whatever alias its file
- * has, or declares its own member in the same place. For a fault with no name, it has the same rank and verb.
+ * has, or declares its own member in the same place. For a slip or a fault with no name, whose title may quote its
+ * own line, it has the same rank and verb.
  */
-function fixLike(model: Fix, rank: number, { subject, fixes }: LintProblem): Fix | undefined {
+function fixLike(model: Fix, rank: number, { subject, code, fixes }: LintProblem): Fix | undefined {
   const kin = fixes.filter(({ kind }) => kind === model.kind);
   const same = kin.find((fix) => titleOf(fix) === titleOf(model));
   if (same) return same;
   if (model.kind === 'declare') return kin.find((fix) => homeOf(fix) === homeOf(model));
-  return subject === '' ? kin.find((fix) => fix === fixes[rank] && verbOf(fix) === verbOf(model)) : undefined;
+  if (subject !== '' && code !== 'misread_syntax') return undefined;
+  return kin.find((fix) => fix === fixes[rank] && verbOf(fix) === verbOf(model));
 }
 
 const isSame = (a: FileEdit, b: FileEdit): boolean => a.start === b.start && a.end === b.end && a.text === b.text;
@@ -42,6 +44,7 @@ const clash = (a: FileEdit, b: FileEdit): boolean => a.start === b.start || (a.s
 /** Gathers fixes, each whole or not at all. An edit that several of them ask for is made once. */
 class Merger {
   uses = 0;
+  private isVaried = false;
   /** Each file's edits in order. */
   private readonly edits = new Map<string, FileEdit[]>();
   private readonly declarations = new Map<string, Declaration>();
@@ -58,7 +61,7 @@ class Merger {
   get fix(): Fix {
     const { title, kind } = this.model;
     const edits = [...this.edits.values()].flat();
-    if (kind !== 'declare') return { kind: 'edit', title, edits };
+    if (kind !== 'declare') return { kind: 'edit', title: this.isVaried ? `${title} and the like` : title, edits };
     const declarations = [...this.declarations.values()];
     const more = declarations.length - declarationsOf(this.model).length;
     return { kind, title: more > 0 ? `${title} and ${more} more` : title, edits, declarations };
@@ -67,6 +70,7 @@ class Merger {
   private take(fix: Fix): boolean {
     const fresh = editsOf(fix).filter((edit) => !this.neighboursOf(edit).some((other) => isSame(edit, other)));
     if (fresh.some((edit) => this.neighboursOf(edit).some((other) => clash(edit, other)))) return false;
+    this.isVaried ||= titleOf(fix) !== titleOf(this.model);
     for (const edit of fresh) {
       if (!this.edits.has(edit.fileId)) this.edits.set(edit.fileId, []);
       this.edits.get(edit.fileId)!.splice(this.countUpTo(edit.fileId, edit.start), 0, edit);
