@@ -4,6 +4,7 @@ import { isSpoken } from '@/lib/script';
 import type { Check, Finding } from './analysis';
 import { resemblance } from './analysis/names/nearness';
 import { HANDLERS } from './handlers';
+import { CODE_HANDLERS } from './handlers/code';
 import { FLOW_HANDLERS } from './handlers/flow';
 import { MARKUP_HANDLERS } from './handlers/markup';
 import { SLIP_HANDLERS } from './handlers/slips';
@@ -40,6 +41,14 @@ const FAULTY_CODE: readonly Check[] = ['refused-code', 'unreadable-code'];
 
 const sameLine: Key = ({ line }) => line;
 
+const speechAbove: Key = ({ finding, part }) =>
+  'slip' in finding && finding.slip.fault === 'under-speech'
+    ? part.firstLine + finding.slip.node.parent!.index
+    : undefined;
+
+const hasOddCharacter = (finding: Finding): boolean =>
+  'code' in finding && finding.code?.expression.fault?.type === 'character';
+
 function outlivesSlip(slip: Finding, echo: Finding): boolean {
   if (!('guesses' in slip)) return false;
   const { line } = slip.spot;
@@ -60,6 +69,8 @@ const isSameOrSlip = (typed: string, meant: string): boolean => typed === meant 
 const RULES: readonly Rule[] = [
   // Until a line is read as it was meant, what else seems wrong in it comes of the wrong reading.
   { causes: SLIPS, echoes: EVERY_CHECK.filter((check) => !SLIPS.includes(check)), key: sameLine, spares: outlivesSlip },
+  // What is indented under a slip that only the whole file could settle.
+  { causes: ['misread-start'], echoes: ['over-indent'], key: sameLine, echoKey: speechAbove },
   // After a special space the whole line is text to the game.
   {
     causes: INDENTS,
@@ -102,8 +113,14 @@ const RULES: readonly Rule[] = [
   { causes: ['extra-inline-branch'], echoes: ['unpaired-condition-tag'], key: sameLine },
   { causes: ['ignored-gate', 'misplaced-gate', 'sentence-speaker'], echoes: ['tag-in-speaker'], key: sameLine },
   { causes: ['tag-in-speaker'], echoes: ['misspelt-speaker'], key: sameLine },
-  // In `(gold => 5)` the "=" is half of a slipped operator.
-  { causes: ['missing-value'], echoes: ['assigning-condition'], key: sameLine },
+  // What else seems wrong in `(gold => 5)` or `gold +== 1` comes of the slipped operator.
+  { causes: ['missing-value'], echoes: checksOf(CODE_HANDLERS), key: sameLine },
+  // One character that the game cannot read stands for the others in its line, which the same fix mends.
+  {
+    causes: FAULTY_CODE,
+    echoes: FAULTY_CODE,
+    key: ({ finding, line }) => (hasOddCharacter(finding) ? line : undefined),
+  },
   // A jump to a cue, or through an import, whose own line has a slip is left to that line's problem.
   {
     causes: EVERY_CHECK,
@@ -155,7 +172,7 @@ export function withoutEchoes(found: readonly Located[]): readonly Located[] {
     byKey.delete(undefined);
     for (const echo of byKey.size > 0 ? among(echoes) : []) {
       const cause = byKey.get(echoKey(echo))?.find(({ finding }) => !spares?.(finding, echo.finding));
-      if (!cause) continue;
+      if (!cause || cause === echo) continue;
       hidden.add(echo);
       if (echo.finding.refused && !cause.finding.refused) cause.finding = { ...cause.finding, refused: true };
     }

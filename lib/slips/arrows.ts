@@ -4,11 +4,12 @@ import { isTarget, rarityOf } from './bodies';
 import { isSymbol } from './fold';
 import { COSTS, leftoverCost } from './costs';
 import { cluesOf, type Guess } from './guess';
-import { spellingsOf, typedAt, withLowered, type Spelling } from './spellings';
+import { spellingsOf, typedAt, withLowered, type Spelling, type Typed } from './spellings';
 
 const ARROWS = ['=> ', '=>< '];
-const ARROW_PART = /[=>＝＞》→⇒]/;
-const DRAWN_ARROW = /^[→⇒]\s*/;
+const ARROW_PART = /[=>＝＞》→⇒➡➔➜]/;
+const DRAWN_ARROW = /^(?:[→⇒➡➔➜]\ufe0f?|--+>)(<?)\s*/;
+const MAX_DRAWN = 8;
 const MAX_TAIL = 80;
 /** How far before its first sure part an arrow can start, as in `- >`. */
 const REACH = 2;
@@ -20,11 +21,14 @@ function tailEnd({ markup, text, end }: Line): number {
   return end;
 }
 
-function spellingsAt(text: string, start: number, arrow: string): Spelling[] {
-  const drawn = arrow === ARROWS[0] && DRAWN_ARROW.exec(text.slice(start, start + 4));
-  return drawn
-    ? [{ end: start + drawn[0].length, likeness: 'replaced', cost: COSTS.whole, isGlued: false }]
-    : withLowered(text, spellingsOf(typedAt(text, start), arrow));
+/** The arrow's slips, or the picture of one that stands in its place. */
+export function arrowSpellings(typed: Typed, arrow: string): Spelling[] {
+  const { text, from } = typed;
+  const drawn = DRAWN_ARROW.exec(text.slice(from, from + MAX_DRAWN));
+  if (!drawn) return withLowered(text, spellingsOf(typed, arrow));
+  return arrow === `=>${drawn[1]} `
+    ? [{ end: from + drawn[0].length, likeness: 'replaced', cost: COSTS.dropped, isGlued: false }]
+    : [];
 }
 
 function guessAt(line: Line, text: string, start: number, version: AddonVersion): Guess[] {
@@ -34,7 +38,7 @@ function guessAt(line: Line, text: string, start: number, version: AddonVersion)
     0,
   );
   return ARROWS.flatMap((marker) =>
-    spellingsAt(text, start, marker).flatMap(({ end, likeness, cost, lowered = '' }): Guess[] => {
+    arrowSpellings(typedAt(text, start), marker).flatMap(({ end, likeness, cost, lowered = '' }): Guess[] => {
       const span: Span = { start, end };
       const name = lowered + text.slice(end);
       const isWhole = likeness === 'folded' && from < start;

@@ -3,6 +3,7 @@ import { isNamedLikeCode, readAction, readCases, readCondition, type Reading } f
 import { isSymbol, plainForm } from './fold';
 import { COSTS } from './costs';
 import { cluesOf, type Guess } from './guess';
+import { areNearKeys } from './keys';
 import { type Spelling } from './spellings';
 
 /** A marker as it was written, and what follows it. */
@@ -31,7 +32,8 @@ export function condition({ rest, likeness }: Attempt): Fit | null {
 
 export const cases: Judge = ({ rest }) => codeFit(readCases(rest));
 
-export const nothing: Judge = ({ rest }) => (rest === '' || rest === ':' ? {} : null);
+export const nothing: Judge = ({ written, rest }) =>
+  rest === '' || rest === ':' ? { clues: cluesOf({ code: rest === ':' && startsSmall(written) }) } : null;
 
 export function action({ marker, written, rest, likeness, isGlued, cost }: Attempt): Fit | null {
   const reading = readAction(rest);
@@ -44,7 +46,11 @@ export function action({ marker, written, rest, likeness, isGlued, cost }: Attem
   const isSmall = written !== '' && written === written.toLowerCase();
   const rarity = (isUnusual ? COSTS.spacing / 2 : 0) + (marker === 'do! ' || marker === '$>> ' ? COSTS.rarer : 0);
   return {
-    clues: cluesOf({ action: effect !== 'waits', code: isCode, 'lower-case': isSmall && !isGlued }),
+    clues: cluesOf({
+      action: effect !== 'waits',
+      code: isCode,
+      'lower-case': isSmall && (!isGlued || written.includes(' ')),
+    }),
     name,
     cost: cost + rarity + (mayBeOneWord ? COSTS.whole : 0),
   };
@@ -57,7 +63,7 @@ export const isTarget = (text: string): boolean =>
 export const rarityOf = (arrow: string, name: string): number =>
   arrow === '=> ' ? 0 : END_TARGETS.includes(name) ? COSTS.dropped : COSTS.rarer;
 
-export const target: Judge = ({ marker, written, rest, cost }) => {
+export const target: Judge = ({ marker, written, rest, cost, likeness }) => {
   if (!isTarget(rest)) return null;
   // One symbol before one word is a common way to quote or to list, and two are not.
   const isArrow = written.trim().length > 1 && written.includes('>');
@@ -65,7 +71,8 @@ export const target: Judge = ({ marker, written, rest, cost }) => {
     code: isArrow || rest[0] === '{' || isNamedLikeCode(rest),
     'lower-case': rest[0] === '{' || (written !== '' && startsSmall(rest)),
   });
-  return { clues, name: rest, cost: cost + rarityOf(marker, rest) };
+  const isListed = likeness === 'replaced' && !written.includes('>');
+  return { clues: isListed ? clues.slice(-1) : clues, name: rest, cost: cost + rarityOf(marker, rest) };
 };
 
 export const cueName: Judge = ({ rest }) =>
@@ -86,7 +93,8 @@ function isEnclosed({ written, rest }: Attempt): boolean {
 
 /** ": " opens narration, and a letter before a small one is a word, so neither stands in a marker's place. */
 const isOwnStart = ({ written, rest, likeness }: Attempt): boolean =>
-  likeness === 'replaced' && (written.trim() === ':' || (/^\p{L}/u.test(written) && startsSmall(rest.trim())));
+  (likeness === 'missing' && rest.trim().startsWith(': ')) ||
+  (likeness === 'replaced' && (written.trim() === ':' || (/^\p{L}/u.test(written) && startsSmall(rest.trim()))));
 
 const isProse = (attempt: Attempt): boolean => isEnclosed(attempt) || isOwnStart(attempt);
 
@@ -116,7 +124,9 @@ export const speech: Judge = (attempt, meant) => {
 export const remark: Judge = (attempt, meant) => {
   const { written, rest, likeness } = attempt;
   if (
-    (likeness !== 'folded' && rest[0] !== ' ' && !(written.endsWith('#') && isSymbol(written[0]))) ||
+    (likeness !== 'folded' &&
+      rest[0] !== ' ' &&
+      !(written.endsWith('#') && (written[0] === '.' || areNearKeys(written[0], '#')))) ||
     isProse(attempt)
   )
     return null;

@@ -42,7 +42,7 @@ function isWrittenLikeCode(node: ExpressionNode): boolean {
 export function isWhole(expression: Expression, takesCases: boolean): boolean {
   const { source, fault, tokens } = expression;
   if (fault || tokens.some((token) => token.type === ':' && !source.includes('{'))) return false;
-  if (tokens.some((token) => isDot(token) && source[token.end] === ' ')) return false;
+  if (!source.endsWith(')') && tokens.some((token) => isDot(token) && source[token.end] === ' ')) return false;
   const tree = treeOf(expression);
   let isWhole = true;
   walkExpression(tree, (node, parent) => {
@@ -83,7 +83,7 @@ export interface Action extends Reading {
 
 export function readAction(source: string): Action | null {
   // The game runs a call whatever bracket or colon trails it, so scripts have them.
-  const reading = read(source.replace(/(?<=\))(?::| ?\[[^[\]]*\])$/, ''), false);
+  const reading = read(source.replace(/(?<=[)\d]):$|(?<=\)) ?\[[^[\]]*\]$/, ''), false);
   if (!reading) return null;
   const { tree } = reading;
   if (tree.kind === 'call') return { ...reading, effect: 'calls' };

@@ -11,7 +11,7 @@ interface Standard {
 const VITAL = 10;
 const NEVER = Infinity;
 
-const BLOCK = { code: 1, 'known-name': 1, body: 1, 'firm-body': 1, 'in-match': -2 };
+const BLOCK = { code: 1, 'known-name': 1, body: 1, 'firm-body': 1, 'in-match': -VITAL };
 const ACTION = { action: 1, code: 1, 'known-name': 1, 'lower-case': 1 };
 const TARGET = { 'known-cue': 2, code: 1, 'lower-case': 1, 'stray-space': 1, 'other-syntax': -1, body: -2 };
 /** Of two readings that stand, one with a name that the file knows is likelier than one that is an edit nearer. */
@@ -20,7 +20,7 @@ const NAMING_LEAD = 1.5;
 
 const STANDARDS: Record<Syntax, Standard> = {
   cue: {
-    doubts: [-5, 1, 2, 3],
+    doubts: [-5, -1, 2, 3],
     weights: {
       'wanted-cue': 3,
       'stray-space': 2,
@@ -35,13 +35,13 @@ const STANDARDS: Record<Syntax, Standard> = {
   },
   jump: { doubts: [0, 2, 2, 4], weights: TARGET },
   response: {
-    doubts: [2, 3, 3, 2],
+    doubts: [3, 4, 4, 3],
     weights: {
-      'firm-body': 3,
-      code: 3,
+      'firm-body': 4,
+      code: 4,
       'in-menu': 2,
       capital: 1,
-      rare: 1,
+      rare: 2,
       'other-syntax': -3,
       'continues-speech': -VITAL,
     },
@@ -56,6 +56,7 @@ const STANDARDS: Record<Syntax, Standard> = {
       'known-cue': 1,
       rare: 1,
       'lower-case': -1,
+      'in-match': -VITAL,
     },
   },
   simultaneous: {
@@ -63,17 +64,17 @@ const STANDARDS: Record<Syntax, Standard> = {
     weights: { 'after-speech': VITAL, spoken: 1, 'known-speaker': 1, rare: 1 },
   },
   comment: {
-    doubts: [0, 1, 3, 2],
+    doubts: [-3, 1, 3, 2],
     weights: { code: 1, 'beside-comment': 2, rare: 1, spoken: -1, 'continues-speech': -VITAL },
   },
   if: { doubts: [1, 2, 3, 3], weights: { ...BLOCK, 'before-branch': 2 } },
   elif: {
-    doubts: [VITAL, VITAL + 1, VITAL + 3, NEVER],
+    doubts: [VITAL, VITAL + 1, VITAL + 3, VITAL + 3],
     weights: { ...BLOCK, 'after-branch': VITAL, 'before-branch': 2 },
   },
   else: {
     doubts: [VITAL, VITAL + 1, VITAL + 2, NEVER],
-    weights: { 'after-branch': VITAL, 'in-match': VITAL + 2, body: 1, 'firm-body': 1 },
+    weights: { 'after-branch': VITAL, 'in-match': VITAL + 2, code: 1, body: 1, 'firm-body': 1 },
   },
   while: { doubts: [1, 2, 3, NEVER], weights: BLOCK },
   match: { doubts: [1, 2, 3, 3], weights: { ...BLOCK, 'above-cases': 3 } },

@@ -3,7 +3,7 @@ import { applyEdits, insertion, replacement, type TextEdit } from '@/lib/text/ed
 import { bracketTrials, quoteTrials, type Trial } from './closers';
 import { isWhole, readAction } from './code';
 import { fold, isSymbol, plainText } from './fold';
-import { shareKey } from './keys';
+import { areNearKeys, shareKey } from './keys';
 import { COSTS, editCost, substitutionCost } from './costs';
 
 export interface Setting {
@@ -30,16 +30,21 @@ const replaceEach = (source: string, pattern: RegExp, text: (found: string) => s
 /** The source with plain characters for all that the game cannot read. What stands in strings is kept. */
 function* plainSources(source: string): Generator<string> {
   const straight = source.replace(/«\s?|\s?»|[“”„‟＂「」]/g, '"');
-  for (const quoted of [source, straight, straight.replace(/[‘’‚`´]/g, "'")]) {
+  for (const quoted of [source, straight, ...["'", '"'].map((mark) => straight.replace(/[‘’‚`´]/g, mark))]) {
     // Chinese punctuation passes for part of a name.
     const odd = readExpression(quoted, false).tokens.filter(
-      ({ type, text }) => type === 'unknown' || (type !== 'string' && /[。、]/.test(text)),
+      ({ type, text }) => type === 'unknown' || (type !== 'string' && /[、-〕]/.test(text)),
     );
     const plain = ({ text, start }: ExpressionToken): TextEdit =>
       replacement({ start, end: start + text.length }, plainText(text));
-    yield applyEdits(quoted, odd.map(plain)).trimEnd();
+    const mended = applyEdits(quoted, odd.map(plain));
+    yield source.endsWith(' ') ? mended : mended.trimEnd();
   }
 }
+
+/** The expression in plain characters, if the compiler then accepts it. */
+export const plainExpression = ({ source }: Expression, isCondition: boolean): string | undefined =>
+  [...plainSources(source)].find((plain) => plain !== source && !readExpression(plain, isCondition).fault);
 
 /** One or two tokens in a row that are an operator, but for one slip. */
 function* operatorTrials({ source, tokens }: Expression): Generator<Trial> {
@@ -73,12 +78,13 @@ function* nameTrials({ source, tokens }: Expression): Generator<Trial> {
       next?.text === text || (index === 0 && KEYWORD.test(text)) || (!next && /^\W/.test(text) && type === 'name');
     if (isSpare)
       yield trial(
-        COSTS.doubled,
+        COSTS.spacing,
         replacement(next ? { start, end: next.start } : { start: tokens[index - 1]?.end ?? 0, end }, ''),
       );
     if (source[end] !== ' ') continue;
     const gap = { start: end, end: next?.start ?? end };
     yield trial(next?.type === '(' || next?.type === '[' ? COSTS.spacing : COSTS.stray, replacement(gap, ''));
+    if (next) yield trial(COSTS.doubled, replacement({ start: end, end: next.start + 1 }, `${source[next.start]} `));
     for (const joint of '_.') yield trial(COSTS.whole, replacement(gap, joint));
   }
 }
@@ -97,7 +103,12 @@ function* symbolTrials({ source, tokens }: Expression): Generator<Trial> {
       continue;
     }
     const isTrailing = after === undefined ? '.;,'.includes(own) : own + after === '. ';
-    yield trial(own === before || isTrailing ? COSTS.doubled : COSTS.stray, replacement(span, ''));
+    const isBeside = [before, after].some((other) => other !== undefined && areNearKeys(own, other));
+    yield trial(
+      own === before || isTrailing ? COSTS.doubled : isBeside ? COSTS.nearKey : COSTS.stray,
+      replacement(span, ''),
+    );
+    if (plainText(own).length > 1) yield trial(COSTS.dropped, replacement(span, plainText(own).at(-1)!));
     if (own === before && own === after) yield trial(COSTS.doubled, replacement({ start: at, end: at + 2 }, ''));
     if (after) yield trial(COSTS.stray, replacement({ start: at, end: at + 2 }, after + own));
     if (before) yield trial(COSTS.stray, replacement({ start: at - 1, end: at + 1 }, own + before));
@@ -148,7 +159,7 @@ function* trialsFor(expression: Expression, isCondition: boolean): Generator<Tri
   yield* symbolTrials(expression);
 }
 
-const UNEVEN_SPACE = /  |^ | $|\w[*/+]\w|[,=<>]\w| [.,]/g;
+const UNEVEN_SPACE = /  |\w[*/+]\w|[,=<>]\w| [.,]/g;
 
 /** What speaks against code that compiles: unknown names, loose parts, strings that swallow code, and doing nothing. */
 function oddness(expression: Expression, { isKnown, isMutation }: Setting): number {
@@ -164,6 +175,9 @@ function oddness(expression: Expression, { isKnown, isMutation }: Setting): numb
   );
 }
 
+const edgeCost = (source: string, mended: string): number =>
+  [0, -1].filter((at) => mended.at(at) === ' ' && source.at(at) !== ' ').length * COSTS.rarer;
+
 /** What an expression that is refused, or has loose parts, may have been meant as, likeliest first. The compiler accepts each of them. */
 export function mendExpression(expression: Expression, setting: Setting): string[] {
   const { source, fault } = expression;
@@ -172,7 +186,10 @@ export function mendExpression(expression: Expression, setting: Setting): string
   for (const { cost, edits } of trialsFor(expression, setting.isCondition)) {
     const mended = readExpression(applyEdits(source, edits), setting.isCondition);
     if (mended.fault || mended.source === source || !(fault || isWhole(mended, true))) continue;
-    costs.set(mended.source, Math.min(costs.get(mended.source) ?? Infinity, cost + oddness(mended, setting)));
+    costs.set(
+      mended.source,
+      Math.min(costs.get(mended.source) ?? Infinity, cost + oddness(mended, setting) + edgeCost(source, mended.source)),
+    );
   }
   const ranked = [...costs].sort((a, b) => a[1] - b[1]);
   return ranked.filter(([, cost]) => cost < ranked[0][1] + COSTS.nearKey).map(([mended]) => mended);

@@ -31,7 +31,7 @@ function label({ written, rest, likeness }: Attempt): Fit | null {
 }
 
 function value({ rest }: Attempt): Fit | null {
-  const reading = readValue(rest.trim());
+  const reading = rest.includes('#') && !rest.includes('"') ? null : readValue(rest.trim());
   return reading && { name: reading.name };
 }
 

@@ -16,7 +16,8 @@ export interface Match {
 }
 
 export const MAX_INSIDE = 200;
-const OTHER_WORD = /^\[(?:[A-Za-z'’]{1,9} )?/;
+const INSIDE = /^[\w .]*$/;
+const OTHER_WORD = /^\[(?:[A-Za-z'’]{1,9} |(?=[\w.]+[( ]))/;
 /** Where a keyword is gone or replaced, nothing points to any but these. */
 const USUAL_OPENERS = ['[if ', '[do ', '[set '];
 
@@ -24,7 +25,8 @@ const USUAL_OPENERS = ['[if ', '[do ', '[set '];
 function* closersAfter(text: string, opener: Spelling, close: string): Generator<Spelling & { start: number }> {
   const limit = Math.min(text.length, opener.end + MAX_INSIDE);
   for (let at = opener.end + 1; at < limit; at++) {
-    if (text[at] === ' ' || !/[\])}/]/.test(plainText(text.slice(at, at + 3)))) continue;
+    const next = text.slice(at, at + 3);
+    if (text[at] === ' ' || INSIDE.test(next) || !/[\])}/]/.test(plainText(next))) continue;
     const start = close[0] === ' ' && plainText(text[at - 1]) === ' ' ? at - 1 : at;
     for (const closer of spellingsOf(typedAt(text, at), close)) {
       // A condition with no "/" is version 3's form, and no slip of the thumb.
@@ -38,7 +40,7 @@ function* closersAfter(text: string, opener: Spelling, close: string): Generator
 
 function matchFrame(text: string, at: number, frame: Frame, opener: Spelling): Match | null {
   const { end, lowered = '' } = opener;
-  const written = text.slice(at, end);
+  const written = text.slice(at, end - lowered.length);
   const opening = replacement({ start: at, end }, frame.open + lowered);
   const changed = (...edits: TextEdit[]): TextEdit[] => edits.filter((edit) => sliceOf(text, edit) !== edit.text);
   if (frame.close === '') {
@@ -62,7 +64,7 @@ function matchFrame(text: string, at: number, frame: Frame, opener: Spelling): M
 function openersOf(typed: Typed, { open }: Frame): Spelling[] {
   const { text, from } = typed;
   const spellings = open.endsWith(' ') ? withLowered(text, spellingsOf(typed, open)) : spellingsOf(typed, open);
-  const other = USUAL_OPENERS.includes(open) && OTHER_WORD.exec(text.slice(from, from + 12))?.[0];
+  const other = USUAL_OPENERS.includes(open) && OTHER_WORD.exec(text.slice(from, from + MAX_INSIDE))?.[0];
   if (other && other !== open) {
     const likeness = other === '[' ? 'missing' : 'replaced';
     spellings.push({ end: from + other.length, likeness, cost: COSTS.whole + COSTS.rarer, isGlued: false });

@@ -59,11 +59,13 @@ function searchLine(line: Line, openers: RegExp, version: AddonVersion): Guess[]
     .flatMap((at) => guessesAt(line, at, version));
 }
 
-function hasStrayBrace(line: Line): boolean {
-  for (let at = line.text.indexOf('{', line.body); at >= 0; at = line.text.indexOf('{', at + 2)) {
-    if (line.text[at + 1] !== '{') return true;
+/** True for a lone brace, or a "{{" that opens no value. */
+function hasStrayBrace({ text, body, code }: Line): boolean {
+  for (let at = text.indexOf('{', body); at >= 0; at = text.indexOf('{', at + 2)) {
+    if (text[at + 1] !== '{' || !code.some(({ frame }) => frame !== null && frame.start <= at && at < frame.end))
+      return true;
   }
-  return line.code.length === 0 && line.text.includes('{{');
+  return false;
 }
 
 const remembered = new Map<string, readonly Match[]>();
@@ -78,11 +80,18 @@ function matchesOfTag(written: string): readonly Match[] {
   return matches;
 }
 
-/** A short name, as in `[i f`, may be a piece of a keyword. */
-const isExact = ({ name, start, end }: Tag): boolean =>
-  KNOWN_TAGS.has(name)
-    ? name.length > 2 || end - start === name.length + 2
-    : (name === 'else' || name === '/if') && end - start === name.length + 2;
+/** True for a tag that the game reads as it is. A short name, as in `[i f` and `[/i]`, may be a piece of a keyword. */
+function isExact({ text, code }: Line, tag: Tag): boolean {
+  const { name, start, end } = tag;
+  if (name === '') return text[start + 1] === '#' || text.startsWith('[ID:', start);
+  if (KNOWN_TAGS.has(name[0] === '/' ? name.slice(1) : name) || name === 'else' || name === '/if')
+    return (end - start === name.length + 2 && name !== '/i') || (name.length > 3 && name !== 'else');
+  for (let index = 0; index < code.length; index++) {
+    const { frame, role, expression } = code[index];
+    if (frame === tag) return role !== 'stray' && !expression.fault && text[start + name.length + 1] === ' ';
+  }
+  return false;
+}
 
 /** As in `i[f` and `#[`. */
 const isSwapped = (text: string, at: number): boolean =>
@@ -97,7 +106,7 @@ export function guessFrames(line: Line, version: AddonVersion): readonly Guess[]
   let guesses: readonly Guess[] = NONE;
   for (let index = 0; index < tags.length; index++) {
     const tag = tags[index];
-    if (isExact(tag) || !isRealTag(line, tag) || tag.end - tag.start > MAX_INSIDE) continue;
+    if (isExact(line, tag) || !isRealTag(line, tag) || tag.end - tag.start > MAX_INSIDE) continue;
     if (isSwapped(text, tag.start)) guesses = guesses.concat(guessesAt(line, tag.start - 1, version));
     const matches = matchesOfTag(sliceOf(text, tag));
     if (matches.length > 0)

@@ -9,6 +9,7 @@ import {
 } from '@/lib/script';
 import { applyEdits, insertion, replacement } from '@/lib/text/edits';
 import { distance } from 'fastest-levenshtein';
+import { arrowSpellings } from './arrows';
 import * as judges from './bodies';
 import { COSTS } from './costs';
 import { fold, isSymbol, plainText } from './fold';
@@ -57,7 +58,7 @@ const SPOKEN: readonly Syntax[] = ['response', 'random', 'simultaneous', 'commen
 const BLOCKS: readonly Syntax[] = ['if', 'elif', 'when', 'while', 'match'];
 /** Where a marker is gone or replaced, nothing points to one of these longer forms. */
 const VARIANTS = ['=>< ', 'else if ', 'do! ', '$>> '];
-const FIRST_WORD = /^[!-9;-~’]{1,12}(?: +|:?$)|^[→⇒➡➔➜]\ufe0f?<? */;
+const FIRST_WORD = /^[!-9;-~’]{1,12}(?: +|:?$)/;
 
 /** The weight of a `%` is part of its marker, and may stand on either side of a slip. */
 function randomMarker(content: string): Marker {
@@ -71,9 +72,8 @@ const hasStraySpace = ({ text, head, start }: Line): boolean =>
 
 /** The marker's slips, and the chances that another word stands in its place or none does. */
 function spellingsFor(typed: Typed, { text, syntax }: Marker, line: Line): Spelling[] {
-  const spellings = SPOKEN.includes(syntax)
-    ? spellingsOf(typed, text)
-    : withLowered(typed.text, spellingsOf(typed, text));
+  const near = syntax === 'jump' ? arrowSpellings(typed, text) : spellingsOf(typed, text);
+  const spellings = SPOKEN.includes(syntax) || syntax === 'jump' ? near : withLowered(typed.text, near);
   const word = FIRST_WORD.exec(contentOf(line))?.[0].replace(/:$/, '');
   if (VARIANTS.includes(text) && !word?.trim().endsWith(text.trim().at(-1)!)) return spellings;
   const isWord = !isSymbol(text[0]);
@@ -81,7 +81,7 @@ function spellingsFor(typed: Typed, { text, syntax }: Marker, line: Line): Spell
   if (
     word &&
     key.length > 1 &&
-    isWord === /^[a-z\d]/i.test(word) &&
+    isWord === /^[a-z]/i.test(word) &&
     (isWord || word.trim().length <= key.length) &&
     (line.kind === 'speech' || !isWord)
   ) {
@@ -99,7 +99,7 @@ function guessWith(line: Line, text: string, each: Marker, spelling: Spelling, v
   const isDropped = likeness === 'missing' && hasStraySpace(line);
   const isSpaceEarly = isGlued && likeness === 'folded' && hasStraySpace(line);
   const span = { start: line.head - Number(isDropped || isSpaceEarly), end };
-  const written = text.slice(line.head, end);
+  const written = text.slice(line.head, end - lowered.length);
   const rest = lowered + text.slice(end);
   if (written === each.text || (rest === '' && written === each.text.trim())) return null;
   const keepsSpace = isDropped && !each.text.endsWith(' ');

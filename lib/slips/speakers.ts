@@ -7,6 +7,8 @@ import { cluesOf, type Guess } from './guess';
 import { spellingsOf, typedAt } from './spellings';
 
 const MARKER = ': ';
+/** "Mira! Over here!" and "Mira, I need you" speak to her. */
+const CALLS_OUT = /[!?,]|\.\./;
 const FIRST_WORDS = /^(?:\[[^\]]*\]|[\s.…"'“‘(*])*/;
 
 /** The ways in which a line that starts with a speaker's name may have been meant as their speech. */
@@ -27,9 +29,10 @@ export function guessSpeaker(line: Line, name: string, version: AddonVersion): G
     if (meant.speaker !== name || text[end] === '/' || (text[start] === '\\' && text[start + 1] === ':')) return [];
     // One more letter before a sound colon makes another name, which is for the check of spellings to weigh.
     if (line.speechStart === end && line.speaker !== '' && /[\p{L}\d]/u.test(text[start])) return [];
+    if (likeness === 'replaced' && CALLS_OUT.test(plainForm(text[start]))) return [];
     const clues = cluesOf({
-      // It shares the colon's key or lies beside it, and no sentence has one after its first name.
-      code: likeness === 'replaced' && plainForm(text[start]) === ';',
+      // These share the colon's key or lie beside it, and no sentence has one after its first name.
+      code: text[start] === '：' || (likeness === 'replaced' && plainForm(text[start]) === ';'),
       capital: isNarration && !startsSmall(words),
     });
     return [{ syntax: 'speaker', marker: MARKER, likeness, span, edits, meant, cost, clues, name }];

@@ -36,7 +36,7 @@ export interface Typed {
 const MAX_FOLDED = 10;
 const MAX_SCANNED = 24;
 /** No words start with a lone sign, a comma, or a small letter before a capital. */
-const STRAY_KEY = /^(?:[!-/:-@[-`{-~](?: |$)|[,;]|\.[^.\d]|[a-z][A-ZÀ-ÞА-Я])/;
+const STRAY_KEY = /^(?:[!-/:;?@[-`{-~©®€£](?: |$)|[,;]|\.[^.\d]|[a-z][A-ZÀ-ÞА-Я])/;
 
 export function typedAt(text: string, from: number): Typed {
   const typed: Typed = { text, from, folded: '', ends: [] };
@@ -77,12 +77,12 @@ function spellingOf({ text, from, folded, ends }: Typed, length: number, marker:
   const isSplit = /\S\s/.test(text.slice(from, last)) && !marker.includes(' i');
   const cost = edit + (isGlued || isSplit ? COSTS.spacing : 0);
   if (edit === 0) {
+    if (isGlued && STRAY_KEY.test(text.slice(end, end + 2)))
+      return { end, likeness: 'edited', cost: COSTS.whole + COSTS.rarer, isGlued };
     // Any longer word starts with something, so running on counts as the one edit.
-    if (isGlued && isWordCharacter(written.at(-1)) && isWordCharacter(text[end]))
-      return { end, likeness: 'edited', cost: isSplit ? COSTS.doubled : COSTS.dropped, isGlued };
-    const isStray = isGlued && STRAY_KEY.test(text.slice(end, end + 2));
-    return isStray
-      ? { end, likeness: 'edited', cost: COSTS.whole + cost, isGlued }
+    const runsOn = isGlued && isWordCharacter(written.at(-1)) && isWordCharacter(text[end]);
+    return runsOn
+      ? { end, likeness: 'edited', cost: isSplit ? COSTS.doubled : COSTS.dropped, isGlued }
       : { end, likeness: 'folded', cost, isGlued };
   }
   const hasLetters = [...written].some(isWordCharacter);

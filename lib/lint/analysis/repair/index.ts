@@ -40,8 +40,10 @@ export const repairAnalysis: Analysis<RepairFinding> = {
     section.slips.forEach((slip) => report(treeFinding(section, slip)));
     section.spaceIndented.forEach((spot) => {
       const span = { start: 0, end: indentEnd(spot.line) };
-      const refused = span.end > spot.line.start && section.misread.get(spot.index)?.refused;
-      report(refused ? { check: 'refused-indent', spot, span, refused } : { check: 'space-indent', spot, span });
+      const misread = span.end > spot.line.start ? section.misread.get(spot.index) : undefined;
+      const meantCue = misread?.meant.kind === 'cue' ? misread.meant.name : undefined;
+      const refused = misread?.refused === true;
+      report({ check: refused ? 'refused-indent' : 'space-indent', spot, span, refused, meantCue });
     });
     findBracketFaults(section, report);
     findFaultyCode(section, report);

@@ -11,12 +11,16 @@ export type PlacedSuspect = Suspect & { part: Part };
 const MAX_RARE = 2;
 const MAX_NAME = 60;
 /** A speaker with no other line shows only by the capitals, and by what is left of the colon. */
-const LIKE_A_SPEAKER = /(?:[A-ZÀ-ÞА-Я][a-zß-ÿа-яё]+\.? ?){1,3}(?=[;:；：]\S?\s?[^\s\da-zß-ÿа-я/])/y;
+const LIKE_A_SPEAKER =
+  /(?:[A-ZÀ-ÞА-Я][a-zß-ÿа-яё]+(?:\.? (?=[^;:]))?){1,3}(?=[;:；]\S?\s?[A-ZÀ-ÞА-Я¿¡"“[*].| :[A-Z][a-z])/y;
+/** Chinese and Japanese prose has this colon too, but with no space or Latin letter after it. */
+const BEFORE_WIDE_COLON = /[^\s：[{]{1,24}(?: [^\s：]{1,24}){0,2}(?=：[ A-Za-z])/y;
 
 function unknownName({ text, body, speaker, kind }: Line): string[] {
-  LIKE_A_SPEAKER.lastIndex = body;
-  const name = speaker === '' && kind === 'speech' && LIKE_A_SPEAKER.exec(text)?.[0];
-  return name ? [name.trim()] : [];
+  if (speaker !== '' || kind !== 'speech') return [];
+  const pattern = text.includes('：') ? BEFORE_WIDE_COLON : LIKE_A_SPEAKER;
+  pattern.lastIndex = body;
+  return pattern.exec(text)?.slice(0, 1) ?? [];
 }
 
 /** The lines that start with the name of one of the file's speakers, and are not read as theirs. */

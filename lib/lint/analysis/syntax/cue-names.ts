@@ -47,7 +47,7 @@ export function findBadCueNames(script: Script, report: Report<BadCueName>, proj
       wanted ??= [...project.referencesInto(script).keys()].filter((name) => !script.cues.has(name) && isCueName(name));
       const mended = mendedCueNames(line.name);
       const near = [
-        ...mended.filter((name) => wanted!.includes(name)),
+        ...[...mended, line.name.split(' ')[0]].filter((name) => wanted!.includes(name)),
         ...wantedNames(line.name, wanted.slice(0, MAX_COMPARED)),
       ];
       const names = [...new Set([...near, ...mended])].filter((name) => !script.cues.has(name));

@@ -1,6 +1,6 @@
-import { MAX_BRACKET_DEPTH, type Code, type ExpressionFault, type Spot } from '@/lib/script';
-import { mendExpression, plainText } from '@/lib/slips';
-import { editBetween, insertion, replacement, shifted, sliceOf, type Span } from '@/lib/text/edits';
+import { MAX_BRACKET_DEPTH, type Code, type ExpressionFault, type Line, type Spot } from '@/lib/script';
+import { mendExpression, plainExpression, plainText } from '@/lib/slips';
+import { editBetween, insertion, replacement, shifted, sliceOf, type Span, type TextEdit } from '@/lib/text/edits';
 import type { Cause, ExpressionFinding } from '../../analysis/repair/expressions';
 import { isKnownName } from '../../analysis/slips/known-names';
 import { lineFix, switchVersionFix } from '../fixes';
@@ -10,18 +10,32 @@ import { mendTitle } from './titles';
 
 export const TOO_DEEP = `Brackets are nested more than ${MAX_BRACKET_DEPTH} deep, which is the limit.`;
 
-export function expressionFixes(
-  spot: Spot,
-  { expression, role, start }: Code,
-  { script, scope }: HandlerContext,
-): DraftFix[] {
+const isCondition = ({ role }: Code): boolean => role === 'condition' || role === 'subject';
+
+/** A keyboard that curls the quotes of one expression curls those of the whole line. */
+function plainEdits({ code }: Line, except: Code): TextEdit[] {
+  return code.flatMap((other) => {
+    const { expression, start, role } = other;
+    const isOdd = other !== except && role !== 'stray' && expression.fault?.type === 'character';
+    const plain = isOdd && plainExpression(expression, isCondition(other));
+    return plain ? [shifted(editBetween(expression.source, plain), start)] : [];
+  });
+}
+
+export function expressionFixes(spot: Spot, code: Code, { script, scope }: HandlerContext): DraftFix[] {
+  const { expression, role, start } = code;
   const { source } = expression;
-  const isCondition = role === 'condition' || role === 'subject';
-  return mendExpression(expression, {
-    isCondition,
-    isMutation: role === 'mutation',
-    isKnown: (name) => isKnownName(name, script, scope),
-  }).map((mended) => lineFix(spot, mendTitle(source, mended), shifted(editBetween(source, mended), start)));
+  const isKnown = (name: string): boolean => isKnownName(name, script, scope);
+  const plain = plainExpression(expression, isCondition(code));
+  return mendExpression(expression, { isCondition: isCondition(code), isMutation: role === 'mutation', isKnown }).map(
+    (mended) =>
+      lineFix(
+        spot,
+        mendTitle(source, mended),
+        shifted(editBetween(source, mended), start),
+        ...(mended === plain ? plainEdits(spot.line, code) : []),
+      ),
+  );
 }
 
 function faultMessage(fault: ExpressionFault): string {

@@ -41,7 +41,9 @@ export function mendTitle(source: string, mended: string): string {
   const removed = source.slice(edit.start, edit.end);
   if (removed === '' && /^[\s()[\]{}",]+$/.test(edit.text)) return insertionTitle(source, edit);
   if (edit.text === '' && removed === ' ') return `Remove the space after ${quote(wordsBefore(source, edit.start))}`;
+  if (edit.text === '' && plainText(removed).trim() === '') return 'Remove the invisible character';
   if (edit.text === '' && /^[^\w=<>]$/.test(removed)) return `Remove the ${removed === '"' ? 'quote' : quote(removed)}`;
   const [old, fresh] = /^[()[\]{}]$/.test(edit.text) ? [removed, edit.text] : wholeWords(source, edit);
+  if (fresh === '') return `Remove the ${quote(old)}`;
   return old === '' ? `Add ${quote(fresh)}` : `Change ${quote(old)} to ${quote(fresh)}`;
 }

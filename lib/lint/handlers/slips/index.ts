@@ -17,9 +17,13 @@ const NOUNS: Partial<Record<Syntax, string>> = {
 
 const writtenFor = ({ text }: Line, { span }: Guess): string => sliceOf(text, span);
 
-/** What stands in the guess's span once it is mended. */
-const mendedFor = (line: Line, { span, meant }: Guess): string =>
-  meant.text.slice(span.start, span.end + meant.text.length - line.text.length).trim();
+/** What stands in the guess's span once it is mended, and the rest of a name whose first letter that holds. */
+function mendedFor(line: Line, { span, meant, marker }: Guess): string {
+  const end = span.end + meant.text.length - line.text.length;
+  const mended = meant.text.slice(span.start, end);
+  const isInName = mended.length > marker.length && /^[^[{]* [a-z]$/.test(mended);
+  return (isInName ? mended + /^\w*/.exec(meant.text.slice(end))![0] : mended).trim();
+}
 
 const lacksOnlySpaces = (line: Line, { meant }: Guess): boolean =>
   meant.text.length > line.text.length && meant.text.replaceAll(' ', '') === line.text.replaceAll(' ', '');
