@@ -121,6 +121,12 @@ const RULES: readonly Rule[] = [
     echoes: FAULTY_CODE,
     key: ({ finding, line }) => (hasOddCharacter(finding) ? line : undefined),
   },
+  // The file has its `using` line, if with a slip in it.
+  {
+    causes: ['bad-using', 'misread-start'],
+    echoes: ['missing-using'],
+    key: ({ finding }) => ('guesses' in finding && finding.guesses[0].syntax !== 'using' ? undefined : true),
+  },
   // A jump to a cue, or through an import, whose own line has a slip is left to that line's problem.
   {
     causes: EVERY_CHECK,

@@ -1,6 +1,6 @@
 import { END_TARGETS, isCueName, isIdentifier, type Line } from '@/lib/script';
 import { isNamedLikeCode, readAction, readCases, readCondition, type Reading } from './code';
-import { isSymbol, plainForm } from './fold';
+import { isSymbol, plainForm, plainText } from './fold';
 import { COSTS } from './costs';
 import { cluesOf, type Guess } from './guess';
 import { areNearKeys } from './keys';
@@ -13,7 +13,8 @@ export interface Attempt extends Spelling {
   rest: string;
 }
 
-export type Fit = Partial<Pick<Guess, 'clues' | 'name' | 'cost'>>;
+/** `inside` is what should stand in a frame, where that has the slip. */
+export type Fit = Partial<Pick<Guess, 'clues' | 'name' | 'cost'> & { inside: string }>;
 
 /** Says whether what follows a marker suits it, and what it shows. `meant` reads the mended line. */
 export type Judge = (attempt: Attempt, meant: () => Line) => Fit | null;
@@ -83,7 +84,7 @@ export const cueName: Judge = ({ rest }) =>
 export const autoload: Judge = ({ rest }) =>
   isIdentifier(rest) && !startsSmall(rest) ? { clues: ['code'], name: rest } : null;
 
-export const importedFile: Judge = ({ rest }, meant) => (rest[0] === '"' && meant().importPath !== '' ? {} : null);
+export const importedFile: Judge = ({ rest }) => (/^"(?:res|uid):\/\/.*" as \S+$/.test(plainText(rest)) ? {} : null);
 
 /** "* sigh *" and "« Hello »" are set between a pair of marks, which no marker is. */
 function isEnclosed({ written, rest }: Attempt): boolean {
@@ -130,6 +131,6 @@ export const remark: Judge = (attempt, meant) => {
     isProse(attempt)
   )
     return null;
-  const isHeld = likeness === 'edited' && written.endsWith('#');
+  const isHeld = likeness === 'edited' && (written.endsWith('#') || written === '//');
   return { clues: cluesOf({ code: isHeld, spoken: meant().text.includes(': ') }) };
 };

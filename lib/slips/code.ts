@@ -15,6 +15,10 @@ const SENTENCE_END = /[.,!?…。！？]$/;
 
 export const isNamedLikeCode = (name: string): boolean => /._|[a-z][A-Z\d]/.test(name);
 
+/** Code with a full stop after it. */
+export const endsLikeCode = (text: string): boolean =>
+  /(?:\w\([^()]*\)|[=<>_][^.]*[\w"”])\.$/.test(text.slice(-MAX_LENGTH));
+
 function isWrittenLikeCode(node: ExpressionNode): boolean {
   switch (node.kind) {
     case 'assignment':
@@ -57,7 +61,7 @@ export function isWhole(expression: Expression, takesCases: boolean): boolean {
 function read(written: string, isCondition: boolean, takesCases = false): Reading | null {
   if (written.length > MAX_LENGTH || SENTENCE_END.test(written)) return null;
   const source = isCondition ? written.replace(/:+$/, '') : written;
-  const expression = readExpression(source.replace(/[“”]/g, plainText), isCondition);
+  const expression = readExpression(source.replace(/[“”„«»‘’]/g, plainText), isCondition);
   if (!isWhole(expression, takesCases)) return null;
   const reading = { tree: treeOf(expression), isCode: false, name: '' };
   walkExpression(reading.tree, (node) => {

@@ -51,7 +51,9 @@ const SITS_BY_A_WORD = /[\s.,:;!?…"'()*\-。，！？]/;
 export function leftoverCost(text: string, edge: number, step: 1 | -1): number {
   const at = step === 1 ? edge : edge - 1;
   const [left, beyond = ' '] = [text[at], text[at + step]];
-  if (left === undefined || left === ' ' || left === (step === 1 ? '[' : ']')) return 0;
+  if (left === undefined || left === ' ') return 0;
+  // Tags often stand side by side.
+  if (left === (step === 1 ? '[' : ']') && !OPENS_FRAME.test(beyond)) return 0;
   const isAlone = beyond === ' ' && (step === -1 || !SITS_BY_A_WORD.test(left));
   return isAlone || OPENS_FRAME.test(left) || (isSymbol(left) && !SITS_BY_A_WORD.test(left)) ? COSTS.dropped : 0;
 }

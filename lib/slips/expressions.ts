@@ -102,6 +102,7 @@ function* symbolTrials({ source, tokens }: Expression): Generator<Trial> {
         yield trial(COSTS.nearKey, replacement(span, symbol));
       continue;
     }
+    const symbols = before && after ? SYMBOLS : SYMBOLS.filter((each) => !' _'.includes(each));
     const isTrailing = after === undefined ? '.;,'.includes(own) : own + after === '. ';
     const isBeside = [before, after].some((other) => other !== undefined && areNearKeys(own, other));
     yield trial(
@@ -112,13 +113,21 @@ function* symbolTrials({ source, tokens }: Expression): Generator<Trial> {
     if (own === before && own === after) yield trial(COSTS.doubled, replacement({ start: at, end: at + 2 }, ''));
     if (after) yield trial(COSTS.stray, replacement({ start: at, end: at + 2 }, after + own));
     if (before) yield trial(COSTS.stray, replacement({ start: at - 1, end: at + 1 }, own + before));
-    for (const symbol of SYMBOLS) yield trial(substitutionCost(own, symbol) + COSTS.spacing, replacement(span, symbol));
+    for (const symbol of symbols) yield trial(substitutionCost(own, symbol) + COSTS.spacing, replacement(span, symbol));
   }
 }
 
 /** What other languages accept and the addon spells another way, and what a keyboard makes of two spaces. */
 function* habitTrials({ source }: Expression): Generator<Trial> {
   yield trial(COSTS.doubled, ...replaceEach(source, /\. [A-Z](?![A-Z])/g, (found) => found.slice(1).toLowerCase()));
+  yield trial(
+    0,
+    ...replaceEach(source, /(?<=[/%] ?)-[A-Za-z_][\w.]*(?:\([^()]*\))?/g, (signed) => `(-1 * ${signed.slice(1)})`),
+  );
+  yield trial(
+    COSTS.spacing,
+    ...replaceEach(source, /(?<=(?:[-+*(,[<>=]|\b(?:and|or)) ?)-(?=[A-Za-z_(])/g, () => '-1 * '),
+  );
   yield trial(COSTS.spacing, ...replaceEach(source, /<>/g, () => '!='));
   yield trial(COSTS.spacing, ...replaceEach(source, /\{\{[^{}]*\}\}/g, (value) => value.slice(2, -2).trim()));
   yield trial(COSTS.spacing, ...replaceEach(source, /(?<=[A-Za-z_)\]]\w*) ?-(?=\d)/g, () => ' - '));

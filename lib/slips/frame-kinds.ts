@@ -1,6 +1,7 @@
 import { KNOWN_TAGS, MUTATION_KEYWORDS } from '@/lib/script';
 import { action, condition, type Attempt, type Fit } from './bodies';
 import { isNamedLikeCode, readValue } from './code';
+import { plainForm } from './fold';
 import { cluesOf, type Syntax } from './guess';
 
 /** Syntax inside speech: an opener, what stands in it, and a closer. */
@@ -35,6 +36,13 @@ function value({ rest }: Attempt): Fit | null {
   return reading && { name: reading.name };
 }
 
+function variation({ rest, likeness }: Attempt): Fit | null {
+  if (/[[\]]/.test(rest)) return null;
+  if (rest.includes('|')) return {};
+  const inside = [...rest].map((character) => (/[|/\\]/.test(plainForm(character)) ? '|' : character)).join('');
+  return inside !== rest && likeness === 'folded' ? { inside } : null;
+}
+
 export const FRAMES: readonly Frame[] = [
   { syntax: 'inline-condition', open: '[if ', close: ']', judge: condition },
   { syntax: 'inline-condition', open: '[if ', close: GATE_CLOSE, judge: condition },
@@ -47,7 +55,7 @@ export const FRAMES: readonly Frame[] = [
     judge: inlineAction,
   })),
   { syntax: 'value', open: '{{', close: '}}', judge: value },
-  { syntax: 'variation', open: '[[', close: ']]', judge: ({ rest }) => (/^[^[\]]*\|[^[\]]*$/.test(rest) ? {} : null) },
+  { syntax: 'variation', open: '[[', close: ']]', judge: variation },
   { syntax: 'label', open: '[#', close: ']', judge: label },
   {
     syntax: 'line-id',

@@ -54,8 +54,10 @@ function matchFrame(text: string, at: number, frame: Frame, opener: Spelling): M
     if (best && (closer.start > best.end || cost >= best.fit.cost!)) continue;
     const rest = lowered + text.slice(end, closer.start);
     const fit = frame.judge({ ...opener, likeness, cost, marker: frame.open, written, rest });
-    const edits = changed(opening, replacement(closer, frame.close));
-    if (fit) best = { frame, end: closer.end, likeness, edits, fit: { cost, ...fit } };
+    if (!fit) continue;
+    const inside = fit.inside === undefined ? [] : [replacement({ start: end, end: closer.start }, fit.inside)];
+    const edits = changed(opening, ...inside, replacement(closer, frame.close));
+    best = { frame, end: closer.end, likeness, edits, fit: { cost, ...fit } };
   }
   return best;
 }

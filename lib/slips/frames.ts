@@ -1,4 +1,4 @@
-import { conditionalsIn, isRealTag, KNOWN_TAGS, readLine, type AddonVersion, type Line, type Tag } from '@/lib/script';
+import { conditionalsIn, KNOWN_TAGS, readLine, type AddonVersion, type Line, type Tag } from '@/lib/script';
 import { applyEdits, shifted, sliceOf } from '@/lib/text/edits';
 import { leftoverCost } from './costs';
 import { FRAMES, GATE_CLOSE } from './frame-kinds';
@@ -23,7 +23,7 @@ const pairedTags = (line: Line): number =>
 export function syntaxIn(line: Line): number {
   const { code, markup, text, gate } = line;
   const inCode = code.reduce((sum, { role, expression }) => sum + (role === 'stray' ? 0 : expression.fault ? 1 : 2), 0);
-  const variations = text.match(/\[\[[^[\]]*\]\]/g)?.length ?? 0;
+  const variations = text.match(/\[\[[^[\]|]*\|[^[\]]*\]\]/g)?.length ?? 0;
   return inCode + pairedTags(line) + variations + (markup?.labels.length ?? 0) + Number(!!markup?.id) + Number(!!gate);
 }
 
@@ -39,7 +39,8 @@ function guessOf(line: Line, start: number, offset: number, match: Match, versio
   const edits = match.edits.map((edit) => shifted(edit, offset));
   const meant = readLine(applyEdits(line.text, edits), version);
   if (syntaxIn(meant) <= syntaxIn(line)) return [];
-  const isPaired = pairedTags(meant) > pairedTags(line) || (close === GATE_CLOSE && meant.gate !== null);
+  const isPaired =
+    pairedTags(meant) > pairedTags(line) || ((close === GATE_CLOSE || likeness === 'folded') && meant.gate !== null);
   if (syntax === 'inline-condition' && !isPaired && !meant.gate && likeness !== 'folded') return [];
   const clues = [...(fit.clues ?? []), ...(isPaired ? (['paired'] as const) : [])];
   const cost = fit.cost! + (edits[0].start === start ? leftoverCost(line.text, start, -1) : 0);
@@ -83,6 +84,7 @@ function matchesOfTag(written: string): readonly Match[] {
 /** True for a tag that the game reads as it is. A short name, as in `[i f` and `[/i]`, may be a piece of a keyword. */
 function isExact({ text, code }: Line, tag: Tag): boolean {
   const { name, start, end } = tag;
+  if (text[start + 1] === '[') return text[end - 2] === ']' && text.lastIndexOf('|', end) > start;
   if (name === '') return text[start + 1] === '#' || text.startsWith('[ID:', start);
   if (KNOWN_TAGS.has(name[0] === '/' ? name.slice(1) : name) || name === 'else' || name === '/if')
     return (end - start === name.length + 2 && name !== '/i') || (name.length > 3 && name !== 'else');
@@ -106,7 +108,7 @@ export function guessFrames(line: Line, version: AddonVersion): readonly Guess[]
   let guesses: readonly Guess[] = NONE;
   for (let index = 0; index < tags.length; index++) {
     const tag = tags[index];
-    if (isExact(line, tag) || !isRealTag(line, tag) || tag.end - tag.start > MAX_INSIDE) continue;
+    if (text[tag.start - 1] === '\\' || isExact(line, tag) || tag.end - tag.start > MAX_INSIDE) continue;
     if (isSwapped(text, tag.start)) guesses = guesses.concat(guessesAt(line, tag.start - 1, version));
     const matches = matchesOfTag(sliceOf(text, tag));
     if (matches.length > 0)

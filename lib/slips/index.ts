@@ -5,6 +5,7 @@ import { mayStartOtherwise } from './first-look';
 import type { Guess } from './guess';
 import { guessMarkers } from './markers';
 import { guessProse } from './prose';
+import { guessWeight } from './weights';
 
 export { readValue } from './code';
 export { COSTS, editCost } from './costs';
@@ -21,6 +22,7 @@ const NONE: readonly Guess[] = [];
 /** What a line may have been meant as, going by its start and its end. Each guess still needs its evidence. */
 export function guessLine(line: Line, version: AddonVersion): readonly Guess[] {
   let guesses = mayStartOtherwise(line) ? guessMarkers(line, version) : NONE;
+  if (line.isRandom && line.text[line.head] <= '9') guesses = guesses.concat(guessWeight(line, version));
   if (line.isPlain) return guesses;
   if (line.kind === 'speech' || line.kind === 'response') {
     const last = line.text[line.end - 1];

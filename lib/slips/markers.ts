@@ -11,6 +11,7 @@ import { applyEdits, insertion, replacement } from '@/lib/text/edits';
 import { distance } from 'fastest-levenshtein';
 import { arrowSpellings } from './arrows';
 import * as judges from './bodies';
+import { endsLikeCode } from './code';
 import { COSTS } from './costs';
 import { fold, isSymbol, plainText } from './fold';
 import type { Guess, Syntax } from './guess';
@@ -62,7 +63,7 @@ const FIRST_WORD = /^[!-9;-~’]{1,12}(?: +|:?$)/;
 
 /** The weight of a `%` is part of its marker, and may stand on either side of a slip. */
 function randomMarker(content: string): Marker {
-  const weight = /^\D{0,2}(\d+(?:\.\d+)?)/.exec(plainText(content.slice(0, 8)))?.[1] ?? '';
+  const weight = /^\D{0,2}(\d+(?:[.,]\d+)?)/.exec(plainText(content.slice(0, 8)))?.[1].replace(',', '.') ?? '';
   return marker(`%${weight} `, 'random', judges.speech);
 }
 
@@ -88,6 +89,8 @@ function spellingsFor(typed: Typed, { text, syntax }: Marker, line: Line): Spell
     const cost = COSTS.whole + distance(fold(word), key);
     spellings.push({ end: line.head + word.length, likeness: 'replaced', cost, isGlued: false });
   }
+  if (syntax === 'comment' && typed.folded.startsWith('//'))
+    spellings.push({ end: typed.ends[1], likeness: 'edited', cost: COSTS.whole, isGlued: false });
   const mayVanish = isWord || syntax === 'cue' || hasStraySpace(line);
   if (mayVanish && text !== '$> ' && !VARIANTS.includes(text))
     spellings.push({ end: line.head, likeness: 'missing', cost: COSTS.whole, isGlued: false });
@@ -104,6 +107,7 @@ function guessWith(line: Line, text: string, each: Marker, spelling: Spelling, v
   if (written === each.text || (rest === '' && written === each.text.trim())) return null;
   const keepsSpace = isDropped && !each.text.endsWith(' ');
   const edits = [replacement(span, rest === '' ? each.text.trim() : each.text + (keepsSpace ? ' ' : lowered))];
+  if (text.length < line.end) edits.push(replacement({ start: text.length, end: line.text.length }, ''));
   let meant: Line | undefined;
   const readMeant = (): Line => (meant ??= readLine(applyEdits(line.text, edits), version));
   const fit = each.judge({ ...spelling, marker: each.text, written, rest: keepsSpace ? ` ${rest}` : rest }, readMeant);
@@ -143,10 +147,15 @@ export function guessMarkers(line: Line, version: AddonVersion): Guess[] {
     unfinished.length > 0
       ? syntax === 'else' && 'else'.startsWith(content)
       : (MISTAKEN_FOR[line.kind]?.includes(syntax) ?? true);
+  // The keyboard that gave a keyword its capital may also have ended the line with a full stop.
+  const textFor = ({ syntax }: Marker, { likeness }: Spelling): string =>
+    likeness === 'folded' && !SPOKEN.includes(syntax) && endsLikeCode(content) ? text.slice(0, -1) : text;
   const guesses = markers
     .filter(isOpen)
     .flatMap((each) =>
-      spellingsFor(typed, each, line).flatMap((spelling) => guessWith(line, text, each, spelling, version) ?? []),
+      spellingsFor(typed, each, line).flatMap(
+        (spelling) => guessWith(line, textFor(each, spelling), each, spelling, version) ?? [],
+      ),
     );
   return [...guesses, ...unfinished];
 }

@@ -15,6 +15,7 @@ const FIRST_WORDS = /^(?:\[[^\]]*\]|[\s.…"'“‘(*])*/;
 export function guessSpeaker(line: Line, name: string, version: AddonVersion): Guess[] {
   const text = line.text.slice(0, line.end);
   const start = line.body + name.length;
+  const sign = text[start + Number(text[start] === ' ')] ?? '';
   const spellings = spellingsOf(typedAt(text, start), MARKER);
   // In a response, or before a later colon, a name and more words are nothing unusual.
   const isNarration = line.kind === 'speech' && line.speaker === '';
@@ -29,10 +30,10 @@ export function guessSpeaker(line: Line, name: string, version: AddonVersion): G
     if (meant.speaker !== name || text[end] === '/' || (text[start] === '\\' && text[start + 1] === ':')) return [];
     // One more letter before a sound colon makes another name, which is for the check of spellings to weigh.
     if (line.speechStart === end && line.speaker !== '' && /[\p{L}\d]/u.test(text[start])) return [];
-    if (likeness === 'replaced' && CALLS_OUT.test(plainForm(text[start]))) return [];
+    if (likeness === 'replaced' && CALLS_OUT.test(plainForm(sign))) return [];
     const clues = cluesOf({
       // These share the colon's key or lie beside it, and no sentence has one after its first name.
-      code: text[start] === '：' || (likeness === 'replaced' && plainForm(text[start]) === ';'),
+      code: sign === '：' || (likeness === 'replaced' && plainForm(sign) === ';'),
       capital: isNarration && !startsSmall(words),
     });
     return [{ syntax: 'speaker', marker: MARKER, likeness, span, edits, meant, cost, clues, name }];

@@ -105,7 +105,12 @@ function analyseSection(read: Section): SectionAnalysis {
     guesses ??= guessLine(line, version);
     if (line.kind === 'cue' && !isCueName(line.name)) section.badCues.push(node);
     if (isUnusual(line)) section.unusual.push(node);
-    if (line.speaker === '' ? isSpoken(line) : line.speaker.includes(' ')) section.unvoiced.push(node);
+    if (
+      line.speaker === ''
+        ? isSpoken(line)
+        : line.speaker.includes(' ') || ':;'.includes(line.text[line.speechStart - 3])
+    )
+      section.unvoiced.push(node);
     if (!line.isPlain) guesses = listSyntax(section, node, guesses);
     if (guesses.length > 0) weighByNeighbours(section, position, guesses);
   }

@@ -13,8 +13,8 @@ const MAX_NAME = 60;
 /** A speaker with no other line shows only by the capitals, and by what is left of the colon. */
 const LIKE_A_SPEAKER =
   /(?:[A-ZÀ-ÞА-Я][a-zß-ÿа-яё]+(?:\.? (?=[^;:]))?){1,3}(?=[;:；]\S?\s?[A-ZÀ-ÞА-Я¿¡"“[*].| :[A-Z][a-z])/y;
-/** Chinese and Japanese prose has this colon too, but with no space or Latin letter after it. */
-const BEFORE_WIDE_COLON = /[^\s：[{]{1,24}(?: [^\s：]{1,24}){0,2}(?=：[ A-Za-z])/y;
+/** Chinese and Japanese prose has this colon too, but with no space after it. */
+const BEFORE_WIDE_COLON = /[\w@][!-~]{0,24}(?: [!-~]{1,24}){0,2}(?=：)|[^\s，。：[{]{1,8}(?=： )/y;
 
 function unknownName({ text, body, speaker, kind }: Line): string[] {
   if (speaker !== '' || kind !== 'speech') return [];

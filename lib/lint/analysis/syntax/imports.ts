@@ -6,7 +6,7 @@ import type { Found } from '../analysis';
 export type SkippedImport = Found<'skipped-import', { path: string; meantAlias: string | undefined }>;
 
 /** A path with an ending or a scheme, in any quotes or none, then one short word at most, and a name. */
-const LOOSE_IMPORT = /^import\W*?(\w+:\/\/.*?\.dialogue|uid:\/\/\w+)\W*(?:\S{1,3} +|a ?s *)?(\S+?)\.?$/iu;
+const LOOSE_IMPORT = /^import\W*?(\w+:\/\/.*?\.dialogue|uid:\/\/\w+)\W*(?:\S{1,3}\s+|a ?s\W*)?(\S+?)\.?$/iu;
 
 export function skippedImport(spot: Spot): SkippedImport {
   const [, path = '', written = ''] = LOOSE_IMPORT.exec(contentOf(spot.line).slice(0, 500)) ?? [];

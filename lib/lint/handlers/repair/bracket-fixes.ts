@@ -6,7 +6,7 @@ import { ignoredGate } from '../../analysis/syntax/speech';
 import { lineFix } from '../fixes';
 import type { DraftFix } from '../handler';
 import { quote } from '../wording';
-import { insertionTitle } from './titles';
+import { distinctFixes, insertionTitle } from './titles';
 
 type Attempt = [title: string, ...edits: TextEdit[]];
 
@@ -70,7 +70,7 @@ function* openingAttempts(line: Line, { at, opener }: LooseBracket, version: Add
   const { text } = line;
   const isDouble = text[at + 1] === text[at];
   const lone = text.lastIndexOf(opener, at);
-  if (text[at - 1] === text[at] && lone >= 0) yield add(line, lone, opener);
+  if (text[at - 1] === text[at] && lone >= 0 && text[lone - 1] !== opener) yield add(line, lone, opener);
   const whole = isDouble ? opener + opener : opener;
   const from = Math.max(line.body, at - MAX_SEARCHED);
   const words = [...text.slice(from, at).matchAll(/(?<![\w"#/$])[\w#/$]/g)].map(({ index }) => from + index).reverse();
@@ -99,6 +99,13 @@ function* attemptsFor(
       ...edits,
     ];
   }
+  const isDouble = line.text[at + 1] === line.text[at];
+  const removeExtra: Attempt = [
+    `Remove the extra ${quote(line.text[at])}`,
+    replacement({ start: at, end: at + 1 }, ''),
+  ];
+  // With no "|" in it, this was no variation.
+  if (isDouble && /^\[\[[^|\]]*\]/.test(line.text.slice(at))) yield removeExtra;
   const alike = loose.filter((other) => other.type === type && other.opener === opener);
   const other = loose.find((each) => each.at > at && each.type === 'unopened');
   if (opener !== '(' && alike.length === 2 && alike[1].at > at + 1)
@@ -110,8 +117,7 @@ function* attemptsFor(
   yield* type === 'unclosed'
     ? closingAttempts(line, at, alike.length, version)
     : openingAttempts(line, bracket, version);
-  if (line.text[at + 1] === line.text[at])
-    yield [`Remove the extra ${quote(line.text[at])}`, replacement({ start: at, end: at + 1 }, '')];
+  if (isDouble) yield removeExtra;
   yield ['Show it as text', insertion(at, '\\')];
 }
 
@@ -135,6 +141,5 @@ export function looseBracketFixes(
     if (helps && !fixes.has(mended.text))
       fixes.set(mended.text, { fix: lineFix(spot, title, ...edits), faults: left.length + faultsIn(mended) });
   }
-  const ranked = [...fixes.values()].sort((a, b) => a.faults - b.faults).map(({ fix }) => fix);
-  return ranked.filter((fix, index) => ranked.findIndex(({ title }) => title === fix.title) === index);
+  return distinctFixes([...fixes.values()].sort((a, b) => a.faults - b.faults).map(({ fix }) => fix));
 }

@@ -6,7 +6,7 @@ import { isKnownName } from '../../analysis/slips/known-names';
 import { lineFix, switchVersionFix } from '../fixes';
 import type { Description, DraftFix, HandlerContext, Handlers } from '../handler';
 import { quote } from '../wording';
-import { mendTitle } from './titles';
+import { distinctFixes, mendTitle } from './titles';
 
 export const TOO_DEEP = `Brackets are nested more than ${MAX_BRACKET_DEPTH} deep, which is the limit.`;
 
@@ -27,15 +27,12 @@ export function expressionFixes(spot: Spot, code: Code, { script, scope }: Handl
   const { source } = expression;
   const isKnown = (name: string): boolean => isKnownName(name, script, scope);
   const plain = plainExpression(expression, isCondition(code));
-  return mendExpression(expression, { isCondition: isCondition(code), isMutation: role === 'mutation', isKnown }).map(
-    (mended) =>
-      lineFix(
-        spot,
-        mendTitle(source, mended),
-        shifted(editBetween(source, mended), start),
-        ...(mended === plain ? plainEdits(spot.line, code) : []),
-      ),
-  );
+  const setting = { isCondition: isCondition(code), isMutation: role === 'mutation', isKnown };
+  const fixFor = (mended: string): DraftFix => {
+    const others = mended === plain ? plainEdits(spot.line, code) : [];
+    return lineFix(spot, mendTitle(source, mended), shifted(editBetween(source, mended), start), ...others);
+  };
+  return distinctFixes(mendExpression(expression, setting).map(fixFor));
 }
 
 function faultMessage(fault: ExpressionFault): string {
@@ -54,6 +51,7 @@ function faultMessage(fault: ExpressionFault): string {
     case 'two-indexes':
       return 'Only one index can stand between these square brackets.';
     case 'neighbours':
+      if (text === '-') return 'The game has no minus sign for names. Multiply by -1 instead.';
       return /^-\d/.test(text)
         ? `The game reads ${token} as a negative number. To subtract, add a space.`
         : `The game cannot read ${token} straight after ${quote(fault.before.text)}.`;

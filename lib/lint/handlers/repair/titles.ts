@@ -1,8 +1,13 @@
 import { plainText } from '@/lib/slips';
 import { editBetween, type TextEdit } from '@/lib/text/edits';
+import type { DraftFix } from '../handler';
 import { quote } from '../wording';
 
 const MAX_EXCERPT = 18;
+
+/** The writer could not tell two fixes with one title apart, so only the likelier is kept. */
+export const distinctFixes = (fixes: readonly DraftFix[]): DraftFix[] =>
+  fixes.filter((fix, index) => fixes.findIndex(({ title }) => title === fix.title) === index);
 
 /** The last whole words before a place, as many as a title has room for. */
 function wordsBefore(text: string, at: number): string {

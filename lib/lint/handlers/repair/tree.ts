@@ -48,9 +48,10 @@ export const TREE_HANDLERS: Handlers<TreeFinding> = {
   'orphan-branch': {
     code: 'orphan_branch',
     severity: () => 'error',
-    describe: ({ section, slip }) => ({
+    describe: ({ section, slip }, { script }) => ({
       message: orphanMessage(slip),
       fixes: [
+        ...curingConversion(section, slip.node, script),
         ...slipFixes(section, slip),
         ...(slip.node.line.kind === 'else' ? [dropElseFix(section, slip.node)] : []),
       ],
@@ -58,9 +59,9 @@ export const TREE_HANDLERS: Handlers<TreeFinding> = {
   },
   'broken-block': {
     code: 'invalid_syntax',
-    describe: ({ section, slip }) => ({
+    describe: ({ section, slip }, { script }) => ({
       message: BLOCK_MESSAGES[slip.fault]!(slip.node.line.kind),
-      fixes: slipFixes(section, slip),
+      fixes: [...curingConversion(section, slip.node, script), ...slipFixes(section, slip)],
     }),
   },
 };

@@ -1,9 +1,11 @@
+import { groupBy } from '@/lib/collections';
 import { contentOf, type Line } from '@/lib/script';
 import { fold, plainText, type Guess, type Syntax } from '@/lib/slips';
 import { applyEdits, sliceOf } from '@/lib/text/edits';
 import type { SlipFinding } from '../../analysis/slips';
 import { lineFix } from '../fixes';
 import type { DraftFix, Handler, Handlers } from '../handler';
+import { distinctFixes } from '../repair/titles';
 import { KEEP_AS_TEXT, quote } from '../wording';
 
 const NOUNS: Partial<Record<Syntax, string>> = {
@@ -18,8 +20,9 @@ const NOUNS: Partial<Record<Syntax, string>> = {
 const writtenFor = ({ text }: Line, { span }: Guess): string => sliceOf(text, span);
 
 /** What stands in the guess's span once it is mended, and the rest of a name whose first letter that holds. */
-function mendedFor(line: Line, { span, meant, marker }: Guess): string {
-  const end = span.end + meant.text.length - line.text.length;
+function mendedFor(line: Line, { span, meant, marker, edits }: Guess): string {
+  const later = edits.filter(({ start }) => start > span.end).reduce((sum, edit) => sum + edit.end - edit.start, 0);
+  const end = span.end + meant.text.length - line.text.length + later;
   const mended = meant.text.slice(span.start, end);
   const isInName = mended.length > marker.length && /^[^[{]* [a-z]$/.test(mended);
   return (isInName ? mended + /^\w*/.exec(meant.text.slice(end))![0] : mended).trim();
@@ -60,18 +63,17 @@ function titleFor(line: Line, guess: Guess): string {
 }
 
 function fixesFor({ spot, guesses }: SlipFinding): DraftFix[] {
-  const fixes = new Map<string, DraftFix>();
   const [best] = guesses;
-  for (const guess of guesses) {
-    // Beside a near spelling, the markers that the writer shows no sign of are noise.
-    if (guess.likeness === 'replaced' && best.likeness !== 'replaced') continue;
-    // What is right but for its form needs no second edit.
-    if (best.likeness === 'folded' && guess.likeness !== 'folded') continue;
-    const [result, title] = [applyEdits(spot.line.text, guess.edits), titleFor(spot.line, guess)];
-    const isNew = !fixes.has(result) && [...fixes.values()].every((fix) => fix.title !== title);
-    if (isNew) fixes.set(result, lineFix(spot, title, ...guess.edits));
-  }
-  return [...fixes.values()];
+  // Beside a near spelling, the markers that the writer shows less sign of are noise.
+  const isNoise = ({ likeness }: Guess): boolean =>
+    likeness !== best.likeness && (likeness === 'replaced' || best.likeness === 'folded');
+  const byResult = groupBy(
+    guesses.filter((guess) => !isNoise(guess)),
+    ({ edits }) => applyEdits(spot.line.text, edits),
+  );
+  return distinctFixes(
+    [...byResult.values()].map(([guess]) => lineFix(spot, titleFor(spot.line, guess), ...guess.edits)),
+  );
 }
 
 const handler = (word: (line: Line, guess: Guess) => string): Handler<SlipFinding> => ({

@@ -27,12 +27,22 @@ function describeIgnoredGate(spot: Spot, tag: Tag, version: AddonVersion): Descr
   }
   const isLeading = line.kind === 'response' && tag.start === line.body && tag.end < line.speechEnd;
   const withSpace = { start: tag.start, end: tag.end + Number(line.text[tag.end] === ' ') };
+  const before = line.text.slice(0, tag.start);
+  const gap = { start: before.replace(/[\s\p{Cf}]{1,9}$/u, '').length, end: tag.start };
+  const spacing =
+    sliceOf(line.text, gap) === ' '
+      ? lineFix(spot, 'Add the space', insertion(tag.end, ' '))
+      : lineFix(
+          spot,
+          gap.start === gap.end ? 'Add the space' : 'Leave one plain space before it',
+          replacement(gap, ' '),
+        );
   return {
-    message: 'The game will ignore this condition, because no space sets it apart from the text.',
+    message: 'The game will ignore this condition, unless one plain space sets it apart.',
     fixes: [
       isLeading
         ? lineFix(spot, 'Move the condition last', replacement(withSpace, ''), insertion(line.speechEnd, ` ${written}`))
-        : lineFix(spot, 'Add the space', insertion(line.kind === 'response' ? tag.start : tag.end, ' ')),
+        : spacing,
     ],
   };
 }
