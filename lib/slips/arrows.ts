@@ -7,7 +7,7 @@ import { cluesOf, type Guess } from './guess';
 import { spellingsOf, typedAt, withLowered, type Spelling, type Typed } from './spellings';
 
 const ARROWS = ['=> ', '=>< '];
-const ARROW_PART = /[=>＝＞》→⇒➡➔➜]/;
+export const ARROW_PART = /[=>＝＞》→⇒➡➔➜]/;
 const DRAWN_ARROW = /^(?:[→⇒➡➔➜]\ufe0f?|--+>)(<?)\s*/;
 const MAX_DRAWN = 8;
 const MAX_TAIL = 80;
@@ -58,6 +58,7 @@ function guessAt(line: Line, text: string, start: number, version: AddonVersion)
 /** The ways in which the end of a spoken line may have been meant as a jump. */
 export function guessArrows(line: Line, version: AddonVersion): Guess[] {
   const end = tailEnd(line);
+  if ('.?)]'.includes(line.text[end - 1])) return [];
   const text = line.text.slice(0, end);
   const from = Math.max(line.body + 1, end - MAX_TAIL, text.lastIndexOf(' ', text.lastIndexOf(' ') - 4));
   const found = text.slice(from).search(ARROW_PART);

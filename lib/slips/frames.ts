@@ -12,6 +12,7 @@ const OPENER = /[[({（［｛【「]/g;
 /** Where a bracket is loose, its partner may have become any character, or none. */
 const LOST_OPENER =
   /[[({（［｛【「]|[^](?=.?(?:[[{#]|(?:if|do|set|ID)\b|\$>|else|\/if))|\b(?=if |do |set |ID:|else\])|#/g;
+const ODD_BRACKET = /[{［］｛｝【】]/;
 const FOREIGN_BRACKET = /[［］｛｝【】]/;
 const SECOND_KEYS = FRAMES.map(({ open }) => open[1]).join('');
 
@@ -86,8 +87,9 @@ function isExact({ text, code }: Line, tag: Tag): boolean {
   const { name, start, end } = tag;
   if (text[start + 1] === '[') return text[end - 2] === ']' && text.lastIndexOf('|', end) > start;
   if (name === '') return text[start + 1] === '#' || text.startsWith('[ID:', start);
-  if (KNOWN_TAGS.has(name[0] === '/' ? name.slice(1) : name) || name === 'else' || name === '/if')
-    return (end - start === name.length + 2 && name !== '/i') || (name.length > 3 && name !== 'else');
+  if (name === 'else' || name === '/if') return end - start === name.length + 2;
+  if (KNOWN_TAGS.has(name[0] === '/' ? name.slice(1) : name))
+    return name.length > 3 || (end - start === name.length + 2 && name !== '/i');
   for (let index = 0; index < code.length; index++) {
     const { frame, role, expression } = code[index];
     if (frame === tag) return role !== 'stray' && !expression.fault && text[start + name.length + 1] === ' ';
@@ -103,7 +105,8 @@ const isSwapped = (text: string, at: number): boolean =>
 /** The tags and values that parts of a spoken line, whose brackets pair, may have been meant as. */
 export function guessFrames(line: Line, version: AddonVersion): readonly Guess[] {
   const { text } = line;
-  if (hasStrayBrace(line) || FOREIGN_BRACKET.test(text)) return searchLine(line, OPENER, version);
+  if (ODD_BRACKET.test(text) && (hasStrayBrace(line) || FOREIGN_BRACKET.test(text)))
+    return searchLine(line, OPENER, version);
   const tags = line.markup?.tags ?? NONE;
   let guesses: readonly Guess[] = NONE;
   for (let index = 0; index < tags.length; index++) {

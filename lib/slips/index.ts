@@ -1,5 +1,5 @@
 import type { AddonVersion, Line } from '@/lib/script';
-import { guessArrows } from './arrows';
+import { ARROW_PART, guessArrows } from './arrows';
 import { isTarget } from './bodies';
 import { mayStartOtherwise } from './first-look';
 import type { Guess } from './guess';
@@ -11,6 +11,7 @@ export { readValue } from './code';
 export { COSTS, editCost } from './costs';
 export { mendExpression, plainExpression } from './expressions';
 export { marginOf, standing } from './evidence';
+export { mayStartOtherwise } from './first-look';
 export { fold, isSymbol, plainForm, plainText } from './fold';
 export { guessBrokenFrames, guessFrames, syntaxIn } from './frames';
 export { isFileEvidence, type Evidence, type Guess, type NeighbourEvidence, type Syntax } from './guess';
@@ -26,8 +27,8 @@ export function guessLine(line: Line, version: AddonVersion): readonly Guess[] {
   if (line.isPlain) return guesses;
   if (line.kind === 'speech' || line.kind === 'response') {
     const last = line.text[line.end - 1];
-    const mayJump = last !== '.' && last !== '?' && !line.isSimultaneous && !(line.jump && isTarget(line.jump.target));
-    if (mayJump) guesses = guesses.concat(guessArrows(line, version));
+    const mayJump = line.jump ? !isTarget(line.jump.target) : !'.?)'.includes(last) && ARROW_PART.test(line.text);
+    if (mayJump && !line.isSimultaneous) guesses = guesses.concat(guessArrows(line, version));
   } else if (line.code.length > 0 ? line.code[0].expression.fault : line.kind === 'else' || line.kind === 'elif') {
     guesses = guesses.concat(guessProse(line, version));
   }

@@ -1,7 +1,7 @@
 import { oncePer } from '@/lib/collections';
 import type { Section } from '@/lib/project';
 import { isCueName, isSpoken, type Code, type Line, type Spot, type TreeNode } from '@/lib/script';
-import { guessFrames, guessLine, type Guess } from '@/lib/slips';
+import { guessFrames, guessLine, mayStartOtherwise, type Guess } from '@/lib/slips';
 import { hasSpaceIndent, hasSpecialIndent, mendSpecialIndents } from './repair/indents';
 import { looseBrackets, type LooseBracket } from './repair/prose-brackets';
 import { recoverStructure, type Misread, type TreeSlip } from './repair/structure';
@@ -19,7 +19,7 @@ export interface SectionAnalysis extends Section {
   badCues: TreeNode[];
   soundCode: CodeUse[];
   faultyCode: CodeUse[];
-  /** Lines with a `%` prefix or a `|`, `else` and `elif` lines, and lines with a long speaker. */
+  /** Lines with a `%` prefix or a `|`, `else` and `elif` lines, an `if` after a response, and lines with a long speaker. */
   unusual: TreeNode[];
   /** Spoken lines with no speaker, or with one that could hold a slipped colon. */
   unvoiced: TreeNode[];
@@ -34,16 +34,35 @@ export interface SectionAnalysis extends Section {
   meant: readonly TreeNode[];
 }
 
+const NONE: readonly never[] = [];
+const MAX_REMEMBERED = 500;
 const LONG_SPEAKER = 15;
 const NO_BREAK_SPACE = '\u00a0';
 
-const isUnusual = (line: Line): boolean =>
+const isUnusual = ({ line, previous }: TreeNode): boolean =>
   line.head > line.start ||
   line.isSimultaneous ||
   line.hasUnreadGate ||
   line.speaker.length >= LONG_SPEAKER ||
   line.kind === 'elif' ||
-  (line.kind === 'else' && line.body < line.end);
+  (line.kind === 'else' && line.body < line.end) ||
+  (line.kind === 'if' && previous?.line.kind === 'response');
+
+const isUnvoiced = (line: Line): boolean =>
+  line.speaker === '' ? isSpoken(line) : line.speaker.includes(' ') || ':;'.includes(line.text[line.speechStart - 3]);
+
+/** Files a line under the lists that it belongs to, and gives what it may have been meant as. */
+function listLine(section: SectionAnalysis, node: TreeNode, special: TreeNode[]): readonly Guess[] {
+  const { line } = node;
+  const isSpecial = line.text[line.start] >= NO_BREAK_SPACE && hasSpecialIndent(node, special.at(-1));
+  if (isSpecial) special.push(node);
+  if (isSpecial || (line.start > line.depth && hasSpaceIndent(line))) section.spaceIndented.push(node);
+  if (line.kind === 'cue' && !isCueName(line.name)) section.badCues.push(node);
+  if (isUnusual(node)) section.unusual.push(node);
+  if (isUnvoiced(line)) section.unvoiced.push(node);
+  const guesses = isSpecial ? NONE : guessLine(line, section.version);
+  return line.isPlain ? guesses : listSyntax(section, node, guesses);
+}
 
 /** Lists a line's code and loose brackets, and adds to `guesses` what its tags may have been meant as. */
 function listSyntax(section: SectionAnalysis, node: TreeNode, guesses: readonly Guess[]): readonly Guess[] {
@@ -61,6 +80,16 @@ function listSyntax(section: SectionAnalysis, node: TreeNode, guesses: readonly 
   }
   const frames = guessFrames(line, section.version);
   return frames.length > 0 ? guesses.concat(frames) : guesses;
+}
+
+/** The speakers whose name alone gives no check anything to look at. */
+const ordinarySpeakers = new Set<string>();
+
+function noteSpeaker(line: Line): void {
+  const { speaker, text, body } = line;
+  if (speaker.length >= LONG_SPEAKER || isUnvoiced(line) || !text.startsWith(`${speaker}: `, body)) return;
+  if (ordinarySpeakers.size >= MAX_REMEMBERED) ordinarySpeakers.clear();
+  ordinarySpeakers.add(speaker);
 }
 
 function analyseSection(read: Section): SectionAnalysis {
@@ -89,32 +118,20 @@ function analyseSection(read: Section): SectionAnalysis {
     meant: nodes,
   };
   let hasFault = false;
-  let special: TreeNode[] | undefined;
+  const special: TreeNode[] = [];
   for (let position = 0; position < nodes.length; position++) {
     const node = nodes[position];
     const { line } = node;
     if (!hasFault && treeFaultOf(node, nodes[position + 1]) !== null) hasFault = true;
-    let guesses: readonly Guess[] | undefined;
-    if (line.text[line.start] >= NO_BREAK_SPACE && hasSpecialIndent(node, special?.at(-1))) {
-      (special ??= []).push(node);
-      section.spaceIndented.push(node);
-      guesses = [];
-    } else if (line.start > line.depth && hasSpaceIndent(line)) {
-      section.spaceIndented.push(node);
-    }
-    guesses ??= guessLine(line, version);
-    if (line.kind === 'cue' && !isCueName(line.name)) section.badCues.push(node);
-    if (isUnusual(line)) section.unusual.push(node);
-    if (
-      line.speaker === ''
-        ? isSpoken(line)
-        : line.speaker.includes(' ') || ':;'.includes(line.text[line.speechStart - 3])
-    )
-      section.unvoiced.push(node);
-    if (!line.isPlain) guesses = listSyntax(section, node, guesses);
+    // Most of a script is plain speech by a few speakers, and belongs to no list.
+    const isBare = line.isPlain && line.body === line.depth;
+    if (isBare && ordinarySpeakers.has(line.speaker) && line.speechStart === line.body + line.speaker.length + 2)
+      continue;
+    const guesses = listLine(section, node, special);
     if (guesses.length > 0) weighByNeighbours(section, position, guesses);
+    else if (isBare && line.speaker !== '' && !mayStartOtherwise(line)) noteSpeaker(line);
   }
-  if (special) mendSpecialIndents(section, special);
+  if (special.length > 0) mendSpecialIndents(section, special);
   if (hasFault || section.misread.size > 0) Object.assign(section, recoverStructure(nodes, section.misread, version));
   return section;
 }

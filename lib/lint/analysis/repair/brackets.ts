@@ -9,6 +9,8 @@ export type BracketFinding =
   | Found<'aside-over-lines'>
   | Found<'unpaired-condition-tag', { tag: Tag }>;
 
+const CONDITION_TAG = /\[(?:\/?if|else)/;
+
 /** Pairs each "(" left open with a ")" on a later line of the same cue. */
 function pairAsides(section: SectionAnalysis): { opening: Set<LooseBracket>; closing: Set<LooseBracket> } {
   const asides = { opening: new Set<LooseBracket>(), closing: new Set<LooseBracket>() };
@@ -44,7 +46,7 @@ function findLooseBrackets(section: SectionAnalysis, report: Report<BracketFindi
 export function findBracketFaults(section: SectionAnalysis, report: Report<BracketFinding>): void {
   if (section.loose.size > 0) findLooseBrackets(section, report);
   section.tagged.forEach((spot) => {
-    const tag = conditionalsIn(spot.line).unpaired;
+    const tag = CONDITION_TAG.test(spot.line.text) && conditionalsIn(spot.line).unpaired;
     if (tag) report({ check: 'unpaired-condition-tag', spot, span: tag, tag });
   });
 }

@@ -86,7 +86,10 @@ function weigher(script: Script, { project, scope }: FileContext) {
 
 function suspectsIn(script: Script): PlacedSuspect[] {
   const suspects: PlacedSuspect[] = [];
-  script.parts.forEach((part) => analysisOf(part.section).suspects.forEach((each) => suspects.push({ ...each, part })));
+  for (const part of script.parts) {
+    const own = analysisOf(part.section).suspects;
+    for (let index = 0; index < own.length; index++) suspects.push({ ...own[index], part });
+  }
   return suspects;
 }
 

@@ -10,6 +10,7 @@ export type PlacedSuspect = Suspect & { part: Part };
 /** With more lines than this that open on a speaker's name, the writer narrates what the speakers do. */
 const MAX_RARE = 2;
 const MAX_NAME = 60;
+const COLON_LIKE = /[;:；：]/;
 /** A speaker with no other line shows only by the capitals, and by what is left of the colon. */
 const LIKE_A_SPEAKER =
   /(?:[A-ZÀ-ÞА-Я][a-zß-ÿа-яё]+(?:\.? (?=[^;:]))?){1,3}(?=[;:；]\S?\s?[A-ZÀ-ÞА-Я¿¡"“[*].| :[A-Z][a-z])/y;
@@ -38,8 +39,9 @@ export function speakerSuspects(script: Script, version: AddonVersion): PlacedSu
     for (let index = 0; index < unvoiced.length; index++) {
       const node = unvoiced[index];
       const { text, body, speaker, kind } = node.line;
-      const lengths = lengthsByInitial.get(text[body]);
       if (speaker !== '' && speakers.get(speaker) !== 1) continue;
+      const lengths = lengthsByInitial.get(text[body]);
+      if (lengths === undefined && !COLON_LIKE.test(text)) continue;
       const known = lengths?.map((length) => text.slice(body, body + length)).filter((name) => speakers.has(name));
       const names = known?.length ? known : unknownName(node.line);
       if (names.length === 0) continue;

@@ -13,7 +13,8 @@ export type IgnoredFinding =
 const HARMLESS_AFTER_ELSE = /^\s*:?\s*(?:#.*)?$/;
 
 function findSplitMenus(section: SectionAnalysis, report: Report<IgnoredFinding>): void {
-  const { meant } = section;
+  const { meant, nodes, unusual } = section;
+  if (meant === nodes && !unusual.some(({ line }) => line.kind === 'if')) return;
   for (let position = 1; position < meant.length; position++) {
     const first = meant[position];
     if (first.line.kind !== 'response') continue;

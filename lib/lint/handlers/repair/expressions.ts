@@ -51,7 +51,8 @@ function faultMessage(fault: ExpressionFault): string {
     case 'two-indexes':
       return 'Only one index can stand between these square brackets.';
     case 'neighbours':
-      if (text === '-') return 'The game has no minus sign for names. Multiply by -1 instead.';
+      if (text === '-' && !'+-'.includes(fault.before.text))
+        return 'The game has no minus sign for names. Multiply by -1 instead.';
       return /^-\d/.test(text)
         ? `The game reads ${token} as a negative number. To subtract, add a space.`
         : `The game cannot read ${token} straight after ${quote(fault.before.text)}.`;

@@ -21,7 +21,7 @@ const wordAfter = (text: string, at: number): string => text.slice(at).trim().sp
 
 /** Grows an edit to the whole words that it touches, so that a title never shows half of one. */
 function wholeWords(text: string, { start, end, text: added }: TextEdit): [string, string] {
-  const before = /[\w=<>!&|]*$/.exec(text.slice(0, start))![0];
+  const before = /-?[\w=<>!&|]*$/.exec(text.slice(0, start))![0];
   const after = /^[\w=<>!&|]*/.exec(text.slice(end))![0];
   return [before + text.slice(start, end) + after, before + added + after].map((each) => each.trim()) as [
     string,
