@@ -84,7 +84,8 @@ function* nameTrials({ source, tokens }: Expression): Generator<Trial> {
     if (source[end] !== ' ') continue;
     const gap = { start: end, end: next?.start ?? end };
     yield trial(next?.type === '(' || next?.type === '[' ? COSTS.spacing : COSTS.stray, replacement(gap, ''));
-    if (next) yield trial(COSTS.doubled, replacement({ start: end, end: next.start + 1 }, `${source[next.start]} `));
+    if (next && next.type !== 'number')
+      yield trial(COSTS.doubled, replacement({ start: end, end: next.start + 1 }, `${source[next.start]} `));
     for (const joint of '_.') yield trial(COSTS.whole, replacement(gap, joint));
   }
 }

@@ -38,7 +38,7 @@ function describeIgnoredGate(spot: Spot, tag: Tag, version: AddonVersion): Descr
           replacement(gap, ' '),
         );
   return {
-    message: 'The game will ignore this condition, unless one plain space sets it apart.',
+    message: 'The game will ignore this condition, because it needs one plain space to set it apart.',
     fixes: [
       isLeading
         ? lineFix(spot, 'Move the condition last', replacement(withSpace, ''), insertion(line.speechEnd, ` ${written}`))
