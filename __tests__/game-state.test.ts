@@ -4,7 +4,7 @@ import { speakersIn, speakersToOffer } from '@/lib/lint/cast';
 import { scriptMembersOf, signatureOfRead } from '@/lib/model/script-members';
 import { readProject } from '@/lib/project';
 import { useProject } from '@/store/project-store';
-import { casting, declaring, hasOwnStub } from '@/store/state-actions';
+import { casting, declaring, deleteMember, hasOwnStub } from '@/store/state-actions';
 import { lanternFiles, lanternGame } from './support/lantern-game';
 import { importAndOpen, installServices } from './support/services';
 import { zipOf } from './support/zips';
@@ -73,6 +73,12 @@ describe('declaring', () => {
     expect(declared()).toEqual([]);
   });
 
+  test('the Scene group goes with its last member, so that it leaves no check of names switched on', async () => {
+    await declaring(['', 'Quests'].map((autoloadName) => ({ autoloadName, member: property('stage') }))).apply();
+    for (const { members } of useProject.getState().globals) await deleteMember(members[0].id);
+    expect(declared()).toEqual([['Quests', 'gdscript', 0]]);
+  });
+
   test('speakers join the Cast once, each in a colour of its own', async () => {
     await casting(['Keeper']).apply();
     await casting(['Keeper', 'Chandler']).apply();
@@ -82,8 +88,11 @@ describe('declaring', () => {
   });
 });
 
-test('the Cast is offered the speakers of all files, less its own, the misspelt and those it would refuse', () => {
-  const texts = ['Tom: a\nBernard: b\n'.repeat(4), `Bernard: c\nBernrad: d\nAnn: e\nMira: f\n${'x'.repeat(41)}: g`];
+test('the Cast is offered the speakers of all files, less its own, the misspelt, the computed and those it would refuse', () => {
+  const texts = [
+    'Tom: a\nBernard: b\n'.repeat(4),
+    `Bernard: c\nBernrad: d\nAnn: e\nMira: f\n{{who}}: h\n${'x'.repeat(41)}: g`,
+  ];
   const project = readProject(
     texts.map((content, id) => ({ id: `${id}`, path: `${id}.dialogue`, content })),
     4,

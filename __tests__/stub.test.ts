@@ -1,5 +1,5 @@
 import { checkDefault, parseParams } from '@/lib/model/signature';
-import { generateStub } from '@/lib/stub';
+import { generateMembers, generateStub } from '@/lib/stub';
 
 const member = (kind, name, type, rest) => ({ kind, name, type, params: [], defaultValue: null, doc: '', ...rest });
 const stub = (language, ...members) => generateStub({ autoloadName: 'GameState', language, members });
@@ -39,6 +39,12 @@ test('C#', () => {
     'public bool owns(Variant @object) { return false; }',
     '}',
   ]);
+});
+
+test('for a script that the game has, the members come alone', () => {
+  const written = (language) => generateMembers({ autoloadName: 'GameState', language, members: [MEMBERS[0]] });
+  expect(written('gdscript')).toBe('var gold: int = 0\n');
+  expect(written('csharp')).toBe('    [Export] public int gold { get; set; } = 0;\n');
 });
 
 test('the header says how to register it and reach bare names', () => {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { space } from '@/design-tokens';
+import { measures, space } from '@/design-tokens';
 import { Checking } from '@/components/problems/Checking';
 import { UndoBar } from '@/components/problems/UndoBar';
 import { Button } from '@/components/ui/Button';
@@ -8,25 +8,25 @@ import { CheckRow } from '@/components/ui/CheckRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ActionBar, Header, layout, Screen } from '@/components/ui/Screen';
 import { attempt } from '@/components/ui/toasts';
+import { themedStyles } from '@/hooks/use-palette';
 import { useShortPaths } from '@/hooks/use-short-paths';
 import { useUndeclared } from '@/hooks/use-undeclared';
 import type { UndeclaredName } from '@/lib/lint/undeclared';
 import { groupTitle } from '@/lib/model/records';
 import { signatureOf } from '@/lib/model/signature';
-import { countOf, joinDetails } from '@/lib/text/words';
+import { countOf } from '@/lib/text/words';
 import { declaring } from '@/store/state-actions';
 import { StepHistory } from '@/store/step-history';
 import type { ScreenProps } from './routes';
 
-const PLACES_SHOWN = 2;
-
 function detailOf({ declaration, uses, likelyMeant }: UndeclaredName, fileNames: ReadonlyMap<string, string>): string {
   const { autoloadName, member } = declaration;
-  const places = uses.slice(0, PLACES_SHOWN).map(({ fileId, line }) => `${fileNames.get(fileId)}:${line}`);
+  const files = countOf(new Set(uses.map(({ fileId }) => fileId)).size, 'file');
+  const first = `${fileNames.get(uses[0].fileId)}:${uses[0].line}`;
   return [
     likelyMeant && `Likely a slip for ${likelyMeant}`,
-    joinDetails(member ? `${member.kind} of ${groupTitle(autoloadName)}` : 'global', countOf(uses.length, 'use')),
-    [...new Set(places), ...(uses.length > PLACES_SHOWN ? ['…'] : [])].join(', '),
+    member ? `${member.kind} of ${groupTitle(autoloadName)}` : 'global',
+    uses.length === 1 ? `1 use, at ${first}` : `${countOf(uses.length, 'use')} in ${files}, from ${first}`,
   ]
     .filter(Boolean)
     .join('\n');
@@ -36,6 +36,7 @@ const titleOf = ({ label, declaration: { member } }: UndeclaredName): string =>
   member ? signatureOf({ ...member, name: label }) : label;
 
 export function FoundScreen({ navigation }: ScreenProps<'Found'>): ReactElement {
+  const styles = useStyles();
   const found = useUndeclared();
   const fileNames = useShortPaths(0);
   const [history] = useState(() => new StepHistory());
@@ -54,7 +55,7 @@ export function FoundScreen({ navigation }: ScreenProps<'Found'>): ReactElement 
     });
   };
   const renderItem = ({ item }: { item: UndeclaredName }): ReactElement => (
-    <View style={{ paddingHorizontal: space.medium, paddingVertical: space.hair }}>
+    <View style={styles.row}>
       <CheckRow
         label={titleOf(item)}
         detail={detailOf(item, fileNames)}
@@ -101,3 +102,7 @@ export function FoundScreen({ navigation }: ScreenProps<'Found'>): ReactElement 
     </Screen>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  row: { paddingHorizontal: space.medium, borderBottomWidth: measures.rule, borderColor: palette.rule },
+}));

@@ -11,11 +11,11 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Type } from '@/components/ui/Type';
 import type { StubLanguage } from '@/lib/model/records';
 import { scriptMembersOf } from '@/lib/model/script-members';
-import { generateStub } from '@/lib/stub';
+import { generateMembers, generateStub } from '@/lib/stub';
 import { shareStub } from '@/store/export-actions';
 import { useProject } from '@/store/project-store';
 import { saveStubToFolder } from '@/store/save-actions';
-import { gameAutoload } from '@/store/state-actions';
+import { gameAutoload, scriptLanguage } from '@/store/state-actions';
 import { useWorkspace } from '@/store/workspace-store';
 import type { ScreenProps } from './routes';
 
@@ -41,14 +41,18 @@ export function StubScreen({ navigation, route }: ScreenProps<'Stub'>): ReactEle
     const script = autoload && (autoload.scriptPath ?? `the script of ${autoloadName}`);
     const written = new Set(scriptMembersOf(autoloadName, names).map(({ name }) => name));
     const members = stored.members.filter(({ name }) => !written.has(name));
-    const global = { ...stored, members, language: language ?? stored.language };
-    return { global, script, ...generateStub(global, script) };
+    const global = { ...stored, members, language: language ?? scriptLanguage(autoloadName) ?? stored.language };
+    return {
+      global,
+      script,
+      ...(script ? { name: autoloadName, text: generateMembers(global) } : generateStub(global)),
+    };
   }, [stored, names, language]);
   if (!preview) return null;
   const { global, script, name, text } = preview;
   return (
     <Screen>
-      <Header title={script ? global.autoloadName : name} back={{ label: 'Back', onPress: navigation.goBack }} />
+      <Header title={name} back={{ label: 'Back', onPress: navigation.goBack }} />
       {script && <Notice severity="warning">{`A stub never replaces ${script}. Copy these members into it.`}</Notice>}
       <View style={[layout.column, layout.padded]}>
         <Segmented label="Language" options={LANGUAGE_OPTIONS} value={global.language} onChange={setLanguage} />

@@ -21,7 +21,7 @@ test("the game's autoloads are listed read-only, and take members that their scr
   await importZip(app, Object.fromEntries(lanternFiles().map(({ path, text }) => [path, text])));
   await app.tab('Game State');
   await expect(app.text(/^Read \d+ \w+ \d{4}, \d\d:\d\d$/)).toBeVisible();
-  await expect(app.row('Weather')).toHaveAccessibleName(/shortcut · autoload\/weather\.gd$/);
+  await expect(app.row('Weather')).toHaveAccessibleName(/shortcut · weather\.gd$/);
   await app.row('GameState').click();
   await expect(app.text("property · Coins in the keeper's purse.")).toBeVisible();
   await expect(app.row('gold: int')).toHaveCount(0);
@@ -93,7 +93,9 @@ test('Found in your scripts declares what is ticked, leaves a likely slip, and c
   await app.importProject({ 'inn.dialogue': text });
   await app.tab('Game State');
   await app.row('Found in your scripts').click();
-  await expect(page.getByRole('checkbox', { name: 'Bank.gold: int' })).toContainText(/property of Bank · 3 uses\sinn/);
+  await expect(page.getByRole('checkbox', { name: 'Bank.gold: int' })).toContainText(
+    /property of Bank\s3 uses in 1 file, from inn\.dialogue:2/,
+  );
   await expect(page.getByRole('checkbox', { checked: false })).toContainText('Likely a slip for Bank.gold');
   await page.getByRole('checkbox', { name: /^bell/ }).click();
   await app.tap('Declare 2 names');

@@ -1,7 +1,14 @@
 import { CAST_COLOURS } from '@/design-tokens';
 import type { Autoload } from '@/lib/game';
 import type { Declaration } from '@/lib/lint';
-import { SCENE_GROUP, type Character, type Project, type StateGlobal, type StateMember } from '@/lib/model/records';
+import {
+  SCENE_GROUP,
+  type Character,
+  type Project,
+  type StateGlobal,
+  type StateMember,
+  type StubLanguage,
+} from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import { checkAutoloadName, checkMember, type Complaint, type NamedMember } from '@/lib/model/validation';
 import type { Tables } from '@/lib/storage/repository';
@@ -19,9 +26,19 @@ export type Write = (tables: Tables, project: Project) => Promise<unknown>;
 export const gameAutoload = (autoloadName: string): Autoload | undefined =>
   useWorkspace.getState().analysis?.names.game?.autoloads.find(({ name }) => name === autoloadName);
 
-function newGlobal(projectId: string, autoloadName: string): StateGlobal {
+/** The Scene group has no script, and an autoload of the game's has one already. */
+export const hasOwnStub = ({ autoloadName }: StateGlobal): boolean =>
+  autoloadName !== SCENE_GROUP && !gameAutoload(autoloadName);
+
+/** That of the game's own script for this autoload, if one was read. */
+export function scriptLanguage(autoloadName: string): StubLanguage | undefined {
   const script = gameAutoload(autoloadName)?.scriptPath;
-  const language = script ? (script.endsWith('.cs') ? 'csharp' : 'gdscript') : useSettings.getState().defaultLanguage;
+  if (!script) return undefined;
+  return script.endsWith('.cs') ? 'csharp' : 'gdscript';
+}
+
+function newGlobal(projectId: string, autoloadName: string): StateGlobal {
+  const language = scriptLanguage(autoloadName) ?? useSettings.getState().defaultLanguage;
   return { id: services.newId(), projectId, autoloadName, language, shortcut: false, syncedHash: null };
 }
 
@@ -67,7 +84,13 @@ export const deleteCharacter = (id: string): Promise<void> => changeProject((tab
 
 export const deleteGlobal = (id: string): Promise<void> => changeProject((tables) => tables.globals.delete(id));
 
-export const deleteMember = (id: string): Promise<void> => changeProject((tables) => tables.members.delete(id));
+/** A record that came with its first member goes with its last, since the writer has no other way to delete it. */
+export const deleteMember = (id: string): Promise<void> =>
+  changeProject(async (tables, project) => {
+    const owner = (await readGlobals(tables, project.id)).find(({ members }) => members.some((each) => each.id === id));
+    if (owner?.members.length === 1 && !hasOwnStub(owner)) await tables.globals.delete(owner.id);
+    else await tables.members.delete(id);
+  });
 
 /** Holds a declaration to the rules of the Game State forms. */
 function checkDeclaration(
@@ -111,7 +134,3 @@ export async function writeDeclarations(
 
 export const declaring = (declarations: readonly Declaration[]): Step =>
   new Step({ write: (tables, project) => writeDeclarations(tables, project, declarations) });
-
-/** The Scene group has no script, and an autoload of the game's has one already. */
-export const hasOwnStub = ({ autoloadName }: StateGlobal): boolean =>
-  autoloadName !== SCENE_GROUP && !gameAutoload(autoloadName);

@@ -45,7 +45,8 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
 }
 
 export const layout = {
-  fill: { flex: 1 },
+  /** Without `minWidth`, a browser lets a long word push a text past its row. */
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   /** Keeps lists and forms readable on a wide screen. */
   column: { width: '100%', maxWidth: measures.content, alignSelf: 'center' },

@@ -12,10 +12,10 @@ interface Words {
   detail: string;
 }
 
-export const RowWords = ({ title, detail }: Words): ReactElement => (
+export const RowWords = ({ title, detail, isWhole }: Words & { isWhole?: boolean }): ReactElement => (
   <View style={layout.fill}>
-    <Type numberOfLines={2}>{title}</Type>
-    <Type kind="small" tone="muted" numberOfLines={2}>
+    <Type numberOfLines={isWhole ? undefined : 2}>{title}</Type>
+    <Type kind="small" tone="muted" numberOfLines={isWhole ? undefined : 2}>
       {detail}
     </Type>
   </View>
@@ -33,7 +33,7 @@ export function PlainRow({ title, detail, leading, sign, style, ...tappable }: P
   const content = (
     <>
       {leading}
-      <RowWords title={title} detail={detail} />
+      <RowWords title={title} detail={detail} isWhole />
       {sign && <Icon name={sign} tone="accent" />}
     </>
   );

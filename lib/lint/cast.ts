@@ -9,10 +9,13 @@ export function speakersIn({ scripts }: Project): Speakers {
   return lines;
 }
 
-/** The speakers who could join the Cast, most lines first. A misspelt one is left out, or it would lose its warning. */
+/**
+ * The speakers who could join the Cast, most lines first. A `{{computed}}` one is nobody in particular, and a misspelt
+ * one would lose its warning.
+ */
 export function speakersToOffer(project: Project, lines: Speakers, cast: readonly string[]): string[] {
   const misspelt = new SpeakerSpelling().misspelt(lines, cast);
   return [...lines.keys()]
-    .filter((name) => !misspelt.has(name) && !checkCharacterName(name, cast, project.version))
+    .filter((name) => !name.includes('{{') && !misspelt.has(name) && !checkCharacterName(name, cast, project.version))
     .sort((a, b) => lines.get(b)! - lines.get(a)!);
 }

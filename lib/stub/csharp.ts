@@ -46,7 +46,7 @@ function declaration(member: StubMember, taken: ReadonlySet<string>): string[] {
 const isUnusable = (member: StubMember, signals: readonly StubMember[]): boolean =>
   isReservedInCsharp(member.name) || isKeywordSignal(member) || signals.some((signal) => clashInCsharp(signal, member));
 
-export function writeCsharp(header: readonly string[], className: string, members: readonly StubMember[]): string {
+export function csharpMembers(className: string, members: readonly StubMember[]): string {
   const taken = new Set([className, ...members.map(({ name }) => name)]);
   const signals = members.filter(({ kind }) => kind === 'signal');
   const blocks = members.map((member) =>
@@ -61,6 +61,10 @@ export function writeCsharp(header: readonly string[], className: string, member
       .map((line) => `${INDENT}${line}\n`)
       .join(''),
   );
+  return blocks.join('\n');
+}
+
+export function csharpFile(header: readonly string[], className: string, members: string): string {
   const opening = [
     ...header.map((line) => `// ${line}`),
     'using Godot;',
@@ -68,5 +72,5 @@ export function writeCsharp(header: readonly string[], className: string, member
     `public partial class ${className} : Node`,
     '{',
   ];
-  return `${opening.join('\n')}\n${blocks.join('\n')}}\n`;
+  return `${opening.join('\n')}\n${members}}\n`;
 }

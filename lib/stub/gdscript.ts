@@ -10,11 +10,16 @@ function declaration({ kind, name, type, params, initial }: StubMember): string 
   return `func ${name}(${list}) -> ${type ? `${type.gdscript}: return ${type.zero.gdscript}` : 'void: pass'}`;
 }
 
-export function writeGdscript(header: readonly string[], members: readonly StubMember[]): string {
+export function gdscriptMembers(members: readonly StubMember[]): string {
   const blocks = members.map((member) =>
     [...member.notes.map((note) => `# ${note}`), ...(member.doc ? [`## ${member.doc}`] : []), declaration(member)].join(
       '\n',
     ),
   );
-  return `${[[...header.map((line) => `# ${line}`), 'extends Node'].join('\n'), ...blocks].join('\n\n')}\n`;
+  return blocks.map((block) => `${block}\n`).join('\n');
+}
+
+export function gdscriptFile(header: readonly string[], members: string): string {
+  const opening = [...header.map((line) => `# ${line}`), 'extends Node'];
+  return `${opening.join('\n')}\n${members && `\n${members}`}`;
 }

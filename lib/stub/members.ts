@@ -25,7 +25,7 @@ export interface StubMember {
   notes: string[];
 }
 
-export const oneLine = (text: string): string => text.replace(/[\s\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu, ' ').trim();
+const oneLine = (text: string): string => text.replace(/[\s\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu, ' ').trim();
 
 export function prepareMember(member: StateMember): StubMember {
   const notes: string[] = [];

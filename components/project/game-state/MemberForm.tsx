@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ChoiceField, TextField } from '@/components/ui/fields';
 import { FormDialog } from '@/components/ui/FormDialog';
-import { groupTitle, type MemberKind, type StateMember } from '@/lib/model/records';
+import { groupTitle, SCENE_GROUP, type MemberKind, type StateMember } from '@/lib/model/records';
 import { scriptMembersOf } from '@/lib/model/script-members';
 import {
   checkDefault,
@@ -102,18 +102,17 @@ export function MemberForm({ autoloadName, member, history, onClose }: Props): R
               onSubmitEditing={submit}
             />
           )}
-          {kind === 'property' ? (
+          {kind === 'property' && autoloadName !== SCENE_GROUP && (
             <TextField
-              key="default"
               control={control}
               name="defaultValue"
               label="Default value"
               check={(text, { type }) => checkDefault(text, type)}
               onSubmitEditing={submit}
             />
-          ) : (
+          )}
+          {kind !== 'property' && (
             <TextField
-              key="params"
               control={control}
               name="params"
               label="Parameters"

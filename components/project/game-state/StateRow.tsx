@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { deleteAction, ListRow } from '@/components/ui/ListRow';
 import { ListHeading, PlainRow } from '@/components/ui/rows';
 import { layout } from '@/components/ui/Screen';
+import { baseName } from '@/lib/files/paths';
 import type { DeclarationKind } from '@/lib/game';
 import { groupTitle, SCENE_GROUP, type GlobalWithMembers, type StateMember } from '@/lib/model/records';
 import { signatureOfRead } from '@/lib/model/script-members';
@@ -65,7 +66,7 @@ function FoldingRow({ row, actions }: Props<'scene' | 'autoload'>): ReactElement
           members,
           row.added > 0 && `${row.added} added here`,
           row.autoload.shortcut && 'shortcut',
-          row.autoload.scriptPath ?? 'no script found',
+          row.autoload.scriptPath ? baseName(row.autoload.scriptPath) : 'no script found',
         ];
   return (
     <PlainRow
