@@ -57,10 +57,10 @@ export const casting = (speakers: readonly string[]): Step =>
   new Step({
     async write(tables, project) {
       const cast = new Set((await tables.characters.list(project.id)).map(({ name }) => name));
-      for (const name of speakers.filter((each) => !cast.has(each))) {
-        await writeCharacter({ name, colorHex: nextColour(cast.size), note: '' })(tables, project);
-        cast.add(name);
-      }
+      const added = speakers
+        .filter((name) => !cast.has(name))
+        .map((name, at) => ({ id: services.newId(), name, colorHex: nextColour(cast.size + at), note: '' }));
+      await tables.characters.save(...added.map((character) => ({ ...character, projectId: project.id })));
     },
   });
 
@@ -111,6 +111,7 @@ export async function writeDeclarations(
   declarations: readonly Declaration[],
 ): Promise<void> {
   const globals = await readGlobals(tables, project.id);
+  const rows: StateMember[] = [];
   for (const { autoloadName, member } of declarations) {
     let global = globals.find((each) => each.autoloadName === autoloadName);
     if (global?.members.some(({ name }) => name === member?.name)) continue;
@@ -127,9 +128,10 @@ export async function writeDeclarations(
       defaultValue === undefined ? param : { ...param, defaultValue: defaultValue ?? '' },
     );
     const row = { id: services.newId(), globalId: global.id, kind, name, type, params, defaultValue: null, doc };
-    await tables.members.save(row);
+    rows.push(row);
     global.members.push(row);
   }
+  await tables.members.save(...rows);
 }
 
 export const declaring = (declarations: readonly Declaration[]): Step =>
