@@ -18,13 +18,15 @@ export interface Tools {
 /** What an import, an update or a save works with. */
 export interface Job extends Tools {
   progress: Progress;
-  /** To await in every long loop: it tells of the progress, and lets the screen draw. */
-  step(doing: string): Promise<void>;
+  /** To await in every long loop: it tells of the progress, by default as before, and lets the screen draw. */
+  step(doing?: string): Promise<void>;
 }
 
 export function createJob({ newId, fingerprint }: Tools, progress: Progress): Job {
   const pace = createPacer();
-  const step = async (doing: string): Promise<void> => {
+  let latest = '';
+  const step = async (doing = latest): Promise<void> => {
+    latest = doing;
     await pace();
     progress.tell(doing);
   };

@@ -60,13 +60,14 @@ async function readSource(contents: Contents, job: Job): Promise<Source> {
 export async function readZip(picked: PickedFile, job: Job): Promise<Source> {
   if (picked.size > MAX_ZIP_BYTES)
     throw new UserError('Larger than the limit of 100 MB for a zip. Import the game folder instead.');
-  const entries = await listZip(await picked.bytes(), () => job.step('Opening the zip')).catch((error: unknown) => {
+  await job.step('Opening the zip');
+  const entries = await listZip(await picked.bytes(), job.step).catch((error: unknown) => {
     throw error instanceof Cancelled ? error : new UserError('This zip is damaged.');
   });
   const files = new Map<string, Readable>();
   const misnamed: string[] = [];
   for (const entry of entries) {
-    await job.step('Opening the zip');
+    await job.step();
     if (segmentsOf(entry.path).some(isHidden)) continue;
     // A zip may hold two entries of one path.
     const isTaken = (stem: string): boolean => files.has(stem + DIALOGUE_EXTENSION);

@@ -32,13 +32,22 @@ async function inflate(packed: Uint8Array, size: number, pace: () => Promise<voi
   return bytes;
 }
 
+async function checksumOf(bytes: Uint8Array, pace: () => Promise<void>): Promise<number> {
+  let checksum = 0;
+  for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+    checksum = CRC32.buf(bytes.subarray(at, at + CHUNK_BYTES), checksum);
+    await pace();
+  }
+  return checksum >>> 0;
+}
+
 async function unpack(record: ZipRecord, pace: () => Promise<void>): Promise<Uint8Array> {
   if (record.isEncrypted) throw new UserError('It has a password. Zip it again without one.');
   if (record.method !== STORED && record.method !== DEFLATED)
     throw new UserError('It is packed in a way that this app cannot open. Zip it again with Deflate.');
   const bytes =
     record.method === STORED ? record.packedBytes() : await inflate(record.packedBytes(), record.size, pace);
-  if (bytes.length !== record.size || CRC32.buf(bytes) >>> 0 !== record.checksum)
+  if (bytes.length !== record.size || (await checksumOf(bytes, pace)) !== record.checksum)
     throw new Error('The entry does not match its header.');
   return bytes;
 }
