@@ -57,6 +57,21 @@ describe.each([
     expect(await readAll(repository)).toEqual(ALL_RECORDS);
   });
 
+  test('updates many records at once, each in its own fields', async () => {
+    const files = Array.from({ length: 120 }, (_, n) => ({ ...file, id: `f${n}`, name: `n${n}`, content: '' }));
+    const kinds = [{ content: "'1'", isSpare: true }, { sourcePath: null, cursor: 7 }, { content: '007' }, {}];
+    const changes = new Map([...files.map(({ id }, n) => [id, kinds[n % 4]]), ['gone', kinds[0]]]);
+    const leftBehind = [{ path: 'a', hash: 'b' }];
+    await repository.write(async (tables) => {
+      await tables.files.save(...files);
+      await tables.files.updateEach(changes);
+      await tables.projects.updateEach(new Map([['p', { leftBehind, folderAlignment: null }]]));
+    });
+    const stored = await readAll(repository);
+    expect(stored.files).toEqual([file, ...files.map((each) => ({ ...each, ...changes.get(each.id) }))]);
+    expect(stored.projects).toMatchObject([{ leftBehind, folderAlignment: null }]);
+  });
+
   test('writes land in the order asked for', async () => {
     const slow = repository.write(async (tables) => {
       await new Promise((resume) => setTimeout(resume, 5));

@@ -21,11 +21,7 @@ async function noteShared(files: readonly Pick<DialogueFile, 'id' | 'content'>[]
   const changes = new Map<string, { sharedHash: string }>();
   for (const { id, content } of files) changes.set(id, { sharedHash: await services.fingerprint(content) });
   patchFiles(changes);
-  await services.repository
-    .write(async (tables) => {
-      for (const [id, change] of changes) await tables.files.update(id, change);
-    })
-    .catch(() => undefined);
+  await services.repository.write((tables) => tables.files.updateEach(changes)).catch(() => undefined);
 }
 
 export async function shareFile(file: FileSummary): Promise<void> {

@@ -19,8 +19,7 @@ export async function storeHoldings(holdings: Holdings, more?: (tables: Tables) 
   const projectId = holdings.project.id;
   const write = async (tables: Tables): Promise<void> => {
     if (Object.keys(projectChanges).length > 0) await tables.projects.update(projectId, projectChanges);
-    for (const [id, { content: _content, ...changes }] of fileChanges)
-      if (Object.keys(changes).length > 0) await tables.files.update(id, changes);
+    await tables.files.updateEach(new Map([...fileChanges].map(([id, { content: _content, ...rest }]) => [id, rest])));
     await tables.files.save(...added);
     await more?.(tables);
   };

@@ -40,13 +40,15 @@ function collection<Row extends { id: string }>(
     check?.(row);
     rows.set(row.id, { ...row });
   };
+  const update = (id: string, changes: Partial<Row>): void => {
+    const row = rows.get(id);
+    if (row) put({ ...row, ...changes });
+  };
   return {
     get: async (id) => rows.get(id),
     save: async (...records) => records.forEach(put),
-    async update(id, changes) {
-      const row = rows.get(id);
-      if (row) put({ ...row, ...changes });
-    },
+    update: async (id, changes) => update(id, changes),
+    updateEach: async (all) => all.forEach((changes, id) => update(id, changes)),
     async delete(id) {
       rows.delete(id);
       dropOrphans(data);

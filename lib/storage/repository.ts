@@ -16,6 +16,8 @@ export interface Collection<Row extends { id: string }> {
   save(...records: Row[]): Promise<void>;
   /** Does nothing if the record has gone, so that a late write cannot bring it back. */
   update(id: string, changes: Partial<Row>): Promise<void>;
+  /** `update` for many records, by their ids, in few statements. */
+  updateEach(changes: ReadonlyMap<string, Partial<Row>>): Promise<void>;
   /** Also deletes all that belongs to the record. */
   delete(id: string): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { inTransaction, type Connection } from './connection';
@@ -10,8 +10,18 @@ import { characters, files, games, globals, ignores, members, projects } from '.
 type KeyedTable = SQLiteTable & { id: SQLiteColumn };
 type RowOf<Table extends KeyedTable> = Table['$inferSelect'] & { id: string };
 
-const ROWS_PER_INSERT = 50;
+const ROWS_PER_STATEMENT = 50;
 const ADDED_ORDER = sql`rowid`;
+
+/** For each column that any of the rows changes, the value that it has by a row's id. */
+function changedColumns(table: KeyedTable, rows: readonly [string, Record<string, unknown>][]): [string, SQL][] {
+  return Object.entries(getTableColumns(table)).flatMap(([key, column]): [string, SQL][] => {
+    const cases = rows.flatMap(([id, { [key]: value }]) =>
+      value === undefined ? [] : sql`when ${id} then ${sql.param(value, column)}`,
+    );
+    return cases.length > 0 ? [[key, sql`case ${table.id} ${sql.join(cases, sql` `)} else ${column} end`]] : [];
+  });
+}
 
 function collection<Table extends KeyedTable>(db: SqliteRemoteDatabase, typed: Table): Collection<RowOf<Table>> {
   const table: KeyedTable = typed;
@@ -22,14 +32,23 @@ function collection<Table extends KeyedTable>(db: SqliteRemoteDatabase, typed: T
   return {
     get: async (id) => (await db.select().from(table).where(eq(table.id, id)))[0] as RowOf<Table> | undefined,
     async save(...records) {
-      for (let from = 0; from < records.length; from += ROWS_PER_INSERT) {
+      for (let from = 0; from < records.length; from += ROWS_PER_STATEMENT) {
         await db
           .insert(table)
-          .values(records.slice(from, from + ROWS_PER_INSERT))
+          .values(records.slice(from, from + ROWS_PER_STATEMENT))
           .onConflictDoUpdate({ target: table.id, set: replaced });
       }
     },
     update: async (id, changes) => void (await db.update(table).set(changes).where(eq(table.id, id))),
+    async updateEach(changes) {
+      const all = [...changes];
+      for (let from = 0; from < all.length; from += ROWS_PER_STATEMENT) {
+        const rows = all.slice(from, from + ROWS_PER_STATEMENT);
+        const changed = changedColumns(table, rows);
+        const ids = rows.map(([id]) => id);
+        if (changed.length > 0) await db.update(table).set(Object.fromEntries(changed)).where(inArray(table.id, ids));
+      }
+    },
     delete: async (id) => void (await db.delete(table).where(eq(table.id, id))),
   };
 }
