@@ -5,6 +5,8 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Segmented } from '@/components/ui/Segmented';
 import { Type, type Tone } from '@/components/ui/Type';
 import { space } from '@/design-tokens';
+import { groupBy } from '@/lib/collections';
+import { baseName, folderOf } from '@/lib/files/paths';
 import { openDialog } from '@/store/dialog-store';
 import { Paged } from './Paged';
 
@@ -37,12 +39,30 @@ export interface Review {
 const FIRST_CHOICES = 10;
 const FIRST_ITEMS = 8;
 
-function List({ heading, tone = 'accent', note, isFolded, items }: FileList): ReactElement {
+/** A whole path would break in the middle of its name. The folder is left out where the row above has it. */
+function FilePath({ path, above = '' }: { path: string; above?: string }): ReactElement {
+  const folder = folderOf(path);
+  return (
+    <View>
+      {folder !== folderOf(above) && <Type kind="tiny" tone="muted">{`${folder}/`}</Type>}
+      <Type kind="quote">{baseName(path)}</Type>
+    </View>
+  );
+}
+
+function byFolder({ items }: FileList): FileList['items'] {
+  const groups = groupBy(items, ({ path }) => folderOf(path));
+  return [...groups.keys()].sort().flatMap((folder) => groups.get(folder)!);
+}
+
+function List(list: FileList): ReactElement {
+  const { heading, tone = 'accent', note, isFolded } = list;
+  const items = byFolder(list);
   const render = ({ path, detail }: FileList['items'][number], index: number): ReactElement => (
     <View key={index} role="listitem">
-      <Type kind="quote">{path}</Type>
+      <FilePath path={path} above={items[index - 1]?.path} />
       {detail && (
-        <Type kind="tiny" tone="muted">
+        <Type kind="tiny" tone="muted" style={{ paddingLeft: space.medium }}>
           {detail}
         </Type>
       )}
@@ -65,7 +85,7 @@ function ChoiceRow(props: FileChoice & { value: number; onChange: (value: number
   const { path, options, note, isWarning, value, onChange } = props;
   return (
     <View style={{ gap: space.tight }}>
-      <Type kind="quote">{path}</Type>
+      <FilePath path={path} />
       <Type kind="tiny" tone={isWarning ? 'warning' : 'muted'}>
         {note}
       </Type>

@@ -34,7 +34,8 @@ function ProgressDialog(props: { title: string; status: StoreApi<Status>; onCanc
 function createPrompts(title: string): { prompts: Prompts; hide: () => void } {
   const status = createStore<Status>(() => ({ doing: '', canCancel: true }));
   let isCancelled = false;
-  let drawnAt = 0;
+  let latest = status.getState();
+  let redraw: ReturnType<typeof setTimeout> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let close: (() => void) | undefined;
 
@@ -44,8 +45,11 @@ function createPrompts(title: string): { prompts: Prompts; hide: () => void } {
       return <ProgressDialog title={title} status={status} onCancel={() => (isCancelled = true)} />;
     });
   const show = (next: Status): void => {
-    status.setState(next);
-    drawnAt = Date.now();
+    latest = next;
+    redraw ??= setTimeout(() => {
+      redraw = undefined;
+      status.setState(latest);
+    }, REDRAW_MS);
     timer ??= setTimeout(open, PATIENCE_MS);
   };
   const hide = (): void => {
@@ -63,7 +67,7 @@ function createPrompts(title: string): { prompts: Prompts; hide: () => void } {
   const prompts: Prompts = {
     tell(doing) {
       if (isCancelled) throw new Cancelled();
-      if (timer === undefined || Date.now() - drawnAt >= REDRAW_MS) show({ doing, canCancel: true });
+      show({ doing, canCancel: true });
     },
     finish: (doing) => show({ doing, canCancel: false }),
     version: alone(QUESTIONS.version),
