@@ -1,8 +1,12 @@
+import { Cancelled } from '@/lib/files/job';
+import { shareAll } from '@/store/export-actions';
+import { createFile } from '@/store/file-actions';
 import { currentProject } from '@/store/project-store';
+import { services } from '@/store/services';
 import { conformanceRows, hasConformance, realGame } from './support/conformance';
-import { disk, fillDisk, held, link, saveAll, told, type, under, updateFromFolder } from './support/round-trip';
+import { disk, fileAt, fillDisk, held, link, saveAll, told, type, under, updateFromFolder } from './support/round-trip';
 import { importAndOpen, importMore, installServices } from './support/services';
-import { zipOf } from './support/zips';
+import { unzip, zipOf } from './support/zips';
 
 const withGames = hasConformance ? test : test.skip;
 const scriptsOf = (who) => ({ 'intro.dialogue': `${who} 1`, 'wave.dialogue': `${who} 2`, 'test.dialogue': 'Alike' });
@@ -66,6 +70,53 @@ describe("another character's folder, with the same file names,", () => {
     const zip = await zipOf(under('bernard', scriptsOf('Bernard')));
     await importMore({ 'more.zip': zip }, { alignment: async () => 'none' });
     expect(await held()).toEqual({ ...under('anne', scriptsOf('Anne')), ...under('bernard', scriptsOf('Bernard')) });
+  });
+});
+
+describe('a flat zip', () => {
+  const SHOP = { 'shop/till.dialogue': 'Till' };
+  const flatZip = async () => (await shareAll(), services.gateway.shared.at(-1).bytes);
+
+  test("of the app's own comes back without doubling a file, and the game's older text does not then win", async () => {
+    await importZip(GAME);
+    await createFile('inn', 'Inn');
+    type('talk/bernard/intro.dialogue', 'Edited');
+    const before = await held();
+    const { lines } = await importMore({ 'own.zip': await flatZip() });
+    expect(lines.map(({ outcome }) => outcome)).toEqual(Array(7).fill('unchanged'));
+    await importMore({ 'game.zip': await zipOf(GAME) });
+    expect([await held(), fileAt('inn.dialogue').sourcePath]).toEqual([before, null]);
+  });
+
+  test('that was edited at the desk updates each file by the name that it has here', async () => {
+    await importZip(GAME);
+    const flat = await unzip(await flatZip());
+    await importMore({ 'back.zip': await zipOf({ ...flat, 'wave_2.dialogue': 'Desk' }) });
+    expect(await held()).toEqual({ ...DIALOGUE, 'talk/bernard/wave.dialogue': 'Desk' });
+  });
+
+  test('with a name that two folders have is a question', async () => {
+    await importZip({ ...GAME, ...SHOP });
+    const zip = await zipOf({ 'intro.dialogue': 'Whose?', 'till.dialogue': 'Desk' });
+    await expect(importMore({ 'some.zip': zip }, { alignment: async () => undefined })).rejects.toThrow(Cancelled);
+  });
+
+  test.each([
+    ['into a game', async (files) => (await importZip(GAME), importMore({ 'new.zip': await zipOf(files) }))],
+    ['as a project', importZip],
+  ])("of new files, imported %s, does not put them in the game's root", async (_, bringIn) => {
+    await bringIn({ 'inn.dialogue': 'Inn' });
+    fillDisk(under('game', GAME));
+    await saveAll();
+    expect(disk()).toEqual(under('game', { ...GAME, 'talk/anne/inn.dialogue': 'Inn' }));
+  });
+
+  test('of files from several folders sends each back to its own', async () => {
+    await importZip({ 'intro.dialogue': 'Bernard 1', 'till.dialogue': 'Till' });
+    type('intro.dialogue', 'Edited');
+    type('till.dialogue', 'Edited too');
+    fillDisk(under('game', { ...GAME, ...SHOP }));
+    expect(told(await saveAll())).toEqual(['written shop/till.dialogue', 'written talk/bernard/intro.dialogue']);
   });
 });
 

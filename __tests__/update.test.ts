@@ -85,6 +85,13 @@ test('a later zip updates by path, whatever wraps it, and in either Unicode form
   expect(Object.values(await held())).toEqual(['Two']);
 });
 
+test('a file that has been emptied there, as by a failed sync, does not take the text here with it', async () => {
+  await openGame({ a: 'A' });
+  atDesk({ a: '' });
+  expect(told(await updateFromFolder())).toEqual(['keptBoth story/a.dialogue: a_mine.dialogue']);
+  expect(await held()).toEqual({ 'story/a.dialogue': '', 'a_mine.dialogue': 'A' });
+});
+
 test('a text that was shared is no change made at the desk when it comes back', async () => {
   await openGame({ a: 'A', b: 'B' });
   type('story/a.dialogue', 'Shared A');

@@ -1,6 +1,7 @@
 import { groupBy } from '@/lib/collections';
 import type { Alignment } from '@/lib/model/records';
 import { rankCandidates, type Candidate } from './candidates';
+import { isScattered } from './flat';
 import type { Holdings } from './holdings';
 import { orCancel, type Job } from './job';
 import { baseName, folderOf, foldersAbove, isWithin, sameName, toSource, within } from './paths';
@@ -26,12 +27,12 @@ function soleRoot(source: Source): string | null {
 
 function isCertain([best, rival]: readonly Candidate[], holdings: Holdings, source: Source): boolean {
   if (rival && best.same <= rival.same && (best.same < rival.same || best.matched < 2 * rival.matched)) return false;
+  // In a game's own paths no folder is a mere wrapper, so one of another name may only be a copy of it.
+  if (holdings.project.isRooted && source.kind === 'folder' && !best.isNamed) return false;
   const isSourceTop = best.inSource === '' || best.inSource === soleRoot(source);
   const isProjectTop = best.inProject === '';
   // With folders left over on both sides, act1/inn and act2/inn would pass for one another.
   if (best.isNamed ? isSourceTop || isProjectTop : isSourceTop && isProjectTop) return true;
-  // In a game's own paths no folder is a mere wrapper, so one of another name may only be a copy of it.
-  if (holdings.project.isRooted && source.kind === 'folder' && !best.isNamed) return false;
   const ours = holdings.placed.filter(({ sourcePath }) => isWithin(best.inProject, sourcePath));
   const theirs = source.scripts.filter(({ path }) => isWithin(best.inSource, path));
   return best.same >= CONVINCING_SHARE * Math.min(ours.length, theirs.length);
@@ -85,6 +86,7 @@ export function widenPaths(holdings: Holdings, source: Source, alignment: Alignm
 export async function align(holdings: Holdings, source: Source, job: Job, ask: AskAlignment): Promise<Alignment> {
   const root = soleRoot(source);
   const topToTop = { inProject: '', inSource: root ?? '' };
+  if (isScattered(holdings, source)) for (const { id } of holdings.placed) holdings.change(id, { sourcePath: null });
   if (holdings.placed.length === 0) {
     holdings.changeProject({ isRooted: root !== null, folderAlignment: null });
     return topToTop;

@@ -69,11 +69,11 @@ export class Holdings {
   }
 
   /** Notes that the game holds the text of this hash at the file's place. */
-  settleAt(id: string, sourcePath: string, syncedHash: string): void {
+  settleAt(id: string, sourcePath: string | null, syncedHash: string): void {
     const file = this.file(id);
     // A zip that is still on its way to the game may be unpacked later.
     const sharedHash = syncedHash === file.syncedHash ? file.sharedHash : null;
-    this.change(id, { sourcePath, syncedHash, sharedHash, isSpare: false });
+    this.change(id, { sourcePath, syncedHash, sharedHash, isSpare: file.isSpare && sourcePath === null });
   }
 
   replaceText(id: string, content: string): void {

@@ -1,5 +1,5 @@
 import { groupBy } from '@/lib/collections';
-import { fileNameOf, knownHashes, type DialogueFile } from '@/lib/model/records';
+import { fileNameOf, knownHashes, pathOf, type DialogueFile } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
 import type { Holdings } from './holdings';
 import { baseName } from './paths';
@@ -11,12 +11,20 @@ export interface Pair {
   theirs: Incoming;
   /** The hash of the last text that they are known to have shared. */
   base: string | null;
+  /** Null where the source does not show it, and none was known. */
+  place: string | null;
+}
+
+export interface Pairing {
+  pairs: Pair[];
+  /** The scripts left over. */
+  fresh: Incoming[];
 }
 
 const nameKey = ({ path }: Incoming): string => fileNameKey(baseName(path));
 
-/** Matches scripts, whose paths are the project's, with its files. Gives the pairs, and the scripts left over. */
-export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): { pairs: Pair[]; fresh: Incoming[] } {
+/** Matches scripts, whose paths are the project's, with its files. */
+export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): Pairing {
   const matches = new Map<DialogueFile, Incoming>();
   const fresh = new Set(scripts);
   // Exact paths go first, since a zip from Linux may hold both Intro and intro.
@@ -36,7 +44,7 @@ export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): { p
     // Release 1 could save a file beside its real place. The game's own copy is then not a later version of that text.
     const wentAstray = namesakesOf(mine).some(({ hash }) => hash === mine.syncedHash);
     const isStored = holdings.textBefore(mine.id) !== undefined;
-    return { mine, theirs, base: isStored && !wentAstray ? mine.syncedHash : null };
+    return { mine, theirs, base: isStored && !wentAstray ? mine.syncedHash : null, place: theirs.path };
   });
 
   // A file with no place takes that of a namesake with its text, or of its only namesake, which is then a question.
@@ -46,7 +54,20 @@ export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): { p
     const [theirs, ...others] = known.length > 0 ? known : namesakes;
     if (!theirs || others.length > 0) continue;
     fresh.delete(theirs);
-    pairs.push({ mine, theirs, base: known.length > 0 ? mine.syncedHash : null });
+    pairs.push({ mine, theirs, base: known.length > 0 ? mine.syncedHash : null, place: theirs.path });
   }
   return { pairs, fresh: [...fresh] };
+}
+
+/** Matches the scripts of a flat zip with the files that go by their names here. */
+export function pairByName(holdings: Holdings, scripts: readonly Incoming[]): Pairing {
+  const byName = groupBy(holdings.files, (file) => fileNameKey(fileNameOf(file)));
+  const pairing: Pairing = { pairs: [], fresh: [] };
+  for (const script of scripts) {
+    const mine = byName.get(nameKey(script))?.pop();
+    const theirs = { ...script, path: mine ? pathOf(mine) : script.path };
+    if (mine) pairing.pairs.push({ mine, theirs, base: mine.syncedHash, place: mine.sourcePath });
+    else pairing.fresh.push(script);
+  }
+  return pairing;
 }

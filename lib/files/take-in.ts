@@ -3,6 +3,7 @@ import { fileNameOf, pathOf, type DialogueFile } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
 import type { AddonVersion } from '@/lib/script';
 import { align, widenPaths, type AskAlignment } from './align';
+import { goesByName } from './flat';
 import { readAddonVersion, readGameIn, type GameReading } from './game-files';
 import type { Holdings } from './holdings';
 import type { Job } from './job';
@@ -11,7 +12,7 @@ import type { ImportBatch } from './read-import';
 import { nameOf, type Incoming } from './read-script';
 import type { ImportOutcome, ReportLine } from './report';
 import { mainRoot, type Source } from './source';
-import { refusalLine, takeNames, update, type AskConflicts } from './update';
+import { refusalLine, takeNames, update, updateByName, type AskConflicts } from './update';
 
 export interface UpdateQuestions {
   alignment: AskAlignment;
@@ -53,6 +54,10 @@ async function takeSource(
   questions: UpdateQuestions,
   report: ImportReport,
 ): Promise<void> {
+  if (goesByName(holdings, source)) {
+    report.lines.push(...(await updateByName(holdings, source, job, questions.conflicts)));
+    return;
+  }
   const known = source.kind === 'folder' ? holdings.project.folderAlignment : null;
   const alignment = known
     ? widenPaths(holdings, source, known)

@@ -2,7 +2,7 @@ import { fileNameOf, type Alignment } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
 import type { Holdings } from './holdings';
 import { orCancel, type Job } from './job';
-import { pairFiles, type Pair } from './pair-files';
+import { pairByName, pairFiles, type Pair } from './pair-files';
 import { toProject, toSource } from './paths';
 import { nameOf, type Incoming, type Refusal } from './read-script';
 import type { ImportOutcome, ReportLine } from './report';
@@ -29,11 +29,11 @@ export function takeNames(holdings: Holdings, scripts: readonly Incoming[]): str
   return scripts.map((script, index) => (isOwn[index] ? nameOf(script) : holdings.names.take(nameOf(script))));
 }
 
-export function addScripts(holdings: Holdings, scripts: readonly Incoming[]): Line[] {
+export function addScripts(holdings: Holdings, scripts: readonly Incoming[], hasPlaces = true): Line[] {
   const names = takeNames(holdings, scripts);
   return scripts.map((script, index) => {
     const { path, content, hash } = script;
-    const file = holdings.add(names[index], content, { sourcePath: path, syncedHash: hash });
+    const file = holdings.add(names[index], content, { sourcePath: hasPlaces ? path : null, syncedHash: hash });
     return file.name === nameOf(script)
       ? { outcome: 'added', path }
       : { outcome: 'renamed', path, detail: fileNameOf(file) };
@@ -44,13 +44,22 @@ export function addScripts(holdings: Holdings, scripts: readonly Incoming[]): Li
 async function compare({ mine, theirs, base }: Pair, job: Job): Promise<'unchanged' | Resolution | null> {
   if (mine.content === theirs.content) return 'unchanged';
   if (theirs.hash === base || theirs.hash === mine.sharedHash) return 'mine';
-  return (await job.fingerprint(mine.content)) === base ? 'theirs' : null;
+  if ((await job.fingerprint(mine.content)) !== base) return null;
+  // An empty file is more often a sync that failed than an edit.
+  return theirs.content === '' ? 'both' : 'theirs';
 }
 
 /** With both kept, theirs has the place, so that the game stays as it is until the writer has merged the two. */
-function settle(holdings: Holdings, { mine, theirs }: Pair, verdict: 'unchanged' | Resolution): Line {
+function settle(
+  holdings: Holdings,
+  source: Source,
+  { mine, theirs, place }: Pair,
+  verdict: 'unchanged' | Resolution,
+): Line {
   const { path, hash, content } = theirs;
-  holdings.settleAt(mine.id, path, hash);
+  // A zip that is no game may be the app's own, which shows nothing of what the game holds.
+  const isEcho = source.kind === 'zip' && source.roots.length === 0 && hash === mine.sharedHash;
+  if (!isEcho) holdings.settleAt(mine.id, place, hash);
   if (verdict === 'unchanged') return { outcome: 'unchanged', path };
   if (verdict === 'mine') return { outcome: 'kept', path };
   holdings.replaceText(mine.id, content);
@@ -69,6 +78,30 @@ function describeUnpaired(holdings: Holdings, pairs: readonly Pair[], source: So
   });
 }
 
+async function settleAll(
+  holdings: Holdings,
+  source: Source,
+  pairs: readonly Pair[],
+  job: Job,
+  ask: AskConflicts,
+): Promise<Line[]> {
+  const lines: Line[] = [];
+  const conflicts: Pair[] = [];
+  for (const pair of pairs) {
+    await job.step('Comparing files');
+    const verdict = await compare(pair, job);
+    if (verdict) lines.push(settle(holdings, source, pair, verdict));
+    else conflicts.push(pair);
+  }
+  const answers = conflicts.length > 0 ? orCancel(await ask(conflicts.map(({ theirs }) => theirs.path))) : [];
+  return [...lines, ...conflicts.map((pair, index) => settle(holdings, source, pair, answers[index]))];
+}
+
+const faultsOf = ({ refused, misnamed }: Source): Line[] => [
+  ...refused.map(refusalLine),
+  ...misnamed.map((path): Line => ({ outcome: 'misnamed', path })),
+];
+
 /** Brings the project up to date with a source, against what the app last read or wrote. */
 export async function update(
   holdings: Holdings,
@@ -77,10 +110,7 @@ export async function update(
   job: Job,
   ask: AskConflicts,
 ): Promise<Updated> {
-  const lines: Line[] = [
-    ...source.refused.map(refusalLine),
-    ...source.misnamed.map((path): Line => ({ outcome: 'misnamed', path })),
-  ];
+  const lines = faultsOf(source);
   const scripts: Incoming[] = [];
   for (const script of source.scripts) {
     const path = toProject(alignment, script.path);
@@ -88,28 +118,20 @@ export async function update(
     else scripts.push({ ...script, path });
   }
   const { pairs, fresh } = pairFiles(holdings, scripts);
-  lines.push(...describeUnpaired(holdings, pairs, source, alignment));
+  // A zip of other files says nothing of ours.
+  if (source.kind === 'folder' || pairs.length > 0) lines.push(...describeUnpaired(holdings, pairs, source, alignment));
 
   const left = new Map(holdings.project.leftBehind.map(({ path, hash }) => [fileNameKey(path), hash]));
   const isLeftOut = ({ path, hash }: Incoming): boolean => left.get(fileNameKey(path)) === hash;
+  const wanted = fresh.filter((script) => !isLeftOut(script));
   await job.step('Adding files');
-  lines.push(
-    ...addScripts(
-      holdings,
-      fresh.filter((script) => !isLeftOut(script)),
-    ),
-  );
-
-  const conflicts: Pair[] = [];
-  for (const pair of pairs) {
-    await job.step('Comparing files');
-    const verdict = await compare(pair, job);
-    if (verdict) lines.push(settle(holdings, pair, verdict));
-    else conflicts.push(pair);
-  }
-  if (conflicts.length > 0) {
-    const answers = orCancel(await ask(conflicts.map(({ theirs }) => theirs.path)));
-    lines.push(...conflicts.map((pair, index) => settle(holdings, pair, answers[index])));
-  }
+  lines.push(...addScripts(holdings, wanted), ...(await settleAll(holdings, source, pairs, job, ask)));
   return { lines, leftOut: fresh.filter(isLeftOut) };
+}
+
+/** For a flat zip, whose new files have no place yet. */
+export async function updateByName(holdings: Holdings, source: Source, job: Job, ask: AskConflicts): Promise<Line[]> {
+  const { pairs, fresh } = pairByName(holdings, source.scripts);
+  const added = addScripts(holdings, fresh, false);
+  return [...faultsOf(source), ...added, ...(await settleAll(holdings, source, pairs, job, ask))];
 }
