@@ -37,6 +37,7 @@ describe('Declare', () => {
     ['using Audio', 'Audio'],
     ['do shake(2)\ndo shake(0.5, "hard")', 'Scene: method shake(float, String = "") void'],
     ['if visits\n\tA.\nif visits > 2\n\tB.', 'Scene: property visits Variant'],
+    ['if Quests.main\n\t{{Quests.main.title}}', 'Quests: property main Variant'],
     ['do roll()\nset GameState.gold = roll()', 'Scene: method roll() int'],
   ];
 

@@ -39,6 +39,7 @@ test.each([
   ['do keeper.move_and_slide()\ndo keeper.wave()', []],
   ['do keeper.wav()', ['unknown-member wav']],
   ['{{position.x}}\ndo Gate.hide()', []],
+  ['do Gate.unheard_of()', []],
   ['do Ledger.QueueFree()\ndo Ledger.DebtPaid.emit(1)', []],
   ['do Saves.anything(Saves.at_all)', []],
   ['using Saves\n{{anything}}', []],
@@ -134,4 +135,17 @@ test.each([
     'Inn.gd': 'extends Node\nvar lord\nvar guests := []\nvar camp\nvar lamp\nvar is_open_late\nfunc load():\n\tpass',
   });
   expect(afterFirstFix(text, { game })).toBe(fixed);
+});
+
+test.each([
+  ['if title == sir\n\tA.', 'Put it in quotes'],
+  ['match title\n\twhen sir\n\t\tA.', 'Put it in quotes'],
+  ['do give(key)', 'Put it in quotes'],
+  ['if nick == "Bo"\n\tA.', 'Declare Inn.nick'],
+  ['set nick = title', 'Declare Inn.nick'],
+  ['{{len(guests)}}', 'Change to "guests.size()"'],
+  ['{{len(title)}}', 'Change to "title.length()"'],
+])('the first fix of %j is %s', (text, title) => {
+  const script = 'extends Node\nvar title := ""\nvar guests := []\nfunc give(item: String):\n\tpass';
+  expect(lint(text, { game: gameOf({ 'Inn.gd': script }, ['Inn']) })[0].fixes[0].title).toBe(title);
 });

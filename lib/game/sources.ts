@@ -16,7 +16,7 @@ import {
   withCollections,
   type TypeFinder,
 } from './layers';
-import { anyOf, Type, VARIANT, type Layer, type Member } from './type';
+import { anyOf, OPEN_LAYER, Type, VARIANT, type Layer, type Member } from './type';
 
 export interface Global {
   /** The autoload itself, as a value. */
@@ -65,7 +65,7 @@ export class Sources {
     return anyOf([this.formLayer(SCENE_GROUP), this.types.layerOfAny(inherited)]);
   });
 
-  /** Nodes and dictionary keys, which are names only if the game hands them to dialogue. */
+  /** Nodes and dictionary keys, which are names only if the game hands them to dialogue. It may hand over something else. */
   readonly sceneGuesses = lazily((): Layer => {
     const nodes = this.game.nodes.filter(({ name }) => name !== '');
     const property = (name: string, type: Type): Member =>
@@ -75,7 +75,9 @@ export class Sources {
         this.game.passedKeys.map((name) => ({ name })),
         ({ name }) => property(name, VARIANT),
       ),
-      layerOf(nodes, (node) => property(node.name, new Type(node.name, 'Object', () => this.layersOf(node)))),
+      layerOf(nodes, (node) =>
+        property(node.name, new Type(node.name, 'Object', () => [...this.layersOf(node), OPEN_LAYER])),
+      ),
     ]);
   });
 

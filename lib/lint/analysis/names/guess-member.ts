@@ -35,6 +35,8 @@ export function guessMember(name: string, all: readonly NameUse[], names: Names)
     const sent = uses.filter(({ args }) => args.length > 0);
     return { kind, name, type: '', params: commonParams(sent, names).map(({ name, type }) => ({ name, type })) };
   }
-  const types = uses.map(({ type }) => type);
+  // `if quest` suits an object as well as a flag, and `quest.title` suits no plain value.
+  const isOwner = uses.some(({ next }) => next);
+  const types = uses.map(({ type }) => (isOwner && (type === 'bool' || isNumber(type)) ? VARIANT.name : type));
   return { kind, name, type: commonType(types, names), params: commonParams(uses, names) };
 }

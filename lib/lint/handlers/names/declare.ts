@@ -28,32 +28,29 @@ export function usingEdit(
   return { ...edit, fileId: id };
 }
 
-const keyOf = ({ autoloadName, member }: Home): string => `${autoloadName}.${member?.name ?? ''}`;
-
-/** The homes of all the file's uses of one name, so that a declaration can suit them all. */
-const homesByKey = oncePer((context: HandlerContext) =>
-  oncePer((findings: readonly NameFinding[]) =>
-    groupBy(
-      findings.flatMap((finding) => homesOf(finding, context)),
-      keyOf,
-    ),
-  ),
-);
-
 function titleOf({ autoloadName, member, needsUsing }: Home): string {
   if (autoloadName === SCENE_GROUP) return `Declare ${member!.name} in Scene`;
   return `Declare ${autoloadName}${member ? `.${member.name}` : ''}${needsUsing ? ', with "using"' : ''}`;
 }
 
+function fixFor(alike: readonly Home[], { names, script }: HandlerContext): DraftFix {
+  const [home] = alike;
+  const { autoloadName, needsUsing } = home;
+  const uses = alike.flatMap(({ member }) => member?.use ?? []);
+  const member = home.member && guessMember(home.member.name, uses, names);
+  const edits = needsUsing ? [usingEdit(script, [autoloadName])] : [];
+  return { kind: 'declare', title: titleOf(home), declarations: [{ autoloadName, member }], edits };
+}
+
+/** All the file's uses of one name share a fix for each home, which suits them all. */
+const fixesByTitle = oncePer((context: HandlerContext) =>
+  oncePer((findings: readonly NameFinding[]) => {
+    const homes = findings.flatMap((finding) => homesOf(finding, context).slice(0, MAX_HOMES));
+    return new Map([...groupBy(homes, titleOf)].map(([title, alike]) => [title, fixFor(alike, context)]));
+  }),
+);
+
 export function declareFixes(finding: NameFinding, context: HandlerContext): DraftFix[] {
-  const alike = homesByKey(context)(findingsByName(context).get(finding.name) ?? [finding]);
-  return homesOf(finding, context)
-    .slice(0, MAX_HOMES)
-    .map((home) => {
-      const { autoloadName, needsUsing } = home;
-      const uses = (alike.get(keyOf(home)) ?? [home]).flatMap(({ member }) => member?.use ?? []);
-      const member = home.member && guessMember(home.member.name, uses, context.names);
-      const edits = needsUsing ? [usingEdit(context.script, [autoloadName])] : [];
-      return { kind: 'declare', title: titleOf(home), declarations: [{ autoloadName, member }], edits };
-    });
+  const fixes = fixesByTitle(context)(findingsByName(context).get(finding.name) ?? [finding]);
+  return homesOf(finding, context).flatMap((home) => fixes.get(titleOf(home)) ?? []);
 }

@@ -102,9 +102,12 @@ export function likeliestOf(
   };
   const ranked = known.get(name)!.flatMap(({ member, cost }) => {
     const isMethod = member.kind === 'method';
-    const spellings = isMethod && node.kind === 'name' ? [member.name, `${member.name}()`] : [member.name];
+    const isTelling = isGamesOwn(member) || node.receiver !== null;
+    // The game's own methods may be passed by name. A built-in one is only ever called.
+    const spellings =
+      isMethod && node.kind === 'name' ? [...(isTelling ? [member.name] : []), `${member.name}()`] : [member.name];
     // Only a plain slip is offered when it leaves something else to mend.
-    const isPlain = cost <= COSTS.stray && (isMethod || node.kind === 'name') && (isGamesOwn(member) || node.receiver);
+    const isPlain = cost <= COSTS.stray && (isMethod || node.kind === 'name') && isTelling;
     const unused = namesUsed(context).has(member.name) ? 0 : UNUSED_COST;
     return spellings.flatMap((text) => {
       const faults = faultsWith(text);

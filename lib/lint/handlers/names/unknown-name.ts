@@ -3,7 +3,6 @@ import type { Scope } from '@/lib/game';
 import { engineType } from '@/lib/godot/engine';
 import { isIdentifier, type CallNode } from '@/lib/script';
 import { replacement, shifted } from '@/lib/text/edits';
-import { guessUse } from '../../analysis/code/name-use';
 import type { NameFinding } from '../../analysis/names';
 import { isGDScriptCall, oldEmitOf } from '../../analysis/names/homes';
 import { changeFix, lineFix } from '../fixes';
@@ -11,10 +10,12 @@ import type { Description, Handler, HandlerContext } from '../handler';
 import { didYouMean, quote } from '../wording';
 import { declareFixes } from './declare';
 import { likeliestOf } from './likeliest';
+import { lengthFixes, quotingFixes } from './rewrites';
 
 type Finding = NameFinding & { check: 'unknown-name' };
 
 const leadingNames = oncePer((scope: Scope) => scope.list(true));
+const enumsIn = oncePer((scope: Scope) => leadingNames(scope).filter(({ kind }) => kind === 'enum'));
 
 /** The name with its global in front, where this file needs that. */
 function reachable(written: string, scope: Scope, isCall = false): string {
@@ -33,9 +34,7 @@ function describeOldEmit({ spot, code }: Finding, call: CallNode, signal: string
 
 /** `CALM` for `Mood.CALM`. */
 function asEnumValue(name: string, scope: Scope): string | undefined {
-  const holder = leadingNames(scope).find(
-    ({ kind, type }) => kind === 'enum' && type.member(name)?.kind === 'constant',
-  );
+  const holder = enumsIn(scope).find(({ type }) => type.member(name)?.kind === 'constant');
   return holder && `${reachable(holder.name, scope)}.${name}`;
 }
 
@@ -49,24 +48,20 @@ export const unknownName: Handler<Finding> = {
   code: 'unknown_member',
   subject: ({ name }) => name,
   describe(finding, context) {
-    const { spot, span, name, node, code } = finding;
+    const { spot, span, name, node } = finding;
     const { scope } = context;
     const signal = oldEmitOf(node);
     if (node.kind === 'call' && signal !== undefined) return describeOldEmit(finding, node, signal, scope);
     const near = likeliestOf(leadingNames(scope), finding, context);
     const meant = asEnumValue(name, scope) ?? (near && reachable(near, scope, node.kind === 'call'));
     const changes = meant ? [meant] : [];
-    const { kind, type } = guessUse(code, node, context);
-    const isText = kind === 'property' && type === 'String';
-    const quoting = isText ? [lineFix(spot, 'Put it in quotes', replacement(span, `"${name}"`))] : [];
-    const declares = declareFixes(finding, context);
     return {
       message: lackOf(finding, context) + didYouMean(changes),
       fixes: [
+        ...lengthFixes(finding, context),
         ...changes.map((text) => changeFix(spot, span, text)),
-        ...declares.slice(0, 1),
-        ...quoting,
-        ...declares.slice(1),
+        ...quotingFixes(finding, context),
+        ...declareFixes(finding, context),
       ],
     };
   },
