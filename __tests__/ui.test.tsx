@@ -84,7 +84,7 @@ test('toasts are read aloud, the same one twice too, and their action runs', asy
   expect(screen.queryByText('Changed 2 files')).toBeNull();
 });
 
-test("a form's error is read aloud with its field", async () => {
+test("a form's error is read aloud with its field, at each try", async () => {
   function Form() {
     const form = useForm({ defaultValues: { name: '' } });
     return (
@@ -96,6 +96,8 @@ test("a form's error is read aloud with its field", async () => {
   render(<Form />);
   await act(async () => fireEvent.press(button('Save')));
   expect(spoken()).toEqual(['Name: Enter a name.']);
+  await act(async () => fireEvent.press(button('Save')));
+  expect(spoken()).toEqual(['Name: Enter a name.', 'Name: Enter a name.']);
 });
 
 test('the view that a dialog hides is never flattened, so the screens keep their native parent', () => {

@@ -108,6 +108,12 @@ test.each([
   '| Pipe',
   'A => B',
   '[#x] Y',
+  '[done] Y',
+  'Y [if x]',
+  '{{a b}}',
+  'Y\\',
+  'using it',
+  '$> Y',
   '\\Z',
 ])('the Cast refuses %j, whose chip would not write a speaker', (name) =>
   expect(checkCharacterName(name, [], 4)).toContain('speaker'),

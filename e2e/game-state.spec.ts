@@ -119,6 +119,9 @@ test("three taps clear a real game's warnings about names", async ({ app, page }
   await app.row('Found in your scripts').click();
   await page.getByRole('button', { name: /^Declare \d+ names$/ }).click();
   await expect(app.text('Nothing to declare')).toBeVisible();
+  await app.tap('Back');
+  await app.tab('Files');
+  await expect(allProblems(app)).toHaveAccessibleName(/no problems/);
 });
 
 test('renaming a member or a global offers to change its uses, as one step that can be undone', async ({ app }) => {

@@ -60,8 +60,11 @@ export function TextField<Values extends FieldValues>({
   const {
     field: { ref, value, onChange },
     fieldState,
+    formState,
   } = useController({ control, name, rules });
-  useReadAloud(fieldState.error && `${input.label}: ${fieldState.error.message}`);
+  // Silent during each try to save, so that an error which stays is read again.
+  const spoken = formState.isSubmitting ? undefined : fieldState.error;
+  useReadAloud(spoken && `${input.label}: ${spoken.message}`);
   return (
     <Labelled label={input.label}>
       <Input {...input} ref={ref} value={value} isWrong={fieldState.invalid} onChangeText={onChange} />

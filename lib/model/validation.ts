@@ -31,7 +31,8 @@ export function checkFileName(name: string, others: readonly string[]): Complain
 /** Whether the name's chip writes an ordinary line of that speaker's. */
 export function isSpeakerName(name: string, version: AddonVersion): boolean {
   const line = readLine(`${name}: Hello`, version);
-  return line.kind === 'speech' && countSpeakers([line]).has(name);
+  const isSound = line.code.every(({ role, expression }) => role === 'value' && !expression.fault);
+  return line.kind === 'speech' && isSound && countSpeakers([line]).has(name);
 }
 
 export function checkCharacterName(name: string, others: readonly string[], version: AddonVersion): Complaint {
