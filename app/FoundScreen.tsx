@@ -8,8 +8,8 @@ import { CheckRow } from '@/components/ui/CheckRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ActionBar, Header, layout, Screen } from '@/components/ui/Screen';
 import { attempt } from '@/components/ui/toasts';
+import { useFileNames } from '@/hooks/use-file-names';
 import { themedStyles } from '@/hooks/use-palette';
-import { useShortPaths } from '@/hooks/use-short-paths';
 import { useUndeclared } from '@/hooks/use-undeclared';
 import type { UndeclaredName } from '@/lib/lint/undeclared';
 import { groupTitle } from '@/lib/model/records';
@@ -38,7 +38,7 @@ const titleOf = ({ label, declaration: { member } }: UndeclaredName): string =>
 export function FoundScreen({ navigation }: ScreenProps<'Found'>): ReactElement {
   const styles = useStyles();
   const found = useUndeclared();
-  const fileNames = useShortPaths(0);
+  const fileNames = useFileNames();
   const [history] = useState(() => new StepHistory());
   const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
   /** The list that was last declared from. It stays in view until the scripts have been gone through again. */

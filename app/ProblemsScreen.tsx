@@ -1,13 +1,13 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Checking } from '@/components/problems/Checking';
-import { fixAllLike } from '@/components/problems/fix-all';
 import { ProblemList } from '@/components/problems/ProblemList';
 import { UndoBar } from '@/components/problems/UndoBar';
+import { useFixAll } from '@/components/problems/use-fix-all';
 import { PlaceKeepingList } from '@/components/ui/PlaceKeepingList';
 import { Header, Screen } from '@/components/ui/Screen';
 import { StorageNotice } from '@/components/ui/StorageNotice';
 import { useAnalysisInView } from '@/hooks/use-analysis-in-view';
-import { useShortPaths } from '@/hooks/use-short-paths';
+import { useFileNames } from '@/hooks/use-file-names';
 import type { Fix, LintProblem } from '@/lib/lint';
 import { groupByCause, type FileReport } from '@/lib/problems';
 import { stepForFix } from '@/store/fix-actions';
@@ -27,7 +27,7 @@ function wholeReport({ reports, counts }: Analysis): FileReport {
 export function ProblemsScreen({ navigation }: ScreenProps<'Problems'>): ReactElement {
   const analysis = useAnalysisInView();
   const report = useMemo(() => analysis && wholeReport(analysis), [analysis]);
-  const fileNames = useShortPaths(0);
+  const fileNames = useFileNames();
   const [history] = useState(() => new StepHistory());
 
   const open = useCallback(
@@ -35,16 +35,10 @@ export function ProblemsScreen({ navigation }: ScreenProps<'Problems'>): ReactEl
     [navigation],
   );
   const fix = useCallback(
-    (problem: LintProblem, offered: Fix) => history.perform(stepForFix(problem, offered), offered.title),
+    async (problem: LintProblem, offered: Fix) => history.perform(stepForFix(problem, offered), offered.title),
     [history],
   );
-  const fixAll = useCallback(
-    async (problem: LintProblem) => {
-      const news = await fixAllLike(problem, (step, title) => history.perform(step, title));
-      if (news) history.report(news);
-    },
-    [history],
-  );
+  const fixAll = useFixAll(history);
 
   return (
     <Screen>

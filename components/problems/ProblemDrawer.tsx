@@ -7,8 +7,8 @@ import { groupByName } from '@/lib/problems';
 import type { Editor } from '@/store/editor-store';
 import { useWorkspace } from '@/store/workspace-store';
 import { Checking } from './Checking';
-import { fixAllLike } from './fix-all';
 import { ProblemList } from './ProblemList';
+import { useFixAll } from './use-fix-all';
 
 export function ProblemDrawer({ editor, onClose }: { editor: Editor; onClose: () => void }): ReactElement {
   const analysis = useWorkspace((workspace) => workspace.analysis);
@@ -17,10 +17,7 @@ export function ProblemDrawer({ editor, onClose }: { editor: Editor; onClose: ()
     onClose();
     editor.goTo(problem);
   };
-  const fixAll = async (problem: LintProblem): Promise<void> => {
-    const outcome = await fixAllLike(problem, (step) => editor.perform(step));
-    if (outcome) announce(outcome);
-  };
+  const fixAll = useFixAll({ perform: (step) => editor.perform(step), report: announce });
   return (
     <Sheet title="Problems" onClose={onClose}>
       {analysis && report ? (

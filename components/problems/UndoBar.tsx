@@ -1,9 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { measures, space } from '@/design-tokens';
 import { IconButton } from '@/components/ui/Button';
-import { readAloud } from '@/components/ui/read-aloud';
+import { useReadAloud } from '@/components/ui/read-aloud';
 import { layout } from '@/components/ui/Screen';
 import { attempt } from '@/components/ui/toasts';
 import { Type } from '@/components/ui/Type';
@@ -14,9 +14,7 @@ import type { StepHistory } from '@/store/step-history';
 export function UndoBar({ history }: { history: StepHistory }): ReactElement | null {
   const styles = useStyles();
   const { past, future, news } = useStore(history.store);
-  useEffect(() => {
-    if (news) readAloud(news);
-  }, [news]);
+  useReadAloud(news ?? undefined);
   if (!news) return null;
   return (
     <View style={styles.bar}>

@@ -12,8 +12,6 @@ import { ActionBar, layout } from '@/components/ui/Screen';
 import { attempt } from '@/components/ui/toasts';
 import { useFileCounts } from '@/hooks/use-file-counts';
 import { useReveal } from '@/hooks/use-reveal';
-import { useShortPaths } from '@/hooks/use-short-paths';
-import { folderOf } from '@/lib/files/paths';
 import { fileNameOf, type FileSummary } from '@/lib/model/records';
 import { describeCounts } from '@/lib/problems';
 import { countOf } from '@/lib/text/words';
@@ -25,15 +23,14 @@ import { IMPORT_FAILED, importMoreFiles } from './import-flow';
 
 interface RowProps {
   file: FileSummary;
-  /** The end of its folder's path. Empty at the top of the game, or while it has no place there. */
-  folder: string;
   onDuplicated: (fileId: string) => void;
 }
 
-const FileRow = memo(function FileRow({ file, folder, onDuplicated }: RowProps): ReactElement {
+const FileRow = memo(function FileRow({ file, onDuplicated }: RowProps): ReactElement {
   const navigation = useNavigation();
   const counts = useFileCounts(file);
   const name = fileNameOf(file);
+  const folder = file.sourcePath?.split('/').at(-2);
   const actions: RowAction[] = [
     { label: 'Rename', icon: 'edit', run: () => openDialog((close) => <FileForm file={file} onClose={close} />) },
     { label: 'Duplicate', icon: 'content-copy', run: () => duplicateFile(file).then(onDuplicated) },
@@ -55,7 +52,6 @@ const FileRow = memo(function FileRow({ file, folder, onDuplicated }: RowProps):
 export function FilesTab(): ReactElement {
   const navigation = useNavigation();
   const files = useProject((state) => state.files);
-  const paths = useShortPaths(1);
   const [list, reveal] = useReveal(files);
   const open = (fileId: string): void => {
     reveal(fileId);
@@ -71,9 +67,7 @@ export function FilesTab(): ReactElement {
         <PlaceKeepingList
           {...list}
           data={files}
-          renderItem={({ item }) => (
-            <FileRow file={item} folder={folderOf(paths.get(item.id)!)} onDuplicated={reveal} />
-          )}
+          renderItem={({ item }) => <FileRow file={item} onDuplicated={reveal} />}
           initialNumToRender={12}
           windowSize={7}
           contentContainerStyle={layout.column}
