@@ -62,13 +62,15 @@ function retryLater(): void {
 async function store(batch: ReadonlyMap<string, Draft>, more?: (tables: Tables) => Promise<unknown>): Promise<void> {
   const summaries = new Map<string, Partial<FileSummary>>();
   const editedAt = new Map<string, number>();
+  for (const [fileId, { projectId, text, at }] of batch) {
+    summaries.set(fileId, { lineCount: countLines(text), updatedAt: at });
+    editedAt.set(projectId, Math.max(at, editedAt.get(projectId) ?? 0));
+  }
   await services.repository.write(async (tables) => {
     await more?.(tables);
-    for (const [fileId, { projectId, text, at }] of batch) {
-      summaries.set(fileId, { lineCount: countLines(text), updatedAt: at });
-      editedAt.set(projectId, Math.max(at, editedAt.get(projectId) ?? 0));
-      await tables.files.update(fileId, { content: text, ...summaries.get(fileId) });
-    }
+    await tables.files.updateEach(
+      new Map([...batch].map(([id, { text }]) => [id, { content: text, ...summaries.get(id) }])),
+    );
     for (const [projectId, updatedAt] of editedAt) await tables.projects.update(projectId, { updatedAt });
   });
   for (const [fileId, saved] of batch) if ((unsaved.get(fileId) ?? saved) === saved) discardUnsaved(fileId);

@@ -19,9 +19,7 @@ export function storeCounts(files: readonly FileSummary[], before: Analysis | nu
   });
   if (changed.length === 0) return;
   services.repository
-    .write(async (tables) => {
-      for (const { id } of changed) await tables.files.update(id, countsIn(after, id)!);
-    })
+    .write((tables) => tables.files.updateEach(new Map(changed.map(({ id }) => [id, countsIn(after, id)!]))))
     .catch(() => undefined);
 }
 
@@ -32,10 +30,13 @@ export function storeIgnoreMoves(before: readonly IgnoredWarning[], after: reado
   if (changed.length === 0) return;
   services.repository
     .write(async ({ ignores }) => {
+      const moves = new Map<string, Partial<IgnoredWarning>>();
       for (const { id } of changed) {
         const line = survivors.get(id)?.line;
-        await (line === undefined ? ignores.delete(id) : ignores.update(id, { line }));
+        if (line === undefined) await ignores.delete(id);
+        else moves.set(id, { line });
       }
+      await ignores.updateEach(moves);
     })
     .catch(() => undefined);
 }
