@@ -24,7 +24,7 @@ export function startPlay(stage: Stage, fileId: string, cue: string | null, reme
     transcript: [],
     path: [],
   });
-  return run.finish(run.moveTo(at));
+  return run.finish(run.cursor.moveTo(at));
 }
 
 /** The state after an answer to `state.prompt`. */

@@ -18,14 +18,10 @@ function withLineNumbers(options: Option[]): Option[] {
 
 /** What play asks about the line at hand, and the answers that it has. */
 export class Questions {
-  readonly truths: Map<string, boolean>;
-
   constructor(
-    truths: Truths,
+    private readonly truths: Map<string, boolean>,
     private readonly remembered: Truths,
-  ) {
-    this.truths = new Map(truths);
-  }
+  ) {}
 
   conditionOf(stop: Stop, code: Code): Asked {
     const key = `${keyOf(stop)}:${code.start}`;

@@ -1,22 +1,7 @@
-import {
-  computedJumpTrap,
-  cueNamed,
-  firstCueOf,
-  isComputed,
-  isSamePlace,
-  lineNumberOf,
-  orderAt,
-  placeOf,
-  returnPointOf,
-  withReturnTo,
-  type Place,
-  type Returns,
-  type Stop,
-} from '@/lib/project/flow';
-import { lookAhead } from '@/lib/project/flow-look-ahead';
-import { continuesGroup, isTakenUnpicked, type Next } from '@/lib/project/flow-order';
+import { lineNumberOf, orderAt, type Stop } from '@/lib/project/flow';
+import { isTakenUnpicked } from '@/lib/project/flow-order';
 import { contentOf, type TreeNode } from '@/lib/script';
-import { LoopGuard } from './loop-guard';
+import { Cursor } from './cursor';
 import { NOTES } from './notes';
 import { codeText, Questions } from './questions';
 import type { Answer, PlayState, Prompt, Stage, Truths } from './state';
@@ -26,85 +11,62 @@ const beside = (stop: Stop, nodes: readonly TreeNode[]): Stop[] => nodes.map((no
 
 /** Plays on from a state until something has to be asked. Each step gives a prompt, or null once it has moved on. */
 export class Run {
-  private at: Place;
-  private isPicked: boolean;
-  private returns: Returns;
-  private isUnderSpeech: boolean;
+  readonly cursor: Cursor;
   private readonly questions: Questions;
   private readonly trail: Trail;
-  private readonly guard: LoopGuard;
 
   constructor(
     private readonly stage: Stage,
     remembered: Truths,
     state: Omit<PlayState, 'prompt'>,
   ) {
-    ({ at: this.at, isPicked: this.isPicked, isUnderSpeech: this.isUnderSpeech, returns: this.returns } = state);
-    this.questions = new Questions(state.truths, remembered);
     this.trail = new Trail(state);
-    this.guard = new LoopGuard(state.stretch);
+    this.cursor = new Cursor(stage, this.trail, state);
+    this.questions = new Questions(this.cursor.truths, remembered);
   }
 
   finish(first: Prompt | null): PlayState {
-    const { guard, trail } = this;
+    const { cursor, trail } = this;
+    const { guard } = cursor;
     let prompt = first;
     let loopStart = 0;
     while (!prompt) {
       if (!guard.isRepeating) loopStart = trail.transcript.length;
       prompt = guard.hasRunOut ? { type: 'loop', isSilent: !trail.hasSpeechSince(loopStart) } : this.step();
     }
-    const { at, isPicked, isUnderSpeech, returns } = this;
+    const { at, isPicked, isUnderSpeech, returns, truths } = cursor;
     const { transcript, path } = trail;
-    const { truths } = this.questions;
     return { at, isPicked, isUnderSpeech, returns, truths, stretch: guard, transcript, path, prompt };
   }
 
   answer(answer: Answer): Prompt | null {
-    const stop = this.at as Stop;
+    const stop = this.cursor.at as Stop;
     switch (answer.type) {
       case 'truth':
-        this.questions.truths.set(answer.key, answer.holds);
+        this.cursor.truths.set(answer.key, answer.holds);
         return null;
       case 'continue':
         return this.mutate(stop);
       case 'target':
-        return this.jump(stop, answer.target);
+        return this.cursor.jump(stop, answer.target);
       case 'pick':
         return stop.node.line.kind === 'match' ? this.takeCase(stop, answer.line) : this.takeOption(stop, answer.line);
     }
   }
 
-  /** A menu or `%` group enters the path as the line that is picked from it. */
-  moveTo(place: Place): Prompt | null {
-    const problems = this.stage.blocked.get(place.script.id);
-    if (problems) return { type: 'blocked', script: place.script, problems };
-    if (this.isPicked && this.at.node?.line.kind === 'response') this.isUnderSpeech = false;
-    this.at = place;
-    this.isPicked = false;
-    this.questions.truths.clear();
-    this.guard.pass(place, this.returns);
-    if (place.node?.line.isRandom && continuesGroup(place.node)) this.trail.note(place, 'rolled-again');
-    if (!place.node || !orderAt(place).groupOf(place.node)) this.trail.visit(place, this.stage.joins.has(place));
-    return null;
-  }
-
-  private moveOn(from: Stop, next: Next): Prompt | null {
-    return this.moveTo(placeOf(from, next));
-  }
-
   private step(): Prompt | null {
-    const stop = this.at;
-    if (!stop.node) return this.endCue();
+    const stop = this.cursor.at;
+    if (!stop.node) return this.cursor.endCue();
     const { node } = stop;
     const order = orderAt(stop);
-    const group = this.isPicked ? null : order.groupOf(node);
+    const group = this.cursor.isPicked ? null : order.groupOf(node);
     if (group) return this.offer(stop, beside(stop, group));
     switch (node.line.kind) {
       case 'speech':
         return this.say(stop);
       case 'mutation':
         // Once play is going round, waiting at each mutation would only put off saying so.
-        return this.guard.isRepeating ? this.mutate(stop) : { type: 'mutation', text: contentOf(node.line) };
+        return this.cursor.guard.isRepeating ? this.mutate(stop) : { type: 'mutation', text: contentOf(node.line) };
       case 'if':
       case 'elif':
       case 'while':
@@ -113,21 +75,21 @@ export class Run {
         return this.offerCases(stop);
       case 'cue':
         this.trail.log(stop, { type: 'cue', text: node.line.name, isReturn: false });
-        return this.moveOn(stop, order.into(node));
+        return this.cursor.moveOn(stop, order.into(node));
       default:
-        return this.leave(stop, order.into(node));
+        return this.cursor.leave(stop, order.into(node));
     }
   }
 
   private branch(stop: Stop): Prompt | null {
     const { node } = stop;
     const order = orderAt(stop);
-    if (node.line.code.length === 0) return this.moveOn(stop, order.into(node));
+    if (node.line.code.length === 0) return this.cursor.moveOn(stop, order.into(node));
     const asked = this.questions.conditionOf(stop, node.line.code[0]);
     const { holds, ...condition } = asked;
     if (holds === undefined) return { type: 'condition', condition, isInline: false };
     this.trail.logAnswers(stop, [asked]);
-    return this.moveOn(stop, holds ? order.into(node) : order.whenFalse(node));
+    return this.cursor.moveOn(stop, holds ? order.into(node) : order.whenFalse(node));
   }
 
   private say(stop: Stop): Prompt | null {
@@ -149,38 +111,28 @@ export class Run {
         mutations: parts.flatMap((part) => part.mutations),
       });
     }
-    return this.leaveShown(stop);
+    return this.cursor.leaveShown(stop);
   }
 
   private mutate(stop: Stop): Prompt | null {
     this.trail.log(stop, { type: 'mutation', text: contentOf(stop.node.line) });
-    return this.leaveShown(stop);
-  }
-
-  /** Leaves a speech or a mutation, from which the game looks ahead. */
-  private leaveShown(stop: Stop): Prompt | null {
-    const { returns, hasMenu, trap } = lookAhead(this.stage.project, stop, this.returns);
-    this.returns = returns;
-    this.isUnderSpeech = hasMenu === true && stop.node.line.kind === 'speech';
-    if (trap) this.trail.note(stop, trap.oversight);
-    const isMenuNext = trap && trap.oversight !== 'wrong-file' && trap.oversight !== 'menu-dropped';
-    return isMenuNext ? this.moveTo(trap.menu) : this.leave(stop, orderAt(stop).after(stop.node));
+    return this.cursor.leaveShown(stop);
   }
 
   private offer(stop: Stop, group: readonly Stop[]): Prompt | null {
     const { questions, trail } = this;
     if (stop.node.line.kind === 'response') {
-      const note = !this.isUnderSpeech && trail.endsInSpeech ? NOTES['empty-balloon'] : undefined;
+      const note = !this.cursor.isUnderSpeech && trail.endsInSpeech ? NOTES['empty-balloon'] : undefined;
       return questions.askInline(group) ?? { type: 'response', options: questions.optionsOf(group), note };
     }
     const options = questions.optionsOf(group);
     if (options.some(({ gate }) => gate?.holds !== false)) return { type: 'random', options };
     for (const each of group) trail.logAnswers(each, [questions.gateOf(each)]);
     const order = orderAt(stop);
-    if (!isTakenUnpicked(stop.node)) return this.moveOn(stop, order.after(stop.node));
+    if (!isTakenUnpicked(stop.node)) return this.cursor.moveOn(stop, order.after(stop.node));
     trail.note(stop, 'taken-unpicked');
     trail.visit(stop, this.stage.joins.has(stop));
-    return this.leave(stop, order.into(stop.node));
+    return this.cursor.leave(stop, order.into(stop.node));
   }
 
   private takeOption(stop: Stop, line: number): null {
@@ -196,8 +148,7 @@ export class Run {
       picked,
       isResponse ? { type: 'response', text, tags: questions.speechOf(picked).tags } : { type: 'random', text },
     );
-    this.at = picked;
-    this.isPicked = true;
+    this.cursor.pick(picked);
     return null;
   }
 
@@ -216,52 +167,6 @@ export class Run {
     const text = `${contentOf(stop.node.line)} → ${taken ? contentOf(taken.node.line) : 'none'}`;
     this.trail.log(stop, { type: 'match', text });
     if (taken && order.failsAfter(taken.node)) this.trail.note(taken, 'early-else');
-    return this.moveOn(stop, taken?.node ?? order.after(stop.node));
-  }
-
-  /** Follows the line's jump if it has one. */
-  private leave(stop: Stop, otherwise: Next): Prompt | null {
-    const order = orderAt(stop);
-    const jump = order.jumpOf(stop.node);
-    if (!jump) return this.moveOn(stop, otherwise);
-    if (!isComputed(jump)) return this.jump(stop, jump.target);
-    const trap = computedJumpTrap(order, stop.node, this.isUnderSpeech);
-    if (trap === 'passes' || trap === 'restarts') this.trail.note(stop, trap);
-    if (trap === 'passes') return this.moveOn(stop, order.after(stop.node.parent!));
-    if (trap !== 'restarts')
-      return { type: 'target', expression: jump.target, targets: this.stage.project.targetsFrom(stop.script) };
-    if (jump.returns) this.call(stop);
-    return this.moveTo(firstCueOf(stop.script));
-  }
-
-  private jump(stop: Stop, target: string): Prompt | null {
-    const order = orderAt(stop);
-    const { isRandom, kind } = stop.node.line;
-    // The game follows a bare `% =><` that was not picked without noting where to come back to.
-    const isUnpicked = isRandom && kind === 'jump' && !this.isPicked;
-    if (computedJumpTrap(order, stop.node, this.isUnderSpeech) === 'one-way') this.trail.note(stop, 'one-way');
-    else if (order.jumpOf(stop.node)!.returns && !isUnpicked) this.call(stop);
-    return this.goTo(stop, target);
-  }
-
-  private call(stop: Stop): void {
-    this.returns = withReturnTo(stop, this.returns);
-    if (!isSamePlace(this.returns.at(-1)!, returnPointOf(stop))) this.trail.note(stop, 'return-mistaken');
-  }
-
-  private goTo(stop: Stop, target: string): Prompt | null {
-    if (target === 'END!') return { type: 'ended' };
-    if (target === 'END') return this.endCue();
-    const cue = cueNamed(this.stage.project, stop.script, target);
-    if (cue) return this.moveTo(cue);
-    return { type: 'stuck', reason: `Line ${lineNumberOf(stop)} jumps to "${target}", which is not in this project.` };
-  }
-
-  private endCue(): Prompt | null {
-    const back = this.returns.at(-1);
-    if (!back) return { type: 'ended' };
-    this.returns = this.returns.slice(0, -1);
-    this.trail.logReturn(back);
-    return this.moveTo(back);
+    return this.cursor.moveOn(stop, taken?.node ?? order.after(stop.node));
   }
 }
