@@ -8,7 +8,7 @@ import { ChunkSpace, PlainChunk } from './PlainChunk';
 import { CHUNK_STYLE } from './platform-layout';
 import { ScriptRow } from './ScriptRow';
 
-interface Props {
+export interface ChunkProps {
   chunk: Chunk<LintProblem>;
   layout: ScriptLayout;
   /** Null for a chunk that is not near enough to the screen to be coloured. */
@@ -31,7 +31,7 @@ export const ScriptChunk = memo(function ScriptChunk({
   cursorRef,
   found,
   onHeight,
-}: Props): ReactElement {
+}: ChunkProps): ReactElement {
   // Colouring other chunks, and renumbering the rows below a new line, wait until the typed line is drawn.
   const unhurried = useDeferredValue(firstNumber);
   const settledRows = useDeferredValue(chunk.rows);
