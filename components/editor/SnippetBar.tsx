@@ -51,7 +51,7 @@ export const SnippetBar = memo(function SnippetBar({ editor }: { editor: Editor 
               <BarKey
                 key={key}
                 label={key}
-                repeats
+                repeats={key === 'Tab' || key === '⇤'}
                 hint={HINTS[key]}
                 style={layout.grow}
                 onPress={() => editor.act((...at) => pressSnippet(key, ...at))}
