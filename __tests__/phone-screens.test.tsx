@@ -126,6 +126,19 @@ test('only the text round the screen is drawn, wherever a long file is scrolled 
   View.prototype.measure.mockReset();
 });
 
+test('far text that had no size when it was measured is taken out at its first layout', async () => {
+  View.prototype.measure.mockImplementation((answer) => answer(0, 0, 0, 0));
+  await openEditor(`${'Near.\n'.repeat(80)}Far.`);
+  const hidden = { includeHiddenElements: true };
+  expect(screen.getByText('Far.', hidden)).toBeTruthy();
+  fireEvent(screen.getByTestId('chunk-space', hidden), 'layout', {
+    nativeEvent: { layout: { width: 360, height: 20 } },
+  });
+  expect(screen.queryByText('Far.', hidden)).toBeNull();
+  expect(screen.getByTestId('chunk-space', hidden)).toHaveStyle({ height: 20 });
+  View.prototype.measure.mockReset();
+});
+
 test('a selection that is reported before its text does not move the cursor astray', async () => {
   await openEditor('a\n\t\tb');
   fireEvent(script(), 'selectionChange', { nativeEvent: { selection: { start: 3, end: 3 } } });

@@ -115,7 +115,9 @@ test('Tab and ⇤ move every selected line', async ({ app }) => {
   await app.expectScript('if a\n\tOne.\n\tTwo.');
 });
 
-test('a double tap on a chip, a key, a completion or a fix is one tap, and on Tab or Undo it is two', async ({ app }) => {
+test('a double tap on a chip, a key, a completion or a fix is one tap, and on Tab or Undo it is two', async ({
+  app,
+}) => {
   await app.write('~ tavern\nMira: Hi\n=> tavren\n', () => app.declareGameState());
   await app.button('Mira').dblclick();
   await app.type('Yes');

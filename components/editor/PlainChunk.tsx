@@ -37,12 +37,20 @@ export function ChunkSpace({ chunk, layout }: Props): ReactElement {
     });
   }, [size, chunk, layout]);
 
-  const checkWidth = ({ nativeEvent: { layout: now } }: LayoutChangeEvent): void => {
-    if (size && now.width > 0 && Math.abs(now.width - size.width) >= 1) setMeasured(null);
+  const takeLayout = ({ nativeEvent: { layout: now } }: LayoutChangeEvent): void => {
+    if (now.width === 0) return;
+    if (!size) setMeasured({ chunk, layout, width: now.width, height: now.height });
+    else if (Math.abs(now.width - size.width) >= 1) setMeasured(null);
   };
 
   return (
-    <View ref={box} collapsable={false} style={size && { height: size.height }} onLayout={checkWidth}>
+    <View
+      ref={box}
+      testID="chunk-space"
+      collapsable={false}
+      style={size && { height: size.height }}
+      onLayout={takeLayout}
+    >
       {!size && <PlainChunk chunk={chunk} layout={layout} />}
     </View>
   );
