@@ -29,6 +29,10 @@ test.each([
   ['its folder', () => openFolder(LANTERN)],
   ['the folder above it', () => openFolder(under('lantern', LANTERN))],
   ['a zip', async () => importAndOpen({ 'game.zip': await zipOf(LANTERN) })],
+  [
+    'a zip with a backup that Godot ignores',
+    async () => importAndOpen({ 'game.zip': await zipOf({ ...LANTERN, 'old/.gdignore': '', 'old/a.gd': 'var a' }) }),
+  ],
   ['a zip with a wrapper', async () => importAndOpen({ 'game.zip': await zipOf(under('lantern-main', LANTERN)) })],
   [
     'a folder that also holds a demo game and a cache',

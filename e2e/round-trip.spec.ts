@@ -89,7 +89,7 @@ test("a game's folder teaches lint its names, which outlast a relaunch and follo
   await expect(app.dialog).toContainText("The game's scripts were read: 5 autoloads.");
   await expectReport(app, 'Imported 2 files', ['Added · 2']);
   await expect(app.row('shop.dialogue')).toHaveAccessibleName(/no problems/);
-  await append(app, 'shop', 'do GameState.polish()');
+  await append(app, 'shop', '~ polish\ndo GameState.polish()\n=> END');
   await expect(app.row('shop.dialogue')).toHaveAccessibleName(/1 warning/);
 
   await page.reload();

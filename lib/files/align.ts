@@ -27,8 +27,9 @@ function soleRoot(source: Source): string | null {
 
 function isCertain([best, rival]: readonly Candidate[], holdings: Holdings, source: Source): boolean {
   if (rival && best.same <= rival.same && (best.same < rival.same || best.matched < 2 * rival.matched)) return false;
-  // In a game's own paths no folder is a mere wrapper, so one of another name may only be a copy of it.
-  if (holdings.project.isRooted && source.kind === 'folder' && !best.isNamed) return false;
+  // Where the project's own paths could have named the folder, texts alone may only show a copy of another.
+  const nameCounts = holdings.project.isRooted || namesakesOf(holdings, source).length > 0;
+  if (source.kind === 'folder' && nameCounts && !best.isNamed) return false;
   const isSourceTop = best.inSource === '' || best.inSource === soleRoot(source);
   const isProjectTop = best.inProject === '';
   // With folders left over on both sides, act1/inn and act2/inn would pass for one another.
@@ -44,10 +45,13 @@ function foldersOf(holdings: Holdings): string[] {
   return [...groupBy(all, (folder) => folder)].sort(([, a], [, b]) => b.length - a.length).map(([folder]) => folder);
 }
 
+const namesakesOf = (holdings: Holdings, source: Source): string[] =>
+  foldersOf(holdings).filter((folder) => sameName(baseName(folder), source.name));
+
 /** For a folder that has no file in common with the project, and no project.godot. */
 async function alignStranger(holdings: Holdings, source: Source, ask: AskAlignment): Promise<Alignment> {
   const folders = foldersOf(holdings);
-  const namesakes = folders.filter((folder) => sameName(baseName(folder), source.name));
+  const namesakes = namesakesOf(holdings, source);
   const at = (inProject: string): Alignment => ({ inProject, inSource: '' });
   if (folders.length === 0 || namesakes.length === 1) return at(namesakes[0] ?? '');
   const choices = [...new Set(['', ...namesakes, ...folders])].slice(0, MAX_CHOICES).map(at);

@@ -34,7 +34,7 @@ export function createDeviceGateway(): FileGateway {
 
   async function linkFolder(): Promise<FolderLink | null> {
     if (!('showDirectoryPicker' in window))
-      throw new UserError('This browser cannot link a folder. Share the files instead.');
+      throw new UserError('This browser cannot open a folder. Import and share files or a zip instead.');
     try {
       const handle = await window.showDirectoryPicker({ id: 'game', mode: 'readwrite' });
       const uri = `browser-folder:${crypto.randomUUID()}`;

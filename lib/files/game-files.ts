@@ -2,7 +2,7 @@ import { isGameFile, readGamePaced, type Game, type GameFile } from '@/lib/game'
 import { UserError } from '@/lib/model/user-error';
 import type { AddonVersion } from '@/lib/script';
 import { counting, readEach, type Job } from './job';
-import { isWithin, joinPath, within } from './paths';
+import { baseName, folderOf, IGNORE_MARK, isWithin, joinPath, within } from './paths';
 import { refusalOf, type Refusal } from './read-script';
 import { GAME_SETTINGS, type Source } from './source';
 import { MEGABYTE } from './text';
@@ -27,9 +27,10 @@ async function textAt(source: Source, path: string): Promise<string | null> {
   }
 }
 
-/** From the game's root. Godot passes over a folder that holds a game of its own. */
+/** From the game's root. Godot passes over a folder that holds a game of its own, or is marked to be ignored. */
 function pathsInGame({ paths, roots }: Source, root: string): string[] {
-  const inner = roots.filter((other) => other !== root && isWithin(root, other));
+  const ignored = paths.filter((path) => baseName(path) === IGNORE_MARK).map(folderOf);
+  const inner = [...roots, ...ignored].filter((other) => other !== root && isWithin(root, other));
   return paths.flatMap((path) => (inner.some((other) => isWithin(other, path)) ? [] : (within(root, path) ?? [])));
 }
 

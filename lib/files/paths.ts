@@ -24,8 +24,12 @@ export const withoutExtension = (name: string): string => name.slice(0, name.las
 
 export const sameName = (a: string, b: string): boolean => a === b || fileNameKey(a) === fileNameKey(b);
 
+/** Godot passes over a folder that holds a file of this name. */
+export const IGNORE_MARK = '.gdignore';
+
 /** Godot does not look at hidden files either: `.godot`, `.git`, a sync tool's old versions, macOS's metadata. */
-export const isHidden = (name: string): boolean => name.startsWith('.') || name === '__MACOSX';
+export const isHidden = (name: string): boolean =>
+  (name.startsWith('.') && name !== IGNORE_MARK) || name === '__MACOSX';
 
 /** The path as seen from `folder`. Null when it lies outside. */
 export function within(folder: string, path: string): string | null {

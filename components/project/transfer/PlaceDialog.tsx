@@ -69,6 +69,9 @@ function PlaceDialog(props: { question: PlaceQuestion; onClose: (answers?: Answe
     ));
     if (chosen !== undefined) setAnswers(answers.map((answer, index) => (isMeant(index) ? chosen : answer)));
   };
+  // A spare goes to the game only by a choice of its own.
+  const wantedCount = files.filter(({ isSpare }) => !isSpare).length;
+  const browseForAll = (): Promise<void> => browse(`${wantedCount} files`, null, (index) => !files[index].isSpare);
   const renderRow = (file: Homeless, at: number): ReactElement => {
     const answer = answers[at];
     const note = noteOn(file, answer);
@@ -100,9 +103,7 @@ function PlaceDialog(props: { question: PlaceQuestion; onClose: (answers?: Answe
       onDismiss={() => onClose()}
       actions={actions}
     >
-      {files.length > 2 && (
-        <Button label="One folder for all" onPress={() => browse(`All ${files.length} files`, null, () => true)} />
-      )}
+      {wantedCount > 2 && <Button label={`One folder for ${wantedCount} files`} onPress={browseForAll} />}
       <Paged items={files} first={FIRST_ROWS} render={renderRow} />
     </Dialog>
   );
