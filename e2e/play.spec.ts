@@ -100,3 +100,28 @@ test('a double tap gives one answer, and opens nothing', async ({ app, page }) =
   await expect(app.button('Two')).toBeVisible();
   await expect(page.getByTestId('transcript')).not.toContainText('> Two');
 });
+
+test('like options carry their lines, and the path marks a join in another file', async ({ app, page }) => {
+  await app.importProject({
+    'a.dialogue': 'import "res://b.dialogue" as bb\n~ start\n- Go [#bold] [if brave /] => bb/greet\n- Go => bb/greet',
+    'b.dialogue': '~ greet\nTom: Hello.',
+  });
+  await app.openFile('a');
+  await app.tap('Play', 'start', 'True', 'Go (line 3)', 'Path');
+  await expect(page.getByTestId('transcript')).toContainText(/~ start.*brave → True.*> Go#bold.*~ greet \(b\)/);
+  await expect(page.getByTestId('path-join')).toContainText('~ greet (b)');
+});
+
+test('Forget reopens the prompt on screen', async ({ app, page }) => {
+  await app.write('~ start\n- Pay [if rich /]\n- Go');
+  await app.tap('Play', 'start');
+  await page.getByRole('checkbox', { name: 'Remember choice' }).click();
+  await app.tap('False', 'Path', 'Forget rich');
+  await expect(app.text('Condition: rich')).toBeVisible();
+});
+
+test('an open bracket in prose disables Play in words that fit prose', async ({ app }) => {
+  await app.write('~ start\nMira: Well (maybe not.');
+  await app.tap('Play');
+  await expect(app.text('A bracket in spoken text has no partner')).toBeVisible();
+});

@@ -23,7 +23,7 @@ export function PathPanel({ session, path }: { session: PlaySession; path: reado
         {line || ''}
       </Type>
       <Type kind="quote" numberOfLines={1} style={layout.fill}>
-        {fileId === session.fileId ? text : `${files.find(({ id }) => id === fileId)?.name}: ${text}`}
+        {fileId === session.fileId ? text : `${text} (${files.find(({ id }) => id === fileId)?.name})`}
       </Type>
       {isJoin && <Icon name="call-merge" tone="accent" isSmall />}
       {isJoin && (
