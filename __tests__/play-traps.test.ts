@@ -18,6 +18,7 @@ test.each([
   ['menu-dropped', `${ASK}Staying?\nset met = true`, [null], 4, ['Staying?'], 'ended'],
   ['line-skipped', `${ASK}Hello.\nStaying? => END`, [], 4, ['Hello.'], 'response'],
   ['roll-skipped', 'Well?\n% => a\n% => END\n~ a\n- Yes', [], 4, ['Well?'], 'response'],
+  ['jump-skipped', 'if a\n\tGo.\n\t=> {{place}}\n- Stay', [true], 4, ['Go.'], 'response'],
   ['return-lost', 'Well?\n~ hub\n=>< a\nBack.\n~ a\n- Yes', [6], 4, ['Well?'], 'ended'],
   [
     'return-mistaken',

@@ -36,6 +36,7 @@ snapshotChecks(FLOW_HANDLERS, [
   ['menu-after-jump', `${ASK}Mira: Hello.\nMira: Staying? => END`],
   ['menu-after-jump', 'Mira: Well?\n% => shop\n% => END\n~ shop\n- Buy\n- Sell'],
   ['menu-after-jump', 'Mira: Well?\n~ hub\n=>< shop\nMira: Bye. => END\n~ shop\n- Buy\n- Sell'],
+  ['menu-after-jump', 'if lost\n\tMira: This way.\n\t=> {{place}}\n- Stay\n- Go'],
   [
     'menu-after-jump',
     'import "res://inn.dialogue" as inn\n=>< inn/ask\n- Stay\n- Go',

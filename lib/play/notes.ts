@@ -7,6 +7,7 @@ export const NOTES = {
   'line-skipped': 'The game skips the next line, taking its "=> END" for the end, and shows the menu at once.',
   'wrong-file': 'The game differs here: it looks for the next menu in this file, and fails. Play shows what was meant.',
   'roll-skipped': 'The game does not roll here. The first "%" jump leads straight to a menu, so it is always taken.',
+  'jump-skipped': 'The game does not work out the next jump. It shows the menu below the block instead.',
   'return-lost': 'The game passes a "=><" on its way to this menu, and will not come back to it.',
   'return-mistaken':
     'The game will not come back here. It mistakes this "=><" for the one before, as their line numbers begin alike.',

@@ -8,10 +8,11 @@ import type { Project } from './project';
  * - `line-skipped`: a line that ends in `=> END` is taken for the end itself.
  * - `wrong-file`: the menu's responses are looked up in the file that is being left.
  * - `roll-skipped`: the first jump of a `%` group is followed with no roll.
+ * - `jump-skipped`: a computed jump that ends a block is taken to lead below the block.
  * - `return-lost`: a `=><` is followed as if it were `=>`.
  */
 export type Oversight =
-  'menu-repeats' | 'menu-dropped' | 'line-skipped' | 'wrong-file' | 'roll-skipped' | 'return-lost';
+  'menu-repeats' | 'menu-dropped' | 'line-skipped' | 'wrong-file' | 'roll-skipped' | 'jump-skipped' | 'return-lost';
 
 export interface LookAhead {
   returns: Returns;
@@ -30,6 +31,13 @@ function belowCue(cue: Stop): Place {
   return placeOf(cue, cue.node === nodes[0] ? (nodes[1] ?? null) : orderAt(cue).after(cue.node));
 }
 
+/** The look-ahead works out no jump. One that ends a block still points below that block. */
+function pastJump(project: Project, from: Stop): Place | null {
+  const { line, parent } = from.node;
+  if (!isComputed(line.jump!)) return cueNamed(project, from.script, line.jump!.target);
+  return parent && !orderAt(from).siblingAfter(from.node) ? placeOf(from, orderAt(from).after(parent)) : null;
+}
+
 /** The menu that cues and jumps of one file lead straight to, with the jumps on the way. */
 export function menuFrom(project: Project, start: Place): { menu: Stop; jumps: Stop[] } | null {
   const jumps: Stop[] = [];
@@ -39,7 +47,7 @@ export function menuFrom(project: Project, start: Place): { menu: Stop; jumps: S
     if (kind === 'response') return { menu: at, jumps };
     if (kind !== 'cue' && kind !== 'jump') break;
     if (jump) jumps.push(at);
-    at = jump ? cueNamed(project, at.script, jump.target) : belowCue(at);
+    at = jump ? pastJump(project, at) : belowCue(at);
   }
   return null;
 }
@@ -57,8 +65,15 @@ export const isRolled = (jump: Stop): boolean =>
   jump.node.line.gate !== null || (orderAt(jump).groupOf(jump.node)?.length ?? 0) > 1;
 
 function passedOver(found: ReturnType<typeof menuFrom>, kept: Place | null): LookAhead['trap'] {
-  const at = found?.jumps.find((jump) => isRolled(jump) || (jump.node.line.jump!.returns && jump !== kept));
-  return at && { oversight: isRolled(at) ? 'roll-skipped' : 'return-lost', at, menu: found!.menu };
+  if (!found) return undefined;
+  const { menu, jumps } = found;
+  for (const at of jumps) {
+    const jump = at.node.line.jump!;
+    if (isComputed(jump)) return { oversight: 'jump-skipped', at, menu };
+    if (isRolled(at)) return { oversight: 'roll-skipped', at, menu };
+    if (jump.returns && at !== kept) return { oversight: 'return-lost', at, menu };
+  }
+  return undefined;
 }
 
 function lookPastEnd(project: Project, from: Stop, end: Place, returns: Returns): LookAhead {

@@ -1,6 +1,15 @@
 import { oncePer } from '@/lib/collections';
 import { place, type Project, type Script, type Section } from '@/lib/project';
-import { cueNamed, keyOf, orderAt, placeOf, returnPointOf, type Place, type Stop } from '@/lib/project/flow';
+import {
+  cueNamed,
+  isComputed,
+  keyOf,
+  orderAt,
+  placeOf,
+  returnPointOf,
+  type Place,
+  type Stop,
+} from '@/lib/project/flow';
 import { isRolled, lookAhead, menuFrom, type Oversight } from '@/lib/project/flow-look-ahead';
 import { continuesGroup, orderOf } from '@/lib/project/flow-order';
 import { isStatement, type Line, type TreeNode } from '@/lib/script';
@@ -11,6 +20,9 @@ export type LookAheadFinding = Found<'menu-after-jump', { oversight: Oversight; 
 
 /** A file's walks are cut short once they have passed this many lines, which bounds the work. */
 const MAX_WALKED = 5000;
+
+/** These are blamed on the jump that is passed, and not on the `=><` that leads to it. */
+const PASSED_JUMPS: readonly Oversight[] = ['roll-skipped', 'jump-skipped', 'return-lost'];
 
 /** The look-ahead stops at these. */
 const WALLS = new Set<Line['kind']>(['speech', 'mutation', 'if', 'match', 'while']);
@@ -44,7 +56,7 @@ function trapOnReturn(project: Project, call: Stop, walk: (start: Place) => Plac
   const cue = menuFrom(project, back) && cueNamed(project, call.script, call.node.line.jump!.target);
   for (const from of cue ? walk(cue).filter(isShown) : []) {
     const { trap } = lookAhead(project, from, [back]);
-    if (!trap || trap.oversight === 'roll-skipped' || trap.oversight === 'return-lost') continue;
+    if (!trap || PASSED_JUMPS.includes(trap.oversight)) continue;
     // A return that is kept does no harm if play never ends the cue.
     if (trap.oversight !== 'menu-repeats' || walk(trap.menu).some(isEnd)) return trap;
   }
@@ -67,7 +79,8 @@ export function riskyJumpsIn({ jumps, lines }: Section): TreeNode[] {
   for (let at = 0; at < jumps.length; at++) {
     const node = jumps[at];
     const { line } = node;
-    if (!line.jump!.returns && !(line.isRandom && !continuesGroup(node))) continue;
+    const opensGroup = line.isRandom && !continuesGroup(node);
+    if (!line.jump!.returns && !opensGroup && !isComputed(line.jump!)) continue;
     if (line.isRandom || node.previous?.line.kind === 'cue' || !isWallBelow(lines, node)) risky.push(node);
   }
   return risky;
@@ -106,7 +119,7 @@ export function findLookAheadTraps(
     if (trap) reportAt(jump, trap);
     else if (
       menuFrom(project, jump) &&
-      (isRolled(jump) || (previous?.line.kind === 'cue' && !isBareEnd(returnPointOf(jump))))
+      (isRolled(jump) || isComputed(line.jump!) || (previous?.line.kind === 'cue' && !isBareEnd(returnPointOf(jump))))
     )
       exposed.set(keyOf(jump), jump);
   }

@@ -14,6 +14,8 @@ const MESSAGES: Record<Oversight, string> = {
   'wrong-file':
     'The game fails when a "=><" comes straight back to a menu from another file. Put a line of speech between them.',
   'roll-skipped': 'After speech the game always takes this first "%" jump, because it leads straight to a menu.',
+  'jump-skipped':
+    'After speech the game passes this jump by, and shows the menu below its block. Put a line of speech above that menu.',
   'return-lost':
     'When speech leads to this cue, the game goes straight to the menu that is called here, and never comes back.',
 };
