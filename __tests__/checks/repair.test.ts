@@ -14,6 +14,7 @@ snapshotChecks(REPAIR_HANDLERS, [
   ['broken-block', 'if rich\nMira: Yes.'],
   ['broken-block', 'match gold\n\tMira: Yes.'],
   ['broken-block', 'Mira: Go.\n\n| Tom: Going.'],
+  ['one-line-block', 'if rich: Mira: Yes.'],
   ['space-indent', 'if rich\n        if kind\n                Mira: Yes.'],
   ['space-indent', '- Stay\n\u00a0\u00a0Mira: Good.\n- Go'],
   ['refused-indent', 'if rich\n\u3000Mira: Yes.'],

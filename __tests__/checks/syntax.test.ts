@@ -13,6 +13,7 @@ snapshotChecks(SYNTAX_HANDLERS, [
   ['elif-without-condition', 'if rich\n\tMira: Yes.\nelif\n\tMira: No.'],
   ['text-after-else', 'if rich\n\tMira: Yes.\nelse gold > 5\n\tMira: No.'],
   ['ignored-random', '% do give("key")'],
+  ['spoken-block-end', 'if rich\n\tMira: Yes.\nendif'],
   ['skipped-import', 'import “res://inn.dialogue” as inn'],
   ['skipped-import', 'import "res://inn.dialogue" as i\n=> i/greet', { others: { 'inn.dialogue': '~ greet' } }],
   ['skipped-import', '\timport "res://inn.dialogue" as inn'],

@@ -7,6 +7,7 @@ import { HANDLERS } from './handlers';
 import { CODE_HANDLERS } from './handlers/code';
 import { FLOW_HANDLERS } from './handlers/flow';
 import { MARKUP_HANDLERS } from './handlers/markup';
+import { NAME_HANDLERS } from './handlers/names';
 import { SLIP_HANDLERS } from './handlers/slips';
 
 /** A finding at its place in a file. */
@@ -121,11 +122,11 @@ const RULES: readonly Rule[] = [
     echoes: FAULTY_CODE,
     key: ({ finding, line }) => (hasOddCharacter(finding) ? line : undefined),
   },
-  // The file has its `using` line, if with a slip in it.
+  // The speech in `if rich: Mira: Hello` is no part of the condition.
   {
-    causes: ['bad-using', 'misread-start'],
-    echoes: ['missing-using'],
-    key: ({ finding }) => ('guesses' in finding && finding.guesses[0].syntax !== 'using' ? undefined : true),
+    causes: ['one-line-block'],
+    echoes: [...FAULTY_CODE, 'code-bracket', 'text-after-else', ...checksOf(CODE_HANDLERS), ...checksOf(NAME_HANDLERS)],
+    key: sameLine,
   },
   // A jump to a cue, or through an import, whose own line has a slip is left to that line's problem.
   {
@@ -142,7 +143,7 @@ const RULES: readonly Rule[] = [
   },
   // A `using` line that is only mistyped is not missing too.
   {
-    causes: [...SLIPS, 'unknown-using'],
+    causes: [...SLIPS, 'bad-using', 'unknown-using'],
     echoes: ['missing-using'],
     key: ({ finding }) => (usingMeantBy(finding) ? 'using' : undefined),
     echoKey: () => 'using',

@@ -9,7 +9,8 @@ import { guessWeight } from './weights';
 
 export { readValue } from './code';
 export { COSTS, editCost } from './costs';
-export { mendExpression, plainExpression } from './expressions';
+export { plainExpression, type Purpose } from './expression-trials';
+export { mendExpression } from './expressions';
 export { marginOf, standing } from './evidence';
 export { mayStartOtherwise } from './first-look';
 export { fold, isSymbol, plainForm, plainText } from './fold';

@@ -19,7 +19,7 @@ export interface SectionAnalysis extends Section {
   badCues: TreeNode[];
   soundCode: CodeUse[];
   faultyCode: CodeUse[];
-  /** Lines with a `%` prefix or a `|`, `else` and `elif` lines, an `if` after a response, and lines with a long speaker. */
+  /** Lines with a `%` prefix or a `|`, `else` and `elif` lines, an `if` after a response, very short speech, and lines with a long speaker. */
   unusual: TreeNode[];
   /** Spoken lines with no speaker, or with one that could hold a slipped colon. */
   unvoiced: TreeNode[];
@@ -46,6 +46,7 @@ const isUnusual = ({ line, previous }: TreeNode): boolean =>
   line.speaker.length >= LONG_SPEAKER ||
   line.kind === 'elif' ||
   (line.kind === 'else' && line.body < line.end) ||
+  (line.end - line.start <= 'end while'.length && line.kind === 'speech') ||
   (line.kind === 'if' && previous?.line.kind === 'response');
 
 const isUnvoiced = (line: Line): boolean =>

@@ -5,13 +5,14 @@ import { findBracketFaults, type BracketFinding } from './brackets';
 import { findFaultyCode, type ExpressionFinding } from './expressions';
 import { indentEnd } from './indents';
 import type { TreeSlip } from './structure';
-import { isIndentFault } from './tree-faults';
+import { headerEnd, isIndentFault } from './tree-faults';
 
 type TreeCheck = 'over-indent' | 'orphan-branch' | 'broken-block';
 
-export type TreeFinding = {
-  [Check in TreeCheck]: Found<Check, { slip: TreeSlip; section: SectionAnalysis }>;
-}[TreeCheck];
+export type TreeFinding =
+  | { [Check in TreeCheck]: Found<Check, { slip: TreeSlip; section: SectionAnalysis }> }[TreeCheck]
+  /** Its span is the colon and space between the header and the body. */
+  | Found<'one-line-block'>;
 
 /** `refused-indent` is special spaces that the compiler does not count, and so refuses the lines around them. */
 export type IndentFinding = Found<'space-indent'> | Found<'refused-indent'>;
@@ -29,6 +30,8 @@ export function blockStart({ lines }: SectionAnalysis, { fault, node }: TreeSlip
 function treeFinding(section: SectionAnalysis, slip: TreeSlip): TreeFinding {
   const { fault, refused } = slip;
   const spot = blockStart(section, slip);
+  const colon = fault === 'one-line' || fault === 'empty-loop' ? headerEnd(spot.line) : undefined;
+  if (colon !== undefined) return { check: 'one-line-block', spot, span: { start: colon, end: colon + 2 }, refused };
   const isOrphan = fault === 'orphan' || fault === 'stray-when';
   const check = isIndentFault(fault) ? 'over-indent' : isOrphan ? 'orphan-branch' : 'broken-block';
   return { check, spot, span: spot.line, refused, slip, section };

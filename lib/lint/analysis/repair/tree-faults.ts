@@ -1,4 +1,4 @@
-import { contentOf, followsGap, needsBody, type TreeNode } from '@/lib/script';
+import { contentOf, followsGap, needsBody, readExpression, type Line, type TreeNode } from '@/lib/script';
 
 export type TreeFault =
   | 'too-deep'
@@ -10,6 +10,7 @@ export type TreeFault =
   | 'orphan'
   | 'stray-when'
   | 'no-body'
+  | 'one-line'
   | 'empty-loop'
   | 'not-a-case'
   | 'second-else'
@@ -31,6 +32,14 @@ export const compilerRefuses = (fault: TreeFault): boolean => !ACCEPTED.includes
 export const isIndentFault = (fault: TreeFault): boolean => INDENT_FAULTS.includes(fault);
 
 export const isContinuation = (node: TreeNode): boolean => node.parent?.line.kind === 'speech';
+
+/** Where a colon parts a header from a body on the same line, as in `if rich: Mira: Hello`. */
+export function headerEnd({ text, body, end, kind }: Line): number | undefined {
+  const at = text.indexOf(': ', body);
+  if (at < 0 || at + 2 >= end || text[at + 2] === '#') return undefined;
+  const header = text.slice(body, at);
+  return (kind === 'else' ? header === '' : !readExpression(header, true).fault) ? at : undefined;
+}
 
 const isMatchElse = (node: TreeNode): boolean => node.line.kind !== 'speech' && contentOf(node.line).startsWith('else');
 
@@ -75,7 +84,7 @@ function ownFault(node: TreeNode, next: TreeNode | undefined): TreeFault | null 
     const hasChain = before === 'if' || before === 'elif' || (before === 'when' && line.kind === 'else');
     if ((line.kind === 'elif' || line.kind === 'else') && !hasChain) return 'orphan';
   }
-  return hasBody ? null : 'no-body';
+  return hasBody ? null : headerEnd(line) === undefined ? 'no-body' : 'one-line';
 }
 
 /** What is wrong with a statement's place in the tree. `next` is the statement after it in the text. */

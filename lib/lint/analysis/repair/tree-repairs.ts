@@ -63,6 +63,7 @@ function* ownShifts(drafts: readonly Draft[], site: FaultSite): Generator<TreeRe
 export function proposeRepairs(drafts: readonly Draft[], site: FaultSite, version: AddonVersion): TreeRepair[] {
   const { fault, node, position } = site;
   const { line } = node;
+  if (fault === 'one-line') return [];
   const repairs: TreeRepair[] = [];
   const repeat = [position + 1, position].find(
     (at) => at > 0 && drafts[at]?.written.line.text === drafts[at - 1].written.line.text,

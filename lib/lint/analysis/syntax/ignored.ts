@@ -1,3 +1,4 @@
+import { contentOf, opensBlock, type TreeNode } from '@/lib/script';
 import type { Found, Report } from '../analysis';
 import type { SectionAnalysis } from '../section';
 import { skippedImport, type SkippedImport } from './imports';
@@ -6,11 +7,20 @@ export type IgnoredFinding =
   | Found<'elif-without-condition'>
   | Found<'text-after-else', { isInMatch: boolean }>
   | Found<'ignored-random'>
+  | Found<'spoken-block-end'>
   | SkippedImport
   /** `position` is the `if`'s, in the section's mended tree. */
   | Found<'split-menu', { section: SectionAnalysis; position: number }>;
 
 const HARMLESS_AFTER_ELSE = /^\s*:?\s*(?:#.*)?$/;
+
+/** Other languages close a block with a word such as `endif`. */
+const isBlockEnd = ({ line, previous }: TreeNode): boolean =>
+  line.kind === 'speech' &&
+  previous !== null &&
+  previous.line.kind !== 'response' &&
+  opensBlock(previous.line) &&
+  /^end ?(?:if|while|match)$/i.test(contentOf(line));
 
 function findSplitMenus(section: SectionAnalysis, report: Report<IgnoredFinding>): void {
   const { meant, nodes, unusual } = section;
@@ -35,6 +45,7 @@ export function findIgnoredSyntax(section: SectionAnalysis, report: Report<Ignor
       !HARMLESS_AFTER_ELSE.test(line.text.slice(line.body, line.body + 200))
     )
       report({ check: 'text-after-else', spot, span: line, isInMatch: spot.parent?.line.kind === 'match' });
+    if (isBlockEnd(spot)) report({ check: 'spoken-block-end', spot, span: line });
     if (line.head > line.start && !line.isRandom)
       report({ check: 'ignored-random', spot, span: { start: line.start, end: line.head - 1 } });
   });

@@ -1,5 +1,5 @@
 import { MAX_BRACKET_DEPTH, type Code, type ExpressionFault, type Line, type Spot } from '@/lib/script';
-import { mendExpression, plainExpression, plainText } from '@/lib/slips';
+import { mendExpression, plainExpression, plainText, type Purpose } from '@/lib/slips';
 import { editBetween, insertion, replacement, shifted, sliceOf, type Span, type TextEdit } from '@/lib/text/edits';
 import type { Cause, ExpressionFinding } from '../../analysis/repair/expressions';
 import { isKnownName } from '../../analysis/slips/known-names';
@@ -12,6 +12,11 @@ export const TOO_DEEP = `Brackets are nested more than ${MAX_BRACKET_DEPTH} deep
 
 const isCondition = ({ role }: Code): boolean => role === 'condition' || role === 'subject';
 
+function purposeOf({ text }: Line, code: Code): Purpose {
+  if (code.role !== 'mutation') return isCondition(code) ? 'condition' : 'value';
+  return /do!? +$/.test(text.slice(0, code.start)) ? 'call' : 'assignment';
+}
+
 /** A keyboard that curls the quotes of one expression curls those of the whole line. */
 function plainEdits({ code }: Line, except: Code): TextEdit[] {
   return code.flatMap((other) => {
@@ -23,11 +28,11 @@ function plainEdits({ code }: Line, except: Code): TextEdit[] {
 }
 
 export function expressionFixes(spot: Spot, code: Code, { script, scope }: HandlerContext): DraftFix[] {
-  const { expression, role, start } = code;
+  const { expression, start } = code;
   const { source } = expression;
   const isKnown = (name: string): boolean => isKnownName(name, script, scope);
   const plain = plainExpression(expression, isCondition(code));
-  const setting = { isCondition: isCondition(code), isMutation: role === 'mutation', isKnown };
+  const setting = { purpose: purposeOf(spot.line, code), isKnown };
   const fixFor = (mended: string): DraftFix => {
     const others = mended === plain ? plainEdits(spot.line, code) : [];
     return lineFix(spot, mendTitle(source, mended), shifted(editBetween(source, mended), start), ...others);

@@ -1,6 +1,8 @@
+import { replacement } from '@/lib/text/edits';
 import type { TreeFinding } from '../../analysis/repair';
 import type { TreeSlip } from '../../analysis/repair/structure';
 import type { TreeFault } from '../../analysis/repair/tree-faults';
+import { lineFix } from '../fixes';
 import type { Handlers } from '../handler';
 import { curingConversion } from './indents';
 import { dropElseFix, moveIdFixes, slipFixes } from './tree-fixes';
@@ -55,6 +57,13 @@ export const TREE_HANDLERS: Handlers<TreeFinding> = {
         ...slipFixes(section, slip),
         ...(slip.node.line.kind === 'else' ? [dropElseFix(section, slip.node)] : []),
       ],
+    }),
+  },
+  'one-line-block': {
+    code: 'invalid_syntax',
+    describe: ({ spot, span }) => ({
+      message: `What belongs to this "${spot.line.kind}" must stand on an indented line under it.`,
+      fixes: [lineFix(spot, 'Move it to its own line', replacement(span, `\n${'\t'.repeat(spot.line.depth + 1)}`))],
     }),
   },
   'broken-block': {

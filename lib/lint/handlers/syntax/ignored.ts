@@ -1,4 +1,4 @@
-import { readExpression, type Line, type Spot } from '@/lib/script';
+import { contentOf, readExpression, type Line, type Spot } from '@/lib/script';
 import { replacement } from '@/lib/text/edits';
 import type { IgnoredFinding } from '../../analysis/syntax/ignored';
 import { lineFix } from '../fixes';
@@ -30,6 +30,13 @@ export const IGNORED_HANDLERS: Handlers<Exclude<IgnoredFinding, { check: 'split-
       const fixes = isInMatch ? [] : asElif(spot, 'Change to "elif"');
       return { message: `The game ignores ${quote(restOf(line))} after "else".`, fixes };
     },
+  },
+  'spoken-block-end': {
+    code: 'misread_syntax',
+    describe: ({ spot }) => ({
+      message: `The game will speak ${quote(contentOf(spot.line))} aloud. A block ends where its indent does.`,
+      fixes: [lineFix(spot, 'Delete this line', { start: -1, end: spot.line.text.length, text: '' })],
+    }),
   },
   'ignored-random': {
     code: 'misread_syntax',
