@@ -1,4 +1,4 @@
-import { CUT, isCueName, readLine, skipSpaceBack, type AddonVersion, type Line } from '@/lib/script';
+import { CUT, isCueName, readLine, type AddonVersion, type Line } from '@/lib/script';
 import { applyEdits, insertion, replacement, type Span } from '@/lib/text/edits';
 import { isTarget, rarityOf } from './bodies';
 import { isSymbol } from './fold';
@@ -32,11 +32,7 @@ export function arrowSpellings(typed: Typed, arrow: string): Spelling[] {
 }
 
 function guessAt(line: Line, text: string, start: number, version: AddonVersion): Guess[] {
-  const from = skipSpaceBack(
-    text.slice(0, start).replace(/\s+$/, (spaces) => ' '.repeat(spaces.length)),
-    start,
-    0,
-  );
+  const from = text.slice(0, start).trimEnd().length;
   return ARROWS.flatMap((marker) =>
     arrowSpellings(typedAt(text, start), marker).flatMap(({ end, likeness, cost, lowered = '' }): Guess[] => {
       const span: Span = { start, end };

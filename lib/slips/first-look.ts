@@ -1,5 +1,5 @@
 // Nearly every line leaves here, so all of this must stay cheap.
-import { isCueName, type Line } from '@/lib/script';
+import { contentOf, isCueName, type Line } from '@/lib/script';
 import { isTarget } from './bodies';
 import { endsLikeCode } from './code';
 import { plainText } from './fold';
@@ -16,6 +16,7 @@ const WORDS = new RegExp(
   `[A-Za-z]+,? ${WORD} ${WORD}(?:, | ${WORD}[ ,])|[^ "“]+ [^"“]*?[a-z][.?!…]+ [[(]|[^"“]*?[^\\0-ÿ]{4}[，。！？]`,
   'y',
 );
+const BARE_WORDS = /^[A-Za-z']{2,},?(?: [a-z']+,?){1,9}$/;
 const MAY_BE_CODE = /[=<>_]|\)\.$/;
 const CODE_IN_NAME = /^[A-Za-z].*(?:=|[("“{])/;
 
@@ -51,6 +52,10 @@ function isSoundSpeech(line: Line): boolean {
   if (line.speaker !== '') plainSpeakers.add(line.speaker);
   return true;
 }
+
+/** Small words and nothing else could only be a condition, and that would have a body. */
+export const isBareWords = (line: Line): boolean =>
+  line.kind === 'speech' && line.start === line.depth && BARE_WORDS.test(contentOf(line));
 
 /** False for a line that can be seen at a glance to start as it was meant to. */
 export function mayStartOtherwise(line: Line): boolean {

@@ -7,6 +7,7 @@ import type { Guess } from './guess';
 
 const NONE: readonly never[] = [];
 const MAX_OPENERS = 20;
+const MAX_SEARCHED = 2000;
 const MAX_REMEMBERED = 500;
 const OPENER = /[[({（［｛【「]/g;
 /** Where a bracket is loose, its partner may have become any character, or none. */
@@ -53,17 +54,18 @@ const guessesAt = (line: Line, at: number, version: AddonVersion): Guess[] =>
 
 function searchLine(line: Line, openers: RegExp, version: AddonVersion): Guess[] {
   const sound = line.code.filter(({ frame, role, expression }) => frame && role !== 'stray' && !expression.fault);
-  return [...line.text.matchAll(openers)]
-    .map(({ index }) => index)
-    .filter((at) => at >= line.body && line.text[at] !== ' ' && line.text[at - 1] !== '\\')
-    .filter((at) => !sound.some(({ frame }) => frame!.start <= at && at < frame!.end))
-    .slice(0, MAX_OPENERS)
-    .flatMap((at) => guessesAt(line, at, version));
+  const starts: number[] = [];
+  for (const { index: at } of line.text.slice(0, MAX_SEARCHED).matchAll(openers)) {
+    const isFree = at >= line.body && line.text[at] !== ' ' && line.text[at - 1] !== '\\';
+    if (isFree && !sound.some(({ frame }) => frame!.start <= at && at < frame!.end)) starts.push(at);
+    if (starts.length === MAX_OPENERS) break;
+  }
+  return starts.flatMap((at) => guessesAt(line, at, version));
 }
 
 /** True for a lone brace, or a "{{" that opens no value. */
 function hasStrayBrace({ text, body, code }: Line): boolean {
-  for (let at = text.indexOf('{', body); at >= 0; at = text.indexOf('{', at + 2)) {
+  for (let at = text.indexOf('{', body); at >= 0 && at < MAX_SEARCHED; at = text.indexOf('{', at + 2)) {
     if (text[at + 1] !== '{' || !code.some(({ frame }) => frame !== null && frame.start <= at && at < frame.end))
       return true;
   }
@@ -109,9 +111,11 @@ export function guessFrames(line: Line, version: AddonVersion): readonly Guess[]
     return searchLine(line, OPENER, version);
   const tags = line.markup?.tags ?? NONE;
   let guesses: readonly Guess[] = NONE;
-  for (let index = 0; index < tags.length; index++) {
+  // Each guess reads the whole line again.
+  for (let index = 0, tried = 0; index < tags.length && tried < MAX_OPENERS; index++) {
     const tag = tags[index];
     if (text[tag.start - 1] === '\\' || isExact(line, tag) || tag.end - tag.start > MAX_INSIDE) continue;
+    tried++;
     if (isSwapped(text, tag.start)) guesses = guesses.concat(guessesAt(line, tag.start - 1, version));
     const matches = matchesOfTag(sliceOf(text, tag));
     if (matches.length > 0)

@@ -1,7 +1,7 @@
 import type { AddonVersion, Line } from '@/lib/script';
 import { ARROW_PART, guessArrows } from './arrows';
 import { isTarget } from './bodies';
-import { mayStartOtherwise } from './first-look';
+import { isBareWords, mayStartOtherwise } from './first-look';
 import type { Guess } from './guess';
 import { guessMarkers } from './markers';
 import { guessProse } from './prose';
@@ -22,8 +22,8 @@ export type { Likeness } from './spellings';
 const NONE: readonly Guess[] = [];
 
 /** What a line may have been meant as, going by its start and its end. Each guess still needs its evidence. */
-export function guessLine(line: Line, version: AddonVersion): readonly Guess[] {
-  let guesses = mayStartOtherwise(line) ? guessMarkers(line, version) : NONE;
+export function guessLine(line: Line, version: AddonVersion, hasBody: boolean): readonly Guess[] {
+  let guesses = mayStartOtherwise(line) && (hasBody || !isBareWords(line)) ? guessMarkers(line, version) : NONE;
   if (line.isRandom && line.text[line.head] <= '9') guesses = guesses.concat(guessWeight(line, version));
   if (line.isPlain) return guesses;
   if (line.kind === 'speech' || line.kind === 'response') {

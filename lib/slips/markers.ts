@@ -72,10 +72,9 @@ const hasStraySpace = ({ text, head, start }: Line): boolean =>
   head === start && text[start - 1] === ' ' && text[start - 2] !== ' ';
 
 /** The marker's slips, and the chances that another word stands in its place or none does. */
-function spellingsFor(typed: Typed, { text, syntax }: Marker, line: Line): Spelling[] {
+function spellingsFor(typed: Typed, word: string | undefined, { text, syntax }: Marker, line: Line): Spelling[] {
   const near = syntax === 'jump' ? arrowSpellings(typed, text) : spellingsOf(typed, text);
   const spellings = SPOKEN.includes(syntax) || syntax === 'jump' ? near : withLowered(typed.text, near);
-  const word = FIRST_WORD.exec(contentOf(line))?.[0].replace(/:$/, '');
   if (VARIANTS.includes(text) && !word?.trim().endsWith(text.trim().at(-1)!)) return spellings;
   const isWord = !isSymbol(text[0]);
   const key = text.trim();
@@ -142,6 +141,7 @@ export function guessMarkers(line: Line, version: AddonVersion): Guess[] {
     line.kind === 'speech' && content.length <= 'while'.length ? unfinishedGuesses(line, content, version) : [];
   const text = line.text.slice(0, line.end);
   const typed = typedAt(text, line.head);
+  const word = FIRST_WORD.exec(content)?.[0].replace(/:$/, '');
   const markers = line.head > line.start ? MARKERS : [...MARKERS, randomMarker(content)];
   const isOpen = ({ syntax }: Marker): boolean =>
     unfinished.length > 0
@@ -153,7 +153,7 @@ export function guessMarkers(line: Line, version: AddonVersion): Guess[] {
   const guesses = markers
     .filter(isOpen)
     .flatMap((each) =>
-      spellingsFor(typed, each, line).flatMap(
+      spellingsFor(typed, word, each, line).flatMap(
         (spelling) => guessWith(line, textFor(each, spelling), each, spelling, version) ?? [],
       ),
     );

@@ -53,7 +53,7 @@ const isUnvoiced = (line: Line): boolean =>
   line.speaker === '' ? isSpoken(line) : line.speaker.includes(' ') || ':;'.includes(line.text[line.speechStart - 3]);
 
 /** Files a line under the lists that it belongs to, and gives what it may have been meant as. */
-function listLine(section: SectionAnalysis, node: TreeNode, special: TreeNode[]): readonly Guess[] {
+function listLine(section: SectionAnalysis, node: TreeNode, hasBody: boolean, special: TreeNode[]): readonly Guess[] {
   const { line } = node;
   const isSpecial = line.text[line.start] >= NO_BREAK_SPACE && hasSpecialIndent(node, special.at(-1));
   if (isSpecial) special.push(node);
@@ -61,7 +61,7 @@ function listLine(section: SectionAnalysis, node: TreeNode, special: TreeNode[])
   if (line.kind === 'cue' && !isCueName(line.name)) section.badCues.push(node);
   if (isUnusual(node)) section.unusual.push(node);
   if (isUnvoiced(line)) section.unvoiced.push(node);
-  const guesses = isSpecial ? NONE : guessLine(line, section.version);
+  const guesses = isSpecial ? NONE : guessLine(line, section.version, hasBody);
   return line.isPlain ? guesses : listSyntax(section, node, guesses);
 }
 
@@ -128,7 +128,7 @@ function analyseSection(read: Section): SectionAnalysis {
     const isBare = line.isPlain && line.body === line.depth;
     if (isBare && ordinarySpeakers.has(line.speaker) && line.speechStart === line.body + line.speaker.length + 2)
       continue;
-    const guesses = listLine(section, node, special);
+    const guesses = listLine(section, node, nodes[position + 1]?.depth > node.depth, special);
     if (guesses.length > 0) weighByNeighbours(section, position, guesses);
     else if (isBare && line.speaker !== '' && !mayStartOtherwise(line)) noteSpeaker(line);
   }

@@ -25,7 +25,7 @@ export type SlipFinding = {
 
 /** With more lines than this that start the same way, it is the writer's style. */
 const MAX_RARE = 3;
-const TAG_START = 5;
+const TAG_START = /\[[^[\]\n]{1,3}/g;
 
 const isFrame = ({ marker }: Guess): boolean => marker[0] === '[' || marker[0] === '{';
 
@@ -56,9 +56,10 @@ function weigher(script: Script, { project, scope }: FileContext) {
         ),
       ),
   );
+  const tagStarts = lazily(() => groupBy(script.content.match(TAG_START) ?? [], (start) => start));
   const isRare = (line: Line, guess: Guess): boolean => {
     const written = sliceOf(line.text, guess.span);
-    if (isFrame(guess)) return script.content.split(written.slice(0, TAG_START), MAX_RARE + 2).length <= MAX_RARE + 1;
+    if (isFrame(guess)) return !tagStarts().get(written.match(TAG_START)?.[0] ?? '')?.[MAX_RARE];
     return written.trim() === '' || !openings().get(line.text[line.head])?.[MAX_RARE];
   };
   return ({ node: { line }, shown }: Suspect, evidence: Evidence, guess: Guess): boolean => {

@@ -1,3 +1,4 @@
+import { groupBy } from '@/lib/collections';
 import { inFile, type Project, type Script } from '@/lib/project';
 import { isCueName, nameSpan } from '@/lib/script';
 import { editCost, fold, plainText } from '@/lib/slips';
@@ -7,6 +8,7 @@ import { analysisOf } from '../section';
 /** `names` are those that the cue could take, likeliest first. */
 export type BadCueName = Found<'bad-cue-name', { names: readonly string[] }>;
 
+const MAX_NAME = 300;
 const MAX_COMPARED = 200;
 
 const wordsOf = (name: string): string[] =>
@@ -26,31 +28,35 @@ const joined = (words: readonly string[], joint: string): string =>
 
 /** Names that the compiler accepts and that keep every letter. A sign inside a word is more likely a stray than a gap. */
 export function mendedCueNames(name: string): string[] {
-  const words = wordsOf(name);
+  const words = name.length > MAX_NAME ? [] : wordsOf(name);
   const isGap = / |-/.test(name) && !name.includes('_') && words.every((word) => word.length > 1);
   const names = [joined(words, '_'), joined(words, '')];
   return [...new Set(isGap ? names : names.reverse())].filter(isCueName);
 }
 
-/** The names that jumps ask for and that are one slip from `name`. */
-function wantedNames(name: string, wanted: readonly string[]): string[] {
+/** The cues that jumps ask for and that the file lacks, by their folded names. */
+function wantedIn(script: Script, project: Project): Map<string, string[]> {
+  const missing = [...project.referencesInto(script).keys()].filter(
+    (name) => !script.cues.has(name) && isCueName(name),
+  );
+  return groupBy(missing, fold);
+}
+
+/** Of those, the ones that are at most one slip from a name, nearest first. */
+function nearNames(name: string, wanted: ReadonlyMap<string, string[]>): string[] {
   const typed = fold(name);
-  const costOf = (other: string): number | null => (fold(other) === typed ? 0 : editCost(typed, fold(other)));
-  return wanted.filter((other) => costOf(other) !== null).sort((a, b) => costOf(a)! - costOf(b)!);
+  const same = [typed, ...[...mendedCueNames(name), name.split(' ')[0]].map(fold)];
+  const edited = (wanted.size > MAX_COMPARED ? [] : [...wanted.keys()]).filter((key) => editCost(typed, key) !== null);
+  return [...same, ...edited].flatMap((key) => wanted.get(key) ?? []);
 }
 
 export function findBadCueNames(script: Script, report: Report<BadCueName>, project: Project): void {
-  let wanted: string[] | undefined;
+  let wanted: Map<string, string[]> | undefined;
   for (const part of script.parts) {
     for (const node of analysisOf(part.section).badCues) {
       const { line } = node;
-      wanted ??= [...project.referencesInto(script).keys()].filter((name) => !script.cues.has(name) && isCueName(name));
-      const mended = mendedCueNames(line.name);
-      const near = [
-        ...[...mended, line.name.split(' ')[0]].filter((name) => wanted!.includes(name)),
-        ...wantedNames(line.name, wanted.slice(0, MAX_COMPARED)),
-      ];
-      const names = [...new Set([...near, ...mended])].filter((name) => !script.cues.has(name));
+      const near = nearNames(line.name, (wanted ??= wantedIn(script, project)));
+      const names = [...new Set([...near, ...mendedCueNames(line.name)])].filter((name) => !script.cues.has(name));
       const at = { spot: inFile(part, node), span: nameSpan(line), refused: !node.ignored };
       report({ check: 'bad-cue-name', ...at, meantCue: names[0], names });
     }
