@@ -6,6 +6,9 @@ export const EXTREME_SCRIPTS = {
   'a 1 MB expression': (scale) => `set gold = ${'gold + 1 + '.repeat(95_000 * scale)}1`,
   'a 1 MB line of colons and arrows': (scale) => `a${'\\: =>a [#t'.repeat(100_000 * scale)}`,
   'a 1 MB word': (scale) => `${'a'.repeat(500_000 * scale)}\n=> ${'b'.repeat(500_000 * scale)}`,
+  'a line of 50,000 invented tags': (scale) => `Mira: ${'[a]'.repeat(50_000 * scale)}`,
+  'a 1 MB gap before an arrow': (scale) => `Mira: a${' '.repeat(1_000_000 * scale)}=>END`,
+  'a 1 MB cue name': (scale) => `~ ${'a b'.repeat(330_000 * scale)}`,
   '50,000 lines': (scale) =>
     numbered(
       12_500 * scale,
