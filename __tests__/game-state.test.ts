@@ -19,7 +19,7 @@ describe('the Game State tab', () => {
 
   test("lists the writer's own globals, then the Scene, then the game's autoloads folded", () => {
     const kinds = rowsWith().map(({ kind }) => kind);
-    expect(kinds.join(' ')).toMatch(/^global member buttons scene game( autoload)+$/);
+    expect(kinds.join(' ')).toMatch(/^global buttons member scene game( autoload)+$/);
     expect(rowsWith()[0]).toMatchObject({ global: globals[2], isMissingFromGame: true });
   });
 

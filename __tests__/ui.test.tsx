@@ -74,14 +74,20 @@ describe('one gesture does one thing', () => {
   });
 });
 
-test('toasts are read aloud, the same one twice too, and their action runs', async () => {
-  const run = jest.fn(async () => undefined);
+test('toasts are read aloud, the same one twice too', () => {
   render(<ToastHost />);
-  act(() => [complain('No room.'), complain('No room.'), announce('Changed 2 files', { label: 'Undo', run })]);
+  act(() => [complain('No room.'), complain('No room.'), announce('Changed 2 files')]);
   expect(spoken()).toEqual(['No room.', 'No room.', 'Changed 2 files']);
-  fireEvent.press(button('Undo'));
-  expect(run).toHaveBeenCalledTimes(1);
-  expect(screen.queryByText('Changed 2 files')).toBeNull();
+});
+
+test('a long toast stays for as long as it takes to read', () => {
+  const text = 'Fixed 41 of 61 problems. '.repeat(4).trim();
+  render(<ToastHost />);
+  act(() => announce(text));
+  act(() => jest.advanceTimersByTime(5000));
+  expect(screen.queryByText(text)).not.toBeNull();
+  act(() => jest.advanceTimersByTime(2000));
+  expect(screen.queryByText(text)).toBeNull();
 });
 
 test("a form's error is read aloud with its field, at each try", async () => {

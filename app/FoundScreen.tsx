@@ -91,7 +91,7 @@ export function FoundScreen({ navigation }: ScreenProps<'Found'>): ReactElement 
       {found && found.length > 0 && (
         <ActionBar>
           <Button
-            label={label}
+            label={spent === found ? 'Declaring…' : label}
             look="primary"
             style={layout.grow}
             disabled={ticked.length === 0 || spent === found}

@@ -28,7 +28,7 @@ export async function saveRenaming(write: Write, rename: Rename | undefined, his
     const answer =
       plan.edits.length === 0
         ? 'leave'
-        : await ask(`Rename to ${rename.to} in your scripts too?`, questionOf(rename, plan, files), [
+        : await ask(`Write "${rename.to}" in your scripts too?`, questionOf(rename, plan, files), [
             { label: 'Cancel', value: 'cancel' },
             { label: 'Leave them', value: 'leave' },
             { label: 'Change them', value: 'change', look: 'primary' },

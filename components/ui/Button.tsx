@@ -50,6 +50,6 @@ const useStyles = themedStyles((palette) => ({
   plain: { borderColor: palette.outline },
   danger: { borderColor: palette.error },
   script: { justifyContent: 'flex-start' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   icon: { alignItems: 'center' },
 }));

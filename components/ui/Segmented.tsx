@@ -25,7 +25,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
           style={[styles.option, option.value === value && styles.chosen]}
           onPress={() => onChange(option.value)}
         >
-          <Type kind="small" tone={option.value === value ? 'onAccent' : 'text'}>
+          <Type kind="small" tone={option.value === value ? 'onAccent' : 'text'} style={styles.label}>
             {option.label}
           </Type>
         </Tappable>
@@ -42,6 +42,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     borderRadius: measures.radius,
   },
-  option: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.small },
+  option: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', paddingHorizontal: space.small },
+  label: { maxWidth: '100%' },
   chosen: { backgroundColor: palette.accent },
 }));

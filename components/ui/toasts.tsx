@@ -8,26 +8,22 @@ import { messageOf } from '@/lib/model/user-error';
 import { Icon } from './Icon';
 import { readAloud } from './read-aloud';
 import { layout } from './Screen';
-import { Tappable } from './Tappable';
 import { Type } from './Type';
-
-export interface ToastAction {
-  label: string;
-  run: () => Promise<unknown>;
-}
 
 interface Message {
   text: string;
   isError?: boolean;
-  action?: ToastAction;
 }
 
-function show(message: Message, visibilityTime: number): void {
+const READING_MS_PER_CHARACTER = 60;
+
+function show(message: Message, shortestMs: number): void {
+  const visibilityTime = Math.max(shortestMs, message.text.length * READING_MS_PER_CHARACTER);
   Toast.show({ type: 'message', props: message, visibilityTime });
   readAloud(message.text);
 }
 
-export const announce = (text: string, action?: ToastAction): void => show({ text, action }, action ? 8000 : 2500);
+export const announce = (text: string): void => show({ text }, 2500);
 
 export const complain = (text: string): void => show({ text, isError: true }, 6000);
 
@@ -38,30 +34,14 @@ export function attempt(action: () => Promise<unknown>, failure = NOT_SAVED): vo
   action().catch((error: unknown) => complain(messageOf(error, failure)));
 }
 
-function MessageView({ text, isError, action }: Message): ReactElement {
+function MessageView({ text, isError }: Message): ReactElement {
   const styles = useStyles();
   return (
-    <View role="alert" style={[styles.toast, isError && styles.error, action && styles.underTitle]}>
-      <View style={styles.words}>
-        <Icon name={isError ? 'error' : 'check'} tone={isError ? 'error' : 'clean'} isSmall />
-        <Type kind="quote" style={styles.text}>
-          {text}
-        </Type>
-      </View>
-      {action && (
-        <Tappable
-          label={action.label}
-          style={styles.action}
-          onPress={() => {
-            Toast.hide();
-            attempt(action.run);
-          }}
-        >
-          <Type kind="label" tone="accent">
-            {action.label}
-          </Type>
-        </Tappable>
-      )}
+    <View role="alert" style={[styles.toast, isError && styles.error]}>
+      <Icon name={isError ? 'error' : 'check'} tone={isError ? 'error' : 'clean'} isSmall />
+      <Type kind="quote" style={styles.text}>
+        {text}
+      </Type>
     </View>
   );
 }
@@ -81,18 +61,15 @@ export function ToastHost(): ReactElement {
 const useStyles = themedStyles((palette) => ({
   host: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   toast: {
-    flexDirection: 'row',
+    ...layout.row,
+    padding: space.medium,
     marginHorizontal: space.medium,
     backgroundColor: palette.raised,
     borderWidth: measures.rule,
     borderColor: palette.clean,
     borderRadius: measures.radius,
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
   },
   error: { borderColor: palette.error },
-  /** A toast's button would take the taps that are meant for those beside the title. */
-  underTitle: { marginTop: measures.touch + space.tight },
-  words: { ...layout.row, flexShrink: 1, padding: space.medium, pointerEvents: 'none' },
-  text: { flexShrink: 1 },
-  action: { paddingHorizontal: space.medium, borderLeftWidth: measures.rule, borderColor: palette.rule },
+  text: { flexShrink: 1, minWidth: 0 },
 }));

@@ -29,7 +29,7 @@ export function checkFileName(name: string, others: readonly string[]): Complain
 }
 
 /** Whether the name's chip writes an ordinary line of that speaker's. */
-export function isSpeakerName(name: string, version: AddonVersion): boolean {
+function isSpeakerName(name: string, version: AddonVersion): boolean {
   const line = readLine(`${name}: Hello`, version);
   const isSound = line.code.every(({ role, expression }) => role === 'value' && !expression.fault);
   return line.kind === 'speech' && isSound && countSpeakers([line]).has(name);

@@ -54,8 +54,8 @@ export function stateRows(
   return [
     ...own.flatMap((global): Row[] => [
       { kind: 'global', key: global.id, global, isMissingFromGame: names?.game !== undefined },
-      ...memberRows(global.autoloadName, global.members),
       buttonsRow(global.autoloadName, global.id),
+      ...memberRows(global.autoloadName, global.members),
     ]),
     { kind: 'scene', key: 'scene', count: scene.length, isOpen: open.has(SCENE_GROUP) },
     ...(open.has(SCENE_GROUP) ? [buttonsRow(SCENE_GROUP), ...memberRows(SCENE_GROUP, scene)] : []),
