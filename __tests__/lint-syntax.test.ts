@@ -21,6 +21,8 @@ describe('one problem, whose first fix mends it', () => {
     ['if a not in b\n\tA.', '1 invalid_syntax error', 'if not (a in b)\n\tA.'],
     ['if a > -b\n\tA.', '1 invalid_syntax error', 'if a > -1 * b\n\tA.'],
     ['set a = 10 / -b', '1 invalid_syntax error', 'set a = 10 / (-1 * b)'],
+    ['set a + =1', '1 invalid_syntax error', 'set a += 1'],
+    ['- Go [if a / => END', '1 unbalanced_bracket error', '- Go [if a /] => END'],
     ['set a++', '1 invalid_syntax error', 'set a += 1'],
     ['set a := 1', '1 invalid_syntax error', 'set a = 1'],
     ['set a 5', '1 invalid_syntax error', 'set a = 5'],

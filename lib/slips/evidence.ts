@@ -35,7 +35,7 @@ const STANDARDS: Record<Syntax, Standard> = {
   },
   jump: { doubts: [0, 2, 2, 4], weights: TARGET },
   response: {
-    doubts: [3, 4, 4, 3],
+    doubts: [3, 3, 4, 3],
     weights: {
       'firm-body': 4,
       code: 4,
@@ -43,6 +43,7 @@ const STANDARDS: Record<Syntax, Standard> = {
       capital: 1,
       rare: 2,
       'other-syntax': -3,
+      'in-match': -VITAL,
       'continues-speech': -VITAL,
     },
   },

@@ -85,7 +85,10 @@ function* nameTrials({ source, tokens }: Expression): Generator<Trial> {
     const gap = { start: end, end: next?.start ?? end };
     yield trial(next?.type === '(' || next?.type === '[' ? COSTS.spacing : COSTS.stray, replacement(gap, ''));
     if (next && next.type !== 'number')
-      yield trial(COSTS.doubled, replacement({ start: end, end: next.start + 1 }, `${source[next.start]} `));
+      yield trial(
+        next.type === 'assignment' ? COSTS.rarer : COSTS.doubled,
+        replacement({ start: end, end: next.start + 1 }, `${source[next.start]} `),
+      );
     const takesDot = /^[A-Z\d]/.test(text) || next?.type === 'call';
     for (const joint of takesDot ? '_.' : '_') yield trial(COSTS.whole, replacement(gap, joint));
   }

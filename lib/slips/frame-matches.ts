@@ -32,7 +32,11 @@ function* closersAfter(text: string, opener: Spelling, close: string): Generator
       // A condition with no "/" is version 3's form, and no slip of the thumb.
       const isOtherForm = close === GATE_CLOSE && closer.end === at + 1;
       const isNearKey = !/\w/.test(text[at]) || shareKey(text[at], close[0]) || start === at - 1;
-      const isSlip = closer.likeness === 'edited' && opener.likeness === 'folded' && isNearKey;
+      const isSlip =
+        closer.likeness === 'edited' &&
+        opener.likeness === 'folded' &&
+        isNearKey &&
+        !text.slice(at, closer.end).includes(' ');
       if ((closer.likeness === 'folded' || isSlip) && !isOtherForm) yield { ...closer, start };
     }
   }

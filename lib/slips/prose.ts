@@ -3,7 +3,7 @@ import { applyEdits } from '@/lib/text/edits';
 import { plainText } from './fold';
 import { cluesOf, type Guess } from './guess';
 
-const CODE_MARK = /[_=+()[\]{}<>"]|\w\.\w|^\S+ \S+(?:--| +(?:-?\d+|true|false))$|\w  \w|^\S+(?: \S+)?: /;
+const CODE_MARK = /[_=+()[\]{}<>"]|\w\.\w|^\S+ \S+(?:--| +(?:-?\d+|true|false))$|\w  \w| [^\w\s&-] |^\S+(?: \S+)?: /;
 
 /** A sentence that starts like a keyword: `do you hear that`, `elsewhere, a bell rings`. */
 export function guessProse(line: Line, version: AddonVersion): Guess[] {
