@@ -79,6 +79,12 @@ test('Fix all mends a fault with no name line by line, and leaves an ignored one
   expect([textIn('a'), textIn('b')]).toEqual(['~ a\n=>END\n~ b\n=> END', '~ c\nHi.\n=> c']);
 });
 
+test('slips of different keywords are different causes', async () => {
+  await importAndOpen({ 'a.dialogue': 'doo give("key")\nser gold = 5\nDo give("map")' });
+  await fixAll(firstIn('a'));
+  expect(textIn('a')).toBe('do give("key")\nser gold = 5\ndo give("map")');
+});
+
 test('Fix all mends a misspelt tag whatever its value, and says that the fixes differ', async () => {
   await importAndOpen({ 'a.dialogue': 'Mira: One[wiat=1].\nMira: Two[wiat=2].' });
   const { fix } = await fixAll(firstIn('a'));

@@ -49,7 +49,7 @@ export interface LintProblem {
   severity: Severity;
   /** The name that the problem is about. Empty where it is about no name. */
   subject: string;
-  /** The same for all the problems of one check and subject. */
+  /** The same for all the problems of one check and subject, or variety. */
   cause: string;
   /** Worded when it is first read, like `fixes`: a screen shows only a few of a project's problems. */
   readonly message: string;

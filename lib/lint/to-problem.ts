@@ -41,7 +41,7 @@ export function toProblem({ finding, line, origin }: Located, context: HandlerCo
     check: finding.check,
     severity: handler.severity?.(finding) ?? (finding.refused ? 'error' : 'warning'),
     subject,
-    cause: `${finding.check} ${subject}`,
+    cause: `${finding.check} ${handler.variety?.(finding) ?? subject}`,
     get message() {
       return (worded ??= word()).message;
     },

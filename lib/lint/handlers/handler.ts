@@ -30,6 +30,8 @@ export interface Handler<Finding> {
   /** Without it, a finding is an error when the compiler refuses it. */
   severity?(finding: Finding): Severity;
   subject?(finding: Finding): string;
+  /** Tells apart the causes of a check that has no subject. */
+  variety?(finding: Finding): string;
   describe(finding: Finding, context: HandlerContext): Description;
 }
 

@@ -78,6 +78,7 @@ function fixesFor({ spot, guesses }: SlipFinding): DraftFix[] {
 
 const handler = (word: (line: Line, guess: Guess) => string): Handler<SlipFinding> => ({
   code: 'misread_syntax',
+  variety: ({ guesses: [best] }) => (best.syntax === 'speaker' ? '' : best.marker),
   describe: (finding) => ({ message: word(finding.spot.line, finding.guesses[0]), fixes: fixesFor(finding) }),
 });
 
