@@ -3,6 +3,7 @@ import { saveNow } from '@/store/autosave-store';
 import { createFile, deleteFile } from '@/store/file-actions';
 import { setAddonVersion } from '@/store/project-actions';
 import { currentProject, openProject } from '@/store/project-store';
+import { services } from '@/store/services';
 import { useSettings } from '@/store/settings-store';
 import { analysed, setText, useWorkspace } from '@/store/workspace-store';
 import { brief } from './support/lint';
@@ -73,6 +74,19 @@ test('switching warnings off counts them apart, and the stored counts still hold
   expect(await totals()).toEqual({ error: 1, warning: 0, ignored: 0, switchedOff: 1 });
   await reopen();
   expect(fileNamed('slips')).toMatchObject({ errorCount: 1, warningCount: 1 });
+});
+
+test("a save does not wait for a large project's counts to be stored", async () => {
+  await importAndOpen(Object.fromEntries(Array.from({ length: 200 }, (_, index) => [`f${index}.dialogue`, '=> lost'])));
+  const storedErrors = async () => {
+    const files = await services.repository.read((tables) => tables.files.listSummaries(currentProject().id));
+    return files.filter(({ errorCount }) => errorCount === 1).length;
+  };
+  setText(fileNamed('f0').id, '=> still_lost');
+  await saveNow();
+  expect(await storedErrors()).toBeLessThan(200);
+  await new Promise((idle) => setTimeout(idle));
+  expect(await storedErrors()).toBe(200);
 });
 
 test('texts that cannot be read give no verdict, and are tried again', async () => {

@@ -10,17 +10,31 @@ function countsIn(analysis: Analysis | null, fileId: string): StoredCounts | und
   return counts && { errorCount: counts.error, warningCount: countWarnings(counts) };
 }
 
+const FILES_PER_WRITE = 25;
+
+/** By file id. A newer count replaces one that is still waiting. */
+const unstoredCounts = new Map<string, StoredCounts>();
+let isStoringCounts = false;
+
+/** A few at a time, so that the writer's own saves pass between them. */
+async function drainCounts(): Promise<void> {
+  isStoringCounts = true;
+  while (unstoredCounts.size > 0) {
+    const some = new Map([...unstoredCounts].slice(0, FILES_PER_WRITE));
+    for (const fileId of some.keys()) unstoredCounts.delete(fileId);
+    await services.repository.write((tables) => tables.files.updateEach(some)).catch(() => undefined);
+  }
+  isStoringCounts = false;
+}
+
 /** The stored counts only draw the list before the next launch's lint, so a failure here loses nothing. */
 export function storeCounts(files: readonly FileSummary[], before: Analysis | null, after: Analysis): void {
-  const changed = files.filter((file) => {
-    if (before?.reports.get(file.id) === after.reports.get(file.id)) return false;
+  for (const file of files) {
+    if (before?.reports.get(file.id) === after.reports.get(file.id)) continue;
     const [was, now] = [countsIn(before, file.id) ?? file, countsIn(after, file.id)!];
-    return was.errorCount !== now.errorCount || was.warningCount !== now.warningCount;
-  });
-  if (changed.length === 0) return;
-  services.repository
-    .write((tables) => tables.files.updateEach(new Map(changed.map(({ id }) => [id, countsIn(after, id)!]))))
-    .catch(() => undefined);
+    if (was.errorCount !== now.errorCount || was.warningCount !== now.warningCount) unstoredCounts.set(file.id, now);
+  }
+  if (!isStoringCounts) void drainCounts();
 }
 
 /** An ignore whose move is not stored looks for its line at the next launch, so a failure here loses nothing. */
