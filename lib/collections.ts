@@ -5,6 +5,16 @@ export function addTo<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item):
   else lists.set(key, [item]);
 }
 
+/** Stands for every empty list, since a long script would make thousands. */
+export const NO_ITEMS: readonly never[] = [];
+
+/** Adds to a list that starts as `NO_ITEMS`, and gives the list to keep. */
+export function withItem<Item>(list: readonly Item[], item: Item): readonly Item[] {
+  if (list === NO_ITEMS) return [item];
+  (list as Item[]).push(item);
+  return list;
+}
+
 export function groupBy<Key, Item>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) addTo(groups, keyOf(item), item);

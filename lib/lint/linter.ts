@@ -23,6 +23,8 @@ interface Linted extends Required<LintSettings> {
 
 const NONE: readonly never[] = [];
 
+const SECTION_CHECKS = ANALYSES.flatMap(({ section }) => section ?? []);
+
 const sectionFindings = new WeakMap<Section, { scope: Scope; findings: Finding[] }>();
 
 function checkSection(section: Section, context: SectionContext): Finding[] {
@@ -31,7 +33,7 @@ function checkSection(section: Section, context: SectionContext): Finding[] {
   const findings: Finding[] = [];
   const report = (finding: Finding): number => findings.push(finding);
   const analysis = analysisOf(section);
-  for (let index = 0; index < ANALYSES.length; index++) ANALYSES[index].section?.(analysis, report, context);
+  for (let index = 0; index < SECTION_CHECKS.length; index++) SECTION_CHECKS[index](analysis, report, context);
   sectionFindings.set(section, { scope: context.scope, findings });
   return findings;
 }

@@ -1,3 +1,4 @@
+import { NO_ITEMS, withItem } from '@/lib/collections';
 import {
   buildTree,
   readLines,
@@ -32,21 +33,32 @@ export interface Section {
 export function readSection(text: string, version: AddonVersion, known?: KnownLines): Section {
   const lines = readLines(text, version, known);
   const { nodes, directives } = buildTree(lines);
-  const cues: TreeNode[] = [];
-  const jumps: TreeNode[] = [];
-  const marked: TreeNode[] = [];
-  const tagged: TreeNode[] = [];
-  const ids: TreeNode[] = [];
+  let cues: readonly TreeNode[] = NO_ITEMS;
+  let jumps: readonly TreeNode[] = NO_ITEMS;
+  let marked: readonly TreeNode[] = NO_ITEMS;
+  let tagged: readonly TreeNode[] = NO_ITEMS;
+  let ids: readonly TreeNode[] = NO_ITEMS;
   for (let index = 0; index < nodes.length; index++) {
     const node = nodes[index];
     const { line } = node;
     if (line.isPlain) continue;
-    if (line.kind === 'speech' || line.kind === 'response') marked.push(node);
-    else if (line.kind === 'cue') cues.push(node);
-    if (line.jump !== null) jumps.push(node);
+    if (line.kind === 'speech' || line.kind === 'response') marked = withItem(marked, node);
+    else if (line.kind === 'cue') cues = withItem(cues, node);
+    if (line.jump !== null) jumps = withItem(jumps, node);
     if (line.markup === null) continue;
-    tagged.push(node);
-    if (line.markup.id !== null) ids.push(node);
+    tagged = withItem(tagged, node);
+    if (line.markup.id !== null) ids = withItem(ids, node);
   }
-  return { text, version, lines, nodes, directives, cues, jumps, marked, tagged, ids };
+  return {
+    text,
+    version,
+    lines,
+    nodes,
+    directives,
+    cues,
+    jumps,
+    marked,
+    tagged,
+    ids,
+  };
 }

@@ -51,10 +51,18 @@ const SPACED_OPERATORS = new Map<string, TokenType>([
   ...typed('comparison', 'in'),
 ]);
 
-const LITERAL_OR_SYMBOL = /(-?\d+(?:\.\d+)?)|(&?"[^"]*"|&?'[^']*')|(#[^]*)|[=<>!+\-*/]=|\?\.|&[&"'“”„«»‘’]|\|\||[^]/y;
+const LITERAL_OR_SYMBOL = /-?\d+(?:\.\d+)?|&?"[^"]*"|&?'[^']*'|#[^]*|[=<>!+\-*/]=|\?\.|&[&"'“”„«»‘’]|\|\||[^]/y;
 
 function spacedOperator(text: string, next: string | undefined): TokenType | undefined {
   return next === ' ' || (next === undefined && text !== 'in') ? SPACED_OPERATORS.get(text) : undefined;
+}
+
+function literalType(text: string): TokenType | undefined {
+  if (text[0] === '#') return 'comment';
+  const last = text[text.length - 1];
+  if (last >= '0' && last <= '9') return 'number';
+  // A quote that is never closed stands alone, with its `&` if it has one.
+  return (last === '"' || last === "'") && text.length > (text[0] === '&' ? 2 : 1) ? 'string' : undefined;
 }
 
 function readToken(source: string, start: number): ExpressionToken {
@@ -66,13 +74,15 @@ function readToken(source: string, start: number): ExpressionToken {
     return { type: spacedOperator(text, next) ?? 'name', text, start, end: nameEnd };
   }
   LITERAL_OR_SYMBOL.lastIndex = start;
-  const match = LITERAL_OR_SYMBOL.exec(source)!;
-  const text = match[0];
-  const end = start + text.length;
-  if (match[1]) return { type: 'number', text, start, end };
-  if (match[2]) return { type: 'string', text, start, end };
-  if (match[3]) return { type: 'comment', text, start, end };
-  return { type: SYMBOLS.get(text) ?? spacedOperator(text, source[end]) ?? 'unknown', text, start, end };
+  LITERAL_OR_SYMBOL.test(source);
+  const end = LITERAL_OR_SYMBOL.lastIndex;
+  const text = source.slice(start, end);
+  return {
+    type: SYMBOLS.get(text) ?? literalType(text) ?? spacedOperator(text, source[end]) ?? 'unknown',
+    text,
+    start,
+    end,
+  };
 }
 
 /** Never fails: a character that the addon does not know becomes an `unknown` token. */

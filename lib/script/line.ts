@@ -1,3 +1,4 @@
+import { withItem } from '@/lib/collections';
 import type { Span } from '@/lib/text/edits';
 import { readExpression, type Expression } from './expression';
 
@@ -48,6 +49,8 @@ export interface Tag extends Span {
 
 export interface Markup {
   tags: readonly Tag[];
+  /** One of `tags` is an `[if]`, an `[else]` or an `[/if]`. */
+  hasConditionTag: boolean;
   /** `[#…]` */
   labels: readonly Span[];
   /** `[ID:key]` */
@@ -124,8 +127,7 @@ export function addCode(line: Line, role: CodeRole, start: number, end: number, 
   const last = isCondition && end > start && line.text[end - 1] === ':' ? end - 1 : end;
   const expression = readExpression(line.text.slice(start, last), isCondition);
   const code: Code = { start, end: last, role, expression, compiled: true, frame };
-  if (line.code.length === 0) line.code = [code];
-  else (line.code as Code[]).push(code);
+  line.code = withItem(line.code, code);
   return code;
 }
 

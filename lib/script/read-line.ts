@@ -1,8 +1,8 @@
+import { NO_ITEMS } from '@/lib/collections';
 import { identifierEnd } from './identifiers';
 import { addCode, gateEnding, skipSpace, type AddonVersion, type Line, type LineKind } from './line';
 import { readJump, readSpeech } from './speech';
 
-const NO_CODE: Line['code'] = [];
 const INDENT_UNITS = ['\\t', '    ', '  '];
 const RANDOM_WEIGHT = /%[\d.]*/y;
 const KEYWORD = /(?:import|using|~|if|while|match|when|do!?|set|\$>>?|=><?|-|\|) |#|elif|else/y;
@@ -137,7 +137,7 @@ export function readLine(text: string, version: AddonVersion): Line {
     hasUnreadGate: false,
     jump: null,
     markup: null,
-    code: NO_CODE,
+    code: NO_ITEMS,
   };
   let first = text[depth];
   if (first <= ' ' || first === '\\') {

@@ -34,11 +34,17 @@ export function readLines(
 ): Line[] {
   const { edited, short } = known;
   const hasEdited = edited.size > 0;
-  return text.split('\n').map((lineText) => {
-    if (lineText.length > OFTEN_REPEATED) return (hasEdited && edited.get(lineText)) || readLine(lineText, version);
-    let line = short.get(lineText);
-    if (line === undefined)
-      short.set(lineText, (line = (hasEdited && edited.get(lineText)) || readLine(lineText, version)));
-    return line;
-  });
+  const texts = text.split('\n');
+  const lines = new Array<Line>(texts.length);
+  for (let index = 0; index < texts.length; index++) {
+    const lineText = texts[index];
+    const isShort = lineText.length <= OFTEN_REPEATED;
+    let line = isShort ? short.get(lineText) : undefined;
+    if (line === undefined) {
+      line = (hasEdited && edited.get(lineText)) || readLine(lineText, version);
+      if (isShort) short.set(lineText, line);
+    }
+    lines[index] = line;
+  }
+  return lines;
 }

@@ -1,3 +1,4 @@
+import { NO_ITEMS, withItem } from '@/lib/collections';
 import type { Span } from '@/lib/text/edits';
 import {
   addCode,
@@ -14,15 +15,12 @@ import {
   type Tag,
 } from './line';
 
-const NONE: readonly never[] = [];
 const MAY_HOLD_SYNTAX = /[()[\]{}>→\\（）［］｛｝=＝＞》⇒【】]/;
-const SQUARE_BRACKET = /[[\]]/g;
 // The compiler reads a tag's name straight through further opening brackets, so `[[done|over]]` is named "done".
 const TAG_NAME = /[a-z/!$>[ß-öø-ÿа-я]*/y;
 const NAMED_LIKE_CODE = /^(?:do|set|if|\$>)/;
 const INLINE_ARROW = / \0*=>/;
 const ARROW = /=><?\0* /g;
-const SPEAKER_COLON = /:\0* /g;
 
 const TAG_ROLES = new Map<string, CodeRole>([
   ['if', 'condition'],
@@ -42,33 +40,34 @@ function mask(text: string, spans: readonly Span[]): string {
 
 function spansBetween(text: string, open: string, close: string, from: number, limit: number): readonly Span[] {
   let start = text.indexOf(open, from);
-  if (start < 0) return NONE;
-  const spans: Span[] = [];
+  if (start < 0) return NO_ITEMS;
+  let spans: readonly Span[] = NO_ITEMS;
   while (start >= 0) {
     let end = text.indexOf(close, start + open.length) + close.length;
     if (end < close.length || end > limit) break;
     // A dictionary's own closing braces may stand hard against a value's.
     while (close === '}}' && text[end] === '}') end++;
-    spans.push({ start, end });
+    spans = withItem(spans, { start, end });
     start = text.indexOf(open, end);
   }
   return spans;
 }
 
-function readTags(text: string, from: number): Tag[] {
-  const tags: Tag[] = [];
+function tagAt(text: string, start: number, end: number): Tag {
+  TAG_NAME.lastIndex = start + 1;
+  TAG_NAME.test(text);
+  const name = text.slice(start + 1, TAG_NAME.lastIndex);
+  return { start, end, name: name.includes('[') ? name.replaceAll('[', '') : name };
+}
+
+function readTags(text: string, from: number): readonly Tag[] {
+  let tags: readonly Tag[] = NO_ITEMS;
   let depth = 0;
   let start = 0;
-  SQUARE_BRACKET.lastIndex = from;
-  while (SQUARE_BRACKET.test(text)) {
-    const end = SQUARE_BRACKET.lastIndex;
-    if (text[end - 1] === '[') {
-      if (depth++ === 0) start = end - 1;
-    } else if (--depth === 0) {
-      TAG_NAME.lastIndex = start + 1;
-      const name = TAG_NAME.exec(text)![0];
-      tags.push({ start, end, name: name.includes('[') ? name.replaceAll('[', '') : name });
-    }
+  let open = text.indexOf('[', from);
+  for (let close = text.indexOf(']', from); close >= 0; close = text.indexOf(']', close + 1)) {
+    for (; open >= 0 && open < close; open = text.indexOf('[', open + 1)) if (depth++ === 0) start = open;
+    if (--depth === 0) tags = withItem(tags, tagAt(text, start, close + 1));
   }
   return tags;
 }
@@ -111,11 +110,14 @@ function readMarkup(line: Line, version: AddonVersion): Markup {
   if (gate) masked = mask(masked, [gate]);
 
   const tags = readTags(masked, line.body);
+  let hasConditionTag = false;
   for (let index = 0; index < tags.length; index++) {
-    if (NAMED_LIKE_CODE.test(tags[index].name)) readTagCode(line, tags[index], version);
+    const { name } = tags[index];
+    if (name === 'if' || name === 'else' || name === '/if') hasConditionTag = true;
+    if (name.length > 1 && NAMED_LIKE_CODE.test(name)) readTagCode(line, tags[index], version);
   }
   const labels = spansBetween(masked, '[#', ']', line.body, line.end);
-  return { tags, labels, id, masked: labels.length > 0 ? mask(masked, labels) : masked };
+  return { tags, hasConditionTag, labels, id, masked: labels.length > 0 ? mask(masked, labels) : masked };
 }
 
 function readValues(line: Line, text: string, from: number, limit: number, compiled = true): void {
@@ -152,13 +154,15 @@ const speakerIn = (written: string): string =>
   written[written.length - 1] > ' ' ? written.trimStart() : written.trim();
 
 function readSpeaker(line: Line, masked: string): number {
-  SPEAKER_COLON.lastIndex = line.body;
-  for (let colon = SPEAKER_COLON.exec(masked); colon; colon = SPEAKER_COLON.exec(masked)) {
-    if (SPEAKER_COLON.lastIndex > line.speechEnd) break;
-    if (masked[colon.index - 1] === '\\') continue;
-    line.speaker = speakerIn(withoutCuts(masked.slice(line.body, colon.index)));
-    line.speechStart = SPEAKER_COLON.lastIndex;
-    return colon.index;
+  for (let colon = masked.indexOf(':', line.body); colon >= 0; colon = masked.indexOf(':', colon + 1)) {
+    let space = colon + 1;
+    while (masked[space] === CUT) space++;
+    if (space >= line.speechEnd) break;
+    if (masked[space] !== ' ' || masked[colon - 1] === '\\') continue;
+    const written = masked.slice(line.body, colon);
+    line.speaker = speakerIn(masked === line.text ? written : withoutCuts(written));
+    line.speechStart = space + 1;
+    return colon;
   }
   return line.body;
 }
@@ -183,6 +187,6 @@ export function readSpeech(line: Line, version: AddonVersion): void {
   if (!text.includes('{{', body)) return;
   readValues(line, masked, body, speakerEnd);
   readValues(line, masked, line.speechStart, line.speechEnd);
-  for (const label of line.markup?.labels ?? NONE)
+  for (const label of line.markup?.labels ?? NO_ITEMS)
     readValues(line, text.slice(0, label.end), label.start, label.end, false);
 }

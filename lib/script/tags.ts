@@ -14,14 +14,17 @@ export interface Conditional {
 }
 
 export interface Conditionals {
-  pairs: Conditional[];
+  pairs: readonly Conditional[];
   /** An `[if]` with no `[/if]`, or else the first `[else]` or `[/if]` with no `[if]`. */
   unpaired: Tag | undefined;
 }
 
+const NO_CONDITIONALS: Conditionals = { pairs: [], unpaired: undefined };
+
 /** The game does not nest these: an `[if]` runs to the first `[/if]`. */
 export function conditionalsIn(line: Line): Conditionals {
-  const tags = line.markup?.tags ?? [];
+  if (!line.markup?.hasConditionTag) return NO_CONDITIONALS;
+  const { tags } = line.markup;
   const pairs: Conditional[] = [];
   let open: Tag | undefined;
   let otherwise: Tag | undefined;

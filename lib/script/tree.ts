@@ -1,3 +1,4 @@
+import { NO_ITEMS, withItem } from '@/lib/collections';
 import { isStatement, type Line } from './line';
 
 /** A line with its position, counted from 0 in a section or in a file. */
@@ -38,18 +39,19 @@ export function placeNode(above: TreeNode | null, line: Line, depth: number, ind
 export interface Tree {
   nodes: TreeNode[];
   /** `import` and `using` lines. */
-  directives: Spot[];
+  directives: readonly Spot[];
 }
 
 export function buildTree(lines: readonly Line[]): Tree {
   const nodes: TreeNode[] = [];
-  const directives: Spot[] = [];
+  let directives: readonly Spot[] = NO_ITEMS;
   let above: TreeNode | null = null;
   let offset = 0;
   for (let index = 0; index < lines.length; index++) {
     const line = lines[index];
-    if (isStatement(line)) nodes.push((above = placeNode(above, line, line.depth, index, offset)));
-    else if (line.kind === 'import' || line.kind === 'using') directives.push({ line, index, offset });
+    if (line.isPlain || isStatement(line)) nodes.push((above = placeNode(above, line, line.depth, index, offset)));
+    else if (line.kind === 'import' || line.kind === 'using')
+      directives = withItem(directives, { line, index, offset });
     offset += line.text.length + 1;
   }
   return { nodes, directives };

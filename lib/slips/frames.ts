@@ -104,6 +104,12 @@ const isSwapped = (text: string, at: number): boolean =>
   SECOND_KEYS.includes(text[at - 1]) &&
   FRAMES.some(({ open }) => text.startsWith(`${open[1]}[${open.slice(2)}`, at - 1));
 
+function guessTag(line: Line, tag: Tag, version: AddonVersion): Guess[] {
+  const swapped = isSwapped(line.text, tag.start) ? guessesAt(line, tag.start - 1, version) : [];
+  const matches = matchesOfTag(sliceOf(line.text, tag));
+  return swapped.concat(matches.flatMap((match) => guessOf(line, tag.start, tag.start, match, version)));
+}
+
 /** The tags and values that parts of a spoken line, whose brackets pair, may have been meant as. */
 export function guessFrames(line: Line, version: AddonVersion): readonly Guess[] {
   const { text } = line;
@@ -116,10 +122,7 @@ export function guessFrames(line: Line, version: AddonVersion): readonly Guess[]
     const tag = tags[index];
     if (text[tag.start - 1] === '\\' || isExact(line, tag) || tag.end - tag.start > MAX_INSIDE) continue;
     tried++;
-    if (isSwapped(text, tag.start)) guesses = guesses.concat(guessesAt(line, tag.start - 1, version));
-    const matches = matchesOfTag(sliceOf(text, tag));
-    if (matches.length > 0)
-      guesses = guesses.concat(matches.flatMap((match) => guessOf(line, tag.start, tag.start, match, version)));
+    guesses = guesses.concat(guessTag(line, tag, version));
   }
   return guesses;
 }

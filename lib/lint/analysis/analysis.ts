@@ -19,6 +19,16 @@ export type Found<Check extends string, Facts = unknown> = Facts & {
 
 export type Report<Finding> = (finding: Finding) => void;
 
+/** Runs a check on each of a section's list. A closure for it would be made anew in every section. */
+export function checkEach<Item, Finding>(
+  items: readonly Item[],
+  check: (item: Item, report: Report<Finding>, section: SectionAnalysis) => void,
+  report: Report<Finding>,
+  section: SectionAnalysis,
+): void {
+  for (let index = 0; index < items.length; index++) check(items[index], report, section);
+}
+
 export interface SectionContext {
   version: AddonVersion;
   names: Names;

@@ -1,4 +1,4 @@
-import { oncePer } from '@/lib/collections';
+import { NO_ITEMS, oncePer, withItem } from '@/lib/collections';
 import type { Section } from '@/lib/project';
 import { isCueName, isSpoken, type Code, type Line, type Spot, type TreeNode } from '@/lib/script';
 import { guessFrames, guessLine, mayStartOtherwise, type Guess } from '@/lib/slips';
@@ -16,17 +16,17 @@ export interface CodeUse {
 /** All that the checks need of one section. The short lists spare each check a walk over every line. */
 export interface SectionAnalysis extends Section {
   /** Cues whose name the compiler refuses. */
-  badCues: TreeNode[];
-  soundCode: CodeUse[];
-  faultyCode: CodeUse[];
+  badCues: readonly TreeNode[];
+  soundCode: readonly CodeUse[];
+  faultyCode: readonly CodeUse[];
   /** Lines with a `%` prefix or a `|`, `else` and `elif` lines, an `if` after a response, very short speech, and lines with a long speaker. */
-  unusual: TreeNode[];
+  unusual: readonly TreeNode[];
   /** Spoken lines with no speaker, or with one that could hold a slipped colon. */
-  unvoiced: TreeNode[];
-  spaceIndented: Spot[];
-  loose: Map<TreeNode, readonly LooseBracket[]>;
+  unvoiced: readonly TreeNode[];
+  spaceIndented: readonly Spot[];
+  loose: readonly [TreeNode, readonly LooseBracket[]][];
   /** Lines that may be slips. The whole file settles them. */
-  suspects: Suspect[];
+  suspects: readonly Suspect[];
   /** The lines that the section alone shows to be meant otherwise, by line index. */
   misread: Map<number, Misread>;
   slips: readonly TreeSlip[];
@@ -34,7 +34,6 @@ export interface SectionAnalysis extends Section {
   meant: readonly TreeNode[];
 }
 
-const NONE: readonly never[] = [];
 const MAX_REMEMBERED = 500;
 const LONG_SPEAKER = 15;
 const NO_BREAK_SPACE = '\u00a0';
@@ -55,13 +54,15 @@ const isUnvoiced = (line: Line): boolean =>
 /** Files a line under the lists that it belongs to, and gives what it may have been meant as. */
 function listLine(section: SectionAnalysis, node: TreeNode, hasBody: boolean, special: TreeNode[]): readonly Guess[] {
   const { line } = node;
-  const isSpecial = line.text[line.start] >= NO_BREAK_SPACE && hasSpecialIndent(node, special.at(-1));
+  const isSpecial =
+    line.kind === 'speech' && line.text[line.start] >= NO_BREAK_SPACE && hasSpecialIndent(node, special.at(-1));
   if (isSpecial) special.push(node);
-  if (isSpecial || (line.start > line.depth && hasSpaceIndent(line))) section.spaceIndented.push(node);
-  if (line.kind === 'cue' && !isCueName(line.name)) section.badCues.push(node);
-  if (isUnusual(node)) section.unusual.push(node);
-  if (isUnvoiced(line)) section.unvoiced.push(node);
-  const guesses = isSpecial ? NONE : guessLine(line, section.version, hasBody);
+  if (isSpecial || (line.start > line.depth && hasSpaceIndent(line)))
+    section.spaceIndented = withItem(section.spaceIndented, node);
+  if (line.kind === 'cue' && !isCueName(line.name)) section.badCues = withItem(section.badCues, node);
+  if (isUnusual(node)) section.unusual = withItem(section.unusual, node);
+  if (isUnvoiced(line)) section.unvoiced = withItem(section.unvoiced, node);
+  const guesses = isSpecial ? NO_ITEMS : guessLine(line, section.version, hasBody);
   return line.isPlain ? guesses : listSyntax(section, node, guesses);
 }
 
@@ -70,13 +71,13 @@ function listSyntax(section: SectionAnalysis, node: TreeNode, guesses: readonly 
   const { line } = node;
   for (let index = 0; index < line.code.length; index++) {
     const code = line.code[index];
-    if (code.expression.fault !== null) section.faultyCode.push({ node, code });
-    else if (code.role !== 'stray') section.soundCode.push({ node, code });
+    if (code.expression.fault !== null) section.faultyCode = withItem(section.faultyCode, { node, code });
+    else if (code.role !== 'stray') section.soundCode = withItem(section.soundCode, { node, code });
   }
   if (!isSpoken(line)) return guesses;
   const loose = looseBrackets(line);
   if (loose.length > 0) {
-    section.loose.set(node, loose);
+    section.loose = withItem(section.loose, [node, loose]);
     return guesses;
   }
   const frames = guessFrames(line, section.version);
@@ -106,16 +107,16 @@ function analyseSection(read: Section): SectionAnalysis {
     marked,
     tagged,
     ids,
-    badCues: [],
-    soundCode: [],
-    faultyCode: [],
-    unusual: [],
-    unvoiced: [],
-    spaceIndented: directives.length > 0 ? directives.filter((spot) => hasSpaceIndent(spot.line)) : [],
-    loose: new Map(),
-    suspects: [],
+    badCues: NO_ITEMS,
+    soundCode: NO_ITEMS,
+    faultyCode: NO_ITEMS,
+    unusual: NO_ITEMS,
+    unvoiced: NO_ITEMS,
+    spaceIndented: directives.length > 0 ? directives.filter((spot) => hasSpaceIndent(spot.line)) : NO_ITEMS,
+    loose: NO_ITEMS,
+    suspects: NO_ITEMS,
     misread: new Map(),
-    slips: [],
+    slips: NO_ITEMS,
     meant: nodes,
   };
   let hasFault = false;
@@ -123,14 +124,20 @@ function analyseSection(read: Section): SectionAnalysis {
   for (let position = 0; position < nodes.length; position++) {
     const node = nodes[position];
     const { line } = node;
-    if (!hasFault && treeFaultOf(node, nodes[position + 1]) !== null) hasFault = true;
     // Most of a script is plain speech by a few speakers, and belongs to no list.
-    const isBare = line.isPlain && line.body === line.depth;
-    if (isBare && ordinarySpeakers.has(line.speaker) && line.speechStart === line.body + line.speaker.length + 2)
-      continue;
-    const guesses = listLine(section, node, nodes[position + 1]?.depth > node.depth, special);
+    const isBare = line.speaker !== '' && line.body === line.depth;
+    const isOrdinary =
+      isBare && ordinarySpeakers.has(line.speaker) && line.speechStart === line.body + line.speaker.length + 2;
+    const isSettled = isOrdinary && line.isPlain;
+    if (!hasFault && !(isSettled && node.depth === 0) && treeFaultOf(node, nodes[position + 1]) !== null)
+      hasFault = true;
+    if (isSettled) continue;
+    const hasBody = position + 1 < nodes.length && nodes[position + 1].depth > node.depth;
+    const guesses = isOrdinary
+      ? listSyntax(section, node, guessLine(line, version, hasBody))
+      : listLine(section, node, hasBody, special);
     if (guesses.length > 0) weighByNeighbours(section, position, guesses);
-    else if (isBare && line.speaker !== '' && !mayStartOtherwise(line)) noteSpeaker(line);
+    else if (isBare && line.isPlain && !mayStartOtherwise(line)) noteSpeaker(line);
   }
   if (special.length > 0) mendSpecialIndents(section, special);
   if (hasFault || section.misread.size > 0) Object.assign(section, recoverStructure(nodes, section.misread, version));

@@ -32,6 +32,7 @@ function checkSection(section: Section, report: Report<FlowFinding>): void {
     const node = nodes[at];
     const { line } = node;
     if (line.isRandom) (rolls ??= []).push(node);
+    if (line.isPlain) continue;
     const { kind, jump } = line;
     if (jump !== null) {
       if (isComputed(jump)) checkComputedJump(section, node, report);

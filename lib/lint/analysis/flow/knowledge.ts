@@ -21,7 +21,8 @@ function allows({ relation, value }: Bound, candidate: Bound['value']): boolean 
 /** Whether some value keeps within all the bounds that a world puts on its latest subject. */
 function isPossible(world: World): boolean {
   const bounds: Bound[] = [];
-  let [low, high] = [-Infinity, Infinity];
+  let low = -Infinity;
+  let high = Infinity;
   let pinned: Bound['value'] | undefined;
   for (let at: World | null = world, count = 0; at && count < MAX_BOUNDS; at = at.rest, count++) {
     const { subject, relation, value } = at.bound;

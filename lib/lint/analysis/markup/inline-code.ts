@@ -31,9 +31,10 @@ function extraBranch(line: Line, { open, otherwise, close }: Conditional): Tag |
 
 /** False for a lone `[if …]`, `[else]` and `[/if]` with no bracket in the condition, as most are. */
 const mayBreakConditional = ({ markup, code }: Line): boolean =>
-  code.length > 1 ||
-  code[0].expression.source.includes(']') ||
-  markup!.tags.length > (markup!.masked.includes('[else]') ? 3 : 2);
+  markup!.hasConditionTag &&
+  (code.length > 1 ||
+    code[0].expression.source.includes(']') ||
+    markup!.tags.length > (markup!.masked.includes('[else]') ? 3 : 2));
 
 function checkConditionals(spot: TreeNode, report: Report<BrokenCode>): void {
   const { line } = spot;

@@ -1,5 +1,5 @@
-import { conditionalsIn, type Tag } from '@/lib/script';
-import type { Found, Report } from '../analysis';
+import { conditionalsIn, type Tag, type TreeNode } from '@/lib/script';
+import { checkEach, type Found, type Report } from '../analysis';
 import type { SectionAnalysis } from '../section';
 import type { LooseBracket } from './prose-brackets';
 
@@ -8,8 +8,6 @@ export type BracketFinding =
   | Found<'loose-bracket', { bracket: LooseBracket; loose: readonly LooseBracket[] }>
   | Found<'aside-over-lines'>
   | Found<'unpaired-condition-tag', { tag: Tag }>;
-
-const CONDITION_TAG = /\[(?:\/?if|else)/;
 
 /** Pairs each "(" left open with a ")" on a later line of the same cue. */
 function pairAsides(section: SectionAnalysis): { opening: Set<LooseBracket>; closing: Set<LooseBracket> } {
@@ -42,11 +40,13 @@ function findLooseBrackets(section: SectionAnalysis, report: Report<BracketFindi
   }
 }
 
+function checkConditionTags(spot: TreeNode, report: Report<BracketFinding>): void {
+  const tag = conditionalsIn(spot.line).unpaired;
+  if (tag) report({ check: 'unpaired-condition-tag', spot, span: tag, tag });
+}
+
 /** What lacks its partner in speech. Expressions answer for their own brackets. */
 export function findBracketFaults(section: SectionAnalysis, report: Report<BracketFinding>): void {
-  if (section.loose.size > 0) findLooseBrackets(section, report);
-  section.tagged.forEach((spot) => {
-    const tag = CONDITION_TAG.test(spot.line.text) && conditionalsIn(spot.line).unpaired;
-    if (tag) report({ check: 'unpaired-condition-tag', spot, span: tag, tag });
-  });
+  if (section.loose.length > 0) findLooseBrackets(section, report);
+  checkEach(section.tagged, checkConditionTags, report, section);
 }

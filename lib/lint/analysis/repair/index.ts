@@ -1,5 +1,5 @@
 import type { Spot } from '@/lib/script';
-import type { Analysis, Found } from '../analysis';
+import { checkEach, type Analysis, type Found, type Report } from '../analysis';
 import type { SectionAnalysis } from '../section';
 import { findBracketFaults, type BracketFinding } from './brackets';
 import { findFaultyCode, type ExpressionFinding } from './expressions';
@@ -27,28 +27,30 @@ export function blockStart({ lines }: SectionAnalysis, { fault, node }: TreeSlip
   return { line, index: node.index - 1, offset: node.offset - line.text.length - 1 };
 }
 
-function treeFinding(section: SectionAnalysis, slip: TreeSlip): TreeFinding {
+function reportSlip(slip: TreeSlip, report: Report<TreeFinding>, section: SectionAnalysis): void {
   const { fault, refused } = slip;
   const spot = blockStart(section, slip);
   const colon = fault === 'one-line' || fault === 'empty-loop' ? headerEnd(spot.line) : undefined;
   if (colon !== undefined) return { check: 'one-line-block', spot, span: { start: colon, end: colon + 2 }, refused };
   const isOrphan = fault === 'orphan' || fault === 'stray-when';
   const check = isIndentFault(fault) ? 'over-indent' : isOrphan ? 'orphan-branch' : 'broken-block';
-  return { check, spot, span: spot.line, refused, slip, section };
+  report({ check, spot, span: spot.line, refused, slip, section });
+}
+
+function reportIndent(spot: Spot, report: Report<IndentFinding>, section: SectionAnalysis): void {
+  const span = { start: 0, end: indentEnd(spot.line) };
+  const misread = span.end > spot.line.start ? section.misread.get(spot.index) : undefined;
+  const meantCue = misread?.meant.kind === 'cue' ? misread.meant.name : undefined;
+  const refused = misread?.refused === true;
+  report({ check: refused ? 'refused-indent' : 'space-indent', spot, span, refused, meantCue });
 }
 
 /** Faults that trying small changes can explain: in the tree, in indents, in brackets and in expressions. */
 export const repairAnalysis: Analysis<RepairFinding> = {
   section(section, report) {
-    section.slips.forEach((slip) => report(treeFinding(section, slip)));
-    section.spaceIndented.forEach((spot) => {
-      const span = { start: 0, end: indentEnd(spot.line) };
-      const misread = span.end > spot.line.start ? section.misread.get(spot.index) : undefined;
-      const meantCue = misread?.meant.kind === 'cue' ? misread.meant.name : undefined;
-      const refused = misread?.refused === true;
-      report({ check: refused ? 'refused-indent' : 'space-indent', spot, span, refused, meantCue });
-    });
+    checkEach(section.slips, reportSlip, report, section);
+    checkEach(section.spaceIndented, reportIndent, report, section);
     findBracketFaults(section, report);
-    findFaultyCode(section, report);
+    if (section.faultyCode.length > 0) findFaultyCode(section, report);
   },
 };

@@ -1,3 +1,4 @@
+import { withItem } from '@/lib/collections';
 import { followsGap, type Line, type TreeNode } from '@/lib/script';
 import { isFileEvidence, marginOf, standing, type Evidence, type Guess, type NeighbourEvidence } from '@/lib/slips';
 import type { SectionAnalysis } from '../section';
@@ -60,7 +61,7 @@ export function weighByNeighbours(section: SectionAnalysis, position: number, gu
   const shown: Suspect['shown'] = evidenceAround(section, position);
   const open = guesses.filter((guess) => marginOf(guess, (each) => shown[each] ?? isFileEvidence(each)) >= 0);
   if (open.length === 0) return;
-  section.suspects.push({ node, guesses: open, shown });
+  section.suspects = withItem(section.suspects, { node, guesses: open, shown });
   const best: Guess | undefined = standing(open, (evidence) => shown[evidence] === true)[0];
   if (best) section.misread.set(node.index, { meant: best.meant, refused: false });
 }

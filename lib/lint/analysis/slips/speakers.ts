@@ -1,6 +1,6 @@
 import { addTo } from '@/lib/collections';
 import { speakersOf, type Part, type Script } from '@/lib/project';
-import type { AddonVersion, Line } from '@/lib/script';
+import type { AddonVersion, Line, TreeNode } from '@/lib/script';
 import { guessSpeaker } from '@/lib/slips';
 import { analysisOf } from '../section';
 import type { Suspect } from './neighbours';
@@ -34,24 +34,25 @@ export function speakerSuspects(script: Script, version: AddonVersion): PlacedSu
   });
   const suspects: PlacedSuspect[] = [];
   let narrated = 0;
-  script.parts.forEach((part) => {
-    const { unvoiced } = analysisOf(part.section);
+  const weigh = (part: Part, node: TreeNode, lengths: readonly number[]): void => {
+    const { text, body, speaker, kind } = node.line;
+    const known = lengths.map((length) => text.slice(body, body + length)).filter((name) => speakers.has(name));
+    const names = known.length > 0 ? known : unknownName(node.line);
+    if (speaker === '' && kind === 'speech' && names.some((name) => !/\w/.test(text[body + name.length] ?? '')))
+      narrated++;
+    const guesses = names.flatMap((name) => (name === speaker ? [] : guessSpeaker(node.line, name, version)));
+    const shown = { 'continues-speech': node.parent?.line.kind === 'speech' };
+    if (guesses.length > 0) suspects.push({ part, node, guesses, shown });
+  };
+  for (let at = 0; at < script.parts.length; at++) {
+    const { unvoiced } = analysisOf(script.parts[at].section);
     for (let index = 0; index < unvoiced.length; index++) {
-      const node = unvoiced[index];
-      const { text, body, speaker, kind } = node.line;
+      const { text, body, speaker } = unvoiced[index].line;
       if (speaker !== '' && speakers.get(speaker) !== 1) continue;
       const lengths = lengthsByInitial.get(text[body]);
-      if (lengths === undefined && !COLON_LIKE.test(text)) continue;
-      const known = lengths?.map((length) => text.slice(body, body + length)).filter((name) => speakers.has(name));
-      const names = known?.length ? known : unknownName(node.line);
-      if (names.length === 0) continue;
-      if (speaker === '' && kind === 'speech' && names.some((name) => !/\w/.test(text[body + name.length] ?? '')))
-        narrated++;
-      const guesses = names.flatMap((name) => (name === speaker ? [] : guessSpeaker(node.line, name, version)));
-      const shown = { 'continues-speech': node.parent?.line.kind === 'speech' };
-      if (guesses.length > 0) suspects.push({ part, node, guesses, shown });
+      if (lengths || COLON_LIKE.test(text)) weigh(script.parts[at], unvoiced[index], lengths ?? []);
     }
-  });
+  }
   for (const { shown } of suspects) shown.rare = narrated <= MAX_RARE;
   return suspects;
 }

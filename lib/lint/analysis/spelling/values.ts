@@ -55,10 +55,13 @@ const usesInExpression = oncePer((expression: Expression): StringUse[] => {
   return uses;
 });
 
+const usesInCases = (subject: ExpressionNode, cases: ExpressionNode): StringUse[] =>
+  itemsOf(cases).flatMap((item) => stringUse(subject, item, false));
+
 function usesIn({ node: { line, parent }, code: { expression } }: CodeUse): StringUse[] {
   const subject = line.kind === 'when' && parent?.line.kind === 'match' && parent.line.code[0].expression;
   if (!subject || subject.fault || !MAY_HOLD_USE.test(expression.source)) return usesInExpression(expression);
-  return itemsOf(treeOf(expression)).flatMap((item) => stringUse(treeOf(subject), item, false));
+  return usesInCases(treeOf(subject), treeOf(expression));
 }
 
 export function countStringUses(section: Section): Counts {

@@ -1,5 +1,5 @@
-import { contentOf, opensBlock, type TreeNode } from '@/lib/script';
-import type { Found, Report } from '../analysis';
+import { contentOf, opensBlock, type Spot, type TreeNode } from '@/lib/script';
+import { checkEach, type Found, type Report } from '../analysis';
 import type { SectionAnalysis } from '../section';
 import { skippedImport, type SkippedImport } from './imports';
 
@@ -22,9 +22,11 @@ const isBlockEnd = ({ line, previous }: TreeNode): boolean =>
   opensBlock(previous.line) &&
   /^end ?(?:if|while|match)$/i.test(contentOf(line));
 
+const isIf = ({ line }: TreeNode): boolean => line.kind === 'if';
+
 function findSplitMenus(section: SectionAnalysis, report: Report<IgnoredFinding>): void {
   const { meant, nodes, unusual } = section;
-  if (meant === nodes && !unusual.some(({ line }) => line.kind === 'if')) return;
+  if (meant === nodes && (unusual.length === 0 || !unusual.some(isIf))) return;
   for (let position = 1; position < meant.length; position++) {
     const first = meant[position];
     if (first.line.kind !== 'response') continue;
@@ -34,23 +36,27 @@ function findSplitMenus(section: SectionAnalysis, report: Report<IgnoredFinding>
   }
 }
 
+function checkUnusual(spot: TreeNode, report: Report<IgnoredFinding>): void {
+  const { line } = spot;
+  if (line.code.length === 0 && line.kind === 'elif') report({ check: 'elif-without-condition', spot, span: line });
+  if (
+    line.code.length === 0 &&
+    line.kind === 'else' &&
+    !HARMLESS_AFTER_ELSE.test(line.text.slice(line.body, line.body + 200))
+  )
+    report({ check: 'text-after-else', spot, span: line, isInMatch: spot.parent?.line.kind === 'match' });
+  if (isBlockEnd(spot)) report({ check: 'spoken-block-end', spot, span: line });
+  if (line.head > line.start && !line.isRandom)
+    report({ check: 'ignored-random', spot, span: { start: line.start, end: line.head - 1 } });
+}
+
+function checkImport(spot: Spot, report: Report<IgnoredFinding>): void {
+  if (spot.line.kind === 'import' && !spot.line.importPath) report(skippedImport(spot));
+}
+
 /** Syntax that compiles, and that the game then passes over. */
 export function findIgnoredSyntax(section: SectionAnalysis, report: Report<IgnoredFinding>): void {
-  section.unusual.forEach((spot) => {
-    const { line } = spot;
-    if (line.code.length === 0 && line.kind === 'elif') report({ check: 'elif-without-condition', spot, span: line });
-    if (
-      line.code.length === 0 &&
-      line.kind === 'else' &&
-      !HARMLESS_AFTER_ELSE.test(line.text.slice(line.body, line.body + 200))
-    )
-      report({ check: 'text-after-else', spot, span: line, isInMatch: spot.parent?.line.kind === 'match' });
-    if (isBlockEnd(spot)) report({ check: 'spoken-block-end', spot, span: line });
-    if (line.head > line.start && !line.isRandom)
-      report({ check: 'ignored-random', spot, span: { start: line.start, end: line.head - 1 } });
-  });
-  section.directives.forEach((spot) => {
-    if (spot.line.kind === 'import' && !spot.line.importPath) report(skippedImport(spot));
-  });
+  checkEach(section.unusual, checkUnusual, report, section);
+  checkEach(section.directives, checkImport, report, section);
   findSplitMenus(section, report);
 }

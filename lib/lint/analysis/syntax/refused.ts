@@ -1,6 +1,6 @@
-import { contentOf, isIdentifier, type TreeNode } from '@/lib/script';
+import { contentOf, isIdentifier, type Spot, type TreeNode } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
-import type { Found, Report } from '../analysis';
+import { checkEach, type Found, type Report } from '../analysis';
 import type { SectionAnalysis } from '../section';
 import type { BadCueName } from './cue-names';
 
@@ -20,26 +20,34 @@ function isLoneId(node: TreeNode, next: TreeNode | undefined): boolean {
   return !!id && line.kind === 'speech' && id.start === line.head && id.end === line.end && next?.parent !== node;
 }
 
+function findLoneIds({ nodes }: SectionAnalysis, report: Report<RefusedFinding>): void {
+  nodes.forEach((node, position) => {
+    if (isLoneId(node, nodes[position + 1])) report({ check: 'lone-id', ...at(node, node.line), above: node.above });
+  });
+}
+
+function checkUsing(spot: Spot, report: Report<RefusedFinding>): void {
+  if (spot.line.kind === 'using' && !isIdentifier(spot.line.name))
+    report({ check: 'bad-using', spot, span: spot.line, refused: true });
+}
+
+function checkJump(node: TreeNode, report: Report<RefusedFinding>): void {
+  const jump = node.line.jump!;
+  if (jump.target[0] === '{' && jump.target[1] === '{' && !jump.target.includes('}}'))
+    report({ check: 'unclosed-jump-value', ...at(node, jump) });
+}
+
+function checkUnusual(node: TreeNode, report: Report<RefusedFinding>): void {
+  const { line } = node;
+  if (line.isSimultaneous && contentOf(line).includes(' =>'))
+    report({ check: 'simultaneous-jump', ...at(node, line.jump ?? line) });
+  if (line.kind === 'response' && line.hasUnreadGate) report({ check: 'unread-gate', ...at(node, line) });
+}
+
 /** What the compiler refuses in a single line, its expressions aside. */
 export function findRefusedLines(section: SectionAnalysis, report: Report<RefusedFinding>): void {
-  if (section.ids.length > 0) {
-    section.nodes.forEach((node, position, nodes) => {
-      if (isLoneId(node, nodes[position + 1])) report({ check: 'lone-id', ...at(node, node.line), above: node.above });
-    });
-  }
-  section.directives.forEach((spot) => {
-    if (spot.line.kind === 'using' && !isIdentifier(spot.line.name))
-      report({ check: 'bad-using', spot, span: spot.line, refused: true });
-  });
-  section.jumps.forEach((node) => {
-    const jump = node.line.jump!;
-    if (jump.target.startsWith('{{') && !jump.target.includes('}}'))
-      report({ check: 'unclosed-jump-value', ...at(node, jump) });
-  });
-  section.unusual.forEach((node) => {
-    const { line } = node;
-    if (line.isSimultaneous && contentOf(line).includes(' =>'))
-      report({ check: 'simultaneous-jump', ...at(node, line.jump ?? line) });
-    if (line.kind === 'response' && line.hasUnreadGate) report({ check: 'unread-gate', ...at(node, line) });
-  });
+  if (section.ids.length > 0) findLoneIds(section, report);
+  checkEach(section.directives, checkUsing, report, section);
+  checkEach(section.jumps, checkJump, report, section);
+  checkEach(section.unusual, checkUnusual, report, section);
 }

@@ -1,5 +1,6 @@
+import { oncePer } from '@/lib/collections';
 import { isRealTag, isSentence, type Line, type Tag, type TreeNode } from '@/lib/script';
-import type { Found, Report } from '../analysis';
+import { checkEach, type Found, type Report } from '../analysis';
 import { isContinuation } from '../repair/tree-faults';
 import type { SectionAnalysis } from '../section';
 
@@ -18,8 +19,9 @@ export function ignoredGate(line: Line): Tag | undefined {
   );
 }
 
-function findGateFault(spot: TreeNode, section: SectionAnalysis, report: Report<SpeechFinding>): void {
+function checkGate(spot: TreeNode, report: Report<SpeechFinding>, section: SectionAnalysis): void {
   const { line } = spot;
+  if (!line.markup!.hasConditionTag) return;
   const ignored = ignoredGate(line);
   if (ignored) return report({ check: 'ignored-gate', spot, span: ignored, tag: ignored });
   const tag = line.markup!.tags.find(({ name, end }) => name === 'if' && line.text[end - 2] === '/');
@@ -28,27 +30,31 @@ function findGateFault(spot: TreeNode, section: SectionAnalysis, report: Report<
   report({ check: 'misplaced-gate', spot, span: tag, tag, standsAlone });
 }
 
-function findContinuedJumps(section: SectionAnalysis, report: Report<SpeechFinding>): void {
-  let continued: Set<number> | undefined;
-  section.jumps.forEach((spot) => {
-    const { line, parent } = spot;
-    if (line.kind !== 'speech' || !isContinuation(spot)) return;
-    continued ??= new Set(section.meant.filter(isContinuation).map(({ index }) => index));
-    const span = { start: line.jump!.arrow, end: line.end };
-    if (continued.has(spot.index)) report({ check: 'continued-jump', spot, span, speechDepth: parent!.depth });
+/** The continued lines of the mended tree. */
+const continuedIn = oncePer(
+  ({ meant }: SectionAnalysis) => new Set(meant.filter(isContinuation).map(({ index }) => index)),
+);
+
+function checkContinuedJump(spot: TreeNode, report: Report<SpeechFinding>, section: SectionAnalysis): void {
+  const { line, parent } = spot;
+  if (line.kind !== 'speech' || !isContinuation(spot) || !continuedIn(section).has(spot.index)) return;
+  report({
+    check: 'continued-jump',
+    spot,
+    span: { start: line.jump!.arrow, end: line.end },
+    speechDepth: parent!.depth,
   });
+}
+
+function checkSpeaker(spot: TreeNode, report: Report<SpeechFinding>): void {
+  const { line } = spot;
+  if (isSentence(line.speaker) && !isContinuation(spot))
+    report({ check: 'sentence-speaker', spot, span: { start: line.body, end: line.speechStart - 1 } });
 }
 
 /** Parts of spoken lines that the game passes over, or takes for something else. */
 export function findSpeechFaults(section: SectionAnalysis, report: Report<SpeechFinding>): void {
-  section.tagged.forEach((node) => {
-    if (node.line.kind === 'response' || node.line.isRandom || node.line.text.includes('/]'))
-      findGateFault(node, section, report);
-  });
-  section.unusual.forEach((spot) => {
-    const { line } = spot;
-    if (isSentence(line.speaker) && !isContinuation(spot))
-      report({ check: 'sentence-speaker', spot, span: { start: line.body, end: line.speechStart - 1 } });
-  });
-  if (section.version === 4) findContinuedJumps(section, report);
+  checkEach(section.tagged, checkGate, report, section);
+  checkEach(section.unusual, checkSpeaker, report, section);
+  if (section.version === 4) checkEach(section.jumps, checkContinuedJump, report, section);
 }
