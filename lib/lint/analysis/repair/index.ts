@@ -31,7 +31,8 @@ function reportSlip(slip: TreeSlip, report: Report<TreeFinding>, section: Sectio
   const { fault, refused } = slip;
   const spot = blockStart(section, slip);
   const colon = fault === 'one-line' || fault === 'empty-loop' ? headerEnd(spot.line) : undefined;
-  if (colon !== undefined) return { check: 'one-line-block', spot, span: { start: colon, end: colon + 2 }, refused };
+  if (colon !== undefined)
+    return report({ check: 'one-line-block', spot, span: { start: colon, end: colon + 2 }, refused });
   const isOrphan = fault === 'orphan' || fault === 'stray-when';
   const check = isIndentFault(fault) ? 'over-indent' : isOrphan ? 'orphan-branch' : 'broken-block';
   report({ check, spot, span: spot.line, refused, slip, section });
