@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { completionsAt } from '@/lib/editing/completions';
+import { completionsAt, isHalfTyped } from '@/lib/editing/completions';
 import { outlineOf } from '@/lib/editing/outline';
 import { Names } from '@/lib/game';
 import { readProject } from '@/lib/project';
@@ -80,6 +80,7 @@ test('the names that the scripts use most come before the rest', () => {
     'lamp_count',
     'lamps',
   ]);
+  expect(labels('do hero.play()\ndo hero.play()\ndo rest()\ndo ¦')[0]).toBe('rest');
   expect(labels('set has_key = true\nset has_key = ¦').slice(0, 2)).toEqual(['has_key', 'true']);
 });
 
@@ -112,13 +113,13 @@ describe('with a game that was read', () => {
     ['Hi {{visi¦', 'Hi {{visitor¦}}', 'Scene · property'],
     ['do ring_b¦', 'do Sound.ring_bell()¦', 'Sound · method'],
     ['using Saves\ndo ring_b¦', 'using Saves\ndo Sound.ring_bell()¦', 'Sound · method'],
-    ['do keeper.wal¦', 'do keeper.walk_to(¦)', 'Actor · method'],
+    ['do keeper.wal¦', 'do keeper.walk_to(¦)', 'method'],
     ['do keeper.face(Act¦', 'do keeper.face(Actor.¦', 'class'],
-    ['do keeper.face(Actor.Facing.L¦', 'do keeper.face(Actor.Facing.LEFT¦', 'Facing · Facing'],
-    ['set GameState.lantern.b¦', 'set GameState.lantern.brightness¦', 'Lantern · float'],
-    ['if GameState.items.is_e¦', 'if GameState.items.is_empty()¦', 'Array[String] · method → bool'],
-    ['if GameState.items[0].begins¦', 'if GameState.items[0].begins_with(¦)', 'String · method → bool'],
-    ['if keeper.get_tree().pau¦', 'if keeper.get_tree().paused¦', 'SceneTree · bool'],
+    ['do keeper.face(Actor.Facing.L¦', 'do keeper.face(Actor.Facing.LEFT¦', 'Facing'],
+    ['set GameState.lantern.b¦', 'set GameState.lantern.brightness¦', 'float'],
+    ['if GameState.items.is_e¦', 'if GameState.items.is_empty()¦', 'method → bool'],
+    ['if GameState.items[0].begins¦', 'if GameState.items[0].begins_with(¦)', 'method → bool'],
+    ['if keeper.get_tree().pau¦', 'if keeper.get_tree().paused¦', 'bool'],
   ])('%j becomes %j', (marked, result, detail) => {
     expect(completions(marked, { names }).items[0]).toMatchObject({ result, detail });
   });
@@ -219,6 +220,20 @@ test.each([
   ['if gold¦', false],
 ])('whether %j ends in a whole name', (marked, isWhole) => {
   expect(completions(marked).isWhole).toBe(isWhole);
+});
+
+test.each([
+  ['if ¦', true],
+  ['do GameState.gi¦', true],
+  ['=> EN¦', true],
+  ['=> end¦', false],
+  ['=> ¦EN', false],
+  ['if gold¦', false],
+  ['if lamps¦', false],
+  ['if silver¦', false],
+])('whether %j ends in a half-typed name', (marked, expected) => {
+  const { text, selection } = parse(marked);
+  expect(isHalfTyped(text, selection, { outline: outline(text), version: 4 })).toBe(expected);
 });
 
 test('among thousands of names, only those that are shown are looked up', () => {

@@ -34,6 +34,16 @@ test('Undo after Declare takes back the declaration, and keeps the typed line', 
   await app.expectScript('do GameState.pour()');
 });
 
+test('the strip offers no fix for a name that is still being completed', async ({ app, page }) => {
+  await app.write('', () => app.declareGameState());
+  const declare = page.getByRole('button', { name: /^Declare/ });
+  await app.type('do GameState.g');
+  await expect(app.problemsButton).toHaveAccessibleName('Problems: 1 warning');
+  await expect(declare).toBeHidden();
+  await app.type('amble()');
+  await expect(declare).toHaveAccessibleName('Declare GameState.gamble');
+});
+
 test('a completion closes a typed bracket, and Enter then leaves it whole', async ({ app }) => {
   await app.write('', () => app.declareGameState());
   await app.type('Mira: You have {{go');

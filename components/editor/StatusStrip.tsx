@@ -9,7 +9,9 @@ import { Tappable } from '@/components/ui/Tappable';
 import { attempt } from '@/components/ui/toasts';
 import { Type } from '@/components/ui/Type';
 import { themedStyles } from '@/hooks/use-palette';
+import { isHalfTyped } from '@/lib/editing/completions';
 import { worstProblem } from '@/lib/editing/paint';
+import type { LintProblem } from '@/lib/lint';
 import { countHidden, describeCounts, isAllClear, type ProblemTally } from '@/lib/problems';
 import { cursorOf, type Editor } from '@/store/editor-store';
 
@@ -36,6 +38,20 @@ function statusOf(counts: ProblemTally | null): string {
   return countHidden(counts) > 0 ? describeCounts({ ...counts, ...NONE_SHOWN }) : 'Show problems';
 }
 
+/** While a name is half typed, the completions below are what the thumb is reaching for. */
+function FirstFix({ editor, problem }: { editor: Editor; problem: LintProblem }): ReactElement | null {
+  const styles = useStyles();
+  const { version } = editor;
+  const isCompleting = useStore(editor.store, ({ document, selection, outline }) =>
+    isHalfTyped(document.text, selection, { outline, version }),
+  );
+  const fix = isCompleting ? undefined : problem.fixes[0];
+  if (!fix) return null;
+  return (
+    <FixButton title={fix.title} style={styles.fix} onPress={() => attempt(() => editor.applyFix(problem, fix))} />
+  );
+}
+
 interface Props {
   editor: Editor;
   /** The drawer has the same fix, which a screen reader would meet twice. */
@@ -48,7 +64,6 @@ export function StatusStrip({ editor, isUnderDrawer, onOpenProblems }: Props): R
   const counts = useStore(editor.store, (state) => state.counts);
   const problem = useStore(editor.store, (state) => worstProblem(state.document.placeAt(cursorOf(state)).row.marks));
   const summary = counts ? describeCounts(counts) : 'checking';
-  const fix = problem?.fixes[0];
   return (
     <View style={styles.strip}>
       <Tappable label={`Problems: ${summary}`} style={styles.summary} onPress={onOpenProblems}>
@@ -74,9 +89,7 @@ export function StatusStrip({ editor, isUnderDrawer, onOpenProblems }: Props): R
         </Type>
         {!problem && <CursorPosition editor={editor} isShort={false} />}
       </Tappable>
-      {fix && !isUnderDrawer && (
-        <FixButton title={fix.title} style={styles.fix} onPress={() => attempt(() => editor.applyFix(problem, fix))} />
-      )}
+      {problem && !isUnderDrawer && <FirstFix editor={editor} problem={problem} />}
     </View>
   );
 }

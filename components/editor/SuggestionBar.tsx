@@ -2,7 +2,7 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Selection } from '@/lib/editing/change';
-import { completionsAt, type Completion, type Completions } from '@/lib/editing/completions';
+import { completionsAt, MAX_DOCKED, type Completion, type Completions } from '@/lib/editing/completions';
 import type { Outline } from '@/lib/editing/outline';
 import { insertSpeaker } from '@/lib/editing/snippets';
 import type { Editor } from '@/store/editor-store';
@@ -14,8 +14,6 @@ interface Props {
   editor: Editor;
   onShowAll: (list: SuggestionList) => void;
 }
-
-const MAX_DOCKED = 12;
 
 function completionsOf({ state: { document, selection, outline }, version }: Editor, limit: number): Completions {
   return completionsAt(document.text, selection, { outline, version }, limit);

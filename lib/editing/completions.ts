@@ -1,4 +1,5 @@
 import { readLine, type AddonVersion, type Line } from '@/lib/script';
+import { sliceOf } from '@/lib/text/edits';
 import { lineAround, writeOver, type Change, type Selection } from './change';
 import { codeSiteAt, PROBE } from './code-site';
 import { nameCompletions } from './name-completions';
@@ -22,6 +23,8 @@ export interface Vocabulary {
   version: AddonVersion;
 }
 
+/** How many are shown above the keyboard. */
+export const MAX_DOCKED = 12;
 const MAX_LINE_LENGTH = 2000;
 const NONE: Completions = { items: [], isWhole: false };
 
@@ -67,4 +70,12 @@ export function completionsAt(
   if (site === undefined) return wordCompletions(text, cursor, vocabulary, limit);
   const { code } = vocabulary.outline;
   return site && code ? nameCompletions(site, code.context, code.project, limit) : NONE;
+}
+
+/** Whether the cursor ends the start of a name that could be completed, or stands where one is awaited. */
+export function isHalfTyped(text: string, selection: Selection, vocabulary: Vocabulary): boolean {
+  const { items, isWhole } = completionsAt(text, selection, vocabulary, MAX_DOCKED);
+  const goesOn = ({ label, change: { edit } }: Completion): boolean =>
+    edit.end === selection.end && sliceOf(text, edit).toLowerCase() !== label.toLowerCase();
+  return items.length > 0 && !isWhole && items.every(goesOn);
 }

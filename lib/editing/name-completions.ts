@@ -6,8 +6,8 @@ import { identifierEnd, type AddonVersion } from '@/lib/script';
 import { writeOver, type Change } from './change';
 import type { CodeSite } from './code-site';
 import type { Completion, Completions } from './completions';
-import { nameCountsIn, type NameCounts } from './name-counts';
-import { detailOf, leadingOffers, offerOn, suits, type Offer } from './offers';
+import { dottedNamesIn, leadingNamesIn } from './name-counts';
+import { detailOf, leadingOffers, offerAfterDot, qualifiedOffers, suits, type Offer } from './offers';
 
 /** A member with its name ready for matching, since a game has thousands. */
 interface Entry {
@@ -33,17 +33,25 @@ function memberEntries(owner: Type, version: AddonVersion): Entry[] {
   return entriesOf(members, members.some(isGamesOwn));
 }
 
+/** A use in the other place counts only for a global's member, which can stand in both. */
+function usesIn(project: Project, { receiver }: CodeSite, { names }: CodeContext): (member: Member) => number {
+  const [leading, dotted] = [leadingNamesIn(project), dottedNamesIn(project)];
+  const [here, elsewhere] = receiver ? [dotted, leading] : [leading, dotted];
+  const inGlobals = qualifiedOffers(names);
+  return ({ name }) => (here.get(name) ?? 0) + (inGlobals.has(name) ? (elsewhere.get(name) ?? 0) : 0);
+}
+
 /** The names that the scripts use most come first, and then those whose capitals match. */
-function matching(entries: readonly Entry[], { typed, need }: CodeSite, counts: NameCounts): Member[] {
+function matching(entries: readonly Entry[], { typed, need }: CodeSite, usesOf: (member: Member) => number): Member[] {
   const prefix = typed.toLowerCase();
   const [used, exact, others]: Member[][] = [[], [], []];
   for (let index = 0; index < entries.length; index++) {
     const { key, member, letters } = entries[index];
     if (!key.startsWith(prefix) || !suits(member, need)) continue;
-    if (counts.has(member.name)) used.push(member);
+    if (usesOf(member) > 0) used.push(member);
     else if (prefix.length >= letters) (member.name.startsWith(typed) ? exact : others).push(member);
   }
-  return used.sort((a, b) => counts.get(b.name)! - counts.get(a.name)!).concat(exact, others);
+  return used.sort((a, b) => usesOf(b) - usesOf(a)).concat(exact, others);
 }
 
 function changeFor({ member, qualifier, isOwner }: Offer, { range, rest, closers }: CodeSite): Change {
@@ -62,9 +70,9 @@ export function nameCompletions(site: CodeSite, context: CodeContext, project: P
   const entries = owner ? memberEntries(owner, context.version) : leadingEntries(context.scope);
   const items: Completion[] = [];
   let isWhole = false;
-  for (const member of matching(entries, site, nameCountsIn(project))) {
+  for (const member of matching(entries, site, usesIn(project, site, context))) {
     if (items.length >= limit) break;
-    const offers = owner ? [offerOn(owner, member)] : leadingOffers(member, context);
+    const offers = owner ? [offerAfterDot(member)] : leadingOffers(member, context);
     for (const offer of offers.filter((each) => suits(each.member, site.need))) {
       const change = changeFor(offer, site);
       if (change.edit.text === site.word) isWhole = true;

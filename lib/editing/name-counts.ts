@@ -2,10 +2,11 @@ import { oncePer } from '@/lib/collections';
 import type { Project, Script, Section } from '@/lib/project';
 import type { TokenType } from '@/lib/script';
 
-/** How often code uses each name, before a dot or after one. */
-export type NameCounts = ReadonlyMap<string, number>;
+/** How often code uses each name. */
+type NameCounts = ReadonlyMap<string, number>;
 
 const NAMED: readonly TokenType[] = ['name', 'call', 'index'];
+const DOTS: readonly TokenType[] = ['dot', 'optional-dot'];
 
 function total(parts: readonly NameCounts[]): NameCounts {
   const counts = new Map<string, number>();
@@ -14,15 +15,20 @@ function total(parts: readonly NameCounts[]): NameCounts {
   return counts;
 }
 
-const countsInSection = oncePer(({ lines }: Section): NameCounts => {
-  const counts = new Map<string, number>();
-  for (const { code } of lines)
-    for (const { expression } of code)
-      for (const { type, text } of expression.tokens)
-        if (NAMED.includes(type)) counts.set(text, (counts.get(text) ?? 0) + 1);
-  return counts;
-});
+function counter(isAfterDot: boolean): (project: Project) => NameCounts {
+  const inSection = oncePer(({ lines }: Section): NameCounts => {
+    const counts = new Map<string, number>();
+    for (const { code } of lines)
+      for (const { expression } of code)
+        expression.tokens.forEach(({ type, text }, at, tokens) => {
+          if (NAMED.includes(type) && DOTS.includes(tokens[at - 1]?.type) === isAfterDot)
+            counts.set(text, (counts.get(text) ?? 0) + 1);
+        });
+    return counts;
+  });
+  const inScript = oncePer(({ parts }: Script) => total(parts.map(({ section }) => inSection(section))));
+  return oncePer(({ scripts }: Project) => total(scripts.map(inScript)));
+}
 
-const countsInScript = oncePer(({ parts }: Script) => total(parts.map(({ section }) => countsInSection(section))));
-
-export const nameCountsIn = oncePer(({ scripts }: Project): NameCounts => total(scripts.map(countsInScript)));
+export const leadingNamesIn = counter(false);
+export const dottedNamesIn = counter(true);

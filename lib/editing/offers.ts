@@ -1,5 +1,5 @@
 import { groupBy, oncePer } from '@/lib/collections';
-import { isGamesOwn, type Found, type Meaning, type Member, type Names, type Type } from '@/lib/game';
+import { isGamesOwn, type Found, type Meaning, type Member, type Names } from '@/lib/game';
 import type { CodeContext } from '@/lib/lint/analysis/code';
 import type { Need } from './code-site';
 
@@ -8,7 +8,8 @@ export interface Offer {
   member: Member;
   /** What the game needs in front of it here, such as `GameState.`. */
   qualifier: string;
-  home: string;
+  /** Left out after a dot, where the writer can see it. */
+  home?: string;
   /** It is only ever followed by a dot. */
   isOwner: boolean;
 }
@@ -23,12 +24,7 @@ const HOMES: Record<Exclude<Found['source'], 'global' | 'needs_using'>, string> 
 
 const isContainer = ({ kind }: Member): boolean => kind === 'enum' || kind === 'class';
 
-export const offerOn = (owner: Type, member: Member): Offer => ({
-  member,
-  qualifier: '',
-  home: owner.name,
-  isOwner: isContainer(member),
-});
+export const offerAfterDot = (member: Member): Offer => ({ member, qualifier: '', isOwner: isContainer(member) });
 
 function bareOffer(meaning: Meaning): Offer | undefined {
   if (!meaning.member || meaning.source === 'needs_using') return undefined;
@@ -43,7 +39,7 @@ function bareOffer(meaning: Meaning): Offer | undefined {
 }
 
 /** Each global's own members, by name. */
-const qualifiedOffers = oncePer(({ globals }: Names) => {
+export const qualifiedOffers = oncePer(({ globals }: Names) => {
   const offers = [...globals].flatMap(([home, { member: global }]) =>
     global.type
       .members()
@@ -67,9 +63,13 @@ export function suits({ kind, type }: Member, need: Need): boolean {
   return kind === 'property' || type.base === 'Object';
 }
 
-export function detailOf({ member: { kind, type }, home, isOwner }: Offer): string {
-  if (isOwner && (kind === 'constant' || home === kind)) return home;
+function describe({ kind, type }: Member): string {
   const known = type.base === 'Variant' || type.base === 'void' ? '' : type.name;
-  if (kind === 'method') return `${home} · method${known && ` → ${known}`}`;
-  return `${home} · ${((kind === 'property' || kind === 'constant') && known) || kind}`;
+  if (kind === 'method') return `method${known && ` → ${known}`}`;
+  return ((kind === 'property' || kind === 'constant') && known) || kind;
+}
+
+export function detailOf({ member, home, isOwner }: Offer): string {
+  if (!home) return describe(member);
+  return isOwner && (member.kind === 'constant' || member.kind === home) ? home : `${home} · ${describe(member)}`;
 }
