@@ -138,7 +138,8 @@ export function walkExpression(
   parent: ExpressionNode | null = null,
 ): void {
   visit(node, parent);
-  for (const child of childrenOf(node)) walkExpression(child, visit, node);
+  const children = childrenOf(node);
+  for (let index = 0; index < children.length; index++) walkExpression(children[index], visit, node);
 }
 
 export const ungrouped = (node: ExpressionNode): ExpressionNode =>

@@ -60,8 +60,8 @@ function mayFollow(token: ExpressionToken, next: ExpressionToken | undefined): b
 /** An unknown character outranks a bracket, and a bracket the rest, since each can be the cause of the next. */
 function findFault(tokens: readonly ExpressionToken[], isCondition: boolean): ExpressionFault | null {
   if (tokens.length === 0 || tokens[0].type === 'comment') return { type: 'empty' };
-  const unknown = tokens.find((token) => token.type === 'unknown');
-  if (unknown) return { type: 'character', token: unknown };
+  for (let index = 0; index < tokens.length; index++)
+    if (tokens[index].type === 'unknown') return { type: 'character', token: tokens[index] };
 
   const open: ExpressionToken[] = [];
   let lesser: ExpressionFault | null = null;

@@ -1,29 +1,33 @@
-import type { Project, Script, Section } from '@/lib/project';
+import type { Project, Script } from '@/lib/project';
 
 export type Counts = ReadonlyMap<string, number>;
 
-/** Counts keys over a whole project, at the cost of only the sections that have changed. */
-export class Census {
+/** Counts keys over a whole project, at the cost of only the pieces of it that have changed. */
+export class Census<Piece> {
   readonly totals = new Map<string, number>();
-  private readonly counted = new Map<string, Script>();
+  private readonly counted = new Map<string, { script: Script; pieces: readonly Piece[] }>();
   /** For each key whose count in some file has changed since `settle`, its total before that. */
   private changed = new Map<string, number>();
 
-  constructor(private readonly countIn: (section: Section) => Counts) {}
+  constructor(
+    private readonly piecesOf: (script: Script) => readonly Piece[],
+    private readonly countIn: (piece: Piece) => Counts,
+  ) {}
 
   take(script: Script): void {
     const before = this.counted.get(script.id);
-    if (before === script) return;
-    this.counted.set(script.id, script);
-    this.recount(before?.parts ?? [], script.parts);
+    if (before?.script === script) return;
+    const pieces = this.piecesOf(script);
+    this.counted.set(script.id, { script, pieces });
+    this.recount(before?.pieces ?? [], pieces);
   }
 
   /** Brings the totals up to date. Gives the keys that have changed, each with its earlier total. */
   settle(project: Project): Counts {
     project.scripts.forEach((script) => this.take(script));
     if (this.counted.size > project.scripts.length) {
-      for (const [id, { parts }] of [...this.counted]) {
-        if (!project.script(id) && this.counted.delete(id)) this.recount(parts, []);
+      for (const [id, { pieces }] of [...this.counted]) {
+        if (!project.script(id) && this.counted.delete(id)) this.recount(pieces, []);
       }
     }
     const { changed } = this;
@@ -31,18 +35,17 @@ export class Census {
     return changed;
   }
 
-  private recount(before: Script['parts'], after: Script['parts']): void {
+  private recount(before: readonly Piece[], after: readonly Piece[]): void {
     const shorter = Math.min(before.length, after.length);
     let head = 0;
     let tail = 0;
-    while (head < shorter && before[head].section === after[head].section) head++;
-    while (head + tail < shorter && before[before.length - 1 - tail].section === after[after.length - 1 - tail].section)
-      tail++;
+    while (head < shorter && before[head] === after[head]) head++;
+    while (head + tail < shorter && before[before.length - 1 - tail] === after[after.length - 1 - tail]) tail++;
     const differences = new Map<string, number>();
-    const add = (parts: Script['parts'], sign: number): void => {
+    const add = (pieces: readonly Piece[], sign: number): void => {
       const note = (count: number, key: string): unknown =>
         differences.set(key, (differences.get(key) ?? 0) + sign * count);
-      for (let at = head; at < parts.length - tail; at++) this.countIn(parts[at].section).forEach(note);
+      for (let at = head; at < pieces.length - tail; at++) this.countIn(pieces[at]).forEach(note);
     };
     add(before, -1);
     add(after, 1);

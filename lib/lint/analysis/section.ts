@@ -5,7 +5,7 @@ import { guessFrames, guessLine, mayStartOtherwise, type Guess } from '@/lib/sli
 import { hasSpaceIndent, hasSpecialIndent, mendSpecialIndents } from './repair/indents';
 import { looseBrackets, type LooseBracket } from './repair/prose-brackets';
 import { recoverStructure, type Misread, type TreeSlip } from './repair/structure';
-import { treeFaultOf } from './repair/tree-faults';
+import { hasTreeFault } from './repair/tree-faults';
 import { weighByNeighbours, type Suspect } from './slips/neighbours';
 
 export interface CodeUse {
@@ -19,7 +19,7 @@ export interface SectionAnalysis extends Section {
   badCues: readonly TreeNode[];
   soundCode: readonly CodeUse[];
   faultyCode: readonly CodeUse[];
-  /** Lines with a `%` prefix or a `|`, `else` and `elif` lines, an `if` after a response, very short speech, and lines with a long speaker. */
+  /** Lines with a `%` prefix or a `|`, odd `else` and `elif` lines, an `if` after a response, very short speech, and lines with a long speaker. */
   unusual: readonly TreeNode[];
   /** Spoken lines with no speaker, or with one that could hold a slipped colon. */
   unvoiced: readonly TreeNode[];
@@ -43,7 +43,7 @@ const isUnusual = ({ line, previous }: TreeNode): boolean =>
   line.isSimultaneous ||
   line.hasUnreadGate ||
   line.speaker.length >= LONG_SPEAKER ||
-  line.kind === 'elif' ||
+  (line.kind === 'elif' && line.code.length === 0) ||
   (line.kind === 'else' && line.body < line.end) ||
   (line.end - line.start <= 'end while'.length && line.kind === 'speech') ||
   (line.kind === 'if' && previous?.line.kind === 'response');
@@ -84,14 +84,45 @@ function listSyntax(section: SectionAnalysis, node: TreeNode, guesses: readonly 
   return frames.length > 0 ? guesses.concat(frames) : guesses;
 }
 
-/** The speakers whose name alone gives no check anything to look at. */
-const ordinarySpeakers = new Set<string>();
+/** The speakers whose name alone is no slip, each with whether its lines are unvoiced. */
+const ordinarySpeakers = new Map<string, boolean>();
 
 function noteSpeaker(line: Line): void {
   const { speaker, text, body } = line;
-  if (speaker.length >= LONG_SPEAKER || isUnvoiced(line) || !text.startsWith(`${speaker}: `, body)) return;
+  if (speaker.length >= LONG_SPEAKER || !text.startsWith(`${speaker}: `, body)) return;
   if (ordinarySpeakers.size >= MAX_REMEMBERED) ordinarySpeakers.clear();
-  ordinarySpeakers.add(speaker);
+  ordinarySpeakers.set(speaker, isUnvoiced(line));
+}
+
+/** A line that is not spoken, and in which only its code is left to check. */
+const isRoutine = (node: TreeNode, { start, depth, code }: Line): boolean =>
+  start === depth &&
+  (code.length === 0 || (code.length === 1 && code[0].expression.fault === null)) &&
+  !isUnusual(node) &&
+  !mayStartOtherwise(node.line);
+
+/** Most lines are routine, or speech by a few speakers, and skip the closer look. */
+function listNode(section: SectionAnalysis, position: number, special: TreeNode[]): void {
+  const { nodes } = section;
+  const node = nodes[position];
+  const { line } = node;
+  const { kind, speaker, body } = line;
+  const isBare = speaker !== '' && body === line.depth;
+  const ordinary = isBare && line.speechStart === body + speaker.length + 2 ? ordinarySpeakers.get(speaker) : undefined;
+  if (ordinary !== undefined) {
+    if (ordinary) section.unvoiced = withItem(section.unvoiced, node);
+    if (line.isPlain) return;
+  } else if (kind !== 'speech' && kind !== 'response' && isRoutine(node, line)) {
+    if (line.code.length > 0) section.soundCode = withItem(section.soundCode, { node, code: line.code[0] });
+    return;
+  }
+  const hasBody = position + 1 < nodes.length && nodes[position + 1].depth > node.depth;
+  const guesses =
+    ordinary === undefined
+      ? listLine(section, node, hasBody, special)
+      : listSyntax(section, node, guessLine(line, section.version, hasBody));
+  if (guesses.length > 0) weighByNeighbours(section, position, guesses);
+  else if (isBare && line.isPlain && !mayStartOtherwise(line)) noteSpeaker(line);
 }
 
 function analyseSection(read: Section): SectionAnalysis {
@@ -119,28 +150,11 @@ function analyseSection(read: Section): SectionAnalysis {
     slips: NO_ITEMS,
     meant: nodes,
   };
-  let hasFault = false;
   const special: TreeNode[] = [];
-  for (let position = 0; position < nodes.length; position++) {
-    const node = nodes[position];
-    const { line } = node;
-    // Most of a script is plain speech by a few speakers, and belongs to no list.
-    const isBare = line.speaker !== '' && line.body === line.depth;
-    const isOrdinary =
-      isBare && ordinarySpeakers.has(line.speaker) && line.speechStart === line.body + line.speaker.length + 2;
-    const isSettled = isOrdinary && line.isPlain;
-    if (!hasFault && !(isSettled && node.depth === 0) && treeFaultOf(node, nodes[position + 1]) !== null)
-      hasFault = true;
-    if (isSettled) continue;
-    const hasBody = position + 1 < nodes.length && nodes[position + 1].depth > node.depth;
-    const guesses = isOrdinary
-      ? listSyntax(section, node, guessLine(line, version, hasBody))
-      : listLine(section, node, hasBody, special);
-    if (guesses.length > 0) weighByNeighbours(section, position, guesses);
-    else if (isBare && line.isPlain && !mayStartOtherwise(line)) noteSpeaker(line);
-  }
+  for (let position = 0; position < nodes.length; position++) listNode(section, position, special);
   if (special.length > 0) mendSpecialIndents(section, special);
-  if (hasFault || section.misread.size > 0) Object.assign(section, recoverStructure(nodes, section.misread, version));
+  if (section.misread.size > 0 || hasTreeFault(nodes))
+    Object.assign(section, recoverStructure(nodes, section.misread, version));
   return section;
 }
 

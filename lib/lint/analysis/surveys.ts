@@ -1,4 +1,5 @@
-import { speakersOfSection, type Project, type Script } from '@/lib/project';
+import { oncePer } from '@/lib/collections';
+import { speakersOf, type Project, type Script, type Section } from '@/lib/project';
 import { Census, type Counts } from './census';
 import { countIds } from './links/line-ids';
 import type { Misspellings } from './spelling/likeness';
@@ -16,10 +17,12 @@ export interface Surveys {
 const areAlike = (a: Misspellings, b: Misspellings): boolean =>
   a.size === b.size && [...a].every(([key, meant]) => b.get(key) === meant);
 
+const sectionsOf = oncePer(({ parts }: Script): Section[] => parts.map(({ section }) => section));
+
 export class Surveyor {
-  private readonly ids = new Census(countIds);
-  private readonly speakers = new Census(speakersOfSection);
-  private readonly strings = new Census(countStringUses);
+  private readonly ids = new Census(sectionsOf, countIds);
+  private readonly speakers = new Census((script) => [script], speakersOf);
+  private readonly strings = new Census(sectionsOf, countStringUses);
   private readonly spelling = new SpeakerSpelling();
   private cast: readonly string[] = [];
   private latest: Surveys = { repeatedIds: new Map(), misspeltSpeakers: new Map(), misspeltValues: new Map() };

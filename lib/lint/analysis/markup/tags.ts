@@ -94,11 +94,12 @@ function checkUses(uses: readonly TagUse[], report: Report<TagFinding>, context:
   if (checkWriting(uses, report, context)) checkClosers(uses, report);
 }
 
+const speechOf = (node: TreeNode): TreeNode => (node.parent?.line.kind === 'speech' ? node.parent : node);
+
 /** Past this many tags in one speech, comparing each with the others would cost too much. */
 const MAX_TAGS = 200;
 
 export function findTagFaults({ tagged }: SectionAnalysis, report: Report<TagFinding>, context: SectionContext): void {
-  const speechOf = (node: TreeNode): TreeNode => (node.parent?.line.kind === 'speech' ? node.parent : node);
   let uses: TagUse[] = [];
   for (let index = 0; index < tagged.length; index++) {
     addUses(tagged[index], uses);

@@ -9,7 +9,8 @@ export type NameFinding = NameUseFinding | UnknownUsing;
 /** The walk over expressions meets every other name, and reports it from there. */
 export const nameAnalysis: Analysis<UnknownUsing> = {
   section({ directives }, report, { names }) {
-    for (const spot of directives) {
+    for (let index = 0; index < directives.length; index++) {
+      const spot = directives[index];
       const { kind, name, end } = spot.line;
       if (kind !== 'using' || names.isEmpty || !isIdentifier(name) || names.isAutoload(name)) continue;
       const span = { start: end - name.length, end };

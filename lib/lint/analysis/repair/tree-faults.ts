@@ -106,3 +106,13 @@ export function treeFaultOf(node: TreeNode, next: TreeNode | undefined): TreeFau
       return ownFault(node, next) ?? (parent.line.jump && !node.previous ? 'dropped' : null);
   }
 }
+
+export function hasTreeFault(nodes: readonly TreeNode[]): boolean {
+  for (let position = 0; position < nodes.length; position++) {
+    const node = nodes[position];
+    // Most lines are plain text with no indent, which can stand anywhere.
+    if (node.depth === 0 && node.line.isPlain && !node.line.isSimultaneous) continue;
+    if (treeFaultOf(node, nodes[position + 1]) !== null) return true;
+  }
+  return false;
+}

@@ -52,7 +52,7 @@ function nearNames(name: string, wanted: ReadonlyMap<string, string[]>): string[
 
 export function findBadCueNames(script: Script, report: Report<BadCueName>, project: Project): void {
   let wanted: Map<string, string[]> | undefined;
-  for (const part of script.parts) {
+  for (const part of script.parts.filter(({ section }) => analysisOf(section).badCues.length > 0)) {
     for (const node of analysisOf(part.section).badCues) {
       const { line } = node;
       const near = nearNames(line.name, (wanted ??= wantedIn(script, project)));
