@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { HANDLERS } from '@/lib/lint/handlers';
 import { afterFirstFix, GLOBALS, lint, SHORTCUTS } from './support/lint';
 
 const sections = readFileSync(join(__dirname, '../docs/lint.md'), 'utf8')
@@ -13,8 +14,8 @@ const sections = readFileSync(join(__dirname, '../docs/lint.md'), 'utf8')
     ]),
   );
 
-test('the reference covers all twelve codes', () => {
-  expect(new Set(sections.map(([code]) => code)).size).toBe(12);
+test('the reference has an example of every code', () => {
+  expect(new Set(sections.map(([code]) => code))).toEqual(new Set(Object.values(HANDLERS).map(({ code }) => code)));
 });
 
 test.each(sections)(
