@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import * as fc from 'fast-check';
 import { Linter } from '@/lib/lint';
 import { applyEdits } from '@/lib/text/edits';
-import { afterFirstFix, GLOBALS, lint } from './support/lint';
+import { afterFirstFix, GLOBALS, lint, SHORTCUTS } from './support/lint';
 import { SEEDED } from './support/scripts';
 import { slipsOf, withSlip } from './support/slip-generator';
 
@@ -97,6 +97,79 @@ test.each([2, 3, 4, 6, 8].map((width) => ' '.repeat(width)).concat('\u00a0\u00a0
   },
 );
 
+const SOUND = [
+  '~ start',
+  'Mira: We go now.',
+  'Mira: Go on.',
+  'ミラ: Hello, {{name}}.',
+  'do give("key")',
+  'do give("map")',
+  'set gold = 5',
+  'if not met and gold >= 16',
+  '\tMira: [if met]Again?[/if]',
+  'match gold',
+  '\twhen > 5',
+  '\t\t=> END',
+  '- Stay [if met /] => npc_talk',
+  '',
+  '~ npc_talk',
+  '=> start',
+  '',
+  '~ bread',
+  '=> END',
+].join('\n');
+
+test.each([
+  ['=> END', '=> ENDDD'],
+  ['=> END', '=> END👍'],
+  ['=> END', '=> EN.D'],
+  ['=> END', '=>E ND'],
+  ['=> start', '=> startstart'],
+  ['=> start', '⇨ start'],
+  ['=> start', '====> start'],
+  ['=> npc_talk', '➡️ npc_talk'],
+  ['=> npc_talk', '≥ npc_talk'],
+  ['=> npc_talk', '=-> npc_talk'],
+  ['~ start', '~ #tart'],
+  ['~ bread', '~ bread bread'],
+  ['~ bread', '~bread'],
+  ['~ bread', '～ ｂｒｅａｄ'],
+  ['~ npc_talk', '~npc_talk'],
+  ['do give', 'dog ive'],
+  ['do give', 'do👍 give'],
+  ['set gold', 'setbgold'],
+  ['set gold', 'set: gold'],
+  ['set gold', 'set \u00a0gold'],
+  ['"key"', "''key''"],
+  ['if not', 'if note'],
+  [' and ', ' a!d '],
+  ['>= 16', '>=,16'],
+  ['when >', 'wheat >'],
+  ['when >', 'whennnn >'],
+  ['{{', '{{{{'],
+  ['}}', '}}}}'],
+  ['[if met]', '[if0 met]'],
+  [' /]', ' /] /]'],
+  ['Mira: Go', 'Mira Go'],
+  ['Mira: Go', 'Mira, Go'],
+  ['ミラ: ', 'ミラ:'],
+  ['ミラ: ', 'ミラ:\u3000'],
+])('the first fix restores %j from %j', (meant, typed) => {
+  const text = SOUND.replace(meant, typed);
+  const [first] = lint(text).filter(({ code }) => !ABOUT_THE_STORY.includes(code));
+  expect(applyEdits(text, first.fixes[0].edits)).toBe(SOUND);
+});
+
+test('a name in the Cast is a speaker, in a file where it has no line yet', () => {
+  const linter = new Linter();
+  expect(lint('@mira; hello', { linter })).toEqual([]);
+  expect(afterFirstFix('@mira; hello', { linter, cast: ['@mira'] })).toBe('@mira: hello');
+});
+
+test.each(['set gold = gold++', 'Mira: {{gold coins}}'])('%j gets no fix, since any would change its sense', (line) => {
+  expect(lint(line, { globals: SHORTCUTS }).map(({ fixes }) => fixes)).toEqual([[]]);
+});
+
 test.each([
   'so we go',
   'If only.',
@@ -108,6 +181,11 @@ test.each([
   'Mira! Over here!',
   'Mira, I need you.',
   'Mira walks in.',
+  'Mira, Tom is here.',
+  'Night falls.\nMira Levenor, 19, lives here.',
+  'set: a dark room',
+  'North ➡️ south',
+  '~~~~ Later ~~~~',
   'Aw :)',
   ': The door creaks.',
   '[#calm] The door creaks.',

@@ -24,6 +24,8 @@ describe('one problem, whose first fix mends it', () => {
     ['set a + =1', '1 invalid_syntax error', 'set a += 1'],
     ['- Go [if a / => END', '1 unbalanced_bracket error', '- Go [if a /] => END'],
     ['set a++', '1 invalid_syntax error', 'set a += 1'],
+    ['set --a', '1 invalid_syntax error', 'set a -= 1'],
+    ['set has key = true', '1 invalid_syntax error', 'set has_key = true'],
     ['set a := 1', '1 invalid_syntax error', 'set a = 1'],
     ['set a 5', '1 invalid_syntax error', 'set a = 5'],
     ['do give "key"', '1 invalid_syntax error', 'do give("key")'],

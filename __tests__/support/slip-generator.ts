@@ -139,7 +139,7 @@ const KINDS = {
     [...near(key), ...beside(SYMBOL_ROWS, key)].flatMap((other) => [key + other, other + key]),
   ),
   doubled: eachMark((key) => [key + key]),
-  held: eachMark((key) => [key + key + key]),
+  held: eachMark((key) => [key.repeat(3), key.repeat(4)]),
   dropped: eachMark(() => ['']),
   swapped,
   capital: (text) => [capital(text)],
@@ -167,6 +167,7 @@ const KINDS = {
     text.endsWith(' ') ? [{ text: `${text.trimEnd()}. `, after: capital(after[0]) + after.slice(1) }] : [],
   'space and capital after a dot': (text, after) =>
     text === '.' ? [{ text: '. ', after: capital(after[0]) + after.slice(1) }] : [],
+  emoji: (text) => (/\w ?$/.test(text) ? [text.replace(/ ?$/, '👍$&')] : []),
   'typed twice': (text) => (text.length > 1 ? [text + text] : []),
   'left out': () => [''],
 };

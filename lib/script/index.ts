@@ -9,5 +9,6 @@ export * from './line';
 export * from './read-line';
 export * from './sections';
 export * from './speakers';
+export { DRAWN_ARROWS } from './speech';
 export * from './tags';
 export * from './tree';

@@ -15,7 +15,9 @@ import {
   type Tag,
 } from './line';
 
-const MAY_HOLD_SYNTAX = /[()[\]{}>→\\（）［］｛｝=＝＞》⇒【】]/;
+/** The arrows to the right that keyboards offer, for a character class. The game takes none of them for a jump. */
+export const DRAWN_ARROWS = '→⇒⇢⇨⇾➔-➾⟶⟹⮕';
+const MAY_HOLD_SYNTAX = new RegExp(`[()[\\]{}>\\\\（）［］｛｝=＝＞》≥【】${DRAWN_ARROWS}]`);
 // The compiler reads a tag's name straight through further opening brackets, so `[[done|over]]` is named "done".
 const TAG_NAME = /[a-z/!$>[ß-öø-ÿа-я]*/y;
 const NAMED_LIKE_CODE = /^(?:do|set|if|\$>)/;

@@ -1,14 +1,14 @@
-import { CUT, isCueName, readLine, type AddonVersion, type Line } from '@/lib/script';
+import { CUT, DRAWN_ARROWS, isCueName, readLine, type AddonVersion, type Line } from '@/lib/script';
 import { applyEdits, insertion, replacement, type Span } from '@/lib/text/edits';
 import { isTarget, rarityOf } from './bodies';
 import { isSymbol } from './fold';
 import { COSTS, leftoverCost } from './costs';
 import { cluesOf, type Guess } from './guess';
-import { spellingsOf, typedAt, withLowered, type Spelling, type Typed } from './spellings';
+import { spellingsBeforeName, typedAt, type Spelling, type Typed } from './spellings';
 
 const ARROWS = ['=> ', '=>< '];
-export const ARROW_PART = /[=>＝＞》→⇒➡➔➜]/;
-const DRAWN_ARROW = /^(?:[→⇒➡➔➜]\ufe0f?|--+>)(<?)\s*/;
+export const ARROW_PART = new RegExp(`[=>＝＞》≥${DRAWN_ARROWS}]`);
+const DRAWN_ARROW = new RegExp(`^(?:[${DRAWN_ARROWS}]\ufe0f?|--+>)(<?)\\s*`);
 const MAX_DRAWN = 8;
 const MAX_TAIL = 80;
 /** How far before its first sure part an arrow can start, as in `- >`. */
@@ -25,7 +25,7 @@ function tailEnd({ markup, text, end }: Line): number {
 export function arrowSpellings(typed: Typed, arrow: string): Spelling[] {
   const { text, from } = typed;
   const drawn = DRAWN_ARROW.exec(text.slice(from, from + MAX_DRAWN));
-  if (!drawn) return withLowered(text, spellingsOf(typed, arrow));
+  if (!drawn) return spellingsBeforeName(typed, arrow);
   return arrow === `=>${drawn[1]} `
     ? [{ end: from + drawn[0].length, likeness: 'replaced', cost: COSTS.dropped, isGlued: false }]
     : [];
@@ -34,13 +34,13 @@ export function arrowSpellings(typed: Typed, arrow: string): Spelling[] {
 function guessAt(line: Line, text: string, start: number, version: AddonVersion): Guess[] {
   const from = text.slice(0, start).trimEnd().length;
   return ARROWS.flatMap((marker) =>
-    arrowSpellings(typedAt(text, start), marker).flatMap(({ end, likeness, cost, lowered = '' }): Guess[] => {
+    arrowSpellings(typedAt(text, start), marker).flatMap(({ end, likeness, cost, initial = '' }): Guess[] => {
       const span: Span = { start, end };
-      const name = lowered + text.slice(end);
+      const name = initial + text.slice(end);
       const isWhole = likeness === 'folded' && from < start;
       if (name === '' ? !isWhole : !isTarget(name)) return [];
       const edits =
-        name === '' ? [insertion(end, ' END')] : [replacement({ start: from, end }, ` ${marker}${lowered}`)];
+        name === '' ? [insertion(end, ' END')] : [replacement({ start: from, end }, ` ${marker}${initial}`)];
       const meant = readLine(applyEdits(line.text, edits), version);
       if (!meant.jump || meant.text === line.text) return [];
       const guess = { syntax: 'inline-jump', marker, span, edits, meant, name } as const;
@@ -61,7 +61,8 @@ export function guessArrows(line: Line, version: AddonVersion): Guess[] {
   if (found < 0) return [];
   const guesses: Guess[] = [];
   for (let start = Math.max(line.body + 1, from + found - REACH); start < end; start++) {
-    const isNear = ARROW_PART.test(text.slice(start, start + REACH + 1));
+    const isInside = text[start - 1] !== ' ' && text.slice(start - REACH, start).includes('=');
+    const isNear = !isInside && ARROW_PART.test(text.slice(start, start + REACH + 1));
     if (isNear && (isSymbol(text[start]) || text[start - 1] === ' ') && text[start] !== ' ')
       guesses.push(...guessAt(line, text, start, version));
   }

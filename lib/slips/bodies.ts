@@ -31,7 +31,12 @@ export function condition({ rest, likeness }: Attempt): Fit | null {
   return likeness === 'missing' && isWords ? null : codeFit(reading);
 }
 
-export const cases: Judge = ({ rest }) => codeFit(readCases(rest));
+export function cases({ rest, cost }: Attempt): Fit | null {
+  const reading = readCases(rest);
+  // A case is compared with the subject, so in "wheat > 5" the name is more likely the keyword.
+  const hasOwnSubject = reading?.tree.kind === 'comparison' && reading.tree.left.kind === 'name';
+  return reading && { ...codeFit(reading), cost: cost + (hasOwnSubject ? COSTS.unheardOf : 0) };
+}
 
 export const nothing: Judge = ({ written, rest }) =>
   rest === '' || rest === ':' ? { clues: cluesOf({ code: rest === ':' && startsSmall(written) }) } : null;
@@ -40,7 +45,8 @@ export function action({ marker, written, rest, likeness, isGlued, cost }: Attem
   const reading = readAction(rest);
   if (!reading) return null;
   const { effect, isCode, name } = reading;
-  if (effect === 'waits' && ((marker !== 'do ' && marker !== '$> ') || likeness === 'replaced')) return null;
+  if (effect === 'waits' && ((marker !== 'do ' && marker !== '$> ') || likeness === 'replaced' || written === '=> '))
+    return null;
   const isUnusual = marker === 'set ' ? effect !== 'assigns' : marker[0] === 'd' && effect === 'assigns';
   // "door.open()" and "set_flag()" more likely lack their keyword than its space.
   const mayBeOneWord = isGlued && /^\w+$/.test(written) && (isUnusual || /^[_\d]|^[a-z]{1,2}\b/.test(rest));

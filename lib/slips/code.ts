@@ -10,6 +10,9 @@ export interface Reading {
   name: string;
 }
 
+/** The keywords that code follows. */
+export const TAKES_CODE = /^(?:if|elif|while|match|when|do|set)$/;
+
 const MAX_LENGTH = 300;
 const SENTENCE_END = /[.,!?…。！？]$/;
 
@@ -42,19 +45,29 @@ function isWrittenLikeCode(node: ExpressionNode): boolean {
   }
 }
 
+function hasNode(
+  expression: Expression,
+  test: (node: ExpressionNode, parent: ExpressionNode | null) => boolean,
+): boolean {
+  let isFound = false;
+  walkExpression(treeOf(expression), (node, parent) => void (isFound ||= test(node, parent)));
+  return isFound;
+}
+
+/** The compiler accepts `gold +=`. Only a case may start with its comparison. */
+export const lacksValue = (expression: Expression, takesCases: boolean): boolean =>
+  hasNode(expression, (node, parent) => node.kind === 'missing' && !(takesCases && parent?.kind === 'comparison'));
+
 /** The compiler accepts "Tom: Hello" and "Well, no", so this asks for more: a tree with no loose parts. */
 export function isWhole(expression: Expression, takesCases: boolean): boolean {
   const { source, fault, tokens } = expression;
   if (fault || tokens.some((token) => token.type === ':' && !source.includes('{'))) return false;
   if (!source.endsWith(')') && tokens.some((token) => isDot(token) && source[token.end] === ' ')) return false;
-  const tree = treeOf(expression);
-  let isWhole = true;
-  walkExpression(tree, (node, parent) => {
-    const isCase =
-      takesCases && (node.kind === 'sequence' ? !parent && source.includes(',') : parent?.kind === 'comparison');
-    isWhole &&= isCase || (node.kind !== 'missing' && node.kind !== 'sequence');
-  });
-  return isWhole;
+  const isListOfCases = takesCases && source.includes(',');
+  return (
+    !lacksValue(expression, takesCases) &&
+    !hasNode(expression, (node, parent) => node.kind === 'sequence' && !(isListOfCases && !parent))
+  );
 }
 
 /** A keyboard that spoils a keyword also curls quotes, so those pass. */

@@ -11,11 +11,18 @@ export const COSTS = {
   substituted: 0.8,
   stray: 0.9,
   whole: 1,
+  unheardOf: 4,
 };
 
 export function substitutionCost(typed: string, meant: string): number {
   if (areNearKeys(typed, meant)) return COSTS.nearKey;
   return isSymbol(typed) === isSymbol(meant) ? COSTS.substituted : COSTS.whole;
+}
+
+/** Whether the characters from `at` only repeat what is before them: a key held down, or a piece typed twice. */
+function isRepeat(typed: string, at: number, length: number): boolean {
+  const extra = typed.slice(at, at + length);
+  return at > 0 && (typed.endsWith(extra, at) || extra === typed[at - 1].repeat(length));
 }
 
 /** The cost of the one edit that makes `meant` of `typed`, or null when it takes none or several. */
@@ -24,21 +31,15 @@ export function editCost(typed: string, meant: string): number | null {
   while (at < typed.length && typed[at] === meant[at]) at++;
   const agree = (typedSkip: number, meantSkip: number): boolean =>
     typed.slice(at + typedSkip) === meant.slice(at + meantSkip);
-  switch (typed.length - meant.length) {
-    case 1:
-      return !agree(1, 0) ? null : typed[at] === typed[at - 1] ? COSTS.doubled : COSTS.stray;
-    case -1:
-      return agree(0, 1) ? COSTS.dropped : null;
-    case 0:
-      if (at === typed.length) return null;
-      if (typed[at] === meant[at + 1] && typed[at + 1] === meant[at] && agree(2, 2)) return COSTS.doubled;
-      return agree(1, 1) ? substitutionCost(typed[at], meant[at]) : null;
-    case 2:
-      // A key that is held down repeats.
-      return typed[at] === typed[at - 1] && typed[at + 1] === typed[at] && agree(2, 0) ? COSTS.stray : null;
-    default:
-      return null;
+  const extra = typed.length - meant.length;
+  if (extra > 0) {
+    if (!agree(extra, 0)) return null;
+    return isRepeat(typed, at, extra) ? COSTS.doubled : extra === 1 ? COSTS.stray : null;
   }
+  if (extra < 0) return extra === -1 && agree(0, 1) ? COSTS.dropped : null;
+  if (at === typed.length) return null;
+  if (typed[at] === meant[at + 1] && typed[at + 1] === meant[at] && agree(2, 2)) return COSTS.doubled;
+  return agree(1, 1) ? substitutionCost(typed[at], meant[at]) : null;
 }
 
 const OPENS_FRAME = /[[\]{}]/;

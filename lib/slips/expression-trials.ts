@@ -1,8 +1,9 @@
 import { readExpression, type Expression, type ExpressionToken } from '@/lib/script';
 import { applyEdits, insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { bracketTrials, quoteTrials, type Trial } from './closers';
+import { TAKES_CODE } from './code';
 import { fold, isSymbol, plainText } from './fold';
-import { areNearKeys, shareKey } from './keys';
+import { areNearKeys } from './keys';
 import { COSTS, editCost, substitutionCost } from './costs';
 
 /** What the code's keyword leads one to expect. */
@@ -10,14 +11,18 @@ export type Purpose = 'condition' | 'assignment' | 'call' | 'value';
 
 export interface Setting {
   purpose: Purpose;
+  /** A `when` line, which may list values and start with a comparison. */
+  takesCases: boolean;
+  /** What stands before and after the code in its tag, such as `{{` and `}}`. */
+  frame: readonly [string, string] | null;
   isKnown(name: string): boolean;
 }
 
 const WORD_OPERATORS = ['and', 'or', 'not', 'in'];
 /** In the order that settles a tie. */
 const OPERATORS = [...WORD_OPERATORS, '==', '>=', '<=', '!=', '+=', '-=', '*=', '/=', '&&', '||'];
-const KEYWORD = /^(?:if|elif|while|match|when|do|set)$/;
 const SYMBOLS = [...'=>()[]{}.,"_<+- '];
+const STEPPED = /^(?:(?:\+\+|--)[^\s=]+|[^\s=]+ ?(?:\+\+|--))$/g;
 const GAP_OPERATORS = { condition: ['==', '>', '<'], assignment: ['=', '+='], call: ['='], value: [] };
 
 const trial = (cost: number, ...edits: TextEdit[]): Trial => ({ cost, edits });
@@ -35,8 +40,11 @@ function* plainSources(source: string): Generator<string> {
     const odd = readExpression(quoted, false).tokens.filter(
       ({ type, text }) => type === 'unknown' || (type !== 'string' && /[、-〕]/.test(text)),
     );
-    const plain = ({ text, start }: ExpressionToken): TextEdit =>
-      replacement({ start, end: start + text.length }, plainText(text));
+    const plain = ({ text, start }: ExpressionToken): TextEdit => {
+      const end = start + text.length;
+      const isSpare = text.trim() === '' && (start === 0 || quoted[start - 1] === ' ' || quoted[end] === ' ');
+      return replacement({ start, end }, isSpare ? '' : plainText(text));
+    };
     const mended = applyEdits(quoted, odd.map(plain));
     yield source.endsWith(' ') ? mended : mended.trimEnd();
   }
@@ -46,10 +54,10 @@ function* plainSources(source: string): Generator<string> {
 export const plainExpression = ({ source }: Expression, isCondition: boolean): string | undefined =>
   [...plainSources(source)].find((plain) => plain !== source && !readExpression(plain, isCondition).fault);
 
-/** One or two tokens in a row that are an operator, but for one slip. */
+/** Up to three tokens in a row that are an operator, but for one slip. */
 function* operatorTrials({ source, tokens }: Expression): Generator<Trial> {
   for (const [index, first] of tokens.entries()) {
-    for (const last of tokens.slice(index, index + 2)) {
+    for (const last of tokens.slice(index, index + 3)) {
       const span = { start: first.start, end: last.start + last.text.length };
       const written = source.slice(span.start, span.end);
       const isSplit = written.includes(' ');
@@ -75,7 +83,7 @@ function* nameTrials({ source, tokens }: Expression): Generator<Trial> {
     }
     const next: ExpressionToken | undefined = tokens[index + 1];
     const isSpare =
-      next?.text === text || (index === 0 && KEYWORD.test(text)) || (!next && /^\W/.test(text) && type === 'name');
+      next?.text === text || (index === 0 && TAKES_CODE.test(text)) || (!next && /^\W/.test(text) && type === 'name');
     if (isSpare)
       yield trial(
         COSTS.spacing,
@@ -90,7 +98,9 @@ function* nameTrials({ source, tokens }: Expression): Generator<Trial> {
         replacement({ start: end, end: next.start + 1 }, `${source[next.start]} `),
       );
     const takesDot = /^[A-Z\d]/.test(text) || next?.type === 'call';
-    for (const joint of takesDot ? '_.' : '_') yield trial(COSTS.whole, replacement(gap, joint));
+    const areWords = /^[a-z]{3} [a-z]{3}$/.test(source.slice(end - 3, end + 4));
+    yield trial(areWords ? COSTS.substituted : COSTS.whole, replacement(gap, '_'));
+    if (takesDot) yield trial(COSTS.whole, replacement(gap, '.'));
   }
 }
 
@@ -103,7 +113,7 @@ function* symbolTrials({ source, tokens }: Expression): Generator<Trial> {
     const span = { start: at, end: at + 1 };
     const [before, own, after] = [source[at - 1], source[at], source[at + 1]];
     if (!isSymbol(own) && own <= '~') {
-      for (const symbol of SYMBOLS.filter((each) => shareKey(own, each)))
+      for (const symbol of SYMBOLS.filter((each) => areNearKeys(own, each)))
         yield trial(COSTS.nearKey, replacement(span, symbol));
       continue;
     }
@@ -133,7 +143,13 @@ function* habitTrials({ source }: Expression): Generator<Trial> {
     COSTS.spacing,
     ...replaceEach(source, /(?<=(?:[-+*(,[<>=]|\b(?:and|or)) ?)-(?=[A-Za-z_(])/g, () => '-1 * '),
   );
-  yield trial(COSTS.spacing, ...replaceEach(source, / ?(?:\+\+|--)$/g, (step) => ` ${step.at(-1)}= 1`));
+  yield trial(
+    COSTS.spacing,
+    ...replaceEach(source, STEPPED, (found) =>
+      found.replace(/^\W*(.*?) ?[-+]*$/, `$1 ${/\+\+/.test(found) ? '+' : '-'}= 1`),
+    ),
+  );
+  yield trial(0, ...replaceEach(source, /''(?=[^']+'')|(?<=''[^']+)''/g, () => '"'));
   yield trial(COSTS.spacing, ...replaceEach(source, /:=/g, () => '='));
   yield trial(COSTS.spacing, ...replaceEach(source, /'[^'"]*\w'\w[^'"]*'/g, (text) => `"${text.slice(1, -1)}"`));
   yield trial(COSTS.spacing, ...replaceEach(source, /<>/g, () => '!='));
@@ -171,12 +187,21 @@ function* gapTrials(
     yield trial(isWide ? COSTS.doubled : COSTS.stray, replacement(gap, ` ${operator} `));
 }
 
+/** The tag's opener or closer, typed twice. */
+function* frameTrials({ source }: Expression, [open, close]: readonly [string, string]): Generator<Trial> {
+  if (source.trimStart().startsWith(open))
+    yield trial(COSTS.doubled, replacement({ start: 0, end: source.indexOf(open) + open.length }, ''));
+  if (source.trimEnd().endsWith(close))
+    yield trial(COSTS.doubled, replacement({ start: source.lastIndexOf(close), end: source.length }, ''));
+}
+
 /** The changes worth trying on an expression. Most of them will not compile. */
 export function* trialsFor(expression: Expression, setting: Setting): Generator<Trial> {
   const { source, fault } = expression;
   for (const plain of plainSources(source)) yield trial(0, replacement({ start: 0, end: source.length }, plain));
   if (fault?.type === 'character') yield* quoteTrials(expression, fault.token.text === "'" ? "'" : '"');
   if (fault) yield* bracketTrials(expression, fault);
+  if (setting.frame) yield* frameTrials(expression, setting.frame);
   yield* habitTrials(expression);
   yield* operatorTrials(expression);
   if (fault?.type === 'neighbours') yield* gapTrials(expression, fault.before, fault.token, setting);

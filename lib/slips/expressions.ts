@@ -1,6 +1,6 @@
 import { readExpression, type Expression } from '@/lib/script';
 import { applyEdits } from '@/lib/text/edits';
-import { isWhole, readAction } from './code';
+import { isWhole, lacksValue, readAction } from './code';
 import { COSTS } from './costs';
 import { trialsFor, type Setting } from './expression-trials';
 
@@ -9,10 +9,11 @@ const UNKNOWN_NAME_COST = 0.35;
 const UNEVEN_SPACE = /  |\w[*/+]\w|[,=<>]\w| [.,]/g;
 
 /** What speaks against code that compiles: unknown names, loose parts, strings that swallow code, and doing nothing. */
-function oddness(expression: Expression, { isKnown, purpose }: Setting): number {
+function oddness(expression: Expression, { isKnown, purpose, takesCases }: Setting): number {
   const isMutation = purpose === 'assignment' || purpose === 'call';
   const { source, tokens } = expression;
-  const isSound = isWhole(expression, true) && (!isMutation || readAction(source) !== null || tokens.length === 1);
+  const isSound =
+    isWhole(expression, takesCases) && (!isMutation || readAction(source) !== null || tokens.length === 1);
   return tokens.reduce(
     (sum, { type, text }) => {
       if (type === 'string')
@@ -45,7 +46,8 @@ export function mendExpression(expression: Expression, setting: Setting): string
   const costs = new Map<string, number>();
   for (const { cost, edits } of trialsFor(expression, setting)) {
     const mended = readExpression(applyEdits(source, edits), setting.purpose === 'condition');
-    if (mended.fault || mended.source === source || !(fault || isWhole(mended, true))) continue;
+    if (mended.fault || mended.source === source) continue;
+    if (fault ? lacksValue(mended, setting.takesCases) : !isWhole(mended, setting.takesCases)) continue;
     if (tradesKnownName(expression, mended, setting)) continue;
     costs.set(
       mended.source,

@@ -1,7 +1,7 @@
 // Nearly every line leaves here, so all of this must stay cheap.
-import { contentOf, isCueName, type Line } from '@/lib/script';
+import { contentOf, DRAWN_ARROWS, isCueName, type Line } from '@/lib/script';
 import { isTarget } from './bodies';
-import { endsLikeCode } from './code';
+import { endsLikeCode, TAKES_CODE } from './code';
 import { plainText } from './fold';
 
 const LOOKED_AT = 8;
@@ -9,7 +9,9 @@ const MAX_REMEMBERED = 500;
 
 const PLAIN_WORDS = /[A-Za-z]{2}|[A-Z] [A-Za-z]/y;
 /** A marker's sign is at most one key from the start, or a lone sign or tapped letter stands for it. */
-const SIGNED = /^ ?.? ?[-%|#~=$>→⇒➡➔➜]|^[^\sA-Za-z\u00c0-\u1fff\u3040-\ud7ff]{1,3}(?: |$)|^[a-z] [^a-z]|^[\d.]+%/;
+const SIGNED = new RegExp(
+  `^ ?.? ?[-%|#~=$>${DRAWN_ARROWS}]|^[^\\sA-Za-z\\u00c0-\\u1fff\\u3040-\\ud7ff]{1,3}(?: |$)|^[a-z] [^a-z]|^[\\d.]+%`,
+);
 const WORD = "(?!(?:and|or|in|not|if) )[A-Za-z'’]+";
 /** Code has no four words in a row, even with its keyword split, and no sentence ends inside it. */
 const WORDS = new RegExp(
@@ -38,7 +40,8 @@ function mayHoldMarker({ text, head, end, speaker }: Line): boolean {
   PLAIN_WORDS.lastIndex = WORDS.lastIndex = head;
   if (!PLAIN_WORDS.test(text) && isSigned(text.slice(head, Math.min(end, head + LOOKED_AT)))) return true;
   // What is left is a keyword before code.
-  if (speaker !== '') return speaker.length > LOOKED_AT && CODE_IN_NAME.test(plainText(speaker));
+  if (speaker !== '')
+    return speaker.length > LOOKED_AT ? CODE_IN_NAME.test(plainText(speaker)) : TAKES_CODE.test(speaker);
   const isSentence = '.?!…。？！'.includes(text[end - 1]) && end - head > 'else.:'.length;
   return isSentence ? text[end - 1] === '.' && MAY_BE_CODE.test(text) && endsLikeCode(text) : !WORDS.test(text);
 }

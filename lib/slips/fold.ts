@@ -11,11 +11,12 @@ const LOOK_ALIKES: Record<string, string> = {
   '<': '《〈‹',
   '.': '。',
   ',': '、',
-  ':': '∶꞉',
+  ':': '∶꞉ː',
   '|': '¦│',
   '!': '¡',
   '*': '×',
   '/': '÷∕',
+  '==': '≡',
   '!=': '≠',
   '<=': '≤',
   '>=': '≥',
@@ -52,8 +53,15 @@ export function plainForm(character: string): string {
 
 export const plainText = (text: string): string => text.replace(/[^ -_a-~]/g, plainForm);
 
+/** Code with its full-width characters made plain. Strings are kept, and so is the length. */
+export const narrowed = (code: string): string =>
+  code.replace(/"[^"]*"|[！-～\u3000]/g, (found) => (found.length > 1 ? found : plainForm(found)));
+
 /** What is left of a text once case, accents, width, spaces and invisible characters no longer count. */
 export const fold = (text: string): string => plainText(text).toLowerCase().replaceAll(' ', '');
+
+/** What is left of a folded name once held keys and pieces typed twice no longer count either. */
+export const withoutRepeats = (name: string): string => name.replace(/(.{1,40}?)\1+/g, '$1');
 
 /** Punctuation and the signs of a keyboard's symbol layers, but no emoji. */
 export const isSymbol = (character: string): boolean =>

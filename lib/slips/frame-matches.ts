@@ -4,7 +4,7 @@ import { COSTS, leftoverCost } from './costs';
 import { plainText } from './fold';
 import { FRAMES, GATE_CLOSE, type Frame } from './frame-kinds';
 import { shareKey } from './keys';
-import { spellingsOf, typedAt, withLowered, type Likeness, type Spelling, type Typed } from './spellings';
+import { spellingsBeforeName, spellingsOf, typedAt, type Likeness, type Spelling, type Typed } from './spellings';
 
 /** A stretch of text that is a frame, but for its edits. */
 export interface Match {
@@ -43,9 +43,9 @@ function* closersAfter(text: string, opener: Spelling, close: string): Generator
 }
 
 function matchFrame(text: string, at: number, frame: Frame, opener: Spelling): Match | null {
-  const { end, lowered = '' } = opener;
-  const written = text.slice(at, end - lowered.length);
-  const opening = replacement({ start: at, end }, frame.open + lowered);
+  const { end, initial = '' } = opener;
+  const written = text.slice(at, end - initial.length);
+  const opening = replacement({ start: at, end }, frame.open + initial);
   const changed = (...edits: TextEdit[]): TextEdit[] => edits.filter((edit) => sliceOf(text, edit) !== edit.text);
   if (frame.close === '') {
     const cost = opener.cost + leftoverCost(text, end, 1);
@@ -56,7 +56,7 @@ function matchFrame(text: string, at: number, frame: Frame, opener: Spelling): M
     const likeness = closer.likeness === 'folded' ? opener.likeness : closer.likeness;
     const cost = opener.cost + closer.cost + (closer.cost > 0 ? leftoverCost(text, closer.end, 1) : 0);
     if (best && (closer.start > best.end || cost >= best.fit.cost!)) continue;
-    const rest = lowered + text.slice(end, closer.start);
+    const rest = initial + text.slice(end, closer.start);
     const fit = frame.judge({ ...opener, likeness, cost, marker: frame.open, written, rest });
     if (!fit) continue;
     const inside = fit.inside === undefined ? [] : [replacement({ start: end, end: closer.start }, fit.inside)];
@@ -69,7 +69,7 @@ function matchFrame(text: string, at: number, frame: Frame, opener: Spelling): M
 /** The opener's slips, and the chances that another word stands for its keyword or none does. */
 function openersOf(typed: Typed, { open }: Frame): Spelling[] {
   const { text, from } = typed;
-  const spellings = open.endsWith(' ') ? withLowered(text, spellingsOf(typed, open)) : spellingsOf(typed, open);
+  const spellings = spellingsBeforeName(typed, open);
   const other = USUAL_OPENERS.includes(open) && OTHER_WORD.exec(text.slice(from, from + MAX_INSIDE))?.[0];
   if (other && other !== open) {
     const likeness = other === '[' ? 'missing' : 'replaced';

@@ -21,6 +21,8 @@ const SECOND_KEYS = FRAMES.map(({ open }) => open[1]).join('');
 const pairedTags = (line: Line): number =>
   conditionalsIn(line).pairs.reduce((count, { otherwise }) => count + (otherwise ? 3 : 2), 0);
 
+const faultsIn = ({ code }: Line): number => code.filter(({ expression }) => expression.fault).length;
+
 /** How much of a line the game acts on. Mending a slip always adds to it. */
 export function syntaxIn(line: Line): number {
   const { code, markup, text, gate } = line;
@@ -42,7 +44,8 @@ function guessOf(line: Line, start: number, offset: number, match: Match, versio
   const meant = readLine(applyEdits(line.text, edits), version);
   if (syntaxIn(meant) <= syntaxIn(line)) return [];
   const isPaired =
-    pairedTags(meant) > pairedTags(line) || ((close === GATE_CLOSE || likeness === 'folded') && meant.gate !== null);
+    pairedTags(meant) > (faultsIn(meant) < faultsIn(line) ? 0 : pairedTags(line)) ||
+    ((close === GATE_CLOSE || likeness === 'folded') && meant.gate !== null);
   if (syntax === 'inline-condition' && !isPaired && !meant.gate && likeness !== 'folded') return [];
   const clues = [...(fit.clues ?? []), ...(isPaired ? (['paired'] as const) : [])];
   const cost = fit.cost! + (edits[0].start === start ? leftoverCost(line.text, start, -1) : 0);

@@ -7,15 +7,15 @@ import {
   type Line,
   type LineKind,
 } from '@/lib/script';
-import { applyEdits, insertion, replacement } from '@/lib/text/edits';
+import { applyEdits, editBetween, insertion, replacement, shifted } from '@/lib/text/edits';
 import { distance } from 'fastest-levenshtein';
 import { arrowSpellings } from './arrows';
 import * as judges from './bodies';
 import { endsLikeCode } from './code';
 import { COSTS } from './costs';
-import { fold, isSymbol, plainText } from './fold';
+import { fold, isSymbol, narrowed, plainText } from './fold';
 import type { Guess, Syntax } from './guess';
-import { spellingsOf, typedAt, withLowered, type Spelling, type Typed } from './spellings';
+import { spellingsBeforeName, spellingsOf, typedAt, type Spelling, type Typed } from './spellings';
 
 interface Marker {
   text: string;
@@ -48,7 +48,7 @@ const MARKERS: readonly Marker[] = [
 /** What a line that is already syntax could be a slip for. Only speech could be any of them. */
 const MISTAKEN_FOR: Partial<Record<LineKind, readonly Syntax[]>> = {
   response: ['cue', 'jump'],
-  cue: ['cue', 'response'],
+  cue: ['response'],
   jump: ['jump', 'mutation'],
   mutation: ['jump', 'mutation'],
   else: ['else', 'elif'],
@@ -73,8 +73,8 @@ const hasStraySpace = ({ text, head, start }: Line): boolean =>
 
 /** The marker's slips, and the chances that another word stands in its place or none does. */
 function spellingsFor(typed: Typed, word: string | undefined, { text, syntax }: Marker, line: Line): Spelling[] {
-  const near = syntax === 'jump' ? arrowSpellings(typed, text) : spellingsOf(typed, text);
-  const spellings = SPOKEN.includes(syntax) || syntax === 'jump' ? near : withLowered(typed.text, near);
+  const spell = syntax === 'jump' ? arrowSpellings : SPOKEN.includes(syntax) ? spellingsOf : spellingsBeforeName;
+  const spellings = spell(typed, text);
   if (VARIANTS.includes(text) && !word?.trim().endsWith(text.trim().at(-1)!)) return spellings;
   const isWord = !isSymbol(text[0]);
   const key = text.trim();
@@ -97,16 +97,19 @@ function spellingsFor(typed: Typed, word: string | undefined, { text, syntax }: 
 }
 
 function guessWith(line: Line, text: string, each: Marker, spelling: Spelling, version: AddonVersion): Guess | null {
-  const { likeness, end, isGlued, lowered = '' } = spelling;
+  const { likeness, end, isGlued, initial = '' } = spelling;
   const isDropped = likeness === 'missing' && hasStraySpace(line);
   const isSpaceEarly = isGlued && likeness === 'folded' && hasStraySpace(line);
   const span = { start: line.head - Number(isDropped || isSpaceEarly), end };
-  const written = text.slice(line.head, end - lowered.length);
-  const rest = lowered + text.slice(end);
+  const written = text.slice(line.head, end - initial.length);
+  // A keyboard that is set to full width types the whole line so.
+  const isWide = !SPOKEN.includes(each.syntax) && narrowed(written) !== written;
+  const after = isWide ? narrowed(text.slice(end)) : text.slice(end);
+  const rest = initial + after;
   if (written === each.text || (rest === '' && written === each.text.trim())) return null;
   const keepsSpace = isDropped && !each.text.endsWith(' ');
-  const edits = [replacement(span, rest === '' ? each.text.trim() : each.text + (keepsSpace ? ' ' : lowered))];
-  if (text.length < line.end) edits.push(replacement({ start: text.length, end: line.text.length }, ''));
+  const edits = [replacement(span, rest === '' ? each.text.trim() : each.text + (keepsSpace ? ' ' : initial))];
+  if (after !== line.text.slice(end, line.end)) edits.push(shifted(editBetween(line.text.slice(end), after), end));
   let meant: Line | undefined;
   const readMeant = (): Line => (meant ??= readLine(applyEdits(line.text, edits), version));
   const fit = each.judge({ ...spelling, marker: each.text, written, rest: keepsSpace ? ` ${rest}` : rest }, readMeant);

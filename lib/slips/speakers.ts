@@ -7,12 +7,28 @@ import { cluesOf, type Guess } from './guess';
 import { spellingsOf, typedAt } from './spellings';
 
 const MARKER = ': ';
-/** "Mira! Over here!" and "Mira, I need you" speak to her. */
-const CALLS_OUT = /[!?,]|\.\./;
+/** "Mira! Over here!" speaks to her. */
+const CALLS_OUT = /[!?]|\.\./;
+const CAPITALISED = /^\p{Lu}\p{Ll}+/u;
+const LIKE_A_SURNAME = /^\p{Lu}\p{Ll}{3,}(?:,| \p{Ll})/u;
 const FIRST_WORDS = /^(?:\[[^\]]*\]|[\s.…"'“‘(*])*/;
 
+/** What the file shows of the line's words. */
+export interface Surroundings {
+  /** The file also has the word in lower case, so it is no name. */
+  isCommonWord(word: string): boolean;
+  isAmongNarration: boolean;
+}
+
+/** Whether a capital after the name starts a sentence. It does not in "Mira, I need you" or "Mira Levenor, 19". */
+function startsSentence(words: string, sign: string, { isCommonWord, isAmongNarration }: Surroundings): boolean {
+  const mayBeName = sign === ',' || (isAmongNarration && sign === words[0] && LIKE_A_SURNAME.test(words));
+  const [word] = CAPITALISED.exec(words) ?? [];
+  return mayBeName ? word !== undefined && isCommonWord(word) : !startsSmall(words);
+}
+
 /** The ways in which a line that starts with a speaker's name may have been meant as their speech. */
-export function guessSpeaker(line: Line, name: string, version: AddonVersion): Guess[] {
+export function guessSpeaker(line: Line, name: string, version: AddonVersion, around: Surroundings): Guess[] {
   const text = line.text.slice(0, line.end);
   const start = line.body + name.length;
   const sign = text[start + Number(text[start] === ' ')] ?? '';
@@ -32,9 +48,12 @@ export function guessSpeaker(line: Line, name: string, version: AddonVersion): G
     if (line.speechStart === end && line.speaker !== '' && /[\p{L}\d]/u.test(text[start])) return [];
     if (likeness === 'replaced' && CALLS_OUT.test(plainForm(sign))) return [];
     const clues = cluesOf({
-      // These share the colon's key or lie beside it, and no sentence has one after its first name.
-      code: sign === '：' || (likeness === 'replaced' && plainForm(sign) === ';'),
-      capital: isNarration && !startsSmall(words),
+      // No sentence has a look-alike of ": " after its first name, or the sign that shares the colon's key.
+      code:
+        likeness === 'folded'
+          ? /[^ -~]/.test(text.slice(start, end))
+          : likeness === 'replaced' && plainForm(sign) === ';',
+      capital: isNarration && startsSentence(words, plainForm(sign), around),
     });
     return [{ syntax: 'speaker', marker: MARKER, likeness, span, edits, meant, cost, clues, name }];
   });

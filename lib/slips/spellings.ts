@@ -20,8 +20,8 @@ export interface Spelling {
   cost: number;
   /** No space parts it from what follows. */
   isGlued: boolean;
-  /** The first letter of what follows, where the keyboard made it a capital. `end` is then past that too. */
-  lowered?: string;
+  /** The first letter of what follows, where the slip took that in too. `end` is then past it. */
+  initial?: string;
 }
 
 /** The first characters at some place, folded. */
@@ -36,7 +36,10 @@ export interface Typed {
 const MAX_FOLDED = 10;
 const MAX_SCANNED = 24;
 /** No words start with a lone sign, a comma, or a small letter before a capital. */
-const STRAY_KEY = /^(?:[!-/:;?@[-`{-~©®€£](?: |$)|[,;]|\.[^.\d]|[a-z][A-ZÀ-ÞА-Я])/;
+const STRAY_KEY = /^(?:[!-/:;?@[-`{-~©®€£](?: |$)|[,;]|\.[^.\d]|[a-z_][A-ZÀ-ÞА-Я\d(<>])/;
+/** A letter from beside the space bar, which keeps a word from being said: "bstart", but not "npc". */
+const SPACE_BAR_LETTER = /^(?:[bcmnv][bcdfgkmnpqstvw]|[mnv][hlr])[hlrt]?[aeiou]/;
+const HELD_KEY = /(.)\1(\1+)/;
 
 export function typedAt(text: string, from: number): Typed {
   const typed: Typed = { text, from, folded: '', ends: [] };
@@ -44,7 +47,9 @@ export function typedAt(text: string, from: number): Typed {
   for (let at = from; at < limit && typed.folded.length < MAX_FOLDED; at++) {
     const plain = plainForm(text[at]).toLowerCase();
     if (plain === ' ') continue;
-    typed.folded += plain;
+    // An emoji is one key.
+    if (plain >= '\udc00' && plain <= '\udfff') typed.ends[typed.ends.length - 1] = at + 1;
+    else typed.folded += plain;
     while (typed.ends.length < typed.folded.length) typed.ends.push(at + 1);
   }
   return typed;
@@ -60,7 +65,7 @@ const isWordCharacter = (character = ''): boolean => character > ' ' && (charact
 function slipCost(written: string, key: string): number | null {
   if (written === key) return 0;
   // Two spaces type a full stop.
-  return written === `${key}.` || written === key + key ? COSTS.doubled : editCost(written, key);
+  return written === `${key}.` ? COSTS.doubled : editCost(written, key);
 }
 
 function spellingOf({ text, from, folded, ends }: Typed, length: number, marker: string, key: string): Spelling | null {
@@ -77,7 +82,8 @@ function spellingOf({ text, from, folded, ends }: Typed, length: number, marker:
   const isSplit = /\S\s/.test(text.slice(from, last)) && !marker.includes(' i');
   const cost = edit + (isGlued || isSplit ? COSTS.spacing : 0);
   if (edit === 0) {
-    if (isGlued && STRAY_KEY.test(text.slice(end, end + 2)))
+    const next = text.slice(end, end + 4);
+    if (isGlued && (STRAY_KEY.test(next) || SPACE_BAR_LETTER.test(next)))
       return { end, likeness: 'edited', cost: COSTS.whole + COSTS.rarer, isGlued };
     // Any longer word starts with something, so running on counts as the one edit.
     const runsOn = isGlued && isWordCharacter(written.at(-1)) && isWordCharacter(text[end]);
@@ -100,17 +106,34 @@ export function spellingsOf(typed: Typed, marker: string): Spelling[] {
   const start = typed.folded.slice(0, 2);
   if (key.length > 1 && !start.includes(key[0]) && !start.includes(key[1])) return [];
   const { length } = key;
-  const lengths = [length, length + 1, length - 1, length + 2, ...(length > 2 ? [length * 2] : [])];
-  return lengths.flatMap((each) => spellingOf(typed, each, marker, key) ?? []);
+  const held = HELD_KEY.exec(typed.folded)?.[2].length ?? 0;
+  const lengths = [length, length + 1, length - 1, length * 2, length + held, length + held + 1];
+  return lengths
+    .filter((each, index) => lengths.indexOf(each) === index)
+    .flatMap((each) => spellingOf(typed, each, marker, key) ?? []);
 }
 
-/** For a marker before a name: after a stray full stop, the keyboard also makes the name's first letter a capital. */
-export const withLowered = (text: string, spellings: Spelling[]): Spelling[] =>
-  spellings.flatMap((spelling) => {
-    const { end, cost } = spelling;
-    const [name] = (text.startsWith('. ', end - 2) && /^[A-Z](?![A-Z])\w*\.?/.exec(text.slice(end))) || [];
-    if (!name) return [spelling];
-    // An autoload's name has a capital of its own.
-    const lean = name.endsWith('.') || /.[A-Z]/.test(name) ? COSTS.spacing : -COSTS.spacing;
-    return [spelling, { ...spelling, end: end + 1, cost: cost + lean, lowered: name[0].toLowerCase() }];
-  });
+/** After a stray full stop, the keyboard also makes the name's first letter a capital. */
+function lowered(text: string, spelling: Spelling): Spelling[] {
+  const { end, cost } = spelling;
+  const [name] = (text.startsWith('. ', end - 2) && /^[A-Z](?![A-Z])\w*\.?/.exec(text.slice(end))) || [];
+  if (!name) return [];
+  // An autoload's name has a capital of its own.
+  const lean = name.endsWith('.') || /.[A-Z]/.test(name) ? COSTS.spacing : -COSTS.spacing;
+  return [{ ...spelling, end: end + 1, cost: cost + lean, initial: name[0].toLowerCase() }];
+}
+
+/** As in `dog ive()`. Only a name that the file knows makes this likelier than a stray letter. */
+function spacedLate({ text, from }: Typed, marker: string): Spelling[] {
+  const at = from + marker.length - 1;
+  return text.startsWith(marker.trimEnd(), from) && /^\w \w/.test(text.slice(at, at + 3))
+    ? [{ end: at + 2, likeness: 'edited', cost: COSTS.unheardOf, isGlued: false, initial: text[at] }]
+    : [];
+}
+
+/** The spellings of a marker that a space and a name follow, where the slip may reach into the name's first letter. */
+export function spellingsBeforeName(typed: Typed, marker: string): Spelling[] {
+  const spellings = spellingsOf(typed, marker);
+  if (spellings.length === 0 || !marker.endsWith(' ')) return spellings;
+  return [...spellings, ...spellings.flatMap((each) => lowered(typed.text, each)), ...spacedLate(typed, marker)];
+}

@@ -1,4 +1,4 @@
-import { oncePer } from '@/lib/collections';
+import { oncePer, sameItems } from '@/lib/collections';
 import { speakersOf, type Project, type Script, type Section } from '@/lib/project';
 import { Census, type Counts } from './census';
 import { countIds } from './links/line-ids';
@@ -8,6 +8,7 @@ import { countStringUses, misspeltValues } from './spelling/values';
 
 /** What only the whole project can settle. It is the same object for as long as no file's problems depend on a change. */
 export interface Surveys {
+  cast: readonly string[];
   /** The uses of each line id that has more than one. */
   repeatedIds: Counts;
   misspeltSpeakers: Misspellings;
@@ -24,8 +25,12 @@ export class Surveyor {
   private readonly speakers = new Census((script) => [script], speakersOf);
   private readonly strings = new Census(sectionsOf, countStringUses);
   private readonly spelling = new SpeakerSpelling();
-  private cast: readonly string[] = [];
-  private latest: Surveys = { repeatedIds: new Map(), misspeltSpeakers: new Map(), misspeltValues: new Map() };
+  private latest: Surveys = {
+    cast: [],
+    repeatedIds: new Map(),
+    misspeltSpeakers: new Map(),
+    misspeltValues: new Map(),
+  };
 
   take(script: Script): void {
     for (const census of [this.ids, this.speakers, this.strings]) census.take(script);
@@ -35,10 +40,11 @@ export class Surveyor {
     const { ids, speakers, strings } = this;
     if ([...ids.settle(project)].some(([key, before]) => before > 1 || (ids.totals.get(key) ?? 0) > 1))
       this.latest = { ...this.latest, repeatedIds: new Map([...ids.totals].filter(([, count]) => count > 1)) };
-    if (speakers.settle(project).size > 0 || cast !== this.cast)
+    const isRecast = !sameItems(cast, this.latest.cast);
+    if (speakers.settle(project).size > 0 || isRecast)
       this.adopt('misspeltSpeakers', this.spelling.misspelt(speakers.totals, cast));
     if (strings.settle(project).size > 0) this.adopt('misspeltValues', misspeltValues(strings.totals));
-    this.cast = cast;
+    if (isRecast) this.latest = { ...this.latest, cast };
     return this.latest;
   }
 

@@ -38,7 +38,7 @@ function checkFor(guess: Guess, refused: boolean): SlipCheck {
   return isFrame(guess) ? 'misread-tag' : 'misread-start';
 }
 
-function weigher(script: Script, { project, scope }: FileContext) {
+function weigher(script: Script, { project, scope, surveys }: FileContext) {
   const openings = lazily(() =>
     groupBy(
       script.parts.flatMap(({ section }) => section.nodes.filter(({ line }) => line.kind === 'speech')),
@@ -72,7 +72,7 @@ function weigher(script: Script, { project, scope }: FileContext) {
       case 'wanted-cue':
         return isMissing(name) && targets().has(name);
       case 'known-speaker':
-        return speakersOf(script).has(name);
+        return speakersOf(script).has(name) || surveys.cast.includes(name);
       case 'other-ids':
         return hasIds();
       case 'known-label':
@@ -99,7 +99,7 @@ export const slipAnalysis: Analysis<SlipFinding> = {
   file(script, report, context) {
     const holds = weigher(script, context);
     const reported = new Set<number>();
-    for (const suspect of [...suspectsIn(script), ...speakerSuspects(script, context.version)]) {
+    for (const suspect of [...suspectsIn(script), ...speakerSuspects(script, context)]) {
       const { part, node } = suspect;
       const spot = inFile(part, node);
       const guesses = standing(suspect.guesses, (evidence, guess) => holds(suspect, evidence, guess));

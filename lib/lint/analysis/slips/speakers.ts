@@ -1,7 +1,8 @@
 import { addTo } from '@/lib/collections';
 import { speakersOf, type Part, type Script } from '@/lib/project';
-import type { AddonVersion, Line, TreeNode } from '@/lib/script';
+import type { Line, TreeNode } from '@/lib/script';
 import { guessSpeaker } from '@/lib/slips';
+import type { FileContext } from '../analysis';
 import { analysisOf } from '../section';
 import type { Suspect } from './neighbours';
 
@@ -10,37 +11,45 @@ export type PlacedSuspect = Suspect & { part: Part };
 /** With more lines than this that open on a speaker's name, the writer narrates what the speakers do. */
 const MAX_RARE = 2;
 const MAX_NAME = 60;
-const COLON_LIKE = /[;:；：]/;
+const COLON_LIKE = /[;:；：﹕︓∶꞉]/;
 /** A speaker with no other line shows only by the capitals, and by what is left of the colon. */
 const LIKE_A_SPEAKER =
-  /(?:[A-ZÀ-ÞА-Я][a-zß-ÿа-яё]+(?:\.? (?=[^;:]))?){1,3}(?=[;:；]\S?\s?[A-ZÀ-ÞА-Я¿¡"“[*].| :[A-Z][a-z])/y;
-/** Chinese and Japanese prose has this colon too, but with no space after it. */
-const BEFORE_WIDE_COLON = /[\w@][!-~]{0,24}(?: [!-~]{1,24}){0,2}(?=：)|[^\s，。：[{]{1,8}(?=： )/y;
+  /(?:(?:[A-ZÀ-ÞА-Я][a-zß-ÿа-яё]+(?:\.? (?=[^;:])|\.)?){1,3}|[ぁ-鿿가-힣]{1,8})(?=[;:；]\S?\s?[A-ZÀ-ÞА-Я¿¡"“[*].| :[A-Z][a-z])/y;
+/** Or by a look-alike of ": ". Chinese and Japanese prose has the wide colon too, but with no space after it. */
+const BEFORE_LOOK_ALIKE = /[\w@][!-~]{0,24}(?: [!-~]{1,24}){0,2}(?=：)|[^\s，。：[{]{1,12}(?=[：﹕︓∶꞉]\s|:[^\S ])/y;
 
 function unknownName({ text, body, speaker, kind }: Line): string[] {
   if (speaker !== '' || kind !== 'speech') return [];
-  const pattern = text.includes('：') ? BEFORE_WIDE_COLON : LIKE_A_SPEAKER;
-  pattern.lastIndex = body;
-  return pattern.exec(text)?.slice(0, 1) ?? [];
+  BEFORE_LOOK_ALIKE.lastIndex = LIKE_A_SPEAKER.lastIndex = body;
+  return (BEFORE_LOOK_ALIKE.exec(text) ?? LIKE_A_SPEAKER.exec(text))?.slice(0, 1) ?? [];
 }
 
-/** The lines that start with the name of one of the file's speakers, and are not read as theirs. */
-export function speakerSuspects(script: Script, version: AddonVersion): PlacedSuspect[] {
+const isNarration = (line: Line | undefined): boolean => line?.kind === 'speech' && line.speaker === '';
+
+/** The lines that start with the name of one of the file's speakers or of the Cast, and are not read as theirs. */
+export function speakerSuspects(script: Script, { version, surveys }: FileContext): PlacedSuspect[] {
   const speakers = speakersOf(script);
   const lengthsByInitial = new Map<string, number[]>();
-  speakers.forEach((_, { 0: initial, length }) => {
+  const everyone = new Set([...speakers.keys(), ...surveys.cast]);
+  everyone.forEach(({ 0: initial, length }) => {
     if (length <= MAX_NAME && !lengthsByInitial.get(initial)?.includes(length))
       addTo(lengthsByInitial, initial, length);
   });
   const suspects: PlacedSuspect[] = [];
   let narrated = 0;
+  const isCommonWord = (word: string): boolean => script.content.includes(` ${word.toLowerCase()} `);
   const weigh = (part: Part, node: TreeNode, lengths: readonly number[]): void => {
-    const { text, body, speaker, kind } = node.line;
-    const known = lengths.map((length) => text.slice(body, body + length)).filter((name) => speakers.has(name));
+    const { text, body, speaker } = node.line;
+    const known = lengths.map((length) => text.slice(body, body + length)).filter((name) => everyone.has(name));
     const names = known.length > 0 ? known : unknownName(node.line);
-    if (speaker === '' && kind === 'speech' && names.some((name) => !/\w/.test(text[body + name.length] ?? '')))
-      narrated++;
-    const guesses = names.flatMap((name) => (name === speaker ? [] : guessSpeaker(node.line, name, version)));
+    if (names.length === 0) return;
+    if (isNarration(node.line) && names.some((name) => !/\w/.test(text[body + name.length] ?? ''))) narrated++;
+    const { lines } = part.section;
+    const around = {
+      isCommonWord,
+      isAmongNarration: isNarration(lines[node.index - 1]) || isNarration(lines[node.index + 1]),
+    };
+    const guesses = names.flatMap((name) => (name === speaker ? [] : guessSpeaker(node.line, name, version, around)));
     const shown = { 'continues-speech': node.parent?.line.kind === 'speech' };
     if (guesses.length > 0) suspects.push({ part, node, guesses, shown });
   };

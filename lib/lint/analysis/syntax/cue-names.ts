@@ -28,7 +28,7 @@ const joined = (words: readonly string[], joint: string): string =>
 
 /** Names that the compiler accepts and that keep every letter. A sign inside a word is more likely a stray than a gap. */
 export function mendedCueNames(name: string): string[] {
-  const words = name.length > MAX_NAME ? [] : wordsOf(name);
+  const words = name.length > MAX_NAME ? [] : wordsOf(name.replace(/^(\S+) \1$/, '$1'));
   const isGap = / |-/.test(name) && !name.includes('_') && words.every((word) => word.length > 1);
   const names = [joined(words, '_'), joined(words, '')];
   return [...new Set(isGap ? names : names.reverse())].filter(isCueName);

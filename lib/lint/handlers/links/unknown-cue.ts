@@ -1,7 +1,7 @@
 import { groupBy, oncePer } from '@/lib/collections';
 import type { Script } from '@/lib/project';
 import { isCueName, nameSpan, type Jump, type Spot } from '@/lib/script';
-import { fold } from '@/lib/slips';
+import { fold, withoutRepeats } from '@/lib/slips';
 import { insertion, replacement, sliceOf, type Span } from '@/lib/text/edits';
 import { isSubsequence, NameIndex } from '@/lib/text/nearest';
 import type { CueFinding } from '../../analysis/links/cues';
@@ -11,6 +11,8 @@ import { didYouMean, quote } from '../wording';
 
 const targetIndex = oncePer(({ project, script }: HandlerContext) => new NameIndex(project.targetsFrom(script)));
 const foldedTargets = oncePer(({ project, script }: HandlerContext) => groupBy(project.targetsFrom(script), fold));
+const skeletonOf = (name: string): string => withoutRepeats(fold(name).replace(/\p{Extended_Pictographic}/gu, ''));
+const skeletons = oncePer(({ project, script }: HandlerContext) => groupBy(project.targetsFrom(script), skeletonOf));
 const references = oncePer(({ project, script }: HandlerContext) => project.referencesInto(script));
 
 /** The target with its cue's new name, if the writer has just renamed that cue. */
@@ -23,11 +25,16 @@ function followedName(target: string, { project, script, renamedCues }: HandlerC
   return renamed && target.slice(0, cueAt) + renamed.to;
 }
 
+const isCapitals = (name: string): boolean => /[A-Z]{2}/.test(name);
+
 function nearTargets(target: string, context: HandlerContext): string[] {
   const near = foldedTargets(context).get(fold(target)) ?? targetIndex(context).nearest(fold(target));
+  // A file may have both END and a cue named "end".
+  const differs = (name: string): number => Number(isCapitals(name) !== isCapitals(target));
+  if (near.length > 0) return [...near].sort((a, b) => differs(a) - differs(b));
   // What follows a sound target may have strayed in, but a comment or a condition has a fix that keeps it.
-  const firstWord = /^\S+(?= [^#[])/.exec(target)?.[0];
-  return near.length > 0 || !firstWord ? near : (foldedTargets(context).get(fold(firstWord)) ?? []);
+  const firstWord = /^\S+(?= [^#[])/.exec(target)?.[0] ?? '';
+  return skeletons(context).get(skeletonOf(target)) ?? foldedTargets(context).get(fold(firstWord)) ?? [];
 }
 
 /** Slips in the jump's own line, which a nearer name would not mend. */

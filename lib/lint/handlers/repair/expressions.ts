@@ -28,11 +28,17 @@ function plainEdits({ code }: Line, except: Code): TextEdit[] {
 }
 
 export function expressionFixes(spot: Spot, code: Code, { script, scope }: HandlerContext): DraftFix[] {
-  const { expression, start } = code;
+  const { expression, start, end, frame } = code;
   const { source } = expression;
+  const { text } = spot.line;
   const isKnown = (name: string): boolean => isKnownName(name, script, scope);
   const plain = plainExpression(expression, isCondition(code));
-  const setting = { purpose: purposeOf(spot.line, code), isKnown };
+  const setting = {
+    purpose: purposeOf(spot.line, code),
+    takesCases: spot.line.kind === 'when',
+    frame: frame && ([text.slice(frame.start, start), text.slice(end, frame.end)] as const),
+    isKnown,
+  };
   const fixFor = (mended: string): DraftFix => {
     const others = mended === plain ? plainEdits(spot.line, code) : [];
     return lineFix(spot, mendTitle(source, mended), shifted(editBetween(source, mended), start), ...others);

@@ -48,7 +48,7 @@ export function mendTitle(source: string, mended: string): string {
   if (edit.text === '' && removed === ' ') return `Remove the space after ${quote(wordsBefore(source, edit.start))}`;
   if (edit.text === '' && plainText(removed).trim() === '') return 'Remove the invisible character';
   if (edit.text === '' && /^[^\w=<>]$/.test(removed)) return `Remove the ${removed === '"' ? 'quote' : quote(removed)}`;
-  if (edit.text === '' && /^ \w+$/.test(removed)) return `Remove ${quote(removed.trim())}`;
+  if (edit.text === '' && /^ \w+$|^ ?[^\s\w]*[[\]{}]\S* ?$/.test(removed)) return `Remove ${quote(removed.trim())}`;
   const [old, fresh] = /^[()[\]{}]$/.test(edit.text) ? [removed, edit.text] : wholeWords(source, edit);
   if (fresh === '') return `Remove the ${quote(old)}`;
   return old === '' ? `Add ${quote(fresh)}` : `Change ${quote(old)} to ${quote(fresh)}`;

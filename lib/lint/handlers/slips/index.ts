@@ -1,6 +1,6 @@
 import { groupBy } from '@/lib/collections';
 import { contentOf, type Line } from '@/lib/script';
-import { fold, plainText, type Guess, type Syntax } from '@/lib/slips';
+import { COSTS, fold, plainText, type Guess, type Syntax } from '@/lib/slips';
 import { applyEdits, sliceOf } from '@/lib/text/edits';
 import type { SlipFinding } from '../../analysis/slips';
 import { lineFix } from '../fixes';
@@ -21,10 +21,12 @@ const writtenFor = ({ text }: Line, { span }: Guess): string => sliceOf(text, sp
 
 /** What stands in the guess's span once it is mended, and the rest of a name whose first letter that holds. */
 function mendedFor(line: Line, { span, meant, marker, edits }: Guess): string {
-  const later = edits.filter(({ start }) => start > span.end).reduce((sum, edit) => sum + edit.end - edit.start, 0);
+  const later = edits
+    .filter(({ start }) => start > span.end)
+    .reduce((sum, edit) => sum + edit.end - edit.start - edit.text.length, 0);
   const end = span.end + meant.text.length - line.text.length + later;
   const mended = meant.text.slice(span.start, end);
-  const isInName = mended.length > marker.length && /^[^[{]* [a-z]$/.test(mended);
+  const isInName = mended.length > marker.length && /^[^[{]* \w$/.test(mended);
   return (isInName ? mended + /^\w*/.exec(meant.text.slice(end))![0] : mended).trim();
 }
 
@@ -65,8 +67,9 @@ function titleFor(line: Line, guess: Guess): string {
 function fixesFor({ spot, guesses }: SlipFinding): DraftFix[] {
   const [best] = guesses;
   // Beside a near spelling, the markers that the writer shows less sign of are noise.
-  const isNoise = ({ likeness }: Guess): boolean =>
-    likeness !== best.likeness && (likeness === 'replaced' || best.likeness === 'folded');
+  const isNoise = ({ likeness, cost }: Guess): boolean =>
+    (cost >= COSTS.unheardOf && cost > best.cost) ||
+    (likeness !== best.likeness && (likeness === 'replaced' || best.likeness === 'folded'));
   const byResult = groupBy(
     guesses.filter((guess) => !isNoise(guess)),
     ({ edits }) => applyEdits(spot.line.text, edits),
