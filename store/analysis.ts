@@ -1,4 +1,4 @@
-import { groupBy, oncePer, sameItems } from '@/lib/collections';
+import { groupBy, NO_ITEMS, oncePer, sameItems } from '@/lib/collections';
 import { Names, type Game } from '@/lib/game';
 import { ProjectLinter, type LintProblem, type LintSettings } from '@/lib/lint';
 import { pathOf, type FileSummary, type IgnoredWarning } from '@/lib/model/records';
@@ -25,12 +25,11 @@ export interface Sources {
   texts: Texts;
 }
 
-const NONE: readonly never[] = [];
-
 const sourceOf = (file: FileSummary, texts: Texts): SourceFile => ({
   id: file.id,
   path: pathOf(file),
   content: texts.get(file.id)!,
+  isSpare: file.isSpare,
 });
 
 type Keeper<Value> = (keys: readonly unknown[], make: () => Value) => Value;
@@ -87,7 +86,7 @@ export class Analyser {
     const reports = new Map<string, FileReport>();
     let counts = NO_PROBLEMS;
     this.linter.lint(project, settings).forEach((found, fileId) => {
-      const report = this.report(found, ignoresByFile.get(fileId) ?? NONE, warningsOn);
+      const report = this.report(found, ignoresByFile.get(fileId) ?? NO_ITEMS, warningsOn);
       reports.set(fileId, report);
       if (found.length > 0) counts = addTallies(counts, report.counts);
     });

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { caretAt, isSameSpan, type Change, type Selection } from '@/lib/editing/change';
 import { ScriptDocument } from '@/lib/editing/document';
-import { followText } from '@/lib/editing/follow';
+import { followText, restoreCursor } from '@/lib/editing/follow';
 import { History, type Replay } from '@/lib/editing/history';
 import { cursorAfterFix, findFixAgain, lineOfMark, marksFor } from '@/lib/editing/marks';
 import { EMPTY_OUTLINE, outlineOf, type Outline } from '@/lib/editing/outline';
@@ -58,7 +58,7 @@ export class Editor {
     Object.assign(lastEdited, { name, text });
     this.store = createStore<EditorState>(() => ({
       document: ScriptDocument.from(text, useSettings.getState().tabWidth),
-      selection: caretAt(Math.min(cursor, text.length)),
+      selection: caretAt(restoreCursor(text, cursor)),
       placement: { focus: false },
       reveal: { centre: true },
       problems: null,
@@ -215,7 +215,7 @@ export class Editor {
   private takeText(text: string | undefined): void {
     const { document, selection } = this.state;
     if (text === undefined || text === document.text) return;
-    const change = followText(document, text, selection.end);
+    const change = followText(document.text, text, selection.end);
     if (this.runningSteps === 0) this.history.record(document.text, selection, change);
     this.show([change]);
   }

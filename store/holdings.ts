@@ -6,14 +6,21 @@ import { services } from './services';
 import { Step } from './step';
 import { allTexts } from './workspace-store';
 
+/** The screen stays live until a job shows its progress. */
+export function requireOpen(projectId: string): void {
+  if (useProject.getState().project?.id !== projectId)
+    throw new UserError('Another project was opened, so nothing was changed.');
+}
+
 /** A working copy of the open project, with its texts as the writer has them now. */
 export async function holdProject(): Promise<Holdings> {
-  const texts = await allTexts();
+  const { id } = currentProject();
+  const texts = await allTexts().finally(() => requireOpen(id));
   const files = useProject.getState().files.map((file) => ({ ...file, content: texts.get(file.id)! }));
   return new Holdings(currentProject(), files, services);
 }
 
-/** Stores what was changed in a working copy, and whatever `more` writes, all or nothing. */
+/** Stores a working copy's changes and whatever `more` writes, all or nothing. A changed text needs its project open. */
 export async function storeHoldings(holdings: Holdings, more?: (tables: Tables) => Promise<unknown>): Promise<void> {
   const { added, fileChanges, projectChanges } = holdings;
   const projectId = holdings.project.id;
@@ -26,11 +33,11 @@ export async function storeHoldings(holdings: Holdings, more?: (tables: Tables) 
   const texts = [...fileChanges].flatMap(([fileId, { content }]) =>
     content === undefined ? [] : { fileId, from: holdings.textBefore(fileId)!, to: content },
   );
-  if (texts.length + added.length === 0) {
-    // Bookkeeping, which leaves the last-edited time alone.
-    await services.repository.write(write);
-    return rereadProject(projectId);
-  }
-  if (currentProject().id !== projectId) throw new UserError('Another project was opened, so nothing was changed.');
-  await new Step({ texts, write }).apply();
+  if (texts.length > 0) return new Step({ texts, write }).apply();
+  await services.repository.write(async (tables) => {
+    await write(tables);
+    // Anything less is bookkeeping, which leaves the last-edited time alone.
+    if (added.length > 0) await tables.projects.update(projectId, { updatedAt: Date.now() });
+  });
+  await rereadProject(projectId);
 }

@@ -11,7 +11,7 @@ import { UserError } from '@/lib/model/user-error';
 import { MAX_PROJECT_NAME } from '@/lib/model/validation';
 import type { Tables } from '@/lib/storage/repository';
 import { link, openFolder, pickFolder } from './folder-actions';
-import { holdProject, storeHoldings } from './holdings';
+import { holdProject, requireOpen, storeHoldings } from './holdings';
 import { changeLibrary } from './library-store';
 import type { Prompts } from './prompts';
 import { services } from './services';
@@ -74,6 +74,7 @@ export async function importIntoProject(kind: ImportKind | 'linked', prompts: Pr
       : await pickAndRead(kind, holdings, job);
   const report = await takeIn(holdings, batch, job, prompts);
   prompts.finish('Storing');
+  requireOpen(holdings.project.id);
   await storeHoldings(holdings, (tables) => storeGame(tables, holdings.project.id, report));
   return report;
 }
@@ -91,8 +92,7 @@ export async function takeOffers({ replacements, additions }: TakenOffers): Prom
   const newerOf = new Map(replacements.map(({ newerId, olderId }) => [olderId, newerId]));
   for (const [olderId, newerId] of newerOf) {
     const { content, syncedHash: sharedHash } = holdings.file(newerId);
-    holdings.replaceText(olderId, content);
-    holdings.change(olderId, { sharedHash });
+    holdings.change(olderId, { content, sharedHash });
   }
   addScripts(holdings, additions);
   await storeHoldings(holdings, async (tables) => {

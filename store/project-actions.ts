@@ -11,8 +11,11 @@ export async function noteFileOpened(lastOpenedFileId: string): Promise<void> {
   await services.repository.write((tables) => tables.projects.update(project.id, { lastOpenedFileId }));
 }
 
-/** Only a convenience, so a failure to store it is not reported. */
-export function saveCursor(fileId: string, cursor: number): void {
-  patchFiles(new Map([[fileId, { cursor }]]));
-  services.repository.write((tables) => tables.files.update(fileId, { cursor })).catch(() => undefined);
+/** By file id. Only a convenience, so a failure to store them is not reported. */
+export function saveCursors(cursors: ReadonlyMap<string, { cursor: number }>): void {
+  if (cursors.size === 0) return;
+  patchFiles(cursors);
+  services.repository.write((tables) => tables.files.updateEach(cursors)).catch(() => undefined);
 }
+
+export const saveCursor = (fileId: string, cursor: number): void => saveCursors(new Map([[fileId, { cursor }]]));

@@ -6,7 +6,7 @@ import { readGlobals } from './project-store';
 /** Parents come before their children. */
 const TABLES = ['projects', 'characters', 'globals', 'members'] as const;
 
-type Row = { id: string };
+type Row = { id: string; name?: string; autoloadName?: string; globalId?: string };
 
 interface Placed {
   table: (typeof TABLES)[number];
@@ -20,8 +20,6 @@ export interface RecordChange {
   from: Row | undefined;
   to: Row | undefined;
 }
-
-const CHANGED_SINCE = 'The Game State or Cast has changed since then, so nothing was changed.';
 
 /** The records that the writer edits, by id. Of the project, that is only its addon version. */
 async function readRecords(tables: Tables, projectId: string): Promise<Map<string, Placed>> {
@@ -67,20 +65,28 @@ async function writeChanges(tables: Tables, changes: readonly RecordChange[]): P
   }
 }
 
-/**
- * Makes exactly these changes, or throws inside the transaction. So it overwrites no later edit, and deletes no
- * member that has since joined a global which it removes.
- */
+/** Two records with the same key cannot stand together. */
+const nameKey = ({ table, row }: Placed): string => `${table} ${row.globalId} ${row.autoloadName ?? row.name}`;
+
+function refuse(what: string): never {
+  throw new UserError(`The ${what} has changed since then, so nothing was changed.`);
+}
+
+/** Makes exactly these changes, unless that would overwrite a later edit, repeat a name or part a member from its global. */
 export async function replayRecords(
   tables: Tables,
   projectId: string,
   changes: readonly RecordChange[],
 ): Promise<void> {
-  const summary = (list: readonly RecordChange[]): string =>
-    list
-      .map(({ from, to }) => fingerprint(from) + fingerprint(to))
-      .sort()
-      .join();
-  const made = await watchRecords(tables, projectId, () => writeChanges(tables, changes));
-  if (summary(made) !== summary(changes)) throw new UserError(CHANGED_SINCE);
+  const records = await readRecords(tables, projectId);
+  for (const { table, id, from, to } of changes) {
+    if (fingerprint(records.get(id)?.row) !== fingerprint(from))
+      refuse(table === 'projects' ? 'addon version' : 'Game State or Cast');
+    if (to) records.set(id, { table, row: to });
+    else records.delete(id);
+  }
+  const outcome = [...records.values()];
+  const hasOrphan = outcome.some(({ row }) => row.globalId !== undefined && !records.has(row.globalId));
+  if (hasOrphan || new Set(outcome.map(nameKey)).size < outcome.length) refuse('Game State or Cast');
+  await writeChanges(tables, changes);
 }

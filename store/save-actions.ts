@@ -34,6 +34,8 @@ interface Opened {
   folder: LinkedFolder;
   alignment: Alignment;
   job: Job;
+  /** The paths that a failed write has left incomplete. */
+  damaged: string[];
 }
 
 /** The link is stored at once, so that it outlasts a save that is then cancelled. */
@@ -44,20 +46,20 @@ async function openForSaving(prompts: Prompts): Promise<Opened> {
   const alignment = await alignFolder(holdings, folder, job, prompts);
   const { folderUri, folderAlignment } = holdings.original;
   if (folderUri !== folder.link.uri || folderAlignment !== alignment) await storeHoldings(holdings);
-  return { holdings, folder, alignment, job };
+  return { holdings, folder, alignment, job, damaged: [] };
 }
 
 async function finish(
-  { holdings, folder, job }: Opened,
+  { holdings, folder, job, damaged }: Opened,
   lines: SaveReport['lines'],
   more?: (tables: Tables) => Promise<unknown>,
 ): Promise<SaveReport> {
   job.progress.finish('Finishing');
   if (countOutcome(lines, 'written') > 0) holdings.changeProject({ folderLastSaved: Date.now() });
   await storeHoldings(holdings, more).catch((cause: unknown) => {
-    throw new UserError('The save ran, but the app could not store a record of it. Free some space and save again.', {
-      cause,
-    });
+    const harm = damaged.length > 0 ? ` ${damaged.join(', ')} may be incomplete there.` : '';
+    const message = `The save ran, but the app could not store a record of it.${harm} Free some space and save again.`;
+    throw new UserError(message, { cause });
   });
   return { folderName: folder.link.name, lines };
 }
@@ -80,6 +82,7 @@ export async function saveFilesToFolder(fileIds: readonly string[], prompts: Pro
   const lines = await save(folder, await planSave(scope, outgoing, job, prompts.places), job, prompts.writes, {
     synced: ({ file, path }, hash) => holdings.settleAt(file.id, toProject(alignment, path)!, hash),
     damaged({ file, path }, oldText) {
+      opened.damaged.push(path);
       // So that no update takes the remains for a change made at the desk.
       holdings.change(file.id, { syncedHash: null });
       return oldText === null ? null : fileNameOf(holdings.addSpare(nameOf({ path }), 'old', oldText));
@@ -89,6 +92,7 @@ export async function saveFilesToFolder(fileIds: readonly string[], prompts: Pro
 }
 
 export async function saveStubToFolder(global: GlobalWithMembers, prompts: Prompts): Promise<SaveReport> {
+  const isGameRead = useProject.getState().game !== null;
   const opened = await openForSaving(prompts);
   const { folder, alignment, job } = opened;
   const { name, text } = generateStub(global);
@@ -107,7 +111,7 @@ export async function saveStubToFolder(global: GlobalWithMembers, prompts: Promp
     question.files[0].namesakes.length === 1 ? question.files[0].namesakes : prompts.places(question);
   const plan = await planSave(scope, [stub], job, askPlace);
 
-  const gameScript = useProject.getState().game && plan.writes.find(({ finds }) => finds === 'foreign');
+  const gameScript = isGameRead && plan.writes.find(({ finds }) => finds === 'foreign');
   if (gameScript) {
     const detail = "That is one of the game's own scripts, which a stub never replaces. Copy what it lacks instead.";
     return finish(opened, [{ outcome: 'skipped', path: gameScript.path, detail }]);
@@ -116,7 +120,10 @@ export async function saveStubToFolder(global: GlobalWithMembers, prompts: Promp
   const lines = await save(folder, plan, job, prompts.writes, {
     synced: (_write, hash) => void (syncedHash = hash),
     // What it was to replace was an earlier stub, or a script that the writer chose to lose.
-    damaged: () => null,
+    damaged({ path }) {
+      opened.damaged.push(path);
+      return null;
+    },
   });
   return finish(opened, lines, (tables) => tables.globals.update(global.id, { syncedHash }));
 }

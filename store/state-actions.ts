@@ -15,13 +15,11 @@ import type { Tables } from '@/lib/storage/repository';
 import { changeProject, readGlobals } from './project-store';
 import { services } from './services';
 import { useSettings } from './settings-store';
-import { Step } from './step';
+import { Step, type Write } from './step';
 import { useWorkspace } from './workspace-store';
 
 /** A record from a form, which has an id only when it is being edited. */
 type Draft<Row, Given extends keyof Row> = Omit<Row, 'id' | Given> & { id?: string };
-
-export type Write = (tables: Tables, project: Project) => Promise<unknown>;
 
 export const gameAutoload = (autoloadName: string): Autoload | undefined =>
   useWorkspace.getState().analysis?.names.game?.autoloads.find(({ name }) => name === autoloadName);

@@ -1,9 +1,11 @@
 import { groupBy } from '@/lib/collections';
+import { followText } from '@/lib/editing/follow';
 import { fileNameOf, type Project } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import type { Tables } from '@/lib/storage/repository';
 import { applyEdits, type TextEdit } from '@/lib/text/edits';
 import { queueSave, saveNow, saveTogether } from './autosave-store';
+import { saveCursors } from './project-actions';
 import { currentProject, rereadProject, useProject } from './project-store';
 import { replayRecords, watchRecords, type RecordChange } from './record-changes';
 import { relint, showTexts, useWorkspace } from './workspace-store';
@@ -14,7 +16,7 @@ export interface TextChange {
   to: string;
 }
 
-type Write = (tables: Tables, project: Project) => Promise<unknown>;
+export type Write = (tables: Tables, project: Project) => Promise<unknown>;
 
 /** What edits make of the texts that they were measured in. A file that comes out the same is left out. */
 export const textChanges = (
@@ -39,6 +41,17 @@ function refuseIfStale(changes: readonly TextChange[]): void {
   const file = useProject.getState().files.find(({ id }) => id === stale.fileId);
   const cause = file ? `${fileNameOf(file)} has been edited` : 'One of the files has been deleted';
   throw new UserError(`${cause} since then, so nothing was changed.`);
+}
+
+/** So that a closed file reopens at the line where it was left. */
+function moveCursors(changes: readonly TextChange[]): void {
+  const byFile = new Map(changes.map((change) => [change.fileId, change]));
+  const cursors = new Map<string, { cursor: number }>();
+  for (const { id, cursor } of useProject.getState().files) {
+    const change = cursor > 0 && byFile.get(id);
+    if (change) cursors.set(id, { cursor: followText(change.from, change.to, cursor).selection.end });
+  }
+  saveCursors(cursors);
 }
 
 /**
@@ -82,6 +95,7 @@ export class Step {
       for (const { fileId, to } of changes) queueSave(this.project.id, fileId, to);
       void saveNow();
     }
+    moveCursors(changes);
     await relint();
   }
 

@@ -2,8 +2,7 @@ import { ask } from '@/components/ui/questions';
 import { planRename, type Rename, type RenamePlan } from '@/lib/refactor';
 import { countOf } from '@/lib/text/words';
 import { changeProject } from '@/store/project-store';
-import type { Write } from '@/store/state-actions';
-import { Step, textChanges } from '@/store/step';
+import { Step, textChanges, type Write } from '@/store/step';
 import type { StepHistory } from '@/store/step-history';
 import { analysed } from '@/store/workspace-store';
 

@@ -1,3 +1,4 @@
+import { NO_ITEMS } from '@/lib/collections';
 import type { Span, TextEdit } from '@/lib/text/edits';
 import { leadingTabs } from './change';
 
@@ -37,7 +38,6 @@ export interface Place<Payload> {
   shownStart: number;
 }
 
-const NO_MARKS: readonly never[] = [];
 let lastKey = 0;
 
 const bytesIn = (text: string): number => new TextEncoder().encode(text).length;
@@ -80,7 +80,7 @@ function editRows<Payload>(first: Place<Payload>, last: Place<Payload>, edit: Te
     .map((mark) => ({ ...mark, start: Math.max(mark.start, to) + shift, end: mark.end + shift }));
   return texts.map((text, index) => {
     const marks = [...(index === 0 ? before : []), ...(index === texts.length - 1 ? after : [])];
-    return { key: index === 0 ? first.row.key : ++lastKey, text, marks: marks.length > 0 ? marks : NO_MARKS };
+    return { key: index === 0 ? first.row.key : ++lastKey, text, marks: marks.length > 0 ? marks : NO_ITEMS };
   });
 }
 
@@ -100,7 +100,7 @@ export class ScriptDocument<Payload = never> {
   ) {}
 
   static from<Payload = never>(text: string, tabWidth: number): ScriptDocument<Payload> {
-    const rows = text.split('\n').map((line): Row<Payload> => ({ key: ++lastKey, text: line, marks: NO_MARKS }));
+    const rows = text.split('\n').map((line): Row<Payload> => ({ key: ++lastKey, text: line, marks: NO_ITEMS }));
     const chunks = chunkRows(rows, SPLIT_AT.pause);
     return new ScriptDocument(text, showIndent(text, tabWidth), tabWidth, chunks, rows.length, bytesIn(text));
   }
@@ -203,7 +203,7 @@ export class ScriptDocument<Payload = never> {
     const chunks = this.chunks.flatMap((chunk) => {
       let isChanged = false;
       const rows = chunk.rows.map((row) => {
-        const wanted = marks.get(index++) ?? NO_MARKS;
+        const wanted = marks.get(index++) ?? NO_ITEMS;
         if (wanted === row.marks) return row;
         isChanged = true;
         return { ...row, marks: wanted };

@@ -1,11 +1,11 @@
-import { isGameFile, readGamePaced, type Game, type GameFile } from '@/lib/game';
+import { isGameFile, isProjectSettings, readGamePaced, type Game, type GameFile } from '@/lib/game';
 import { UserError } from '@/lib/model/user-error';
 import type { AddonVersion } from '@/lib/script';
 import { counting, readEach, type Job } from './job';
 import { baseName, folderOf, IGNORE_MARK, isWithin, joinPath, within } from './paths';
 import { refusalOf, type Refusal } from './read-script';
 import { GAME_SETTINGS, type Source } from './source';
-import { MEGABYTE } from './text';
+import { isLfsPointer, MEGABYTE } from './text';
 
 /** `unread` are the files that the game was learnt without. */
 export type GameReading = { game: Game; unread: string[] } | { refusal: Refusal };
@@ -14,13 +14,13 @@ export type GameReading = { game: Game; unread: string[] } | { refusal: Refusal 
 const MAX_GAME_FILE_BYTES = 16 * MEGABYTE;
 const MAX_GAME_TEXT = 200 * MEGABYTE;
 
-/** Null for a file that is too large, damaged or not text. A stray byte is let through, as C#'s compiler does. */
+/** Null for a file that is too large, damaged, not text or not fetched. A stray byte is let through, as C#'s compiler does. */
 async function textAt(source: Source, path: string): Promise<string | null> {
   try {
     const file = await source.open(path);
     if (file.size > MAX_GAME_FILE_BYTES) return null;
     const text = new TextDecoder().decode(await file.bytes());
-    return text.includes('\0') ? null : text;
+    return text.includes('\0') || isLfsPointer(text) ? null : text;
   } catch (error) {
     refusalOf(path, error);
     return null;
@@ -48,7 +48,9 @@ async function learn(source: Source, root: string, job: Job): Promise<GameReadin
   });
   const files = results.filter((file): file is GameFile => file.text !== null);
   const unread = results.flatMap(({ path, text }) => (text === null ? path : []));
-  if (unread.includes(GAME_SETTINGS)) throw new UserError(`Its ${GAME_SETTINGS} could not be read.`);
+  // A game learnt without it would have no autoloads, which makes an error of every `using`.
+  if (!files.some(({ path, text }) => path === GAME_SETTINGS && isProjectSettings(text)))
+    throw new UserError(`Its ${GAME_SETTINGS} could not be read.`);
   const game = await readGamePaced(files, (done) => job.progress.tell(counting('Learning from file', done - 1, files)));
   return { game, unread };
 }

@@ -1,6 +1,5 @@
-import { countLines, newFile, type DialogueFile, type Project } from '@/lib/model/records';
+import { newFile, type DialogueFile, type Project } from '@/lib/model/records';
 import { MAX_FILE_NAME } from '@/lib/model/validation';
-import { followCursor } from './follow-cursor';
 import type { Tools } from './job';
 import { NamePool } from './names';
 
@@ -74,12 +73,6 @@ export class Holdings {
     // A zip that is still on its way to the game may be unpacked later.
     const sharedHash = syncedHash === file.syncedHash ? file.sharedHash : null;
     this.change(id, { sourcePath, syncedHash, sharedHash, isSpare: file.isSpare && sourcePath === null });
-  }
-
-  replaceText(id: string, content: string): void {
-    const file = this.file(id);
-    this.change(id, { content, cursor: followCursor(file.content, content, file.cursor) });
-    this.now.set(id, { ...this.file(id), lineCount: countLines(content) });
   }
 
   /** `name` has been taken from `names`. */

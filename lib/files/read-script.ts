@@ -2,7 +2,7 @@ import { messageOf, UserError } from '@/lib/model/user-error';
 import { PermissionRevoked, type Readable } from './gateway';
 import { Cancelled, type Job } from './job';
 import { baseName, withoutExtension } from './paths';
-import { decodeText, MAX_FILE_BYTES } from './text';
+import { decodeText, isLfsPointer, MAX_FILE_BYTES } from './text';
 
 /** A dialogue file from outside the app. */
 export interface Incoming {
@@ -29,6 +29,8 @@ export async function readScript(path: string, file: Readable, job: Job): Promis
   const content = decodeText(bytes);
   if (content === null)
     throw new UserError('Cannot read file. It is not plain UTF-8 text. Save it as UTF-8 and import it again.');
+  if (isLfsPointer(content))
+    throw new UserError('It is only a Git LFS pointer. Fetch the file with "git lfs pull" and import it again.');
   return { path, content, hash: await job.fingerprint(content) };
 }
 

@@ -13,3 +13,6 @@ export function decodeText(bytes: Uint8Array): string | null {
     return null;
   }
 }
+
+/** What a clone or a downloaded zip holds in place of a file that Git LFS has not fetched. */
+export const isLfsPointer = (text: string): boolean => /^version https:\/\/git-lfs\.\S+\s+oid sha256:/.test(text);

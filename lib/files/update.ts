@@ -62,7 +62,7 @@ function settle(
   if (!isEcho) holdings.settleAt(mine.id, place, hash);
   if (verdict === 'unchanged') return { outcome: 'unchanged', path };
   if (verdict === 'mine') return { outcome: 'kept', path };
-  holdings.replaceText(mine.id, content);
+  holdings.change(mine.id, { content });
   if (verdict === 'theirs') return { outcome: 'taken', path };
   const spare = holdings.addSpare(nameOf(theirs), 'mine', mine.content, mine.cursor);
   return { outcome: 'keptBoth', path, detail: fileNameOf(spare) };

@@ -1,3 +1,4 @@
+import { NO_ITEMS } from '@/lib/collections';
 import type { Names, Scope } from '@/lib/game';
 import { partAt, type Project, type Script, type Section } from '@/lib/project';
 import { ANALYSES, type Finding } from './analysis';
@@ -20,8 +21,6 @@ interface Linted extends Required<LintSettings> {
   project: Project;
   surveys: Surveys;
 }
-
-const NONE: readonly never[] = [];
 
 const SECTION_CHECKS = ANALYSES.flatMap(({ section }) => section ?? []);
 
@@ -88,7 +87,7 @@ export class ProjectLinter {
   }
 
   /** Forgets the problems that may no longer hold. */
-  private advance(project: Project, { names, cast = NONE, renamedCues = NONE }: LintSettings): Linted {
+  private advance(project: Project, { names, cast = NO_ITEMS, renamedCues = NO_ITEMS }: LintSettings): Linted {
     const before = this.linted;
     const isSetAlike = before?.names === names && before.renamedCues === renamedCues;
     if (isSetAlike && before.project === project && before.cast === cast) return before;

@@ -6,6 +6,8 @@ export interface SourceFile {
   /** What `import` lines are matched against. */
   path: string;
   content: string;
+  /** A second version of another file, which the game does not get. */
+  isSpare?: boolean;
 }
 
 /** A section at its place in a file. */
@@ -98,8 +100,9 @@ function readSections(content: string, version: AddonVersion, parts: readonly Pa
 
 /** Keeps what it can of `previous`, which must have been read for the same addon version. */
 export function readScript(file: SourceFile, version: AddonVersion, previous?: Script): Script {
-  const { id, path, content } = file;
-  if (previous?.content === content) return previous.path === path ? previous : { ...previous, path };
+  const { id, path, content, isSpare } = file;
+  if (previous?.content === content)
+    return previous.path === path && previous.isSpare === isSpare ? previous : { ...previous, path, isSpare };
   const parts: Part[] = [];
   const cues = new Map<string, Placed>();
   const repeatedCues: Placed[] = [];
@@ -123,5 +126,5 @@ export function readScript(file: SourceFile, version: AddonVersion, previous?: S
     firstLine += section.lines.length;
     offset += section.text.length + 1;
   });
-  return { id, path, content, parts, cues, repeatedCues, imports, usings };
+  return { id, path, content, isSpare, parts, cues, repeatedCues, imports, usings };
 }

@@ -13,6 +13,9 @@ function sectionOf(text: string, name: string): string {
   return start < 0 ? '' : text.slice(start + 1).split('\n[', 1)[0];
 }
 
+/** Godot writes a version and at least one section, so a text with neither is something else under that name. */
+export const isProjectSettings = (text: string): boolean => /^\ufeff?(?:config_version\s*=|\[\w+\]\s*$)/m.test(text);
+
 /** Reads `project.godot`. */
 export function readProjectSettings(text: string): ProjectSettings {
   const autoloads = [...sectionOf(text, 'autoload').matchAll(AUTOLOAD)];

@@ -1,4 +1,4 @@
-import { oncePer, sameItems } from '@/lib/collections';
+import { NO_ITEMS, oncePer, sameItems } from '@/lib/collections';
 import { speakersOf, type Project, type Script, type Section } from '@/lib/project';
 import { Census, type Counts } from './census';
 import { countIds } from './links/line-ids';
@@ -9,7 +9,7 @@ import { countStringUses, misspeltValues } from './spelling/values';
 /** What only the whole project can settle. It is the same object for as long as no file's problems depend on a change. */
 export interface Surveys {
   cast: readonly string[];
-  /** The uses of each line id that has more than one. */
+  /** The uses of each line id that has more than one, spares aside. */
   repeatedIds: Counts;
   misspeltSpeakers: Misspellings;
   misspeltValues: Misspellings;
@@ -21,7 +21,7 @@ const areAlike = (a: Misspellings, b: Misspellings): boolean =>
 const sectionsOf = oncePer(({ parts }: Script): Section[] => parts.map(({ section }) => section));
 
 export class Surveyor {
-  private readonly ids = new Census(sectionsOf, countIds);
+  private readonly ids = new Census((script) => (script.isSpare ? NO_ITEMS : sectionsOf(script)), countIds);
   private readonly speakers = new Census((script) => [script], speakersOf);
   private readonly strings = new Census(sectionsOf, countStringUses);
   private readonly spelling = new SpeakerSpelling();

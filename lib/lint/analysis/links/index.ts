@@ -10,6 +10,6 @@ export const linkAnalysis: Analysis<LinkFinding> = {
   file(script, report, { project, surveys }) {
     findCueFaults(script, report, project);
     findImportFaults(script, report, project);
-    if (surveys.repeatedIds.size > 0) findRepeatedIds(script, report, surveys.repeatedIds);
+    if (script.isSpare || surveys.repeatedIds.size > 0) findRepeatedIds(script, report, surveys.repeatedIds);
   },
 };

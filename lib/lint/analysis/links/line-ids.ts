@@ -18,10 +18,14 @@ export function countIds({ ids }: Section): Counts {
   return counts;
 }
 
+/** A spare has its original's ids, so it is only held against itself. */
 export function findRepeatedIds(script: Script, report: Report<RepeatedId>, repeated: Counts): void {
-  const uses = across(script, ({ ids }) => ids.filter((node) => !node.ignored && repeated.has(idOf(node))));
+  const { isSpare } = script;
+  const uses = across(script, ({ ids }) =>
+    ids.filter((node) => !node.ignored && (isSpare || repeated.has(idOf(node)))),
+  );
   for (const [key, spots] of groupBy(uses, idOf)) {
-    const isUsedElsewhere = repeated.get(key)! > spots.length;
+    const isUsedElsewhere = !isSpare && repeated.get(key)! > spots.length;
     spots.slice(isUsedElsewhere ? 0 : 1).forEach((spot, index) => {
       const first = spot === spots[0] ? undefined : spots[0];
       report({ check: 'repeated-id', spot, span: spot.line.markup!.id!, refused: true, key, first, repeat: index + 1 });

@@ -24,7 +24,7 @@ export const repeatedId: Handler<RepeatedId> = {
     const where = first
       ? `on line ${first.index + 1}`
       : `in ${scripts
-          .find((other) => other !== script)!
+          .find((other) => other !== script && !other.isSpare)!
           .path.split('/')
           .pop()}`;
     // Each use gets a name of its own, so that they can all be changed at once.
