@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { isGameFile, readGame, readGamePaced } from '@/lib/game';
 import { MAX_GAME_FILES, MAX_GAME_SCRIPT_TEXT } from '@/lib/game/read-game';
+import { GameReader } from '@/lib/game/reading/game-reader';
 import { lanternFiles, lanternGame } from './support/lantern-game';
 import { lint } from './support/lint';
 
@@ -112,6 +113,27 @@ test('the paced reader counts its files, and learns the same in any order', asyn
   expect(await readGamePaced(lanternFiles().reverse(), onProgress)).toEqual(lanternGame());
   const total = lanternFiles().filter(({ path }) => isGameFile(path)).length;
   expect(onProgress).toHaveBeenLastCalledWith(total, total);
+});
+
+describe('one large file', () => {
+  const COUNT = 10_000;
+  const many = (line) => Array.from({ length: COUNT }, (_, at) => line(at)).join('\n');
+  const countMembers = ({ classes }) => new Set(classes[0].members.map(({ name }) => name)).size;
+  const countKeys = ({ passedKeys }) => passedKeys.length;
+  const variables = many((at) => `var value_${at} := "text"`);
+
+  test.each([
+    ['a.gd', variables, countMembers],
+    ['long_string.gd', `const A = """\nvar no\n"""\n${variables}`, (game) => countMembers(game) - 1],
+    ['broken.gd', `${variables}\n?`, countMembers],
+    ['keys.gd', `# dialogue\nconst KEYS = {\n${many((at) => `\t"key_${at}": 1,`)}\n}`, countKeys],
+    ['A.cs', `class A : Node {\n${many((at) => `public int Value${at} { get; set; }`)}}`, countMembers],
+    ['Keys.cs', `class Keys { Dialogue all = new() {\n${many((at) => `{ "key_${at}", 1 },`)} }; }`, countKeys],
+    ['a.tscn', many((at) => `[node name="Door${at}" type="Node"]`), ({ nodes }) => nodes.length],
+  ])('%s is read with pauses, and nothing is lost at them', async (path, text, count) => {
+    expect([...new GameReader().add({ path, text })].length).toBeGreaterThanOrEqual(Math.floor(text.length / 40_000));
+    expect(count(await readGamePaced([{ path, text }]))).toBe(COUNT);
+  });
 });
 
 test('no damage to its files makes the reader, or lint after it, throw', () => {

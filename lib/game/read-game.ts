@@ -3,6 +3,7 @@ import { createPacer } from '@/lib/pacer';
 import { countOf } from '@/lib/text/words';
 import type { Game, GameFile } from './game';
 import { GameReader } from './reading/game-reader';
+import { paced, withoutPauses } from './reading/pausing';
 
 export const MAX_GAME_FILES = 50_000;
 export const MAX_GAME_SCRIPT_TEXT = 50_000_000;
@@ -32,8 +33,8 @@ function accepted(all: readonly GameFile[]): GameFile[] {
 /** Learns the names that a game's files declare. Throws a `UserError` past the limits, and for nothing else. */
 export function readGame(files: readonly GameFile[]): Game {
   const reader = new GameReader();
-  for (const file of accepted(files)) reader.add(file);
-  return reader.finish();
+  for (const file of accepted(files)) withoutPauses(reader.add(file));
+  return withoutPauses(reader.finish());
 }
 
 /** `readGame`, letting the screen draw as it goes. To cancel it, throw from `onProgress`. */
@@ -45,9 +46,9 @@ export async function readGamePaced(
   const pace = createPacer();
   const queue = accepted(files);
   for (const [done, file] of queue.entries()) {
-    reader.add(file);
+    await paced(reader.add(file), pace);
     onProgress?.(done + 1, queue.length);
     await pace();
   }
-  return reader.finish();
+  return paced(reader.finish(), pace);
 }

@@ -1,3 +1,5 @@
+import { isPauseBetween, type Pausing } from './pausing';
+
 /*
  * Each pattern finds a language's next bracket, separator, string or comment. Closers are optional in them, so a
  * string or comment that never ends is still passed over in one go.
@@ -21,22 +23,25 @@ export function nextMark(marks: RegExp, text: string, at: number): RegExpExecArr
 export const isComment = (mark: string): boolean => mark[0] === '#' || mark[0] === '/';
 
 /** The items from `start` to the closing bracket or `;` of their own depth, less comments, and the position past it. */
-export function readList(marks: RegExp, text: string, start: number): { items: string[]; end: number } {
+export function* readList(marks: RegExp, text: string, start: number): Pausing<{ items: string[]; end: number }> {
   const items: string[] = [];
   let item = '';
   let from = start;
   let depth = 0;
-  for (let mark = nextMark(marks, text, start); mark; mark = marks.exec(text)) {
+  for (let at = start, mark; (mark = nextMark(marks, text, at));) {
     const found = mark[0];
+    const end = marks.lastIndex;
+    if (isPauseBetween(at, end)) yield;
+    at = end;
     const isCloser = found === ')' || found === ']' || found === '}';
     if (found === '(' || found === '[' || found === '{') depth++;
     else if (isCloser && depth > 0) depth--;
     else if (isComment(found) || (depth === 0 && (isCloser || found === ',' || found === ';'))) {
       item += text.slice(from, mark.index);
-      from = marks.lastIndex;
+      from = end;
       if (isComment(found)) continue;
       if (item.trim() !== '') items.push(item.trim());
-      if (found !== ',') return { items, end: from };
+      if (found !== ',') return { items, end };
       item = '';
     }
   }
@@ -44,11 +49,14 @@ export function readList(marks: RegExp, text: string, start: number): { items: s
 }
 
 /** The position past the `}` that closes the C# block whose inside begins at `start`. */
-export function skipBlock(text: string, start: number): number {
+export function* skipBlock(text: string, start: number): Pausing<number> {
   let depth = 1;
-  for (let mark = nextMark(CSHARP_BLOCK_MARKS, text, start); mark; mark = CSHARP_BLOCK_MARKS.exec(text)) {
+  for (let at = start, mark; (mark = nextMark(CSHARP_BLOCK_MARKS, text, at));) {
+    const end = CSHARP_BLOCK_MARKS.lastIndex;
+    if (isPauseBetween(at, end)) yield;
+    at = end;
     if (mark[0] === '{') depth++;
-    else if (mark[0] === '}' && --depth === 0) return CSHARP_BLOCK_MARKS.lastIndex;
+    else if (mark[0] === '}' && --depth === 0) return end;
   }
   throw new Unreadable();
 }

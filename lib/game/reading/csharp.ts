@@ -2,6 +2,7 @@ import type { Declaration, DeclaredParam, GameClass } from '../game';
 import { CSHARP_HEAD_MARKS, CSHARP_MARKS, isComment, nextMark, readList, skipBlock, Unreadable } from './brackets';
 import { toGDScriptType } from './csharp-types';
 import { addMember, enumValues, innerId, MAX_NESTING, NAME } from './declarations';
+import { isPauseBetween, withoutPauses, type Pausing } from './pausing';
 
 /** All that stands before a declaration's body or value. */
 interface Head {
@@ -63,20 +64,22 @@ class CSharpReader {
     private readonly text: string,
   ) {}
 
-  readBlock(owner: GameClass | undefined, depth: number): void {
+  *readBlock(owner: GameClass | undefined, depth: number): Pausing {
     if (depth > MAX_NESTING) throw new Unreadable();
+    let from = this.at;
     for (let head = this.readHead(); head.stop !== '}'; head = this.readHead()) {
       if (head.stop === '' && depth > 0) throw new Unreadable();
       if (head.stop === '') return;
       const declared = withoutModifiers(head.words);
       const type = head.stop === '{' && TYPE_HEAD.exec(declared);
-      if (type) this.readType(type, head, owner, depth);
-      else this.readMember(declared, head, owner);
+      yield* type ? this.readType(type, head, owner, depth) : this.readMember(declared, head, owner);
+      if (isPauseBetween(from, this.at)) yield;
+      from = this.at;
     }
   }
 
-  private takeList(): string[] {
-    const { items, end } = readList(CSHARP_MARKS, this.text, this.at);
+  private *takeList(): Pausing<string[]> {
+    const { items, end } = yield* readList(CSHARP_MARKS, this.text, this.at);
     this.at = end;
     return items;
   }
@@ -91,11 +94,11 @@ class CSharpReader {
         head.words = (head.words + this.text.slice(this.at, mark.index)).trimStart();
       this.at = mark.index + found.length;
       if (found === '[') {
-        const inside = this.takeList().join();
+        const inside = withoutPauses(this.takeList()).join();
         if (head.words === '') head.attributes += ` ${inside}`;
         else if (!head.params) head.words += '[]';
       } else if (found === '(') {
-        const items = this.takeList();
+        const items = withoutPauses(this.takeList());
         // Straight after the modifiers, it is a tuple type.
         if (withoutModifiers(head.words) === '') head.words += '()';
         else head.params ??= items;
@@ -107,11 +110,11 @@ class CSharpReader {
     return head;
   }
 
-  private readType(type: RegExpExecArray, head: Head, owner: GameClass | undefined, depth: number): void {
+  private *readType(type: RegExpExecArray, head: Head, owner: GameClass | undefined, depth: number): Pausing {
     const { 1: keyword, 2: name, 3: parent = '' } = type;
-    if (keyword === 'namespace') return this.readBlock(owner, depth + 1);
+    if (keyword === 'namespace') return yield* this.readBlock(owner, depth + 1);
     if (keyword === 'enum') {
-      const values = enumValues(this.takeList().map((item) => item.replace(/^\[[^\]]*\]\s*/, '')));
+      const values = enumValues((yield* this.takeList()).map((item) => item.replace(/^\[[^\]]*\]\s*/, '')));
       if (owner) addMember(owner, { kind: 'enum', name, type: '', values }, head.doc);
     } else if (keyword === 'class') {
       // Godot takes the class that is named like the file for the file's script.
@@ -122,13 +125,13 @@ class CSharpReader {
       else read.name = name;
       if (/\bGlobalClass\b/.test(head.attributes)) read.isGlobal = true;
       this.classes.push(read);
-      this.readBlock(read, depth + 1);
-    } else this.at = skipBlock(this.text, this.at);
+      yield* this.readBlock(read, depth + 1);
+    } else this.at = yield* skipBlock(this.text, this.at);
   }
 
-  private readMember(declared: string, head: Head, owner: GameClass | undefined): void {
-    const values = head.stop === '=' ? this.takeList() : [];
-    if (head.stop === '{') this.at = skipBlock(this.text, this.at);
+  private *readMember(declared: string, head: Head, owner: GameClass | undefined): Pausing {
+    const values = head.stop === '=' ? yield* this.takeList() : [];
+    if (head.stop === '{') this.at = yield* skipBlock(this.text, this.at);
     const [first, ...others] = joinGenerics(declared.split(','));
     const [, written, name] = TYPE_AND_NAME.exec(first.trim()) ?? [];
     if (!owner || !name || /^event |\boperator\b/.test(declared)) return;
@@ -147,9 +150,9 @@ class CSharpReader {
   }
 }
 
-export function readCSharp(path: string, text: string): GameClass[] {
+export function* readCSharp(path: string, text: string): Pausing<GameClass[]> {
   const reader = new CSharpReader(path, text);
-  reader.readBlock(undefined, 0);
+  yield* reader.readBlock(undefined, 0);
   return reader.classes;
 }
 

@@ -6,12 +6,15 @@ import { joinPartials, readCSharp } from './csharp';
 import { MAX_NESTING, rootedPath } from './declarations';
 import { readGDScript } from './gdscript';
 import { readCustomTags, readHandovers } from './handovers';
+import type { Pausing } from './pausing';
 import { readProjectSettings, type ProjectSettings } from './project-settings';
 import { salvage } from './salvage';
 import { readScene, type Scene, type SceneNode } from './scene';
 
 const UID = /uid:\/\/\w+/;
 const IDENTIFIER = /^[^\s\d!-/:-@[-^`{-~][^\s!-/:-@[-^`{-~]*$/;
+
+const NODES_BETWEEN_PAUSES = 1000;
 
 const addonOf = (path: string): string | undefined => (path.startsWith('addons/') ? path.split('/', 2)[1] : undefined);
 
@@ -36,12 +39,12 @@ export class GameReader {
   private readonly customTags = new Set<string>();
   private addonCalls: string[] = [];
 
-  add(file: GameFile): void {
+  *add(file: GameFile): Pausing {
     const { path } = file;
     const text = file.text.replace(/^\ufeff/, '');
     if (path === 'project.godot') this.settings = readProjectSettings(text);
-    else if (path.endsWith('.tscn')) this.addScene(path, text);
-    else if (path.endsWith('.gd') || path.endsWith('.cs')) this.addScript(path, text);
+    else if (path.endsWith('.tscn')) yield* this.addScene(path, text);
+    else if (path.endsWith('.gd') || path.endsWith('.cs')) yield* this.addScript(path, text);
     else {
       const uid = UID.exec(text)?.[0];
       const target = path.slice(0, path.lastIndexOf('.'));
@@ -50,16 +53,12 @@ export class GameReader {
     }
   }
 
-  finish(): Game {
+  *finish(): Pausing<Game> {
     const classes = [...this.gdscript, ...joinPartials(this.csharp)];
     const settings = this.settings.autoloads.filter(({ name }) => name !== ADDON_SINGLETON);
     const autoloads = settings.map(({ name, target }) => this.autoload(name, this.pathOf(target)));
     const autoloadScenes = new Set(settings.map(({ target }) => this.pathOf(target)));
-    const nodes = [...this.scenes].flatMap(([path, scene]) =>
-      this.isGamesOwn(path)
-        ? scene.nodes.slice(autoloadScenes.has(path) ? 1 : 0).map((node) => this.resolved(node))
-        : [],
-    );
+    const nodes = yield* this.distinctNodes(autoloadScenes);
     this.markInScene(classes, nodes, autoloads);
     for (const each of classes) {
       each.parent = this.uids.get(each.parent) ?? each.parent;
@@ -67,7 +66,26 @@ export class GameReader {
     }
     const { dialogueUids, addonCalls } = this;
     const [passedKeys, customTags] = [[...this.passedKeys], [...this.customTags]];
-    return { autoloads, classes, passedKeys, nodes: distinctNodes(nodes), dialogueUids, customTags, addonCalls };
+    return { autoloads, classes, passedKeys, nodes, dialogueUids, customTags, addonCalls };
+  }
+
+  /** Of the game's own scenes, less the roots that are autoloads. */
+  private *distinctNodes(autoloadScenes: ReadonlySet<string>): Pausing<GameNode[]> {
+    const distinct = new Map<string, GameNode>();
+    let seen = 0;
+    for (const [path, { nodes }] of this.scenes) {
+      if (!this.isGamesOwn(path)) continue;
+      for (const node of nodes.slice(autoloadScenes.has(path) ? 1 : 0)) {
+        if (++seen % NODES_BETWEEN_PAUSES === 0) yield;
+        const { name: written, type, script } = this.resolved(node);
+        // A node that only changes part of an instanced scene says nothing of its own class.
+        if (!type && !script) continue;
+        const name = IDENTIFIER.test(written) && !(type && written.startsWith(type)) ? written : '';
+        const known = { name, ...(type && { nodeClass: type }), ...(script && { scriptPath: script }) };
+        distinct.set(`${name} ${type} ${script}`, known);
+      }
+    }
+    return [...distinct.values()];
   }
 
   /** Most addons hold editor tools, which are not in a running scene. The stock balloon is. */
@@ -77,9 +95,9 @@ export class GameReader {
   }
 
   /** Any of the game's scripts may be the scene's, but an autoload's is only if it is attached or handed over too. */
-  private markInScene(classes: GameClass[], nodes: readonly SceneNode[], autoloads: readonly Autoload[]): void {
+  private markInScene(classes: GameClass[], nodes: readonly GameNode[], autoloads: readonly Autoload[]): void {
     const { passedObjects: passed } = this;
-    const attached = new Set(nodes.map(({ script }) => script));
+    const attached = new Set(nodes.map(({ scriptPath }) => scriptPath));
     const apart = new Set(autoloads.map(({ name, scriptPath }) => (passed.has(name) ? null : scriptPath)));
     for (const each of classes) {
       const { id, name = id } = each;
@@ -90,33 +108,33 @@ export class GameReader {
     }
   }
 
-  private addScript(id: string, text: string): void {
+  private *addScript(id: string, text: string): Pausing {
     const isCSharp = id.endsWith('.cs');
     try {
-      if (isCSharp) readCSharp(id, text).forEach((each) => this.csharp.push(each));
-      else readGDScript(id, text).forEach((each) => this.gdscript.push(each));
+      if (isCSharp) for (const each of yield* readCSharp(id, text)) this.csharp.push(each);
+      else for (const each of yield* readGDScript(id, text)) this.gdscript.push(each);
     } catch (error) {
       // A pattern that meets a string of many megabytes runs out of stack.
       if (!(error instanceof Unreadable || error instanceof RangeError)) throw error;
-      this.gdscript.push(salvage(id, text));
+      this.gdscript.push(yield* salvage(id, text));
     }
     for (const tag of readCustomTags(text)) this.customTags.add(tag);
     if (isAddonRuntime(id)) this.addonCalls = readAddonCalls(text);
     const isTalking = addonOf(id) !== 'dialogue_manager' && text.includes(`${ADDON_SINGLETON}.`);
     if (isTalking) this.talkingAddons.add(addonOf(id));
-    const handovers = isTalking || this.isGamesOwn(id) ? readHandovers(text) : undefined;
+    const handovers = isTalking || this.isGamesOwn(id) ? yield* readHandovers(text) : undefined;
     if (!handovers) return;
     this.starters.add(id);
     for (const key of handovers.keys) this.passedKeys.add(key);
     for (const name of handovers.objects) this.passedObjects.add(name === 'self' || name === 'this' ? id : name);
   }
 
-  private addScene(path: string, text: string): void {
-    const scene = readScene(path, text);
+  private *addScene(path: string, text: string): Pausing {
+    const scene = yield* readScene(path, text);
     this.scenes.set(path, scene);
     if (scene.uid) this.uids.set(scene.uid, path);
     for (const [uid, target] of scene.uids) if (!this.uids.has(uid)) this.uids.set(uid, target);
-    for (const script of scene.scripts) this.addScript(script.id, script.text);
+    for (const script of scene.scripts) yield* this.addScript(script.id, script.text);
     for (const alias of scene.aliases) this.passedKeys.add(alias);
   }
 
@@ -145,19 +163,4 @@ export class GameReader {
     const { type, script = null } = this.resolved({ name, instance: path });
     return { name, scriptPath: script, shortcut, ...(type && { nodeClass: type }) };
   }
-}
-
-function distinctNodes(nodes: readonly SceneNode[]): GameNode[] {
-  const distinct = new Map<string, GameNode>();
-  for (const { name, type, script } of nodes) {
-    // A node that only changes part of an instanced scene says nothing of its own class.
-    if (!type && !script) continue;
-    const node: GameNode = { name: IDENTIFIER.test(name) && !(type && name.startsWith(type)) ? name : '' };
-    distinct.set(`${node.name} ${type} ${script}`, {
-      ...node,
-      ...(type && { nodeClass: type }),
-      ...(script && { scriptPath: script }),
-    });
-  }
-  return [...distinct.values()];
 }

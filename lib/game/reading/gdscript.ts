@@ -1,6 +1,7 @@
 import type { Declaration, DeclaredParam, GameClass } from '../game';
-import { GDSCRIPT_MARKS, readList, Unreadable } from './brackets';
+import { GDSCRIPT_MARKS, nextMark, readList, Unreadable } from './brackets';
 import { addMember, enumValues, innerId, MAX_NESTING, NAME, rootedPath } from './declarations';
+import { isPauseBetween, withoutPauses, type Pausing } from './pausing';
 
 const TYPE = String.raw`${NAME}(?:\.${NAME})*(?:\[[^\]\n]*\])?`;
 const GAP = String.raw`[ \t]*(?:\\\r?\n[ \t]*)?`;
@@ -63,12 +64,14 @@ class GDScriptReader {
     this.open = [{ owner: this.classes[0], indent: 0 }];
   }
 
-  read(): void {
+  *read(): Pausing {
     const { text } = this;
     do {
-      const first = text[this.at];
+      const from = this.at;
+      const first = text[from];
       if (this.open.length > 1 || (first !== '\t' && first !== ' ' && first !== '\n')) this.readLine();
       this.at = text.indexOf('\n', this.at) + 1;
+      if (isPauseBetween(from, this.at)) yield;
     } while (this.at > 0);
   }
 
@@ -81,7 +84,7 @@ class GDScriptReader {
 
   private takeList(opener: string): string[] {
     if (this.text[this.at] !== opener) return [];
-    const { items, end } = readList(GDSCRIPT_MARKS, this.text, this.at + 1);
+    const { items, end } = withoutPauses(readList(GDSCRIPT_MARKS, this.text, this.at + 1));
     this.at = end;
     return items;
   }
@@ -175,12 +178,23 @@ class GDScriptReader {
   }
 }
 
+/** A string of several lines may hold anything at a line's start. */
+function* withoutLongStrings(text: string): Pausing<string> {
+  if (!text.includes('"""') && !text.includes("'''")) return text;
+  let code = '';
+  let copied = 0;
+  for (let at = 0, found; (found = nextMark(LONG_STRING, text, at));) {
+    const end = LONG_STRING.lastIndex;
+    if (/^(?:"""|''')/.test(found[0])) [code, copied] = [`${code}${text.slice(copied, found.index)}""`, end];
+    if (isPauseBetween(at, end)) yield;
+    at = end;
+  }
+  return code + text.slice(copied);
+}
+
 /** The script's own class, then the classes inside it. */
-export function readGDScript(id: string, text: string): GameClass[] {
-  // A string of several lines may hold anything at a line's start.
-  const hasLongString = text.includes('"""') || text.includes("'''");
-  const code = hasLongString ? text.replace(LONG_STRING, (found) => (/^("""|''')/.test(found) ? '""' : found)) : text;
-  const reader = new GDScriptReader(id, code);
-  reader.read();
+export function* readGDScript(id: string, text: string): Pausing<GameClass[]> {
+  const reader = new GDScriptReader(id, yield* withoutLongStrings(text));
+  yield* reader.read();
   return reader.classes;
 }

@@ -1,11 +1,12 @@
 import { NAME } from './declarations';
+import { forEachMatch, type Pausing } from './pausing';
 
 /** What a script may hand to dialogue when it starts one. Bodies are only skimmed, so this errs towards too much. */
 export interface Handovers {
   /** The keys of its dictionaries. */
-  keys: string[];
+  keys: Set<string>;
   /** The names that stand alone in its lists, such as `self` or an autoload's, and those that their values came from. */
-  objects: string[];
+  objects: Set<string>;
 }
 
 const KEY = new RegExp(
@@ -19,15 +20,20 @@ const SOURCE =
   /^[ \t]*(?:[\w@<>]+ ){0,4}(\w+) *(?:: *(\w+)|:?= *(?:.{0,60}?\/root\/(\w+)|GetNode<(\w+)|(\w+)(?:\.[Ii]nstance)?;?\r?$))/gm;
 const BBCODE = /\bbbcode\b[^=\n]{0,20}=>?[ \t]*"([^"\s]+)"/g;
 
-export function readHandovers(text: string): Handovers | undefined {
+export function* readHandovers(text: string): Pausing<Handovers | undefined> {
   if (!text.includes('ialog') && !text.includes('alloon')) return undefined;
-  const lists = Array.from(text.matchAll(LISTED), ([, list]) => list.replace(/\.[Ii]nstance\b/g, ''));
-  const listed = new Set(lists.flatMap((list) => list.split(/[\s,()<>"/]+/)));
-  const sources = listed.size === 0 ? [] : [...text.matchAll(SOURCE)].filter(([, name]) => listed.has(name));
-  return {
-    keys: Array.from(text.matchAll(KEY), (key) => key[1] ?? key[2] ?? key[3] ?? key[4]),
-    objects: [...listed, ...sources.map((source) => source[2] ?? source[3] ?? source[4] ?? source[5])],
-  };
+  const [keys, listed] = [new Set<string>(), new Set<string>()];
+  yield* forEachMatch(text, KEY, (key) => keys.add(key[1] ?? key[2] ?? key[3] ?? key[4]));
+  yield* forEachMatch(text, LISTED, ({ 1: list }) => {
+    for (const name of list.replace(/\.[Ii]nstance\b/g, '').split(/[\s,()<>"/]+/))
+      if (!/^\d/.test(name)) listed.add(name);
+  });
+  const objects = new Set(listed);
+  if (listed.size > 0)
+    yield* forEachMatch(text, SOURCE, (source) => {
+      if (listed.has(source[1])) objects.add(source[2] ?? source[3] ?? source[4] ?? source[5]);
+    });
+  return { keys, objects };
 }
 
 /** A `RichTextEffect` names its tag in `bbcode`. */

@@ -1,4 +1,5 @@
 import { innerId, rootedPath } from './declarations';
+import { isPauseBetween, type Pausing } from './pausing';
 
 export interface SceneNode {
   name: string;
@@ -38,7 +39,7 @@ function endOf(text: string, mark: string, from: number): number {
 }
 
 /** Reads a `.tscn` file by its headers, since most of its text is geometry and animation. */
-export function readScene(path: string, text: string): Scene {
+export function* readScene(path: string, text: string): Pausing<Scene> {
   const scene: Scene = { nodes: [], scripts: [], uids: [], aliases: [] };
   const used = new Map<string | undefined, string>();
   for (let start = 0, end = 0; start < text.length; start = end + 1) {
@@ -66,6 +67,7 @@ export function readScene(path: string, text: string): Scene {
       scene.scripts.push({ id: innerId(path, attribute(header, 'id') ?? ''), text: source.replace(/\\([^])/g, '$1') });
       end = Math.max(end, SOURCE.lastIndex);
     } else if (start === 0) scene.uid = attribute(header, 'uid');
+    if (isPauseBetween(start, end + 1)) yield;
   }
   return scene;
 }
