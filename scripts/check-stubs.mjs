@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { buildSync } from 'esbuild';
 
-const { GODOT_SHARP_DIR } = process.env;
+const GODOT_SHARP_DIR = process.env.GODOT_SHARP_DIR;
 const folder = mkdtempSync(join(tmpdir(), 'stubs-'));
 const write = (name, text) => writeFileSync(join(folder, name), text);
 
