@@ -1,5 +1,5 @@
 import { END_TARGETS, isCueName, isIdentifier, type Line } from '@/lib/script';
-import { isNamedLikeCode, readAction, readCases, readCondition, type Reading } from './code';
+import { isNamedLikeCode, readAction, readCases, readCondition, TAKES_CODE, type Reading } from './code';
 import { isSymbol, plainForm, plainText } from './fold';
 import { COSTS } from './costs';
 import { cluesOf, type Guess } from './guess';
@@ -43,7 +43,7 @@ export const nothing: Judge = ({ written, rest }) =>
 
 export function action({ marker, written, rest, likeness, isGlued, cost }: Attempt): Fit | null {
   const reading = readAction(rest);
-  if (!reading) return null;
+  if (!reading || (likeness === 'missing' && TAKES_CODE.test(reading.name))) return null;
   const { effect, isCode, name } = reading;
   if (effect === 'waits' && ((marker !== 'do ' && marker !== '$> ') || likeness === 'replaced' || written === '=> '))
     return null;

@@ -13,7 +13,15 @@ const NEVER = Infinity;
 
 const BLOCK = { code: 1, 'known-name': 1, body: 1, 'firm-body': 1, 'in-match': -VITAL };
 const ACTION = { action: 1, code: 1, 'known-name': 1, 'lower-case': 1 };
-const TARGET = { 'known-cue': 2, code: 1, 'lower-case': 1, 'stray-space': 1, 'other-syntax': -1, body: -2 };
+const TARGET = {
+  'known-cue': 2,
+  code: 1,
+  'lower-case': 1,
+  'stray-space': 1,
+  'closing-word': 2,
+  'other-syntax': -1,
+  body: -2,
+};
 /** Of two readings that stand, one with a name that the file knows is likelier than one that is an edit nearer. */
 const NAMING: readonly Evidence[] = ['known-name', 'known-cue', 'wanted-cue', 'known-label'];
 const NAMING_LEAD = 1.5;

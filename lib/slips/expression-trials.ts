@@ -78,7 +78,10 @@ function* operatorTrials({ source, tokens }: Expression): Generator<Trial> {
 function* nameTrials({ source, tokens }: Expression): Generator<Trial> {
   for (const [index, { type, text, start, end }] of tokens.entries()) {
     for (const operator of type === 'string' ? [] : WORD_OPERATORS) {
-      if (text.startsWith(operator)) yield trial(COSTS.dropped, insertion(start + operator.length, ' '));
+      const at = start + operator.length;
+      if (text.startsWith(operator)) yield trial(COSTS.dropped, insertion(at, ' '));
+      if (text.startsWith(operator) && areNearKeys(source[at], ' '))
+        yield trial(COSTS.nearKey, replacement({ start: at, end: at + 1 }, ' '));
       if (text.endsWith(operator)) yield trial(COSTS.dropped, insertion(start + text.length - operator.length, ' '));
     }
     const next: ExpressionToken | undefined = tokens[index + 1];
@@ -122,7 +125,7 @@ function* symbolTrials({ source, tokens }: Expression): Generator<Trial> {
     const isBeside = [before, after].some((other) => other !== undefined && areNearKeys(own, other));
     yield trial(
       own === before || isTrailing ? COSTS.doubled : isBeside ? COSTS.nearKey : COSTS.stray,
-      replacement(span, ''),
+      replacement(before === ' ' && !after ? { start: at - 1, end: at + 1 } : span, ''),
     );
     if (plainText(own).length > 1) yield trial(COSTS.dropped, replacement(span, plainText(own).at(-1)!));
     if (own === before && own === after) yield trial(COSTS.doubled, replacement({ start: at, end: at + 2 }, ''));

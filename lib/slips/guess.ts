@@ -54,6 +54,7 @@ export type NeighbourEvidence =
   | 'after-speech'
   | 'after-gap'
   | 'unreached' // Nothing runs on into it.
+  | 'closing-word' // It is a bare END, and the last line of its block.
   | 'above-cues'
   | 'beside-comment'
   | 'continues-speech';

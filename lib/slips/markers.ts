@@ -1,5 +1,6 @@
 import {
   contentOf,
+  END_TARGETS,
   escapeEdit,
   MUTATION_KEYWORDS,
   readLine,
@@ -90,7 +91,7 @@ function spellingsFor(typed: Typed, word: string | undefined, { text, syntax }: 
   }
   if (syntax === 'comment' && typed.folded.startsWith('//'))
     spellings.push({ end: typed.ends[1], likeness: 'edited', cost: COSTS.whole, isGlued: false });
-  const mayVanish = isWord || syntax === 'cue' || hasStraySpace(line);
+  const mayVanish = isWord || syntax === 'cue' || hasStraySpace(line) || END_TARGETS.includes(contentOf(line));
   if (mayVanish && text !== '$> ' && !VARIANTS.includes(text))
     spellings.push({ end: line.head, likeness: 'missing', cost: COSTS.whole, isGlued: false });
   return spellings;

@@ -1,5 +1,5 @@
 import { withItem } from '@/lib/collections';
-import { followsGap, type Line, type TreeNode } from '@/lib/script';
+import { contentOf, END_TARGETS, followsGap, type Line, type TreeNode } from '@/lib/script';
 import { isFileEvidence, marginOf, standing, type Evidence, type Guess, type NeighbourEvidence } from '@/lib/slips';
 import type { SectionAnalysis } from '../section';
 
@@ -49,6 +49,7 @@ function evidenceAround(section: SectionAnalysis, position: number): Record<Neig
     'after-gap': node.depth === 0 && (node.above === null || followsGap(node)),
     unreached:
       node.depth === 0 && (!previous || (previous.kind === 'jump' && !previous.isRandom && !previous.jump!.returns)),
+    'closing-word': !sibling && END_TARGETS.includes(contentOf(node.line)),
     'above-cues': !(section.cues[0]?.index < node.index),
     'beside-comment': lines[node.index - 1]?.kind === 'comment' || lines[node.index + 1]?.kind === 'comment',
     'continues-speech': parent?.kind === 'speech',

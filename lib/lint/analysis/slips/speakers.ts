@@ -14,7 +14,7 @@ const MAX_NAME = 60;
 const COLON_LIKE = /[;:；：﹕︓∶꞉]/;
 /** A speaker with no other line shows only by the capitals, and by what is left of the colon. */
 const LIKE_A_SPEAKER =
-  /(?:(?:[A-ZÀ-ÞА-Я][a-zß-ÿа-яё]+(?:\.? (?=[^;:])|\.)?){1,3}|[ぁ-鿿가-힣]{1,8})(?=[;:；]\S?\s?[A-ZÀ-ÞА-Я¿¡"“[*].| :[A-Z][a-z])/y;
+  /(?:[A-ZÀ-ÞА-Я][\wÀ-ÿА-яё]{1,20}(?:(?:\.? |\.)[A-ZÀ-ÞА-Я][\wÀ-ÿА-яё]{1,20}){0,2}|[ぁ-鿿가-힣]{1,8})(?=[;:；]\S?\s?[A-ZÀ-ÞА-Я¿¡"“[*].| :[A-Z][a-z])/y;
 /** Or by a look-alike of ": ". Chinese and Japanese prose has the wide colon too, but with no space after it. */
 const BEFORE_LOOK_ALIKE = /[\w@][!-~]{0,24}(?: [!-~]{1,24}){0,2}(?=：)|[^\s，。：[{]{1,12}(?=[：﹕︓∶꞉]\s|:[^\S ])/y;
 

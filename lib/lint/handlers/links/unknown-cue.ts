@@ -25,16 +25,18 @@ function followedName(target: string, { project, script, renamedCues }: HandlerC
   return renamed && target.slice(0, cueAt) + renamed.to;
 }
 
-const isCapitals = (name: string): boolean => /[A-Z]{2}/.test(name);
-
-function nearTargets(target: string, context: HandlerContext): string[] {
+function namesLike(target: string, context: HandlerContext): string[] {
   const near = foldedTargets(context).get(fold(target)) ?? targetIndex(context).nearest(fold(target));
-  // A file may have both END and a cue named "end".
-  const differs = (name: string): number => Number(isCapitals(name) !== isCapitals(target));
-  if (near.length > 0) return [...near].sort((a, b) => differs(a) - differs(b));
+  if (near.length > 0) return near;
   // What follows a sound target may have strayed in, but a comment or a condition has a fix that keeps it.
   const firstWord = /^\S+(?= [^#[])/.exec(target)?.[0] ?? '';
   return skeletons(context).get(skeletonOf(target)) ?? foldedTargets(context).get(fold(firstWord)) ?? [];
+}
+
+/** A file may have both END and a cue named "end", so those that start in the target's case come first. */
+function nearTargets(target: string, context: HandlerContext): string[] {
+  const differs = (name: string): number => Number(/^[A-Z]{2}/.test(name) !== /^[A-Z]{2}/.test(target));
+  return [...namesLike(target, context)].sort((a, b) => differs(a) - differs(b));
 }
 
 /** Slips in the jump's own line, which a nearer name would not mend. */
