@@ -43,3 +43,7 @@ snapshotChecks(FLOW_HANDLERS, [
     { others: { 'inn.dialogue': '~ ask\nMira: Staying?' } },
   ],
 ]);
+
+test('stays quiet beside an orphan branch, which is the cause', () => {
+  expect(lint('~ start\nMira: Bye.\n=> END\nelse\n\tMira: Wait.').map(({ check }) => check)).toEqual(['orphan-branch']);
+});

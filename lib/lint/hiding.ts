@@ -155,7 +155,8 @@ const RULES: readonly Rule[] = [
   {
     causes: EVERY_CHECK,
     echoes: checksOf(FLOW_HANDLERS),
-    key: ({ finding, part }) => (finding.refused || finding.check === 'misread-start' ? part : undefined),
+    key: ({ finding, part }) =>
+      finding.refused || finding.check === 'misread-start' || finding.check === 'orphan-branch' ? part : undefined,
     echoKey: ({ part }) => part,
   },
 ];
