@@ -1,15 +1,11 @@
-import { Appearance, StyleSheet } from 'react-native';
-import { create } from 'zustand';
+import { StyleSheet } from 'react-native';
 import { palettes, type Palette } from '@/design-tokens';
 import { useSettings } from '@/store/settings-store';
-
-/** One listener for the whole app: on the web, each `useColorScheme` adds its own at every render. */
-const useSystemScheme = create(() => ({ isLight: Appearance.getColorScheme() === 'light' }));
-Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ isLight: colorScheme === 'light' }));
+import { useLightSystem } from './use-light-system';
 
 export function usePalette(): Palette {
   const theme = useSettings((settings) => settings.theme);
-  const isLight = useSystemScheme((system) => system.isLight);
+  const isLight = useLightSystem();
   return palettes[theme === 'system' ? (isLight ? 'light' : 'dark') : theme];
 }
 
