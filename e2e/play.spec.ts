@@ -89,6 +89,16 @@ test('the transcript waits at the first unread line, and a tap on a line opens t
   await expect(app.cursor).toContainText(/\b8\b/);
 });
 
+test('opening the path keeps the card in view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 400 });
+  await app.write('~ start\nMira: One.\nMira: Two.\ndo rest()');
+  await app.tap('Play', 'start');
+  await expect(app.button('Continue')).toBeInViewport({ ratio: 1 });
+  await app.tap('Path');
+  await expect(page.getByRole('region', { name: 'Path' })).toBeVisible();
+  await expect(app.button('Continue')).toBeInViewport({ ratio: 1 });
+});
+
 test('a double tap gives one answer, and opens nothing', async ({ app, page }) => {
   await app.write('~ start\nif a\n\tA.\nelif b\n\tB.\nelif c\n\tC.\n- One\n\t- Two\n\t\t- Three');
   await app.tap('Play');

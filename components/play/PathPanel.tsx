@@ -55,7 +55,8 @@ export function PathPanel({ session, path }: { session: PlaySession; path: reado
 }
 
 const useStyles = themedStyles((palette) => ({
-  panel: { maxHeight: '34%', paddingVertical: space.tight, borderTopWidth: measures.rule, borderColor: palette.accent },
+  // A panel that grew with the path would move the transcript at every step.
+  panel: { height: '30%', paddingVertical: space.tight, borderTopWidth: measures.rule, borderColor: palette.accent },
   visit: { ...layout.row, paddingHorizontal: space.medium, paddingVertical: space.hair },
   join: { backgroundColor: palette.accentWash },
   number: { minWidth: space.huge, textAlign: 'right' },

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { space } from '@/design-tokens';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/Screen';
@@ -24,6 +24,7 @@ interface Props {
 export function Transcript({ fileId, entries, unread, onOpen, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const unreadTop = useRef(0);
+  const viewport = useRef({ top: 0, height: 0 });
   const paged = { from: unread.from, before: PAGE, after: PAGE };
   const [widened, setWidened] = useState<typeof paged | null>(null);
   const shown = widened?.from === unread.from ? widened : paged;
@@ -33,6 +34,16 @@ export function Transcript({ fileId, entries, unread, onOpen, children }: Props)
   const follow = (): void => {
     if (unread.isNew && shown === paged)
       scroller.current?.scrollTo({ y: unreadTop.current - space.huge, animated: false });
+  };
+  // The prompt is at the bottom, where a panel that opens would cover it.
+  const keepBottom = ({
+    nativeEvent: {
+      layout: { height },
+    },
+  }: LayoutChangeEvent): void => {
+    const lost = viewport.current.height - height;
+    if (lost > 0) scroller.current?.scrollTo({ y: viewport.current.top + lost, animated: false });
+    viewport.current.height = height;
   };
   const widen = (side: 'before' | 'after'): void => setWidened({ ...shown, [side]: shown[side] + PAGE });
   const rows = entries
@@ -51,7 +62,15 @@ export function Transcript({ fileId, entries, unread, onOpen, children }: Props)
   );
   rows.splice(unread.from - first, 0, marker);
   return (
-    <ScrollView ref={scroller} testID="transcript" contentContainerStyle={layout.column} onContentSizeChange={follow}>
+    <ScrollView
+      ref={scroller}
+      testID="transcript"
+      contentContainerStyle={layout.column}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
+      onLayout={keepBottom}
+      onContentSizeChange={follow}
+    >
       {first > 0 && <Button label="Show earlier lines" style={styles.more} onPress={() => widen('before')} />}
       {rows}
       {later > 0 && <Button label="Show later lines" style={styles.more} onPress={() => widen('after')} />}
