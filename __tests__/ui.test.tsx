@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, View } from 'react-native';
+import { breakable } from '@/components/ui/breakable';
 import { Button } from '@/components/ui/Button';
 import { DialogHost } from '@/components/ui/Dialog';
 import { DOUBLE_TAP_MS, TapShield } from '@/components/ui/double-tap';
@@ -109,4 +110,13 @@ test("a form's error is read aloud with its field, at each try", async () => {
 test('the view that a dialog hides is never flattened, so the screens keep their native parent', () => {
   render(<DialogHost>{null}</DialogHost>);
   expect(screen.root.props).toMatchObject({ 'aria-hidden': false, collapsable: false });
+});
+
+test.each([
+  ['quests/old_light/the_keeper.dialogue', 'quests/|old_|light/|the_|keeper|.dialogue'],
+  ['do GameState.give(oil_can) now', 'do GameState|.give(|oil_|can) now'],
+  ['res://__private__/3.14159265', 'res://__private__/3.14159265'],
+  ['has_key is short, and/or plain.', 'has_key is short, and/or plain.'],
+])('only a long name may wrap, and only at its joints: %s', (text, marked) => {
+  expect(breakable(text)).toBe(marked.replaceAll('|', '\u200b'));
 });

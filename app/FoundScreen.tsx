@@ -19,17 +19,14 @@ import { declaring } from '@/store/state-actions';
 import { StepHistory } from '@/store/step-history';
 import type { ScreenProps } from './routes';
 
-function detailOf({ declaration, uses, likelyMeant }: UndeclaredName, fileNames: ReadonlyMap<string, string>): string {
+function detailOf({ declaration, uses }: UndeclaredName, fileNames: ReadonlyMap<string, string>): string {
   const { autoloadName, member } = declaration;
   const files = countOf(new Set(uses.map(({ fileId }) => fileId)).size, 'file');
   const first = `${fileNames.get(uses[0].fileId)}:${uses[0].line}`;
   return [
-    likelyMeant && `Likely a slip for ${likelyMeant}`,
     member ? `${member.kind} of ${groupTitle(autoloadName)}` : 'global',
     uses.length === 1 ? `1 use, at ${first}` : `${countOf(uses.length, 'use')} in ${files}, from ${first}`,
-  ]
-    .filter(Boolean)
-    .join('\n');
+  ].join('\n');
 }
 
 const titleOf = ({ label, declaration: { member } }: UndeclaredName): string =>
@@ -45,7 +42,7 @@ export function FoundScreen({ navigation }: ScreenProps<'Found'>): ReactElement 
   const [spent, setSpent] = useState<typeof found>(null);
   const isTicked = ({ label, likelyMeant }: UndeclaredName): boolean => choices.get(label) ?? !likelyMeant;
   const ticked = found?.filter(isTicked) ?? [];
-  const label = `Declare ${countOf(ticked.length, 'name')}`;
+  const label = ticked.length > 0 ? `Declare ${countOf(ticked.length, 'name')}` : 'Tick a name to declare';
 
   const declare = async (): Promise<void> => {
     setSpent(found);
@@ -59,6 +56,7 @@ export function FoundScreen({ navigation }: ScreenProps<'Found'>): ReactElement 
       <CheckRow
         label={titleOf(item)}
         detail={detailOf(item, fileNames)}
+        warning={item.likelyMeant ? `Likely a slip for ${item.likelyMeant}` : undefined}
         isScript
         isChecked={isTicked(item)}
         onChange={(isChecked) => setChoices(new Map(choices).set(item.label, isChecked))}

@@ -91,7 +91,7 @@ test('an import says what was imported, renamed and refused, and takes the versi
   });
   await app.pickFiles({ 'game.zip': zip });
   await expect(app.dialog).toContainText(
-    /Imported 2 files.*old\.dialogueCannot read file\..*b\/intro\.dialogueHere it is intro_2\.dialogue/,
+    /Imported 2 files.*old\.dialogueCannot read file\..*b\/intro\.dialogueas intro_2\.dialogue/,
   );
   await app.tap('OK');
   await expect(app.button('Addon version 3')).toBeVisible();

@@ -40,16 +40,13 @@ function statusOf(counts: ProblemTally | null): string {
 
 /** While a name is half typed, the completions below are what the thumb is reaching for. */
 function FirstFix({ editor, problem }: { editor: Editor; problem: LintProblem }): ReactElement | null {
-  const styles = useStyles();
   const { version } = editor;
   const isCompleting = useStore(editor.store, ({ document, selection, outline }) =>
     isHalfTyped(document.text, selection, { outline, version }),
   );
   const fix = isCompleting ? undefined : problem.fixes[0];
   if (!fix) return null;
-  return (
-    <FixButton title={fix.title} style={styles.fix} onPress={() => attempt(() => editor.applyFix(problem, fix))} />
-  );
+  return <FixButton title={fix.title} isInBar onPress={() => attempt(() => editor.applyFix(problem, fix))} />;
 }
 
 interface Props {
@@ -98,5 +95,4 @@ const useStyles = themedStyles((palette) => ({
   strip: { flexDirection: 'row', borderTopWidth: measures.rule, borderColor: palette.rule },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.small, paddingHorizontal: space.small },
   message: { flex: 1, minWidth: 0 },
-  fix: { maxWidth: '28%', borderRadius: 0 },
 }));

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { measures, space } from '@/design-tokens';
 import { Tappable } from '@/components/ui/Tappable';
 import { Type } from '@/components/ui/Type';
@@ -8,13 +7,17 @@ import { themedStyles } from '@/hooks/use-palette';
 interface Props {
   title: string;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
+  /** In the status strip, which may take little height from the script. */
+  isInBar?: boolean;
 }
 
-export function FixButton({ title, onPress, style }: Props): ReactElement {
+const BAR_TEXT = { numberOfLines: 3, maxFontSizeMultiplier: measures.barTextScale };
+
+export function FixButton({ title, onPress, isInBar = false }: Props): ReactElement {
+  const styles = useStyles();
   return (
-    <Tappable label={title} style={[useStyles().fix, style]} onPress={onPress}>
-      <Type kind="tiny" tone="accent" numberOfLines={3} maxFontSizeMultiplier={measures.barTextScale}>
+    <Tappable label={title} style={isInBar ? styles.inBar : styles.inList} onPress={onPress}>
+      <Type kind="tiny" tone="accent" {...(isInBar && BAR_TEXT)}>
         {title}
       </Type>
     </Tappable>
@@ -22,8 +25,10 @@ export function FixButton({ title, onPress, style }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  fix: {
+  inBar: { maxWidth: '28%', paddingHorizontal: space.small, backgroundColor: palette.accentWash },
+  inList: {
     maxWidth: '100%',
+    paddingVertical: space.tight,
     paddingHorizontal: space.small,
     backgroundColor: palette.accentWash,
     borderRadius: measures.radius,

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { layout } from '@/components/ui/Screen';
 import { announce, attempt } from '@/components/ui/toasts';
 import type { Fix, LintProblem } from '@/lib/lint';
 import { ignoreWarning } from '@/store/ignore-actions';
 import { FixButton } from './FixButton';
-import { LinkButton } from './LinkButton';
 
 /** The screen makes the fixes, since it keeps the steps to undo. */
 export interface FixHandlers {

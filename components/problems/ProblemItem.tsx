@@ -41,12 +41,12 @@ export function ProblemItem({ problem, lineText, fileName, onPress, children }: 
           </Type>
         </View>
         {fileName && (
-          <Type kind="small" tone="muted" numberOfLines={2}>
+          <Type kind="small" tone="muted">
             {fileName}
           </Type>
         )}
         <Type kind="quote">{message}</Type>
-        <Type kind="quote" tone="muted" numberOfLines={1} style={styles.excerpt}>
+        <Type kind="quote" tone="muted" numberOfLines={2} style={styles.excerpt}>
           {(from > 0 ? '…' : '') + cut(from, column - 1).trimStart()}
           <Type kind="quote" tone={severity} style={styles.range}>
             {cut(column - 1, endColumn - 1)}

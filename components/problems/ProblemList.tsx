@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState, type ComponentType, type ReactElement }
 import { View, type FlatListProps } from 'react-native';
 import { measures, space } from '@/design-tokens';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { layout } from '@/components/ui/Screen';
 import { Type } from '@/components/ui/Type';
 import { themedStyles } from '@/hooks/use-palette';
@@ -16,7 +17,6 @@ import {
   type ProblemGroup,
   type ProblemRow,
 } from '@/lib/problems';
-import { LinkButton } from './LinkButton';
 import { ProblemListRow, type ListContext } from './ProblemListRow';
 
 interface Props extends ListContext {

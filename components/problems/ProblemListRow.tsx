@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { layout } from '@/components/ui/Screen';
 import { attempt } from '@/components/ui/toasts';
 import type { LintProblem } from '@/lib/lint';
@@ -8,7 +9,6 @@ import { countOf } from '@/lib/text/words';
 import { problemsLike } from '@/store/fix-actions';
 import { stopIgnoring } from '@/store/ignore-actions';
 import type { Analysis } from '@/store/workspace-store';
-import { LinkButton } from './LinkButton';
 import { ProblemActions, type FixHandlers } from './ProblemActions';
 import { ProblemItem } from './ProblemItem';
 

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { choose } from '@/components/ui/questions';
-import { layout } from '@/components/ui/Screen';
+import { ActionBar, layout } from '@/components/ui/Screen';
 import { Section, ValueRow } from '@/components/ui/Section';
 import { attempt } from '@/components/ui/toasts';
 import { Type } from '@/components/ui/Type';
@@ -51,56 +51,57 @@ export function ExportTab(): ReactElement | null {
   };
 
   return (
-    <ScrollView contentContainerStyle={layout.column}>
-      {faulty.length > 0 && (
-        <Notice severity="warning">
-          {faulty.length === 1
-            ? `${fileNameOf(faulty[0])} has errors. The game may refuse or misplay it.`
-            : `${countOf(faulty.length, 'file')} have errors. The game may refuse or misplay them.`}
-        </Notice>
-      )}
-      <Section title="Files">
-        {file ? (
-          <ValueRow label="Current file" value={fileNameOf(file)} onPress={chooseFile} />
-        ) : (
-          <Type kind="quote" tone="muted">
-            Nothing to export yet. Add a file on the Files tab.
-          </Type>
+    <View style={layout.fill}>
+      <ScrollView contentContainerStyle={layout.column}>
+        {faulty.length > 0 && (
+          <Notice severity="warning">
+            {faulty.length === 1
+              ? `${fileNameOf(faulty[0])} has errors. The game may refuse or misplay it.`
+              : `${countOf(faulty.length, 'file')} have errors. The game may refuse or misplay them.`}
+          </Notice>
         )}
-        <Button label="Share file" icon="share" disabled={!file} onPress={() => runShare(() => shareFile(file!))} />
-        <Button label="Share all as zip" icon="folder-zip" disabled={!file} onPress={() => runShare(shareAll)} />
-        {hasFolders && <Button label="Share zip with folders" icon="folder-zip" onPress={runShareInFolders} />}
-        <Button
-          label="Share stub"
-          icon="data-object"
-          disabled={globals.length === 0}
-          onPress={() => runShare(shareChosenStub)}
-        />
-      </Section>
-      <Section title="Linked folder">
-        <View>
-          <ValueRow label="Folder" value={folderName ?? 'None linked'} />
-          <ValueRow
-            label="Last saved"
-            value={folderLastSaved ? formatDistanceToNow(folderLastSaved, { addSuffix: true }) : 'Never'}
+        <Section title="Files">
+          {file ? (
+            <ValueRow label="Current file" value={fileNameOf(file)} onPress={chooseFile} />
+          ) : (
+            <Type kind="quote" tone="muted">
+              Nothing to export yet. Add a file on the Files tab.
+            </Type>
+          )}
+          <Button label="Share file" icon="share" disabled={!file} onPress={() => runShare(() => shareFile(file!))} />
+          <Button label="Share all as zip" icon="folder-zip" disabled={!file} onPress={() => runShare(shareAll)} />
+          {hasFolders && <Button label="Share zip with folders" icon="folder-zip" onPress={runShareInFolders} />}
+          <Button
+            label="Share stub"
+            icon="data-object"
+            disabled={globals.length === 0}
+            onPress={() => runShare(shareChosenStub)}
           />
-        </View>
-        <Button label="Link folder" icon="link" onPress={runLinkFolder} />
+        </Section>
+        <Section title="Linked folder">
+          <View>
+            <ValueRow label="Folder" value={folderName ?? 'None linked'} />
+            <ValueRow
+              label="Last saved"
+              value={folderLastSaved ? formatDistanceToNow(folderLastSaved, { addSuffix: true }) : 'Never'}
+            />
+          </View>
+          {project.folderUri && (
+            <Button label="Update from folder" icon="sync" onPress={() => attempt(updateFromFolder, IMPORT_FAILED)} />
+          )}
+          <Button label="Link folder" icon="link" onPress={runLinkFolder} />
+        </Section>
+      </ScrollView>
+      <ActionBar>
+        <Button label="Save to folder" style={layout.grow} disabled={!file} onPress={() => saveFiles([file!.id])} />
         <Button
-          label="Update from folder"
-          icon="sync"
-          disabled={!project.folderUri}
-          onPress={() => attempt(updateFromFolder, IMPORT_FAILED)}
-        />
-        <Button
-          label="Save to folder"
-          icon="save-alt"
+          label="Save all to folder"
           look="primary"
+          style={layout.grow}
           disabled={!file}
-          onPress={() => saveFiles([file!.id])}
+          onPress={() => saveFiles(files.map(({ id }) => id))}
         />
-        <Button label="Save all to folder" disabled={!file} onPress={() => saveFiles(files.map(({ id }) => id))} />
-      </Section>
-    </ScrollView>
+      </ActionBar>
+    </View>
   );
 }

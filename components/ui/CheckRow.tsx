@@ -9,18 +9,19 @@ import { Type } from './Type';
 interface Props {
   label: string;
   detail?: string;
+  warning?: string;
   /** For a label that quotes a script. */
   isScript?: boolean;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
-export function CheckRow({ label, detail, isScript = false, isChecked, onChange }: Props): ReactElement {
+export function CheckRow({ label, detail, warning, isScript = false, isChecked, onChange }: Props): ReactElement {
   return (
     <Tappable
       role="checkbox"
       label={label}
-      accessibilityHint={detail}
+      accessibilityHint={[warning, detail].filter(Boolean).join('. ') || undefined}
       aria-checked={isChecked}
       repeats
       style={[layout.row, { paddingVertical: space.tight }]}
@@ -29,6 +30,11 @@ export function CheckRow({ label, detail, isScript = false, isChecked, onChange 
       <Icon name={isChecked ? 'check-box' : 'check-box-outline-blank'} tone={isChecked ? 'accent' : 'muted'} />
       <View style={layout.fill}>
         <Type kind={isScript ? 'script' : 'small'}>{label}</Type>
+        {warning ? (
+          <Type kind="quote" tone="warning">
+            {warning}
+          </Type>
+        ) : null}
         {detail ? (
           <Type kind="quote" tone="muted">
             {detail}

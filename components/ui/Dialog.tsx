@@ -31,9 +31,11 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
       />
       <SafeAreaView style={styles.centre}>
         <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onDismiss} style={styles.panel}>
-          <Type kind="title" role="heading" numberOfLines={3} style={styles.title}>
-            {title}
-          </Type>
+          <View style={styles.title}>
+            <Type kind="title" role="heading" numberOfLines={4} maxFontSizeMultiplier={measures.barTextScale}>
+              {title}
+            </Type>
+          </View>
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
@@ -62,11 +64,15 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
       <View {...coveredIf(isOpen)} style={layout.fill}>
         {children}
       </View>
-      {open.map(({ id, content }, index) => (
-        <View key={id} {...coveredIf(index < open.length - 1)} style={StyleSheet.absoluteFill}>
-          {content}
-        </View>
-      ))}
+      {open.map(({ id, content }, index) => {
+        // One under another keeps what was typed, but its title and buttons would show round the edges.
+        const isCovered = index < open.length - 1;
+        return (
+          <View key={id} {...coveredIf(isCovered)} style={[StyleSheet.absoluteFill, { opacity: isCovered ? 0 : 1 }]}>
+            {content}
+          </View>
+        );
+      })}
     </>
   );
 }
@@ -83,8 +89,15 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     borderRadius: measures.radius,
   },
-  title: { padding: space.medium, borderBottomWidth: measures.rule, borderColor: palette.rule, flexShrink: 0 },
+  title: { padding: space.medium, borderBottomWidth: measures.rule, borderColor: palette.rule },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { padding: space.medium, gap: space.medium },
-  actions: { ...layout.wrap, justifyContent: 'flex-end', padding: space.medium, paddingTop: space.tight },
+  actions: {
+    ...layout.wrap,
+    justifyContent: 'flex-end',
+    padding: space.small,
+    paddingHorizontal: space.medium,
+    borderTopWidth: measures.rule,
+    borderColor: palette.rule,
+  },
 }));

@@ -23,7 +23,7 @@ export function Header({ title, subtitle, back, children }: HeaderProps): ReactE
   return (
     <View style={styles.header}>
       {back && <IconButton icon="arrow-back" {...back} />}
-      <View style={[styles.titles, !back && styles.inset]}>
+      <View style={[styles.titles, !back && styles.startInset, !children && styles.endInset]}>
         <Type kind="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={measures.barTextScale}>
           {title}
         </Type>
@@ -66,7 +66,8 @@ const useStyles = themedStyles((palette) => ({
   },
   titles: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   subtitle: { position: 'absolute', bottom: 0 },
-  inset: { paddingLeft: space.medium },
+  startInset: { paddingLeft: space.medium },
+  endInset: { paddingRight: space.medium },
   actionBar: { borderTopWidth: measures.rule, borderColor: palette.rule },
   actions: { ...layout.column, ...layout.wrap, padding: space.small },
 }));

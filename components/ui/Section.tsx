@@ -18,7 +18,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
   );
 }
 
-/** `label … value` */
+/** `label … value`, with a long value on a row of its own. */
 export function ValueRow({
   label,
   value,
@@ -34,23 +34,33 @@ export function ValueRow({
       <Type kind="small" tone="muted">
         {label}
       </Type>
-      <Type kind="small" tone={onPress ? 'accent' : 'text'} numberOfLines={2} style={styles.value}>
-        {value}
-      </Type>
-      {onPress && <Icon name="unfold-more" tone="accent" isSmall />}
+      <View style={styles.end}>
+        <Type kind="small" tone={onPress ? 'accent' : 'text'} style={styles.value}>
+          {value}
+        </Type>
+        {onPress && <Icon name="unfold-more" tone="accent" isSmall />}
+      </View>
     </>
   );
   return onPress ? (
-    <Tappable label={`${label}: ${value}`} style={layout.row} onPress={onPress}>
+    <Tappable label={`${label}: ${value}`} style={styles.row} onPress={onPress}>
       {content}
     </Tappable>
   ) : (
-    <View style={[layout.row, styles.still]}>{content}</View>
+    <View style={styles.row}>{content}</View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   section: { ...layout.padded, borderBottomWidth: measures.rule, borderColor: palette.rule },
-  value: { flex: 1, textAlign: 'right' },
-  still: { paddingVertical: space.tight },
+  end: { ...layout.row, flexGrow: 1, maxWidth: '100%', justifyContent: 'flex-end' },
+  value: { flexShrink: 1, minWidth: 0, textAlign: 'right' },
+  row: {
+    ...layout.wrap,
+    rowGap: 0,
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-start',
+    paddingVertical: space.tight,
+  },
 }));

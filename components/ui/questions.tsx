@@ -4,6 +4,7 @@ import { openDialog } from '@/store/dialog-store';
 import { Button, type ButtonLook } from './Button';
 import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
+import { layout } from './Screen';
 import { Type } from './Type';
 
 export interface Choice<Value> {
@@ -24,7 +25,7 @@ export const ask = <Value,>(
       title={title}
       onDismiss={() => close()}
       actions={answers.map(({ value, ...button }) => (
-        <Button key={button.label} {...button} onPress={() => close(value)} />
+        <Button key={button.label} {...button} style={answers.length > 2 && layout.grow} onPress={() => close(value)} />
       ))}
     >
       <Type kind="quote">{message}</Type>

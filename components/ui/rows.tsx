@@ -12,10 +12,11 @@ interface Words {
   detail: string;
 }
 
+/** A title is never cut, since names often differ only at their end. */
 export const RowWords = ({ title, detail, isWhole }: Words & { isWhole?: boolean }): ReactElement => (
   <View style={layout.fill}>
-    <Type numberOfLines={isWhole ? undefined : 2}>{title}</Type>
-    <Type kind="small" tone="muted" numberOfLines={isWhole ? undefined : 2}>
+    <Type>{title}</Type>
+    <Type kind="small" tone="muted" numberOfLines={isWhole ? undefined : 3}>
       {detail}
     </Type>
   </View>

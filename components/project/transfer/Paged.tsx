@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/LinkButton';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -14,11 +14,11 @@ const PAGE = 50;
 export function Paged<Item>({ items, first, render }: Props<Item>): ReactElement {
   const [shown, setShown] = useState(first);
   const rest = items.length - shown;
-  const label = rest > PAGE ? `Show ${PAGE} of ${rest} more` : `Show ${shown === 0 ? 'all' : `${rest} more`}`;
+  const label = shown > 0 ? `Show ${Math.min(rest, PAGE)} more` : 'Show them';
   return (
     <>
       {items.slice(0, shown).map(render)}
-      {rest > 0 && <Button label={label} onPress={() => setShown(shown + PAGE)} />}
+      {rest > 0 && <LinkButton label={label} icon="expand-more" onPress={() => setShown(shown + PAGE)} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { layout } from '@/components/ui/Screen';
 import { ValueRow } from '@/components/ui/Section';
 import { Type } from '@/components/ui/Type';
 import { space } from '@/design-tokens';
@@ -28,8 +29,9 @@ function FolderBrowser(props: {
   const children = question.folders.filter((other) => other !== folder && folderOf(other) === folder).sort();
   const actions = (
     <>
-      <Button label="Leave out" onPress={() => onClose(null)} />
-      <Button label="Put it here" look="primary" onPress={() => onClose(folder)} />
+      <Button label="Cancel" style={layout.grow} onPress={() => onClose()} />
+      <Button label="Leave out" style={layout.grow} onPress={() => onClose(null)} />
+      <Button label="Put it here" style={layout.grow} look="primary" onPress={() => onClose(folder)} />
     </>
   );
   return (

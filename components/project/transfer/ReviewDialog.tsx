@@ -39,12 +39,14 @@ export interface Review {
 const FIRST_CHOICES = 10;
 const FIRST_ITEMS = 8;
 
-/** A whole path would break in the middle of its name. The folder is left out where the row above has it. */
+/** The name stands under its folder, which is left out where the row above has it. */
 function FilePath({ path, above = '' }: { path: string; above?: string }): ReactElement {
   const folder = folderOf(path);
   return (
     <View>
-      {folder !== folderOf(above) && <Type kind="tiny" tone="muted">{`${folder}/`}</Type>}
+      {folder !== folderOf(above) && (
+        <Type kind="tiny" tone="muted" style={{ paddingTop: space.tight }}>{`${folder}/`}</Type>
+      )}
       <Type kind="quote">{baseName(path)}</Type>
     </View>
   );

@@ -22,7 +22,7 @@ const LISTS: Record<ImportOutcome, Omit<FileList, 'items'>> = {
   gone: { heading: 'Not there now', tone: 'warning', note: 'They are kept here.' },
   renamed: {
     heading: 'Added under another name',
-    note: 'The name was taken. A file with a folder keeps its own in the game.',
+    note: 'Each file needs its own name here. Those with a folder keep their real name in the game.',
   },
   added: { heading: 'Added' },
   kept: { heading: 'Changed only here', note: 'They are kept as they are.' },
@@ -31,7 +31,7 @@ const LISTS: Record<ImportOutcome, Omit<FileList, 'items'>> = {
   unchanged: { heading: 'Already the same', isFolded: true },
 };
 
-const DETAILS: Partial<Record<ImportOutcome, string>> = { renamed: 'Here it is ', keptBoth: 'Yours is now ' };
+const DETAILS: Partial<Record<ImportOutcome, string>> = { renamed: 'as ', keptBoth: 'Yours is now ' };
 
 function titleOf({ lines }: ImportReport): string {
   const added = countOutcome(lines, 'added', 'renamed');

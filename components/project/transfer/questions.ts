@@ -31,7 +31,7 @@ const choiceFor = ({ path, finds }: PlannedWrite): FileChoice =>
     : {
         path,
         options: ['Leave it', 'Replace'],
-        note: 'This is not what the app last read or wrote. Replacing it loses the work that was done there.',
+        note: 'Replacing it loses the work that was done there.',
         isWarning: true,
       };
 
@@ -65,7 +65,7 @@ export const QUESTIONS: Omit<Prompts, keyof Progress> = {
     const options = RESOLUTIONS.map(({ label }) => label);
     const answers = await openReview({
       title: `${countOf(paths.length, 'file')} changed on both sides`,
-      notes: ['Keep both takes theirs, and puts your text in a new file beside it.'],
+      notes: ['"Keep both" takes theirs, and puts your text in a new file beside it.'],
       choices: paths.map((path) => ({ path, options, note: 'Keeping one loses the changes in the other.' })),
       proceed: 'Update',
     });
@@ -82,6 +82,9 @@ export const QUESTIONS: Omit<Prompts, keyof Progress> = {
       title: isRoutine
         ? `Replace ${countOf(ours.length, 'file')}?`
         : `${countOf(changed.length, 'file')} changed in the folder`,
+      notes: changed.some(({ finds }) => finds !== 'gone')
+        ? ['The folder does not hold what the app last read or wrote.']
+        : [],
       choices: changed.map(choiceFor),
       lists: [{ heading: 'To replace', note: 'The folder holds the earlier text, unchanged.', items: ours }],
       proceed: isRoutine ? 'Replace' : 'Save',
