@@ -32,7 +32,7 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
       <SafeAreaView style={styles.centre}>
         <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onDismiss} style={styles.panel}>
           <View style={styles.title}>
-            <Type kind="title" role="heading" numberOfLines={4} maxFontSizeMultiplier={measures.barTextScale}>
+            <Type kind="title" role="heading" numberOfLines={3}>
               {title}
             </Type>
           </View>

@@ -38,11 +38,21 @@ const useStyles = themedStyles((palette) => ({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    // The gaps draw the rules between options, also where they wrap.
+    gap: measures.rule,
+    backgroundColor: palette.rule,
     borderWidth: measures.rule,
     borderColor: palette.outline,
     borderRadius: measures.radius,
   },
-  option: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', paddingHorizontal: space.small },
-  label: { maxWidth: '100%' },
+  option: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    paddingHorizontal: space.small,
+    paddingVertical: space.tight,
+    backgroundColor: palette.ground,
+  },
+  label: { maxWidth: '100%', textAlign: 'center' },
   chosen: { backgroundColor: palette.accent },
 }));
