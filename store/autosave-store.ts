@@ -5,6 +5,12 @@ import { draftedFileIds, readDraft, removeDraft, writeDraft, type Draft } from '
 import { patchFiles } from './project-store';
 import { services } from './services';
 
+export interface TextChange {
+  fileId: string;
+  from: string;
+  to: string;
+}
+
 interface Autosave {
   isFailing: boolean;
   /** Goes up with every save that lands. */
@@ -91,23 +97,37 @@ export async function saveNow(): Promise<void> {
   useAutosave.setState(({ saves }) => ({ isFailing: false, saves: saves + 1 }));
 }
 
-/** Stores texts in one transaction with other work. If that fails, the texts are not tried again. */
+/** By file id, the newest text that `saveTogether` is storing. */
+const underWay = new Map<string, Draft>();
+
+/**
+ * Stores changes to texts in one transaction with other work. If that fails, they are not tried again, and `takeBack`
+ * gets those on which no later typing or change has built.
+ */
 export async function saveTogether(
   projectId: string,
-  texts: ReadonlyMap<string, string>,
+  changes: readonly TextChange[],
   work: (tables: Tables) => Promise<unknown>,
+  takeBack: (changes: readonly TextChange[]) => void,
 ): Promise<void> {
   void saveNow();
   // Left in the queue, older typing could be saved again over these texts.
-  const superseded = [...unsaved].filter(([fileId]) => texts.has(fileId));
-  for (const [fileId] of superseded) unsaved.delete(fileId);
+  const restsOnUnsaved = new Set(changes.filter(({ fileId }) => unsaved.delete(fileId) || underWay.has(fileId)));
   const at = Date.now();
+  const batch = new Map(changes.map(({ fileId, to }) => [fileId, { projectId, text: to, at }]));
+  const isNewest = ({ fileId }: TextChange): boolean => underWay.get(fileId) === batch.get(fileId);
+  for (const [fileId, draft] of batch) underWay.set(fileId, draft);
   try {
-    await store(new Map([...texts].map(([fileId, text]) => [fileId, { projectId, text, at }])), work);
+    await store(batch, work);
   } catch (error) {
-    for (const [fileId, draft] of superseded) if (!unsaved.has(fileId)) unsaved.set(fileId, draft);
+    const undone = changes.filter((change) => isNewest(change) && !unsaved.has(change.fileId));
+    for (const change of undone)
+      if (restsOnUnsaved.has(change)) unsaved.set(change.fileId, { projectId, text: change.from, at });
+    takeBack(undone);
     void saveNow();
     throw error;
+  } finally {
+    for (const { fileId } of changes.filter(isNewest)) underWay.delete(fileId);
   }
 }
 

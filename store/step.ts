@@ -4,17 +4,11 @@ import { fileNameOf, type Project } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import type { Tables } from '@/lib/storage/repository';
 import { applyEdits, type TextEdit } from '@/lib/text/edits';
-import { queueSave, saveNow, saveTogether } from './autosave-store';
+import { queueSave, saveNow, saveTogether, type TextChange } from './autosave-store';
 import { saveCursors } from './project-actions';
 import { currentProject, rereadProject, useProject } from './project-store';
 import { replayRecords, watchRecords, type RecordChange } from './record-changes';
 import { relint, showTexts, useWorkspace } from './workspace-store';
-
-export interface TextChange {
-  fileId: string;
-  from: string;
-  to: string;
-}
 
 export type Write = (tables: Tables, project: Project) => Promise<unknown>;
 
@@ -105,18 +99,16 @@ export class Step {
   ): Promise<void> {
     const { id } = this.project;
     const { records } = this;
-    try {
-      await saveTogether(id, outcomeOf(changes), async (tables) => {
-        await writeRecords(tables);
-        await tables.projects.update(id, { updatedAt: Date.now() });
-      });
-    } catch (error) {
+    const work = async (tables: Tables): Promise<void> => {
+      await writeRecords(tables);
+      await tables.projects.update(id, { updatedAt: Date.now() });
+    };
+    await saveTogether(id, changes, work, (undone) => {
       this.records = records;
-      // A file that has been typed in meanwhile stays as it is, and is saved as typing.
-      showTexts(outcomeOf(reversed(changes).filter(holds)));
+      // None holds once its project has been closed.
+      showTexts(outcomeOf(reversed(undone).filter(holds)));
       void relint();
-      throw error;
-    }
+    });
     await rereadProject(id);
   }
 }
