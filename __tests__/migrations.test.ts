@@ -1,19 +1,26 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MIGRATIONS } from '@/lib/storage/migrate';
 import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
-import { openProject } from '@/store/project-store';
+import { recoverDrafts } from '@/store/autosave-store';
+import { openProject, useProject } from '@/store/project-store';
+import { useSettings } from '@/store/settings-store';
 import { analysed } from '@/store/workspace-store';
 import { RELEASE_1_1 } from './support/release-1.1-records';
 import { disk, fillDisk, saveAll, told, under } from './support/round-trip';
-import { ALL_RECORDS, readAll } from './support/sample-records';
+import { ALL_RECORDS, file, readAll } from './support/sample-records';
 import { installServices } from './support/services';
 import { openSqlite } from './support/sqlite';
 
 // Each was written by its release, and is never to be written again: every later release must open it whole.
 const openRelease = (version) => openSqlite(readFileSync(join(__dirname, `fixtures/release-${version}.db`)));
+const sha256 = (text) => createHash('sha256').update(text).digest('hex');
 const openReleaseOne = () => openRelease('1');
+
+// Every fixture's project has the same id.
+afterEach(() => useProject.getState().project && openProject('none'));
 
 test('a database from release 1 opens whole', async () => {
   expect(await readAll(await openSqliteRepository(await openReleaseOne()))).toEqual(ALL_RECORDS);
@@ -35,13 +42,30 @@ test("release 1.1's learnt game and ignored warning still hold in lint", async (
   expect(problems.map(({ line, check }) => [line, check])).toEqual([[3, 'misspelt-tag']]);
 });
 
+test("release 1's settings and draft open with its database, and the draft is saved to the linked folder", async () => {
+  const connection = await openReleaseOne();
+  await connection.query('UPDATE dialogue_files SET synced_hash = ?', [sha256(file.content)]);
+  await installServices(await openSqliteRepository(connection));
+  const settings = { warningsOn: true, theme: 'light', tabWidth: 4, defaultLanguage: 'csharp', colouringOn: false };
+  await AsyncStorage.multiSet([
+    ['settings', JSON.stringify({ state: settings, version: 1 })],
+    ['draft:f', JSON.stringify({ projectId: 'p', text: 'Drafted', at: file.updatedAt + 1 })],
+  ]);
+  await useSettings.persist.rehydrate();
+  expect([useSettings.getState(), await recoverDrafts()]).toEqual([settings, []]);
+  await openProject('p');
+  fillDisk(under('content://game', { [file.sourcePath]: file.content }));
+  await saveAll();
+  expect(disk()).toEqual(under('content://game', { [file.sourcePath]: 'Drafted' }));
+});
+
 test("a project that release 1 doubled is saved to the game's own files, and its copies are left out", async () => {
   const connection = await openReleaseOne();
   const add = (name, path, text) =>
     connection.query(
       `INSERT INTO dialogue_files (id, project_id, name, source_path, synced_hash, line_count, error_count,
         warning_count, updated_at, content) VALUES (?, 'p', ?, ?, ?, 1, 0, 0, 0, ?)`,
-      [name, name, path, createHash('sha256').update('Old').digest('hex'), text],
+      [name, name, path, sha256('Old'), text],
     );
   await connection.exec('DELETE FROM dialogue_files');
   await add('Inn', 'game-main/story/Inn.dialogue', 'Edited');

@@ -198,3 +198,9 @@ describe("the writer's marks in a file", () => {
     expect(await warnings()).toEqual([3]);
   });
 });
+
+test('a file that a second zip of the same pick replaces has its new line count', async () => {
+  const zipWith = (text) => zipOf({ 'project.godot': '', 'a.dialogue': text });
+  await importAndOpen({ 'one.zip': await zipWith('One'), 'two.zip': await zipWith('One\nTwo') });
+  expect([await storedText('a'), fileAt('a.dialogue').lineCount]).toEqual(['One\nTwo', 2]);
+});

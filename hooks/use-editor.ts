@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import type { FileSummary } from '@/lib/model/records';
 import { Editor } from '@/store/editor-store';
 import { noteFileOpened, saveCursor } from '@/store/project-actions';
 import { useProject } from '@/store/project-store';
@@ -7,7 +8,8 @@ import { useLeavingApp } from './use-leaving-app';
 
 const CURSOR_REST_MS = 2000;
 
-const summaryOf = (fileId: string) => useProject.getState().files.find(({ id }) => id === fileId);
+const summaryOf = (fileId: string): FileSummary | undefined =>
+  useProject.getState().files.find(({ id }) => id === fileId);
 
 /** Stores the cursor's place when it rests, and on leaving the file or the app. */
 function useStoredCursor(editor: Editor | null): void {

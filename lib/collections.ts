@@ -37,10 +37,40 @@ export function oncePer<Owner extends object, Value>(compute: (owner: Owner) => 
   };
 }
 
+/** `oncePer` for keys of any kind, which are kept for as long as the function is. */
+export function keyed<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    if (!values.has(key)) values.set(key, compute(key));
+    return values.get(key)!;
+  };
+}
+
+const MAX_REMEMBERED = 500;
+
+/** Stores a value in a cache that lasts as long as the app, and so starts afresh when it is full. */
+export function remember<Key, Value>(cache: Map<Key, Value>, key: Key, value: Value): Value {
+  if (cache.size >= MAX_REMEMBERED) cache.clear();
+  cache.set(key, value);
+  return value;
+}
+
 /** Works out a value when it is first asked for. */
 export function lazily<Value>(compute: () => Value): () => Value {
   let value: Value | undefined;
   return () => (value ??= compute());
+}
+
+/** How many items pass the test, in a list where all that pass come first. */
+export function countLeading<Item>(sorted: readonly Item[], passes: (item: Item) => boolean): number {
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (passes(sorted[middle])) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** A copy of the set, with the item added or taken away. */

@@ -4,8 +4,8 @@ import { ProblemItem } from '@/components/problems/ProblemItem';
 import { layout } from '@/components/ui/Screen';
 import { Type } from '@/components/ui/Type';
 import type { LintProblem } from '@/lib/lint';
-import { lineAt, reasonForBlock } from '@/lib/play';
-import type { Script } from '@/lib/project';
+import { reasonForBlock } from '@/lib/play';
+import { lineAt, type Script } from '@/lib/project';
 import { useFileName } from '@/store/project-store';
 import type { OpenLine } from './open-line';
 

@@ -1,7 +1,7 @@
 import type { Names } from '@/lib/game';
 import type { LintProblem } from '@/lib/lint';
 import type { CodeContext } from '@/lib/lint/analysis/code';
-import { partAt, speakersOf, type Project, type Script } from '@/lib/project';
+import { lineAt, speakersOf, type Project, type Script } from '@/lib/project';
 
 /** The names that the editor offers in a file. */
 export interface Outline {
@@ -28,8 +28,7 @@ function chipsOf(script: Script, { cast, problems }: Sources): string[] {
   for (const [name, count] of speakersOf(script)) uses.set(name, count);
   // A chip would spread the slip.
   for (const { line, column } of problems.filter(({ code }) => code === 'misspelt_name')) {
-    const { section, firstLine } = partAt(script, line - 1);
-    const { speaker, speechStart } = section.lines[line - 1 - firstLine];
+    const { speaker, speechStart } = lineAt(script, line);
     if (column <= speechStart) uses.delete(speaker);
   }
   return [...uses].sort((a, b) => b[1] - a[1]).map(([name]) => name);

@@ -1,13 +1,10 @@
 import { groupBy } from '@/lib/collections';
 import { fileNameOf, pathOf } from '@/lib/model/records';
-import { fileNameKey } from '@/lib/model/validation';
 import type { Holdings } from './holdings';
-import { baseName, folderOf } from './paths';
+import { folderOf, nameKey } from './paths';
 import type { Source } from './source';
 
 // A flat zip may be one folder of the game, or files from all over it, as the app's own is.
-
-const nameKey = (path: string): string => fileNameKey(baseName(path));
 
 const isFlat = (paths: readonly string[]): boolean => paths.every((path) => !path.includes('/'));
 

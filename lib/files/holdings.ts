@@ -1,4 +1,4 @@
-import { newFile, type DialogueFile, type Project } from '@/lib/model/records';
+import { countLines, newFile, type DialogueFile, type Project } from '@/lib/model/records';
 import { MAX_FILE_NAME } from '@/lib/model/validation';
 import type { Tools } from './job';
 import { NamePool } from './names';
@@ -63,7 +63,8 @@ export class Holdings {
     const file = this.file(id);
     const keys = Object.keys(changes) as (keyof FileChanges)[];
     if (keys.every((key) => file[key] === changes[key])) return;
-    this.now.set(id, { ...file, ...changes });
+    const lineCount = changes.content === undefined ? file.lineCount : countLines(changes.content);
+    this.now.set(id, { ...file, ...changes, lineCount });
     if (this.before.has(id)) this.fileChanges.set(id, { ...this.fileChanges.get(id), ...changes });
   }
 

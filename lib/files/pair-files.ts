@@ -2,7 +2,7 @@ import { groupBy } from '@/lib/collections';
 import { fileNameOf, knownHashes, pathOf, type DialogueFile } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
 import type { Holdings } from './holdings';
-import { baseName } from './paths';
+import { nameKey } from './paths';
 import type { Incoming } from './read-script';
 
 /** A file here and its counterpart there. */
@@ -21,8 +21,6 @@ export interface Pairing {
   fresh: Incoming[];
 }
 
-const nameKey = ({ path }: Incoming): string => fileNameKey(baseName(path));
-
 /** Matches scripts, whose paths are the project's, with its files. */
 export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): Pairing {
   const matches = new Map<DialogueFile, Incoming>();
@@ -38,7 +36,7 @@ export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): Pai
     }
   }
 
-  const byName = groupBy(fresh, nameKey);
+  const byName = groupBy(fresh, ({ path }) => nameKey(path));
   const namesakesOf = (file: DialogueFile): Incoming[] => byName.get(fileNameKey(fileNameOf(file))) ?? [];
   const pairs = [...matches].map(([mine, theirs]): Pair => {
     // Release 1 could save a file beside its real place. The game's own copy is then not a later version of that text.
@@ -64,7 +62,7 @@ export function pairByName(holdings: Holdings, scripts: readonly Incoming[]): Pa
   const byName = groupBy(holdings.files, (file) => fileNameKey(fileNameOf(file)));
   const pairing: Pairing = { pairs: [], fresh: [] };
   for (const script of scripts) {
-    const mine = byName.get(nameKey(script))?.pop();
+    const mine = byName.get(nameKey(script.path))?.pop();
     const theirs = { ...script, path: mine ? pathOf(mine) : script.path };
     if (mine) pairing.pairs.push({ mine, theirs, base: mine.syncedHash, place: mine.sourcePath });
     else pairing.fresh.push(script);

@@ -24,6 +24,9 @@ export const withoutExtension = (name: string): string => name.slice(0, name.las
 
 export const sameName = (a: string, b: string): boolean => a === b || fileNameKey(a) === fileNameKey(b);
 
+/** The same for namesakes, whatever their folders. */
+export const nameKey = (path: string): string => fileNameKey(baseName(path));
+
 /** Godot passes over a folder that holds a file of this name. */
 export const IGNORE_MARK = '.gdignore';
 

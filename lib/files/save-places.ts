@@ -2,7 +2,7 @@ import { groupBy } from '@/lib/collections';
 import { fileNameKey } from '@/lib/model/validation';
 import { orCancel } from './job';
 import type { FolderTree } from './linked-folder';
-import { baseName, folderOf, hasExtension, isWithin, joinPath } from './paths';
+import { folderOf, hasExtension, isWithin, joinPath, nameKey } from './paths';
 
 /** A file that has no place in the folder, and where it is proposed to go. */
 export interface Homeless {
@@ -53,7 +53,7 @@ export class Places {
     this.owned = new Set(ownedPaths.map(fileNameKey));
     this.unowned = groupBy(
       this.files.filter((path) => !this.isOwned(path)),
-      (path) => fileNameKey(baseName(path)),
+      nameKey,
     );
   }
 

@@ -1,13 +1,12 @@
 import { groupBy } from '@/lib/collections';
 import { fileNameOf, pathOf, type DialogueFile } from '@/lib/model/records';
-import { fileNameKey } from '@/lib/model/validation';
 import type { AddonVersion } from '@/lib/script';
 import { align, widenPaths, type AskAlignment } from './align';
 import { goesByName } from './flat';
 import { readAddonVersion, readGameIn, type GameReading } from './game-files';
 import type { Holdings } from './holdings';
 import type { Job } from './job';
-import { baseName } from './paths';
+import { nameKey } from './paths';
 import type { ImportBatch } from './read-import';
 import { nameOf, type Incoming } from './read-script';
 import type { ImportOutcome, ReportLine } from './report';
@@ -35,12 +34,12 @@ export interface ImportReport {
 
 function addLoose(holdings: Holdings, loose: readonly Incoming[], report: ImportReport): void {
   const stored = holdings.files.filter(({ id }) => holdings.textBefore(id) !== undefined);
-  const byGameName = groupBy(stored, (file) => fileNameKey(baseName(pathOf(file))));
+  const byGameName = groupBy(stored, (file) => nameKey(pathOf(file)));
   const names = takeNames(holdings, loose);
   for (const [index, script] of loose.entries()) {
     const { path, content, hash } = script;
     const isRenamed = names[index] !== nameOf(script);
-    const older = (byGameName.get(fileNameKey(path)) ?? []).map((file) => ({ id: file.id, path: pathOf(file) }));
+    const older = (byGameName.get(nameKey(path)) ?? []).map((file) => ({ id: file.id, path: pathOf(file) }));
     const file = holdings.add(names[index], content, { syncedHash: hash, isSpare: isRenamed });
     report.lines.push(isRenamed ? { outcome: 'renamed', path, detail: fileNameOf(file) } : { outcome: 'added', path });
     if (older.length > 0) report.newer.push({ file, older });

@@ -1,4 +1,4 @@
-import { groupBy, lazily } from '@/lib/collections';
+import { groupBy, keyed, lazily } from '@/lib/collections';
 import { engineFamily, engineType } from '@/lib/godot/engine';
 import type { Declaration, Game, GameClass, GameNode } from './game';
 import { Hierarchy, type Ancestry } from './hierarchy';
@@ -6,7 +6,6 @@ import {
   engineLayers,
   enumType,
   inPascalCase,
-  keyed,
   layerOf,
   plainType,
   toMember,

@@ -1,7 +1,6 @@
-import { addTo } from '@/lib/collections';
+import { addTo, keyed } from '@/lib/collections';
 import { engineAncestry, engineClassSpelt } from '@/lib/godot/engine';
 import type { Declaration, Game, GameClass } from './game';
-import { keyed } from './layers';
 
 /** A class and those that it extends, nearest first, down to one of Godot's if that is known. */
 export interface Ancestry {

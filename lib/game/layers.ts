@@ -1,4 +1,4 @@
-import { groupBy, lazily } from '@/lib/collections';
+import { groupBy, keyed, lazily } from '@/lib/collections';
 import { engineAncestry, engineType, findAccessor } from '@/lib/godot/engine';
 import { findDeclaration, listDeclarations } from '@/lib/godot/notation';
 import { ADDED_PROPERTIES } from './built-ins';
@@ -9,14 +9,6 @@ import { anyOf, OPEN_LAYER, Type, VARIANT, type Layer, type Member } from './typ
 export type TypeFinder = (written: string) => Type;
 
 const VOID = new Type('void', 'void', () => [OPEN_LAYER]);
-
-export function keyed<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    if (!values.has(key)) values.set(key, compute(key));
-    return values.get(key)!;
-  };
-}
 
 export function toMember(declaration: Declaration, origin: Member['origin'], typeOf: TypeFinder): Member {
   const { kind, name, type, params = [], isVariadic = false, isStatic = false, doc = '' } = declaration;

@@ -124,7 +124,7 @@ export function guessed(findLayers: () => readonly Layer[]): Layer {
   return {
     find: (name) => layer().find(name),
     list: () => layer().list(),
-    get open() {
+    get open(): Layer['open'] {
       return layer().open;
     },
     isGuess: true,

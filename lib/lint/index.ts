@@ -4,7 +4,6 @@ import type { AddonVersion } from '@/lib/script';
 import { ProjectLinter } from './linter';
 import type { LintProblem } from './problem';
 
-export type { DeclaredGlobal, DeclaredMember } from '@/lib/game';
 export type { RenamedCue } from './handlers/handler';
 export { ProjectLinter, type LintSettings } from './linter';
 export * from './problem';

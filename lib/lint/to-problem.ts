@@ -42,10 +42,10 @@ export function toProblem({ finding, line, origin }: Located, context: HandlerCo
     severity: handler.severity?.(finding) ?? (finding.refused ? 'error' : 'warning'),
     subject,
     cause: `${finding.check} ${handler.variety?.(finding) ?? subject}`,
-    get message() {
+    get message(): string {
       return (worded ??= word()).message;
     },
-    get fixes() {
+    get fixes(): LintProblem['fixes'] {
       return (worded ??= word()).fixes;
     },
   };

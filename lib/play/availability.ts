@@ -1,18 +1,12 @@
 import type { LintProblem, ProblemCode } from '@/lib/lint';
-import { partAt, type Project, type Script } from '@/lib/project';
+import { lineAt, type Project, type Script } from '@/lib/project';
 import { Joins } from '@/lib/project/flow';
-import { isSpoken, type Line } from '@/lib/script';
+import { isSpoken } from '@/lib/script';
 import type { Stage } from './state';
 
 const BLOCKING: readonly ProblemCode[] = ['unknown_jump', 'unbalanced_bracket', 'orphan_branch', 'misread_syntax'];
 
 const blocksPlay = ({ severity, code }: LintProblem): boolean => severity === 'error' && BLOCKING.includes(code);
-
-/** `number` counts from 1. */
-export function lineAt(script: Script, number: number): Line {
-  const part = partAt(script, number - 1);
-  return part.section.lines[number - 1 - part.firstLine];
-}
 
 function isInProse(script: Script, { code, line, column }: LintProblem): boolean {
   const read = lineAt(script, line);

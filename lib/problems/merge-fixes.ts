@@ -1,3 +1,4 @@
+import { countLeading } from '@/lib/collections';
 import type { Declaration, FileEdit, Fix, LintProblem } from '@/lib/lint';
 import { createPacer } from '@/lib/pacer';
 
@@ -89,15 +90,7 @@ class Merger {
   }
 
   private countUpTo(fileId: string, offset: number): number {
-    const edits = this.edits.get(fileId) ?? [];
-    let low = 0;
-    let high = edits.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (edits[middle].start <= offset) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    return countLeading(this.edits.get(fileId) ?? [], ({ start }) => start <= offset);
   }
 }
 

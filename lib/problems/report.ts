@@ -1,7 +1,7 @@
 import { groupBy } from '@/lib/collections';
 import type { LintProblem } from '@/lib/lint';
 import type { IgnoredWarning } from '@/lib/model/records';
-import { partAt, type Project } from '@/lib/project';
+import { lineAt, type Project } from '@/lib/project';
 import { covers } from './ignores';
 import type { ProblemTally } from './tally';
 
@@ -35,7 +35,5 @@ export function reportOn(
   return { problems, ignored, counts };
 }
 
-export function lineTextOf(project: Project, { fileId, line }: LintProblem): string {
-  const { section, firstLine } = partAt(project.script(fileId)!, line - 1);
-  return section.lines[line - 1 - firstLine].text;
-}
+export const lineTextOf = (project: Project, { fileId, line }: LintProblem): string =>
+  lineAt(project.script(fileId)!, line).text;

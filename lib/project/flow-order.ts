@@ -5,7 +5,7 @@ import type { Section } from './section';
 /** Where play goes next. Null is off the end of the section. */
 export type Next = TreeNode | null;
 
-export const isLaterBranch = ({ line }: TreeNode): boolean => line.kind === 'elif' || line.kind === 'else';
+const isLaterBranch = ({ line }: TreeNode): boolean => line.kind === 'elif' || line.kind === 'else';
 
 /** A line that is only a `=><`. */
 export const isCall = ({ kind, jump }: Line): boolean => kind === 'jump' && jump!.returns;

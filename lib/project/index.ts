@@ -1,4 +1,3 @@
-export type { Uids } from './links';
 export * from './project';
 export * from './script';
 export * from './section';

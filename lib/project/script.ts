@@ -61,8 +61,6 @@ export function across({ parts }: Script, list: (section: Section) => readonly T
   return placed;
 }
 
-export const linesOf = (script: Script): Line[] => script.parts.flatMap((part) => part.section.lines);
-
 /** The part that holds a line, counted from 0. */
 export function partAt({ parts }: Script, lineIndex: number): Part {
   let low = 0;
@@ -73,6 +71,12 @@ export function partAt({ parts }: Script, lineIndex: number): Part {
     else high = middle - 1;
   }
   return parts[low];
+}
+
+/** `number` counts from 1. */
+export function lineAt(script: Script, number: number): Line {
+  const { section, firstLine } = partAt(script, number - 1);
+  return section.lines[number - 1 - firstLine];
 }
 
 /** Sections are found by their text, so an edit, a move or an undo leaves all the others as they were. */

@@ -4,23 +4,32 @@ import type {
   DialogueFile,
   IgnoredWarning,
   Project,
+  ProjectSummary,
   StateGlobal,
   StateMember,
   StoredGame,
 } from '@/lib/model/records';
 import type { ChildCollection, Collection, Repository, Tables } from './repository';
 
-const emptyData = () => ({
-  projects: new Map<string, Project>(),
-  files: new Map<string, DialogueFile>(),
-  characters: new Map<string, Character>(),
-  globals: new Map<string, StateGlobal>(),
-  members: new Map<string, StateMember>(),
-  games: new Map<string, StoredGame>(),
-  ignores: new Map<string, IgnoredWarning>(),
-});
+interface Data {
+  projects: Map<string, Project>;
+  files: Map<string, DialogueFile>;
+  characters: Map<string, Character>;
+  globals: Map<string, StateGlobal>;
+  members: Map<string, StateMember>;
+  games: Map<string, StoredGame>;
+  ignores: Map<string, IgnoredWarning>;
+}
 
-type Data = ReturnType<typeof emptyData>;
+const emptyData = (): Data => ({
+  projects: new Map(),
+  files: new Map(),
+  characters: new Map(),
+  globals: new Map(),
+  members: new Map(),
+  games: new Map(),
+  ignores: new Map(),
+});
 
 function dropOrphans({ projects, files, characters, globals, members, games, ignores }: Data): void {
   for (const rows of [files, characters, globals]) {
@@ -75,7 +84,10 @@ function tablesOf(data: Data): Tables {
   const ofProject = <Row extends { id: string; projectId: string }>(rows: Map<string, Row>): ChildCollection<Row> =>
     children(data, rows, data.projects, (row) => row.projectId);
   const files = ofProject(data.files);
-  const summarise = async (project: Project) => ({ ...project, fileCount: (await files.list(project.id)).length });
+  const summarise = async (project: Project): Promise<ProjectSummary> => ({
+    ...project,
+    fileCount: (await files.list(project.id)).length,
+  });
   return {
     projects: {
       ...collection(data, data.projects),

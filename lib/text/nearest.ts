@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { countLeading } from '@/lib/collections';
 
 const MAX_LENGTH = 60;
 const MIN_TYPO_LENGTH = 3;
@@ -71,13 +72,7 @@ export class NameIndex {
   }
 
   private neighbours(word: string): Entry[] {
-    let low = 0;
-    let high = this.sorted.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (this.sorted[middle].lower < word) low = middle + 1;
-      else high = middle;
-    }
-    return this.sorted.slice(Math.max(0, low - NEIGHBOURS), low + NEIGHBOURS);
+    const at = countLeading(this.sorted, ({ lower }) => lower < word);
+    return this.sorted.slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS);
   }
 }

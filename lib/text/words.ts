@@ -14,10 +14,6 @@ export function nthFreeName(name: string, isTaken: (candidate: string) => boolea
   return freeName(name, (candidate) => isTaken(candidate) || ++passed < rank);
 }
 
-/** One item a line, cut short with a count of the rest. */
-export const listSome = (items: readonly string[], limit: number): string =>
-  [...items.slice(0, limit), ...(items.length > limit ? [`and ${items.length - limit} more`] : [])].join('\n');
-
 /** A list written as one string, with spaces between its items. */
 export const words = (text: string): string[] => text.split(' ');
 

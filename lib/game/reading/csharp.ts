@@ -29,7 +29,7 @@ const MAX_HEAD = 400;
 const MAX_OPERATOR = 'operator  !'.length;
 
 const withoutModifiers = (text: string): string => text.slice(0, MAX_HEAD).replace(MODIFIERS, '');
-const countOf = (text: string, mark: string): number => text.split(mark).length - 1;
+const countMarks = (text: string, mark: string): number => text.split(mark).length - 1;
 
 /** Joins up again the items that were parted at the comma of a `Dictionary<string, int>`. */
 function joinGenerics(items: readonly string[]): string[] {
@@ -38,7 +38,7 @@ function joinGenerics(items: readonly string[]): string[] {
   for (const item of items) {
     joined.push(depth > 0 ? `${joined.pop()},${item}` : item);
     const declared = item.split('=', 1)[0];
-    depth += countOf(declared, '<') - countOf(declared, '>');
+    depth += countMarks(declared, '<') - countMarks(declared, '>');
   }
   return joined;
 }

@@ -2,6 +2,8 @@ import type { Project, Script } from '@/lib/project';
 
 export type Counts = ReadonlyMap<string, number>;
 
+export const NO_COUNTS: Counts = new Map();
+
 /** Counts keys over a whole project, at the cost of only the pieces of it that have changed. */
 export class Census<Piece> {
   readonly totals = new Map<string, number>();

@@ -1,4 +1,4 @@
-import { NO_ITEMS, oncePer, withItem } from '@/lib/collections';
+import { NO_ITEMS, oncePer, remember, withItem } from '@/lib/collections';
 import type { Section } from '@/lib/project';
 import { isCueName, isSpoken, type Code, type Line, type Spot, type TreeNode } from '@/lib/script';
 import { guessFrames, guessLine, mayStartOtherwise, type Guess } from '@/lib/slips';
@@ -34,7 +34,6 @@ export interface SectionAnalysis extends Section {
   meant: readonly TreeNode[];
 }
 
-const MAX_REMEMBERED = 500;
 const LONG_SPEAKER = 15;
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -90,8 +89,7 @@ const ordinarySpeakers = new Map<string, boolean>();
 function noteSpeaker(line: Line): void {
   const { speaker, text, body } = line;
   if (speaker.length >= LONG_SPEAKER || !text.startsWith(`${speaker}: `, body)) return;
-  if (ordinarySpeakers.size >= MAX_REMEMBERED) ordinarySpeakers.clear();
-  ordinarySpeakers.set(speaker, isUnvoiced(line));
+  remember(ordinarySpeakers, speaker, isUnvoiced(line));
 }
 
 /** A line that is not spoken, and in which only its code is left to check. */

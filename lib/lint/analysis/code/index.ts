@@ -4,9 +4,9 @@ import { checkCode, subjectOf } from './check-code';
 import type { CodeFinding, Fault, NameUseFinding } from './findings';
 
 export { typeOf } from './check-code';
-export type { CodeContext, CodeFinding, NameUseFinding } from './findings';
+export type { CodeContext, CodeFinding } from './findings';
 export { membersInReach } from './members';
-export { referencesTo, type Referent } from './references';
+export { referencesTo } from './references';
 
 const WAITING_KEYWORD = /(?:do|\$>) *$/;
 

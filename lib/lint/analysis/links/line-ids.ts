@@ -2,17 +2,15 @@ import { groupBy } from '@/lib/collections';
 import { across, type Script, type Section } from '@/lib/project';
 import type { Spot } from '@/lib/script';
 import type { Found, Report } from '../analysis';
-import type { Counts } from '../census';
+import { NO_COUNTS, type Counts } from '../census';
 
 /** With no `first`, the other use is in another file. `repeat` counts the key's findings in this file, from 1. */
 export type RepeatedId = Found<'repeated-id', { key: string; first: Spot | undefined; repeat: number }>;
 
-const NO_IDS: Counts = new Map();
-
 export const idOf = ({ line }: Spot): string => line.markup!.id!.key;
 
 export function countIds({ ids }: Section): Counts {
-  if (ids.length === 0) return NO_IDS;
+  if (ids.length === 0) return NO_COUNTS;
   const counts = new Map<string, number>();
   for (const node of ids) if (!node.ignored) counts.set(idOf(node), (counts.get(idOf(node)) ?? 0) + 1);
   return counts;

@@ -1,3 +1,4 @@
+import { remember } from '@/lib/collections';
 import { KNOWN_TAGS, type KnownTag, type TreeNode } from '@/lib/script';
 import { plainText } from '@/lib/slips';
 import type { Span } from '@/lib/text/edits';
@@ -26,7 +27,6 @@ export const at = ({ node, span }: TagUse): { spot: TreeNode; span: Span } => ({
 
 const PARTS = /^\[ *([/\\]?) *(\w+)( *[=:(]+ *|(?= |\d|\/?\]))(.*?) *(\/?)\]$/;
 const MAX_LENGTH = 200;
-const MAX_REMEMBERED = 500;
 const remembered = new Map<string, WrittenTag | null>();
 
 function takeApart(text: string): WrittenTag | null {
@@ -41,12 +41,8 @@ function takeApart(text: string): WrittenTag | null {
 /** Null for what cannot be a tag, such as `[#label]` or `[[one|other]]`. */
 export function readTag(text: string): WrittenTag | null {
   if (text.length > MAX_LENGTH) return null;
-  let tag = remembered.get(text);
-  if (tag === undefined) {
-    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-    remembered.set(text, (tag = takeApart(text)));
-  }
-  return tag;
+  const tag = remembered.get(text);
+  return tag === undefined ? remember(remembered, text, takeApart(text)) : tag;
 }
 
 /** The value as the game gets it. */

@@ -3,7 +3,7 @@ import { inFile, type Script, type Section } from '@/lib/project';
 import { treeOf, ungrouped, walkExpression, type Expression, type ExpressionNode } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 import type { Found, Report } from '../analysis';
-import type { Counts } from '../census';
+import { NO_COUNTS, type Counts } from '../census';
 import { analysisOf, type CodeUse } from '../section';
 import { isSlipFor, type Misspellings } from './likeness';
 
@@ -23,7 +23,6 @@ const GIVEN = '=';
 const TESTED = '?';
 const WORKED_OUT = '*';
 const MAY_HOLD_USE = /["']|[^=!<>+\-*/]= *[^-\d =]/;
-const NONE: Counts = new Map();
 
 const itemsOf = (node: ExpressionNode): readonly ExpressionNode[] => ('items' in node ? node.items : [node]);
 
@@ -71,7 +70,7 @@ export function countStringUses(section: Section): Counts {
     const uses = usesIn(soundCode[index]);
     for (let at = 0; at < uses.length; at++) (counts ??= new Map()).set(uses[at].key, 1);
   }
-  return counts ?? NONE;
+  return counts ?? NO_COUNTS;
 }
 
 /** The tests for a string that their member is never given, where it is given one very like it. */
