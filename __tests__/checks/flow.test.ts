@@ -1,5 +1,6 @@
 import { FLOW_HANDLERS } from '@/lib/lint/handlers/flow';
 import { snapshotChecks } from '../support/check-snapshot';
+import { lint } from '../support/lint';
 
 const ASK = '~ start\n=>< ask\n- Stay\n- Go\n=> END\n~ ask\n';
 
