@@ -13,7 +13,7 @@ export { plainExpression, type Purpose } from './expression-trials';
 export { mendExpression } from './expressions';
 export { marginOf, standing } from './evidence';
 export { mayStartOtherwise } from './first-look';
-export { fold, isSymbol, plainForm, plainText, withoutRepeats } from './fold';
+export { fold, plainForm, plainText, withoutRepeats } from './fold';
 export { guessBrokenFrames, guessFrames, syntaxIn } from './frames';
 export { isFileEvidence, type Evidence, type Guess, type NeighbourEvidence, type Syntax } from './guess';
 export { guessSpeaker } from './speakers';
