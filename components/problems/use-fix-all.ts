@@ -6,8 +6,8 @@ import { fixesForAllLike, problemsLike, type FixForAll } from '@/store/fix-actio
 import type { Step } from '@/store/step';
 import { analysed } from '@/store/workspace-store';
 
-function labelOf({ fix, uses, step: { texts } }: FixForAll): string {
-  return `${fix.title}\n${countOf(uses, 'problem')}${texts.length > 0 ? ` in ${countOf(texts.length, 'file')}` : ''}`;
+function reachOf({ uses, step: { texts } }: FixForAll): string {
+  return `${countOf(uses, 'problem')}${texts.length > 0 ? ` in ${countOf(texts.length, 'file')}` : ''}`;
 }
 
 /** Where a screen keeps its steps for Undo, and how it says what came of one. */
@@ -29,7 +29,7 @@ export function useFixAll(keeper: StepKeeper): (problem: LintProblem) => Promise
       const { alike, offers } = await fixesForAllLike(problem);
       // Thousands take a while to gather, and a writer who has left meanwhile could not undo the step.
       if (!isOpen.current) return;
-      const choices = offers.map((offer) => ({ label: labelOf(offer), value: offer }));
+      const choices = offers.map((offer) => ({ label: offer.fix.title, detail: reachOf(offer), value: offer }));
       const chosen = offers.length > 1 ? await choose('Fix all like this', choices) : offers[0];
       if (!chosen) return;
       const { fix, step } = chosen;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { measures, space } from '@/design-tokens';
 import { themedStyles } from '@/hooks/use-palette';
 import { Icon, type IconName } from './Icon';
@@ -10,20 +11,33 @@ export type ButtonLook = 'primary' | 'plain' | 'danger';
 interface Props extends TappableProps {
   look?: ButtonLook;
   icon?: IconName;
+  /** A quieter line under the label. */
+  detail?: string;
   /** For text from a script, which keeps its letter case and its face. */
   isScript?: boolean;
 }
 
 const TONES: Record<ButtonLook, Tone> = { primary: 'onAccent', plain: 'accent', danger: 'error' };
 
-export function Button({ look = 'plain', icon, isScript = false, style, ...rest }: Props): ReactElement {
+export function Button({ look = 'plain', icon, label, detail, isScript = false, style, ...rest }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Tappable {...rest} style={[styles.button, styles[look], isScript && styles.script, style]}>
+    <Tappable
+      {...rest}
+      label={detail ? `${label}, ${detail}` : label}
+      style={[styles.button, styles[look], isScript && styles.script, style]}
+    >
       {icon && <Icon name={icon} tone={TONES[look]} isSmall />}
-      <Type kind={isScript ? 'script' : 'label'} tone={TONES[look]} style={styles.text}>
-        {rest.label}
-      </Type>
+      <View style={styles.text}>
+        <Type kind={isScript ? 'script' : 'label'} tone={TONES[look]}>
+          {label}
+        </Type>
+        {detail && (
+          <Type kind="quote" tone="muted">
+            {detail}
+          </Type>
+        )}
+      </View>
     </Tappable>
   );
 }

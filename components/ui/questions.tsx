@@ -4,15 +4,19 @@ import { openDialog } from '@/store/dialog-store';
 import { Button, type ButtonLook } from './Button';
 import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
+import { Paged } from './Paged';
 import { layout } from './Screen';
 import { Type } from './Type';
 
 export interface Choice<Value> {
   label: string;
+  detail?: string;
   value: Value;
   look?: ButtonLook;
   icon?: IconName;
 }
+
+const FIRST_CHOICES = 200;
 
 /** A message with its answers along the bottom. */
 export const ask = <Value,>(
@@ -37,9 +41,13 @@ export const choose = <Value,>(title: string, choices: readonly Choice<Value>[])
   openDialog<Value>((close) => (
     <Dialog title={title} onDismiss={() => close()} actions={<Button label="Cancel" onPress={() => close()} />}>
       <View style={{ gap: space.small }}>
-        {choices.map(({ value, ...button }) => (
-          <Button key={button.label} {...button} isScript onPress={() => close(value)} />
-        ))}
+        <Paged
+          items={choices}
+          first={FIRST_CHOICES}
+          render={({ value, ...button }, index) => (
+            <Button key={index} {...button} isScript onPress={() => close(value)} />
+          )}
+        />
       </View>
     </Dialog>
   ));

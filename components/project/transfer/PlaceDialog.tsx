@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { Paged } from '@/components/ui/Paged';
 import { layout } from '@/components/ui/Screen';
 import { ValueRow } from '@/components/ui/Section';
 import { Type } from '@/components/ui/Type';
@@ -9,7 +10,6 @@ import { space } from '@/design-tokens';
 import { baseName, folderOf } from '@/lib/files/paths';
 import type { AskPlaces, Homeless, PlaceQuestion } from '@/lib/files/save-places';
 import { openDialog } from '@/store/dialog-store';
-import { Paged } from './Paged';
 
 type Answer = string | null;
 

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { Paged } from '@/components/ui/Paged';
 import { Segmented } from '@/components/ui/Segmented';
 import { Type, type Tone } from '@/components/ui/Type';
 import { space } from '@/design-tokens';
 import { groupBy } from '@/lib/collections';
 import { baseName, folderOf } from '@/lib/files/paths';
 import { openDialog } from '@/store/dialog-store';
-import { Paged } from './Paged';
 
 export interface FileList {
   heading: string;

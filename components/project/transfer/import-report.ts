@@ -64,7 +64,7 @@ function listsOf({ lines, reading }: ImportReport): FileList[] {
     })),
     {
       heading: 'Game files not read',
-      note: 'They are damaged, not plain text, or over 16 MB. What they declare is not known.',
+      note: 'They are damaged, not plain text, Git LFS pointers, or over 16 MB. What they declare is not known.',
       items: unread.map((path) => ({ path })),
     },
   ];

@@ -1,4 +1,4 @@
-import { ask, choose } from '@/components/ui/questions';
+import { ask, choose, type Choice } from '@/components/ui/questions';
 import type { AlignmentQuestion } from '@/lib/files/align';
 import type { Progress } from '@/lib/files/job';
 import { joinPath } from '@/lib/files/paths';
@@ -18,11 +18,12 @@ const RESOLUTIONS: readonly { label: string; value: Resolution }[] = [
   { label: 'Take theirs', value: 'theirs' },
 ];
 
-function describeAlignment(sourceName: string, choice: AlignmentQuestion['choices'][number]): string {
+function alignmentChoice(sourceName: string, choice: AlignmentQuestion['choices'][number]): Choice<Alignment> {
   const { inProject, inSource, matched, same } = choice;
   const ours = inProject === '' ? 'top' : `${inProject}/`;
-  const evidence = matched === undefined ? '' : ` (${countOf(matched, 'name')} in common, ${same} with the same text)`;
-  return `${joinPath(sourceName, inSource)}/ is the project's ${ours}${evidence}`;
+  const detail =
+    matched === undefined ? undefined : `${countOf(matched, 'name')} in common, ${same} with the same text`;
+  return { label: `${joinPath(sourceName, inSource)}/ is the project's ${ours}`, detail, value: choice };
 }
 
 const choiceFor = ({ path, finds }: PlannedWrite): FileChoice =>
@@ -57,7 +58,7 @@ export const QUESTIONS: Omit<Prompts, keyof Progress> = {
 
   alignment: ({ source, choices }) =>
     choose<Alignment | 'none'>(`Which part of the game is this ${source.kind}?`, [
-      ...choices.map((value) => ({ label: describeAlignment(source.name, value), value })),
+      ...choices.map((choice) => alignmentChoice(source.name, choice)),
       { label: 'None of these: it holds other files', value: 'none' },
     ]),
 

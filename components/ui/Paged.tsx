@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { LinkButton } from '@/components/ui/LinkButton';
+import { LinkButton } from './LinkButton';
 
 interface Props<Item> {
   items: readonly Item[];
