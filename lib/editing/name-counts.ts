@@ -1,12 +1,9 @@
 import { oncePer } from '@/lib/collections';
 import type { Project, Script, Section } from '@/lib/project';
-import type { TokenType } from '@/lib/script';
+import { isDot, isNameToken } from '@/lib/script';
 
 /** How often code uses each name. */
 type NameCounts = ReadonlyMap<string, number>;
-
-const NAMED: readonly TokenType[] = ['name', 'call', 'index'];
-const DOTS: readonly TokenType[] = ['dot', 'optional-dot'];
 
 function total(parts: readonly NameCounts[]): NameCounts {
   const counts = new Map<string, number>();
@@ -21,8 +18,7 @@ function counter(isAfterDot: boolean): (project: Project) => NameCounts {
     for (const { code } of lines)
       for (const { expression } of code)
         expression.tokens.forEach(({ type, text }, at, tokens) => {
-          if (NAMED.includes(type) && DOTS.includes(tokens[at - 1]?.type) === isAfterDot)
-            counts.set(text, (counts.get(text) ?? 0) + 1);
+          if (isNameToken(type) && isDot(tokens[at - 1]) === isAfterDot) counts.set(text, (counts.get(text) ?? 0) + 1);
         });
     return counts;
   });

@@ -107,5 +107,8 @@ export const CLOSER_OF: Partial<Record<TokenType, string>> = { call: ')', '(': '
 
 export const isCloser = (type: TokenType): boolean => type === ')' || type === ']' || type === '}';
 
+export const isNameToken = (type: TokenType | undefined): boolean =>
+  type === 'name' || type === 'call' || type === 'index';
+
 export const isDot = (token: ExpressionToken | undefined): boolean =>
   token?.type === 'dot' || token?.type === 'optional-dot';

@@ -1,5 +1,5 @@
 import { MAX_BRACKET_DEPTH } from './expression';
-import { isCloser, type ExpressionToken, type TokenType } from './expression-tokens';
+import { isCloser, isNameToken, type ExpressionToken, type TokenType } from './expression-tokens';
 import type { BinaryNode, DictionaryNode, ExpressionNode, LiteralNode, Word } from './expression-tree';
 
 /** The addon stops reading here too, and the limit keeps every walk over a tree within the stack. */
@@ -20,7 +20,6 @@ const KEYWORD_VALUES = new Map<string, boolean | null>([
   ['null', null],
 ]);
 
-const isNameToken = (type: TokenType | undefined): boolean => type === 'name' || type === 'call' || type === 'index';
 const wordOf = ({ text, start }: ExpressionToken): Word => ({ text, start, end: start + text.length });
 
 const isSign = ({ text }: ExpressionToken): boolean => text === '+' || text === '-';

@@ -1,4 +1,4 @@
-import { readExpression, type Expression } from '@/lib/script';
+import { isNameToken, readExpression, type Expression } from '@/lib/script';
 import { applyEdits } from '@/lib/text/edits';
 import { isWhole, lacksValue, readAction } from './code';
 import { COSTS } from './costs';
@@ -18,14 +18,14 @@ function oddness(expression: Expression, { isKnown, purpose, takesCases }: Setti
     (sum, { type, text }) => {
       if (type === 'string')
         return sum + (text.match(/[()[\]{},=]|^. | .$| (?:and|or|in) |^..$/g)?.length ?? 0) * COSTS.spacing * 2;
-      return (type === 'name' || type === 'call' || type === 'index') && !isKnown(text) ? sum + UNKNOWN_NAME_COST : sum;
+      return isNameToken(type) && !isKnown(text) ? sum + UNKNOWN_NAME_COST : sum;
     },
     (isSound ? 0 : COSTS.whole) + (source.match(UNEVEN_SPACE)?.length ?? 0) * COSTS.spacing * 2,
   );
 }
 
 const namesIn = ({ tokens }: Expression): string[] =>
-  tokens.filter(({ type }) => type === 'name' || type === 'call' || type === 'index').map(({ text }) => text);
+  tokens.filter(({ type }) => isNameToken(type)).map(({ text }) => text);
 
 /** No fix is better than one that makes an unknown name out of a known one. */
 function tradesKnownName(written: Expression, mended: Expression, { isKnown }: Setting): boolean {

@@ -1,11 +1,11 @@
 // Nearly every line leaves here, so all of this must stay cheap.
+import { remember } from '@/lib/collections';
 import { contentOf, DRAWN_ARROWS, isCueName, type Line } from '@/lib/script';
 import { isTarget } from './bodies';
 import { endsLikeCode, TAKES_CODE } from './code';
 import { plainText } from './fold';
 
 const LOOKED_AT = 8;
-const MAX_REMEMBERED = 500;
 
 const PLAIN_WORDS = /[A-Za-z]{2}|[A-Z] [A-Za-z]/y;
 /** A marker's sign is at most one key from the start, or a lone sign or tapped letter stands for it. */
@@ -24,14 +24,8 @@ const CODE_IN_NAME = /^[A-Za-z].*(?:=|[("“{])/;
 
 const starts = new Map<string, boolean>();
 
-function isSigned(start: string): boolean {
-  let answer = starts.get(start);
-  if (answer === undefined) {
-    if (starts.size >= MAX_REMEMBERED) starts.clear();
-    starts.set(start, (answer = SIGNED.test(plainText(start))));
-  }
-  return answer;
-}
+const isSigned = (start: string): boolean =>
+  starts.get(start) ?? remember(starts, start, SIGNED.test(plainText(start)));
 
 function mayHoldMarker({ text, head, end, speaker }: Line): boolean {
   if (text[head] === '[' && text[head + 1] !== ' ') return false;
@@ -46,14 +40,12 @@ function mayHoldMarker({ text, head, end, speaker }: Line): boolean {
   return isSentence ? text[end - 1] === '.' && MAY_BE_CODE.test(text) && endsLikeCode(text) : !WORDS.test(text);
 }
 
-const plainSpeakers = new Set<string>();
+const plainSpeakers = new Map<string, true>();
 
 function isSoundSpeech(line: Line): boolean {
   if (plainSpeakers.has(line.speaker)) return true;
   if (mayHoldMarker(line)) return false;
-  if (plainSpeakers.size >= MAX_REMEMBERED) plainSpeakers.clear();
-  if (line.speaker !== '') plainSpeakers.add(line.speaker);
-  return true;
+  return line.speaker === '' || remember(plainSpeakers, line.speaker, true);
 }
 
 /** Small words and nothing else could only be a condition, and that would have a body. */

@@ -1,3 +1,4 @@
+import { NO_ITEMS, remember } from '@/lib/collections';
 import { conditionalsIn, KNOWN_TAGS, readLine, type AddonVersion, type Line, type Tag } from '@/lib/script';
 import { applyEdits, shifted, sliceOf } from '@/lib/text/edits';
 import { leftoverCost } from './costs';
@@ -5,10 +6,8 @@ import { FRAMES, GATE_CLOSE } from './frame-kinds';
 import { matchesAt, MAX_INSIDE, type Match } from './frame-matches';
 import type { Guess } from './guess';
 
-const NONE: readonly never[] = [];
 const MAX_OPENERS = 20;
 const MAX_SEARCHED = 2000;
-const MAX_REMEMBERED = 500;
 const OPENER = /[[({（［｛【「]/g;
 /** Where a bracket is loose, its partner may have become any character, or none. */
 const LOST_OPENER =
@@ -78,14 +77,8 @@ function hasStrayBrace({ text, body, code }: Line): boolean {
 const remembered = new Map<string, readonly Match[]>();
 
 /** Scripts repeat their tags, so each text is searched once. */
-function matchesOfTag(written: string): readonly Match[] {
-  let matches = remembered.get(written);
-  if (!matches) {
-    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-    remembered.set(written, (matches = matchesAt(written, 0)));
-  }
-  return matches;
-}
+const matchesOfTag = (written: string): readonly Match[] =>
+  remembered.get(written) ?? remember(remembered, written, matchesAt(written, 0));
 
 /** True for a tag that the game reads as it is. A short name, as in `[i f` and `[/i]`, may be a piece of a keyword. */
 function isExact({ text, code }: Line, tag: Tag): boolean {
@@ -118,8 +111,8 @@ export function guessFrames(line: Line, version: AddonVersion): readonly Guess[]
   const { text } = line;
   if (ODD_BRACKET.test(text) && (hasStrayBrace(line) || FOREIGN_BRACKET.test(text)))
     return searchLine(line, OPENER, version);
-  const tags = line.markup?.tags ?? NONE;
-  let guesses: readonly Guess[] = NONE;
+  const tags = line.markup?.tags ?? NO_ITEMS;
+  let guesses: readonly Guess[] = NO_ITEMS;
   // Each guess reads the whole line again.
   for (let index = 0, tried = 0; index < tags.length && tried < MAX_OPENERS; index++) {
     const tag = tags[index];

@@ -1,3 +1,4 @@
+import { NO_ITEMS } from '@/lib/collections';
 import type { AddonVersion, Line } from '@/lib/script';
 import { ARROW_PART, guessArrows } from './arrows';
 import { isTarget } from './bodies';
@@ -19,11 +20,10 @@ export { isFileEvidence, type Evidence, type Guess, type NeighbourEvidence, type
 export { guessSpeaker } from './speakers';
 export type { Likeness } from './spellings';
 
-const NONE: readonly Guess[] = [];
-
 /** What a line may have been meant as, going by its start and its end. Each guess still needs its evidence. */
 export function guessLine(line: Line, version: AddonVersion, hasBody: boolean): readonly Guess[] {
-  let guesses = mayStartOtherwise(line) && (hasBody || !isBareWords(line)) ? guessMarkers(line, version) : NONE;
+  let guesses: readonly Guess[] =
+    mayStartOtherwise(line) && (hasBody || !isBareWords(line)) ? guessMarkers(line, version) : NO_ITEMS;
   if (line.isRandom && line.text[line.head] <= '9') guesses = guesses.concat(guessWeight(line, version));
   if (line.isPlain) return guesses;
   if (line.kind === 'speech' || line.kind === 'response') {

@@ -1,3 +1,4 @@
+import { NO_ITEMS } from '@/lib/collections';
 import { MAX_BRACKET_DEPTH, type Line } from '@/lib/script';
 
 export interface LooseBracket {
@@ -7,7 +8,6 @@ export interface LooseBracket {
   opener: string;
 }
 
-const NONE: readonly LooseBracket[] = [];
 const BRACKET = /[()[\]{}（）［］｛｝]/g;
 const OPENERS = '([{（［｛';
 const CLOSERS = ')]}）］｝';
@@ -88,7 +88,7 @@ class Pairing {
 /** The brackets in a spoken line that have no partner. Expressions answer for their own. */
 export function looseBrackets(line: Line): readonly LooseBracket[] {
   const { text } = line;
-  if (text.length < MAX_GLANCED_LENGTH && PLAINLY_PAIRED.test(text)) return NONE;
+  if (text.length < MAX_GLANCED_LENGTH && PLAINLY_PAIRED.test(text)) return NO_ITEMS;
 
   const frames = line.code.flatMap(({ frame, role }) => (frame && role !== 'stray' ? [frame] : []));
   const codeEnds = new Map(frames.map(({ start, end }) => [start, end]));

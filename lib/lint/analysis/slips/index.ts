@@ -38,7 +38,10 @@ function checkFor(guess: Guess, refused: boolean): SlipCheck {
   return isFrame(guess) ? 'misread-tag' : 'misread-start';
 }
 
-function weigher(script: Script, { project, scope, surveys }: FileContext) {
+function weigher(
+  script: Script,
+  { project, scope, surveys }: FileContext,
+): (suspect: Suspect, evidence: Evidence, guess: Guess) => boolean {
   const openings = lazily(() =>
     groupBy(
       script.parts.flatMap(({ section }) => section.nodes.filter(({ line }) => line.kind === 'speech')),

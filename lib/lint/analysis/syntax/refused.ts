@@ -12,7 +12,11 @@ export type RefusedFinding =
   | Found<'simultaneous-jump'>
   | Found<'unread-gate'>;
 
-const at = (node: TreeNode, span: Span) => ({ spot: node, span, refused: !node.ignored });
+const at = (node: TreeNode, span: Span): { spot: TreeNode; span: Span; refused: boolean } => ({
+  spot: node,
+  span,
+  refused: !node.ignored,
+});
 
 function isLoneId(node: TreeNode, next: TreeNode | undefined): boolean {
   const { line } = node;
