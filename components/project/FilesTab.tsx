@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AllProblemsButton } from '@/components/problems/AllProblemsButton';
 import { ProblemCounts } from '@/components/problems/ProblemCounts';
@@ -53,6 +53,8 @@ export function FilesTab(): ReactElement {
   const navigation = useNavigation();
   const files = useProject((state) => state.files);
   const [list, reveal] = useReveal(files);
+  // Drawn in one go with the rest of the screen, the first rows hold it for too long.
+  const isListDue = useDeferredValue(true, false);
   const open = (fileId: string): void => {
     reveal(fileId);
     navigation.navigate('Editor', { fileId });
@@ -64,14 +66,18 @@ export function FilesTab(): ReactElement {
       {files.length === 0 ? (
         <EmptyState icon="notes" title="No files yet" advice="Start a new file, or import the ones from your game." />
       ) : (
-        <PlaceKeepingList
-          {...list}
-          data={files}
-          renderItem={({ item }) => <FileRow file={item} onDuplicated={reveal} />}
-          initialNumToRender={12}
-          windowSize={7}
-          contentContainerStyle={layout.column}
-        />
+        <View style={layout.fill}>
+          {isListDue && (
+            <PlaceKeepingList
+              {...list}
+              data={files}
+              renderItem={({ item }) => <FileRow file={item} onDuplicated={reveal} />}
+              initialNumToRender={12}
+              windowSize={7}
+              contentContainerStyle={layout.column}
+            />
+          )}
+        </View>
       )}
       <ActionBar>
         <Button
