@@ -3,12 +3,12 @@ import { changeProject, useProject } from '@/store/project-store';
 import { saveStubToFolder } from '@/store/save-actions';
 import { services } from '@/store/services';
 import { analysed } from '@/store/workspace-store';
-import { lanternFiles, lanternGame } from './support/lantern-game';
+import { lanternGame, lanternTexts } from './support/lantern-game';
 import { disk, fillDisk, held, pickFolder, told, under, updateFromFolder } from './support/round-trip';
 import { importAndOpen, importMore, installServices, openAsProject, writer } from './support/services';
 import { zipOf } from './support/zips';
 
-const LANTERN = Object.fromEntries(lanternFiles().map(({ path, text }) => [path, text]));
+const LANTERN = lanternTexts();
 const STATE = 'autoload/game_state.gd';
 
 const learnt = () => JSON.parse(useProject.getState().game?.learnt ?? 'null');

@@ -5,7 +5,7 @@ import { scriptMembersOf, signatureOfRead } from '@/lib/model/script-members';
 import { readProject } from '@/lib/project';
 import { useProject } from '@/store/project-store';
 import { casting, declaring, deleteMember, hasOwnStub } from '@/store/state-actions';
-import { lanternFiles, lanternGame } from './support/lantern-game';
+import { lanternGame, lanternTexts } from './support/lantern-game';
 import { importAndOpen, installServices } from './support/services';
 import { zipOf } from './support/zips';
 
@@ -48,7 +48,7 @@ describe('declaring', () => {
 
   beforeEach(async () => {
     await installServices();
-    const files = Object.fromEntries(lanternFiles().map(({ path, text }) => [path, text]));
+    const files = lanternTexts();
     await importAndOpen({ 'game.zip': await zipOf(files) });
   });
 

@@ -1,5 +1,5 @@
 import { hasConformance, realGame } from '../__tests__/support/conformance';
-import { lanternFiles } from '../__tests__/support/lantern-game';
+import { lanternTexts } from '../__tests__/support/lantern-game';
 import { unzip, zipOf } from '../__tests__/support/zips';
 import { expect, test } from './support/test';
 
@@ -18,7 +18,7 @@ async function sharedTexts(app) {
 }
 
 test("the game's autoloads are listed read-only, and take members that their scripts lack", async ({ app, page }) => {
-  await importZip(app, Object.fromEntries(lanternFiles().map(({ path, text }) => [path, text])));
+  await importZip(app, lanternTexts());
   await app.tab('Game State');
   await expect(app.text(/^Read \d+ \w+ \d{4}, \d\d:\d\d$/)).toBeVisible();
   await expect(app.row('Weather')).toHaveAccessibleName(/shortcut · weather\.gd$/);

@@ -1,10 +1,10 @@
 import { hasConformance, realGame } from '../__tests__/support/conformance';
-import { lanternFiles } from '../__tests__/support/lantern-game';
+import { lanternTexts } from '../__tests__/support/lantern-game';
 import { unzip, zipOf } from '../__tests__/support/zips';
 import { importFolder, linkFolder, offerFolder, readFolder, writeFolder } from './support/folder';
 import { expect, test } from './support/test';
 
-const LANTERN = Object.fromEntries(lanternFiles().map(({ path, text }) => [path, text]));
+const LANTERN = lanternTexts();
 
 /** Checks the open report's title and the length of each of its lists, and closes it. */
 async function expectReport(app, title, lists) {

@@ -21,7 +21,14 @@ export function groupBy<Key, Item>(items: Iterable<Item>, keyOf: (item: Item) =>
   return groups;
 }
 
-export function sameItems<Item>(a: readonly Item[], b: readonly Item[]): boolean {
+export function sumCounts<Key>(parts: readonly ReadonlyMap<Key, number>[]): Map<Key, number> {
+  const sums = new Map<Key, number>();
+  const add = (count: number, key: Key): unknown => sums.set(key, (sums.get(key) ?? 0) + count);
+  for (let index = 0; index < parts.length; index++) parts[index].forEach(add);
+  return sums;
+}
+
+export function sameItems<Item>(a: ArrayLike<Item>, b: ArrayLike<Item>): boolean {
   if (a.length !== b.length) return false;
   for (let index = 0; index < a.length; index++) if (a[index] !== b[index]) return false;
   return true;

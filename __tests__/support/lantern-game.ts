@@ -12,4 +12,6 @@ export const lanternFiles = () =>
     .sort()
     .map((path) => ({ path: relative(ROOT, path), text: readFileSync(path, 'utf8') }));
 
+export const lanternTexts = () => Object.fromEntries(lanternFiles().map(({ path, text }) => [path, text]));
+
 export const lanternGame = () => readGame(lanternFiles());

@@ -6,6 +6,7 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { layout } from '@/components/ui/Screen';
 import { Type } from '@/components/ui/Type';
 import { themedStyles } from '@/hooks/use-palette';
+import { toggled } from '@/lib/collections';
 import type { LintProblem } from '@/lib/lint';
 import {
   countHidden,
@@ -38,9 +39,7 @@ export function ProblemList({ report, gather, List, ...shared }: Props): ReactEl
   const listed = showsIgnored ? report.ignored : report.problems;
   const groups = useMemo(() => gather(listed), [gather, listed]);
   const rows = useMemo(() => rowsOf(groups, unfolded), [groups, unfolded]);
-  const toggle = useCallback(({ key }: ProblemGroup) => {
-    setUnfolded((keys) => new Set(keys.has(key) ? [...keys].filter((other) => other !== key) : [...keys, key]));
-  }, []);
+  const toggle = useCallback(({ key }: ProblemGroup) => setUnfolded((keys) => toggled(keys, key)), []);
 
   const summary = (countHidden(counts) > 0 || (shared.fileNames && !isAllClear(counts))) && (
     <View style={styles.summary}>

@@ -1,16 +1,9 @@
-import { oncePer } from '@/lib/collections';
+import { oncePer, sumCounts } from '@/lib/collections';
 import type { Project, Script, Section } from '@/lib/project';
 import { isDot, isNameToken } from '@/lib/script';
 
 /** How often code uses each name. */
 type NameCounts = ReadonlyMap<string, number>;
-
-function total(parts: readonly NameCounts[]): NameCounts {
-  const counts = new Map<string, number>();
-  const add = (count: number, name: string): unknown => counts.set(name, (counts.get(name) ?? 0) + count);
-  for (const part of parts) part.forEach(add);
-  return counts;
-}
 
 function counter(isAfterDot: boolean): (project: Project) => NameCounts {
   const inSection = oncePer(({ lines }: Section): NameCounts => {
@@ -22,8 +15,8 @@ function counter(isAfterDot: boolean): (project: Project) => NameCounts {
         });
     return counts;
   });
-  const inScript = oncePer(({ parts }: Script) => total(parts.map(({ section }) => inSection(section))));
-  return oncePer(({ scripts }: Project) => total(scripts.map(inScript)));
+  const inScript = oncePer(({ parts }: Script) => sumCounts(parts.map(({ section }) => inSection(section))));
+  return oncePer(({ scripts }: Project) => sumCounts(scripts.map(inScript)));
 }
 
 export const leadingNamesIn = counter(false);

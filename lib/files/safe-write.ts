@@ -1,3 +1,4 @@
+import { sameItems } from '@/lib/collections';
 import type { LinkedFolder } from './linked-folder';
 
 /** `untouched`: it failed, and the file is as it was. `damaged`: it failed, and so did putting the old bytes back. */
@@ -6,8 +7,7 @@ export type WriteResult = 'written' | 'untouched' | 'damaged';
 export const bytesAt = async (folder: LinkedFolder, path: string): Promise<Uint8Array | null> =>
   (await folder.find(path))?.bytes() ?? null;
 
-export const sameBytes = (a: Uint8Array | null, b: Uint8Array | null): boolean =>
-  a && b ? a.length === b.length && a.every((byte, index) => byte === b[index]) : a === b;
+export const sameBytes = (a: Uint8Array | null, b: Uint8Array | null): boolean => (a && b ? sameItems(a, b) : a === b);
 
 const holds = async (folder: LinkedFolder, path: string, wanted: Uint8Array | null): Promise<boolean> =>
   sameBytes(await bytesAt(folder, path), wanted);

@@ -84,5 +84,7 @@ export function findAccessor(members: string, name: string): Declaration | undef
   return { kind: 'method', name, type: verb === 'set' ? 'void' : property.type, isVariadic: true };
 }
 
+export const HEX_COLOUR = /^#?(?:[\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i;
+
 /** As the constants of `Color` spell them: `ALICE_BLUE`. */
 export const colourNames = (): string[] => table().values.Color.match(/\w+(?==)/g)!;

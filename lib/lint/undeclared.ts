@@ -1,4 +1,4 @@
-import { addTo } from '@/lib/collections';
+import { addTo, keyed } from '@/lib/collections';
 import { Names } from '@/lib/game';
 import { SCENE_GROUP } from '@/lib/model/records';
 import { createPacer } from '@/lib/pacer';
@@ -59,15 +59,11 @@ function declarationOf(label: string, uses: readonly Use[], globals: ReadonlySet
 /** Gives, for a label, the known or commoner one that it is a likely slip for. */
 function slipFinder(uses: ReadonlyMap<string, readonly Use[]>, names: Names): (label: string) => string | undefined {
   // By what stands before a name's dot, which for a leading name is nothing.
-  const counts = new Map<string, Map<string, number>>();
-  const siblingsOf = (owner: string): Map<string, number> => {
-    if (!counts.has(owner)) {
-      const known = owner === '' ? names.scope([]).list() : (names.globals.get(owner)?.member.type.members() ?? []);
-      const telling = known.filter(({ origin }) => origin !== 'engine');
-      counts.set(owner, new Map(telling.map(({ name }) => [name, Infinity])));
-    }
-    return counts.get(owner)!;
-  };
+  const siblingsOf = keyed((owner: string): Map<string, number> => {
+    const known = owner === '' ? names.scope([]).list() : (names.globals.get(owner)?.member.type.members() ?? []);
+    const telling = known.filter(({ origin }) => origin !== 'engine');
+    return new Map(telling.map(({ name }) => [name, Infinity]));
+  });
   const count = (owner: string, name: string, more: number): unknown =>
     siblingsOf(owner).set(name, (siblingsOf(owner).get(name) ?? 0) + more);
   for (const [label, { length }] of uses) {

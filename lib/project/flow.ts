@@ -1,6 +1,7 @@
+import { keyed } from '@/lib/collections';
 import type { Jump, TreeNode } from '@/lib/script';
 import { continuesGroup, orderOf, waysInOf, type Next, type Order } from './flow-order';
-import type { Project, Reference } from './project';
+import type { Project } from './project';
 import type { Part, Script } from './script';
 
 /** A line that play can be at. */
@@ -83,7 +84,7 @@ export function computedJumpTrap(order: Order, node: TreeNode, isUnderSpeech: bo
 
 /** Finds the lines that more than one way leads to, jumps from other files among them. */
 export class Joins {
-  private readonly references = new Map<Script, Map<string, Reference[]>>();
+  private readonly referencesInto = keyed((script: Script) => this.project.referencesInto(script));
 
   constructor(private readonly project: Project) {}
 
@@ -92,8 +93,7 @@ export class Joins {
     if (node?.line.kind !== 'cue') return ways > 1;
     if (part.position > 0 && node.above === null)
       ways += waysInOf(script.parts[part.position - 1].section).get(null) ?? 0;
-    if (!this.references.has(script)) this.references.set(script, this.project.referencesInto(script));
-    const jumps = this.references.get(script)!.get(node.line.name) ?? [];
+    const jumps = this.referencesInto(script).get(node.line.name) ?? [];
     return ways + jumps.filter(({ jump }) => waysInOf(jump.part.section).has(jump.node)).length > 1;
   }
 }

@@ -1,4 +1,4 @@
-import { addTo } from '@/lib/collections';
+import { addTo, keyed } from '@/lib/collections';
 import type { Script } from './script';
 
 /** The game's path for each `uid://` of a dialogue file. */
@@ -26,7 +26,6 @@ export class Links {
   readonly importers: readonly (readonly number[])[];
   readonly positions: ReadonlyMap<string, number>;
   private readonly byFileName = new Map<string, { position: number; segments: string[] }[]>();
-  private readonly found = new Map<string, number | undefined>();
 
   constructor(
     scripts: readonly Script[],
@@ -51,10 +50,7 @@ export class Links {
   }
 
   /** The file that an `import` means: the one whose path shares the longest ending with it. */
-  find(importPath: string): number | undefined {
-    if (!this.found.has(importPath)) this.found.set(importPath, this.search(importPath));
-    return this.found.get(importPath);
-  }
+  readonly find = keyed((importPath: string) => this.search(importPath));
 
   /** Whether these links, made for `before`, are also those of `after`. */
   holdFor(before: readonly Script[], after: readonly Script[], uids: Uids | undefined): boolean {

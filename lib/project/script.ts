@@ -1,3 +1,4 @@
+import { countLeading } from '@/lib/collections';
 import { splitSections, type AddonVersion, type Line, type Spot, type TreeNode } from '@/lib/script';
 import { readSection, type Section } from './section';
 
@@ -62,16 +63,8 @@ export function across({ parts }: Script, list: (section: Section) => readonly T
 }
 
 /** The part that holds a line, counted from 0. */
-export function partAt({ parts }: Script, lineIndex: number): Part {
-  let low = 0;
-  let high = parts.length - 1;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (parts[middle].firstLine <= lineIndex) low = middle;
-    else high = middle - 1;
-  }
-  return parts[low];
-}
+export const partAt = ({ parts }: Script, lineIndex: number): Part =>
+  parts[countLeading(parts, ({ firstLine }) => firstLine <= lineIndex) - 1];
 
 /** `number` counts from 1. */
 export function lineAt(script: Script, number: number): Line {

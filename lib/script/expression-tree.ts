@@ -1,3 +1,4 @@
+import { oncePer } from '@/lib/collections';
 import type { Span } from '@/lib/text/edits';
 import type { Expression } from './expression';
 import { parseTokens } from './expression-tree-parser';
@@ -91,18 +92,12 @@ export type ExpressionNode =
   | SequenceNode
   | MissingNode;
 
-const trees = new WeakMap<Expression, ExpressionNode>();
-
 /**
  * The expression as the addon's runtime groups it, with offsets into its source. From tightest to loosest:
  * `* / %`, `+ -`, `not`, comparisons, `and` with `or`, assignment. Each level goes from left to right.
  * Any expression has a tree, even one that the compiler refuses.
  */
-export function treeOf(expression: Expression): ExpressionNode {
-  let tree = trees.get(expression);
-  if (!tree) trees.set(expression, (tree = parseTokens(expression.tokens)));
-  return tree;
-}
+export const treeOf = oncePer((expression: Expression): ExpressionNode => parseTokens(expression.tokens));
 
 /** In source order. */
 export function childrenOf(node: ExpressionNode): readonly ExpressionNode[] {
@@ -144,6 +139,9 @@ export function walkExpression(
 
 export const ungrouped = (node: ExpressionNode): ExpressionNode =>
   node.kind === 'group' ? ungrouped(node.inner) : node;
+
+export const partsOf = (node: ExpressionNode): readonly ExpressionNode[] =>
+  node.kind === 'sequence' ? node.items : [node];
 
 /** The names of `a.b.c`, or null for any other expression. */
 export function pathOf(node: ExpressionNode): string[] | null {

@@ -10,7 +10,8 @@ export function isSentence(speaker: string): boolean {
 }
 
 /** How many lines each speaker has. */
-export function countSpeakers(lines: readonly Line[], counts = new Map<string, number>()): Map<string, number> {
+export function countSpeakers(lines: readonly Line[]): Map<string, number> {
+  const counts = new Map<string, number>();
   for (let index = 0; index < lines.length; index++) {
     const { speaker } = lines[index];
     if (speaker === '') continue;

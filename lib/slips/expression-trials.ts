@@ -35,7 +35,7 @@ const replaceEach = (source: string, pattern: RegExp, text: (found: string) => s
 /** The source with plain characters for all that the game cannot read. What stands in strings is kept. */
 function* plainSources(source: string): Generator<string> {
   const straight = source.replace(/«\s?|\s?»|[“”„‟＂「」]/g, '"');
-  for (const quoted of [source, straight, ...["'", '"'].map((mark) => straight.replace(/[‘’‚`´]/g, mark))]) {
+  for (const quoted of new Set([source, straight, ...["'", '"'].map((mark) => straight.replace(/[‘’‚`´]/g, mark))])) {
     // Chinese punctuation passes for part of a name.
     const odd = readExpression(quoted, false).tokens.filter(
       ({ type, text }) => type === 'unknown' || (type !== 'string' && /[、-〕]/.test(text)),
@@ -61,8 +61,9 @@ function* operatorTrials({ source, tokens }: Expression): Generator<Trial> {
       const span = { start: first.start, end: last.start + last.text.length };
       const written = source.slice(span.start, span.end);
       const isSplit = written.includes(' ');
+      const folded = fold(written);
       for (const operator of OPERATORS) {
-        const cost = fold(written) === operator ? COSTS.spacing : isSplit ? null : editCost(fold(written), operator);
+        const cost = folded === operator ? COSTS.spacing : isSplit ? null : editCost(folded, operator);
         if (cost === null) continue;
         // The game reads these as operators only with a space after them.
         const needsSpaces = !operator.endsWith('=');

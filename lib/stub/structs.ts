@@ -1,4 +1,4 @@
-import { engineType } from '@/lib/godot/engine';
+import { engineType, HEX_COLOUR } from '@/lib/godot/engine';
 import { findDeclaration } from '@/lib/godot/notation';
 import { pascalCase } from '@/lib/godot/reserved';
 import type { GodotType } from '@/lib/godot/types';
@@ -40,8 +40,7 @@ export function fromConstant({ base, csharp }: GodotType, name: string): Literal
 
 /** `"#ff8800"` or `"red"`. */
 export function colourFromText(colour: GodotType, text: string): Literal {
-  if (!/^#?(?:[\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i.test(text))
-    return fromConstant(colour, text.toUpperCase().replaceAll(' ', '_'));
+  if (!HEX_COLOUR.test(text)) return fromConstant(colour, text.toUpperCase().replaceAll(' ', '_'));
   const code = textLiteral(text).gdscript;
   return { gdscript: `Color(${code})`, csharp: `new Color(${code})` };
 }

@@ -12,6 +12,8 @@ export const insertion = (at: number, text: string): TextEdit => ({ start: at, e
 
 export const replacement = ({ start, end }: Span, text: string): TextEdit => ({ start, end, text });
 
+export const shiftedSpan = ({ start, end }: Span, by: number): Span => ({ start: start + by, end: end + by });
+
 export const shifted = (edit: TextEdit, by: number): TextEdit => ({
   start: edit.start + by,
   end: edit.end + by,

@@ -26,7 +26,7 @@ function hasFraction(node: ExpressionNode): boolean {
 }
 
 /** False, with a fault, when the game cannot store anything there. */
-function isSettable(node: BinaryNode, target: Typed, walk: Walk): boolean {
+function isSettable(target: Typed, walk: Walk): boolean {
   const { member, owner, node: span } = target;
   const before = walk.faults.length;
   if (
@@ -36,7 +36,7 @@ function isSettable(node: BinaryNode, target: Typed, walk: Walk): boolean {
     owner.type.base !== 'Object' &&
     owner.type.base !== 'Dictionary'
   ) {
-    if (member) walk.faults.push({ check: 'unsettable-part', span, node, owner });
+    if (member) walk.faults.push({ check: 'unsettable-part', span, owner });
   } else if (owner && isCollection(owner.type)) {
     checkNotFrozen(owner, walk);
   } else if (member && member.kind !== 'property') {
@@ -53,7 +53,7 @@ function isSettable(node: BinaryNode, target: Typed, walk: Walk): boolean {
 }
 
 export function checkAssignment(node: BinaryNode, named: Typed, value: Typed, walk: Walk): void {
-  if (!isSettable(node, named, walk)) return;
+  if (!isSettable(named, walk)) return;
   // Setting `flags.size` makes a key of that name.
   if (named.member && named.owner?.type.base === 'Dictionary') return;
   const { type, owner } = named;

@@ -56,7 +56,7 @@ interface TypeFacts {
   'untyped-collection': { value: Typed; wanted: Type; assignment?: BinaryNode };
   'unsupported-parameter': { callee: string; param: Parameter };
   'read-only': { target: Typed; member: Member };
-  'unsettable-part': { node: BinaryNode; owner: Typed };
+  'unsettable-part': { owner: Typed };
   'bare-node-property': { name: string };
   'division-by-zero': unknown;
   'wrong-format': { wanted: number; given: number };

@@ -1,4 +1,5 @@
 import type { Code, Line, TreeNode } from '@/lib/script';
+import { shiftedSpan } from '@/lib/text/edits';
 import type { Analysis } from '../analysis';
 import { checkCode, subjectOf } from './check-code';
 import type { CodeFinding, Fault, NameUseFinding } from './findings';
@@ -28,7 +29,7 @@ export const codeAnalysis: Analysis<CodeFinding | NameUseFinding> = {
       for (let at = 0; at < faults.length; at++) {
         const fault = faults[at];
         if (fault.check === 'idle-mutation' && fault.mayWait && waits(node.line, code)) continue;
-        const span = { start: code.start + fault.span.start, end: code.start + fault.span.end };
+        const span = shiftedSpan(fault.span, code.start);
         report({ ...fault, spot: node, span, code, refused: isRefused(fault, node, code) } as CodeFinding);
       }
     }

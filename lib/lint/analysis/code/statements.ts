@@ -1,5 +1,5 @@
 import { VARIANT, type Type } from '@/lib/game';
-import { pathOf, ungrouped, walkExpression, type ExpressionNode } from '@/lib/script';
+import { partsOf, pathOf, ungrouped, walkExpression, type ExpressionNode } from '@/lib/script';
 import type { Typed, Walk } from './findings';
 import { infer, TESTED, valueOf } from './infer';
 import { checkComparison } from './operators';
@@ -20,8 +20,6 @@ function hasEffect(tree: ExpressionNode): boolean {
   });
   return found;
 }
-
-const partsOf = (node: ExpressionNode): readonly ExpressionNode[] => (node.kind === 'sequence' ? node.items : [node]);
 
 function mayBeSignal({ node, type, member }: Typed): boolean {
   if (isKnown(type)) return type.base === 'Signal';
@@ -53,8 +51,7 @@ function checkStatement(node: ExpressionNode, walk: Walk): void {
 
 /** The game runs each of several statements on one line. */
 export function checkMutation(tree: ExpressionNode, walk: Walk): void {
-  if (tree.kind === 'sequence') tree.items.forEach((node) => checkStatement(node, walk));
-  else checkStatement(tree, walk);
+  partsOf(tree).forEach((node) => checkStatement(node, walk));
 }
 
 export function checkCondition(tree: ExpressionNode, walk: Walk): void {

@@ -1,7 +1,7 @@
 import type { Section } from '@/lib/project';
 import { isCase, orderOf, waysInOf } from '@/lib/project/flow-order';
 import type { TreeNode } from '@/lib/script';
-import type { Span } from '@/lib/text/edits';
+import { shiftedSpan, type Span } from '@/lib/text/edits';
 import type { Found, Report } from '../analysis';
 import { caseClaims, type Claim } from './claims';
 import { implies, Knowledge } from './knowledge';
@@ -69,7 +69,7 @@ function checkCondition(walk: Walk, node: TreeNode, before: Tested | null): void
 
 function reportValue({ report }: Walk, node: TreeNode, values: readonly { span: Span }[], at: number): void {
   const [code] = node.line.code;
-  const inLine = (start: number, end: number): Span => ({ start: code.start + start, end: code.start + end });
+  const inLine = (start: number, end: number): Span => shiftedSpan({ start, end }, code.start);
   const { start, end } = values[at].span;
   const removal = at > 0 ? inLine(values[at - 1].span.end, end) : inLine(start, values[1].span.start);
   report({ check: 'covered-value', spot: node, span: inLine(start, end), removal });

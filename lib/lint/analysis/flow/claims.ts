@@ -1,5 +1,5 @@
 import { oncePer } from '@/lib/collections';
-import { treeOf, ungrouped, walkExpression, type Expression, type ExpressionNode } from '@/lib/script';
+import { partsOf, treeOf, ungrouped, walkExpression, type Expression, type ExpressionNode } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 
 export type Relation = '==' | '!=' | '<' | '<=' | '>' | '>=';
@@ -121,8 +121,6 @@ export const conditionClaim = oncePer((expression: Expression): Claim =>
 
 /** Each value of a `when`, with its place in the expression. */
 export const caseClaims = oncePer((expression: Expression): { claim: Claim; span: Span }[] => {
-  const tree = treeOf(expression);
   const reader = new ClaimReader(expression);
-  const values = tree.kind === 'sequence' ? tree.items : [tree];
-  return values.map((value) => ({ claim: reader.caseOf(value), span: value }));
+  return partsOf(treeOf(expression)).map((value) => ({ claim: reader.caseOf(value), span: value }));
 });

@@ -1,9 +1,8 @@
 import type { Scope } from '@/lib/game';
-import { colourNames } from '@/lib/godot/engine';
+import { colourNames, HEX_COLOUR } from '@/lib/godot/engine';
 import { lazily } from '@/lib/collections';
 import { readExpression, treeOf, type AddonVersion, type KnownTag } from '@/lib/script';
 
-const HEX_COLOUR = /^#?(?:[\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i;
 const FILLED_IN_LATER = /\{\{|\[\[/;
 
 /** Godot pays no heed to case or to these marks in a colour's name. */

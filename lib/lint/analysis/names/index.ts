@@ -1,4 +1,4 @@
-import { isIdentifier } from '@/lib/script';
+import { isIdentifier, nameSpan } from '@/lib/script';
 import type { Analysis, Found } from '../analysis';
 import type { NameUseFinding } from '../code/findings';
 
@@ -11,10 +11,9 @@ export const nameAnalysis: Analysis<UnknownUsing> = {
   section({ directives }, report, { names }) {
     for (let index = 0; index < directives.length; index++) {
       const spot = directives[index];
-      const { kind, name, end } = spot.line;
+      const { kind, name } = spot.line;
       if (kind !== 'using' || names.isEmpty || !isIdentifier(name) || names.isAutoload(name)) continue;
-      const span = { start: end - name.length, end };
-      report({ check: 'unknown-using', spot, span, name, refused: names.game !== undefined });
+      report({ check: 'unknown-using', spot, span: nameSpan(spot.line), name, refused: names.game !== undefined });
     }
   },
 };

@@ -12,7 +12,8 @@ const namesIn = oncePer(
 export const isKnownName = (name: string, script: Script, scope: Scope): boolean =>
   scope.find(name).member !== undefined || scope.find(name, true).member !== undefined || usedIn(script).has(name);
 
-const usedIn = oncePer((script: Script): ReadonlySet<string> => {
+/** The text of every token in the file's sound code. */
+export const usedIn = oncePer((script: Script): ReadonlySet<string> => {
   const names = new Set<string>();
   for (const { section } of script.parts) namesIn(section).forEach((name) => names.add(name));
   return names;

@@ -1,7 +1,7 @@
 import { groupBy, oncePer } from '@/lib/collections';
 import { inFile, type Script, type Section } from '@/lib/project';
 import { treeOf, ungrouped, walkExpression, type Expression, type ExpressionNode } from '@/lib/script';
-import type { Span } from '@/lib/text/edits';
+import { shiftedSpan, type Span } from '@/lib/text/edits';
 import type { Found, Report } from '../analysis';
 import { NO_COUNTS, type Counts } from '../census';
 import { analysisOf, type CodeUse } from '../section';
@@ -95,7 +95,7 @@ export function findMisspeltValues(script: Script, report: Report<MisspeltValue>
       for (const { key, member, span } of usesIn(use)) {
         const meant = misspelt.get(key);
         if (meant === undefined) continue;
-        const inLine = { start: use.code.start + span.start, end: use.code.start + span.end };
+        const inLine = shiftedSpan(span, use.code.start);
         report({ check: 'misspelt-value', spot: inFile(part, use.node), span: inLine, member, meant });
       }
     }

@@ -7,7 +7,7 @@ import { words } from '@/lib/text/words';
 import { checkCode } from '../../analysis/code/check-code';
 import type { NameUseFinding } from '../../analysis/code/findings';
 import { resemblance, slipCost } from '../../analysis/names/nearness';
-import { analysisOf } from '../../analysis/section';
+import { usedIn } from '../../analysis/slips/known-names';
 import type { HandlerContext } from '../handler';
 
 /** What other languages call the same thing. */
@@ -41,13 +41,6 @@ const FAULT_COST = 1;
 const ENGINE_COST = 0.25;
 const UNUSED_COST = 0.35;
 const BRACKETS_COST = 0.2;
-
-const namesUsed = oncePer(({ script }: HandlerContext) => {
-  const used = new Set<string>();
-  for (const { section } of script.parts)
-    for (const { code } of analysisOf(section).soundCode) for (const { text } of code.expression.tokens) used.add(text);
-  return used;
-});
 
 interface Candidate {
   member: Member;
@@ -108,7 +101,7 @@ export function likeliestOf(
       isMethod && node.kind === 'name' ? [...(isTelling ? [member.name] : []), `${member.name}()`] : [member.name];
     // Only a plain slip is offered when it leaves something else to mend.
     const isPlain = cost <= COSTS.stray && (isMethod || node.kind === 'name') && isTelling;
-    const unused = namesUsed(context).has(member.name) ? 0 : UNUSED_COST;
+    const unused = usedIn(context.script).has(member.name) ? 0 : UNUSED_COST;
     return spellings.flatMap((text) => {
       const faults = faultsWith(text);
       const added = text === member.name ? 0 : BRACKETS_COST;

@@ -1,5 +1,5 @@
 import { pathOf, treeOf, walkExpression, type TreeNode } from '@/lib/script';
-import { replacement, sliceOf } from '@/lib/text/edits';
+import { replacement, shiftedSpan, sliceOf } from '@/lib/text/edits';
 import { subjectOf, typeOf } from '../../analysis/code/check-code';
 import type { NameUseFinding } from '../../analysis/code/findings';
 import { guessUse } from '../../analysis/code/name-use';
@@ -30,6 +30,6 @@ export const quotingFixes = (finding: NameUseFinding, context: HandlerContext): 
 export function lengthFixes({ spot, code, node, name }: NameUseFinding, context: HandlerContext): DraftFix[] {
   if (name !== 'len' || node.kind !== 'call' || node.args.length !== 1 || !pathOf(node.args[0])) return [];
   const method = typeOf(node.args[0], context).base === 'String' ? 'length' : 'size';
-  const call = { start: code.start + node.start, end: code.start + node.end };
+  const call = shiftedSpan(node, code.start);
   return [changeFix(spot, call, `${sliceOf(code.expression.source, node.args[0])}.${method}()`)];
 }

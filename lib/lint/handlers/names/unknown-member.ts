@@ -1,5 +1,6 @@
 import { oncePer } from '@/lib/collections';
 import { isGamesOwn, type Names, type Type } from '@/lib/game';
+import { shiftedSpan } from '@/lib/text/edits';
 import type { NameFinding } from '../../analysis/names';
 import { isGlobal } from '../../analysis/names/homes';
 import { changeFix } from '../fixes';
@@ -33,7 +34,7 @@ export const unknownMember: Handler<Finding> = {
     const lack = `${owner.name} has no member ${quote(name)}.`;
     const other = rightOwner(finding, names);
     if (other) {
-      const receiver = { start: code.start + node.receiver!.start, end: code.start + node.receiver!.end };
+      const receiver = shiftedSpan(node.receiver!, code.start);
       return { message: `${lack} It belongs to ${other}.`, fixes: [changeFix(spot, receiver, other), ...declares] };
     }
     const near = likeliestOf(membersOf(owner), finding, context);

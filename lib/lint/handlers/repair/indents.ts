@@ -7,15 +7,16 @@ import { analysisOf, type SectionAnalysis } from '../../analysis/section';
 import { editFix } from '../fixes';
 import type { DraftFix, Handler, Handlers } from '../handler';
 
-const nestingsIn = oncePer(({ parts }: Script) =>
-  nestingsOf(parts.flatMap(({ section }) => analysisOf(section).spaceIndented)),
-);
+const convertedIn = oncePer(({ parts }: Script) => {
+  const nestings = nestingsOf(parts.flatMap(({ section }) => analysisOf(section).spaceIndented));
+  return oncePer((section: SectionAnalysis) => withTabs(section, nestings));
+});
 
 const conversionOf = oncePer((script: Script): DraftFix => {
   const edits = script.parts.flatMap((part) => {
     const section = analysisOf(part.section);
     if (section.spaceIndented.length === 0) return [];
-    const converted = withTabs(section, nestingsIn(script)).lines;
+    const converted = convertedIn(script)(section).lines;
     return section.spaceIndented.map(({ line, index, offset }) => {
       const start = part.offset + offset;
       return { fileId: script.id, start, end: start + indentEnd(line), text: '\t'.repeat(converted.get(index)!.depth) };
@@ -26,7 +27,7 @@ const conversionOf = oncePer((script: Script): DraftFix => {
 
 /** The conversion, where a line's fault comes only of how the game counts spaces. */
 export function curingConversion(section: SectionAnalysis, { index }: Spot, script: Script): DraftFix[] {
-  const isCured = section.spaceIndented.length > 0 && !withTabs(section, nestingsIn(script)).faulty.has(index);
+  const isCured = section.spaceIndented.length > 0 && !convertedIn(script)(section).faulty.has(index);
   return isCured ? [conversionOf(script)] : [];
 }
 
