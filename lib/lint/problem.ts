@@ -30,7 +30,13 @@ export interface FileEdit extends TextEdit {
   fileId: string;
 }
 
-export type Fix<Edit = FileEdit> = { title: string } & (
+export type Fix<Edit = FileEdit> = {
+  title: string;
+  /** The evidence leaves more than one reading, so the writer must choose it. Only a sure fix is applied unseen. */
+  isGuess?: boolean;
+  /** Names what it does, where the title differs from place to place. Fix all spreads one remedy; the default is the title. */
+  remedy?: string;
+} & (
   | { kind: 'edit'; edits: readonly Edit[] }
   | { kind: 'declare'; declarations: readonly Declaration[]; edits: readonly Edit[] }
   | { kind: 'shortcut'; autoloadName: string }
