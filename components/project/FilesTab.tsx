@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
 import { AllProblemsButton } from '@/components/problems/AllProblemsButton';
 import { ProblemCounts } from '@/components/problems/ProblemCounts';
 import { Button } from '@/components/ui/Button';
@@ -18,6 +18,7 @@ import { countOf } from '@/lib/text/words';
 import { openDialog } from '@/store/dialog-store';
 import { deleteFile, duplicateFile } from '@/store/file-actions';
 import { useProject } from '@/store/project-store';
+import { FileFilter, FolderHeading, NoMatch, useFileListing } from './file-list/parts';
 import { FileForm } from './FileForm';
 import { IMPORT_FAILED, importMoreFiles } from './import-flow';
 
@@ -30,7 +31,6 @@ const FileRow = memo(function FileRow({ file, onDuplicated }: RowProps): ReactEl
   const navigation = useNavigation();
   const counts = useFileCounts(file);
   const name = fileNameOf(file);
-  const folder = file.sourcePath?.split('/').at(-2);
   const actions: RowAction[] = [
     { label: 'Rename', icon: 'edit', run: () => openDialog((close) => <FileForm file={file} onClose={close} />) },
     { label: 'Duplicate', icon: 'content-copy', run: () => duplicateFile(file).then(onDuplicated) },
@@ -39,7 +39,7 @@ const FileRow = memo(function FileRow({ file, onDuplicated }: RowProps): ReactEl
   return (
     <ListRow
       title={name}
-      detail={countOf(file.lineCount, 'line') + (folder ? ` · ${folder}/` : '')}
+      detail={countOf(file.lineCount, 'line')}
       status={counts ? describeCounts(counts) : 'checking'}
       leading={<Icon name="notes" />}
       trailing={counts && <ProblemCounts counts={counts} />}
@@ -52,11 +52,20 @@ const FileRow = memo(function FileRow({ file, onDuplicated }: RowProps): ReactEl
 export function FilesTab(): ReactElement {
   const navigation = useNavigation();
   const files = useProject((state) => state.files);
-  const [list, reveal] = useReveal(files);
+  const [rows, filter] = useFileListing(files);
+  const [list, reveal] = useReveal(rows);
   // Drawn in one go with the rest of the screen, the first rows hold it for too long.
   const isListDue = useDeferredValue(true, false);
+  const { setText } = filter;
+  const showNew = useCallback(
+    (fileId: string) => {
+      setText('');
+      reveal(fileId);
+    },
+    [setText, reveal],
+  );
   const open = (fileId: string): void => {
-    reveal(fileId);
+    showNew(fileId);
     navigation.navigate('Editor', { fileId });
   };
   const create = (): void => void openDialog((close) => <FileForm onCreated={open} onClose={close} />);
@@ -67,11 +76,20 @@ export function FilesTab(): ReactElement {
         <EmptyState icon="notes" title="No files yet" advice="Start a new file, or import the ones from your game." />
       ) : (
         <View style={layout.fill}>
+          <FileFilter {...filter} />
           {isListDue && (
             <PlaceKeepingList
               {...list}
-              data={files}
-              renderItem={({ item }) => <FileRow file={item} onDuplicated={reveal} />}
+              data={rows}
+              renderItem={({ item }) =>
+                item.file ? <FileRow file={item.file} onDuplicated={showNew} /> : <FolderHeading {...item} />
+              }
+              ListEmptyComponent={NoMatch}
+              keyboardShouldPersistTaps="handled"
+              onScrollBeginDrag={(event) => {
+                Keyboard.dismiss();
+                list.onScrollBeginDrag?.(event);
+              }}
               initialNumToRender={12}
               windowSize={7}
               contentContainerStyle={layout.column}
