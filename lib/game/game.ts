@@ -10,6 +10,24 @@ export interface Game {
   customTags: string[];
   /** The calls that the game's own copy of the addon builds in, since old and altered copies have others. */
   addonCalls: string[];
+  /** Release 1.1 stored none. */
+  usage?: Usage;
+}
+
+/** How the game runs its dialogue, and what its scripts and scenes spell. */
+export interface Usage {
+  starts: Start[];
+  /** The single words that stand in quotes. */
+  quotedWords: string[];
+}
+
+/** One way in which the game starts a dialogue file. */
+export interface Start {
+  path: string;
+  /** Empty for the top of the file. Null where the game works the name out. */
+  cue: string | null;
+  /** The script, scene or resource that names the cue, or else the file. */
+  from: string;
 }
 
 /** A node of a scene. Its name is empty where dialogue could not write it, or where it is only its class's. */

@@ -1,18 +1,21 @@
 import { ADDON_SINGLETON } from '../built-ins';
-import type { Autoload, Game, GameClass, GameFile, GameNode } from '../game';
+import type { Autoload, Game, GameClass, GameFile, GameNode, Start } from '../game';
 import { isAddonRuntime, readAddonCalls } from './addon';
 import { Unreadable } from './brackets';
 import { joinPartials, readCSharp } from './csharp';
 import { MAX_NESTING, rootedPath } from './declarations';
 import { readGDScript } from './gdscript';
 import { readCustomTags, readHandovers } from './handovers';
-import type { Pausing } from './pausing';
+import { forEachMatch, type Pausing } from './pausing';
 import { readProjectSettings, type ProjectSettings } from './project-settings';
 import { salvage } from './salvage';
 import { readScene, type Scene, type SceneNode } from './scene';
 
 const UID = /uid:\/\/\w+/;
 const IDENTIFIER = /^[^\s\d!-/:-@[-^`{-~][^\s!-/:-@[-^`{-~]*$/;
+
+const QUOTED_WORD = /"(\w+)"/g;
+const PLAIN_START = /^[^#\n]*dialogue_balloon\((?:pre)?load\("res:\/\/([^"]+\.dialogue)"\)(?:\)|, *"(\w+)" *[,)])/gm;
 
 const NODES_BETWEEN_PAUSES = 1000;
 
@@ -37,6 +40,8 @@ export class GameReader {
   /** The other addons that use this one. */
   private readonly talkingAddons = new Set<string | undefined>();
   private readonly customTags = new Set<string>();
+  private readonly starts: Start[] = [];
+  private readonly quotedWords = new Set<string>();
   private addonCalls: string[] = [];
 
   *add(file: GameFile): Pausing {
@@ -66,7 +71,8 @@ export class GameReader {
     }
     const { dialogueUids, addonCalls } = this;
     const [passedKeys, customTags] = [[...this.passedKeys], [...this.customTags]];
-    return { autoloads, classes, passedKeys, nodes, dialogueUids, customTags, addonCalls };
+    const usage = { starts: this.starts, quotedWords: [...this.quotedWords] };
+    return { autoloads, classes, passedKeys, nodes, dialogueUids, customTags, addonCalls, usage };
   }
 
   /** Of the game's own scenes, less the roots that are autoloads. */
@@ -119,6 +125,10 @@ export class GameReader {
       this.gdscript.push(yield* salvage(id, text));
     }
     for (const tag of readCustomTags(text)) this.customTags.add(tag);
+    if (this.isGamesOwn(id)) {
+      yield* forEachMatch(text, QUOTED_WORD, ([, word]) => this.quotedWords.add(word));
+      yield* forEachMatch(text, PLAIN_START, ([, path, cue = '']) => this.starts.push({ path, cue, from: id }));
+    }
     if (isAddonRuntime(id)) this.addonCalls = readAddonCalls(text);
     const isTalking = addonOf(id) !== 'dialogue_manager' && text.includes(`${ADDON_SINGLETON}.`);
     if (isTalking) this.talkingAddons.add(addonOf(id));
