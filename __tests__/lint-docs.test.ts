@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { HANDLERS } from '@/lib/lint/handlers';
+import { RULES } from '@/lib/lint/rules';
 import { afterFirstFix, GLOBALS, lint, SHORTCUTS } from './support/lint';
 
 const sections = readFileSync(join(__dirname, '../docs/lint.md'), 'utf8')
@@ -15,7 +15,7 @@ const sections = readFileSync(join(__dirname, '../docs/lint.md'), 'utf8')
   );
 
 test('the reference has an example of every code', () => {
-  expect(new Set(sections.map(([code]) => code))).toEqual(new Set(Object.values(HANDLERS).map(({ code }) => code)));
+  expect(new Set(sections.map(([code]) => code))).toEqual(new Set(RULES.map(({ code }) => code)));
 });
 
 test.each(sections)(

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { Linter } from '@/lib/lint';
+import { withoutPauses } from '@/lib/pausing';
 import { ProjectReader, readProject } from '@/lib/project';
 import { SEEDED } from './support/scripts';
 
@@ -44,7 +45,8 @@ test('an import finds its file by a uid, and in either Unicode form', () => {
 
 test('an edit keeps the other files, sections and links', () => {
   const reader = new ProjectReader();
-  const read = (last) => reader.read(filesOf({ a: `import "res://b" as bb\n~ one\n~ two\n${last}`, b: '~ three' }), 4);
+  const read = (last) =>
+    withoutPauses(reader.read(filesOf({ a: `import "res://b" as bb\n~ one\n~ two\n${last}`, b: '~ three' }), 4));
   const [before, after] = [read('A.'), read('B.')];
   expect(after.links).toBe(before.links);
   expect(after.script('b')).toBe(before.script('b'));

@@ -1,3 +1,4 @@
+import { withoutPauses } from '@/lib/pausing';
 import { highlight, isCueName, readExpression, readLine, splitSections } from '@/lib/script';
 
 const read = (text, version = 4) => readLine(text, version);
@@ -80,7 +81,11 @@ test('cue names take Han, kana, Cyrillic and emoji, but not accents, Hangul or a
 });
 
 test('sections start at unindented cues only', () => {
-  expect(splitSections('# a\n~ one\n\t~ inner\n~ \n~ two')).toEqual(['# a', '~ one\n\t~ inner\n~ ', '~ two']);
+  expect(withoutPauses(splitSections('# a\n~ one\n\t~ inner\n~ \n~ two'))).toEqual([
+    '# a',
+    '~ one\n\t~ inner\n~ ',
+    '~ two',
+  ]);
 });
 
 test.each([

@@ -1,6 +1,4 @@
-import { Names } from '@/lib/game';
-import { ProjectLinter } from '@/lib/lint';
-import { LINK_HANDLERS } from '@/lib/lint/handlers/links';
+import { Linter } from '@/lib/lint';
 import { readProject } from '@/lib/project';
 import { applyEdits } from '@/lib/text/edits';
 import { snapshotChecks } from '../support/check-snapshot';
@@ -9,21 +7,24 @@ import { afterFirstFix, lint } from '../support/lint';
 const inn = { others: { 'inn.dialogue': '~ greet\nMira: Hello. [ID:hello]', 'yard.dialogue': '~ gate' } };
 const importer = { others: { 'other.dialogue': 'import "res://main.dialogue" as inn\n=> inn/Tavern' } };
 
-snapshotChecks(LINK_HANDLERS, [
-  ['unknown-cue', '~ start\n=> tavren\n~ tavern\nMira: In.'],
-  ['unknown-cue', '~ start\n=> tavern\n~ Tavern\nMira: In.'],
-  ['unknown-cue', '~ start\n=> tavern\n~ Tavern\nMira: In.', importer],
-  ['unknown-cue', 'import "res://inn.dialogue" as inn\n=> inn/gret', inn],
-  ['unknown-cue', '~ start\nMira: Again.\n=> start # once more'],
-  ['unknown-cue', '~ start\nMira: Cause => its effect'],
-  ['padded-cue', '=> yard\n~  yard'],
-  ['duplicate-cue', '~ start\n~ start\n~ start_2\n~ start'],
-  ['missing-import', 'import "res://gone.dialogue" as gone\n=> gone/anywhere'],
-  ['self-import', 'import "res://main.dialogue" as me'],
-  ['repeated-import', 'import "res://inn.dialogue" as inn\nimport "res://inn.dialogue" as inn', inn],
-  ['repeated-alias', 'import "res://inn.dialogue" as inn\nimport "res://yard.dialogue" as inn', inn],
-  ['repeated-id', 'Mira: Hi. [ID:hello]\nMira: Ho. [ID:hello]', inn],
-]);
+snapshotChecks(
+  ['links'],
+  [
+    ['unknown-cue', '~ start\n=> tavren\n~ tavern\nMira: In.'],
+    ['unknown-cue', '~ start\n=> tavern\n~ Tavern\nMira: In.'],
+    ['unknown-cue', '~ start\n=> tavern\n~ Tavern\nMira: In.', importer],
+    ['unknown-cue', 'import "res://inn.dialogue" as inn\n=> inn/gret', inn],
+    ['unknown-cue', '~ start\nMira: Again.\n=> start # once more'],
+    ['unknown-cue', '~ start\nMira: Cause => its effect'],
+    ['padded-cue', '=> yard\n~  yard'],
+    ['duplicate-cue', '~ start\n~ start\n~ start_2\n~ start'],
+    ['missing-import', 'import "res://gone.dialogue" as gone\n=> gone/anywhere'],
+    ['self-import', 'import "res://main.dialogue" as me'],
+    ['repeated-import', 'import "res://inn.dialogue" as inn\nimport "res://inn.dialogue" as inn', inn],
+    ['repeated-alias', 'import "res://inn.dialogue" as inn\nimport "res://yard.dialogue" as inn', inn],
+    ['repeated-id', 'Mira: Hi. [ID:hello]\nMira: Ho. [ID:hello]', inn],
+  ],
+);
 
 test('a cue that another file jumps to is not offered a new name', () => {
   const text = '=> tavern\n~ Tavern';
@@ -38,8 +39,8 @@ test('jumps follow a cue that was just renamed, in importing files too', () => {
     { id: 'c', path: 'c.dialogue', content: '=> tavern' },
   ];
   const renamedCues = [{ fileId: 'a', from: 'tavern', to: 'alehouse' }];
-  const problems = new ProjectLinter().lint(readProject(files, 4), { names: new Names([]), renamedCues });
-  expect(files.map(({ id, content }) => applyEdits(content, problems.get(id)[0].fixes[0].edits))).toEqual([
+  const problems = new Linter().lint({ files, globals: [], addonVersion: 4, renamedCues });
+  expect(files.map(({ content }, at) => applyEdits(content, problems[at].fixes[0].edits))).toEqual([
     '=> alehouse\n~ alehouse',
     'import "res://a.dialogue" as inn\n=> inn/alehouse',
     '=> tavern\n\n~ tavern\n=> END\n',

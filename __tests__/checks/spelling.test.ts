@@ -1,15 +1,17 @@
 import { Linter } from '@/lib/lint';
-import { SPELLING_HANDLERS } from '@/lib/lint/handlers/spelling';
 import { snapshotChecks } from '../support/check-snapshot';
 import { afterFirstFix, brief, lint } from '../support/lint';
 
 const spokenBy = (name) => ({ others: { 'other.dialogue': `${name}: Hello.\n`.repeat(5) } });
 
-snapshotChecks(SPELLING_HANDLERS, [
-  ['misspelt-speaker', 'Junpier: Three.', spokenBy('Juniper')],
-  ['misspelt-speaker', 'Juni\u200bper: Three.', spokenBy('Juniper')],
-  ['misspelt-value', 'set title = "captain"\nif title == "captian"\n\tMira: Yes.'],
-]);
+snapshotChecks(
+  ['spelling'],
+  [
+    ['misspelt-speaker', 'Junpier: Three.', spokenBy('Juniper')],
+    ['misspelt-speaker', 'Juni\u200bper: Three.', spokenBy('Juniper')],
+    ['misspelt-value', 'set title = "captain"\nif title == "captian"\n\tMira: Yes.'],
+  ],
+);
 
 test.each([
   ['Junipr', 'Juniper'],

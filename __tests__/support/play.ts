@@ -1,5 +1,5 @@
-import { Names } from '@/lib/game';
-import { ProjectLinter } from '@/lib/lint';
+import { Linter } from '@/lib/lint';
+import { withoutPauses } from '@/lib/pausing';
 import { readProject } from '@/lib/project';
 import { PlaySession } from '@/store/play-store';
 
@@ -10,8 +10,9 @@ export function sessionFor(text, { version = 4, others = {}, isLinted = false } 
     path: `${id}.dialogue`,
     content,
   }));
-  const project = readProject(files, version);
-  const problems = isLinted ? new ProjectLinter().lint(project, { names: new Names([]) }) : new Map();
+  const { project, problems } = isLinted
+    ? withoutPauses(new Linter().run({ files, globals: [], addonVersion: version }))
+    : { project: readProject(files, version), problems: new Map() };
   const reports = new Map(files.map(({ id }) => [id, { problems: problems.get(id) ?? [] }]));
   const session = new PlaySession({ project, reports }, 'main');
   session.start(null);

@@ -1,106 +1,166 @@
-import { NO_ITEMS } from '@/lib/collections';
-import type { Names, Scope } from '@/lib/game';
-import { partAt, type Project, type Script, type Section } from '@/lib/project';
-import { ANALYSES, type Finding } from './analysis';
-import type { SectionContext } from './analysis/analysis';
-import { analysisOf } from './analysis/section';
-import { Surveyor, type Surveys } from './analysis/surveys';
-import type { HandlerContext, RenamedCue } from './handlers/handler';
-import { withoutEchoes, type Located } from './hiding';
+import { NO_ITEMS, sameItems } from '@/lib/collections';
+import { Names, type DeclaredGlobal, type Game, type Scope } from '@/lib/game';
+import { isPauseDue, withoutPauses, type Pausing } from '@/lib/pausing';
+import { ProjectReader, type Project, type Script, type Section, type SourceFile } from '@/lib/project';
+import type { AddonVersion } from '@/lib/script';
+import { Surveyor } from './analysis/surveys';
+import { Census, type Verdicts } from './census';
+import { checkFile } from './check-file';
 import type { LintProblem } from './problem';
+import { recoverSection } from './recover';
+import type { CodeContext, FileContext, FileFinding, RenamedCue } from './rule';
+import { scopeOf } from './scope';
 import { toProblem } from './to-problem';
+import { SURVEYS, walkSection, type WalkedSection } from './walk';
 
-/** What lint knows beside the files. Giving the same objects again lets it keep its work. */
-export interface LintSettings {
-  names: Names;
+/** All that a project's problems depend on. */
+export interface LintInput {
+  files: readonly SourceFile[];
+  globals: readonly DeclaredGlobal[];
+  game?: Game;
   cast?: readonly string[];
   renamedCues?: readonly RenamedCue[];
+  addonVersion: AddonVersion;
 }
 
-interface Linted extends Required<LintSettings> {
+export interface LintResult {
   project: Project;
-  surveys: Surveys;
+  /** The same object until the globals or the game change. */
+  names: Names;
+  /** By file id, in line and column order. A file's list stays the same object for as long as it holds. */
+  problems: ReadonlyMap<string, readonly LintProblem[]>;
 }
 
-const SECTION_CHECKS = ANALYSES.flatMap(({ section }) => section ?? []);
-
-const sectionFindings = new WeakMap<Section, { scope: Scope; findings: Finding[] }>();
-
-function checkSection(section: Section, context: SectionContext): Finding[] {
-  const known = sectionFindings.get(section);
-  if (known?.scope === context.scope) return known.findings;
-  const findings: Finding[] = [];
-  const report = (finding: Finding): number => findings.push(finding);
-  const analysis = analysisOf(section);
-  for (let index = 0; index < SECTION_CHECKS.length; index++) SECTION_CHECKS[index](analysis, report, context);
-  sectionFindings.set(section, { scope: context.scope, findings });
-  return findings;
+interface WalkedFile {
+  script: Script;
+  scope: Scope;
+  sections: readonly WalkedSection[];
 }
 
-function checkFile(script: Script, { project, names, surveys, renamedCues }: Linted): LintProblem[] {
-  const scope = names.scope(script.usings);
-  const context: HandlerContext = { version: project.version, names, scope, project, surveys, script, renamedCues };
-  const found: Located[] = [];
-  for (let at = 0; at < script.parts.length; at++) {
-    const part = script.parts[at];
-    const findings = checkSection(part.section, context);
-    for (let index = 0; index < findings.length; index++) {
-      const finding = findings[index];
-      found.push({ finding, line: part.firstLine + finding.spot.index, part, origin: part.offset });
-    }
-  }
-  const report = (finding: Finding): number =>
-    found.push({ finding, line: finding.spot.index, part: partAt(script, finding.spot.index), origin: 0 });
-  for (const analysis of ANALYSES) analysis.file?.(script, report, context);
-  found.sort((a, b) => a.line - b.line || a.finding.span.start - b.finding.span.start);
-  return withoutEchoes(found).map((located) => toProblem(located, context));
+interface CheckedFile {
+  /** Everything that its findings were made from. */
+  inputs: readonly unknown[];
+  found: readonly FileFinding[];
+  /** Given when its wording holds for that project alone. */
+  wordedFor: Project | undefined;
+  problems: readonly LintProblem[];
 }
 
-/** Lints one project again and again. An edit costs its own section, and a look over the files linked to its own. */
-export class ProjectLinter {
-  private readonly problems = new Map<string, readonly LintProblem[]>();
+type Shared = Pick<FileContext, 'project' | 'names' | 'cast' | 'renamedCues'>;
+
+interface Settings extends Omit<Shared, 'project'> {
+  /** As JSON. */
+  globals: string;
+}
+
+/**
+ * Lints one project again and again, and keeps every result that outlasts a lint. Each is kept with what it was made
+ * from, so an edit costs its own section and a look over the files linked to it, and cannot change any other result.
+ */
+export class Linter {
+  private readonly reader = new ProjectReader();
+  private readonly sections = new WeakMap<Section, WalkedSection>();
+  private readonly walked = new Map<string, WalkedFile>();
+  private readonly checked = new Map<string, CheckedFile>();
+  private readonly censuses = SURVEYS.map((_, index) => new Census(index));
   private readonly surveyor = new Surveyor();
-  private linted: Linted | undefined;
+  private settings: Settings | undefined;
 
-  /** Does a file's share of the surveys ahead of time, so that a caller can spread a large project over several frames. */
-  prepare(script: Script): void {
-    this.surveyor.take(script);
+  /** The problems in file, line and column order. */
+  lint(input: LintInput): LintProblem[] {
+    return [...withoutPauses(this.run(input)).problems.values()].flat();
   }
 
-  /** In line and column order. The same list comes back for as long as it holds. */
-  lintFile(project: Project, script: Script, settings: LintSettings): readonly LintProblem[] {
-    return this.problemsOf(script, this.advance(project, settings));
+  /** The first part of `run`, for a caller that works out `renamedCues` from it. */
+  read({ files, addonVersion, game }: LintInput): Pausing<Project> {
+    return this.reader.read(files, addonVersion, game?.dialogueUids);
   }
 
-  /** The problems by file id, in the files' order. */
-  lint(project: Project, settings: LintSettings): ReadonlyMap<string, readonly LintProblem[]> {
-    const linted = this.advance(project, settings);
-    const problems = new Map<string, readonly LintProblem[]>();
-    project.scripts.forEach((script) => problems.set(script.id, this.problemsOf(script, linted)));
-    return problems;
-  }
-
-  private problemsOf(script: Script, linted: Linted): readonly LintProblem[] {
-    let problems = this.problems.get(script.id);
-    if (!problems) this.problems.set(script.id, (problems = checkFile(script, linted)));
-    return problems;
-  }
-
-  /** Forgets the problems that may no longer hold. */
-  private advance(project: Project, { names, cast = NO_ITEMS, renamedCues = NO_ITEMS }: LintSettings): Linted {
-    const before = this.linted;
-    const isSetAlike = before?.names === names && before.renamedCues === renamedCues;
-    if (isSetAlike && before.project === project && before.cast === cast) return before;
-    const surveys = this.surveyor.survey(project, cast);
-    if (isSetAlike && before.surveys === surveys && before.project.links === project.links) {
-      project.scripts.forEach((script, position) => {
-        if (script === before.project.scripts[position]) return;
-        for (const linked of [script, ...project.importsOf(script).values(), ...project.importersOf(script)])
-          if (linked) this.problems.delete(linked.id);
-      });
-    } else {
-      this.problems.clear();
+  /** It can be dropped at any pause, and what it finished is kept. It must not be taken up again once another has begun. */
+  *run(input: LintInput): Pausing<LintResult> {
+    const project = yield* this.read(input);
+    const { names, cast, renamedCues } = this.settle(input);
+    const shared = { project, names, cast, renamedCues };
+    for (const id of this.walked.keys()) if (!project.script(id) && this.walked.delete(id)) this.checked.delete(id);
+    for (const script of project.scripts) {
+      const scope = scopeOf(script, project, names);
+      const known = this.walked.get(script.id);
+      if (known?.script !== script || known.scope !== scope)
+        yield* this.walk(script, { version: project.version, names, scope });
     }
-    return (this.linted = { project, surveys, names, cast, renamedCues });
+    const verdicts: Verdicts[] = [];
+    for (const [index, census] of this.censuses.entries()) {
+      const counted = project.scripts.filter(({ isSpare }) => !(isSpare && SURVEYS[index].isOfGameOnly));
+      const files = new Map(counted.map(({ id }) => [id, this.walked.get(id)!.sections]));
+      verdicts.push(yield* census.survey(files, { names, cast }));
+    }
+    const surveys = this.surveyor.survey(project, cast);
+    const problems = new Map<string, readonly LintProblem[]>();
+    for (const script of project.scripts) {
+      const inputs = [
+        this.walked.get(script.id),
+        this.settings,
+        project.links,
+        surveys,
+        ...verdicts,
+        ...project.linkedTo(script),
+      ];
+      let known = this.checked.get(script.id);
+      if (known && !sameItems(known.inputs, inputs)) known = undefined;
+      if (!known || (known.wordedFor ?? project) !== project)
+        known = yield* this.check(script, { ...shared, surveys } as Shared, verdicts, inputs, known?.found);
+      problems.set(script.id, known.problems);
+    }
+    return { project, names, problems };
+  }
+
+  /** Callers make their lists anew, so those that read the same are taken for the ones that are known. */
+  private settle({ globals, game, cast = NO_ITEMS, renamedCues = NO_ITEMS }: LintInput): Settings {
+    const known = this.settings;
+    const key = JSON.stringify(globals);
+    const hasSameNames = known?.globals === key && known.names.game === game;
+    if (hasSameNames && JSON.stringify([known.cast, known.renamedCues]) === JSON.stringify([cast, renamedCues]))
+      return known;
+    const names = hasSameNames ? known.names : new Names(globals, game);
+    return (this.settings = { globals: key, names, cast: [...cast], renamedCues: [...renamedCues] });
+  }
+
+  private *walk(script: Script, { version, names, scope }: CodeContext): Pausing {
+    const sections: WalkedSection[] = [];
+    for (let at = 0; at < script.sections.length; at++) {
+      const read = script.sections[at];
+      let walked = this.sections.get(read);
+      if (walked?.context.scope !== scope) {
+        const section = walked?.context.section ?? (yield* recoverSection(read));
+        this.sections.set(read, (walked = yield* walkSection({ version, names, scope, section })));
+        yield;
+      } else if (isPauseDue(at)) yield;
+      sections.push(walked);
+    }
+    this.walked.set(script.id, { script, scope, sections });
+  }
+
+  private *check(
+    script: Script,
+    shared: Shared,
+    verdicts: readonly Verdicts[],
+    inputs: readonly unknown[],
+    kept: readonly FileFinding[] | undefined,
+  ): Pausing<CheckedFile> {
+    const { scope, sections: walked } = this.walked.get(script.id)!;
+    const sections = walked.map(({ context }) => context.section);
+    const context: FileContext = { ...shared, version: shared.project.version, scope, script, sections };
+    const found = kept ?? (yield* checkFile(context, walked, verdicts));
+    const problems: LintProblem[] = [];
+    let wordedFor: Project | undefined;
+    for (let at = 0; at < found.length; at++) {
+      problems.push(toProblem(found[at], context));
+      if (found[at].rule.describesProject) wordedFor = shared.project;
+      if (isPauseDue(at)) yield;
+    }
+    const checked = { inputs, found, wordedFor, problems };
+    this.checked.set(script.id, checked);
+    yield;
+    return checked;
   }
 }

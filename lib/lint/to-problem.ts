@@ -1,12 +1,9 @@
-import type { Finding } from './analysis';
-import { HANDLERS } from './handlers';
-import type { DraftFix, Handler, HandlerContext } from './handlers/handler';
-import type { Located } from './hiding';
 import type { Fix, LintProblem } from './problem';
+import type { DraftFix, FileContext, FileFinding } from './rule';
 
 const MAX_FIXES = 3;
 
-/** Handlers may share one fix between many problems, and it may have thousands of edits. */
+/** A rule may share one fix between many problems, and it may have thousands of edits. */
 const placedFixes = new WeakMap<DraftFix, { fileId: string; origin: number; fix: Fix }>();
 
 function placeFix(draft: DraftFix, fileId: string, origin: number): Fix {
@@ -23,13 +20,12 @@ function placeFix(draft: DraftFix, fileId: string, origin: number): Fix {
   return fix;
 }
 
-export function toProblem({ finding, line, origin }: Located, context: HandlerContext): LintProblem {
-  const handler = HANDLERS[finding.check] as Handler<Finding>;
+export function toProblem({ rule, finding, line, origin }: FileFinding, context: FileContext): LintProblem {
   const fileId = context.script.id;
-  const subject = handler.subject?.(finding) ?? '';
+  const subject = rule.subject?.(finding) ?? '';
   let worded: Pick<LintProblem, 'message' | 'fixes'> | undefined;
   const word = (): NonNullable<typeof worded> => {
-    const { message, fixes } = handler.describe(finding, context);
+    const { message, fixes } = rule.describe(finding, context);
     return { message, fixes: fixes.slice(0, MAX_FIXES).map((fix) => placeFix(fix, fileId, origin)) };
   };
   return {
@@ -37,11 +33,11 @@ export function toProblem({ finding, line, origin }: Located, context: HandlerCo
     line: line + 1,
     column: finding.span.start + 1,
     endColumn: finding.span.end + 1,
-    code: handler.code,
-    check: finding.check,
-    severity: handler.severity?.(finding) ?? (finding.refused ? 'error' : 'warning'),
+    code: rule.code,
+    check: rule.check,
+    severity: rule.severity?.(finding) ?? (finding.refused ? 'error' : 'warning'),
     subject,
-    cause: `${finding.check} ${handler.variety?.(finding) ?? subject}`,
+    cause: `${rule.check} ${rule.variety?.(finding) ?? subject}`,
     get message(): string {
       return (worded ??= word()).message;
     },

@@ -9,9 +9,9 @@ import {
   placeOf,
   returnPointOf,
   withReturnTo,
-  type Place,
+  type PlayPosition,
   type Returns,
-  type Stop,
+  type PlayLine,
 } from '@/lib/project/flow';
 import { lookAhead } from '@/lib/project/flow-look-ahead';
 import { continuesGroup, type Next } from '@/lib/project/flow-order';
@@ -21,7 +21,7 @@ import type { Trail } from './trail';
 
 /** Where play is, and how the game gets from line to line. Each move gives a prompt, or null once it is made. */
 export class Cursor {
-  at: Place;
+  at: PlayPosition;
   isPicked: boolean;
   isUnderSpeech: boolean;
   returns: Returns;
@@ -39,13 +39,13 @@ export class Cursor {
     this.guard = new LoopGuard(state.stretch);
   }
 
-  pick(option: Stop): void {
+  pick(option: PlayLine): void {
     this.at = option;
     this.isPicked = true;
   }
 
   /** A menu or `%` group enters the path as the line that is picked from it. */
-  moveTo(place: Place): Prompt | null {
+  moveTo(place: PlayPosition): Prompt | null {
     const problems = this.stage.blocked.get(place.script.id);
     if (problems) return { type: 'blocked', script: place.script, problems };
     if (this.isPicked && this.at.node?.line.kind === 'response') this.isUnderSpeech = false;
@@ -58,12 +58,12 @@ export class Cursor {
     return null;
   }
 
-  moveOn(from: Stop, next: Next): Prompt | null {
+  moveOn(from: PlayLine, next: Next): Prompt | null {
     return this.moveTo(placeOf(from, next));
   }
 
   /** Leaves a speech or a mutation, from which the game looks ahead. */
-  leaveShown(stop: Stop): Prompt | null {
+  leaveShown(stop: PlayLine): Prompt | null {
     const { returns, hasMenu, trap } = lookAhead(this.stage.project, stop, this.returns);
     this.returns = returns;
     this.isUnderSpeech = hasMenu === true && stop.node.line.kind === 'speech';
@@ -73,7 +73,7 @@ export class Cursor {
   }
 
   /** Follows the line's jump if it has one. */
-  leave(stop: Stop, otherwise: Next): Prompt | null {
+  leave(stop: PlayLine, otherwise: Next): Prompt | null {
     const order = orderAt(stop);
     const jump = order.jumpOf(stop.node);
     if (!jump) return this.moveOn(stop, otherwise);
@@ -87,7 +87,7 @@ export class Cursor {
     return this.moveTo(firstCueOf(stop.script));
   }
 
-  jump(stop: Stop, target: string): Prompt | null {
+  jump(stop: PlayLine, target: string): Prompt | null {
     const order = orderAt(stop);
     const { isRandom, kind } = stop.node.line;
     // The game follows a bare `% =><` that was not picked without noting where to come back to.
@@ -97,12 +97,12 @@ export class Cursor {
     return this.goTo(stop, target);
   }
 
-  private call(stop: Stop): void {
+  private call(stop: PlayLine): void {
     this.returns = withReturnTo(stop, this.returns);
     if (!isSamePlace(this.returns.at(-1)!, returnPointOf(stop))) this.trail.note(stop, 'return-mistaken');
   }
 
-  private goTo(stop: Stop, target: string): Prompt | null {
+  private goTo(stop: PlayLine, target: string): Prompt | null {
     if (target === 'END!') return { type: 'ended' };
     if (target === 'END') return this.endCue();
     const cue = cueNamed(this.stage.project, stop.script, target);

@@ -1,4 +1,4 @@
-import { keyOf, type Place, type Returns } from '@/lib/project/flow';
+import { keyOf, type PlayPosition, type Returns } from '@/lib/project/flow';
 import type { Stretch } from './state';
 
 export const MAX_STEPS = 500;
@@ -20,7 +20,7 @@ export class LoopGuard implements Stretch {
     return this.isRepeating && this.steps >= MAX_STEPS;
   }
 
-  pass(at: Place, returns: Returns): void {
+  pass(at: PlayPosition, returns: Returns): void {
     // A cue that calls itself piles up the same returns, so each counts once.
     const moment = [keyOf(at), ...new Set(returns.map(keyOf))].join(' ');
     this.isRepeating ||= this.passed.has(moment);

@@ -1,5 +1,5 @@
 import { groupBy } from '@/lib/collections';
-import { keyOf, lineNumberOf, orderAt, type Stop } from '@/lib/project/flow';
+import { keyOf, lineNumberOf, orderAt, type PlayLine } from '@/lib/project/flow';
 import { conditionalsIn, contentOf, type Code } from '@/lib/script';
 import { sliceOf } from '@/lib/text/edits';
 import { speechOf, type Speech } from './speech';
@@ -7,7 +7,7 @@ import type { Condition, Option, Prompt, Truths } from './state';
 
 export type Asked = Condition & { holds: boolean | undefined };
 
-export const codeText = ({ node }: Stop, code: Code): string => sliceOf(node.line.text, code).trim();
+export const codeText = ({ node }: PlayLine, code: Code): string => sliceOf(node.line.text, code).trim();
 
 function withLineNumbers(options: Option[]): Option[] {
   const alike = groupBy(options, ({ label }) => label);
@@ -23,32 +23,32 @@ export class Questions {
     private readonly remembered: Truths,
   ) {}
 
-  conditionOf(stop: Stop, code: Code): Asked {
+  conditionOf(stop: PlayLine, code: Code): Asked {
     const key = `${keyOf(stop)}:${code.start}`;
     const holds = this.truths.get(key) ?? this.remembered.get(key);
     if (holds !== undefined) this.truths.set(key, holds);
     return { key, text: codeText(stop, code), holds };
   }
 
-  gateOf(stop: Stop): Asked | null {
+  gateOf(stop: PlayLine): Asked | null {
     return stop.node.line.gate && this.conditionOf(stop, stop.node.line.gate);
   }
 
-  inlineConditionsOf(stop: Stop): Asked[] {
+  inlineConditionsOf(stop: PlayLine): Asked[] {
     return conditionalsIn(stop.node.line).pairs.map(({ code }) => this.conditionOf(stop, code));
   }
 
   /** The first `[if]` in these lines that has no answer yet. */
-  askInline(stops: readonly Stop[]): Prompt | null {
+  askInline(stops: readonly PlayLine[]): Prompt | null {
     const open = stops.flatMap((stop) => this.inlineConditionsOf(stop)).find(({ holds }) => holds === undefined);
     return open ? { type: 'condition', condition: { key: open.key, text: open.text }, isInline: true } : null;
   }
 
-  speechOf(stop: Stop): Speech {
+  speechOf(stop: PlayLine): Speech {
     return speechOf(stop.node.line, (code) => this.conditionOf(stop, code).holds === true);
   }
 
-  labelOf(stop: Stop): string {
+  labelOf(stop: PlayLine): string {
     const { node } = stop;
     if (node.line.kind === 'random') return orderAt(stop).childrenOf(node)[0]?.line.text.trim() ?? '(nothing)';
     if (node.line.kind !== 'response') return contentOf(node.line);
@@ -56,7 +56,7 @@ export class Questions {
     return speaker ? `${speaker}: ${text}` : text;
   }
 
-  optionsOf(stops: readonly Stop[]): Option[] {
+  optionsOf(stops: readonly PlayLine[]): Option[] {
     return withLineNumbers(
       stops.map((stop) => {
         const gate = this.gateOf(stop);

@@ -1,4 +1,4 @@
-import { lineNumberOf, orderAt, type Stop } from '@/lib/project/flow';
+import { lineNumberOf, orderAt, type PlayLine } from '@/lib/project/flow';
 import { isTakenUnpicked } from '@/lib/project/flow-order';
 import { contentOf, type TreeNode } from '@/lib/script';
 import { Cursor } from './cursor';
@@ -7,7 +7,7 @@ import { codeText, Questions } from './questions';
 import type { Answer, PlayState, Prompt, Stage, Truths } from './state';
 import { Trail } from './trail';
 
-const beside = (stop: Stop, nodes: readonly TreeNode[]): Stop[] => nodes.map((node) => ({ ...stop, node }));
+const beside = (stop: PlayLine, nodes: readonly TreeNode[]): PlayLine[] => nodes.map((node) => ({ ...stop, node }));
 
 /** Plays on from a state until something has to be asked. Each step gives a prompt, or null once it has moved on. */
 export class Run {
@@ -40,7 +40,7 @@ export class Run {
   }
 
   answer(answer: Answer): Prompt | null {
-    const stop = this.cursor.at as Stop;
+    const stop = this.cursor.at as PlayLine;
     switch (answer.type) {
       case 'truth':
         this.cursor.truths.set(answer.key, answer.holds);
@@ -81,7 +81,7 @@ export class Run {
     }
   }
 
-  private branch(stop: Stop): Prompt | null {
+  private branch(stop: PlayLine): Prompt | null {
     const { node } = stop;
     const order = orderAt(stop);
     if (node.line.code.length === 0) return this.cursor.moveOn(stop, order.into(node));
@@ -92,7 +92,7 @@ export class Run {
     return this.cursor.moveOn(stop, holds ? order.into(node) : order.whenFalse(node));
   }
 
-  private say(stop: Stop): Prompt | null {
+  private say(stop: PlayLine): Prompt | null {
     const order = orderAt(stop);
     const voices = [stop.node, ...order.simultaneousWith(stop.node)].map((voice) =>
       beside(stop, [voice, ...order.childrenOf(voice)]),
@@ -114,12 +114,12 @@ export class Run {
     return this.cursor.leaveShown(stop);
   }
 
-  private mutate(stop: Stop): Prompt | null {
+  private mutate(stop: PlayLine): Prompt | null {
     this.trail.log(stop, { type: 'mutation', text: contentOf(stop.node.line) });
     return this.cursor.leaveShown(stop);
   }
 
-  private offer(stop: Stop, group: readonly Stop[]): Prompt | null {
+  private offer(stop: PlayLine, group: readonly PlayLine[]): Prompt | null {
     const { questions, trail } = this;
     if (stop.node.line.kind === 'response') {
       const note = !this.cursor.isUnderSpeech && trail.endsInSpeech ? NOTES['empty-balloon'] : undefined;
@@ -135,7 +135,7 @@ export class Run {
     return this.cursor.leave(stop, order.into(stop.node));
   }
 
-  private takeOption(stop: Stop, line: number): null {
+  private takeOption(stop: PlayLine, line: number): null {
     const { questions, trail } = this;
     const group = beside(stop, orderAt(stop).groupOf(stop.node)!);
     const picked = group.find((each) => lineNumberOf(each) === line)!;
@@ -152,7 +152,7 @@ export class Run {
     return null;
   }
 
-  private offerCases(stop: Stop): Prompt {
+  private offerCases(stop: PlayLine): Prompt {
     const cases = beside(stop, orderAt(stop).childrenOf(stop.node));
     const whens = cases.filter(({ node }) => node.line.kind === 'when');
     const otherwise = { line: 0, label: whens.length < cases.length ? 'else' : 'None of these' };
@@ -160,7 +160,7 @@ export class Run {
     return { type: 'match', subject, options: [...this.questions.optionsOf(whens), otherwise] };
   }
 
-  private takeCase(stop: Stop, line: number): Prompt | null {
+  private takeCase(stop: PlayLine, line: number): Prompt | null {
     const order = orderAt(stop);
     const cases = beside(stop, order.childrenOf(stop.node));
     const taken = cases.find((each) => (line === 0 ? each.node.line.kind !== 'when' : lineNumberOf(each) === line));

@@ -1,6 +1,6 @@
 import type { LintProblem } from '@/lib/lint';
 import type { Project, Script } from '@/lib/project';
-import type { Joins, Place, Returns } from '@/lib/project/flow';
+import type { Joins, PlayPosition, Returns } from '@/lib/project/flow';
 import type { Speech } from './speech';
 
 /** What a play-through runs on. */
@@ -77,7 +77,7 @@ export interface Stretch {
 
 /** A moment in a play-through. It is never changed, so going back is keeping the one before. */
 export interface PlayState {
-  at: Place;
+  at: PlayPosition;
   /** The line at hand has been picked from its menu or `%` group. */
   isPicked: boolean;
   /** The next menu, or the one at hand, is shown together with the speech before it. */

@@ -1,4 +1,4 @@
-import { lineNumberOf, type Place } from '@/lib/project/flow';
+import { lineNumberOf, type PlayPosition } from '@/lib/project/flow';
 import { NOTES } from './notes';
 import type { Asked } from './questions';
 import type { Entry, Happening, PlayState, Visit } from './state';
@@ -13,29 +13,29 @@ export class Trail {
     this.path = [...path];
   }
 
-  visit(place: Place, isJoin: boolean): void {
+  visit(place: PlayPosition, isJoin: boolean): void {
     const text = place.node ? place.node.line.text.trim() : 'End of file';
     this.path.push({ fileId: place.script.id, line: lineNumberOf(place), text, isJoin });
   }
 
-  log(place: Place, happening: Happening): void {
+  log(place: PlayPosition, happening: Happening): void {
     this.transcript.push({ ...happening, fileId: place.script.id, line: lineNumberOf(place) });
   }
 
-  logAnswers(place: Place, answers: readonly (Asked | null)[]): void {
+  logAnswers(place: PlayPosition, answers: readonly (Asked | null)[]): void {
     for (const answer of answers)
       if (answer?.holds !== undefined) this.log(place, { type: 'condition', text: answer.text, holds: answer.holds });
   }
 
   /** Marks the boundary where play comes back into the middle of a cue. */
-  logReturn(place: Place): void {
+  logReturn(place: PlayPosition): void {
     const { node, part } = place;
     if (!node || node.line.kind === 'cue') return;
     const cue = part.section.cues.findLast(({ index }) => index < node.index);
     this.log(place, { type: 'cue', text: cue?.line.name ?? 'top of the file', isReturn: true });
   }
 
-  note(place: Place, name: keyof typeof NOTES): void {
+  note(place: PlayPosition, name: keyof typeof NOTES): void {
     this.log(place, { type: 'note', text: NOTES[name] });
   }
 

@@ -1,4 +1,13 @@
-import { cueNamed, isComputed, orderAt, placeOf, withReturnTo, type Place, type Returns, type Stop } from './flow';
+import {
+  cueNamed,
+  isComputed,
+  orderAt,
+  placeOf,
+  withReturnTo,
+  type PlayPosition,
+  type Returns,
+  type PlayLine,
+} from './flow';
 import { isCall } from './flow-order';
 import type { Project } from './project';
 
@@ -19,31 +28,31 @@ export interface LookAhead {
   /** A menu is found, which a speech is shown with. */
   hasMenu?: boolean;
   /** `at` is the line that is passed over. */
-  trap?: { oversight: Oversight; at: Place; menu: Stop };
+  trap?: { oversight: Oversight; at: PlayPosition; menu: PlayLine };
 }
 
 /** The longest run of cues and jumps that is followed, which also ends a circle of them. */
 const MAX_HOPS = 100;
 
 /** The line below a cue that opens its section is known without working out the section's order. */
-function belowCue(cue: Stop): Place {
+function belowCue(cue: PlayLine): PlayPosition {
   const { nodes } = cue.part.section;
   return placeOf(cue, cue.node === nodes[0] ? (nodes[1] ?? null) : orderAt(cue).after(cue.node));
 }
 
 /** The look-ahead works out no jump. One that ends a block still points below that block. */
-function pastJump(project: Project, from: Stop): Place | null {
+function pastJump(project: Project, from: PlayLine): PlayPosition | null {
   const { line, parent } = from.node;
   if (!isComputed(line.jump!)) return cueNamed(project, from.script, line.jump!.target);
   return parent && !orderAt(from).siblingAfter(from.node) ? placeOf(from, orderAt(from).after(parent)) : null;
 }
 
 /** The menu that cues and jumps of one file lead straight to, with the jumps on the way. */
-export function menuFrom(project: Project, start: Place): { menu: Stop; jumps: Stop[] } | null {
-  const jumps: Stop[] = [];
-  let at: Place | null = start;
+export function menuFrom(project: Project, start: PlayPosition): { menu: PlayLine; jumps: PlayLine[] } | null {
+  const jumps: PlayLine[] = [];
+  let at: PlayPosition | null = start;
   for (let hops = 0; hops < MAX_HOPS && at?.node && at.script === start.script; hops++) {
-    const { kind, jump }: Stop['node']['line'] = at.node.line;
+    const { kind, jump }: PlayLine['node']['line'] = at.node.line;
     if (kind === 'response') return { menu: at, jumps };
     if (kind !== 'cue' && kind !== 'jump') break;
     if (jump) jumps.push(at);
@@ -53,7 +62,7 @@ export function menuFrom(project: Project, start: Place): { menu: Stop; jumps: S
 }
 
 /** The line that a speech or mutation points to, if that is in its own file. */
-function lineAfter(project: Project, from: Stop): Place | null {
+function lineAfter(project: Project, from: PlayLine): PlayPosition | null {
   const jump = orderAt(from).jumpOf(from.node);
   if (!jump) return orderAt(from).leadsToGap(from.node) ? null : placeOf(from, orderAt(from).after(from.node));
   const cue = isComputed(jump) ? null : cueNamed(project, from.script, jump.target);
@@ -61,10 +70,10 @@ function lineAfter(project: Project, from: Stop): Place | null {
   return jump.returns ? cue : belowCue(cue);
 }
 
-export const isRolled = (jump: Stop): boolean =>
+export const isRolled = (jump: PlayLine): boolean =>
   jump.node.line.gate !== null || (orderAt(jump).groupOf(jump.node)?.length ?? 0) > 1;
 
-function passedOver(found: ReturnType<typeof menuFrom>, kept: Place | null): LookAhead['trap'] {
+function passedOver(found: ReturnType<typeof menuFrom>, kept: PlayPosition | null): LookAhead['trap'] {
   if (!found) return undefined;
   const { menu, jumps } = found;
   for (const at of jumps) {
@@ -76,7 +85,7 @@ function passedOver(found: ReturnType<typeof menuFrom>, kept: Place | null): Loo
   return undefined;
 }
 
-function lookPastEnd(project: Project, from: Stop, end: Place, returns: Returns): LookAhead {
+function lookPastEnd(project: Project, from: PlayLine, end: PlayPosition, returns: Returns): LookAhead {
   const back = returns[returns.length - 1];
   const found = menuFrom(project, back);
   const isForeign = back.script !== from.script;
@@ -99,7 +108,7 @@ function lookPastEnd(project: Project, from: Stop, end: Place, returns: Returns)
  * As it runs a speech or a mutation, the game looks ahead for a menu to show with it. That look follows cues, jumps and
  * one return by rules of its own, and so can change what is played.
  */
-export function lookAhead(project: Project, from: Stop, open: Returns): LookAhead {
+export function lookAhead(project: Project, from: PlayLine, open: Returns): LookAhead {
   const next = lineAfter(project, from);
   if (!next) return { returns: open };
   const jump = next.node?.line.jump;

@@ -24,6 +24,8 @@ export class Links {
   /** Of a repeated alias, which the compiler refuses, the first import counts. */
   readonly imports: readonly ReadonlyMap<string, number | undefined>[];
   readonly importers: readonly (readonly number[])[];
+  /** For each file, both those that it imports and those that import it. */
+  readonly neighbours: readonly (readonly number[])[];
   readonly positions: ReadonlyMap<string, number>;
   private readonly byFileName = new Map<string, { position: number; segments: string[] }[]>();
 
@@ -47,6 +49,9 @@ export class Links {
       return aliases;
     });
     this.importers = importers;
+    this.neighbours = this.imports.map((aliases, position) =>
+      [...aliases.values(), ...importers[position]].filter((other) => other !== undefined),
+    );
   }
 
   /** The file that an `import` means: the one whose path shares the longest ending with it. */

@@ -1,16 +1,17 @@
 import { addTo, sameItems } from '@/lib/collections';
+import { withoutPauses, type Pausing } from '@/lib/pausing';
 import { END_TARGETS, type AddonVersion } from '@/lib/script';
 import { Links, type Uids } from './links';
-import { across, readScript, type Placed, type Script, type SourceFile } from './script';
+import { across, readScript, type FileNode, type Script, type SourceFile } from './script';
 
 /** What a jump's target means. `unchecked` goes through an import that the project lacks. */
 export type Destination =
-  { kind: 'cue'; script: Script; cue: Placed } | { kind: 'end' | 'computed' | 'unchecked' | 'missing' };
+  { kind: 'cue'; script: Script; cue: FileNode } | { kind: 'end' | 'computed' | 'unchecked' | 'missing' };
 
 /** A line that jumps. */
 export interface Reference {
   script: Script;
-  jump: Placed;
+  jump: FileNode;
 }
 
 const END: Destination = { kind: 'end' };
@@ -40,6 +41,11 @@ export class Project {
 
   importersOf({ id }: Script): Script[] {
     return this.links.importers[this.links.positions.get(id)!].map((position) => this.scripts[position]);
+  }
+
+  /** The files that it imports, and those that import it. */
+  linkedTo({ id }: Script): Script[] {
+    return this.links.neighbours[this.links.positions.get(id)!].map((position) => this.scripts[position]);
   }
 
   resolveJump(script: Script, target: string): Destination {
@@ -91,31 +97,27 @@ export class Project {
 
 /** Reads one project again and again, redoing only the sections whose text has changed. */
 export class ProjectReader {
-  private version: AddonVersion | undefined;
-  private readonly scripts = new Map<string, Script>();
+  private known: { version?: AddonVersion; scripts: Map<string, Script> } = { scripts: new Map() };
   private latest: Project | undefined;
 
-  /** Reads one file ahead of `read`, so that a caller can spread a large project over several frames. */
-  prepare(file: SourceFile, version: AddonVersion): Script {
-    if (version !== this.version) this.scripts.clear();
-    this.version = version;
-    const known = this.scripts.get(file.id);
-    const script = readScript(file, version, known);
-    if (script !== known) this.scripts.set(file.id, script);
-    return script;
-  }
-
-  /** Gives the same `Project` again when nothing has changed. */
-  read(files: readonly SourceFile[], version: AddonVersion, uids?: Uids): Project {
+  /** Gives the same `Project` again when nothing has changed. Each file that it finishes is kept, even if it is dropped. */
+  *read(files: readonly SourceFile[], version: AddonVersion, uids?: Uids): Pausing<Project> {
+    if (version !== this.known.version) this.known = { version, scripts: new Map() };
+    const known = this.known.scripts;
+    const scripts: Script[] = [];
+    for (const file of files) {
+      const script = yield* readScript(file, version, known.get(file.id));
+      known.set(file.id, script);
+      scripts.push(script);
+    }
     const { latest } = this;
-    const scripts = files.map((file) => this.prepare(file, version));
     const isLinked = latest !== undefined && latest.links.holdFor(latest.scripts, scripts, uids);
     if (isLinked && version === latest.version && sameItems(scripts, latest.scripts)) return latest;
     const links = isLinked ? latest.links : new Links(scripts, uids);
-    if (!isLinked) for (const id of [...this.scripts.keys()]) if (!links.positions.has(id)) this.scripts.delete(id);
+    if (!isLinked) for (const id of [...known.keys()]) if (!links.positions.has(id)) known.delete(id);
     return (this.latest = new Project(scripts, version, links));
   }
 }
 
 export const readProject = (files: readonly SourceFile[], version: AddonVersion, uids?: Uids): Project =>
-  new ProjectReader().read(files, version, uids);
+  withoutPauses(new ProjectReader().read(files, version, uids));

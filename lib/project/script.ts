@@ -1,6 +1,8 @@
 import { countLeading } from '@/lib/collections';
-import { splitSections, type AddonVersion, type Line, type Spot, type TreeNode } from '@/lib/script';
-import { readSection, type Section } from './section';
+import { isPauseDue, type Pausing } from '@/lib/pausing';
+import { splitSections, type AddonVersion, type Line, type NumberedLine, type TreeNode } from '@/lib/script';
+import { sharedEnds } from '@/lib/text/shared-ends';
+import { readSection, startReading, type Section } from './section';
 
 export interface SourceFile {
   id: string;
@@ -21,30 +23,31 @@ export interface Part {
 }
 
 /** A statement at its place in a file. `node` keeps its section's positions. */
-export interface Placed extends Spot {
+export interface FileNode extends NumberedLine {
   part: Part;
   node: TreeNode;
 }
 
 /** One file, read. */
 export interface Script extends SourceFile {
+  sections: readonly Section[];
   parts: readonly Part[];
   /** The first line that defines each cue. */
-  cues: ReadonlyMap<string, Placed>;
+  cues: ReadonlyMap<string, FileNode>;
   /** Cue lines whose name was already taken. */
-  repeatedCues: readonly Placed[];
-  imports: readonly Spot[];
+  repeatedCues: readonly FileNode[];
+  imports: readonly NumberedLine[];
   usings: readonly string[];
 }
 
-/** Moves a spot from its section's positions to the file's. */
-export const inFile = (part: Part, spot: Spot): Spot => ({
-  line: spot.line,
-  index: part.firstLine + spot.index,
-  offset: part.offset + spot.offset,
+/** Moves a line from its section's positions to the file's. */
+export const inFile = (part: Part, where: NumberedLine): NumberedLine => ({
+  line: where.line,
+  index: part.firstLine + where.index,
+  offset: part.offset + where.offset,
 });
 
-export const place = (part: Part, node: TreeNode): Placed => ({
+export const fileNode = (part: Part, node: TreeNode): FileNode => ({
   line: node.line,
   index: part.firstLine + node.index,
   offset: part.offset + node.offset,
@@ -53,11 +56,11 @@ export const place = (part: Part, node: TreeNode): Placed => ({
 });
 
 /** One of the sections' lists, for the whole file. */
-export function across({ parts }: Script, list: (section: Section) => readonly TreeNode[]): Placed[] {
-  const placed: Placed[] = [];
+export function across({ parts }: Script, list: (section: Section) => readonly TreeNode[]): FileNode[] {
+  const placed: FileNode[] = [];
   for (let at = 0; at < parts.length; at++) {
     const nodes = list(parts[at].section);
-    for (let index = 0; index < nodes.length; index++) placed.push(place(parts[at], nodes[index]));
+    for (let index = 0; index < nodes.length; index++) placed.push(fileNode(parts[at], nodes[index]));
   }
   return placed;
 }
@@ -73,45 +76,54 @@ export function lineAt(script: Script, number: number): Line {
 }
 
 /** Sections are found by their text, so an edit, a move or an undo leaves all the others as they were. */
-function readSections(content: string, version: AddonVersion, parts: readonly Part[]): Section[] {
-  const texts = splitSections(content);
-  let head = 0;
-  let tail = 0;
-  const shorter = Math.min(texts.length, parts.length);
-  while (head < shorter && texts[head] === parts[head].section.text) head++;
-  while (head + tail < shorter && texts[texts.length - 1 - tail] === parts[parts.length - 1 - tail].section.text)
-    tail++;
-
-  const between = new Map(parts.slice(head, parts.length - tail).map(({ section }) => [section.text, section]));
-  const current = between.size > 0 ? new Set(texts.slice(head, texts.length - tail)) : null;
-  const knownLines = { edited: new Map<string, Line>(), short: new Map<string, Line>() };
-  for (const section of between.values()) {
-    if (!current?.has(section.text)) for (const line of section.lines) knownLines.edited.set(line.text, line);
+function* readSections(content: string, version: AddonVersion, before: readonly Section[]): Pausing<Section[]> {
+  const texts = yield* splitSections(content);
+  const { head, tail } = sharedEnds(
+    before.map(({ text }) => text),
+    texts,
+  );
+  const between = new Map<string, Section>();
+  for (let at = head; at < before.length - tail; at++) {
+    between.set(before[at].text, before[at]);
+    if (isPauseDue(at)) yield;
   }
-  return texts.map((text, index) => {
-    if (index < head) return parts[index].section;
-    if (index >= texts.length - tail) return parts[index - texts.length + parts.length].section;
-    return (current && between.get(text)) || readSection(text, version, knownLines);
-  });
+  const shared = startReading(version);
+  // Typing changes one section, whose other lines need no reading.
+  if (between.size === 1) {
+    shared.isEdit = true;
+    const { lines } = before[head];
+    for (let at = 0; at < lines.length; at++) {
+      shared.lines.set(lines[at].text, lines[at]);
+      if (isPauseDue(at)) yield;
+    }
+  }
+  const sections = before.slice(0, head);
+  for (let at = head; at < texts.length - tail; at++) {
+    sections.push(between.get(texts[at]) ?? (yield* readSection(texts[at], shared)));
+    yield;
+  }
+  return sections.concat(before.slice(before.length - tail));
 }
 
 /** Keeps what it can of `previous`, which must have been read for the same addon version. */
-export function readScript(file: SourceFile, version: AddonVersion, previous?: Script): Script {
+export function* readScript(file: SourceFile, version: AddonVersion, previous?: Script): Pausing<Script> {
   const { id, path, content, isSpare } = file;
   if (previous?.content === content)
     return previous.path === path && previous.isSpare === isSpare ? previous : { ...previous, path, isSpare };
   const parts: Part[] = [];
-  const cues = new Map<string, Placed>();
-  const repeatedCues: Placed[] = [];
-  const imports: Spot[] = [];
+  const cues = new Map<string, FileNode>();
+  const repeatedCues: FileNode[] = [];
+  const imports: NumberedLine[] = [];
   const usings: string[] = [];
   let firstLine = 0;
   let offset = 0;
-  readSections(content, version, previous?.parts ?? []).forEach((section, position) => {
+  const sections = yield* readSections(content, version, previous?.sections ?? []);
+  for (let position = 0; position < sections.length; position++) {
+    const section = sections[position];
     const part = { section, position, firstLine, offset };
     parts.push(part);
     for (let index = 0; index < section.cues.length; index++) {
-      const cue = place(part, section.cues[index]);
+      const cue = fileNode(part, section.cues[index]);
       if (cues.has(cue.line.name)) repeatedCues.push(cue);
       else cues.set(cue.line.name, cue);
     }
@@ -122,6 +134,7 @@ export function readScript(file: SourceFile, version: AddonVersion, previous?: S
     }
     firstLine += section.lines.length;
     offset += section.text.length + 1;
-  });
-  return { id, path, content, isSpare, parts, cues, repeatedCues, imports, usings };
+    if (isPauseDue(position)) yield;
+  }
+  return { id, path, content, isSpare, sections, parts, cues, repeatedCues, imports, usings };
 }

@@ -1,11 +1,13 @@
 import { NO_ITEMS, withItem } from '@/lib/collections';
+import type { Pausing } from '@/lib/pausing';
 import {
-  buildTree,
-  readLines,
+  isStatement,
+  placeNode,
+  readLine,
   type AddonVersion,
-  type KnownLines,
   type Line,
-  type Spot,
+  type NumberedLine,
+  type SharedExpressions,
   type TreeNode,
 } from '@/lib/script';
 
@@ -19,7 +21,7 @@ export interface Section {
   lines: readonly Line[];
   nodes: readonly TreeNode[];
   /** `import` and `using` lines. */
-  directives: readonly Spot[];
+  directives: readonly NumberedLine[];
   cues: readonly TreeNode[];
   jumps: readonly TreeNode[];
   /** Spoken lines that are not plain. */
@@ -30,35 +32,83 @@ export interface Section {
   ids: readonly TreeNode[];
 }
 
-export function readSection(text: string, version: AddonVersion, known?: KnownLines): Section {
-  const lines = readLines(text, version, known);
-  const { nodes, directives } = buildTree(lines);
-  let cues: readonly TreeNode[] = NO_ITEMS;
-  let jumps: readonly TreeNode[] = NO_ITEMS;
-  let marked: readonly TreeNode[] = NO_ITEMS;
-  let tagged: readonly TreeNode[] = NO_ITEMS;
-  let ids: readonly TreeNode[] = NO_ITEMS;
-  for (let index = 0; index < nodes.length; index++) {
-    const node = nodes[index];
-    const { line } = node;
-    if (line.isPlain) continue;
-    if (line.kind === 'speech' || line.kind === 'response') marked = withItem(marked, node);
-    else if (line.kind === 'cue') cues = withItem(cues, node);
-    if (line.jump !== null) jumps = withItem(jumps, node);
-    if (line.markup === null) continue;
-    tagged = withItem(tagged, node);
-    if (line.markup.id !== null) ids = withItem(ids, node);
+/** Work on a section's lines pauses after about this many characters. */
+export const CHARACTERS_PER_PAUSE = 1024;
+
+/** Up to this length, lines such as `else` and `=> END` repeat often enough to be worth looking up. */
+const OFTEN_REPEATED = 28;
+
+/** What the sections of one file share while it is read. */
+export interface SharedReading extends SharedExpressions {
+  version: AddonVersion;
+  /** By text: the lines of the sections that were edited, and the short ones met since. */
+  lines: Map<string, Line>;
+  isEdit: boolean;
+}
+
+export const startReading = (version: AddonVersion): SharedReading => ({
+  version,
+  lines: new Map(),
+  isEdit: false,
+  conditions: new Map(),
+  others: new Map(),
+});
+
+interface Growing extends Section {
+  lines: Line[];
+  nodes: TreeNode[];
+}
+
+function listNode(section: Section, node: TreeNode): void {
+  const { line } = node;
+  if (line.kind === 'speech' || line.kind === 'response') section.marked = withItem(section.marked, node);
+  else if (line.kind === 'cue') section.cues = withItem(section.cues, node);
+  if (line.jump !== null) section.jumps = withItem(section.jumps, node);
+  if (line.markup === null) return;
+  section.tagged = withItem(section.tagged, node);
+  if (line.markup.id !== null) section.ids = withItem(section.ids, node);
+}
+
+function addLines(section: Growing, texts: readonly string[], offset: number, shared: SharedReading): void {
+  const { lines, nodes, version } = section;
+  const { lines: known, isEdit } = shared;
+  let above = nodes.length > 0 ? nodes[nodes.length - 1] : null;
+  for (let at = 0, index = lines.length; at < texts.length; at++, index++) {
+    const text = texts[at];
+    const isShort = text.length <= OFTEN_REPEATED;
+    let line = isShort || isEdit ? known.get(text) : undefined;
+    if (line === undefined) {
+      line = readLine(text, version, shared);
+      if (isShort) known.set(text, line);
+    }
+    lines[index] = line;
+    if (line.isPlain || isStatement(line)) {
+      nodes.push((above = placeNode(above, line, line.depth, index, offset)));
+      if (!line.isPlain) listNode(section, above);
+    } else if (line.kind === 'import' || line.kind === 'using') {
+      section.directives = withItem(section.directives, { line, index, offset });
+    }
+    offset += text.length + 1;
   }
-  return {
+}
+
+export function* readSection(text: string, shared: SharedReading): Pausing<Section> {
+  const section: Growing = {
     text,
-    version,
-    lines,
-    nodes,
-    directives,
-    cues,
-    jumps,
-    marked,
-    tagged,
-    ids,
+    version: shared.version,
+    lines: [],
+    nodes: [],
+    directives: NO_ITEMS,
+    cues: NO_ITEMS,
+    jumps: NO_ITEMS,
+    marked: NO_ITEMS,
+    tagged: NO_ITEMS,
+    ids: NO_ITEMS,
   };
+  for (let start = 0; ; yield) {
+    const end = text.indexOf('\n', start + CHARACTERS_PER_PAUSE);
+    addLines(section, text.slice(start, end < 0 ? text.length : end).split('\n'), start, shared);
+    if (end < 0) return section;
+    start = end + 1;
+  }
 }

@@ -1,10 +1,10 @@
-import { across, speakersOf, speakersOfSection, type Placed } from '@/lib/project';
+import { across, speakersOf, speakersOfSection, type FileNode } from '@/lib/project';
 import { CUT } from '@/lib/script';
 import type { TextEdit } from '@/lib/text/edits';
 import type { Rename, Renamer } from './rename';
 
 /** A `[#tag]` may stand before, after or even inside the name, and is kept. */
-function speakerEdit({ line, offset }: Placed, name: string): TextEdit {
+function speakerEdit({ line, offset }: FileNode, name: string): TextEdit {
   const { text, body, speechStart } = line;
   const masked = line.markup?.masked ?? text;
   const head = masked.slice(body, masked.lastIndexOf(':', speechStart - 1)).replaceAll(CUT, ' ');

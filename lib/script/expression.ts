@@ -1,4 +1,3 @@
-import { remember } from '@/lib/collections';
 import { CLOSER_OF, isCloser, tokenise, type ExpressionToken, type TokenType } from './expression-tokens';
 
 export const MAX_BRACKET_DEPTH = 100;
@@ -87,13 +86,7 @@ function findFault(tokens: readonly ExpressionToken[], isCondition: boolean): Ex
   return open.length > 0 ? { type: 'unclosed', token: open[open.length - 1] } : lesser;
 }
 
-const remembered = { conditions: new Map<string, Expression>(), others: new Map<string, Expression>() };
-
-/** Scripts repeat their expressions, so recent ones are shared. */
 export function readExpression(source: string, isCondition: boolean): Expression {
-  const recent = isCondition ? remembered.conditions : remembered.others;
-  const known = recent.get(source);
-  if (known) return known;
   const tokens = tokenise(source);
-  return remember(recent, source, { source, tokens, fault: findFault(tokens, isCondition) });
+  return { source, tokens, fault: findFault(tokens, isCondition) };
 }

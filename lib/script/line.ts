@@ -1,6 +1,6 @@
 import { withItem } from '@/lib/collections';
 import type { Span } from '@/lib/text/edits';
-import { readExpression, type Expression } from './expression';
+import type { Expression } from './expression';
 
 export type AddonVersion = 3 | 4;
 
@@ -93,6 +93,11 @@ export interface Line {
   code: readonly Code[];
 }
 
+/** Only this much of a line is read, so that no line can hold the screen. */
+export const MAX_LINE_LENGTH = 5000;
+
+export const isOverlong = ({ text }: Line): boolean => text.length > MAX_LINE_LENGTH;
+
 export const MUTATION_KEYWORDS: readonly string[] = ['do', 'do!', 'set', '$>', '$>>'];
 
 /** Stands for removed text, keeping offsets true. Stored text never holds it. */
@@ -121,12 +126,16 @@ export const isStatement = ({ kind }: Line): boolean =>
 /** How a response's or `%` line's condition ends. */
 export const gateEnding = (version: AddonVersion): string => (version === 4 ? ' /]' : ']');
 
+/** Inside speech the compiler parses an `[if]` as a mutation, and so lets it assign. */
+export const mayNotAssign = ({ role, frame }: Code): boolean =>
+  role === 'subject' || (role === 'condition' && !(frame && 'name' in frame));
+
+const UNREAD: Expression = { source: '', tokens: [], fault: { type: 'empty' } };
+
+/** `readLine` reads its expression last. */
 export function addCode(line: Line, role: CodeRole, start: number, end: number, frame: Span | null): Code {
-  // Inside speech the compiler parses an `[if]` as a mutation, and so lets it assign.
-  const isCondition = role === 'subject' || (role === 'condition' && !(frame && 'name' in frame));
-  const last = isCondition && end > start && line.text[end - 1] === ':' ? end - 1 : end;
-  const expression = readExpression(line.text.slice(start, last), isCondition);
-  const code: Code = { start, end: last, role, expression, compiled: true, frame };
+  const code: Code = { start, end, role, expression: UNREAD, compiled: true, frame };
+  if (end > start && line.text[end - 1] === ':' && mayNotAssign(code)) code.end--;
   line.code = withItem(line.code, code);
   return code;
 }

@@ -1,6 +1,16 @@
 import { NO_ITEMS } from '@/lib/collections';
 import { identifierEnd } from './identifiers';
-import { addCode, gateEnding, skipSpace, type AddonVersion, type Line, type LineKind } from './line';
+import { readExpression, type Expression } from './expression';
+import {
+  addCode,
+  gateEnding,
+  MAX_LINE_LENGTH,
+  mayNotAssign,
+  skipSpace,
+  type AddonVersion,
+  type Line,
+  type LineKind,
+} from './line';
 import { readJump, readSpeech } from './speech';
 
 const INDENT_UNITS = ['\\t', '    ', '  '];
@@ -111,8 +121,7 @@ function readBody(line: Line, version: AddonVersion): void {
   }
 }
 
-/** Reads any text, however half-typed, as the addon would. */
-export function readLine(text: string, version: AddonVersion): Line {
+function readParts(text: string, version: AddonVersion): Line {
   let end = text.length;
   while (end > 0 && text[end - 1] <= ' ') end--;
   let depth = 0;
@@ -171,5 +180,32 @@ export function readLine(text: string, version: AddonVersion): Line {
   }
   if (head > line.start) line.isRandom = line.kind === 'speech' || line.kind === 'jump' || line.kind === 'random';
   readBody(line, version);
+  return line;
+}
+
+/** The rest of the line stays text. */
+function readOverlong(text: string, version: AddonVersion): Line {
+  const line = readParts(text.slice(0, MAX_LINE_LENGTH), version);
+  const markup = line.markup && { ...line.markup, masked: line.markup.masked + text.slice(MAX_LINE_LENGTH) };
+  return { ...line, text, markup, end: text.length, speechEnd: line.jump ? line.speechEnd : text.length };
+}
+
+/** Scripts repeat their expressions, so the lines that are read together share them, by source. */
+export interface SharedExpressions {
+  conditions: Map<string, Expression>;
+  others: Map<string, Expression>;
+}
+
+/** Reads any text, however half-typed, as the addon would. */
+export function readLine(text: string, version: AddonVersion, shared?: SharedExpressions): Line {
+  const line = text.length > MAX_LINE_LENGTH ? readOverlong(text, version) : readParts(text, version);
+  for (let index = 0; index < line.code.length; index++) {
+    const code = line.code[index];
+    const source = text.slice(code.start, code.end);
+    const isCondition = mayNotAssign(code);
+    const known = isCondition ? shared?.conditions : shared?.others;
+    code.expression = known?.get(source) ?? readExpression(source, isCondition);
+    known?.set(source, code.expression);
+  }
   return line;
 }

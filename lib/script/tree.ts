@@ -2,14 +2,14 @@ import { NO_ITEMS, withItem } from '@/lib/collections';
 import { isStatement, type Line } from './line';
 
 /** A line with its position, counted from 0 in a section or in a file. */
-export interface Spot {
+export interface NumberedLine {
   line: Line;
   index: number;
   offset: number;
 }
 
 /** A statement in the tree. Links only point backwards, so a tree can be continued from any node in several ways. */
-export interface TreeNode extends Spot {
+export interface TreeNode extends NumberedLine {
   depth: number;
   parent: TreeNode | null;
   /** The sibling before it. */
@@ -39,12 +39,12 @@ export function placeNode(above: TreeNode | null, line: Line, depth: number, ind
 export interface Tree {
   nodes: TreeNode[];
   /** `import` and `using` lines. */
-  directives: readonly Spot[];
+  directives: readonly NumberedLine[];
 }
 
 export function buildTree(lines: readonly Line[]): Tree {
   const nodes: TreeNode[] = [];
-  let directives: readonly Spot[] = NO_ITEMS;
+  let directives: readonly NumberedLine[] = NO_ITEMS;
   let above: TreeNode | null = null;
   let offset = 0;
   for (let index = 0; index < lines.length; index++) {

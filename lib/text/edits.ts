@@ -1,3 +1,5 @@
+import { sharedEnds } from './shared-ends';
+
 /** A half-open range of UTF-16 offsets. */
 export interface Span {
   start: number;
@@ -33,23 +35,8 @@ export function applyEdits(text: string, edits: readonly TextEdit[]): string {
   return result + text.slice(copied);
 }
 
-/** The largest length up to `limit` that `agrees`, found by halving so that the engine compares the characters. */
-function longestAgreement(limit: number, agrees: (from: number, to: number) => boolean): number {
-  let low = 0;
-  let high = limit;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (agrees(low, middle)) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
-
 /** The smallest single edit that turns `before` into `after`. */
 export function editBetween(before: string, after: string): TextEdit {
-  const shorter = Math.min(before.length, after.length);
-  const start = longestAgreement(shorter, (from, to) => before.slice(from, to) === after.slice(from, to));
-  const tail = (text: string, from: number, to: number): string => text.slice(text.length - to, text.length - from);
-  const kept = longestAgreement(shorter - start, (from, to) => tail(before, from, to) === tail(after, from, to));
-  return { start, end: before.length - kept, text: after.slice(start, after.length - kept) };
+  const { head, tail } = sharedEnds(before, after);
+  return { start: head, end: before.length - tail, text: after.slice(head, after.length - tail) };
 }

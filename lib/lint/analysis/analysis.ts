@@ -1,20 +1,22 @@
 import type { Names, Scope } from '@/lib/game';
 import type { Project, Script } from '@/lib/project';
-import type { AddonVersion, Spot } from '@/lib/script';
+import type { AddonVersion, NumberedLine } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
+import type { Finding } from '../rule';
 import type { SectionAnalysis } from './section';
 import type { Surveys } from './surveys';
 
 /** What a check found, as facts with no wording. `check` is its stable name, and picks its handler. */
 export type Found<Check extends string, Facts = unknown> = Facts & {
   check: Check;
-  spot: Spot;
-  /** Within the spot's line. */
+  where: NumberedLine;
+  /** Within `where`'s line. */
   span: Span;
   /** The compiler refuses the file because of it, which makes it an error. */
   refused?: boolean;
-  /** The line was meant to define this cue. */
-  meantCue?: string;
+  meant?: Finding['meant'];
+  under?: NumberedLine;
+  isOddCharacter?: boolean;
 };
 
 export type Report<Finding> = (finding: Finding) => void;

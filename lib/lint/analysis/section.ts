@@ -1,6 +1,6 @@
 import { NO_ITEMS, oncePer, remember, withItem } from '@/lib/collections';
 import type { Section } from '@/lib/project';
-import { isCueName, isSpoken, type Code, type Line, type Spot, type TreeNode } from '@/lib/script';
+import { isCueName, isSpoken, type Code, type Line, type NumberedLine, type TreeNode } from '@/lib/script';
 import { guessFrames, guessLine, mayStartOtherwise, type Guess } from '@/lib/slips';
 import { hasSpaceIndent, hasSpecialIndent, mendSpecialIndents } from './repair/indents';
 import { looseBrackets, type LooseBracket } from './repair/prose-brackets';
@@ -23,7 +23,7 @@ export interface SectionAnalysis extends Section {
   unusual: readonly TreeNode[];
   /** Spoken lines with no speaker, or with one that could hold a slipped colon. */
   unvoiced: readonly TreeNode[];
-  spaceIndented: readonly Spot[];
+  spaceIndented: readonly NumberedLine[];
   loose: readonly [TreeNode, readonly LooseBracket[]][];
   /** Lines that may be slips. The whole file settles them. */
   suspects: readonly Suspect[];
@@ -141,7 +141,7 @@ function analyseSection(read: Section): SectionAnalysis {
     faultyCode: NO_ITEMS,
     unusual: NO_ITEMS,
     unvoiced: NO_ITEMS,
-    spaceIndented: directives.length > 0 ? directives.filter((spot) => hasSpaceIndent(spot.line)) : NO_ITEMS,
+    spaceIndented: directives.length > 0 ? directives.filter((where) => hasSpaceIndent(where.line)) : NO_ITEMS,
     loose: NO_ITEMS,
     suspects: NO_ITEMS,
     misread: new Map(),

@@ -1,23 +1,9 @@
 import type { Script } from '@/lib/project';
-import type { TextEdit } from '@/lib/text/edits';
 import type { FileContext } from '../analysis/analysis';
-import type { Fix, ProblemCode, Severity } from '../problem';
+import type { ProblemCode, Severity } from '../problem';
+import type { Description, RenamedCue } from '../rule';
 
-/** An edit with no `fileId` is measured like its finding: from the start of the section, or of the file. */
-export type DraftFix = Fix<TextEdit & { fileId?: string }>;
-
-export interface Description {
-  message: string;
-  /** Best first. Only the first three are offered. */
-  fixes: readonly DraftFix[];
-}
-
-/** A cue that the writer has just given another name. */
-export interface RenamedCue {
-  fileId: string;
-  from: string;
-  to: string;
-}
+export type { Description, DraftFix } from '../rule';
 
 export interface HandlerContext extends FileContext {
   script: Script;

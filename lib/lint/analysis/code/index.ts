@@ -30,7 +30,7 @@ export const codeAnalysis: Analysis<CodeFinding | NameUseFinding> = {
         const fault = faults[at];
         if (fault.check === 'idle-mutation' && fault.mayWait && waits(node.line, code)) continue;
         const span = shiftedSpan(fault.span, code.start);
-        report({ ...fault, spot: node, span, code, refused: isRefused(fault, node, code) } as CodeFinding);
+        report({ ...fault, where: node, span, code, refused: isRefused(fault, node, code) } as CodeFinding);
       }
     }
   },

@@ -1,10 +1,10 @@
 import { oncePer } from '@/lib/collections';
-import { place, type Project, type Script, type Section } from '@/lib/project';
+import { fileNode, type Project, type Script, type Section } from '@/lib/project';
 import { cueNamed } from '@/lib/project/flow';
 import { continuesGroup, waysInOf } from '@/lib/project/flow-order';
 import type { Found, Report } from '../analysis';
 
-/** The spot is the last line of the cue `from`. */
+/** `where` is the last line of the cue `from`. */
 export type AnswerFinding = Found<'answer-runs-on', { from: string; into: string }>;
 
 /** The targets of the jumps on or directly under each menu's responses, where a menu has several. */
@@ -53,8 +53,8 @@ export function findRunOnAnswers(project: Project, script: Script, report: Repor
     const { nodes } = part.section;
     // A cue with no lines of its own is another name for the next.
     if (nodes.length === 1 || !waysInOf(part.section).has(null)) continue;
-    const spot = place(part, nodes[nodes.length - 1]);
+    const where = fileNode(part, nodes[nodes.length - 1]);
     const into = script.parts[position + 1].section.nodes[0].line.name;
-    report({ check: 'answer-runs-on', spot, span: spot.line, from: nodes[0].line.name, into });
+    report({ check: 'answer-runs-on', where, span: where.line, from: nodes[0].line.name, into });
   }
 }

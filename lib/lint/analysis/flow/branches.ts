@@ -15,9 +15,9 @@ export interface Cover {
 }
 
 export type BranchFinding =
-  | Found<'covered-branch', { section: Section; spot: TreeNode; cover: Cover | null }>
+  | Found<'covered-branch', { section: Section; where: TreeNode; cover: Cover | null }>
   | Found<'covered-value', { removal: Span }>
-  | Found<'early-else', { section: Section; spot: TreeNode }>;
+  | Found<'early-else', { section: Section; where: TreeNode }>;
 
 function coverOf(section: Section, branch: TreeNode, claim: Claim, tested: Tested | null): Cover | null {
   const order = orderOf(section);
@@ -43,7 +43,7 @@ interface Walk {
 }
 
 function reportCovered({ section, report }: Walk, node: TreeNode, cover: Cover | null): void {
-  report({ check: 'covered-branch', section, spot: node, span: node.line, cover });
+  report({ check: 'covered-branch', section, where: node, span: node.line, cover });
 }
 
 function testedBefore(walk: Walk, { line, parent, previous, above }: TreeNode): Tested | null {
@@ -72,14 +72,14 @@ function reportValue({ report }: Walk, node: TreeNode, values: readonly { span: 
   const inLine = (start: number, end: number): Span => shiftedSpan({ start, end }, code.start);
   const { start, end } = values[at].span;
   const removal = at > 0 ? inLine(values[at - 1].span.end, end) : inLine(start, values[1].span.start);
-  report({ check: 'covered-value', spot: node, span: inLine(start, end), removal });
+  report({ check: 'covered-value', where: node, span: inLine(start, end), removal });
 }
 
 function checkCase(walk: Walk, node: TreeNode, before: Tested | null): void {
   const { section } = walk;
   const { line, previous } = node;
   if (previous?.line.kind === 'else' && orderOf(section).failsAfter(previous))
-    walk.report({ check: 'early-else', section, spot: previous, span: previous.line });
+    walk.report({ check: 'early-else', section, where: previous, span: previous.line });
   const values = caseClaims(line.code[0].expression);
   let firstCovered = -1;
   let tested = before;

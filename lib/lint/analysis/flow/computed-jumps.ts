@@ -13,5 +13,5 @@ export function checkComputedJump(section: Section, node: TreeNode, report: Repo
   // Speech elsewhere may lead to a menu that opens a cue.
   const trap = computedJumpTrap(order, node, before === 'speech' || before === 'cue');
   const isFollowed = order.simultaneousWith(node).length > 0;
-  if (trap) report({ check: 'computed-jump', spot: node, span: node.line.jump!, trap, isFollowed });
+  if (trap) report({ check: 'computed-jump', where: node, span: node.line.jump!, trap, isFollowed });
 }

@@ -3,7 +3,7 @@ import { continuesStatement, isCall, orderOf, waysInOf } from '@/lib/project/flo
 import type { TreeNode } from '@/lib/script';
 import type { Found, Report } from '../analysis';
 
-/** `first` and `last` are the ends of a run of lines that play never reaches. The spot skips its spare jumps. */
+/** `first` and `last` are the ends of a run of lines that play never reaches. `where` skips its spare jumps. */
 export type DeadLinesFinding = Found<'never-played', { section: Section; first: TreeNode; last: TreeNode }>;
 
 export const isPlainJump = ({ line }: TreeNode): boolean => line.kind === 'jump' && !line.jump!.returns;
@@ -32,11 +32,11 @@ export function findDeadLines(section: Section, report: Report<DeadLinesFinding>
   for (let at = 0; at < nodes.length; at++) {
     const first = nodes[at];
     if (reached.has(first) || isCarried(first)) continue;
-    let spot = isPlainJump(first) ? null : first;
-    while (at + 1 < nodes.length && !reached.has(nodes[at + 1])) if (!isPlainJump(nodes[++at])) spot ??= nodes[at];
+    let where = isPlainJump(first) ? null : first;
+    while (at + 1 < nodes.length && !reached.has(nodes[at + 1])) if (!isPlainJump(nodes[++at])) where ??= nodes[at];
     // A group that opens with `% =><` may have no way out, which is its own finding.
     const isBelowRolls = first.previous?.line.isRandom && isCall(orderOf(section).statementOf(first.previous)[0].line);
-    if (spot && !isBelowRolls)
-      report({ check: 'never-played', section, spot, span: spot.line, first, last: nodes[at] });
+    if (where && !isBelowRolls)
+      report({ check: 'never-played', section, where, span: where.line, first, last: nodes[at] });
   }
 }

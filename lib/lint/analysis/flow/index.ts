@@ -1,6 +1,6 @@
 import { oncePer } from '@/lib/collections';
 import type { Script, Section } from '@/lib/project';
-import { isComputed, type Stop } from '@/lib/project/flow';
+import { isComputed, type PlayLine } from '@/lib/project/flow';
 import type { TreeNode } from '@/lib/script';
 import type { Analysis, FileContext, Report } from '../analysis';
 import { findRunOnAnswers, type AnswerFinding } from './answers';
@@ -58,8 +58,8 @@ const leadsOf = oncePer((section: Section) => {
 });
 
 function checkFile(script: Script, report: Report<FlowFinding>, { project }: FileContext): void {
-  const loops: Stop[] = [];
-  const jumps: Stop[] = [];
+  const loops: PlayLine[] = [];
+  const jumps: PlayLine[] = [];
   for (let at = 0; at < script.parts.length; at++) {
     const part = script.parts[at];
     const leads = leadsOf(part.section);

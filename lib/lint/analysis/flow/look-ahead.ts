@@ -1,5 +1,5 @@
 import { oncePer } from '@/lib/collections';
-import { place, type Project, type Script, type Section } from '@/lib/project';
+import { fileNode, type Project, type Script, type Section } from '@/lib/project';
 import {
   cueNamed,
   isComputed,
@@ -7,16 +7,16 @@ import {
   orderAt,
   placeOf,
   returnPointOf,
-  type Place,
-  type Stop,
+  type PlayPosition,
+  type PlayLine,
 } from '@/lib/project/flow';
 import { isRolled, lookAhead, menuFrom, type Oversight } from '@/lib/project/flow-look-ahead';
 import { continuesGroup, orderOf } from '@/lib/project/flow-order';
 import { isStatement, type Line, type TreeNode } from '@/lib/script';
 import type { Found, Report } from '../analysis';
 
-/** The spot is the jump that goes wrong, and `at` the line that the game passes over. */
-export type LookAheadFinding = Found<'menu-after-jump', { oversight: Oversight; at: Place }>;
+/** `where` is the jump that goes wrong, and `at` the line that the game passes over. */
+export type LookAheadFinding = Found<'menu-after-jump', { oversight: Oversight; at: PlayPosition }>;
 
 /** A file's walks are cut short once they have passed this many lines, which bounds the work. */
 const MAX_WALKED = 5000;
@@ -28,7 +28,7 @@ const PASSED_JUMPS: readonly Oversight[] = ['roll-skipped', 'jump-skipped', 'ret
 const WALLS = new Set<Line['kind']>(['speech', 'mutation', 'if', 'match', 'while']);
 
 /** The lines that play can reach from a place before it returns, without those of the cues that it calls. */
-function walkFrom(project: Project, start: Place, readable: ReadonlySet<Script>, limit: number): Place[] {
+function walkFrom(project: Project, start: PlayPosition, readable: ReadonlySet<Script>, limit: number): PlayPosition[] {
   const reached = new Map([[keyOf(start), start]]);
   for (const at of reached.values()) {
     if (!at.node || reached.size > limit) continue;
@@ -44,14 +44,15 @@ function walkFrom(project: Project, start: Place, readable: ReadonlySet<Script>,
   return [...reached.values()];
 }
 
-const isEnd = ({ node }: Place): boolean => !node || node.line.jump?.target === 'END';
+const isEnd = ({ node }: PlayPosition): boolean => !node || node.line.jump?.target === 'END';
 
-const isBareEnd = (at: Place): boolean => isEnd(at) && (!at.node || at.node.line.kind === 'jump');
+const isBareEnd = (at: PlayPosition): boolean => isEnd(at) && (!at.node || at.node.line.kind === 'jump');
 
-const isShown = (at: Place): at is Stop => at.node?.line.kind === 'speech' || at.node?.line.kind === 'mutation';
+const isShown = (at: PlayPosition): at is PlayLine =>
+  at.node?.line.kind === 'speech' || at.node?.line.kind === 'mutation';
 
 /** What goes wrong when a `=><` comes straight back to a menu. */
-function trapOnReturn(project: Project, call: Stop, walk: (start: Place) => Place[]): Facts | null {
+function trapOnReturn(project: Project, call: PlayLine, walk: (start: PlayPosition) => PlayPosition[]): Facts | null {
   const back = returnPointOf(call);
   const cue = menuFrom(project, back) && cueNamed(project, call.script, call.node.line.jump!.target);
   for (const from of cue ? walk(cue).filter(isShown) : []) {
@@ -97,22 +98,22 @@ const speechBeforeJumpsOf = oncePer((section: Section): TreeNode[] =>
 
 export function findLookAheadTraps(
   project: Project,
-  jumps: readonly Stop[],
+  jumps: readonly PlayLine[],
   readable: ReadonlySet<Script>,
   report: Report<LookAheadFinding>,
 ): void {
-  const walks = new Map<string, Place[]>();
+  const walks = new Map<string, PlayPosition[]>();
   let walked = 0;
-  const walk = (start: Place): Place[] => {
+  const walk = (start: PlayPosition): PlayPosition[] => {
     const reached = walks.get(keyOf(start)) ?? walkFrom(project, start, readable, MAX_WALKED - walked);
     walks.set(keyOf(start), reached);
     return (walked += reached.length) > MAX_WALKED ? [] : reached;
   };
-  const reportAt = ({ part, node }: Stop, { oversight, at }: Facts): void =>
-    report({ check: 'menu-after-jump', spot: place(part, node), span: node.line, oversight, at });
+  const reportAt = ({ part, node }: PlayLine, { oversight, at }: Facts): void =>
+    report({ check: 'menu-after-jump', where: fileNode(part, node), span: node.line, oversight, at });
 
   /** Jumps straight to a menu, which go wrong if speech leads straight to them. */
-  const exposed = new Map<string, Stop>();
+  const exposed = new Map<string, PlayLine>();
   for (const jump of jumps) {
     const { line, previous } = jump.node;
     const trap = line.jump!.returns ? trapOnReturn(project, jump, walk) : null;

@@ -1,5 +1,5 @@
-import { place, type Project, type Section } from '@/lib/project';
-import { orderAt, placeOf, type Stop } from '@/lib/project/flow';
+import { fileNode, type Project, type Section } from '@/lib/project';
+import { orderAt, placeOf, type PlayLine } from '@/lib/project/flow';
 import { menuFrom } from '@/lib/project/flow-look-ahead';
 import { continuesGroup, orderOf } from '@/lib/project/flow-order';
 import type { Line, TreeNode } from '@/lib/script';
@@ -36,13 +36,13 @@ export function checkQuestion(section: Section, position: number, report: Report
   const { nodes } = section;
   const first = nodes[position];
   let last = first;
-  let spot: TreeNode | undefined;
+  let where: TreeNode | undefined;
   let at = position;
   for (; at < nodes.length && nodes[at].depth >= first.depth && UNSHOWN.has(nodes[at].line.kind); at++) {
     if (nodes[at].depth === first.depth) last = nodes[at];
-    if (nodes[at].line.kind === 'mutation') spot ??= nodes[at];
+    if (nodes[at].line.kind === 'mutation') where ??= nodes[at];
   }
-  if (!spot || at === nodes.length || nodes[at].depth > first.depth) return;
+  if (!where || at === nodes.length || nodes[at].depth > first.depth) return;
   const endsBlock = nodes[at].depth < first.depth;
   // What ends a response is its outcome, and no question for the next menu.
   if (endsBlock ? first.parent?.line.kind === 'response' : nodes[at].line.kind !== 'response') return;
@@ -50,7 +50,8 @@ export function checkQuestion(section: Section, position: number, report: Report
   if (!followsQuestion(first) && (endsBlock || !nodes.slice(position, at).every(onlyAssigns))) return;
   const next = endsBlock ? orderOf(section).after(last) : nodes[at];
   const question = next?.line.kind === 'response' && !continuesGroup(next) && questionAbove(section, first);
-  if (question) report({ check: 'parted-question', section, origin: 0, spot, span: spot.line, question, first, last });
+  if (question)
+    report({ check: 'parted-question', section, origin: 0, where, span: where.line, question, first, last });
 }
 
 /** The first of the mutations that end at `last`, if they follow speech with a question mark. */
@@ -73,11 +74,11 @@ export function partingsIn({ jumps, nodes }: Section): TreeNode[] {
 }
 
 /** A menu in another cue often stands alone, so only speech with a question mark counts as its question. */
-export function checkFarQuestion(project: Project, last: Stop, report: Report<QuestionFinding>): void {
+export function checkFarQuestion(project: Project, last: PlayLine, report: Report<QuestionFinding>): void {
   const { part, node } = last;
   const first = firstAfterQuestion(node)!;
   const question = questionAbove(part.section, first);
   if (!question || !menuFrom(project, placeOf(last, orderAt(last).after(node)))) return;
   const facts = { section: part.section, origin: part.offset, question, first, last: node };
-  report({ check: 'parted-question', spot: place(part, first), span: first.line, ...facts });
+  report({ check: 'parted-question', where: fileNode(part, first), span: first.line, ...facts });
 }

@@ -8,7 +8,7 @@ import { Knowledge } from './knowledge';
 export type RollFinding =
   | Found<'random-return', { group: readonly TreeNode[] }>
   | Found<'no-open-roll', { section: Section; group: readonly TreeNode[] }>
-  /** The spot is the menu that a gap cuts off from the group that `last` ends. */
+  /** `where` is the menu that a gap cuts off from the group that `last` ends. */
   | Found<'parted-roll', { section: Section; last: TreeNode }>
   /** `parted` are the `%` lines that a gap cuts off from the one above. */
   | Found<'split-roll', { section: Section; parted: readonly TreeNode[] }>;
@@ -30,19 +30,19 @@ function checkGapToMenu(section: Section, last: TreeNode, report: Report<RollFin
   let at = last.index + 1;
   for (; lines[at]?.kind === 'blank' || lines[at]?.kind === 'comment'; at++) length += lines[at].text.length + 1;
   if (length === 0 || lines[at]?.kind !== 'response' || lines[at].depth !== last.depth) return;
-  const spot = { line: lines[at], index: at, offset: last.offset + last.line.text.length + 1 + length };
-  report({ check: 'parted-roll', section, spot, span: spot.line, last });
+  const where = { line: lines[at], index: at, offset: last.offset + last.line.text.length + 1 + length };
+  report({ check: 'parted-roll', section, where, span: where.line, last });
 }
 
 function checkGroup(section: Section, group: readonly TreeNode[], report: Report<RollFinding>): void {
   const [first] = group;
   const call = group.find(({ line }, at) => line.jump?.returns && at < group.length - 1);
   if (call) {
-    report({ check: 'random-return', spot: call, span: call.line, group });
+    report({ check: 'random-return', where: call, span: call.line, group });
   } else if (isTakenUnpicked(first) && mayAllFail(group)) {
     const below = orderOf(section).after(first)?.line;
     const isSameWay = below?.kind === 'jump' && !below.isRandom && below.jump!.target === first.line.jump?.target;
-    if (!isSameWay) report({ check: 'no-open-roll', section, spot: first, span: first.line, group });
+    if (!isSameWay) report({ check: 'no-open-roll', section, where: first, span: first.line, group });
   }
 }
 
@@ -67,7 +67,7 @@ export function checkRolls(section: Section, lines: readonly TreeNode[], report:
     const above = first.previous && groupAt[first.previous.index];
     if (!above || !(isAlone(above) || isAlone(group))) continue;
     const parted = splits?.get(above) ?? [];
-    if (parted.push(first) === 1) report({ check: 'split-roll', section, spot: first, span: first.line, parted });
+    if (parted.push(first) === 1) report({ check: 'split-roll', section, where: first, span: first.line, parted });
     (splits ??= new Map()).set(group, parted);
   }
 }

@@ -1,4 +1,4 @@
-import { place, type Project, type Script, type Section } from '@/lib/project';
+import { fileNode, type Project, type Script, type Section } from '@/lib/project';
 import {
   cueNamed,
   keyOf,
@@ -6,9 +6,9 @@ import {
   orderAt,
   placeOf,
   withReturnTo,
-  type Place,
+  type PlayPosition,
   type Returns,
-  type Stop,
+  type PlayLine,
 } from '@/lib/project/flow';
 import { orderOf, type Next } from '@/lib/project/flow-order';
 import { contentOf, isDot, type Line, type TreeNode } from '@/lib/script';
@@ -21,7 +21,7 @@ import { isAssignment, makesCall, tokensOf } from './tokens';
 export type LoopFinding = Found<'silent-loop', { isTested: boolean }>;
 
 interface Step {
-  at: Stop;
+  at: PlayLine;
   returns: Returns;
   /** The ways that are yet to be tried, each with the answer that its line's test gave. */
   ways: Way[];
@@ -29,7 +29,7 @@ interface Step {
 }
 
 interface Way {
-  to: Place;
+  to: PlayPosition;
   returns: Returns;
   holds?: boolean;
 }
@@ -82,7 +82,7 @@ export function loopStartsIn(section: Section): TreeNode[] {
   return starts;
 }
 
-function waysFrom(project: Project, at: Stop, returns: Returns): Way[] {
+function waysFrom(project: Project, at: PlayLine, returns: Returns): Way[] {
   const { jump, kind } = at.node.line;
   if (!jump) {
     const ways = orderAt(at).waysOn(at.node);
@@ -117,7 +117,7 @@ function isEndless(tests: readonly Step[], loop: readonly Step[]): boolean {
 }
 
 /** The line that closes a loop: its last jump in this file, or else its `while`. */
-function closerOf(script: Script, loop: readonly Step[]): Stop | undefined {
+function closerOf(script: Script, loop: readonly Step[]): PlayLine | undefined {
   const own = loop.map(({ at }) => at).filter((at) => at.script === script);
   const jumps = own.filter(({ node }) => node.line.jump && node.line.jump.target !== 'END');
   return (
@@ -128,14 +128,14 @@ function closerOf(script: Script, loop: readonly Step[]): Stop | undefined {
 /** A depth-first search over silent lines, which looks at each once for every return that is open there. */
 export function findSilentLoops(
   project: Project,
-  starts: readonly Stop[],
+  starts: readonly PlayLine[],
   readable: ReadonlySet<Script>,
   report: Report<LoopFinding>,
 ): void {
   /** The depth of each line on the path, and -1 once it has been left. */
   const depths = new Map<string, number>();
   const path: Step[] = [];
-  const keyFor = (at: Place, returns: Returns): string => `${keyOf(at)} ${returns.slice(-1).map(keyOf)}`;
+  const keyFor = (at: PlayPosition, returns: Returns): string => `${keyOf(at)} ${returns.slice(-1).map(keyOf)}`;
   const closers = new Set<string>();
 
   function judge(loop: readonly Step[]): void {
@@ -145,7 +145,7 @@ export function findSilentLoops(
     closers.add(keyOf(closer));
     report({
       check: 'silent-loop',
-      spot: place(closer.part, closer.node),
+      where: fileNode(closer.part, closer.node),
       span: closer.node.line,
       isTested: tests.length > 0,
     });

@@ -1,19 +1,19 @@
 import type { Project, Script } from '@/lib/project';
-import type { Spot } from '@/lib/script';
+import type { NumberedLine } from '@/lib/script';
 import type { Found, Report } from '../analysis';
 
 export type ImportFinding =
   | Found<'missing-import'>
   | Found<'self-import'>
-  | Found<'repeated-import', { first: Spot }>
-  | Found<'repeated-alias', { first: Spot }>;
+  | Found<'repeated-import', { first: NumberedLine }>
+  | Found<'repeated-alias', { first: NumberedLine }>;
 
 export function findImportFaults(script: Script, report: Report<ImportFinding>, project: Project): void {
-  const byPath = new Map<string, Spot>();
-  const byAlias = new Map<string, Spot>();
-  for (const spot of script.imports) {
-    const { importPath, name } = spot.line;
-    const at = { spot, span: spot.line };
+  const byPath = new Map<string, NumberedLine>();
+  const byAlias = new Map<string, NumberedLine>();
+  for (const where of script.imports) {
+    const { importPath, name } = where.line;
+    const at = { where, span: where.line };
     const imported = project.scriptAt(importPath);
     const samePath = byPath.get(importPath);
     const sameAlias = byAlias.get(name);
@@ -25,8 +25,8 @@ export function findImportFaults(script: Script, report: Report<ImportFinding>, 
     } else if (imported === script && importPath === `res://${script.path}`) {
       report({ check: 'self-import', ...at, refused: true });
     } else {
-      byPath.set(importPath, spot);
-      byAlias.set(name, spot);
+      byPath.set(importPath, where);
+      byAlias.set(name, where);
     }
   }
 }

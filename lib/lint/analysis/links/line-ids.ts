@@ -1,13 +1,13 @@
 import { groupBy } from '@/lib/collections';
 import { across, type Script, type Section } from '@/lib/project';
-import type { Spot } from '@/lib/script';
+import type { NumberedLine } from '@/lib/script';
 import type { Found, Report } from '../analysis';
 import { NO_COUNTS, type Counts } from '../census';
 
 /** With no `first`, the other use is in another file. `repeat` counts the key's findings in this file, from 1. */
-export type RepeatedId = Found<'repeated-id', { key: string; first: Spot | undefined; repeat: number }>;
+export type RepeatedId = Found<'repeated-id', { key: string; first: NumberedLine | undefined; repeat: number }>;
 
-export const idOf = ({ line }: Spot): string => line.markup!.id!.key;
+export const idOf = ({ line }: NumberedLine): string => line.markup!.id!.key;
 
 export function countIds({ ids }: Section): Counts {
   if (ids.length === 0) return NO_COUNTS;
@@ -24,9 +24,17 @@ export function findRepeatedIds(script: Script, report: Report<RepeatedId>, repe
   );
   for (const [key, spots] of groupBy(uses, idOf)) {
     const isUsedElsewhere = !isSpare && repeated.get(key)! > spots.length;
-    spots.slice(isUsedElsewhere ? 0 : 1).forEach((spot, index) => {
-      const first = spot === spots[0] ? undefined : spots[0];
-      report({ check: 'repeated-id', spot, span: spot.line.markup!.id!, refused: true, key, first, repeat: index + 1 });
+    spots.slice(isUsedElsewhere ? 0 : 1).forEach((where, index) => {
+      const first = where === spots[0] ? undefined : spots[0];
+      report({
+        check: 'repeated-id',
+        where,
+        span: where.line.markup!.id!,
+        refused: true,
+        key,
+        first,
+        repeat: index + 1,
+      });
     });
   }
 }

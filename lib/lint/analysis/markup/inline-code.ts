@@ -36,18 +36,18 @@ const mayBreakConditional = ({ markup, code }: Line): boolean =>
     code[0].expression.source.includes(']') ||
     markup!.tags.length > (markup!.masked.includes('[else]') ? 3 : 2));
 
-function checkConditionals(spot: TreeNode, report: Report<BrokenCode>): void {
-  const { line } = spot;
+function checkConditionals(where: TreeNode, report: Report<BrokenCode>): void {
+  const { line } = where;
   for (const conditional of conditionalsIn(line).pairs) {
     const { code, otherwise, close } = conditional;
     if (code.expression.fault) continue;
-    if (code.expression.source.includes(']')) report({ check: 'bracket-in-inline-if', spot, span: code, code });
+    if (code.expression.source.includes(']')) report({ check: 'bracket-in-inline-if', where, span: code, code });
     const tag = extraBranch(line, conditional);
-    if (tag) report({ check: 'extra-inline-branch', spot, span: tag, tag });
+    if (tag) report({ check: 'extra-inline-branch', where, span: tag, tag });
     const mutation =
       otherwise &&
       line.code.find(({ role, start }) => role === 'mutation' && start > otherwise.start && start < close.start);
-    if (mutation) report({ check: 'mutation-in-inline-else', spot, span: mutation.frame!, conditional });
+    if (mutation) report({ check: 'mutation-in-inline-else', where, span: mutation.frame!, conditional });
   }
 }
 
@@ -76,20 +76,20 @@ function addonTagsInSpeaker(line: Line): Tag[] {
   );
 }
 
-function findInSpeaker(spot: TreeNode): BrokenCode | undefined {
-  const span = codeRoundColon(spot.line);
-  if (span) return { check: 'colon-in-code', spot, span };
-  const tags = addonTagsInSpeaker(spot.line);
-  return tags.length > 0 ? { check: 'tag-in-speaker', spot, span: tags[0], tags } : undefined;
+function findInSpeaker(where: TreeNode): BrokenCode | undefined {
+  const span = codeRoundColon(where.line);
+  if (span) return { check: 'colon-in-code', where, span };
+  const tags = addonTagsInSpeaker(where.line);
+  return tags.length > 0 ? { check: 'tag-in-speaker', where, span: tags[0], tags } : undefined;
 }
 
 /** Sound code that the text round it breaks. */
 export function findBrokenCode({ marked }: SectionAnalysis, report: Report<BrokenCode>): void {
   for (let index = 0; index < marked.length; index++) {
-    const spot = marked[index];
-    const { speaker, markup, code } = spot.line;
-    const inSpeaker = (speaker.includes('{{') || (markup !== null && speaker.includes('['))) && findInSpeaker(spot);
+    const where = marked[index];
+    const { speaker, markup, code } = where.line;
+    const inSpeaker = (speaker.includes('{{') || (markup !== null && speaker.includes('['))) && findInSpeaker(where);
     if (inSpeaker) report(inSpeaker);
-    else if (code.length > 0 && markup !== null && mayBreakConditional(spot.line)) checkConditionals(spot, report);
+    else if (code.length > 0 && markup !== null && mayBreakConditional(where.line)) checkConditionals(where, report);
   }
 }

@@ -21,12 +21,12 @@ function isDeclaredValue(source: string, scope: Scope): boolean {
   return meaning.member?.origin === 'form';
 }
 
-function findSingleBraces(spot: TreeNode, report: Report<ShownSyntax>, scope: Scope): void {
-  const { text, code, speechEnd } = spot.line;
+function findSingleBraces(where: TreeNode, report: Report<ShownSyntax>, scope: Scope): void {
+  const { text, code, speechEnd } = where.line;
   for (const { 0: braces, 1: source, index: start } of text.slice(0, speechEnd).matchAll(/\{+([^{}]+)\}+/g)) {
     const isInCode = code.some(({ frame }) => frame && frame.start <= start && start < frame.end);
     if (braces.length === source.length + 2 && !isInCode && isDeclaredValue(source, scope))
-      report({ check: 'single-braces', spot, span: { start, end: start + braces.length } });
+      report({ check: 'single-braces', where, span: { start, end: start + braces.length } });
   }
 }
 
@@ -38,10 +38,10 @@ export function findShownSyntax(
 ): void {
   const hasNames = !names.isEmpty;
   for (let index = 0; index < marked.length; index++) {
-    const spot = marked[index];
-    const { text, head } = spot.line;
-    if (hasNames && hasSingleBrace(text)) findSingleBraces(spot, report, scope);
-    if (version === 3 && spot.parent?.line.kind === 'speech' && text.startsWith('\\-', head))
-      report({ check: 'shown-backslash', spot, span: { start: head, end: head + 2 } });
+    const where = marked[index];
+    const { text, head } = where.line;
+    if (hasNames && hasSingleBrace(text)) findSingleBraces(where, report, scope);
+    if (version === 3 && where.parent?.line.kind === 'speech' && text.startsWith('\\-', head))
+      report({ check: 'shown-backslash', where, span: { start: head, end: head + 2 } });
   }
 }

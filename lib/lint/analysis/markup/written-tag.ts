@@ -23,7 +23,7 @@ export interface TagUse {
   meant: string | undefined;
 }
 
-export const at = ({ node, span }: TagUse): { spot: TreeNode; span: Span } => ({ spot: node, span });
+export const at = ({ node, span }: TagUse): { where: TreeNode; span: Span } => ({ where: node, span });
 
 const PARTS = /^\[ *([/\\]?) *(\w+)( *[=:(]+ *|(?= |\d|\/?\]))(.*?) *(\/?)\]$/;
 const MAX_LENGTH = 200;

@@ -20,7 +20,7 @@ export function nameFindingsIn(script: Script, context: SectionContext): PlacedN
   const found: PlacedName[] = [];
   for (const { section, firstLine } of script.parts) {
     const report = (finding: { check: string }): void => {
-      if (isAboutName(finding)) found.push({ finding, line: firstLine + finding.spot.index });
+      if (isAboutName(finding)) found.push({ finding, line: firstLine + finding.where.index });
     };
     for (const analysis of [nameAnalysis, codeAnalysis]) analysis.section?.(analysisOf(section), report, context);
   }

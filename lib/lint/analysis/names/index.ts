@@ -10,10 +10,10 @@ export type NameFinding = NameUseFinding | UnknownUsing;
 export const nameAnalysis: Analysis<UnknownUsing> = {
   section({ directives }, report, { names }) {
     for (let index = 0; index < directives.length; index++) {
-      const spot = directives[index];
-      const { kind, name } = spot.line;
+      const where = directives[index];
+      const { kind, name } = where.line;
       if (kind !== 'using' || names.isEmpty || !isIdentifier(name) || names.isAutoload(name)) continue;
-      report({ check: 'unknown-using', spot, span: nameSpan(spot.line), name, refused: names.game !== undefined });
+      report({ check: 'unknown-using', where, span: nameSpan(where.line), name, refused: names.game !== undefined });
     }
   },
 };

@@ -29,20 +29,20 @@ function pairAsides(section: SectionAnalysis): { opening: Set<LooseBracket>; clo
 
 function findLooseBrackets(section: SectionAnalysis, report: Report<BracketFinding>): void {
   const { opening, closing } = pairAsides(section);
-  for (const [spot, loose] of section.loose) {
+  for (const [where, loose] of section.loose) {
     const bracket =
       loose.find((each) => !opening.has(each) && !closing.has(each)) ?? loose.find((each) => opening.has(each));
     if (!bracket) continue;
-    const { text } = spot.line;
+    const { text } = where.line;
     const span = { start: bracket.at, end: bracket.at + (text[bracket.at + 1] === text[bracket.at] ? 2 : 1) };
-    if (opening.has(bracket)) report({ check: 'aside-over-lines', spot, span });
-    else report({ check: 'loose-bracket', spot, span, bracket, loose });
+    if (opening.has(bracket)) report({ check: 'aside-over-lines', where, span });
+    else report({ check: 'loose-bracket', where, span, bracket, loose });
   }
 }
 
-function checkConditionTags(spot: TreeNode, report: Report<BracketFinding>): void {
-  const tag = conditionalsIn(spot.line).unpaired;
-  if (tag) report({ check: 'unpaired-condition-tag', spot, span: tag, tag });
+function checkConditionTags(where: TreeNode, report: Report<BracketFinding>): void {
+  const tag = conditionalsIn(where.line).unpaired;
+  if (tag) report({ check: 'unpaired-condition-tag', where, span: tag, tag });
 }
 
 /** What lacks its partner in speech. Expressions answer for their own brackets. */

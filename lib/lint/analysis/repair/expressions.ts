@@ -40,13 +40,14 @@ function causeOf({ line }: TreeNode, code: Code, version: AddonVersion): Cause {
   return { type: 'expression', fault: code.expression.fault! };
 }
 
-function findingFor(spot: TreeNode, code: Code, version: AddonVersion): ExpressionFinding {
-  const cause = causeOf(spot, code, version);
-  const at = { spot, code, refused: code.compiled && !spot.ignored };
+function findingFor(where: TreeNode, code: Code, version: AddonVersion): ExpressionFinding {
+  const cause = causeOf(where, code, version);
+  const isOddCharacter = code.expression.fault!.type === 'character';
+  const at = { where, code, refused: code.compiled && !where.ignored, isOddCharacter };
   const check = code.compiled ? 'refused-code' : 'unreadable-code';
   if (cause.type === 'overrun') return { check, ...at, cause, span: { start: code.frame!.start, end: cause.end } };
   if (cause.type !== 'expression' || cause.fault.type === 'empty')
-    return { check, ...at, cause, span: code.frame ?? spot.line };
+    return { check, ...at, cause, span: code.frame ?? where.line };
   const { fault } = cause;
   const end = code.start + fault.token.end;
   return BRACKET_FAULTS.includes(fault.type)

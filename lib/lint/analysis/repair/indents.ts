@@ -1,4 +1,12 @@
-import { buildTree, isStatement, opensBlock, readLine, type Line, type Spot, type TreeNode } from '@/lib/script';
+import {
+  buildTree,
+  isStatement,
+  opensBlock,
+  readLine,
+  type Line,
+  type NumberedLine,
+  type TreeNode,
+} from '@/lib/script';
 import { plainForm } from '@/lib/slips';
 import type { SectionAnalysis } from '../section';
 import { compilerRefuses, treeFaultOf } from './tree-faults';
@@ -39,7 +47,7 @@ const widthOf = (line: Line): number =>
     .replace(WIDE_SPACE, '  ').length;
 
 /** One unit for all of the lines gives the nesting that the writer sees. The game's own reading comes last. */
-export function nestingsOf(spots: readonly Spot[]): Nesting[] {
+export function nestingsOf(spots: readonly NumberedLine[]): Nesting[] {
   const widths = [...new Set(spots.map(({ line }) => widthOf(line)))].filter((width) => width > 1);
   const narrowest = widths.reduce((least, width) => Math.min(least, width), Infinity);
   const even = USUAL_UNITS.filter((unit) => widths.every((width) => width % unit === 0));

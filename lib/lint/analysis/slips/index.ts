@@ -20,7 +20,7 @@ type SlipCheck =
 
 /** `guesses` are those that stand, likeliest first. */
 export type SlipFinding = {
-  [Check in SlipCheck]: Found<Check, { guesses: readonly Guess[]; meantAlias: string | undefined }>;
+  [Check in SlipCheck]: Found<Check, { guesses: readonly Guess[] }>;
 }[SlipCheck];
 
 /** With more lines than this that start the same way, it is the writer's style. */
@@ -104,17 +104,16 @@ export const slipAnalysis: Analysis<SlipFinding> = {
     const reported = new Set<number>();
     for (const suspect of [...suspectsIn(script), ...speakerSuspects(script, context)]) {
       const { part, node } = suspect;
-      const spot = inFile(part, node);
+      const where = inFile(part, node);
       const guesses = standing(suspect.guesses, (evidence, guess) => holds(suspect, evidence, guess));
-      if (guesses.length === 0 || reported.has(spot.index)) continue;
-      reported.add(spot.index);
+      if (guesses.length === 0 || reported.has(where.index)) continue;
+      reported.add(where.index);
       const [best] = guesses;
       const isRefusedCode = best.syntax === 'prose' && !node.ignored && node.line.code.length > 0;
       const refused = isRefusedCode || analysisOf(part.section).misread.get(node.index)?.refused === true;
-      const meantCue = best.syntax === 'cue' && best.name !== '' ? best.name : undefined;
-      const meantAlias = best.syntax === 'import' ? best.meant.name : undefined;
+      const meant = { kind: best.meant.kind, name: best.syntax === 'cue' ? best.name : best.meant.name };
       const span = best.span.end > best.span.start ? best.span : node.line;
-      report({ check: checkFor(best, refused), spot, span, refused, meantCue, meantAlias, guesses });
+      report({ check: checkFor(best, refused), where, span, refused, meant, guesses });
     }
   },
 };

@@ -4,7 +4,7 @@ import type { Found, Report } from '../analysis';
 import type { Counts } from '../census';
 import { isSlipFor, type Misspellings } from './likeness';
 
-export type MisspeltSpeaker = Found<'misspelt-speaker', { meant: string }>;
+export type MisspeltSpeaker = Found<'misspelt-speaker', { name: string }>;
 
 const MAX_RARE = 3;
 /** A common speaker has this many times the lines of a rare one, or is in the Cast. */
@@ -51,9 +51,9 @@ export function findMisspeltSpeakers(script: Script, report: Report<MisspeltSpea
       if (start < 0) continue;
       report({
         check: 'misspelt-speaker',
-        spot: inFile(part, node),
+        where: inFile(part, node),
         span: { start, end: start + speaker.length },
-        meant: meant!,
+        name: meant!,
       });
     }
   }

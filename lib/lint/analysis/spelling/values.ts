@@ -7,7 +7,7 @@ import { NO_COUNTS, type Counts } from '../census';
 import { analysisOf, type CodeUse } from '../section';
 import { isSlipFor, type Misspellings } from './likeness';
 
-export type MisspeltValue = Found<'misspelt-value', { member: string; meant: string }>;
+export type MisspeltValue = Found<'misspelt-value', { member: string; name: string }>;
 
 /** A value that a member is given, or a string that it is held against. */
 interface StringUse {
@@ -96,7 +96,7 @@ export function findMisspeltValues(script: Script, report: Report<MisspeltValue>
         const meant = misspelt.get(key);
         if (meant === undefined) continue;
         const inLine = shiftedSpan(span, use.code.start);
-        report({ check: 'misspelt-value', spot: inFile(part, use.node), span: inLine, member, meant });
+        report({ check: 'misspelt-value', where: inFile(part, use.node), span: inLine, member, name: meant });
       }
     }
   }

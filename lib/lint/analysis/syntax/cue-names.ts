@@ -57,8 +57,8 @@ export function findBadCueNames(script: Script, report: Report<BadCueName>, proj
       const { line } = node;
       const near = nearNames(line.name, (wanted ??= wantedIn(script, project)));
       const names = [...new Set([...near, ...mendedCueNames(line.name)])].filter((name) => !script.cues.has(name));
-      const at = { spot: inFile(part, node), span: nameSpan(line), refused: !node.ignored };
-      report({ check: 'bad-cue-name', ...at, meantCue: names[0], names });
+      const at = { where: inFile(part, node), span: nameSpan(line), refused: !node.ignored };
+      report({ check: 'bad-cue-name', ...at, meant: { kind: 'cue', name: names[0] ?? '' }, names });
     }
   }
 }

@@ -1,4 +1,4 @@
-import { contentOf, opensBlock, type Spot, type TreeNode } from '@/lib/script';
+import { contentOf, opensBlock, type NumberedLine, type TreeNode } from '@/lib/script';
 import { checkEach, type Found, type Report } from '../analysis';
 import type { SectionAnalysis } from '../section';
 import { skippedImport, type SkippedImport } from './imports';
@@ -32,26 +32,26 @@ function findSplitMenus(section: SectionAnalysis, report: Report<IgnoredFinding>
     if (first.line.kind !== 'response') continue;
     const header = first.above!;
     if (first.parent !== header || header.line.kind !== 'if' || header.previous?.line.kind !== 'response') continue;
-    report({ check: 'split-menu', spot: header, span: section.lines[header.index], section, position: position - 1 });
+    report({ check: 'split-menu', where: header, span: section.lines[header.index], section, position: position - 1 });
   }
 }
 
-function checkUnusual(spot: TreeNode, report: Report<IgnoredFinding>): void {
-  const { line } = spot;
-  if (line.code.length === 0 && line.kind === 'elif') report({ check: 'elif-without-condition', spot, span: line });
+function checkUnusual(where: TreeNode, report: Report<IgnoredFinding>): void {
+  const { line } = where;
+  if (line.code.length === 0 && line.kind === 'elif') report({ check: 'elif-without-condition', where, span: line });
   if (
     line.code.length === 0 &&
     line.kind === 'else' &&
     !HARMLESS_AFTER_ELSE.test(line.text.slice(line.body, line.body + 200))
   )
-    report({ check: 'text-after-else', spot, span: line, isInMatch: spot.parent?.line.kind === 'match' });
-  if (isBlockEnd(spot)) report({ check: 'spoken-block-end', spot, span: line });
+    report({ check: 'text-after-else', where, span: line, isInMatch: where.parent?.line.kind === 'match' });
+  if (isBlockEnd(where)) report({ check: 'spoken-block-end', where, span: line });
   if (line.head > line.start && !line.isRandom)
-    report({ check: 'ignored-random', spot, span: { start: line.start, end: line.head - 1 } });
+    report({ check: 'ignored-random', where, span: { start: line.start, end: line.head - 1 } });
 }
 
-function checkImport(spot: Spot, report: Report<IgnoredFinding>): void {
-  if (spot.line.kind === 'import' && !spot.line.importPath) report(skippedImport(spot));
+function checkImport(where: NumberedLine, report: Report<IgnoredFinding>): void {
+  if (where.line.kind === 'import' && !where.line.importPath) report(skippedImport(where));
 }
 
 /** Syntax that compiles, and that the game then passes over. */

@@ -1,4 +1,4 @@
-import { contentOf, isIdentifier, type Spot, type TreeNode } from '@/lib/script';
+import { contentOf, isIdentifier, type NumberedLine, type TreeNode } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 import { checkEach, type Found, type Report } from '../analysis';
 import type { SectionAnalysis } from '../section';
@@ -12,8 +12,8 @@ export type RefusedFinding =
   | Found<'simultaneous-jump'>
   | Found<'unread-gate'>;
 
-const at = (node: TreeNode, span: Span): { spot: TreeNode; span: Span; refused: boolean } => ({
-  spot: node,
+const at = (node: TreeNode, span: Span): { where: TreeNode; span: Span; refused: boolean } => ({
+  where: node,
   span,
   refused: !node.ignored,
 });
@@ -30,9 +30,9 @@ function findLoneIds({ nodes }: SectionAnalysis, report: Report<RefusedFinding>)
   });
 }
 
-function checkUsing(spot: Spot, report: Report<RefusedFinding>): void {
-  if (spot.line.kind === 'using' && !isIdentifier(spot.line.name))
-    report({ check: 'bad-using', spot, span: spot.line, refused: true });
+function checkUsing(where: NumberedLine, report: Report<RefusedFinding>): void {
+  if (where.line.kind === 'using' && !isIdentifier(where.line.name))
+    report({ check: 'bad-using', where, span: where.line, refused: true });
 }
 
 function checkJump(node: TreeNode, report: Report<RefusedFinding>): void {

@@ -19,15 +19,15 @@ export function ignoredGate(line: Line): Tag | undefined {
   );
 }
 
-function checkGate(spot: TreeNode, report: Report<SpeechFinding>, section: SectionAnalysis): void {
-  const { line } = spot;
+function checkGate(where: TreeNode, report: Report<SpeechFinding>, section: SectionAnalysis): void {
+  const { line } = where;
   if (!line.markup!.hasConditionTag) return;
   const ignored = ignoredGate(line);
-  if (ignored) return report({ check: 'ignored-gate', spot, span: ignored, tag: ignored });
+  if (ignored) return report({ check: 'ignored-gate', where, span: ignored, tag: ignored });
   const tag = line.markup!.tags.find(({ name, end }) => name === 'if' && line.text[end - 2] === '/');
   if (!tag || (section.version === 3 && line.kind === 'speech')) return;
-  const standsAlone = line.kind === 'speech' && !line.isRandom && !line.isSimultaneous && !isContinuation(spot);
-  report({ check: 'misplaced-gate', spot, span: tag, tag, standsAlone });
+  const standsAlone = line.kind === 'speech' && !line.isRandom && !line.isSimultaneous && !isContinuation(where);
+  report({ check: 'misplaced-gate', where, span: tag, tag, standsAlone });
 }
 
 /** The continued lines of the mended tree. */
@@ -35,21 +35,21 @@ const continuedIn = oncePer(
   ({ meant }: SectionAnalysis) => new Set(meant.filter(isContinuation).map(({ index }) => index)),
 );
 
-function checkContinuedJump(spot: TreeNode, report: Report<SpeechFinding>, section: SectionAnalysis): void {
-  const { line, parent } = spot;
-  if (line.kind !== 'speech' || !isContinuation(spot) || !continuedIn(section).has(spot.index)) return;
+function checkContinuedJump(where: TreeNode, report: Report<SpeechFinding>, section: SectionAnalysis): void {
+  const { line, parent } = where;
+  if (line.kind !== 'speech' || !isContinuation(where) || !continuedIn(section).has(where.index)) return;
   report({
     check: 'continued-jump',
-    spot,
+    where,
     span: { start: line.jump!.arrow, end: line.end },
     speechDepth: parent!.depth,
   });
 }
 
-function checkSpeaker(spot: TreeNode, report: Report<SpeechFinding>): void {
-  const { line } = spot;
-  if (isSentence(line.speaker) && !isContinuation(spot))
-    report({ check: 'sentence-speaker', spot, span: { start: line.body, end: line.speechStart - 1 } });
+function checkSpeaker(where: TreeNode, report: Report<SpeechFinding>): void {
+  const { line } = where;
+  if (isSentence(line.speaker) && !isContinuation(where))
+    report({ check: 'sentence-speaker', where, span: { start: line.body, end: line.speechStart - 1 } });
 }
 
 /** Parts of spoken lines that the game passes over, or takes for something else. */

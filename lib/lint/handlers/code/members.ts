@@ -3,7 +3,7 @@ import { countOf } from '@/lib/text/words';
 import type { MemberFinding } from '../../analysis/code/findings';
 import { isText } from '../../analysis/code/value-rules';
 import type { Handlers } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 import { inCode } from './source';
 import { inWords } from './type-words';
 

@@ -4,7 +4,7 @@ import { typeOf } from '../../analysis/code/check-code';
 import type { Typed, TypeFinding } from '../../analysis/code/findings';
 import { isCollection, isKnown, isList, isNumber, isText } from '../../analysis/code/value-rules';
 import type { Description, DraftFix } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 import { conversionFixes, literalFix, strFix } from './conversions';
 import { asMethodCall, type Source } from './source';
 import { inWords } from './type-words';

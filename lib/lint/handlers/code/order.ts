@@ -2,7 +2,7 @@ import { insertion, replacement } from '@/lib/text/edits';
 import type { OrderFinding } from '../../analysis/code/findings';
 import { isAnd, jointsOf } from '../../analysis/code/order';
 import type { Handlers } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 import { repeatedComparisons } from './alternatives';
 import { indexCallFix } from './indexes';
 import { regrouped } from './regrouping';

@@ -1,16 +1,16 @@
 import { contentOf, escapeEdit } from '@/lib/script';
 import { insertion, replacement } from '@/lib/text/edits';
 import type { ReadingFinding } from '../../analysis/code/findings';
-import { lineFix, switchVersionFix } from '../fixes';
+import { lineFix, switchVersionFix } from '../../fixes';
 import type { Description, Handlers } from '../handler';
 import { expressionFixes } from '../repair/expressions';
-import { KEEP_AS_TEXT, quote } from '../wording';
+import { KEEP_AS_TEXT, quote } from '../../wording';
 import { indexCallFix } from './indexes';
 import { around, inCode, type Source } from './source';
 
 const CODE = 'misread_syntax';
 
-function idleMutation({ node, spot, code }: ReadingFinding & { check: 'idle-mutation' }, source: Source): Description {
+function idleMutation({ node, where, code }: ReadingFinding & { check: 'idle-mutation' }, source: Source): Description {
   let first = node;
   while ((first.kind === 'arithmetic' || first.kind === 'comparison' || first.kind === 'logic') && 'left' in first.left)
     first = first.left;
@@ -27,11 +27,11 @@ function idleMutation({ node, spot, code }: ReadingFinding & { check: 'idle-muta
       : source.fix('Store the result', [insertion(node.start, `${source.text(left)} = `)]);
     return { message: 'This works out a value and then drops it.', fixes: left.kind === 'literal' ? [] : store };
   }
-  const content = contentOf(spot.line);
+  const content = contentOf(where.line);
   const fixes =
     node.kind === 'name' && !content.startsWith('set') ? source.guess('Add "()"', [insertion(node.end, '()')]) : [];
   if (!code.frame && /^(?:do|set) [a-z]+$/.test(content))
-    fixes.push(lineFix(spot, KEEP_AS_TEXT, escapeEdit(spot.line)));
+    fixes.push(lineFix(where, KEEP_AS_TEXT, escapeEdit(where.line)));
   return { message: 'This assigns nothing, calls nothing and waits for no known signal, so it has no effect.', fixes };
 }
 
@@ -81,16 +81,16 @@ export const READING_HANDLERS: Handlers<ReadingFinding> = {
     message: 'Version 4 mixes up the entries of a dictionary when "and" or "or" stands outside brackets.',
     fixes: source.fix('Add brackets', around(node, '(', ')')),
   })),
-  'stray-value': inCode(CODE, ({ items, spot, code }, source) => ({
+  'stray-value': inCode(CODE, ({ items, where, code }, source) => ({
     message: `No operator joins this to ${source.quoted(items[0])}, so the game ignores it.`,
     // A comma could stand for "and" or for "or".
     fixes: source.text({ start: items[0].end, end: items[1].start }).includes(',')
       ? []
-      : expressionFixes(spot, code, source.context),
+      : expressionFixes(where, code, source.context),
   })),
-  'missing-value': inCode(CODE, ({ node, spot, code }, source) => ({
+  'missing-value': inCode(CODE, ({ node, where, code }, source) => ({
     message: 'A value is missing here, so the game fails.',
-    fixes: source.whole.slice(node.end).trim() === '' ? [] : expressionFixes(spot, code, source.context),
+    fixes: source.whole.slice(node.end).trim() === '' ? [] : expressionFixes(where, code, source.context),
   })),
   'assigning-condition': inCode(CODE, ({ node: { operator } }, source) => ({
     message: `${quote(operator.text)} assigns, so the game changes the value here and does not compare it.`,

@@ -6,18 +6,18 @@ import {
   type BinaryNode,
   type Code,
   type ExpressionNode,
-  type Spot,
+  type NumberedLine,
 } from '@/lib/script';
 import { applyEdits, insertion, replacement, shifted, sliceOf, type Span, type TextEdit } from '@/lib/text/edits';
 import { checkCode } from '../../analysis/code/check-code';
 import type { Fault } from '../../analysis/code/findings';
 import type { ProblemCode } from '../../problem';
-import { lineFix } from '../fixes';
+import { lineFix } from '../../fixes';
 import type { Description, DraftFix, Handler, HandlerContext } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 
 interface InCode {
-  spot: Spot;
+  where: NumberedLine;
   code: Code;
 }
 
@@ -61,8 +61,8 @@ export class Source {
 
   /** What would be wrong with `text` in this expression's place. */
   faultsIn(text: string): readonly Fault[] {
-    const { spot, code } = this.finding;
-    const subject = spot.line.kind === 'when' ? VARIANT : undefined;
+    const { where, code } = this.finding;
+    const subject = where.line.kind === 'when' ? VARIANT : undefined;
     return checkCode({ ...code, expression: readExpression(text, false) }, this.context, subject).faults;
   }
 
@@ -78,9 +78,9 @@ export class Source {
 
   /** Nothing, if there are no edits or the compiler would refuse their result. */
   fix(title: string, edits: readonly TextEdit[] | null): DraftFix[] {
-    const { spot, code } = this.finding;
+    const { where, code } = this.finding;
     if (!edits?.length || readExpression(applyEdits(this.whole, edits), false).fault) return [];
-    return [lineFix(spot, title, ...edits.map((edit) => shifted(edit, code.start)))];
+    return [lineFix(where, title, ...edits.map((edit) => shifted(edit, code.start)))];
   }
 
   /** A fix that may not be what was meant, so it is dropped if it brings a new kind of fault. */

@@ -5,7 +5,7 @@ import type { TypeFinding } from '../../analysis/code/findings';
 import { isReachable } from '../../analysis/code/members';
 import { isList, isNumber, isText } from '../../analysis/code/value-rules';
 import type { Handlers } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 import { conversionFixes, literalFix } from './conversions';
 import { unlikeArithmetic, unlikeComparison } from './operators';
 import { asMethodCall, inCode } from './source';

@@ -3,9 +3,9 @@ import { orderOf } from '@/lib/project/flow-order';
 import { contentOf, type TreeNode } from '@/lib/script';
 import { replacement, sliceOf } from '@/lib/text/edits';
 import type { BranchFinding } from '../../analysis/flow/branches';
-import { editFix, lineFix } from '../fixes';
+import { editFix, lineFix } from '../../fixes';
 import type { DraftFix, Handlers } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 import { linesFrom, movedAbove, movedBelow, removal } from './edits';
 
 function testFirstFix(section: Section, branch: TreeNode, wider: TreeNode): DraftFix {
@@ -21,7 +21,7 @@ function testFirstFix(section: Section, branch: TreeNode, wider: TreeNode): Draf
 export const BRANCH_HANDLERS: Handlers<BranchFinding> = {
   'covered-branch': {
     code: 'broken_flow',
-    describe({ section, spot, cover }) {
+    describe({ section, where, cover }) {
       const never = 'The game never takes this branch.';
       if (!cover) return { message: `${never} The tests above it leave no case over.`, fixes: [] };
       const earlier = quote(contentOf(cover.node.line));
@@ -32,28 +32,28 @@ export const BRANCH_HANDLERS: Handlers<BranchFinding> = {
       };
       return {
         message: `${never} ${reasons[cover.how]}`,
-        fixes: cover.how === 'wider' ? [testFirstFix(section, spot, cover.node)] : [],
+        fixes: cover.how === 'wider' ? [testFirstFix(section, where, cover.node)] : [],
       };
     },
   },
   'covered-value': {
     code: 'broken_flow',
-    describe({ spot, span, removal: spare }) {
-      const value = quote(sliceOf(spot.line.text, span));
+    describe({ where, span, removal: spare }) {
+      const value = quote(sliceOf(where.line.text, span));
       return {
         message: `The game never takes this case for ${value}, which is already covered before it.`,
-        fixes: [lineFix(spot, `Remove ${value} here`, replacement(spare, ''))],
+        fixes: [lineFix(where, `Remove ${value} here`, replacement(spare, ''))],
       };
     },
   },
   'early-else': {
     code: 'broken_flow',
-    describe: ({ section, spot }) => ({
+    describe: ({ section, where }) => ({
       message: 'The game fails at the end of this "else", because a "when" comes below it.',
       fixes: [
         editFix(
           'Move the "else" to the end',
-          movedBelow(section, linesFrom(section, spot), orderOf(section).statementOf(spot).at(-1)!),
+          movedBelow(section, linesFrom(section, where), orderOf(section).statementOf(where).at(-1)!),
         ),
       ],
     }),

@@ -1,9 +1,9 @@
 import type { Section } from '@/lib/project';
 import { orderOf } from '@/lib/project/flow-order';
-import { skipSpaceBack, type Spot, type TreeNode } from '@/lib/script';
+import { skipSpaceBack, type NumberedLine, type TreeNode } from '@/lib/script';
 import { insertion, replacement, shifted, sliceOf, type Span, type TextEdit } from '@/lib/text/edits';
 
-export const endOf = ({ offset, line }: Spot): number => offset + line.text.length;
+export const endOf = ({ offset, line }: NumberedLine): number => offset + line.text.length;
 
 export const indentOf = (depth: number): string => '\t'.repeat(depth);
 
@@ -44,7 +44,7 @@ export function reindented(section: Section, first: TreeNode, last: TreeNode, le
 }
 
 /** Gives a line's jump a line of its own, in a block if the line is a response or has a `%`. */
-export function jumpOnOwnLine({ line, offset }: Spot): TextEdit[] {
+export function jumpOnOwnLine({ line, offset }: NumberedLine): TextEdit[] {
   const { text, head, isRandom, kind } = line;
   const { arrow, end } = line.jump!;
   const lineBreak = `\n${indentOf(line.depth + Number(isRandom || kind === 'response'))}`;

@@ -1,9 +1,9 @@
 import type { ComputedJumpTrap } from '@/lib/project/flow';
 import { insertion } from '@/lib/text/edits';
 import type { FlowFinding } from '../../analysis/flow';
-import { editFix, lineFix } from '../fixes';
+import { editFix, lineFix } from '../../fixes';
 import type { Handlers } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 import { BRANCH_HANDLERS } from './branches';
 import { jumpOnOwnLine } from './edits';
 import { menuAfterJump } from './menu-after-jump';
@@ -25,17 +25,17 @@ export const FLOW_HANDLERS: Handlers<FlowFinding> = {
   'parted-question': partedQuestion,
   'computed-jump': {
     code: 'broken_flow',
-    describe: ({ spot, trap, isFollowed }) => ({
+    describe: ({ where, trap, isFollowed }) => ({
       message: COMPUTED_JUMP_MESSAGES[trap],
-      fixes: isFollowed ? [] : [editFix('Put the jump on its own line', jumpOnOwnLine(spot))],
+      fixes: isFollowed ? [] : [editFix('Put the jump on its own line', jumpOnOwnLine(where))],
     }),
   },
   'answer-runs-on': {
     code: 'broken_flow',
-    describe: ({ spot, from, into }) => ({
+    describe: ({ where, from, into }) => ({
       message: `After ${quote(from)} the game runs on into ${quote(into)}, which is another answer of the same menu.`,
       fixes: ['END', into].map((target) =>
-        lineFix(spot, `Add ${quote(`=> ${target}`)}`, insertion(spot.line.text.length, `\n=> ${target}`)),
+        lineFix(where, `Add ${quote(`=> ${target}`)}`, insertion(where.line.text.length, `\n=> ${target}`)),
       ),
     }),
   },

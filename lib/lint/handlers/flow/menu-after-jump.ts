@@ -1,8 +1,8 @@
-import { place } from '@/lib/project';
-import { orderAt, type Stop } from '@/lib/project/flow';
+import { fileNode } from '@/lib/project';
+import { orderAt, type PlayLine } from '@/lib/project/flow';
 import type { Oversight } from '@/lib/project/flow-look-ahead';
 import type { LookAheadFinding } from '../../analysis/flow/look-ahead';
-import { editFix } from '../fixes';
+import { editFix } from '../../fixes';
 import type { DraftFix, Handler } from '../handler';
 import { jumpOnOwnLine } from './edits';
 
@@ -23,9 +23,9 @@ const MESSAGES: Record<Oversight, string> = {
 /** The look-ahead does not enter a `%` block, and takes a lone `=> END` for what it is. */
 function fixesFor({ oversight, at }: LookAheadFinding): DraftFix[] {
   if (oversight !== 'roll-skipped' && oversight !== 'line-skipped') return [];
-  const { script, part, node } = at as Stop;
+  const { script, part, node } = at as PlayLine;
   if (orderAt(at).simultaneousWith(node).length > 0) return [];
-  const edits = jumpOnOwnLine(place(part, node)).map((edit) => ({ ...edit, fileId: script.id }));
+  const edits = jumpOnOwnLine(fileNode(part, node)).map((edit) => ({ ...edit, fileId: script.id }));
   return [editFix('Put the jump on its own line', edits)];
 }
 

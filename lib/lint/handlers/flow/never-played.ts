@@ -2,9 +2,9 @@ import { orderOf } from '@/lib/project/flow-order';
 import { END_TARGETS, type TreeNode } from '@/lib/script';
 import { insertion } from '@/lib/text/edits';
 import { isPlainJump, type DeadLinesFinding } from '../../analysis/flow/dead-lines';
-import { editFix, lineFix } from '../fixes';
+import { editFix, lineFix } from '../../fixes';
 import type { DraftFix, Handler } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 import { linesFrom, movedBelow, reindented, removal } from './edits';
 
 function reasonFor({ first }: DeadLinesFinding): string {
@@ -47,10 +47,10 @@ function jumpFixes({ section, first, last }: DeadLinesFinding, jump: TreeNode): 
 export const neverPlayed: Handler<DeadLinesFinding> = {
   code: 'broken_flow',
   describe(finding) {
-    const { spot, first, last } = finding;
+    const { where, first, last } = finding;
     const { previous } = first;
     return {
-      message: `The game never plays ${spot.index === last.index ? 'this line' : 'these lines'}. ${reasonFor(finding)}`,
+      message: `The game never plays ${where.index === last.index ? 'this line' : 'these lines'}. ${reasonFor(finding)}`,
       fixes: previous ? [...menuFixes(finding, previous), ...jumpFixes(finding, previous)] : [],
     };
   },

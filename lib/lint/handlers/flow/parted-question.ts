@@ -1,7 +1,7 @@
 import type { Line } from '@/lib/script';
 import { shifted } from '@/lib/text/edits';
 import type { QuestionFinding } from '../../analysis/flow/questions';
-import { editFix } from '../fixes';
+import { editFix } from '../../fixes';
 import type { Handler } from '../handler';
 import { lastUnder, linesFrom, movedAbove } from './edits';
 

@@ -1,9 +1,9 @@
 import type { Section } from '@/lib/project';
 import { orderOf } from '@/lib/project/flow-order';
-import { treeOf, type Spot, type TreeNode } from '@/lib/script';
+import { treeOf, type NumberedLine, type TreeNode } from '@/lib/script';
 import { insertion, type TextEdit } from '@/lib/text/edits';
 import type { RollFinding } from '../../analysis/flow/rolls';
-import { editFix } from '../fixes';
+import { editFix } from '../../fixes';
 import type { DraftFix, Handlers } from '../handler';
 import { endOf, indentOf, jumpOnOwnLine, reindented, removal } from './edits';
 
@@ -17,7 +17,7 @@ function guardFix(section: Section, group: readonly TreeNode[]): DraftFix[] {
 }
 
 /** Closes the gap between each pair of lines. Their comments go above the group of the first. */
-function closingEdits(section: Section, pairs: readonly [TreeNode, Spot][], first: TreeNode): TextEdit[] {
+function closingEdits(section: Section, pairs: readonly [TreeNode, NumberedLine][], first: TreeNode): TextEdit[] {
   const gaps = pairs.flatMap(([above, below]) => section.lines.slice(above.index + 1, below.index));
   const kept = gaps.flatMap(({ kind, text }) => (kind === 'blank' ? [] : `${text}\n`)).join('');
   const closings = pairs.map(([above, below]) => removal({ start: endOf(above) + 1, end: below.offset - 1 }));
@@ -63,9 +63,9 @@ export const ROLL_HANDLERS: Handlers<RollFinding> = {
   },
   'parted-roll': {
     code: 'broken_flow',
-    describe: ({ section, spot, last }) => ({
+    describe: ({ section, where, last }) => ({
       message: 'After "%" lines, a blank line or a comment makes the game show this menu on an empty balloon.',
-      fixes: [editFix('Close the gap', closingEdits(section, [[last, spot]], last))],
+      fixes: [editFix('Close the gap', closingEdits(section, [[last, where]], last))],
     }),
   },
 };

@@ -1,14 +1,14 @@
 import type { ImportFinding } from '../../analysis/links/imports';
-import { deleteIfRepeat } from '../fixes';
+import { deleteIfRepeat } from '../../fixes';
 import type { Handlers } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 
 export const IMPORT_HANDLERS: Handlers<ImportFinding> = {
   'missing-import': {
     code: 'unknown_jump',
-    subject: ({ spot }) => spot.line.importPath,
-    describe: ({ spot }) => ({
-      message: `${quote(spot.line.importPath.split('/').pop()!)} is not in this project, so jumps into it are not checked.`,
+    subject: ({ where }) => where.line.importPath,
+    describe: ({ where }) => ({
+      message: `${quote(where.line.importPath.split('/').pop()!)} is not in this project, so jumps into it are not checked.`,
       fixes: [],
     }),
   },
@@ -18,15 +18,15 @@ export const IMPORT_HANDLERS: Handlers<ImportFinding> = {
   },
   'repeated-import': {
     code: 'invalid_syntax',
-    describe: ({ spot, first }) => ({
+    describe: ({ where, first }) => ({
       message: `This file is already imported, on line ${first.index + 1}.`,
-      fixes: deleteIfRepeat(spot, first),
+      fixes: deleteIfRepeat(where, first),
     }),
   },
   'repeated-alias': {
     code: 'invalid_syntax',
-    describe: ({ spot, first }) => ({
-      message: `The name ${quote(spot.line.name)} is already used by the import on line ${first.index + 1}.`,
+    describe: ({ where, first }) => ({
+      message: `The name ${quote(where.line.name)} is already used by the import on line ${first.index + 1}.`,
       fixes: [],
     }),
   },

@@ -1,13 +1,13 @@
 import { groupBy, oncePer } from '@/lib/collections';
 import type { Script } from '@/lib/project';
-import { isCueName, nameSpan, type Jump, type Spot } from '@/lib/script';
+import { isCueName, nameSpan, type Jump, type NumberedLine } from '@/lib/script';
 import { fold, withoutRepeats } from '@/lib/slips';
 import { insertion, replacement, sliceOf, type Span } from '@/lib/text/edits';
 import { isSubsequence, NameIndex } from '@/lib/text/nearest';
 import type { CueFinding } from '../../analysis/links/cues';
-import { changeFix, editFix, lineFix } from '../fixes';
+import { changeFix, editFix, lineFix } from '../../fixes';
 import type { DraftFix, Handler, HandlerContext } from '../handler';
-import { didYouMean, quote } from '../wording';
+import { didYouMean, quote } from '../../wording';
 
 const targetIndex = oncePer(({ project, script }: HandlerContext) => new NameIndex(project.targetsFrom(script)));
 const foldedTargets = oncePer(({ project, script }: HandlerContext) => groupBy(project.targetsFrom(script), fold));
@@ -40,8 +40,8 @@ function nearTargets(target: string, context: HandlerContext): string[] {
 }
 
 /** Slips in the jump's own line, which a nearer name would not mend. */
-function layoutFixes(spot: Spot, jump: Jump): DraftFix[] {
-  const { line } = spot;
+function layoutFixes(where: NumberedLine, jump: Jump): DraftFix[] {
+  const { line } = where;
   const written = sliceOf(line.text, jump);
   const spanOf = ({ index, 0: found }: RegExpExecArray): Span => ({
     start: jump.start + index,
@@ -50,16 +50,16 @@ function layoutFixes(spot: Spot, jump: Jump): DraftFix[] {
   const condition = / ?\[if [^]*\] ?/.exec(written.slice(0, 200));
   if (condition && line.isRandom && condition[0].length < written.length) {
     const moved = insertion(jump.arrow, `${condition[0].trim()} `);
-    return [lineFix(spot, 'Move the condition before the arrow', moved, replacement(spanOf(condition), ''))];
+    return [lineFix(where, 'Move the condition before the arrow', moved, replacement(spanOf(condition), ''))];
   }
   const comment = / #[^]*/.exec(written);
   if (comment) {
     const moved = insertion(0, `${line.text.slice(0, line.start)}${comment[0].trim()}\n`);
-    return [lineFix(spot, 'Move the comment above', moved, replacement(spanOf(comment), ''))];
+    return [lineFix(where, 'Move the comment above', moved, replacement(spanOf(comment), ''))];
   }
   const isProse = line.kind !== 'jump' && written.includes(' ');
   return isProse
-    ? [lineFix(spot, 'Write the arrow as "→"', { start: jump.arrow, end: jump.arrow + 2, text: '→' })]
+    ? [lineFix(where, 'Write the arrow as "→"', { start: jump.arrow, end: jump.arrow + 2, text: '→' })]
     : [];
 }
 
@@ -72,7 +72,7 @@ function createFix({ parts, content }: Script, name: string): DraftFix {
 }
 
 /** With nothing in any file jumping to the near cue, the slip may be in the cue's own line. */
-function withCueRenamed(change: DraftFix, cue: Spot, target: string, context: HandlerContext): DraftFix[] {
+function withCueRenamed(change: DraftFix, cue: NumberedLine, target: string, context: HandlerContext): DraftFix[] {
   const { name } = cue.line;
   const rename = lineFix(cue, `Rename the cue to ${quote(target)}`, replacement(nameSpan(cue.line), target));
   const isWantedOften = references(context).get(target)!.length > 1;
@@ -84,7 +84,7 @@ export const unknownCue: Handler<CueFinding & { check: 'unknown-cue' }> = {
   code: 'unknown_jump',
   // Without the alias, so that one cue's broken jumps are one cause in every file.
   subject: ({ jump: { target } }) => target.slice(target.indexOf('/') + 1),
-  describe({ spot, jump }, context) {
+  describe({ where, jump }, context) {
     const { script } = context;
     const { target } = jump;
     const canCreate = !target.includes('/') && isCueName(target);
@@ -93,19 +93,19 @@ export const unknownCue: Handler<CueFinding & { check: 'unknown-cue' }> = {
     if (followed) {
       return {
         message: `The cue ${quote(target)} is now named ${quote(followed)}.`,
-        fixes: [changeFix(spot, jump, followed), ...creations],
+        fixes: [changeFix(where, jump, followed), ...creations],
       };
     }
     const near = nearTargets(target, context)
       .filter((name) => name === 'END!' || isCueName(name))
       .slice(0, 2);
-    const changes = near.map((name) => changeFix(spot, jump, name));
+    const changes = near.map((name) => changeFix(where, jump, name));
     const unused = canCreate && near.length > 0 && !references(context).has(near[0]) && script.cues.get(near[0]);
     return {
       message: `No cue named ${quote(target)}.${didYouMean(near)}`,
       fixes: [
         ...(unused ? withCueRenamed(changes[0], unused, target, context) : changes),
-        ...layoutFixes(spot, jump),
+        ...layoutFixes(where, jump),
         ...creations,
       ],
     };

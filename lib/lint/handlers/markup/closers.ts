@@ -2,9 +2,9 @@ import { escapeColonEdits } from '@/lib/script';
 import { insertion, replacement, shifted } from '@/lib/text/edits';
 import type { CloserFault } from '../../analysis/markup/closers';
 import type { TagUse } from '../../analysis/markup/written-tag';
-import { changeFix, editFix, lineFix } from '../fixes';
+import { changeFix, editFix, lineFix } from '../../fixes';
 import type { DraftFix, Handlers } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 
 const closerOf = ({ meant }: TagUse): string => `[/${meant}]`;
 
@@ -25,37 +25,37 @@ export const CLOSER_HANDLERS: Handlers<CloserFault> = {
   },
   'reopened-tag': {
     code: 'misread_syntax',
-    describe: ({ spot, span, use }) => ({
+    describe: ({ where, span, use }) => ({
       message: `[${use.meant}] is opened twice and never closed, so it runs to the end of the speech.`,
-      fixes: [changeFix(spot, span, closerOf(use))],
+      fixes: [changeFix(where, span, closerOf(use))],
     }),
   },
   'wrong-closer': {
     code: 'misread_syntax',
-    describe({ spot, span, use, open, crossed, isOpenFurtherOut }) {
+    describe({ where, span, use, open, crossed, isOpenFurtherOut }) {
       const closeFirst = editFix(`Close [${open.meant}] first`, [
-        insertion(spot.offset + span.start, closerOf(open)),
+        insertion(where.offset + span.start, closerOf(open)),
         ...(crossed ? [shifted(replacement(crossed.span, ''), crossed.node.offset)] : []),
       ]);
       return {
         message: `${shown(use)} The tag that is open here is [${open.meant}].`,
-        fixes: [isOpenFurtherOut ? closeFirst : changeFix(spot, span, closerOf(open))],
+        fixes: [isOpenFurtherOut ? closeFirst : changeFix(where, span, closerOf(open))],
       };
     },
   },
   'tag-split-by-colon': {
     code: 'misread_syntax',
-    describe({ spot, use, closer }) {
-      const { line } = spot;
+    describe({ where, use, closer }) {
+      const { line } = where;
       const aroundSpeech = lineFix(
-        spot,
+        where,
         'Move the tag after the speaker',
         replacement(use.span, ''),
         insertion(line.speechStart, use.written.text),
       );
       return {
         message: `The game takes all before the colon for the speaker, this tag too, and shows ${quote(closer.written.text)} as text.`,
-        fixes: [lineFix(spot, 'Escape the colon', ...escapeColonEdits(line)), aroundSpeech],
+        fixes: [lineFix(where, 'Escape the colon', ...escapeColonEdits(line)), aroundSpeech],
       };
     },
   },

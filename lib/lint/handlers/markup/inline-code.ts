@@ -9,9 +9,9 @@ import {
 } from '@/lib/script';
 import { applyEdits, insertion, replacement, shifted, sliceOf } from '@/lib/text/edits';
 import type { BrokenCode } from '../../analysis/markup/inline-code';
-import { lineFix } from '../fixes';
+import { lineFix } from '../../fixes';
 import type { Handlers } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 
 /** The same code with `a[key]` as a call, and `x in [a, b]` as comparisons. */
 function withoutBrackets(node: ExpressionNode, source: string, isWhole = false): string {
@@ -44,19 +44,19 @@ function negated({ expression }: Code): string {
 export const INLINE_CODE_HANDLERS: Handlers<BrokenCode> = {
   'bracket-in-inline-if': {
     code: 'misread_syntax',
-    describe({ spot, code }) {
+    describe({ where, code }) {
       const mended = withoutBrackets(treeOf(code.expression), code.expression.source, true);
       return {
         message: 'The game ends an inline [if] at its first "]", so this condition fails.',
-        fixes: mended.includes(']') ? [] : [lineFix(spot, 'Write it without "[ ]"', replacement(code, mended))],
+        fixes: mended.includes(']') ? [] : [lineFix(where, 'Write it without "[ ]"', replacement(code, mended))],
       };
     },
   },
   'mutation-in-inline-else': {
     code: 'misread_syntax',
-    describe: ({ spot, conditional: { code, otherwise } }) => ({
+    describe: ({ where, conditional: { code, otherwise } }) => ({
       message: 'The game runs this when the [if] holds, and never for its [else].',
-      fixes: [lineFix(spot, 'Make [else] an [if] of its own', replacement(otherwise!, `[/if][if ${negated(code)}]`))],
+      fixes: [lineFix(where, 'Make [else] an [if] of its own', replacement(otherwise!, `[/if][if ${negated(code)}]`))],
     }),
   },
   'extra-inline-branch': {
@@ -71,12 +71,12 @@ export const INLINE_CODE_HANDLERS: Handlers<BrokenCode> = {
   },
   'tag-in-speaker': {
     code: 'misread_syntax',
-    describe({ spot, tags }) {
-      const { line } = spot;
+    describe({ where, tags }) {
+      const { line } = where;
       const written = tags.map((tag) => sliceOf(line.text, tag));
       const isClosedInSpeaker = line.speaker.includes('[/');
       const afterSpeaker = lineFix(
-        spot,
+        where,
         'Move it after the speaker',
         ...tags.map((tag) => replacement(tag, '')),
         insertion(line.speechStart, written.join('')),
@@ -85,15 +85,15 @@ export const INLINE_CODE_HANDLERS: Handlers<BrokenCode> = {
         message: `The game takes all before the colon for the speaker, and shows ${quote(written[0])} in the name.`,
         fixes: [
           ...(isClosedInSpeaker ? [] : [afterSpeaker]),
-          lineFix(spot, 'Escape the colon', ...escapeColonEdits(line)),
+          lineFix(where, 'Escape the colon', ...escapeColonEdits(line)),
         ],
       };
     },
   },
   'colon-in-code': {
     code: 'misread_syntax',
-    describe({ spot, span }, { version }) {
-      const { line } = spot;
+    describe({ where, span }, { version }) {
+      const { line } = where;
       // Between a key and its value, the space can simply go.
       const spaces = [...sliceOf(line.text, span).matchAll(/"[^"]*"|'[^']*'|: +/g)]
         .filter(({ 0: found }) => found[0] === ':')
@@ -104,8 +104,8 @@ export const INLINE_CODE_HANDLERS: Handlers<BrokenCode> = {
         message: 'The game takes all before the colon in this code for the name of a speaker.',
         fixes: [
           isEnough
-            ? lineFix(spot, 'Remove the space after ":"', ...spaces)
-            : lineFix(spot, 'Escape the colon', ...escapeColonEdits(line)),
+            ? lineFix(where, 'Remove the space after ":"', ...spaces)
+            : lineFix(where, 'Escape the colon', ...escapeColonEdits(line)),
         ],
       };
     },

@@ -6,9 +6,9 @@ import { NameIndex } from '@/lib/text/nearest';
 import { colourKey, colourKeys, isSoundValue } from '../../analysis/markup/tag-values';
 import type { WritingFault } from '../../analysis/markup/tags';
 import { tidied, writtenValue, type TagUse } from '../../analysis/markup/written-tag';
-import { changeFix, editFix, lineFix } from '../fixes';
+import { changeFix, editFix, lineFix } from '../../fixes';
 import type { DraftFix, HandlerContext, Handlers } from '../handler';
-import { didYouMean, KEEP_AS_TEXT, quote } from '../wording';
+import { didYouMean, KEEP_AS_TEXT, quote } from '../../wording';
 
 const colourIndex = lazily(() => new NameIndex(colourKeys()));
 
@@ -73,7 +73,7 @@ export const TAG_HANDLERS: Handlers<WritingFault> = {
   'bad-tag-value': {
     code: 'misread_syntax',
     subject: ({ use }) => use.written.text,
-    describe({ spot, span, use, known }, context) {
+    describe({ where, span, use, known }, context) {
       const value = writtenValue(use.written);
       const near = soundValues(known, value, context);
       return {
@@ -81,7 +81,7 @@ export const TAG_HANDLERS: Handlers<WritingFault> = {
           known.takes === 'colour'
             ? `Godot has no colour ${quote(value)}, so the text keeps its own.${didYouMean(near)}`
             : `The game cannot use ${quote(value)} here. [${known.name}] takes ${WANTED[known.name] ?? 'a number'}.`,
-        fixes: near.map((each) => changeFix(spot, span, `[${known.name}=${each}]`)),
+        fixes: near.map((each) => changeFix(where, span, `[${known.name}=${each}]`)),
       };
     },
   },

@@ -3,9 +3,9 @@ import { isGamesOwn, type Names, type Type } from '@/lib/game';
 import { shiftedSpan } from '@/lib/text/edits';
 import type { NameFinding } from '../../analysis/names';
 import { isGlobal } from '../../analysis/names/homes';
-import { changeFix } from '../fixes';
+import { changeFix } from '../../fixes';
 import type { Handler } from '../handler';
-import { didYouMean, quote } from '../wording';
+import { didYouMean, quote } from '../../wording';
 import { declareFixes } from './declare';
 import { likeliestOf } from './likeliest';
 
@@ -26,7 +26,7 @@ export const unknownMember: Handler<Finding> = {
   code: 'unknown_member',
   subject: ({ owner, name }) => `${owner.name}.${name}`,
   describe(finding, context) {
-    const { spot, span, name, node, code, owner } = finding;
+    const { where, span, name, node, code, owner } = finding;
     const { names } = context;
     const declares = declareFixes(finding, context);
     if (names.scope([]).find(owner.name).source === 'class' && names.type(owner.name).member(name))
@@ -35,13 +35,13 @@ export const unknownMember: Handler<Finding> = {
     const other = rightOwner(finding, names);
     if (other) {
       const receiver = shiftedSpan(node.receiver!, code.start);
-      return { message: `${lack} It belongs to ${other}.`, fixes: [changeFix(spot, receiver, other), ...declares] };
+      return { message: `${lack} It belongs to ${other}.`, fixes: [changeFix(where, receiver, other), ...declares] };
     }
     const near = likeliestOf(membersOf(owner), finding, context);
     const changes = near ? [near] : [];
     return {
       message: lack + didYouMean(changes),
-      fixes: [...changes.map((text) => changeFix(spot, span, text)), ...declares],
+      fixes: [...changes.map((text) => changeFix(where, span, text)), ...declares],
     };
   },
 };

@@ -5,9 +5,9 @@ import { isIdentifier, type CallNode } from '@/lib/script';
 import { replacement, shifted } from '@/lib/text/edits';
 import type { NameFinding } from '../../analysis/names';
 import { isGDScriptCall, oldEmitOf } from '../../analysis/names/homes';
-import { changeFix, lineFix } from '../fixes';
+import { changeFix, lineFix } from '../../fixes';
 import type { Description, Handler, HandlerContext } from '../handler';
-import { didYouMean, quote } from '../wording';
+import { didYouMean, quote } from '../../wording';
 import { declareFixes } from './declare';
 import { likeliestOf } from './likeliest';
 import { lengthFixes, quotingFixes } from './rewrites';
@@ -24,12 +24,12 @@ function reachable(written: string, scope: Scope, isCall = false): string {
   return meaning.source === 'needs_using' ? `${meaning.autoloads[0]}.${written}` : written;
 }
 
-function describeOldEmit({ spot, code }: Finding, call: CallNode, signal: string, scope: Scope): Description {
+function describeOldEmit({ where, code }: Finding, call: CallNode, signal: string, scope: Scope): Description {
   const message = 'The addon has no "emit" call. A signal is sent with its own ".emit()".';
   if (!isIdentifier(signal)) return { message, fixes: [] };
   const callee = `${reachable(signal, scope)}.emit`;
   const edit = replacement({ start: call.start, end: call.args[1]?.start ?? call.args[0].end }, `${callee}(`);
-  return { message, fixes: [lineFix(spot, `Change to ${quote(`${callee}()`)}`, shifted(edit, code.start))] };
+  return { message, fixes: [lineFix(where, `Change to ${quote(`${callee}()`)}`, shifted(edit, code.start))] };
 }
 
 /** `CALM` for `Mood.CALM`. */
@@ -48,7 +48,7 @@ export const unknownName: Handler<Finding> = {
   code: 'unknown_member',
   subject: ({ name }) => name,
   describe(finding, context) {
-    const { spot, span, name, node } = finding;
+    const { where, span, name, node } = finding;
     const { scope } = context;
     const signal = oldEmitOf(node);
     if (node.kind === 'call' && signal !== undefined) return describeOldEmit(finding, node, signal, scope);
@@ -59,7 +59,7 @@ export const unknownName: Handler<Finding> = {
       message: lackOf(finding, context) + didYouMean(changes),
       fixes: [
         ...lengthFixes(finding, context),
-        ...changes.map((text) => changeFix(spot, span, text)),
+        ...changes.map((text) => changeFix(where, span, text)),
         ...quotingFixes(finding, context),
         ...declareFixes(finding, context),
       ],

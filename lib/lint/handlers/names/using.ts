@@ -1,8 +1,8 @@
 import { NameIndex } from '@/lib/text/nearest';
 import type { NameFinding, UnknownUsing } from '../../analysis/names';
-import { changeFix, editFix } from '../fixes';
+import { changeFix, editFix } from '../../fixes';
 import type { DraftFix, Handler, HandlerContext } from '../handler';
-import { didYouMean, quote } from '../wording';
+import { didYouMean, quote } from '../../wording';
 import { declareFixes, findingsByName, usingEdit } from './declare';
 
 type MissingUsing = NameFinding & { check: 'missing-using' };
@@ -21,7 +21,7 @@ function neededUsings(context: HandlerContext): string[] {
 export const missingUsing: Handler<MissingUsing> = {
   code: 'missing_using',
   subject: ({ autoloads }) => autoloads[0],
-  describe({ spot, span, name, autoloads }, context) {
+  describe({ where, span, name, autoloads }, context) {
     const needed = neededUsings(context);
     const autoloadName = autoloads.find((each) => needed.includes(each)) ?? autoloads[0];
     const title = needed.length > 1 ? `Add ${needed.length} "using" lines` : `Add "using ${autoloadName}"`;
@@ -34,7 +34,7 @@ export const missingUsing: Handler<MissingUsing> = {
       fixes: [
         editFix(title, [usingEdit(context.script, needed)]),
         ...switches,
-        changeFix(spot, span, `${autoloadName}.${name}`),
+        changeFix(where, span, `${autoloadName}.${name}`),
       ],
     };
   },
@@ -44,14 +44,14 @@ export const unknownUsing: Handler<UnknownUsing> = {
   code: 'unknown_member',
   subject: ({ name }) => name,
   describe(finding, context) {
-    const { spot, span, name } = finding;
+    const { where, span, name } = finding;
     const near = new NameIndex(context.names.globals.keys()).nearest(name).slice(0, 1);
     const lack = context.names.game
       ? `The game has no autoload named ${quote(name)}.`
       : `No global named ${quote(name)} is declared in Game State.`;
     return {
       message: lack + didYouMean(near),
-      fixes: [...near.map((text) => changeFix(spot, span, text)), ...declareFixes(finding, context)],
+      fixes: [...near.map((text) => changeFix(where, span, text)), ...declareFixes(finding, context)],
     };
   },
 };

@@ -1,11 +1,19 @@
-import { CUT, gateEnding, readExpression, readLine, type AddonVersion, type Line, type Spot } from '@/lib/script';
+import {
+  CUT,
+  gateEnding,
+  readExpression,
+  readLine,
+  type AddonVersion,
+  type Line,
+  type NumberedLine,
+} from '@/lib/script';
 import { guessBrokenFrames, readValue, syntaxIn } from '@/lib/slips';
 import { applyEdits, insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { closerFor, looseBrackets, type LooseBracket } from '../../analysis/repair/prose-brackets';
 import { ignoredGate } from '../../analysis/syntax/speech';
-import { lineFix } from '../fixes';
+import { lineFix } from '../../fixes';
 import type { DraftFix } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 import { distinctFixes, insertionTitle } from './titles';
 
 type Attempt = [title: string, ...edits: TextEdit[]];
@@ -126,12 +134,12 @@ const faultsIn = (line: Line): number =>
 
 /** The changes that pair a bracket in speech, and that leave no new fault in its line. */
 export function looseBracketFixes(
-  spot: Spot,
+  where: NumberedLine,
   bracket: LooseBracket,
   loose: readonly LooseBracket[],
   version: AddonVersion,
 ): DraftFix[] {
-  const { line } = spot;
+  const { line } = where;
   const fixes = new Map<string, { fix: DraftFix; faults: number }>();
   for (const [title, ...edits] of line.text.length > MAX_LINE ? [] : attemptsFor(line, bracket, loose, version)) {
     const mended = readLine(applyEdits(line.text, edits), version);
@@ -139,7 +147,7 @@ export function looseBracketFixes(
     const isGone = left.every(({ type, opener }) => type !== bracket.type || opener !== bracket.opener);
     const helps = isGone && left.length < loose.length && faultsIn(mended) <= faultsIn(line);
     if (helps && !fixes.has(mended.text))
-      fixes.set(mended.text, { fix: lineFix(spot, title, ...edits), faults: left.length + faultsIn(mended) });
+      fixes.set(mended.text, { fix: lineFix(where, title, ...edits), faults: left.length + faultsIn(mended) });
   }
   return distinctFixes([...fixes.values()].sort((a, b) => a.faults - b.faults).map(({ fix }) => fix));
 }

@@ -1,11 +1,11 @@
-import { MAX_BRACKET_DEPTH, type Code, type ExpressionFault, type Line, type Spot } from '@/lib/script';
+import { MAX_BRACKET_DEPTH, type Code, type ExpressionFault, type Line, type NumberedLine } from '@/lib/script';
 import { mendExpression, plainExpression, plainText, type Purpose } from '@/lib/slips';
 import { editBetween, insertion, replacement, shifted, sliceOf, type Span, type TextEdit } from '@/lib/text/edits';
 import type { Cause, ExpressionFinding } from '../../analysis/repair/expressions';
 import { isKnownName } from '../../analysis/slips/known-names';
-import { lineFix, switchVersionFix } from '../fixes';
+import { lineFix, switchVersionFix } from '../../fixes';
 import type { Description, DraftFix, HandlerContext, Handlers } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 import { distinctFixes, mendTitle } from './titles';
 
 export const TOO_DEEP = `Brackets are nested more than ${MAX_BRACKET_DEPTH} deep, which is the limit.`;
@@ -27,21 +27,21 @@ function plainEdits({ code }: Line, except: Code): TextEdit[] {
   });
 }
 
-export function expressionFixes(spot: Spot, code: Code, { script, scope }: HandlerContext): DraftFix[] {
+export function expressionFixes(where: NumberedLine, code: Code, { script, scope }: HandlerContext): DraftFix[] {
   const { expression, start, end, frame } = code;
   const { source } = expression;
-  const { text } = spot.line;
+  const { text } = where.line;
   const isKnown = (name: string): boolean => isKnownName(name, script, scope);
   const plain = plainExpression(expression, isCondition(code));
   const setting = {
-    purpose: purposeOf(spot.line, code),
-    takesCases: spot.line.kind === 'when',
+    purpose: purposeOf(where.line, code),
+    takesCases: where.line.kind === 'when',
     frame: frame && ([text.slice(frame.start, start), text.slice(end, frame.end)] as const),
     isKnown,
   };
   const fixFor = (mended: string): DraftFix => {
-    const others = mended === plain ? plainEdits(spot.line, code) : [];
-    return lineFix(spot, mendTitle(source, mended), shifted(editBetween(source, mended), start), ...others);
+    const others = mended === plain ? plainEdits(where.line, code) : [];
+    return lineFix(where, mendTitle(source, mended), shifted(editBetween(source, mended), start), ...others);
   };
   return distinctFixes(mendExpression(expression, setting).map(fixFor));
 }
@@ -72,19 +72,19 @@ function faultMessage(fault: ExpressionFault): string {
   }
 }
 
-function describeStray(spot: Spot, frame: Span): Description {
-  const { text } = spot.line;
+function describeStray(where: NumberedLine, frame: Span): Description {
+  const { text } = where.line;
   const at = frame.start + sliceOf(text, frame).search(/[^[]/);
   const keyword = /do|set|if|\$>/.exec(text.slice(at, frame.end).replaceAll('[', ''))![0];
   const capital = replacement({ start: at, end: at + 1 }, text[at].toUpperCase());
   return {
     message: `The game reads ${quote(sliceOf(text, frame))} as code, because it starts with "${keyword}".`,
-    fixes: keyword === '$>' ? [] : [lineFix(spot, 'Start with a capital', capital)],
+    fixes: keyword === '$>' ? [] : [lineFix(where, 'Start with a capital', capital)],
   };
 }
 
-function describeOverrun(spot: Spot, frame: Span, gateEnd: number): Description {
-  const { text, kind } = spot.line;
+function describeOverrun(where: NumberedLine, frame: Span, gateEnd: number): Description {
+  const { text, kind } = where.line;
   const withSpace = { start: frame.start - 1, end: gateEnd };
   const isMovable =
     kind === 'response' &&
@@ -94,30 +94,34 @@ function describeOverrun(spot: Spot, frame: Span, gateEnd: number): Description 
   const move = [replacement(withSpace, ''), insertion(frame.end, sliceOf(text, withSpace))];
   return {
     message: 'The game reads this condition on to the last "]" of the line, so it must be the last tag.',
-    fixes: isMovable ? [lineFix(spot, 'Move the condition last', ...move)] : [],
+    fixes: isMovable ? [lineFix(where, 'Move the condition last', ...move)] : [],
   };
 }
 
 function describe(
-  { spot, code, cause }: { spot: Spot; code: Code; cause: Cause },
+  { where, code, cause }: { where: NumberedLine; code: Code; cause: Cause },
   context: HandlerContext,
 ): Description {
   const frame = code.frame!;
   switch (cause.type) {
     case 'stray-tag':
-      return describeStray(spot, frame);
+      return describeStray(where, frame);
     case 'overrun':
-      return describeOverrun(spot, frame, cause.end);
+      return describeOverrun(where, frame, cause.end);
     case 'other-version':
       return {
         message: 'This condition is in version 4\'s form. Version 3 has no " /" before the "]".',
         fixes: [
-          lineFix(spot, 'Rewrite for version 3', replacement({ start: frame.end - ' /]'.length, end: frame.end }, ']')),
+          lineFix(
+            where,
+            'Rewrite for version 3',
+            replacement({ start: frame.end - ' /]'.length, end: frame.end }, ']'),
+          ),
           switchVersionFix(context.version),
         ],
       };
     case 'expression':
-      return { message: faultMessage(cause.fault), fixes: expressionFixes(spot, code, context) };
+      return { message: faultMessage(cause.fault), fixes: expressionFixes(where, code, context) };
   }
 }
 
@@ -127,8 +131,8 @@ export const EXPRESSION_HANDLERS: Handlers<ExpressionFinding> = {
   'code-bracket': {
     code: 'unbalanced_bracket',
     severity: () => 'error',
-    describe({ spot, span, code, fault: { type } }, context) {
-      const bracket = quote(sliceOf(spot.line.text, span));
+    describe({ where, span, code, fault: { type } }, context) {
+      const bracket = quote(sliceOf(where.line.text, span));
       const ending =
         type === 'unclosed'
           ? 'is never closed'
@@ -137,7 +141,7 @@ export const EXPRESSION_HANDLERS: Handlers<ExpressionFinding> = {
             : 'does not match the bracket that is open';
       return {
         message: type === 'nesting' ? TOO_DEEP : `This ${bracket} ${ending}.`,
-        fixes: expressionFixes(spot, code, context),
+        fixes: expressionFixes(where, code, context),
       };
     },
   },

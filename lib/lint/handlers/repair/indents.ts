@@ -1,10 +1,10 @@
 import { oncePer } from '@/lib/collections';
 import type { Script } from '@/lib/project';
-import type { Spot } from '@/lib/script';
+import type { NumberedLine } from '@/lib/script';
 import type { IndentFinding } from '../../analysis/repair';
 import { indentEnd, nestingsOf, withTabs } from '../../analysis/repair/indents';
 import { analysisOf, type SectionAnalysis } from '../../analysis/section';
-import { editFix } from '../fixes';
+import { editFix } from '../../fixes';
 import type { DraftFix, Handler, Handlers } from '../handler';
 
 const convertedIn = oncePer(({ parts }: Script) => {
@@ -26,14 +26,14 @@ const conversionOf = oncePer((script: Script): DraftFix => {
 });
 
 /** The conversion, where a line's fault comes only of how the game counts spaces. */
-export function curingConversion(section: SectionAnalysis, { index }: Spot, script: Script): DraftFix[] {
+export function curingConversion(section: SectionAnalysis, { index }: NumberedLine, script: Script): DraftFix[] {
   const isCured = section.spaceIndented.length > 0 && !convertedIn(script)(section).faulty.has(index);
   return isCured ? [conversionOf(script)] : [];
 }
 
-const describe: Handler<IndentFinding>['describe'] = ({ spot, span }, { script }) => ({
+const describe: Handler<IndentFinding>['describe'] = ({ where, span }, { script }) => ({
   message:
-    span.end > spot.line.start
+    span.end > where.line.start
       ? 'This line is indented with special spaces, which the game takes for text.'
       : 'This line is indented with spaces, which the game may count differently from tabs.',
   fixes: [conversionOf(script)],

@@ -1,7 +1,7 @@
 import { plainText } from '@/lib/slips';
 import { editBetween, type TextEdit } from '@/lib/text/edits';
 import type { DraftFix } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 
 const MAX_EXCERPT = 18;
 

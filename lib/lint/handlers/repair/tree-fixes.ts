@@ -1,18 +1,18 @@
-import { contentOf, isStatement, type Line, type Spot, type TreeNode } from '@/lib/script';
+import { contentOf, isStatement, type Line, type NumberedLine, type TreeNode } from '@/lib/script';
 import { insertion, replacement, shifted, sliceOf, type TextEdit } from '@/lib/text/edits';
 import { blockStart } from '../../analysis/repair';
 import type { TreeSlip } from '../../analysis/repair/structure';
 import type { TreeRepair } from '../../analysis/repair/tree-repairs';
 import type { SectionAnalysis } from '../../analysis/section';
-import { deleteRepeatFix, editFix, lineFix } from '../fixes';
+import { deleteRepeatFix, editFix, lineFix } from '../../fixes';
 import type { DraftFix } from '../handler';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 
 export const reindent = (line: Line, depth: number): TextEdit =>
   replacement({ start: 0, end: line.start }, '\t'.repeat(Math.max(0, depth)));
 
 /** Moves the lines from `first` through the one at `lastIndex` by some levels. */
-function shiftEdits({ lines }: SectionAnalysis, first: Spot, lastIndex: number, by: number): TextEdit[] {
+function shiftEdits({ lines }: SectionAnalysis, first: NumberedLine, lastIndex: number, by: number): TextEdit[] {
   const edits: TextEdit[] = [];
   for (let { index, offset } = first; index <= lastIndex; index++) {
     const line = lines[index];
@@ -44,7 +44,7 @@ export function slipFixes(section: SectionAnalysis, slip: TreeSlip): DraftFix[] 
 }
 
 /** For an `else` that belongs to no `if`: its lines stay, and take its place. */
-export function dropElseFix(section: SectionAnalysis, { index, offset }: Spot): DraftFix {
+export function dropElseFix(section: SectionAnalysis, { index, offset }: NumberedLine): DraftFix {
   const { text, depth } = section.lines[index];
   const later = section.nodes.filter((node) => node.index > index);
   const after = later.findIndex((node) => node.depth <= depth);

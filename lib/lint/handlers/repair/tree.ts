@@ -2,7 +2,7 @@ import { replacement } from '@/lib/text/edits';
 import type { TreeFinding } from '../../analysis/repair';
 import type { TreeSlip } from '../../analysis/repair/structure';
 import type { TreeFault } from '../../analysis/repair/tree-faults';
-import { lineFix } from '../fixes';
+import { lineFix } from '../../fixes';
 import type { Handlers } from '../handler';
 import { curingConversion } from './indents';
 import { dropElseFix, moveIdFixes, slipFixes } from './tree-fixes';
@@ -61,9 +61,9 @@ export const TREE_HANDLERS: Handlers<TreeFinding> = {
   },
   'one-line-block': {
     code: 'invalid_syntax',
-    describe: ({ spot, span }) => ({
-      message: `What belongs to this "${spot.line.kind}" must stand on an indented line under it.`,
-      fixes: [lineFix(spot, 'Move it to its own line', replacement(span, `\n${'\t'.repeat(spot.line.depth + 1)}`))],
+    describe: ({ where, span }) => ({
+      message: `What belongs to this "${where.line.kind}" must stand on an indented line under it.`,
+      fixes: [lineFix(where, 'Move it to its own line', replacement(span, `\n${'\t'.repeat(where.line.depth + 1)}`))],
     }),
   },
   'broken-block': {

@@ -3,10 +3,10 @@ import { contentOf, type Line } from '@/lib/script';
 import { COSTS, fold, plainText, type Guess, type Syntax } from '@/lib/slips';
 import { applyEdits, sliceOf } from '@/lib/text/edits';
 import type { SlipFinding } from '../../analysis/slips';
-import { lineFix } from '../fixes';
+import { lineFix } from '../../fixes';
 import type { DraftFix, Handler, Handlers } from '../handler';
 import { distinctFixes } from '../repair/titles';
-import { KEEP_AS_TEXT, quote } from '../wording';
+import { KEEP_AS_TEXT, quote } from '../../wording';
 
 const NOUNS: Partial<Record<Syntax, string>> = {
   cue: 'A cue',
@@ -64,7 +64,7 @@ function titleFor(line: Line, guess: Guess): string {
   return `Change to ${quote(mendedFor(line, guess))}`;
 }
 
-function fixesFor({ spot, guesses }: SlipFinding): DraftFix[] {
+function fixesFor({ where, guesses }: SlipFinding): DraftFix[] {
   const [best] = guesses;
   // Beside a near spelling, the markers that the writer shows less sign of are noise.
   const isNoise = ({ likeness, cost }: Guess): boolean =>
@@ -72,17 +72,17 @@ function fixesFor({ spot, guesses }: SlipFinding): DraftFix[] {
     (likeness !== best.likeness && (likeness === 'replaced' || best.likeness === 'folded'));
   const byResult = groupBy(
     guesses.filter((guess) => !isNoise(guess)),
-    ({ edits }) => applyEdits(spot.line.text, edits),
+    ({ edits }) => applyEdits(where.line.text, edits),
   );
   return distinctFixes(
-    [...byResult.values()].map(([guess]) => lineFix(spot, titleFor(spot.line, guess), ...guess.edits)),
+    [...byResult.values()].map(([guess]) => lineFix(where, titleFor(where.line, guess), ...guess.edits)),
   );
 }
 
 const handler = (word: (line: Line, guess: Guess) => string): Handler<SlipFinding> => ({
   code: 'misread_syntax',
   variety: ({ guesses: [best] }) => (best.syntax === 'speaker' ? '' : best.marker),
-  describe: (finding) => ({ message: word(finding.spot.line, finding.guesses[0]), fixes: fixesFor(finding) }),
+  describe: (finding) => ({ message: word(finding.where.line, finding.guesses[0]), fixes: fixesFor(finding) }),
 });
 
 const reading = (line: Line): string =>

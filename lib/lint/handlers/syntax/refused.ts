@@ -1,54 +1,56 @@
 import { escapeEdit, isIdentifier, nameSpan } from '@/lib/script';
 import { insertion, replacement } from '@/lib/text/edits';
 import type { RefusedFinding } from '../../analysis/syntax/refused';
-import { changeFix, lineFix } from '../fixes';
+import { changeFix, lineFix } from '../../fixes';
 import type { Handlers } from '../handler';
-import { KEEP_AS_TEXT, quote } from '../wording';
+import { KEEP_AS_TEXT, quote } from '../../wording';
 
 export const REFUSED_HANDLERS: Handlers<RefusedFinding> = {
   'bad-cue-name': {
     code: 'invalid_syntax',
-    describe({ spot, span, names }) {
-      const { name, text, start } = spot.line;
+    describe({ where, span, names }) {
+      const { name, text, start } = where.line;
       const commentAt = name.indexOf(' #');
       const keepComment = commentAt < 0 ? [] : [insertion(0, `${text.slice(0, start)}${name.slice(commentAt + 1)}\n`)];
       return {
         message: /^\d/.test(name)
           ? "A cue's name cannot start with a digit."
           : 'A cue\'s name can only hold plain letters, digits and "_".',
-        fixes: names.map((to) => lineFix(spot, `Rename to ${quote(to)}`, ...keepComment, replacement(span, to))),
+        fixes: names.map((to) => lineFix(where, `Rename to ${quote(to)}`, ...keepComment, replacement(span, to))),
       };
     },
   },
   'lone-id': {
     code: 'invalid_syntax',
-    describe({ spot, above }) {
+    describe({ where, above }) {
       const message = 'A line id must share its line with the speech that it names.';
-      if (above?.index !== spot.index - 1 || above.line.kind !== 'speech' || above.line.markup?.id)
+      if (above?.index !== where.index - 1 || above.line.kind !== 'speech' || above.line.markup?.id)
         return { message, fixes: [] };
-      const gap = { start: above.line.end - above.line.text.length - 1, end: spot.line.head };
-      return { message, fixes: [lineFix(spot, 'Join to the line above', replacement(gap, ' '))] };
+      const gap = { start: above.line.end - above.line.text.length - 1, end: where.line.head };
+      return { message, fixes: [lineFix(where, 'Join to the line above', replacement(gap, ' '))] };
     },
   },
   'bad-using': {
     code: 'invalid_syntax',
-    describe({ spot }) {
-      const { line } = spot;
+    describe({ where }) {
+      const { line } = where;
       const name = line.name.slice(0, -1);
       return {
         message: 'The game reads this as the name of an autoload, because it starts with "using".',
         fixes: [
-          ...(isIdentifier(name) ? [changeFix(spot, nameSpan(line), name)] : []),
-          lineFix(spot, KEEP_AS_TEXT, escapeEdit(line)),
+          ...(isIdentifier(name) ? [changeFix(where, nameSpan(line), name)] : []),
+          lineFix(where, KEEP_AS_TEXT, escapeEdit(line)),
         ],
       };
     },
   },
   'unclosed-jump-value': {
     code: 'invalid_syntax',
-    describe: ({ spot, span }) => ({
+    describe: ({ where, span }) => ({
       message: 'This "{{" is never closed.',
-      fixes: [lineFix(spot, 'Close with "}}"', insertion(span.end, spot.line.text[span.end - 1] === '}' ? '}' : '}}'))],
+      fixes: [
+        lineFix(where, 'Close with "}}"', insertion(span.end, where.line.text[span.end - 1] === '}' ? '}' : '}}')),
+      ],
     }),
   },
   'simultaneous-jump': {

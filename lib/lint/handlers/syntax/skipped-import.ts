@@ -4,13 +4,13 @@ import { editBetween, replacement, shifted } from '@/lib/text/edits';
 import { freeName } from '@/lib/text/words';
 import { mendedCueNames } from '../../analysis/syntax/cue-names';
 import type { SkippedImport } from '../../analysis/syntax/imports';
-import { editFix, lineFix } from '../fixes';
+import { editFix, lineFix } from '../../fixes';
 import type { DraftFix, Handler, HandlerContext } from '../handler';
 import { mendTitle } from '../repair/titles';
-import { quote } from '../wording';
+import { quote } from '../../wording';
 
 /** Names the import after its file, and has the jumps through it follow. */
-function renameFix({ spot, meantAlias = '', path }: SkippedImport, { script }: HandlerContext): DraftFix {
+function renameFix({ where, meantAlias = '', path }: SkippedImport, { script }: HandlerContext): DraftFix {
   const [stem = ''] = mendedCueNames(path.slice(path.lastIndexOf('/') + 1).replace(/\.dialogue$/, ''));
   const wanted = stem.length > 1 && isIdentifier(stem) ? stem : `${meantAlias}_file`;
   const alias = freeName(wanted, (name) => script.imports.some(({ line }) => line.name === name));
@@ -21,15 +21,15 @@ function renameFix({ spot, meantAlias = '', path }: SkippedImport, { script }: H
     const start = offset + line.jump!.start;
     return { fileId: script.id, start, end: start + meantAlias.length, text: alias };
   });
-  const own = replacement({ start: 0, end: spot.line.end }, `import "${path}" as ${alias}`);
-  return editFix(`Name it ${quote(alias)}`, [shifted(own, spot.offset), ...follow]);
+  const own = replacement({ start: 0, end: where.line.end }, `import "${path}" as ${alias}`);
+  return editFix(`Name it ${quote(alias)}`, [shifted(own, where.offset), ...follow]);
 }
 
 export const skippedImport: Handler<SkippedImport> = {
   code: 'misread_syntax',
   describe(finding, context) {
-    const { spot, path, meantAlias } = finding;
-    const { text, start, end } = spot.line;
+    const { where, path, meantAlias } = finding;
+    const { text, start, end } = where.line;
     const form = 'The game skips this line. An import is written: import "res://a.dialogue" as name';
     if (meantAlias === undefined) return { message: form, fixes: [] };
     if ([...meantAlias].length < 2) {
@@ -41,8 +41,8 @@ export const skippedImport: Handler<SkippedImport> = {
     return text.slice(start, end) === mended
       ? {
           message: 'The game skips this import, because it is indented.',
-          fixes: [lineFix(spot, 'Unindent this line', edit)],
+          fixes: [lineFix(where, 'Unindent this line', edit)],
         }
-      : { message: form, fixes: [lineFix(spot, mendTitle(text.slice(start, end), mended), edit)] };
+      : { message: form, fixes: [lineFix(where, mendTitle(text.slice(start, end), mended), edit)] };
   },
 };

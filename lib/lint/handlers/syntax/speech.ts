@@ -1,7 +1,7 @@
-import { escapeColonEdits, gateEnding, type AddonVersion, type Spot, type Tag } from '@/lib/script';
+import { escapeColonEdits, gateEnding, type AddonVersion, type NumberedLine, type Tag } from '@/lib/script';
 import { insertion, replacement, sliceOf } from '@/lib/text/edits';
 import type { SpeechFinding } from '../../analysis/syntax/speech';
-import { lineFix, switchVersionFix } from '../fixes';
+import { lineFix, switchVersionFix } from '../../fixes';
 import type { Description, Handlers } from '../handler';
 
 const conditionIn = (text: string, tag: Tag): string =>
@@ -10,8 +10,8 @@ const conditionIn = (text: string, tag: Tag): string =>
     .replace(/\/\s*$/, '')
     .trim();
 
-function describeIgnoredGate(spot: Spot, tag: Tag, version: AddonVersion): Description {
-  const { line } = spot;
+function describeIgnoredGate(where: NumberedLine, tag: Tag, version: AddonVersion): Description {
+  const { line } = where;
   const written = sliceOf(line.text, tag);
   const condition = conditionIn(line.text, tag);
   const mended = `[if ${condition}${gateEnding(version)}`;
@@ -20,7 +20,7 @@ function describeIgnoredGate(spot: Spot, tag: Tag, version: AddonVersion): Descr
     return {
       message: `The game will ignore this condition. Version ${version} writes it [if …${gateEnding(version)}.`,
       fixes: [
-        lineFix(spot, `Rewrite for version ${version}`, replacement(tag, mended)),
+        lineFix(where, `Rewrite for version ${version}`, replacement(tag, mended)),
         ...(isOtherVersion ? [switchVersionFix(version)] : []),
       ],
     };
@@ -31,9 +31,9 @@ function describeIgnoredGate(spot: Spot, tag: Tag, version: AddonVersion): Descr
   const gap = { start: before.replace(/[\s\p{Cf}]{1,9}$/u, '').length, end: tag.start };
   const spacing =
     sliceOf(line.text, gap) === ' '
-      ? lineFix(spot, 'Add the space', insertion(tag.end, ' '))
+      ? lineFix(where, 'Add the space', insertion(tag.end, ' '))
       : lineFix(
-          spot,
+          where,
           gap.start === gap.end ? 'Add the space' : 'Leave one plain space before it',
           replacement(gap, ' '),
         );
@@ -41,7 +41,12 @@ function describeIgnoredGate(spot: Spot, tag: Tag, version: AddonVersion): Descr
     message: 'The game will ignore this condition, because it needs one plain space to set it apart.',
     fixes: [
       isLeading
-        ? lineFix(spot, 'Move the condition last', replacement(withSpace, ''), insertion(line.speechEnd, ` ${written}`))
+        ? lineFix(
+            where,
+            'Move the condition last',
+            replacement(withSpace, ''),
+            insertion(line.speechEnd, ` ${written}`),
+          )
         : spacing,
     ],
   };
@@ -50,36 +55,36 @@ function describeIgnoredGate(spot: Spot, tag: Tag, version: AddonVersion): Descr
 export const SPEECH_HANDLERS: Handlers<SpeechFinding> = {
   'ignored-gate': {
     code: 'misread_syntax',
-    describe: ({ spot, tag }, { version }) => describeIgnoredGate(spot, tag, version),
+    describe: ({ where, tag }, { version }) => describeIgnoredGate(where, tag, version),
   },
   'misplaced-gate': {
     code: 'misread_syntax',
-    describe({ spot, tag, standsAlone }) {
-      const { text, body, start, depth } = spot.line;
+    describe({ where, tag, standsAlone }) {
+      const { text, body, start, depth } = where.line;
       const withSpace = { start: tag.start - Number(tag.start > body && text[tag.start - 1] === ' '), end: tag.end };
       const header = insertion(start, `if ${conditionIn(text, tag)}\n${'\t'.repeat(depth + 1)}`);
       return {
         message: 'Only a response or "%" line can have this condition. The game will always say this.',
-        fixes: standsAlone ? [lineFix(spot, 'Put it under an "if"', header, replacement(withSpace, ''))] : [],
+        fixes: standsAlone ? [lineFix(where, 'Put it under an "if"', header, replacement(withSpace, ''))] : [],
       };
     },
   },
   'sentence-speaker': {
     code: 'misread_syntax',
-    describe({ spot }) {
+    describe({ where }) {
       return {
         message: 'The game will show everything before this colon as the name of a speaker.',
-        fixes: [lineFix(spot, 'Escape the colon', ...escapeColonEdits(spot.line))],
+        fixes: [lineFix(where, 'Escape the colon', ...escapeColonEdits(where.line))],
       };
     },
   },
   'continued-jump': {
     code: 'misread_syntax',
-    describe({ spot, span, speechDepth }) {
-      const ownLine = replacement({ start: spot.line.speechEnd, end: span.start }, `\n${'\t'.repeat(speechDepth)}`);
+    describe({ where, span, speechDepth }) {
+      const ownLine = replacement({ start: where.line.speechEnd, end: span.start }, `\n${'\t'.repeat(speechDepth)}`);
       return {
         message: 'Version 4 ignores a jump on a continued line.',
-        fixes: [lineFix(spot, 'Give the jump its own line', ownLine)],
+        fixes: [lineFix(where, 'Give the jump its own line', ownLine)],
       };
     },
   },

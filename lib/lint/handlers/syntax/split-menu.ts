@@ -2,7 +2,7 @@ import { gateEnding, type AddonVersion, type TreeNode } from '@/lib/script';
 import { insertion, shifted, sliceOf, type TextEdit } from '@/lib/text/edits';
 import type { SectionAnalysis } from '../../analysis/section';
 import type { IgnoredFinding } from '../../analysis/syntax/ignored';
-import { editFix } from '../fixes';
+import { editFix } from '../../fixes';
 import type { DraftFix, Handler } from '../handler';
 import { reindent } from '../repair/tree-fixes';
 

@@ -1,0 +1,140 @@
+import type { Names, Scope } from '@/lib/game';
+import type { Pausing } from '@/lib/pausing';
+import type { Part, Project, Script } from '@/lib/project';
+import type { AddonVersion, Line, LineKind, NumberedLine, TreeNode } from '@/lib/script';
+import type { Span, TextEdit } from '@/lib/text/edits';
+import type { Fix, ProblemCode, Severity } from './problem';
+import type { RecoveredSection } from './recover';
+
+/** What a check found, as facts with no wording. Its positions count from the start of its section, or of its file. */
+export type Finding<Facts = unknown> = Facts & {
+  where: NumberedLine;
+  /** Within that line. */
+  span: Span;
+  /** The compiler refuses the file because of it, which makes it an error. */
+  refused?: boolean;
+  /** The line as it was meant. Whatever comes of its missing cue, import or `using` is then left out. */
+  meant?: Pick<Line, 'kind' | 'name'>;
+  /** The line above it whose slip would explain it. */
+  under?: NumberedLine;
+  /** It is about a character that the game cannot read. */
+  isOddCharacter?: boolean;
+};
+
+/** A finding, several, or none. A generator with much to do also yields `undefined`, which lets lint pause. */
+export type Findings<Facts> = Finding<Facts> | Iterable<Finding<Facts> | undefined> | false | null | undefined;
+
+/** What a section is checked against. With its text, this is all that its findings depend on. */
+export interface CodeContext {
+  version: AddonVersion;
+  names: Names;
+  /** The names that this file reaches. */
+  scope: Scope;
+}
+
+export interface SectionContext extends CodeContext {
+  section: RecoveredSection;
+}
+
+/** A cue that the writer has just given another name. */
+export interface RenamedCue {
+  fileId: string;
+  from: string;
+  to: string;
+}
+
+/** Of the project, a rule may read this file, those that it imports, and those that import it. */
+export interface FileContext extends CodeContext {
+  project: Project;
+  script: Script;
+  /** By the position of their parts. */
+  sections: readonly RecoveredSection[];
+  cast: readonly string[];
+  renamedCues: readonly RenamedCue[];
+}
+
+/** Beside each kind of line, a rule can ask for any line that has one of these. */
+export type LineFeature = 'withSpeaker' | 'withJump' | 'withTags' | 'withCode' | 'withPercent' | 'withSigns';
+
+type DirectiveKind = 'import' | 'using';
+
+/** `position` is the node's among its section's nodes. */
+export type NodeVisitors<Result> = {
+  [Topic in Exclude<LineKind, 'blank' | 'comment' | DirectiveKind> | LineFeature]?: (
+    node: TreeNode,
+    context: SectionContext,
+    position: number,
+  ) => Result;
+};
+
+export type Visitors<Facts> = NodeVisitors<Findings<Facts>> & {
+  /** A line past the limit goes to `overlong` alone. */
+  [Kind in DirectiveKind | 'overlong']?: (where: NumberedLine, context: SectionContext) => Findings<Facts>;
+} & {
+  section?: (context: SectionContext) => Findings<Facts>;
+};
+
+export type Counts = ReadonlyMap<string, number>;
+
+/** What only the whole project can settle: the walk counts keys, and their totals are judged. */
+export interface Survey {
+  keys: NodeVisitors<string | readonly string[] | false | undefined>;
+  /** Leaves out the second versions of files, which the game does not get. */
+  isOfGameOnly?: boolean;
+  /** A verdict for each key that is at fault. It runs after most edits. */
+  judge(totals: Counts, known: { names: Names; cast: readonly string[] }): Pausing<ReadonlyMap<string, string>>;
+}
+
+/** What a rule's survey found, and the parts of this file that hold one of those keys. */
+export interface Surveyed {
+  verdicts: ReadonlyMap<string, string>;
+  parts: readonly Part[];
+}
+
+/** An edit with no `fileId` is measured like its finding. */
+export type DraftFix = Fix<TextEdit & { fileId?: string }>;
+
+export interface Description {
+  message: string;
+  /** Best first. Only the first three are offered. */
+  fixes: readonly DraftFix[];
+}
+
+/** One check: how it is found, and how it is worded and fixed. */
+export interface Rule<Facts = unknown> {
+  /** Ignores are stored by it, so a released name never changes. */
+  check: string;
+  code: ProblemCode;
+  /** Run once for each text of a section and each scope. */
+  on?: Visitors<Facts>;
+  survey?: Survey;
+  /** Runs again when anything in its context changes, so after every edit of the file. */
+  onFile?(context: FileContext, surveyed: Surveyed): Findings<Facts>;
+  /** Without it, a finding is an error when the compiler refuses it. */
+  severity?(finding: Finding<Facts>): Severity;
+  subject?(finding: Finding<Facts>): string;
+  /** Tells apart the causes of a check that has no subject. */
+  variety?(finding: Finding<Facts>): string;
+  /** True for a finding on the same line that the hiding table takes for its echo, and that has a cause of its own after all. */
+  leaves?(finding: Finding<Facts>, echo: Finding, echoCheck: string): boolean;
+  /** The same, on any line, told by the rule of the echo. */
+  outlives?(finding: Finding<Facts>, cause: Finding): boolean;
+  /** Its wording reads files that are not linked to its own, so it is worded anew after any edit. */
+  describesProject?: boolean;
+  /** Only this may be slow, since it runs only for the problems that are shown. */
+  describe(finding: Finding<Facts>, context: FileContext): Description;
+}
+
+export interface RuleFinding {
+  rule: Rule;
+  finding: Finding;
+}
+
+/** A finding at its place in a file. */
+export interface FileFinding extends RuleFinding {
+  /** Counted from 0 in the file. */
+  line: number;
+  part: Part;
+  /** Where in the file the finding's own offsets start. */
+  origin: number;
+}

@@ -1,0 +1,1 @@
+export { longLine } from './long-line';
