@@ -93,7 +93,7 @@ test('a fix leaves the cursor after it, and its undo puts the cursor back', asyn
 test('Undo after Declare takes back the declaration and keeps the typed line', async () => {
   await open('');
   const members = () => useProject.getState().globals[0].members.map(({ name }) => name);
-  const global = { id: services.newId(), autoloadName: 'Inn', language: 'gdscript', shortcut: false, syncedHash: null };
+  const global = { id: services.newId(), autoloadName: 'Inn', language: 'gdscript', shortcut: false };
   await settle(new Step({ write: (tables, { id }) => tables.globals.save({ ...global, projectId: id }) }).apply());
   append('do Inn.pour()');
   await wait(300);

@@ -174,7 +174,7 @@ describe('a stub', () => {
 
   beforeEach(() =>
     changeProject((tables, { id: projectId }) =>
-      tables.globals.save({ id: 'g', projectId, autoloadName: 'GameState', language: 'gdscript', syncedHash: null }),
+      tables.globals.save({ id: 'g', projectId, autoloadName: 'GameState', language: 'gdscript' }),
     ),
   );
 

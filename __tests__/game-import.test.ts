@@ -95,7 +95,7 @@ test.each(['Looking', 'Reading dialogue', 'Reading game', 'Learning', 'Comparing
 test('a stub never replaces a script that was read, whatever the writer answers', async () => {
   await openFolder(LANTERN);
   const { id: projectId } = useProject.getState().project;
-  const ledger = { id: services.newId(), projectId, autoloadName: 'Ledger', language: 'csharp', syncedHash: null };
+  const ledger = { id: services.newId(), projectId, autoloadName: 'Ledger', language: 'csharp' };
   await changeProject((tables) => tables.globals.save(ledger));
   const report = await saveStubToFolder({ ...ledger, members: [] }, writer({ writes: async (writes) => writes }));
   expect(told(report)).toEqual([expect.stringMatching(/^skipped autoload\/Ledger.cs: .* a stub never replaces/)]);

@@ -59,7 +59,7 @@ describe.each([
 
   test('updates many records at once, each in its own fields', async () => {
     const files = Array.from({ length: 120 }, (_, n) => ({ ...file, id: `f${n}`, name: `n${n}`, content: '' }));
-    const kinds = [{ content: "'1'", isSpare: true }, { sourcePath: null, cursor: 7 }, { content: '007' }, {}];
+    const kinds = [{ content: "'1'", isSecondVersion: true }, { sourcePath: null, cursor: 7 }, { content: '007' }, {}];
     const changes = new Map([...files.map(({ id }, n) => [id, kinds[n % 4]]), ['gone', kinds[0]]]);
     const leftBehind = [{ path: 'a', hash: 'b' }];
     await repository.write(async (tables) => {

@@ -156,7 +156,7 @@ test('an update leaves the Cast and the Game State, and one that changes no text
   await openGame({ a: 'A' });
   const { id: projectId, updatedAt } = currentProject();
   const mira = { id: 'c', projectId, name: 'Mira', colorHex: '#000000', note: '' };
-  const global = { id: 'g', projectId, autoloadName: 'G', language: 'gdscript', shortcut: false, syncedHash: null };
+  const global = { id: 'g', projectId, autoloadName: 'G', language: 'gdscript', shortcut: false };
   await services.repository.write((tables) => Promise.all([tables.characters.save(mira), tables.globals.save(global)]));
   await updateFromFolder();
   expect(currentProject().updatedAt).toBe(updatedAt);

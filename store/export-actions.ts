@@ -10,7 +10,7 @@ import {
   type GlobalWithMembers,
 } from '@/lib/model/records';
 import { generateStub } from '@/lib/stub';
-import { holdProject, storeHoldings } from './holdings';
+import { copyOpenProject, storeWorkingCopy } from './working-copy';
 import { currentProject, patchFiles } from './project-store';
 import type { Prompts } from './prompts';
 import { services } from './services';
@@ -44,23 +44,23 @@ async function shareZip(files: readonly DialogueFile[], nameInZip: (file: Dialog
 }
 
 /** Every file, at the zip's root. */
-export const shareAll = async (): Promise<void> => shareZip((await holdProject()).files, fileNameOf);
+export const shareAll = async (): Promise<void> => shareZip((await copyOpenProject()).files, fileNameOf);
 
 /** Each file at its own path, so that the zip unpacks over the game. Gives the names of those that were left out. */
 export async function shareAllInFolders(prompts: Prompts): Promise<string[]> {
-  const holdings = await holdProject();
-  const paths = holdings.placed.map(({ sourcePath }) => sourcePath);
+  const copy = await copyOpenProject();
+  const paths = copy.placed.map(({ sourcePath }) => sourcePath);
   const tree = { files: paths, folders: [...new Set(['', ...paths.flatMap(foldersAbove)])] };
-  const homeless = holdings.files.filter(({ sourcePath }) => sourcePath === null);
+  const homeless = copy.files.filter(({ sourcePath }) => sourcePath === null);
   const placements = await new Places(tree, '', DIALOGUE_EXTENSION, paths).place(
-    homeless.map((file) => ({ name: fileNameOf(file), isSpare: file.isSpare })),
+    homeless.map((file) => ({ name: fileNameOf(file), isSecondVersion: file.isSecondVersion })),
     prompts.places,
   );
   for (const [index, placement] of placements.entries()) {
     if ('path' in placement)
-      holdings.change(homeless[index].id, { sourcePath: placement.path, syncedHash: null, isSpare: false });
+      copy.change(homeless[index].id, { sourcePath: placement.path, syncedHash: null, isSecondVersion: false });
   }
-  await storeHoldings(holdings);
-  await shareZip(holdings.placed, pathOf);
-  return holdings.files.filter(({ sourcePath }) => sourcePath === null).map(fileNameOf);
+  await storeWorkingCopy(copy);
+  await shareZip(copy.placed, pathOf);
+  return copy.files.filter(({ sourcePath }) => sourcePath === null).map(fileNameOf);
 }

@@ -52,7 +52,7 @@ export async function renameFile(file: FileSummary, name: string): Promise<void>
       sourcePath,
       syncedHash: earlier?.hash ?? null,
       sharedHash: null,
-      isSpare: false,
+      isSecondVersion: false,
     });
     await tables.projects.update(project.id, { leftBehind: left.filter((other) => other !== earlier) });
   });

@@ -1,6 +1,6 @@
 import { align } from '@/lib/files/align';
 import type { FolderLink } from '@/lib/files/gateway';
-import type { Holdings } from '@/lib/files/holdings';
+import type { WorkingCopy } from '@/lib/files/working-copy';
 import { createJob, orCancel, type Job } from '@/lib/files/job';
 import { LinkedFolder } from '@/lib/files/linked-folder';
 import { sameName, toSource } from '@/lib/files/paths';
@@ -8,7 +8,7 @@ import { bytesAt } from '@/lib/files/safe-write';
 import { readFolder } from '@/lib/files/source';
 import { decodeText } from '@/lib/files/text';
 import type { Alignment } from '@/lib/model/records';
-import { holdProject, storeHoldings } from './holdings';
+import { copyOpenProject, storeWorkingCopy } from './working-copy';
 import type { Prompts } from './prompts';
 import { services } from './services';
 
@@ -16,9 +16,9 @@ export const pickFolder = async (): Promise<LinkedFolder> =>
   new LinkedFolder(services.gateway, orCancel(await services.gateway.linkFolder()));
 
 /** How the folder lies is worked out afresh, so linking again also takes back a wrong answer about that. */
-export function link(holdings: Holdings, { uri, name }: FolderLink): void {
-  const { folderName, folderLastSaved } = holdings.project;
-  holdings.changeProject({
+export function link(copy: WorkingCopy, { uri, name }: FolderLink): void {
+  const { folderName, folderLastSaved } = copy.project;
+  copy.changeProject({
     folderUri: uri,
     folderName: name,
     folderLastSaved: name === folderName ? folderLastSaved : null,
@@ -27,10 +27,10 @@ export function link(holdings: Holdings, { uri, name }: FolderLink): void {
 }
 
 /** A folder's address can change between launches, so it is known by its name and by a text that was left in it. */
-async function isLinkedFolder(holdings: Holdings, folder: LinkedFolder, job: Job): Promise<boolean> {
-  const { folderName, folderAlignment } = holdings.project;
+async function isLinkedFolder(copy: WorkingCopy, folder: LinkedFolder, job: Job): Promise<boolean> {
+  const { folderName, folderAlignment } = copy.project;
   if (!sameName(folder.link.name, folderName ?? '')) return false;
-  const expected = holdings.placed.flatMap(({ sourcePath, syncedHash }) => {
+  const expected = copy.placed.flatMap(({ sourcePath, syncedHash }) => {
     const path = folderAlignment && toSource(folderAlignment, sourcePath);
     return path === null || syncedHash === null ? [] : { path, syncedHash };
   });
@@ -43,42 +43,42 @@ async function isLinkedFolder(holdings: Holdings, folder: LinkedFolder, job: Job
   return expected.length === 0;
 }
 
-/** The linked folder, or a newly picked one where there is none. A change of link is made in `holdings`. */
-export async function openFolder(holdings: Holdings, job: Job, prompts: Prompts): Promise<LinkedFolder> {
-  const { folderUri, folderName } = holdings.project;
+/** The linked folder, or a newly picked one where there is none. A change of link is made in `copy`. */
+export async function openFolder(copy: WorkingCopy, job: Job, prompts: Prompts): Promise<LinkedFolder> {
+  const { folderUri, folderName } = copy.project;
   if (folderUri === null) {
     const picked = await pickFolder();
-    link(holdings, picked.link);
+    link(copy, picked.link);
     return picked;
   }
   const linked = { uri: folderUri, name: folderName ?? '' };
   const folder = new LinkedFolder(services.gateway, orCancel(await services.gateway.openFolder(linked)));
   if (folder.link.uri === folderUri) return folder;
-  if (await isLinkedFolder(holdings, folder, job)) {
-    holdings.changeProject({ folderUri: folder.link.uri });
+  if (await isLinkedFolder(copy, folder, job)) {
+    copy.changeProject({ folderUri: folder.link.uri });
   } else {
     orCancel(await prompts.otherFolder(linked, folder.link));
-    link(holdings, folder.link);
+    link(copy, folder.link);
   }
   return folder;
 }
 
 export async function alignFolder(
-  holdings: Holdings,
+  copy: WorkingCopy,
   folder: LinkedFolder,
   job: Job,
   prompts: Prompts,
 ): Promise<Alignment> {
   const folderAlignment =
-    holdings.project.folderAlignment ?? (await align(holdings, await readFolder(folder, job), job, prompts.alignment));
-  holdings.changeProject({ folderAlignment });
+    copy.project.folderAlignment ?? (await align(copy, await readFolder(folder, job), job, prompts.alignment));
+  copy.changeProject({ folderAlignment });
   return folderAlignment;
 }
 
 export async function linkFolder(prompts: Prompts): Promise<void> {
   const folder = await pickFolder();
-  const holdings = await holdProject();
-  link(holdings, folder.link);
-  await alignFolder(holdings, folder, createJob(services, prompts), prompts);
-  await storeHoldings(holdings);
+  const copy = await copyOpenProject();
+  link(copy, folder.link);
+  await alignFolder(copy, folder, createJob(services, prompts), prompts);
+  await storeWorkingCopy(copy);
 }

@@ -1,17 +1,17 @@
-import { Holdings } from '@/lib/files/holdings';
+import { WorkingCopy } from '@/lib/files/working-copy';
 import { createJob, orCancel, type Job } from '@/lib/files/job';
 import { NamePool } from '@/lib/files/names';
 import { readGameFolder, readPicks, type ImportBatch } from '@/lib/files/read-import';
 import type { Incoming } from '@/lib/files/read-script';
 import { isEmpty } from '@/lib/files/source';
-import { takeIn, type ImportReport } from '@/lib/files/take-in';
+import { applyImport, type ImportReport } from '@/lib/files/apply-import';
 import { addScripts } from '@/lib/files/update';
 import { newProject } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import { MAX_PROJECT_NAME } from '@/lib/model/validation';
 import type { Tables } from '@/lib/storage/repository';
 import { link, openFolder, pickFolder } from './folder-actions';
-import { holdProject, requireOpen, storeHoldings } from './holdings';
+import { copyOpenProject, requireOpen, storeWorkingCopy } from './working-copy';
 import { changeLibrary } from './library-store';
 import type { Prompts } from './prompts';
 import { services } from './services';
@@ -19,7 +19,7 @@ import { services } from './services';
 export type ImportKind = 'files' | 'folder';
 
 /** A folder that is picked becomes the linked one. */
-async function pickAndRead(kind: ImportKind, holdings: Holdings, job: Job): Promise<ImportBatch> {
+async function pickAndRead(kind: ImportKind, copy: WorkingCopy, job: Job): Promise<ImportBatch> {
   if (kind === 'files') {
     const picks = await services.gateway.pickImport();
     return readPicks(orCancel(picks.length > 0 ? picks : null), job);
@@ -27,7 +27,7 @@ async function pickAndRead(kind: ImportKind, holdings: Holdings, job: Job): Prom
   const folder = await pickFolder();
   const batch = await readGameFolder(folder, job);
   if (isEmpty(batch.sources[0])) throw new UserError(`${folder.link.name} holds no .dialogue files and no game.`);
-  link(holdings, folder.link);
+  link(copy, folder.link);
   return batch;
 }
 
@@ -49,16 +49,16 @@ export async function importAsProject(
   prompts: Prompts,
 ): Promise<{ projectId: string | null; report: ImportReport }> {
   const job = createJob(services, prompts);
-  const holdings = new Holdings(newProject(services.newId(), '', 4), [], services);
-  const batch = await pickAndRead(kind, holdings, job);
-  const report = await takeIn(holdings, batch, job, prompts);
+  const copy = new WorkingCopy(newProject(services.newId(), '', 4), [], services);
+  const batch = await pickAndRead(kind, copy, job);
+  const report = await applyImport(copy, batch, job, prompts);
   const { title } = batch;
   if (title === null) return { projectId: null, report };
-  const project = { ...holdings.project, addonVersion: report.addonVersion ?? orCancel(await prompts.version()) };
+  const project = { ...copy.project, addonVersion: report.addonVersion ?? orCancel(await prompts.version()) };
   prompts.finish('Storing');
   await changeLibrary(async (tables) => {
     await tables.projects.save({ ...project, name: await freeProjectName(tables, title) });
-    await tables.files.save(...holdings.added);
+    await tables.files.save(...copy.added);
     await storeGame(tables, project.id, report);
   });
   return { projectId: project.id, report };
@@ -67,15 +67,15 @@ export async function importAsProject(
 /** Adds files to the open project, or updates it from a zip, from a folder to pick, or from the linked folder. */
 export async function importIntoProject(kind: ImportKind | 'linked', prompts: Prompts): Promise<ImportReport> {
   const job = createJob(services, prompts);
-  const holdings = await holdProject();
+  const copy = await copyOpenProject();
   const batch =
     kind === 'linked'
-      ? await readGameFolder(await openFolder(holdings, job, prompts), job)
-      : await pickAndRead(kind, holdings, job);
-  const report = await takeIn(holdings, batch, job, prompts);
+      ? await readGameFolder(await openFolder(copy, job, prompts), job)
+      : await pickAndRead(kind, copy, job);
+  const report = await applyImport(copy, batch, job, prompts);
   prompts.finish('Storing');
-  requireOpen(holdings.project.id);
-  await storeHoldings(holdings, (tables) => storeGame(tables, holdings.project.id, report));
+  requireOpen(copy.project.id);
+  await storeWorkingCopy(copy, (tables) => storeGame(tables, copy.project.id, report));
   return report;
 }
 
@@ -87,15 +87,15 @@ export interface TakenOffers {
 
 /** The older file keeps its place and takes the newer one's text. Gives how many files were replaced or added. */
 export async function takeOffers({ replacements, additions }: TakenOffers): Promise<number> {
-  const holdings = await holdProject();
+  const copy = await copyOpenProject();
   // Where two would replace one file, the other stays beside it.
   const newerOf = new Map(replacements.map(({ newerId, olderId }) => [olderId, newerId]));
   for (const [olderId, newerId] of newerOf) {
-    const { content, syncedHash: sharedHash } = holdings.file(newerId);
-    holdings.change(olderId, { content, sharedHash });
+    const { content, syncedHash: sharedHash } = copy.file(newerId);
+    copy.change(olderId, { content, sharedHash });
   }
-  addScripts(holdings, additions);
-  await storeHoldings(holdings, async (tables) => {
+  addScripts(copy, additions);
+  await storeWorkingCopy(copy, async (tables) => {
     for (const newerId of newerOf.values()) await tables.files.delete(newerId);
   });
   return newerOf.size + additions.length;

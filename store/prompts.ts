@@ -2,7 +2,7 @@ import type { FolderLink } from '@/lib/files/gateway';
 import type { Progress } from '@/lib/files/job';
 import type { ConfirmWrites } from '@/lib/files/save';
 import type { AskPlaces } from '@/lib/files/save-places';
-import type { UpdateQuestions } from '@/lib/files/take-in';
+import type { UpdateQuestions } from '@/lib/files/apply-import';
 import type { AddonVersion } from '@/lib/script';
 
 /** All that an import, an update or a save says to the writer while it runs. A dismissed question cancels the job. */

@@ -1,4 +1,4 @@
-import type { Holdings } from '@/lib/files/holdings';
+import type { WorkingCopy } from '@/lib/files/working-copy';
 import { createJob, type Job } from '@/lib/files/job';
 import type { LinkedFolder } from '@/lib/files/linked-folder';
 import { baseName, toProject, toSource } from '@/lib/files/paths';
@@ -15,10 +15,9 @@ import {
   type GlobalWithMembers,
 } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
-import type { Tables } from '@/lib/storage/repository';
 import { generateStub } from '@/lib/stub';
 import { alignFolder, openFolder } from './folder-actions';
-import { holdProject, storeHoldings } from './holdings';
+import { copyOpenProject, storeWorkingCopy } from './working-copy';
 import { useProject } from './project-store';
 import type { Prompts } from './prompts';
 import { services } from './services';
@@ -30,7 +29,7 @@ export interface SaveReport {
 }
 
 interface Opened {
-  holdings: Holdings;
+  copy: WorkingCopy;
   folder: LinkedFolder;
   alignment: Alignment;
   job: Job;
@@ -41,22 +40,18 @@ interface Opened {
 /** The link is stored at once, so that it outlasts a save that is then cancelled. */
 async function openForSaving(prompts: Prompts): Promise<Opened> {
   const job = createJob(services, prompts);
-  const holdings = await holdProject();
-  const folder = await openFolder(holdings, job, prompts);
-  const alignment = await alignFolder(holdings, folder, job, prompts);
-  const { folderUri, folderAlignment } = holdings.original;
-  if (folderUri !== folder.link.uri || folderAlignment !== alignment) await storeHoldings(holdings);
-  return { holdings, folder, alignment, job, damaged: [] };
+  const copy = await copyOpenProject();
+  const folder = await openFolder(copy, job, prompts);
+  const alignment = await alignFolder(copy, folder, job, prompts);
+  const { folderUri, folderAlignment } = copy.original;
+  if (folderUri !== folder.link.uri || folderAlignment !== alignment) await storeWorkingCopy(copy);
+  return { copy, folder, alignment, job, damaged: [] };
 }
 
-async function finish(
-  { holdings, folder, job, damaged }: Opened,
-  lines: SaveReport['lines'],
-  more?: (tables: Tables) => Promise<unknown>,
-): Promise<SaveReport> {
+async function finish({ copy, folder, job, damaged }: Opened, lines: SaveReport['lines']): Promise<SaveReport> {
   job.progress.finish('Finishing');
-  if (countOutcome(lines, 'written') > 0) holdings.changeProject({ folderLastSaved: Date.now() });
-  await storeHoldings(holdings, more).catch((cause: unknown) => {
+  if (countOutcome(lines, 'written') > 0) copy.changeProject({ folderLastSaved: Date.now() });
+  await storeWorkingCopy(copy).catch((cause: unknown) => {
     const harm = damaged.length > 0 ? ` ${damaged.join(', ')} may be incomplete there.` : '';
     const message = `The save ran, but the app could not store a record of it.${harm} Free some space and save again.`;
     throw new UserError(message, { cause });
@@ -66,26 +61,34 @@ async function finish(
 
 export async function saveFilesToFolder(fileIds: readonly string[], prompts: Prompts): Promise<SaveReport> {
   const opened = await openForSaving(prompts);
-  const { holdings, folder, alignment, job } = opened;
+  const { copy, folder, alignment, job } = opened;
   const outgoing: Outgoing[] = [];
   const outside: SaveReport['lines'] = [];
-  for (const file of fileIds.map((id) => holdings.file(id))) {
-    const { id, content: text, sourcePath, syncedHash, isSpare } = file;
+  for (const file of fileIds.map((id) => copy.file(id))) {
+    const { id, content: text, sourcePath, syncedHash, isSecondVersion } = file;
     const name = baseName(pathOf(file));
     const path = sourcePath === null ? null : toSource(alignment, sourcePath);
     if (sourcePath !== null && path === null) outside.push({ outcome: 'outside', path: sourcePath });
     else
-      outgoing.push({ id, name, text, path, wasThere: syncedHash !== null, knownHashes: knownHashes(file), isSpare });
+      outgoing.push({
+        id,
+        name,
+        text,
+        path,
+        wasThere: syncedHash !== null,
+        knownHashes: knownHashes(file),
+        isSecondVersion,
+      });
   }
-  const ownedPaths = holdings.placed.flatMap(({ sourcePath }) => toSource(alignment, sourcePath) ?? []);
+  const ownedPaths = copy.placed.flatMap(({ sourcePath }) => toSource(alignment, sourcePath) ?? []);
   const scope = { folder, top: alignment.inSource, ownedPaths, extension: DIALOGUE_EXTENSION };
   const lines = await save(folder, await planSave(scope, outgoing, job, prompts.places), job, prompts.writes, {
-    synced: ({ file, path }, hash) => holdings.settleAt(file.id, toProject(alignment, path)!, hash),
+    synced: ({ file, path }, hash) => copy.settleAt(file.id, toProject(alignment, path)!, hash),
     damaged({ file, path }, oldText) {
       opened.damaged.push(path);
       // So that no update takes the remains for a change made at the desk.
-      holdings.change(file.id, { syncedHash: null });
-      return oldText === null ? null : fileNameOf(holdings.addSpare(nameOf({ path }), 'old', oldText));
+      copy.change(file.id, { syncedHash: null });
+      return oldText === null ? null : fileNameOf(copy.addSecondVersion(nameOf({ path }), 'old', oldText));
     },
   });
   return finish(opened, [...lines, ...outside]);
@@ -94,7 +97,7 @@ export async function saveFilesToFolder(fileIds: readonly string[], prompts: Pro
 export async function saveStubToFolder(global: GlobalWithMembers, prompts: Prompts): Promise<SaveReport> {
   const isGameRead = useProject.getState().game !== null;
   const opened = await openForSaving(prompts);
-  const { folder, alignment, job } = opened;
+  const { copy, folder, alignment, job } = opened;
   const { name, text } = generateStub(global);
   const stub = {
     id: global.id,
@@ -102,8 +105,8 @@ export async function saveStubToFolder(global: GlobalWithMembers, prompts: Promp
     text,
     path: null,
     wasThere: false,
-    knownHashes: global.syncedHash ? [global.syncedHash] : [],
-    isSpare: false,
+    knownHashes: copy.project.stubHashes,
+    isSecondVersion: false,
   };
   const scope = { folder, top: alignment.inSource, ownedPaths: [], extension: name.slice(name.lastIndexOf('.')) };
   // Its place is remembered by the file of its name, whose path the question before replacing it shows.
@@ -116,14 +119,13 @@ export async function saveStubToFolder(global: GlobalWithMembers, prompts: Promp
     const detail = "That is one of the game's own scripts, which a stub never replaces. Copy what it lacks instead.";
     return finish(opened, [{ outcome: 'skipped', path: gameScript.path, detail }]);
   }
-  let { syncedHash } = global;
   const lines = await save(folder, plan, job, prompts.writes, {
-    synced: (_write, hash) => void (syncedHash = hash),
+    synced: (_write, hash) => copy.changeProject({ stubHashes: [...new Set([...copy.project.stubHashes, hash])] }),
     // What it was to replace was an earlier stub, or a script that the writer chose to lose.
     damaged({ path }) {
       opened.damaged.push(path);
       return null;
     },
   });
-  return finish(opened, lines, (tables) => tables.globals.update(global.id, { syncedHash }));
+  return finish(opened, lines);
 }

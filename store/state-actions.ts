@@ -37,7 +37,7 @@ export function scriptLanguage(autoloadName: string): StubLanguage | undefined {
 
 function newGlobal(projectId: string, autoloadName: string): StateGlobal {
   const language = scriptLanguage(autoloadName) ?? useSettings.getState().defaultLanguage;
-  return { id: services.newId(), projectId, autoloadName, language, shortcut: false, syncedHash: null };
+  return { id: services.newId(), projectId, autoloadName, language, shortcut: false };
 }
 
 export const writeCharacter =
@@ -63,7 +63,7 @@ export const casting = (speakers: readonly string[]): Step =>
   });
 
 export const writeGlobal =
-  ({ id, ...global }: Draft<StateGlobal, 'projectId' | 'syncedHash'>): Write =>
+  ({ id, ...global }: Draft<StateGlobal, 'projectId'>): Write =>
   (tables, project) =>
     id
       ? tables.globals.update(id, global)

@@ -8,6 +8,9 @@ export const project = {
   folderAlignment: null,
   isRooted: false,
   leftBehind: [],
+  gameName: null,
+  stubHashes: [],
+  lastImportAt: null,
   lastOpenedFileId: 'f',
   createdAt: 1_800_000_000_100,
   updatedAt: 1_800_000_000_200,
@@ -21,7 +24,11 @@ export const file = {
   sourcePath: 'story/商店 1.0.dialogue',
   syncedHash: 'abc',
   sharedHash: null,
-  isSpare: false,
+  writtenHash: 'abc',
+  seenTexts: [],
+  realName: null,
+  uid: null,
+  isSecondVersion: false,
   lineCount: 302,
   errorCount: 1,
   warningCount: 2,
@@ -37,7 +44,6 @@ export const stateGlobal = {
   autoloadName: 'GameState',
   language: 'csharp',
   shortcut: false,
-  syncedHash: null,
 };
 
 export const member = {

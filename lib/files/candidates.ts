@@ -1,7 +1,7 @@
 import { addTo, groupBy } from '@/lib/collections';
 import type { Alignment } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
-import type { PlacedFile } from './holdings';
+import type { PlacedFile } from './working-copy';
 import type { Job } from './job';
 import { baseName, joinPath, sameName, segmentsOf } from './paths';
 import type { Source } from './source';

@@ -1,6 +1,6 @@
 import { groupBy } from '@/lib/collections';
 import { fileNameOf, pathOf } from '@/lib/model/records';
-import type { Holdings } from './holdings';
+import type { WorkingCopy } from './working-copy';
 import { folderOf, nameKey } from './paths';
 import type { Source } from './source';
 
@@ -18,12 +18,12 @@ const isFlatZip = ({ kind, roots, scripts }: Source): boolean =>
   kind === 'zip' && roots.length === 0 && isFlat(scripts.map(({ path }) => path));
 
 /** Whether the source is a flat zip that is no one folder of the project, and whose names leave no doubt. */
-export function goesByName(holdings: Holdings, source: Source): boolean {
-  const ours = holdings.placed.map(({ sourcePath }) => sourcePath);
+export function goesByName(copy: WorkingCopy, source: Source): boolean {
+  const ours = copy.placed.map(({ sourcePath }) => sourcePath);
   if (!isFlatZip(source) || isFlat(ours)) return false;
   const names = new Set(source.scripts.map(({ path }) => nameKey(path)));
   const [named, unnamed] = [true, false].map((isIn) =>
-    holdings.placed.filter((file) => names.has(nameKey(fileNameOf(file))) === isIn),
+    copy.placed.filter((file) => names.has(nameKey(fileNameOf(file))) === isIn),
   );
   // Without its twin `intro_2`, an `intro` could be either of the two.
   if (unnamed.some((file) => names.has(nameKey(pathOf(file))))) return false;
@@ -31,13 +31,13 @@ export function goesByName(holdings: Holdings, source: Source): boolean {
 }
 
 /** Whether the project came from a flat zip that, as the source shows, was no one folder of the game. */
-export function isScattered(holdings: Holdings, source: Source): boolean {
-  const ours = holdings.placed.map(({ sourcePath }) => sourcePath);
-  const { isRooted, folderAlignment } = holdings.original;
+export function isScattered(copy: WorkingCopy, source: Source): boolean {
+  const ours = copy.placed.map(({ sourcePath }) => sourcePath);
+  const { isRooted, folderAlignment } = copy.original;
   if (isRooted || folderAlignment || isFlatZip(source) || !isFlat(ours)) return false;
   const theirs = source.scripts.map(({ path }) => path);
   // A file that was renamed here meets a namesake only by chance.
-  const names = new Set(holdings.placed.flatMap((file) => (file.syncedHash === null ? [] : nameKey(file.sourcePath))));
+  const names = new Set(copy.placed.flatMap((file) => (file.syncedHash === null ? [] : nameKey(file.sourcePath))));
   const found = new Set(theirs.map(nameKey).filter((name) => names.has(name)));
   return found.size === 0 || found.size > mostInOneFolder(theirs, names);
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '@/lib/collections';
 import { fileNameOf, knownHashes, pathOf, type DialogueFile } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
-import type { Holdings } from './holdings';
+import type { WorkingCopy } from './working-copy';
 import { nameKey } from './paths';
 import type { Incoming } from './read-script';
 
@@ -22,13 +22,13 @@ export interface Pairing {
 }
 
 /** Matches scripts, whose paths are the project's, with its files. */
-export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): Pairing {
+export function pairFiles(copy: WorkingCopy, scripts: readonly Incoming[]): Pairing {
   const matches = new Map<DialogueFile, Incoming>();
   const fresh = new Set(scripts);
   // Exact paths go first, since a zip from Linux may hold both Intro and intro.
   for (const keyOf of [(path: string) => path, fileNameKey]) {
     const byPath = groupBy(fresh, ({ path }) => keyOf(path));
-    for (const file of holdings.placed) {
+    for (const file of copy.placed) {
       const script = matches.has(file) ? undefined : byPath.get(keyOf(file.sourcePath))?.shift();
       if (!script) continue;
       matches.set(file, script);
@@ -41,12 +41,12 @@ export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): Pai
   const pairs = [...matches].map(([mine, theirs]): Pair => {
     // Release 1 could save a file beside its real place. The game's own copy is then not a later version of that text.
     const wentAstray = namesakesOf(mine).some(({ hash }) => hash === mine.syncedHash);
-    const isStored = holdings.textBefore(mine.id) !== undefined;
+    const isStored = copy.textBefore(mine.id) !== undefined;
     return { mine, theirs, base: isStored && !wentAstray ? mine.syncedHash : null, place: theirs.path };
   });
 
   // A file with no place takes that of a namesake with its text, or of its only namesake, which is then a question.
-  for (const mine of holdings.files.filter(({ sourcePath }) => sourcePath === null)) {
+  for (const mine of copy.files.filter(({ sourcePath }) => sourcePath === null)) {
     const namesakes = namesakesOf(mine);
     const known = namesakes.filter(({ hash, content }) => knownHashes(mine).includes(hash) || content === mine.content);
     const [theirs, ...others] = known.length > 0 ? known : namesakes;
@@ -58,8 +58,8 @@ export function pairFiles(holdings: Holdings, scripts: readonly Incoming[]): Pai
 }
 
 /** Matches the scripts of a flat zip with the files that go by their names here. */
-export function pairByName(holdings: Holdings, scripts: readonly Incoming[]): Pairing {
-  const byName = groupBy(holdings.files, (file) => fileNameKey(fileNameOf(file)));
+export function pairByName(copy: WorkingCopy, scripts: readonly Incoming[]): Pairing {
+  const byName = groupBy(copy.files, (file) => fileNameKey(fileNameOf(file)));
   const pairing: Pairing = { pairs: [], fresh: [] };
   for (const script of scripts) {
     const mine = byName.get(nameKey(script.path))?.pop();

@@ -11,7 +11,7 @@ export interface Homeless {
   folder: string | null;
   /** The folders that hold a file of its name which is none of the project's. */
   namesakes: string[];
-  isSpare: boolean;
+  isSecondVersion: boolean;
 }
 
 export interface PlaceQuestion {
@@ -30,7 +30,7 @@ export type Placement = { path: string } | { whyLeftOut: string };
 
 export interface Unplaced {
   name: string;
-  isSpare: boolean;
+  isSecondVersion: boolean;
   /** The folders that it may have come from, going by its text. */
   origins?: readonly string[];
 }
@@ -85,12 +85,12 @@ export class Places {
   }
 
   /** Nothing is proposed for a spare, nor where the usual folder would mean choosing between namesakes. */
-  private propose({ name, isSpare, origins = [] }: Unplaced, usual: string): Homeless {
+  private propose({ name, isSecondVersion, origins = [] }: Unplaced, usual: string): Homeless {
     const namesakes = this.namesakesOf(name);
     const likely = origins.length > 0 ? origins : namesakes;
-    if (likely.length === 1) return { name, namesakes, isSpare, folder: likely[0] };
-    const isInDoubt = isSpare || namesakes.length > 1 || this.isOwned(joinPath(usual, name));
-    return { name, namesakes, isSpare, folder: isInDoubt ? null : usual };
+    if (likely.length === 1) return { name, namesakes, isSecondVersion, folder: likely[0] };
+    const isInDoubt = isSecondVersion || namesakes.length > 1 || this.isOwned(joinPath(usual, name));
+    return { name, namesakes, isSecondVersion, folder: isInDoubt ? null : usual };
   }
 
   private isOwned(path: string): boolean {

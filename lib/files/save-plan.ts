@@ -18,7 +18,7 @@ export interface Outgoing {
   wasThere: boolean;
   /** Of the texts that it may replace without a warning. */
   knownHashes: readonly string[];
-  isSpare: boolean;
+  isSecondVersion: boolean;
 }
 
 /** What is at a file's place. `ours` is what the app last read or wrote there; `gone` is nothing, where there was that. */

@@ -1,6 +1,6 @@
 import { fileNameOf, type Alignment } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
-import type { Holdings } from './holdings';
+import type { WorkingCopy } from './working-copy';
 import { orCancel, type Job } from './job';
 import { pairByName, pairFiles, type Pair } from './pair-files';
 import { toProject, toSource } from './paths';
@@ -24,16 +24,16 @@ export interface Updated {
 export const refusalLine = ({ path, reason }: Refusal): Line => ({ outcome: 'refused', path, detail: reason });
 
 /** A name that is made up for one script never takes the name that another brings. */
-export function takeNames(holdings: Holdings, scripts: readonly Incoming[]): string[] {
-  const isOwn = scripts.map((script) => holdings.names.claim(nameOf(script)));
-  return scripts.map((script, index) => (isOwn[index] ? nameOf(script) : holdings.names.take(nameOf(script))));
+export function takeNames(copy: WorkingCopy, scripts: readonly Incoming[]): string[] {
+  const isOwn = scripts.map((script) => copy.names.claim(nameOf(script)));
+  return scripts.map((script, index) => (isOwn[index] ? nameOf(script) : copy.names.take(nameOf(script))));
 }
 
-export function addScripts(holdings: Holdings, scripts: readonly Incoming[], hasPlaces = true): Line[] {
-  const names = takeNames(holdings, scripts);
+export function addScripts(copy: WorkingCopy, scripts: readonly Incoming[], hasPlaces = true): Line[] {
+  const names = takeNames(copy, scripts);
   return scripts.map((script, index) => {
     const { path, content, hash } = script;
-    const file = holdings.add(names[index], content, { sourcePath: hasPlaces ? path : null, syncedHash: hash });
+    const file = copy.add(names[index], content, { sourcePath: hasPlaces ? path : null, syncedHash: hash });
     return file.name === nameOf(script)
       ? { outcome: 'added', path }
       : { outcome: 'renamed', path, detail: fileNameOf(file) };
@@ -51,7 +51,7 @@ async function compare({ mine, theirs, base }: Pair, job: Job): Promise<'unchang
 
 /** With both kept, theirs has the place, so that the game stays as it is until the writer has merged the two. */
 function settle(
-  holdings: Holdings,
+  copy: WorkingCopy,
   source: Source,
   { mine, theirs, place }: Pair,
   verdict: 'unchanged' | Resolution,
@@ -59,27 +59,27 @@ function settle(
   const { path, hash, content } = theirs;
   // A zip that is no game may be the app's own, which shows nothing of what the game holds.
   const isEcho = source.kind === 'zip' && source.roots.length === 0 && hash === mine.sharedHash;
-  if (!isEcho) holdings.settleAt(mine.id, place, hash);
+  if (!isEcho) copy.settleAt(mine.id, place, hash);
   if (verdict === 'unchanged') return { outcome: 'unchanged', path };
   if (verdict === 'mine') return { outcome: 'kept', path };
-  holdings.change(mine.id, { content });
+  copy.change(mine.id, { content });
   if (verdict === 'theirs') return { outcome: 'taken', path };
-  const spare = holdings.addSpare(nameOf(theirs), 'mine', mine.content, mine.cursor);
+  const spare = copy.addSecondVersion(nameOf(theirs), 'mine', mine.content, mine.cursor);
   return { outcome: 'keptBoth', path, detail: fileNameOf(spare) };
 }
 
-function describeUnpaired(holdings: Holdings, pairs: readonly Pair[], source: Source, alignment: Alignment): Line[] {
+function describeUnpaired(copy: WorkingCopy, pairs: readonly Pair[], source: Source, alignment: Alignment): Line[] {
   const paired = new Set(pairs.map(({ mine }) => mine.id));
   const unread = new Set(source.refused.map(({ path }) => fileNameKey(path)));
-  return holdings.placed.flatMap(({ id, sourcePath: path, syncedHash }): Line[] => {
+  return copy.placed.flatMap(({ id, sourcePath: path, syncedHash }): Line[] => {
     const there = toSource(alignment, path);
-    if (paired.has(id) || holdings.textBefore(id) === undefined || unread.has(fileNameKey(there ?? ''))) return [];
+    if (paired.has(id) || copy.textBefore(id) === undefined || unread.has(fileNameKey(there ?? ''))) return [];
     return [{ outcome: there === null ? 'outside' : syncedHash === null ? 'kept' : 'gone', path }];
   });
 }
 
 async function settleAll(
-  holdings: Holdings,
+  copy: WorkingCopy,
   source: Source,
   pairs: readonly Pair[],
   job: Job,
@@ -90,11 +90,11 @@ async function settleAll(
   for (const pair of pairs) {
     await job.step('Comparing files');
     const verdict = await compare(pair, job);
-    if (verdict) lines.push(settle(holdings, source, pair, verdict));
+    if (verdict) lines.push(settle(copy, source, pair, verdict));
     else conflicts.push(pair);
   }
   const answers = conflicts.length > 0 ? orCancel(await ask(conflicts.map(({ theirs }) => theirs.path))) : [];
-  return [...lines, ...conflicts.map((pair, index) => settle(holdings, source, pair, answers[index]))];
+  return [...lines, ...conflicts.map((pair, index) => settle(copy, source, pair, answers[index]))];
 }
 
 const faultsOf = ({ refused, misnamed }: Source): Line[] => [
@@ -104,7 +104,7 @@ const faultsOf = ({ refused, misnamed }: Source): Line[] => [
 
 /** Brings the project up to date with a source, against what the app last read or wrote. */
 export async function update(
-  holdings: Holdings,
+  copy: WorkingCopy,
   source: Source,
   alignment: Alignment,
   job: Job,
@@ -117,21 +117,21 @@ export async function update(
     if (path === null) lines.push({ outcome: 'beyond', path: script.path });
     else scripts.push({ ...script, path });
   }
-  const { pairs, fresh } = pairFiles(holdings, scripts);
+  const { pairs, fresh } = pairFiles(copy, scripts);
   // A zip of other files says nothing of ours.
-  if (source.kind === 'folder' || pairs.length > 0) lines.push(...describeUnpaired(holdings, pairs, source, alignment));
+  if (source.kind === 'folder' || pairs.length > 0) lines.push(...describeUnpaired(copy, pairs, source, alignment));
 
-  const left = new Map(holdings.project.leftBehind.map(({ path, hash }) => [fileNameKey(path), hash]));
+  const left = new Map(copy.project.leftBehind.map(({ path, hash }) => [fileNameKey(path), hash]));
   const isLeftOut = ({ path, hash }: Incoming): boolean => left.get(fileNameKey(path)) === hash;
   const wanted = fresh.filter((script) => !isLeftOut(script));
   await job.step('Adding files');
-  lines.push(...addScripts(holdings, wanted), ...(await settleAll(holdings, source, pairs, job, ask)));
+  lines.push(...addScripts(copy, wanted), ...(await settleAll(copy, source, pairs, job, ask)));
   return { lines, leftOut: fresh.filter(isLeftOut) };
 }
 
 /** For a flat zip, whose new files have no place yet. */
-export async function updateByName(holdings: Holdings, source: Source, job: Job, ask: AskConflicts): Promise<Line[]> {
-  const { pairs, fresh } = pairByName(holdings, source.scripts);
-  const added = addScripts(holdings, fresh, false);
-  return [...faultsOf(source), ...added, ...(await settleAll(holdings, source, pairs, job, ask))];
+export async function updateByName(copy: WorkingCopy, source: Source, job: Job, ask: AskConflicts): Promise<Line[]> {
+  const { pairs, fresh } = pairByName(copy, source.scripts);
+  const added = addScripts(copy, fresh, false);
+  return [...faultsOf(source), ...added, ...(await settleAll(copy, source, pairs, job, ask))];
 }

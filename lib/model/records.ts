@@ -9,10 +9,13 @@ export interface Alignment {
   inSource: string;
 }
 
-/** A file that was deleted or renamed here, and stays in the game. */
+/** A place that a file of the project has left: it was deleted or renamed here, or moved at the desk. */
 export interface LeftBehind {
   path: string;
   hash: string;
+  /** The file's name here, and its `seenTexts`. Release 1.1 stored neither. */
+  name?: string;
+  seenTexts?: string[];
 }
 
 /** Times are milliseconds since 1970. */
@@ -28,6 +31,12 @@ export interface Project {
   /** Its files' paths are known to start at the game's root. */
   isRooted: boolean;
   leftBehind: LeftBehind[];
+  /** As its `project.godot` gives it. */
+  gameName: string | null;
+  /** Of the stubs that have been written to a folder. */
+  stubHashes: string[];
+  /** When its `LastImport` was made. Null while there is nothing to undo. */
+  lastImportAt: number | null;
   lastOpenedFileId: string | null;
   createdAt: number;
   updatedAt: number;
@@ -45,12 +54,20 @@ export interface FileSummary {
   name: string;
   /** Its one place in the game, which keeps the game's name for it. Null while that is not known. */
   sourcePath: string | null;
+  /** The name that a file with no place came with, where another file had it. With its extension. */
+  realName: string | null;
+  /** From its `.import` file, which Godot moves with it. */
+  uid: string | null;
   /** Of the text last imported or written to the linked folder. */
   syncedHash: string | null;
-  /** Of a text that has since been shared or come in loose, so that the game may hold it instead. */
+  /** Of a text that has since been shared, so that the game may hold it instead. */
   sharedHash: string | null;
+  /** Of the writer's text last written to the linked folder, which whoever makes a zip may not have had. */
+  writtenHash: string | null;
+  /** Every text that has come in or gone out as this file, each as the start of its hash. */
+  seenTexts: string[];
   /** Another version of one of the project's files, which the game has no use for unless the writer says so. */
-  isSpare: boolean;
+  isSecondVersion: boolean;
   lineCount: number;
   errorCount: number;
   warningCount: number;
@@ -83,8 +100,6 @@ export interface StateGlobal {
   language: StubLanguage;
   /** Listed in the game's State Autoload Shortcuts, so that its members need no `using`. */
   shortcut: boolean;
-  /** Of the stub last written to the linked folder. */
-  syncedHash: string | null;
 }
 
 export interface Param {
@@ -130,6 +145,38 @@ export interface IgnoredWarning {
   line: number;
 }
 
+/** The fields that an import changed, as it found them and as it left them. */
+export interface FieldChanges<Row> {
+  before: Partial<Row>;
+  after: Partial<Row>;
+}
+
+/** What undoes a project's last import or update, with its `ImportedFile`s. Its id is its project's. */
+export interface LastImport {
+  id: string;
+  project: FieldChanges<Project>;
+  /** It made the project's paths start at another folder. */
+  isRebased: boolean;
+  /** The stored game that it found. Null where there was none. */
+  gameReadAt: number | null;
+  gameLearnt: string | null;
+}
+
+/** A file that the last import added or changed. Its id is the file's, which may have been deleted since. */
+export interface ImportedFile {
+  id: string;
+  projectId: string;
+  /** As the import left it. */
+  name: string;
+  /** Null for one that it added. */
+  fields: FieldChanges<FileSummary> | null;
+  /** Of the text that it gave the file. Null where it gave none. */
+  textHash: string | null;
+  /** Those of the replaced text. */
+  ignores: IgnoredWarning[];
+  replacedText: string | null;
+}
+
 export const DIALOGUE_EXTENSION = '.dialogue';
 
 export const fileNameOf = (file: { name: string }): string => file.name + DIALOGUE_EXTENSION;
@@ -150,12 +197,13 @@ export function countLines(text: string): number {
 export function newProject(id: string, name: string, addonVersion: AddonVersion): Project {
   const now = Date.now();
   const unlinked = { folderUri: null, folderName: null, folderLastSaved: null, folderAlignment: null };
-  const unplaced = { isRooted: false, leftBehind: [] };
-  return { id, name, addonVersion, ...unlinked, ...unplaced, lastOpenedFileId: null, createdAt: now, updatedAt: now };
+  const noGame = { isRooted: false, leftBehind: [], gameName: null, stubHashes: [], lastImportAt: null };
+  return { id, name, addonVersion, ...unlinked, ...noGame, lastOpenedFileId: null, createdAt: now, updatedAt: now };
 }
 
 export function newFile(id: string, projectId: string, name: string, content: string): DialogueFile {
   const counts = { lineCount: countLines(content), errorCount: 0, warningCount: 0, cursor: 0 };
-  const unplaced = { sourcePath: null, syncedHash: null, sharedHash: null, isSpare: false };
-  return { id, projectId, name, content, ...unplaced, ...counts, updatedAt: Date.now() };
+  const unplaced = { sourcePath: null, realName: null, uid: null, isSecondVersion: false };
+  const unseen = { syncedHash: null, sharedHash: null, writtenHash: null, seenTexts: [] };
+  return { id, projectId, name, content, ...unplaced, ...unseen, ...counts, updatedAt: Date.now() };
 }

@@ -3,6 +3,8 @@ import type {
   Character,
   DialogueFile,
   IgnoredWarning,
+  ImportedFile,
+  LastImport,
   Project,
   ProjectSummary,
   StateGlobal,
@@ -19,6 +21,8 @@ interface Data {
   members: Map<string, StateMember>;
   games: Map<string, StoredGame>;
   ignores: Map<string, IgnoredWarning>;
+  lastImports: Map<string, LastImport>;
+  importedFiles: Map<string, ImportedFile>;
 }
 
 const emptyData = (): Data => ({
@@ -29,14 +33,18 @@ const emptyData = (): Data => ({
   members: new Map(),
   games: new Map(),
   ignores: new Map(),
+  lastImports: new Map(),
+  importedFiles: new Map(),
 });
 
-function dropOrphans({ projects, files, characters, globals, members, games, ignores }: Data): void {
+function dropOrphans(data: Data): void {
+  const { projects, files, characters, globals, members, games, ignores, lastImports, importedFiles } = data;
   for (const rows of [files, characters, globals]) {
     for (const row of rows.values()) if (!projects.has(row.projectId)) rows.delete(row.id);
   }
   for (const member of members.values()) if (!globals.has(member.globalId)) members.delete(member.id);
-  for (const id of games.keys()) if (!projects.has(id)) games.delete(id);
+  for (const rows of [games, lastImports]) for (const id of rows.keys()) if (!projects.has(id)) rows.delete(id);
+  for (const file of importedFiles.values()) if (!lastImports.has(file.projectId)) importedFiles.delete(file.id);
   for (const ignore of ignores.values()) if (!files.has(ignore.fileId)) ignores.delete(ignore.id);
 }
 
@@ -106,6 +114,8 @@ function tablesOf(data: Data): Tables {
       listInProject: async (id) =>
         [...data.ignores.values()].filter(({ fileId }) => data.files.get(fileId)?.projectId === id),
     },
+    lastImports: children(data, data.lastImports, data.projects, ({ id }) => id),
+    importedFiles: children(data, data.importedFiles, data.lastImports, ({ projectId }) => projectId),
   };
 }
 

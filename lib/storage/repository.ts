@@ -3,6 +3,8 @@ import type {
   DialogueFile,
   FileSummary,
   IgnoredWarning,
+  ImportedFile,
+  LastImport,
   Project,
   ProjectSummary,
   StateGlobal,
@@ -35,6 +37,8 @@ export interface Tables {
   members: ChildCollection<StateMember>;
   games: Collection<StoredGame>;
   ignores: Collection<IgnoredWarning> & { listInProject(projectId: string): Promise<IgnoredWarning[]> };
+  lastImports: Collection<LastImport>;
+  importedFiles: ChildCollection<ImportedFile>;
 }
 
 /** Work runs one piece at a time, in the order in which it was asked for. */

@@ -1,5 +1,13 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import type { Alignment, LeftBehind, Param } from '@/lib/model/records';
+import type {
+  Alignment,
+  FieldChanges,
+  FileSummary,
+  IgnoredWarning,
+  LeftBehind,
+  Param,
+  Project,
+} from '@/lib/model/records';
 import type { AddonVersion } from '@/lib/script';
 
 export const projects = sqliteTable('projects', {
@@ -12,6 +20,9 @@ export const projects = sqliteTable('projects', {
   folderAlignment: text('folder_alignment', { mode: 'json' }).$type<Alignment>(),
   isRooted: integer('is_rooted', { mode: 'boolean' }).notNull().default(false),
   leftBehind: text('left_behind', { mode: 'json' }).$type<LeftBehind[]>().notNull().default([]),
+  gameName: text('game_name'),
+  stubHashes: text('stub_hashes', { mode: 'json' }).$type<string[]>().notNull().default([]),
+  lastImportAt: integer('last_import_at'),
   lastOpenedFileId: text('last_opened_file_id'),
   createdAt: integer('created_at').notNull(),
   updatedAt: integer('updated_at').notNull(),
@@ -28,9 +39,13 @@ export const files = sqliteTable(
       .references(...toProject),
     name: text('name').notNull(),
     sourcePath: text('source_path'),
+    realName: text('real_name'),
+    uid: text('uid'),
     syncedHash: text('synced_hash'),
     sharedHash: text('shared_hash'),
-    isSpare: integer('is_spare', { mode: 'boolean' }).notNull().default(false),
+    writtenHash: text('written_hash'),
+    seenTexts: text('seen_texts', { mode: 'json' }).$type<string[]>().notNull().default([]),
+    isSecondVersion: integer('is_spare', { mode: 'boolean' }).notNull().default(false),
     lineCount: integer('line_count').notNull(),
     errorCount: integer('error_count').notNull(),
     warningCount: integer('warning_count').notNull(),
@@ -66,7 +81,6 @@ export const globals = sqliteTable(
     autoloadName: text('autoload_name').notNull(),
     language: text('language', { enum: ['gdscript', 'csharp'] }).notNull(),
     shortcut: integer('shortcut', { mode: 'boolean' }).notNull().default(false),
-    syncedHash: text('synced_hash'),
   },
   (table) => [index('globals_of_project').on(table.projectId)],
 );
@@ -109,4 +123,30 @@ export const ignores = sqliteTable(
     line: integer('line').notNull(),
   },
   (table) => [index('ignores_of_file').on(table.fileId)],
+);
+
+export const lastImports = sqliteTable('last_imports', {
+  id: text('id')
+    .primaryKey()
+    .references(...toProject),
+  project: text('project', { mode: 'json' }).$type<FieldChanges<Project>>().notNull(),
+  isRebased: integer('is_rebased', { mode: 'boolean' }).notNull(),
+  gameReadAt: integer('game_read_at'),
+  gameLearnt: text('game_learnt'),
+});
+
+export const importedFiles = sqliteTable(
+  'imported_files',
+  {
+    id: text('id').primaryKey(),
+    projectId: text('project_id')
+      .notNull()
+      .references(() => lastImports.id, { onDelete: 'cascade' }),
+    name: text('name').notNull(),
+    fields: text('fields', { mode: 'json' }).$type<FieldChanges<FileSummary>>(),
+    textHash: text('text_hash'),
+    ignores: text('ignores', { mode: 'json' }).$type<IgnoredWarning[]>().notNull(),
+    replacedText: text('replaced_text'),
+  },
+  (table) => [index('imported_files_of_project').on(table.projectId)],
 );

@@ -5,7 +5,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { inTransaction, type Connection } from './connection';
 import { migrate, MIGRATIONS } from './migrate';
 import type { ChildCollection, Collection, Repository, Tables } from './repository';
-import { characters, files, games, globals, ignores, members, projects } from './schema';
+import { characters, files, games, globals, ignores, importedFiles, lastImports, members, projects } from './schema';
 
 type KeyedTable = SQLiteTable & { id: SQLiteColumn };
 type RowOf<Table extends KeyedTable> = Table['$inferSelect'] & { id: string };
@@ -99,6 +99,8 @@ function tablesOf(db: SqliteRemoteDatabase): Tables {
           .innerJoin(files, eq(files.id, ignores.fileId))
           .where(eq(files.projectId, projectId)),
     },
+    lastImports: collection(db, lastImports),
+    importedFiles: children(db, importedFiles, importedFiles.projectId),
   };
 }
 

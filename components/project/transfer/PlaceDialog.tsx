@@ -54,10 +54,10 @@ function FolderBrowser(props: {
   );
 }
 
-function noteOn({ namesakes, isSpare }: Homeless, answer: Answer): string | null {
+function noteOn({ namesakes, isSecondVersion }: Homeless, answer: Answer): string | null {
   if (answer !== null && namesakes.includes(answer))
     return namesakes.length === 1 ? 'The only file of this name is there.' : 'A file of this name is there.';
-  if (isSpare) return 'A second version of another file. Delete it once you have merged the two.';
+  if (isSecondVersion) return 'A second version of another file. Delete it once you have merged the two.';
   return namesakes.length > 1 ? `This name is in ${namesakes.slice(0, 3).map(describeFolder).join(', ')}` : null;
 }
 
@@ -72,8 +72,9 @@ function PlaceDialog(props: { question: PlaceQuestion; onClose: (answers?: Answe
     if (chosen !== undefined) setAnswers(answers.map((answer, index) => (isMeant(index) ? chosen : answer)));
   };
   // A spare goes to the game only by a choice of its own.
-  const wantedCount = files.filter(({ isSpare }) => !isSpare).length;
-  const browseForAll = (): Promise<void> => browse(`${wantedCount} files`, null, (index) => !files[index].isSpare);
+  const wantedCount = files.filter(({ isSecondVersion }) => !isSecondVersion).length;
+  const browseForAll = (): Promise<void> =>
+    browse(`${wantedCount} files`, null, (index) => !files[index].isSecondVersion);
   const renderRow = (file: Homeless, at: number): ReactElement => {
     const answer = answers[at];
     const note = noteOn(file, answer);

@@ -2,7 +2,7 @@ import { announce } from '@/components/ui/toasts';
 import { groupBy } from '@/lib/collections';
 import { baseName, folderOf } from '@/lib/files/paths';
 import { countOutcome, type ImportOutcome } from '@/lib/files/report';
-import type { ImportReport, Newer } from '@/lib/files/take-in';
+import type { ImportReport, Newer } from '@/lib/files/apply-import';
 import { fileNameOf } from '@/lib/model/records';
 import type { AddonVersion } from '@/lib/script';
 import { countOf } from '@/lib/text/words';

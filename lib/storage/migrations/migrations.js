@@ -3,12 +3,14 @@
 import journal from './meta/_journal.json';
 import m0000 from './0000_first_release.sql';
 import m0001 from './0001_game_ignores_and_places.sql';
+import m0002 from './0002_seen_texts_and_undo.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
-m0001
+m0001,
+m0002
     }
   }
   

@@ -1,4 +1,4 @@
-import { Holdings } from '@/lib/files/holdings';
+import { WorkingCopy } from '@/lib/files/working-copy';
 import { UserError } from '@/lib/model/user-error';
 import type { Tables } from '@/lib/storage/repository';
 import { currentProject, rereadProject, useProject } from './project-store';
@@ -13,17 +13,17 @@ export function requireOpen(projectId: string): void {
 }
 
 /** A working copy of the open project, with its texts as the writer has them now. */
-export async function holdProject(): Promise<Holdings> {
+export async function copyOpenProject(): Promise<WorkingCopy> {
   const { id } = currentProject();
   const texts = await allTexts().finally(() => requireOpen(id));
   const files = useProject.getState().files.map((file) => ({ ...file, content: texts.get(file.id)! }));
-  return new Holdings(currentProject(), files, services);
+  return new WorkingCopy(currentProject(), files, services);
 }
 
 /** Stores a working copy's changes and whatever `more` writes, all or nothing. A changed text needs its project open. */
-export async function storeHoldings(holdings: Holdings, more?: (tables: Tables) => Promise<unknown>): Promise<void> {
-  const { added, fileChanges, projectChanges } = holdings;
-  const projectId = holdings.project.id;
+export async function storeWorkingCopy(copy: WorkingCopy, more?: (tables: Tables) => Promise<unknown>): Promise<void> {
+  const { added, fileChanges, projectChanges } = copy;
+  const projectId = copy.project.id;
   const write = async (tables: Tables): Promise<void> => {
     if (Object.keys(projectChanges).length > 0) await tables.projects.update(projectId, projectChanges);
     await tables.files.updateEach(new Map([...fileChanges].map(([id, { content: _content, ...rest }]) => [id, rest])));
@@ -31,7 +31,7 @@ export async function storeHoldings(holdings: Holdings, more?: (tables: Tables) 
     await more?.(tables);
   };
   const texts = [...fileChanges].flatMap(([fileId, { content }]) =>
-    content === undefined ? [] : { fileId, from: holdings.textBefore(fileId)!, to: content },
+    content === undefined ? [] : { fileId, from: copy.textBefore(fileId)!, to: content },
   );
   if (texts.length > 0) return new Step({ texts, write }).apply();
   await services.repository.write(async (tables) => {

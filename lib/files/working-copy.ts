@@ -5,11 +5,11 @@ import { NamePool } from './names';
 
 export type PlacedFile = DialogueFile & { sourcePath: string };
 export type FileChanges = Partial<
-  Pick<DialogueFile, 'content' | 'sourcePath' | 'syncedHash' | 'sharedHash' | 'isSpare' | 'cursor'>
+  Pick<DialogueFile, 'content' | 'sourcePath' | 'syncedHash' | 'sharedHash' | 'isSecondVersion' | 'cursor'>
 >;
 
 /** A working copy of a project and its files. A job changes it freely, and the changes are stored at once or never. */
-export class Holdings {
+export class WorkingCopy {
   readonly names: NamePool;
   readonly projectChanges: Partial<Project> = {};
   /** Of the files that were there before. */
@@ -73,7 +73,12 @@ export class Holdings {
     const file = this.file(id);
     // A zip that is still on its way to the game may be unpacked later.
     const sharedHash = syncedHash === file.syncedHash ? file.sharedHash : null;
-    this.change(id, { sourcePath, syncedHash, sharedHash, isSpare: file.isSpare && sourcePath === null });
+    this.change(id, {
+      sourcePath,
+      syncedHash,
+      sharedHash,
+      isSecondVersion: file.isSecondVersion && sourcePath === null,
+    });
   }
 
   /** `name` has been taken from `names`. */
@@ -84,7 +89,7 @@ export class Holdings {
   }
 
   /** Keeps a version of a file that would otherwise be lost, under a name such as `intro_mine`. */
-  addSpare(name: string, mark: string, content: string, cursor = 0): DialogueFile {
-    return this.add(this.names.takeMarked(name, mark), content, { isSpare: true, cursor });
+  addSecondVersion(name: string, mark: string, content: string, cursor = 0): DialogueFile {
+    return this.add(this.names.takeMarked(name, mark), content, { isSecondVersion: true, cursor });
   }
 }
