@@ -1,12 +1,12 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { PlayDisabled } from '@/components/play/Blocked';
 import type { OpenLine } from '@/components/play/open-line';
 import { Playthrough } from '@/components/play/Playthrough';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Checking } from '@/components/problems/Checking';
 import { Notice } from '@/components/ui/Notice';
 import { Header, Screen } from '@/components/ui/Screen';
 import { StorageNotice } from '@/components/ui/StorageNotice';
-import { PlaySession } from '@/store/play-store';
+import { bookmarkFor, keepBookmark, PlaySession, type Bookmark, type EditorVisit } from '@/store/play-store';
 import { useFileName } from '@/store/project-store';
 import { useWorkspace, type Analysis } from '@/store/workspace-store';
 import type { ScreenProps } from './routes';
@@ -18,35 +18,54 @@ function FaultNotice({ fileId, isImported }: { fileId: string; isImported: boole
   );
 }
 
-function Play({ analysis, fileId, onOpen }: { analysis: Analysis; fileId: string; onOpen: OpenLine }): ReactElement {
-  const session = useMemo(() => new PlaySession(analysis, fileId), [analysis, fileId]);
+interface Props extends Pick<ScreenProps<'Play'>, 'navigation'> {
+  analysis: Analysis;
+  fileId: string;
+  visit: EditorVisit;
+  bookmark: Bookmark | null;
+}
+
+function Play({ analysis, fileId, visit, bookmark, navigation }: Props): ReactElement {
+  const [session, setSession] = useState(() => new PlaySession(analysis, fileId, bookmark));
+  if (session.analysis !== analysis) setSession(new PlaySession(analysis, fileId, session.bookmark()));
+  // Closing Play ends a play-through, unless an error kept it from being taken up.
+  useEffect(() => keepBookmark(visit, session.isDisabled ? session.bookmark() : null), [session, visit]);
+  const open: OpenLine = useCallback(
+    (opened) => {
+      const { fileId: id, line, column = 1 } = opened;
+      keepBookmark({ ...visit, fileId: id }, session.bookmark(opened));
+      navigation.popTo('Editor', { fileId: id, goTo: { line, column } });
+    },
+    [navigation, session, visit],
+  );
   const { project, blocked, firstFaulty } = session.stage;
   const problems = blocked.get(fileId);
-  if (problems) return <PlayDisabled script={project.script(fileId)!} problems={problems} onOpen={onOpen} />;
+  if (problems) return <PlayDisabled script={project.script(fileId)!} problems={problems} onOpen={open} />;
   return (
     <>
       {firstFaulty && <FaultNotice fileId={firstFaulty} isImported={firstFaulty !== fileId} />}
-      <Playthrough session={session} onOpen={onOpen} />
+      <Playthrough session={session} onOpen={open} />
     </>
   );
 }
 
 export function PlayScreen({ navigation, route }: ScreenProps<'Play'>): ReactElement {
-  const { fileId } = route.params;
+  const [visit] = useState((): EditorVisit => {
+    const editor = navigation.getState().routes.findLast(({ name }) => name === 'Editor');
+    return { routeKey: editor?.key, fileId: route.params.fileId };
+  });
+  const [bookmark] = useState(() => bookmarkFor(visit));
+  const fileId = bookmark?.beginning.script.id ?? visit.fileId;
   const name = useFileName(fileId);
   const analysis = useWorkspace((workspace) => workspace.analysis);
-  const open: OpenLine = useCallback(
-    ({ fileId: id, line, column = 1 }) => navigation.popTo('Editor', { fileId: id, goTo: { line, column } }),
-    [navigation],
-  );
   return (
     <Screen>
       <Header title={`Play: ${name}`} back={{ label: 'Close Play', onPress: navigation.goBack }} />
       <StorageNotice />
       {analysis?.project.script(fileId) ? (
-        <Play analysis={analysis} fileId={fileId} onOpen={open} />
+        <Play {...{ analysis, fileId, visit, bookmark, navigation }} />
       ) : (
-        <EmptyState icon="hourglass-empty" title="Checking" advice="The project's files are being read." />
+        <Checking />
       )}
     </Screen>
   );

@@ -135,3 +135,47 @@ test('an open bracket in prose disables Play in words that fit prose', async ({ 
   await app.tap('Play');
   await expect(app.text('A bracket in spoken text has no partner')).toBeVisible();
 });
+
+test('Play takes up its answers after a mend in another file, and starts afresh once it is closed', async ({
+  app,
+  page,
+}) => {
+  const transcript = page.getByTestId('transcript');
+  await app.importProject({
+    'a.dialogue': 'import "res://b.dialogue" as bb\n~ other\n=> END\n~ start\nif met\n\t=> bb/greet',
+    'b.dialogue': '~ greet\n- Stay\n\tTom: Helo\n\t- Sit\n- Go',
+  });
+  await app.openFile('a');
+  await app.tap('Play', 'start', 'True', 'Stay');
+  await transcript.getByText('Helo').click();
+  await expect(app.script).toBeFocused();
+  await app.press('End');
+  await app.type(' (there');
+  await app.tap('Play');
+  await expect(app.text('Cannot play into "b"')).toBeVisible();
+  await app.problem(3).click();
+  await expect(app.script).toBeFocused();
+  await app.press('End');
+  await app.type(')');
+  await app.tap('Play');
+  await expect(page.getByRole('heading', { name: 'Play: a' })).toBeVisible();
+  await expect(transcript).toContainText(/~ start.*met → True.*> Stay.*Helo \(there\)/);
+  await expect(app.button('Sit')).toBeVisible();
+  await app.tap('Close Play', 'Play');
+  await expect(app.button('greet')).toBeVisible();
+});
+
+test('Restart goes to the first line even when nothing else changes, and a long path opens at its end', async ({
+  app,
+  page,
+}) => {
+  const played = (text) => page.getByTestId('transcript').getByText(text, { exact: true });
+  await app.write(`~ start\n${Array.from({ length: 90 }, (_, at) => `Mira: Line ${at + 1}.`).join('\n')}`);
+  await app.tap('Play', 'start');
+  await played('Line 90.').scrollIntoViewIfNeeded();
+  await app.tap('Restart');
+  await expect(played('Line 1.')).toBeInViewport();
+  await app.tap('Path');
+  await expect(page.getByTestId('path-line').last()).toContainText('End of file');
+  await expect(page.getByTestId('path-line').last()).toBeInViewport();
+});

@@ -1,14 +1,17 @@
 import { createStore, type StoreApi } from 'zustand';
 import {
-  answerPlay,
-  reopenPlay,
+  afterAnswer,
+  afterForgetting,
+  begin,
+  replay,
   stageOf,
-  startPlay,
   type Answer,
+  type Beginning,
   type Condition,
-  type PlayState,
+  type History,
+  type Move,
+  type Remembered,
   type Stage,
-  type Truths,
 } from '@/lib/play';
 import type { Analysis } from './workspace-store';
 
@@ -16,66 +19,96 @@ import type { Analysis } from './workspace-store';
 export interface Unread {
   from: number;
   isNew: boolean;
+  /** Differs each time that there is something to read, even from the same entry. */
+  reading: number;
 }
+
+/** By each condition's wording. */
+type Choices = ReadonlyMap<string, { text: string; holds: boolean }>;
 
 export interface PlaySessionState {
   /** Empty until a start cue is chosen. */
-  history: readonly PlayState[];
-  remembered: ReadonlyMap<string, { text: string; holds: boolean }>;
+  history: History;
+  remembered: Choices;
   unread: Unread;
+  /** It was taken up after an edit, and could not get as far as before. */
+  isCutShort: boolean;
 }
 
-const asksTheSame = (a: PlayState, b: PlayState): boolean =>
-  a.path.length === b.path.length && a.isPicked === b.isPicked && a.truths.size === b.truths.size;
+/** What it takes to come back to a play-through. */
+export interface Bookmark {
+  beginning: Beginning;
+  moves: readonly Move[];
+  remembered: Choices;
+  /** The transcript entry to show. */
+  entry: number;
+}
 
-/** One visit to the Play screen. Remembered answers last through Back and Restart. */
+let readings = 0;
+
+/** One reading of the project on the Play screen. Remembered answers last through Back and Restart. */
 export class PlaySession {
   readonly store: StoreApi<PlaySessionState> = createStore<PlaySessionState>(() => ({
     history: [],
     remembered: new Map(),
-    unread: { from: 0, isNew: true },
+    unread: { from: 0, isNew: true, reading: 0 },
+    isCutShort: false,
   }));
   readonly stage: Stage;
-  private cue: string | null = null;
+  private beginning: Beginning | null = null;
+  /** Kept whole until the writer moves, since answers that one edit cuts off may fit again after the next. */
+  private resumed: Bookmark | null = null;
 
   constructor(
-    { project, reports }: Pick<Analysis, 'project' | 'reports'>,
+    readonly analysis: Pick<Analysis, 'project' | 'reports' | 'names'>,
     readonly fileId: string,
+    bookmark: Bookmark | null = null,
   ) {
-    this.stage = stageOf(project, fileId, (id) => reports.get(id)!.problems);
+    this.stage = stageOf(analysis.project, fileId, (id) => analysis.reports.get(id)!.problems);
+    if (bookmark) this.resume(bookmark);
   }
 
-  private get truths(): Truths {
-    return new Map([...this.store.getState().remembered].map(([key, { holds }]) => [key, holds]));
+  get isDisabled(): boolean {
+    return this.stage.blocked.has(this.fileId);
+  }
+
+  private get truths(): Remembered {
+    return new Map([...this.store.getState().remembered].map(([wording, { holds }]) => [wording, holds]));
+  }
+
+  /** `opened` may be an entry of the transcript, which is then the one to come back to. */
+  bookmark(opened?: object): Bookmark | null {
+    const { history, remembered, unread } = this.store.getState();
+    const state = history.at(-1);
+    const index = state?.transcript.findIndex((entry) => entry === opened) ?? -1;
+    if (this.resumed) return index < 0 ? this.resumed : { ...this.resumed, entry: index };
+    if (!state) return null;
+    return { beginning: this.beginning!, moves: state.moves, remembered, entry: index < 0 ? unread.from : index };
   }
 
   start(cue: string | null): void {
-    this.cue = cue;
-    this.restart();
+    this.beginning = { script: this.stage.project.script(this.fileId)!, cue, remembered: this.truths };
+    this.show(begin(this.stage, this.beginning), 0);
   }
 
   restart(): void {
-    this.show([startPlay(this.stage, this.fileId, this.cue, this.truths)], 0);
+    this.start(this.beginning!.cue);
   }
 
   answer(answer: Answer): void {
-    const { history } = this.store.getState();
-    this.moveOn([...history, answerPlay(this.stage, history[history.length - 1], answer, this.truths)]);
+    this.moveOn(afterAnswer(this.stage, this.store.getState().history, answer, this.truths));
   }
 
-  decide({ key, text }: Condition, holds: boolean, remember: boolean): void {
+  decide({ key, text, wording }: Condition, holds: boolean, remember: boolean): void {
     if (remember)
-      this.store.setState(({ remembered }) => ({ remembered: new Map(remembered).set(key, { text, holds }) }));
+      this.store.setState(({ remembered }) => ({ remembered: new Map(remembered).set(wording, { text, holds }) }));
     this.answer({ type: 'truth', key, holds });
   }
 
-  /** The prompt on screen asks again, as do those that Back leads to. */
-  forget(key: string): void {
+  forget(wording: string): void {
     const { history, remembered } = this.store.getState();
-    this.store.setState({ remembered: new Map([...remembered].filter(([other]) => other !== key)) });
-    const { truths } = this;
-    const reopened = history.map((state) => reopenPlay(this.stage, state, key, truths));
-    this.moveOn(reopened.filter((state, at) => at === 0 || !asksTheSame(reopened[at - 1], state)));
+    this.store.setState({ remembered: new Map([...remembered].filter(([other]) => other !== wording)) });
+    this.moveOn(afterForgetting(this.stage, history, wording, this.truths));
   }
 
   /** From the first step, this goes back to the choice of cue. */
@@ -84,19 +117,49 @@ export class PlaySession {
     this.show(history, history.at(-1)?.transcript.length ?? 0);
   }
 
-  private moveOn(history: readonly PlayState[]): void {
+  private resume(bookmark: Bookmark): void {
+    if (!this.isDisabled) {
+      const { beginning, history, isWhole } = replay(this.stage, bookmark.beginning, bookmark.moves);
+      const end = history.at(-1)?.transcript.length ?? 0;
+      this.beginning = beginning;
+      this.show(history, isWhole ? Math.min(bookmark.entry, end) : end);
+      this.store.setState({ remembered: bookmark.remembered, isCutShort: !isWhole });
+    }
+    this.resumed = bookmark;
+  }
+
+  private moveOn(history: History): void {
     const { history: before, unread } = this.store.getState();
     const read = before[before.length - 1].transcript.length;
     if (history[history.length - 1].transcript.length > read) this.show(history, read);
-    else this.store.setState({ history, unread: { from: unread.from, isNew: false } });
+    else this.set(history, { ...unread, isNew: false });
   }
 
   /** The rounds of a loop are not worth reading, so its card comes first. */
-  private show(history: readonly PlayState[], unreadFrom: number): void {
+  private show(history: History, unreadFrom: number): void {
     const state = history.at(-1);
-    this.store.setState({
-      history,
-      unread: { from: state?.prompt.type === 'loop' ? state.transcript.length : unreadFrom, isNew: true },
-    });
+    const from = state?.prompt.type === 'loop' ? state.transcript.length : unreadFrom;
+    this.set(history, { from, isNew: true, reading: ++readings });
+  }
+
+  private set(history: History, unread: Unread): void {
+    this.resumed = null;
+    this.store.setState({ history, unread, isCutShort: false });
   }
 }
+
+/** One visit to the Editor, in one file. */
+export interface EditorVisit {
+  routeKey: string | undefined;
+  fileId: string;
+}
+
+let kept: (EditorVisit & { bookmark: Bookmark | null }) | undefined;
+
+/** Play, from that visit, takes up the bookmark. From anywhere else it starts afresh. */
+export function keepBookmark(visit: EditorVisit, bookmark: Bookmark | null): void {
+  kept = { ...visit, bookmark };
+}
+
+export const bookmarkFor = ({ routeKey, fileId }: EditorVisit): Bookmark | null =>
+  kept && kept.routeKey === routeKey && kept.fileId === fileId ? kept.bookmark : null;

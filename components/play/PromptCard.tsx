@@ -112,8 +112,8 @@ export function PromptCard({ session, prompt, onOpen }: Props): ReactElement {
       );
     case 'target':
       return (
-        <Card title="Pick where it jumps">
-          <Type kind="script">{`=> ${prompt.expression}`}</Type>
+        <Card title={prompt.returns ? 'Pick where it jumps and returns from' : 'Pick where it jumps'}>
+          <Type kind="script">{`${prompt.returns ? '=><' : '=>'} ${prompt.expression}`}</Type>
           {prompt.targets.map((target) => (
             <Button key={target} label={target} isScript onPress={() => session.answer({ type: 'target', target })} />
           ))}

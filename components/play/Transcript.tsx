@@ -25,9 +25,9 @@ export function Transcript({ fileId, entries, unread, onOpen, children }: Props)
   const scroller = useRef<ScrollView>(null);
   const unreadTop = useRef(0);
   const viewport = useRef({ top: 0, height: 0 });
-  const paged = { from: unread.from, before: PAGE, after: PAGE };
+  const paged = { reading: unread.reading, before: PAGE, after: PAGE };
   const [widened, setWidened] = useState<typeof paged | null>(null);
-  const shown = widened?.from === unread.from ? widened : paged;
+  const shown = widened?.reading === unread.reading ? widened : paged;
   const first = Math.max(0, unread.from - shown.before);
   const later = entries.length - unread.from - shown.after;
 
@@ -53,7 +53,7 @@ export function Transcript({ fileId, entries, unread, onOpen, children }: Props)
     ));
   const marker = (
     <View
-      key={`unread ${unread.from}`}
+      key={`unread ${unread.reading}`}
       onLayout={({ nativeEvent }) => {
         unreadTop.current = nativeEvent.layout.y;
         follow();

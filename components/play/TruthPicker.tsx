@@ -9,7 +9,7 @@ import type { Condition } from '@/lib/play';
 import type { PlaySession } from '@/store/play-store';
 
 export function TruthPicker({ session, condition }: { session: PlaySession; condition: Condition }): ReactElement {
-  const isRemembered = useStore(session.store, ({ remembered }) => remembered.has(condition.key));
+  const isRemembered = useStore(session.store, ({ remembered }) => remembered.has(condition.wording));
   const [isTicked, setTicked] = useState(false);
   const remember = isRemembered || isTicked;
   return (
@@ -22,7 +22,7 @@ export function TruthPicker({ session, condition }: { session: PlaySession; cond
       <CheckRow
         label="Remember choice"
         isChecked={remember}
-        onChange={(isChecked) => (isRemembered ? session.forget(condition.key) : setTicked(isChecked))}
+        onChange={(isChecked) => (isRemembered ? session.forget(condition.wording) : setTicked(isChecked))}
       />
     </>
   );

@@ -16,7 +16,7 @@ import {
 import { lookAhead } from '@/lib/project/flow-look-ahead';
 import { continuesGroup, type Next } from '@/lib/project/flow-order';
 import { LoopGuard } from './loop-guard';
-import type { PlayState, Prompt, Stage } from './state';
+import type { Asked, PlayState, Prompt, Stage } from './state';
 import type { Trail } from './trail';
 
 /** Where play is, and how the game gets from line to line. Each move gives a prompt, or null once it is made. */
@@ -25,8 +25,7 @@ export class Cursor {
   isPicked: boolean;
   isUnderSpeech: boolean;
   returns: Returns;
-  /** The answers for the line at hand. */
-  readonly truths: Map<string, boolean>;
+  readonly asked: Map<string, Asked>;
   readonly guard: LoopGuard;
 
   constructor(
@@ -35,7 +34,7 @@ export class Cursor {
     state: Omit<PlayState, 'prompt'>,
   ) {
     ({ at: this.at, isPicked: this.isPicked, isUnderSpeech: this.isUnderSpeech, returns: this.returns } = state);
-    this.truths = new Map(state.truths);
+    this.asked = new Map(state.asked);
     this.guard = new LoopGuard(state.stretch);
   }
 
@@ -51,7 +50,7 @@ export class Cursor {
     if (this.isPicked && this.at.node?.line.kind === 'response') this.isUnderSpeech = false;
     this.at = place;
     this.isPicked = false;
-    this.truths.clear();
+    this.asked.clear();
     this.guard.pass(place, this.returns);
     if (place.node?.line.isRandom && continuesGroup(place.node)) this.trail.note(place, 'rolled-again');
     if (!place.node || !orderAt(place).groupOf(place.node)) this.trail.visit(place, this.stage.joins.has(place));
@@ -81,9 +80,10 @@ export class Cursor {
     const trap = computedJumpTrap(order, stop.node, this.isUnderSpeech);
     if (trap === 'passes' || trap === 'restarts') this.trail.note(stop, trap);
     if (trap === 'passes') return this.moveOn(stop, order.after(stop.node.parent!));
+    const { target: expression, returns } = jump;
     if (trap !== 'restarts')
-      return { type: 'target', expression: jump.target, targets: this.stage.project.targetsFrom(stop.script) };
-    if (jump.returns) this.call(stop);
+      return { type: 'target', expression, returns, targets: this.stage.project.targetsFrom(stop.script) };
+    if (returns) this.call(stop);
     return this.moveTo(firstCueOf(stop.script));
   }
 

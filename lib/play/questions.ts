@@ -1,11 +1,20 @@
 import { groupBy } from '@/lib/collections';
 import { keyOf, lineNumberOf, orderAt, type PlayLine } from '@/lib/project/flow';
-import { conditionalsIn, contentOf, type Code } from '@/lib/script';
+import { conditionalsIn, contentOf, tokenise, type Code } from '@/lib/script';
 import { sliceOf } from '@/lib/text/edits';
 import { speechOf, type Speech } from './speech';
-import type { Condition, Option, Prompt, Truths } from './state';
+import type { Asked, Option, Prompt, Remembered } from './state';
 
-export type Asked = Condition & { holds: boolean | undefined };
+const CONSTANTS: Remembered = new Map([
+  ['true', true],
+  ['false', false],
+]);
+
+const wordingOf = ({ source }: Code['expression']): string =>
+  tokenise(source)
+    .filter(({ type }) => type !== 'comment')
+    .map(({ start, end }) => source.slice(start, end))
+    .join(' ');
 
 export const codeText = ({ node }: PlayLine, code: Code): string => sliceOf(node.line.text, code).trim();
 
@@ -19,15 +28,19 @@ function withLineNumbers(options: Option[]): Option[] {
 /** What play asks about the line at hand, and the answers that it has. */
 export class Questions {
   constructor(
-    private readonly truths: Map<string, boolean>,
-    private readonly remembered: Truths,
+    private readonly asked: Map<string, Asked>,
+    private readonly remembered: Remembered,
   ) {}
 
   conditionOf(stop: PlayLine, code: Code): Asked {
     const key = `${keyOf(stop)}:${code.start}`;
-    const holds = this.truths.get(key) ?? this.remembered.get(key);
-    if (holds !== undefined) this.truths.set(key, holds);
-    return { key, text: codeText(stop, code), holds };
+    const earlier = this.asked.get(key);
+    const wording = earlier?.wording ?? wordingOf(code.expression);
+    const holds = earlier?.holds ?? CONSTANTS.get(wording) ?? this.remembered.get(wording);
+    const nth = stop.node.line.code.filter(({ role }) => role === code.role).indexOf(code);
+    const asked = { key, text: codeText(stop, code), wording, line: lineNumberOf(stop), nth, holds };
+    this.asked.set(key, asked);
+    return asked;
   }
 
   gateOf(stop: PlayLine): Asked | null {
@@ -41,7 +54,7 @@ export class Questions {
   /** The first `[if]` in these lines that has no answer yet. */
   askInline(stops: readonly PlayLine[]): Prompt | null {
     const open = stops.flatMap((stop) => this.inlineConditionsOf(stop)).find(({ holds }) => holds === undefined);
-    return open ? { type: 'condition', condition: { key: open.key, text: open.text }, isInline: true } : null;
+    return open ? { type: 'condition', condition: open, isInline: true } : null;
   }
 
   speechOf(stop: PlayLine): Speech {

@@ -4,7 +4,7 @@ import { contentOf, type TreeNode } from '@/lib/script';
 import { Cursor } from './cursor';
 import { NOTES } from './notes';
 import { codeText, Questions } from './questions';
-import type { Answer, PlayState, Prompt, Stage, Truths } from './state';
+import type { Answer, PlayState, Prompt, Remembered, Stage } from './state';
 import { Trail } from './trail';
 
 const beside = (stop: PlayLine, nodes: readonly TreeNode[]): PlayLine[] => nodes.map((node) => ({ ...stop, node }));
@@ -17,12 +17,12 @@ export class Run {
 
   constructor(
     private readonly stage: Stage,
-    remembered: Truths,
+    remembered: Remembered,
     state: Omit<PlayState, 'prompt'>,
   ) {
     this.trail = new Trail(state);
     this.cursor = new Cursor(stage, this.trail, state);
-    this.questions = new Questions(this.cursor.truths, remembered);
+    this.questions = new Questions(this.cursor.asked, remembered);
   }
 
   finish(first: Prompt | null): PlayState {
@@ -34,17 +34,19 @@ export class Run {
       if (!guard.isRepeating) loopStart = trail.transcript.length;
       prompt = guard.hasRunOut ? { type: 'loop', isSilent: !trail.hasSpeechSince(loopStart) } : this.step();
     }
-    const { at, isPicked, isUnderSpeech, returns, truths } = cursor;
+    const { at, isPicked, isUnderSpeech, returns, asked } = cursor;
     const { transcript, path } = trail;
-    return { at, isPicked, isUnderSpeech, returns, truths, stretch: guard, transcript, path, prompt };
+    return { at, isPicked, isUnderSpeech, returns, asked, stretch: guard, transcript, path, prompt };
   }
 
   answer(answer: Answer): Prompt | null {
     const stop = this.cursor.at as PlayLine;
     switch (answer.type) {
-      case 'truth':
-        this.cursor.truths.set(answer.key, answer.holds);
+      case 'truth': {
+        const { asked } = this.cursor;
+        asked.set(answer.key, { ...asked.get(answer.key)!, holds: answer.holds });
         return null;
+      }
       case 'continue':
         return this.mutate(stop);
       case 'target':
@@ -85,10 +87,10 @@ export class Run {
     const { node } = stop;
     const order = orderAt(stop);
     if (node.line.code.length === 0) return this.cursor.moveOn(stop, order.into(node));
-    const asked = this.questions.conditionOf(stop, node.line.code[0]);
-    const { holds, ...condition } = asked;
+    const condition = this.questions.conditionOf(stop, node.line.code[0]);
+    const { holds } = condition;
     if (holds === undefined) return { type: 'condition', condition, isInline: false };
-    this.trail.logAnswers(stop, [asked]);
+    this.trail.logAnswers(stop, [condition]);
     return this.cursor.moveOn(stop, holds ? order.into(node) : order.whenFalse(node));
   }
 

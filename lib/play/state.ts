@@ -13,14 +13,22 @@ export interface Stage {
   firstFaulty: string | undefined;
 }
 
-/** Answers by the key of their condition. */
-export type Truths = ReadonlyMap<string, boolean>;
+/** Answers that hold wherever a condition has this wording. */
+export type Remembered = ReadonlyMap<string, boolean>;
 
 export interface Condition {
-  /** The same for one condition in one file, on every visit. */
+  /** The same for one condition on one line, on every visit. */
   key: string;
   text: string;
+  /** The same for the same condition anywhere, however it is spaced. */
+  wording: string;
+  line: number;
+  /** Which of its line's conditions it is. */
+  nth: number;
 }
+
+/** `holds` is undefined until there is an answer. */
+export type Asked = Condition & { holds: boolean | undefined };
 
 /** Lines count from 1. */
 export interface Option {
@@ -28,7 +36,7 @@ export interface Option {
   /** With its line number, if another option reads the same. */
   label: string;
   /** The condition on a response or `%` line, with its answer once it has one. */
-  gate?: Condition & { holds: boolean | undefined };
+  gate?: Asked;
 }
 
 /** What play is waiting for. */
@@ -38,7 +46,7 @@ export type Prompt =
   | { type: 'response' | 'random'; options: Option[]; note?: string }
   /** Line 0 stands for none of the `when` lines. */
   | { type: 'match'; subject: string; options: Option[] }
-  | { type: 'target'; expression: string; targets: string[] }
+  | { type: 'target'; expression: string; returns: boolean; targets: string[] }
   | { type: 'ended' }
   | { type: 'loop'; isSilent: boolean }
   | { type: 'stuck'; reason: string }
@@ -83,8 +91,8 @@ export interface PlayState {
   /** The next menu, or the one at hand, is shown together with the speech before it. */
   isUnderSpeech: boolean;
   returns: Returns;
-  /** The answers given or remembered so far for the line at hand. */
-  truths: Truths;
+  /** The conditions that have been asked for the line at hand, by key. */
+  asked: ReadonlyMap<string, Asked>;
   stretch: Stretch;
   transcript: readonly Entry[];
   path: readonly Visit[];

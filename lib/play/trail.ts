@@ -1,7 +1,6 @@
 import { lineNumberOf, type PlayPosition } from '@/lib/project/flow';
 import { NOTES } from './notes';
-import type { Asked } from './questions';
-import type { Entry, Happening, PlayState, Visit } from './state';
+import type { Asked, Entry, Happening, PlayState, Visit } from './state';
 
 /** What has been played so far. */
 export class Trail {
