@@ -5,6 +5,8 @@ const PURE = [
   'script',
   'project',
   'game',
+  'game-state',
+  'found',
   'slips',
   'lint',
   'problems',

@@ -1,7 +1,7 @@
 import { stateRows } from '@/components/project/game-state/rows';
 import { Names } from '@/lib/game';
 import { speakersIn, speakersToOffer } from '@/lib/lint/cast';
-import { scriptMembersOf, signatureOfRead } from '@/lib/model/script-members';
+import { scriptMembersOf, signatureOfRead } from '@/lib/game-state/script-members';
 import { readProject } from '@/lib/project';
 import { useProject } from '@/store/project-store';
 import { casting, declaring, deleteMember, hasOwnStub } from '@/store/state-actions';

@@ -1,4 +1,4 @@
-import { checkDefault, parseParams } from '@/lib/model/signature';
+import { checkDefault, parseParams } from '@/lib/game-state/signature';
 import { generateMembers, generateStub } from '@/lib/stub';
 
 const member = (kind, name, type, rest) => ({ kind, name, type, params: [], defaultValue: null, doc: '', ...rest });

@@ -1,11 +1,6 @@
-import {
-  checkAutoloadName,
-  checkCharacterName,
-  checkFileName,
-  checkMember,
-  checkProjectName,
-} from '@/lib/model/validation';
-import { checkParams, checkReturnType, checkType, formatParams, parseParams } from '@/lib/model/signature';
+import { checkAutoloadName, checkMember } from '@/lib/game-state/name-rules';
+import { checkCharacterName, checkFileName, checkProjectName } from '@/lib/model/validation';
+import { checkParams, checkReturnType, checkType, formatParams, parseParams } from '@/lib/game-state/signature';
 
 /** `signal died` */
 const named = (text) => ({

@@ -13,7 +13,7 @@ import { themedStyles } from '@/hooks/use-palette';
 import { useUndeclared } from '@/hooks/use-undeclared';
 import type { UndeclaredName } from '@/lib/lint/undeclared';
 import { groupTitle } from '@/lib/model/records';
-import { signatureOf } from '@/lib/model/signature';
+import { signatureOf } from '@/lib/game-state/signature';
 import { countOf } from '@/lib/text/words';
 import { declaring } from '@/store/state-actions';
 import { StepHistory } from '@/store/step-history';

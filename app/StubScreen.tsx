@@ -10,7 +10,7 @@ import { ActionBar, Header, layout, Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Type } from '@/components/ui/Type';
 import type { StubLanguage } from '@/lib/model/records';
-import { scriptMembersOf } from '@/lib/model/script-members';
+import { scriptMembersOf } from '@/lib/game-state/script-members';
 import { generateMembers, generateStub } from '@/lib/stub';
 import { shareStub } from '@/store/export-actions';
 import { useProject } from '@/store/project-store';

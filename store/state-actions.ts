@@ -10,7 +10,8 @@ import {
   type StubLanguage,
 } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
-import { checkAutoloadName, checkMember, type Complaint, type NamedMember } from '@/lib/model/validation';
+import { checkAutoloadName, checkMember, type NamedMember } from '@/lib/game-state/name-rules';
+import type { Complaint } from '@/lib/model/validation';
 import type { Tables } from '@/lib/storage/repository';
 import { changeProject, readGlobals } from './project-store';
 import { services } from './services';

@@ -3,8 +3,8 @@ import { engineClassNames, engineType } from '@/lib/godot/engine';
 import { listDeclarations } from '@/lib/godot/notation';
 import { pascalCase, reservedByNode } from '@/lib/godot/reserved';
 import { findType, nearestType } from '@/lib/godot/types';
-import { checkDefault, checkParams, parseParams } from '@/lib/model/signature';
-import { checkMember } from '@/lib/model/validation';
+import { checkDefault, checkParams, parseParams } from '@/lib/game-state/signature';
+import { checkMember } from '@/lib/game-state/name-rules';
 import { words } from '@/lib/text/words';
 
 export { generateStub } from '@/lib/stub';

@@ -74,6 +74,8 @@ const BY_SPELLING = new Map([
 
 export const VARIANT = TYPES.get('Variant')!;
 
+export const isVoid = (type: string): boolean => type.trim().toLowerCase() === 'void';
+
 export const isEngineType = (name: string): boolean =>
   TYPES.has(name) || engineType(name) !== undefined || isEditorClass(name);
 

@@ -1,7 +1,7 @@
 import { Names, type DeclaredGlobal, type Scope } from '@/lib/game';
 import { referencesTo } from '@/lib/lint/analysis/code';
 import { SCENE_GROUP } from '@/lib/model/records';
-import { scriptMembersOf } from '@/lib/model/script-members';
+import { scriptMembersOf } from '@/lib/game-state/script-members';
 import type { Script } from '@/lib/project';
 import type { AddonVersion } from '@/lib/script';
 import { replacement, type Span } from '@/lib/text/edits';

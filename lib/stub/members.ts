@@ -1,6 +1,5 @@
-import { findType, nearestType, type GodotType } from '@/lib/godot/types';
+import { findType, isVoid, nearestType, type GodotType } from '@/lib/godot/types';
 import type { MemberKind, StateMember } from '@/lib/model/records';
-import { isVoid } from '@/lib/model/signature';
 import { readLiteral } from './literals';
 import type { Literal } from './scalars';
 

@@ -2,18 +2,19 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ChoiceField, TextField } from '@/components/ui/fields';
 import { FormDialog } from '@/components/ui/FormDialog';
+import { isVoid } from '@/lib/godot/types';
 import { groupTitle, SCENE_GROUP, type MemberKind, type StateMember } from '@/lib/model/records';
-import { scriptMembersOf } from '@/lib/model/script-members';
+import { scriptMembersOf } from '@/lib/game-state/script-members';
 import {
   checkDefault,
   checkParams,
   checkReturnType,
   checkType,
   formatParams,
-  isVoid,
   parseParams,
-} from '@/lib/model/signature';
-import { checkMember, type Complaint } from '@/lib/model/validation';
+} from '@/lib/game-state/signature';
+import { checkMember } from '@/lib/game-state/name-rules';
+import type { Complaint } from '@/lib/model/validation';
 import { useProject } from '@/store/project-store';
 import { writeMember } from '@/store/state-actions';
 import type { StepHistory } from '@/store/step-history';

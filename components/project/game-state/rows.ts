@@ -1,6 +1,6 @@
 import type { Autoload, Member, Names } from '@/lib/game';
 import { SCENE_GROUP, type GlobalWithMembers, type StateMember } from '@/lib/model/records';
-import { scriptMembersOf } from '@/lib/model/script-members';
+import { scriptMembersOf } from '@/lib/game-state/script-members';
 
 /** One row of the Game State tab. `group` is a global's name, or `SCENE_GROUP`. */
 export type Row = { key: string } & (

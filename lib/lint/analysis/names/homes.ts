@@ -1,7 +1,7 @@
 import type { Names, Type } from '@/lib/game';
 import { engineType, hasEngineMember, isGDScriptFunction } from '@/lib/godot/engine';
 import { SCENE_GROUP } from '@/lib/model/records';
-import { checkAutoloadName, checkMember } from '@/lib/model/validation';
+import { checkAutoloadName, checkMember } from '@/lib/game-state/name-rules';
 import type { NameFinding } from '.';
 import type { SectionContext } from '../analysis';
 import type { Named } from '../code/findings';

@@ -1,9 +1,10 @@
 import { HIDDEN_BY_PARAMETER } from '@/lib/godot/reserved';
-import { findType, nearestType } from '@/lib/godot/types';
+import { findType, isVoid, nearestType } from '@/lib/godot/types';
+import type { MemberKind, Param } from '@/lib/model/records';
+import type { Complaint } from '@/lib/model/validation';
 import { readLiteral } from '@/lib/stub/literals';
 import { splitOutside } from '@/lib/stub/tokens';
-import type { MemberKind, Param } from './records';
-import { checkIdentifier, type Complaint } from './validation';
+import { checkIdentifier } from './name-rules';
 
 function parseParam(text: string): Param {
   const [declared, ...value] = splitOutside(text, '=');
@@ -42,8 +43,6 @@ export function signatureOf({ kind, name, type, params = [], defaultValue }: Sig
   const isTyped = kind !== 'signal' && type !== '' && type !== name && !isVoid(type);
   return `${name}${list}${isTyped ? `: ${type}` : ''}${defaultValue ? ` = ${defaultValue}` : ''}`;
 }
-
-export const isVoid = (type: string): boolean => type.trim().toLowerCase() === 'void';
 
 const TYPE = /^([\p{L}_][\p{L}\p{Nd}_.]*)(?:\[([\p{L}\p{Nd}_., ]+)\])?$/u;
 const ELEMENT_COUNTS = new Map([
