@@ -30,7 +30,7 @@ const sourceOf = (file: FileSummary, texts: Texts): SourceFile => ({
   id: file.id,
   path: pathOf(file),
   content: texts.get(file.id)!,
-  isSpare: file.isSecondVersion,
+  isSecondVersion: file.isSecondVersion,
 });
 
 interface Reported {

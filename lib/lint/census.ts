@@ -8,7 +8,7 @@ export type Verdicts = ReadonlyMap<string, string>;
 
 type Known = Parameters<Survey['judge']>[1];
 
-const NO_VERDICTS: Verdicts = new Map();
+export const NO_VERDICTS: Verdicts = new Map();
 
 const areAlike = (a: Verdicts, b: Verdicts): boolean =>
   a.size === b.size && [...a].every(([key, verdict]) => b.get(key) === verdict);

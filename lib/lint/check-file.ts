@@ -1,32 +1,32 @@
 import { addTo, NO_ITEMS } from '@/lib/collections';
 import { isPauseDue, type Pausing } from '@/lib/pausing';
 import { partAt, type Part, type Script } from '@/lib/project';
-import type { Verdicts } from './census';
+import type { PlayLine } from '@/lib/project/flow';
+import { NO_VERDICTS, type Verdicts } from './census';
 import { withoutEchoes } from './without-echoes';
 import { legacyFileFindings, legacyRuleOf } from './legacy';
-import type { FileContext, FileFinding, Rule, Surveyed } from './rule';
+import type { FileContext, FileFinding, Rule } from './rule';
 import { RULES } from './rules';
 import { SURVEYS, takeFindings, type WalkedSection } from './walk';
 
 const FILE_RULES = RULES.filter(({ onFile }) => onFile);
 const RANKS = new Map(RULES.map((rule, rank) => [rule, rank]));
-const UNSURVEYED: Surveyed = { verdicts: new Map(), parts: [] };
 
 const byColumn = (a: FileFinding, b: FileFinding): number =>
   a.finding.span.start - b.finding.span.start || RANKS.get(a.rule)! - RANKS.get(b.rule)!;
 
-function* surveyedIn(
+function* partsHolding(
   { parts }: Script,
   walked: readonly WalkedSection[],
   survey: number,
   verdicts: Verdicts,
-): Pausing<Surveyed> {
+): Pausing<Part[]> {
   const holding: Part[] = [];
-  for (let at = 0; verdicts.size > 0 && at < parts.length; at++) {
+  for (let at = 0; at < parts.length; at++) {
     if (walked[at].keys[survey]?.some((key) => verdicts.has(key))) holding.push(parts[at]);
     if (isPauseDue(at)) yield;
   }
-  return { verdicts, parts: holding };
+  return holding;
 }
 
 /** Joins the sections' findings to those of the rules that read a whole file. Gives them in order, without echoes. */
@@ -37,12 +37,17 @@ export function* checkFile(
 ): Pausing<readonly FileFinding[]> {
   const { script } = context;
   const byLine = new Map<number, FileFinding[]>();
+  const leadsByRule = new Map<Rule, PlayLine[]>();
   let count = 0;
   for (let at = 0; at < walked.length; at++) {
-    const { found } = walked[at];
+    const { found, leads } = walked[at];
+    const part = script.parts[at];
+    for (let index = 0; index < leads.length; index++) {
+      addTo(leadsByRule, leads[index].rule, { script, part, node: leads[index].node });
+      if (isPauseDue(count++)) yield;
+    }
     for (let index = 0; index < found.length; index++) {
       const { rule, finding } = found[index];
-      const part = script.parts[at];
       const line = part.firstLine + finding.where.index;
       addTo(byLine, line, { rule, finding, line, part, origin: part.offset });
       if (isPauseDue(count++)) yield;
@@ -54,8 +59,11 @@ export function* checkFile(
   };
   for (const rule of FILE_RULES) {
     const survey = rule.survey ? SURVEYS.indexOf(rule.survey) : -1;
-    const surveyed = survey < 0 ? UNSURVEYED : yield* surveyedIn(script, walked, survey, verdicts[survey]);
-    yield* takeFindings(rule.onFile!(context, surveyed), (finding) => add(rule, finding));
+    const own = survey < 0 ? NO_VERDICTS : verdicts[survey];
+    const parts = own.size > 0 ? yield* partsHolding(script, walked, survey, own) : NO_ITEMS;
+    const leads = leadsByRule.get(rule) ?? NO_ITEMS;
+    if (rule.leads && leads.length === 0) continue;
+    yield* takeFindings(rule.onFile!(context, { leads, verdicts: own, parts }), (finding) => add(rule, finding));
   }
   for (const finding of legacyFileFindings(context)) add(legacyRuleOf(finding), finding);
   if (byLine.size === 0) return NO_ITEMS;

@@ -90,7 +90,9 @@ export class Linter {
     }
     const verdicts: Verdicts[] = [];
     for (const [index, census] of this.censuses.entries()) {
-      const counted = project.scripts.filter(({ isSpare }) => !(isSpare && SURVEYS[index].isOfGameOnly));
+      const counted = project.scripts.filter(
+        ({ isSecondVersion }) => !(isSecondVersion && SURVEYS[index].isOfGameOnly),
+      );
       const files = new Map(counted.map(({ id }) => [id, this.walked.get(id)!.sections]));
       verdicts.push(yield* census.survey(files, { names, cast }));
     }

@@ -61,4 +61,6 @@ export interface LintProblem {
   readonly message: string;
   /** Best first. */
   readonly fixes: readonly Fix[];
+  /** A longer list of guesses to pick from, such as one for each cue. It is worked out when it is first read. */
+  readonly choices?: { title: string; readonly fixes: readonly Fix[] };
 }

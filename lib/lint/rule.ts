@@ -1,6 +1,7 @@
 import type { Names, Scope } from '@/lib/game';
 import type { Pausing } from '@/lib/pausing';
 import type { Part, Project, Script } from '@/lib/project';
+import type { PlayLine } from '@/lib/project/flow';
 import type { AddonVersion, Line, LineKind, NumberedLine, TreeNode } from '@/lib/script';
 import type { Span, TextEdit } from '@/lib/text/edits';
 import type { Fix, ProblemCode, Severity } from './problem';
@@ -85,8 +86,11 @@ export interface Survey {
   judge(totals: Counts, known: { names: Names; cast: readonly string[] }): Pausing<ReadonlyMap<string, string>>;
 }
 
-/** What a rule's survey found, and the parts of this file that hold one of those keys. */
-export interface Surveyed {
+/** What the walks gathered for one rule in one file. */
+export interface Gathered {
+  /** The lines that its `leads` picked out, in order. */
+  leads: readonly PlayLine[];
+  /** Those of its survey, and the parts that hold one of their keys. */
   verdicts: ReadonlyMap<string, string>;
   parts: readonly Part[];
 }
@@ -98,6 +102,8 @@ export interface Description {
   message: string;
   /** Best first. Only the first three are offered. */
   fixes: readonly DraftFix[];
+  /** Where the writer may have meant any of many things, a fix for each. */
+  choices?: { title: string; fixes(): readonly DraftFix[] };
 }
 
 /** One check: how it is found, and how it is worded and fixed. */
@@ -107,9 +113,11 @@ export interface Rule<Facts = unknown> {
   code: ProblemCode;
   /** Run once for each text of a section and each scope. */
   on?: Visitors<Facts>;
+  /** Picks out the lines that only the whole file can judge, so that `onFile` needs no walk. With none, it is not run. */
+  leads?: NodeVisitors<boolean>;
   survey?: Survey;
   /** Runs again when anything in its context changes, so after every edit of the file. */
-  onFile?(context: FileContext, surveyed: Surveyed): Findings<Facts>;
+  onFile?(context: FileContext, gathered: Gathered): Findings<Facts>;
   /** Without it, a finding is an error when the compiler refuses it. */
   severity?(finding: Finding<Facts>): Severity;
   subject?(finding: Finding<Facts>): string;

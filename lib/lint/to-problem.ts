@@ -1,3 +1,5 @@
+import { lazily } from '@/lib/collections';
+import { asGuess } from './fixes';
 import type { Fix, LintProblem } from './problem';
 import type { DraftFix, FileContext, FileFinding } from './rule';
 
@@ -20,14 +22,29 @@ function placeFix(draft: DraftFix, fileId: string, origin: number): Fix {
   return fix;
 }
 
-export function toProblem({ rule, finding, line, origin }: FileFinding, context: FileContext): LintProblem {
+type Wording = Pick<LintProblem, 'message' | 'fixes' | 'choices'>;
+
+function word({ rule, finding, origin }: FileFinding, context: FileContext): Wording {
+  const { message, fixes, choices } = rule.describe(finding, context);
+  const place = (fix: DraftFix): Fix => placeFix(fix, context.script.id, origin);
+  const chosen = lazily(() => choices!.fixes().map((fix) => place(asGuess(fix))));
+  return {
+    message,
+    fixes: fixes.slice(0, MAX_FIXES).map(place),
+    choices: choices && {
+      title: choices.title,
+      get fixes(): readonly Fix[] {
+        return chosen();
+      },
+    },
+  };
+}
+
+export function toProblem(found: FileFinding, context: FileContext): LintProblem {
+  const { rule, finding, line } = found;
   const fileId = context.script.id;
   const subject = rule.subject?.(finding) ?? '';
-  let worded: Pick<LintProblem, 'message' | 'fixes'> | undefined;
-  const word = (): NonNullable<typeof worded> => {
-    const { message, fixes } = rule.describe(finding, context);
-    return { message, fixes: fixes.slice(0, MAX_FIXES).map((fix) => placeFix(fix, fileId, origin)) };
-  };
+  let worded: Wording | undefined;
   return {
     fileId,
     line: line + 1,
@@ -39,10 +56,13 @@ export function toProblem({ rule, finding, line, origin }: FileFinding, context:
     subject,
     cause: `${rule.check} ${rule.variety?.(finding) ?? subject}`,
     get message(): string {
-      return (worded ??= word()).message;
+      return (worded ??= word(found, context)).message;
     },
     get fixes(): LintProblem['fixes'] {
-      return (worded ??= word()).fixes;
+      return (worded ??= word(found, context)).fixes;
+    },
+    get choices(): LintProblem['choices'] {
+      return (worded ??= word(found, context)).choices;
     },
   };
 }

@@ -1,60 +1,83 @@
-import { NO_ITEMS, withItem } from '@/lib/collections';
+import { addTo, NO_ITEMS, withItem } from '@/lib/collections';
 import type { Pausing } from '@/lib/pausing';
 import { CHARACTERS_PER_PAUSE } from '@/lib/project';
-import { MAX_LINE_LENGTH, type NumberedLine, type TreeNode } from '@/lib/script';
+import { MAX_LINE_LENGTH, type Line, type LineKind, type NumberedLine, type TreeNode } from '@/lib/script';
 import { legacyRuleOf, legacySectionFindings } from './legacy';
-import type { Finding, Findings, Rule, RuleFinding, SectionContext, Survey, Visitors } from './rule';
+import type { Finding, Findings, LineFeature, Rule, RuleFinding, SectionContext, Survey, Visitors } from './rule';
 import { RULES } from './rules';
 
 /** All that one walk learns of a section. */
 export interface WalkedSection {
   context: SectionContext;
   found: readonly RuleFinding[];
+  leads: readonly { rule: Rule; node: TreeNode }[];
   /** Each survey's keys, once for every use, by the survey's place in `SURVEYS`. */
   keys: (string[] | undefined)[];
 }
 
 export const SURVEYS: readonly Survey[] = RULES.flatMap(({ survey }) => survey ?? []);
 
-type Topic = Exclude<keyof Visitors<unknown>, 'section'>;
+type Topic = keyof Visitors<unknown>;
 
-/** One visitor of a rule, or of the survey at `survey` in `SURVEYS`. */
+/** One visitor of a rule: for its findings, its leads, or its survey's keys. */
 interface Listener {
   rule: Rule;
+  gives: 'findings' | 'leads' | 'keys';
+  /** The place of the rule's survey in `SURVEYS`. */
   survey: number;
   visit: (where: NumberedLine, context: SectionContext, position: number) => unknown;
 }
 
-function listenersOf(topic: Topic): Listener[] {
-  return RULES.flatMap((rule) =>
-    [rule.on, rule.survey?.keys].flatMap((visitors, isSurvey) => {
-      const visit = (visitors as Partial<Record<Topic, Listener['visit']>> | undefined)?.[topic];
-      return visit ? { rule, visit, survey: isSurvey ? SURVEYS.indexOf(rule.survey!) : -1 } : [];
-    }),
-  );
+const BY_TOPIC = new Map<string, Listener[]>();
+
+function listen(rule: Rule, gives: Listener['gives'], visitors: object | undefined): void {
+  const survey = rule.survey ? SURVEYS.indexOf(rule.survey) : -1;
+  for (const [topic, visit] of Object.entries(visitors ?? {})) addTo(BY_TOPIC, topic, { rule, gives, survey, visit });
 }
 
-const FEATURES = ['withSpeaker', 'withSigns', 'withJump', 'withTags', 'withCode', 'withPercent'] as const;
-
-/** By kind of line, and then by its features as bits, so that a line meets only the rules that ask for it. */
-const LISTENERS = new Map<Topic, Listener[][]>();
-
-function listenersFor({ line }: NumberedLine): Listener[] {
-  const topic = line.text.length > MAX_LINE_LENGTH ? 'overlong' : (line.kind as Topic);
-  let bits = (line.speaker === '' ? 0 : 1) | (line.head > line.start ? 32 : 0);
-  if (!line.isPlain) {
-    if (topic === 'speech' || topic === 'response') bits |= 2;
-    if (line.jump !== null) bits |= 4;
-    if (line.markup !== null) bits |= 8;
-  }
-  if (line.code.length > 0) bits |= 16;
-  let byFeatures = LISTENERS.get(topic);
-  if (byFeatures === undefined) LISTENERS.set(topic, (byFeatures = []));
-  return (byFeatures[bits] ??= gather(topic, bits));
+for (const rule of RULES) {
+  listen(rule, 'findings', rule.on);
+  listen(rule, 'leads', rule.leads);
+  listen(rule, 'keys', rule.survey?.keys);
 }
 
-const gather = (topic: Topic, bits: number): Listener[] =>
-  [topic, ...FEATURES.filter((_, bit) => topic !== 'overlong' && bits & (1 << bit))].flatMap(listenersOf);
+const FEATURES: readonly LineFeature[] = [
+  'withSpeaker',
+  'withSigns',
+  'withJump',
+  'withTags',
+  'withCode',
+  'withPercent',
+];
+
+/** A bit for each of `FEATURES` that the line has. */
+function featuresOf(line: Line): number {
+  const bits = (line.speaker === '' ? 0 : 1) | (line.code.length > 0 ? 16 : 0) | (line.head > line.start ? 32 : 0);
+  if (line.isPlain) return bits;
+  const hasSigns = line.kind === 'speech' || line.kind === 'response';
+  return bits | (hasSigns ? 2 : 0) | (line.jump === null ? 0 : 4) | (line.markup === null ? 0 : 8);
+}
+
+const listenersOf = (topic: Topic): Listener[] => BY_TOPIC.get(topic) ?? [];
+
+/** By kind of line, and then by its features, so that a line meets only the rules that ask for it. */
+const BY_KIND: Partial<Record<LineKind, Listener[][]>> = {};
+
+function listenersFor(line: Line): Listener[] {
+  if (line.text.length > MAX_LINE_LENGTH) return listenersOf('overlong');
+  const features = featuresOf(line);
+  return ((BY_KIND[line.kind] ??= new Array(1 << FEATURES.length))[features] ??= gather(line.kind as Topic, features));
+}
+
+function gather(kind: Topic, features: number): Listener[] {
+  let listeners = listenersOf(kind);
+  for (let bit = 0; bit < FEATURES.length; bit++)
+    if (features & (1 << bit)) listeners = listeners.concat(listenersOf(FEATURES[bit]));
+  return listeners;
+}
+
+/** A short line may still be much work, so each counts as this many characters more. */
+const LINE_COST = 32;
 
 const SECTION_RULES = RULES.filter(({ on }) => on?.section);
 
@@ -73,22 +96,24 @@ const take = (walked: WalkedSection, rule: Rule, findings: Findings<unknown>): P
 
 /** The one walk: every line goes to the rules for its kind, whatever was linted before. */
 export function* walkSection(context: SectionContext): Pausing<WalkedSection> {
-  const walked: WalkedSection = { context, found: NO_ITEMS, keys: [] };
+  const walked: WalkedSection = { context, found: NO_ITEMS, leads: NO_ITEMS, keys: [] };
   const { nodes, directives } = context.section;
   const { keys } = walked;
   const lines: readonly (TreeNode | NumberedLine)[] = directives.length > 0 ? [...nodes, ...directives] : nodes;
   for (let position = 0, characters = 0; position < lines.length; position++) {
     const where = lines[position];
-    const listeners = listenersFor(where);
+    const listeners = listenersFor(where.line);
     for (let at = 0; at < listeners.length; at++) {
       const listener = listeners[at];
       const result = listener.visit(where, context, position);
       if (!result) continue;
-      if (listener.survey < 0) yield* take(walked, listener.rule, result as Findings<unknown>);
-      else if (typeof result === 'string') (keys[listener.survey] ??= []).push(result);
-      else (keys[listener.survey] ??= []).push(...(result as string[]));
+      const { rule, gives, survey } = listener;
+      if (gives === 'findings') yield* take(walked, rule, result as Findings<unknown>);
+      else if (gives === 'leads') walked.leads = withItem(walked.leads, { rule, node: where as TreeNode });
+      else if (typeof result === 'string') (keys[survey] ??= []).push(result);
+      else (keys[survey] ??= []).push(...(result as string[]));
     }
-    if ((characters += where.line.text.length + 1) > CHARACTERS_PER_PAUSE) {
+    if ((characters += where.line.text.length + LINE_COST) > CHARACTERS_PER_PAUSE) {
       characters = 0;
       yield;
     }

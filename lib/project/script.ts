@@ -10,7 +10,7 @@ export interface SourceFile {
   path: string;
   content: string;
   /** A second version of another file, which the game does not get. */
-  isSpare?: boolean;
+  isSecondVersion?: boolean;
 }
 
 /** A section at its place in a file. */
@@ -107,9 +107,11 @@ function* readSections(content: string, version: AddonVersion, before: readonly 
 
 /** Keeps what it can of `previous`, which must have been read for the same addon version. */
 export function* readScript(file: SourceFile, version: AddonVersion, previous?: Script): Pausing<Script> {
-  const { id, path, content, isSpare } = file;
+  const { id, path, content, isSecondVersion } = file;
   if (previous?.content === content)
-    return previous.path === path && previous.isSpare === isSpare ? previous : { ...previous, path, isSpare };
+    return previous.path === path && previous.isSecondVersion === isSecondVersion
+      ? previous
+      : { ...previous, path, isSecondVersion };
   const parts: Part[] = [];
   const cues = new Map<string, FileNode>();
   const repeatedCues: FileNode[] = [];
@@ -136,5 +138,5 @@ export function* readScript(file: SourceFile, version: AddonVersion, previous?: 
     offset += section.text.length + 1;
     if (isPauseDue(position)) yield;
   }
-  return { id, path, content, isSpare, sections, parts, cues, repeatedCues, imports, usings };
+  return { id, path, content, isSecondVersion, sections, parts, cues, repeatedCues, imports, usings };
 }

@@ -21,7 +21,7 @@ const areAlike = (a: Misspellings, b: Misspellings): boolean =>
 const sectionsOf = oncePer(({ parts }: Script): Section[] => parts.map(({ section }) => section));
 
 export class Surveyor {
-  private readonly ids = new Census((script) => (script.isSpare ? NO_ITEMS : sectionsOf(script)), countIds);
+  private readonly ids = new Census((script) => (script.isSecondVersion ? NO_ITEMS : sectionsOf(script)), countIds);
   private readonly speakers = new Census((script) => [script], speakersOf);
   private readonly strings = new Census(sectionsOf, countStringUses);
   private readonly spelling = new SpeakerSpelling();

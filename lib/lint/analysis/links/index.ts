@@ -10,6 +10,6 @@ export const linkAnalysis: Analysis<LinkFinding> = {
   file(script, report, { project, surveys }) {
     findCueFaults(script, report, project);
     findImportFaults(script, report, project);
-    if (script.isSpare || surveys.repeatedIds.size > 0) findRepeatedIds(script, report, surveys.repeatedIds);
+    if (script.isSecondVersion || surveys.repeatedIds.size > 0) findRepeatedIds(script, report, surveys.repeatedIds);
   },
 };

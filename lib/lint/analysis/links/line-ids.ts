@@ -16,14 +16,14 @@ export function countIds({ ids }: Section): Counts {
   return counts;
 }
 
-/** A spare has its original's ids, so it is only held against itself. */
+/** A second version has its original's ids, so it is only held against itself. */
 export function findRepeatedIds(script: Script, report: Report<RepeatedId>, repeated: Counts): void {
-  const { isSpare } = script;
+  const { isSecondVersion } = script;
   const uses = across(script, ({ ids }) =>
-    ids.filter((node) => !node.ignored && (isSpare || repeated.has(idOf(node)))),
+    ids.filter((node) => !node.ignored && (isSecondVersion || repeated.has(idOf(node)))),
   );
   for (const [key, spots] of groupBy(uses, idOf)) {
-    const isUsedElsewhere = !isSpare && repeated.get(key)! > spots.length;
+    const isUsedElsewhere = !isSecondVersion && repeated.get(key)! > spots.length;
     spots.slice(isUsedElsewhere ? 0 : 1).forEach((where, index) => {
       const first = where === spots[0] ? undefined : spots[0];
       report({

@@ -24,7 +24,7 @@ export const repeatedId: Handler<RepeatedId> = {
     const other = first
       ? `on line ${first.index + 1}`
       : `in ${scripts
-          .find((each) => each !== script && !each.isSpare)!
+          .find((each) => each !== script && !each.isSecondVersion)!
           .path.split('/')
           .pop()}`;
     // Each use gets a name of its own, so that they can all be changed at once.
