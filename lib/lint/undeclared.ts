@@ -6,7 +6,7 @@ import type { Project } from '@/lib/project';
 import { guessMember } from './analysis/names/guess-member';
 import { homesOf, type Home } from './analysis/names/homes';
 import { nameFindingsIn } from './analysis/names/in-file';
-import { isLikelySlip } from './analysis/names/nearness';
+import { isSurelySlip } from '@/lib/text/nearness';
 import type { Declaration } from './problem';
 
 /** A name that the scripts use and nothing declares. */
@@ -75,7 +75,7 @@ function slipFinder(uses: ReadonlyMap<string, readonly Use[]>, names: Names): (l
     const own = siblingsOf(owner).get(name)!;
     if (own === Infinity) return undefined;
     for (const [other, times] of siblingsOf(owner))
-      if (isRareBeside(own, times) && isLikelySlip(name, other)) return other;
+      if (isRareBeside(own, times) && isSurelySlip(name, other)) return other;
     return undefined;
   };
   return (label) => {

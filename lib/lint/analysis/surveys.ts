@@ -2,8 +2,7 @@ import { NO_ITEMS, oncePer, sameItems } from '@/lib/collections';
 import { speakersOf, type Project, type Script, type Section } from '@/lib/project';
 import { Census, type Counts } from './census';
 import { countIds } from './links/line-ids';
-import type { Misspellings } from './spelling/likeness';
-import { SpeakerSpelling } from './spelling/speakers';
+import { SpeakerSpelling, type Misspellings } from './spelling/speakers';
 import { countStringUses, misspeltValues } from './spelling/values';
 
 /** What only the whole project can settle. It is the same object for as long as no file's problems depend on a change. */

@@ -1,6 +1,6 @@
 import { codeAnalysis } from '../analysis/code';
 import { nameAnalysis } from '../analysis/names';
-import { resemblance } from '../analysis/names/nearness';
+import { nameCost } from '@/lib/text/nearness';
 import type { Finding } from '../rule';
 import { spellingAnalysis } from '../analysis/spelling';
 import { CODE_HANDLERS } from '../handlers/code';
@@ -10,7 +10,7 @@ import { SPELLING_HANDLERS } from '../handlers/spelling';
 Object.assign(NAME_HANDLERS['missing-using'], {
   outlives({ autoloads }: { autoloads: string[] }, cause: Finding) {
     const { kind, name } = cause.meant ?? cause.where.line;
-    return kind === 'using' && !autoloads.some((each) => each === name || resemblance(name, each) !== null);
+    return kind === 'using' && !autoloads.some((each) => nameCost(name, each) < Infinity);
   },
 });
 

@@ -6,7 +6,7 @@ import type { NameFinding } from '.';
 import type { SectionContext } from '../analysis';
 import type { Named } from '../code/findings';
 import { guessUse, type NameUse } from '../code/name-use';
-import { isLikelySlip } from './nearness';
+import { isSurelySlip } from '@/lib/text/nearness';
 
 /** One way to make a name known. With no `member`, the global alone is enough. */
 export interface Home {
@@ -43,7 +43,7 @@ function homesOfLeading(finding: NameFinding & { check: 'unknown-name' }, contex
   const member = { name, use };
   const globals = [...names.globals.keys()];
   const usings = scope.usings.filter(
-    (each) => names.globals.has(each) || !globals.some((known) => isLikelySlip(each, known)),
+    (each) => names.globals.has(each) || !globals.some((known) => isSurelySlip(each, known)),
   );
   const shortcuts = scope.reached.filter((each) => !usings.includes(each));
   const isOwner = use.kind === 'property' && use.next !== undefined;

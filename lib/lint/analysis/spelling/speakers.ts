@@ -2,7 +2,9 @@ import { sameItems } from '@/lib/collections';
 import { inFile, speakersOf, speakersOfSection, type Script } from '@/lib/project';
 import type { Found, Report } from '../analysis';
 import type { Counts } from '../census';
-import { isSlipFor, type Misspellings } from './likeness';
+import { isSurelySlip } from '@/lib/text/nearness';
+
+export type Misspellings = ReadonlyMap<string, string>;
 
 export type MisspeltSpeaker = Found<'misspelt-speaker', { name: string }>;
 
@@ -27,7 +29,7 @@ export class SpeakerSpelling {
       if (!this.likes.has(name))
         this.likes.set(
           name,
-          common.filter((other) => isSlipFor(name, other)),
+          common.filter((other) => isSurelySlip(name, other)),
         );
       const likes = this.likes.get(name)!;
       if (likes.length === 0 || cast.includes(name)) return;

@@ -5,7 +5,8 @@ import { shiftedSpan, type Span } from '@/lib/text/edits';
 import type { Found, Report } from '../analysis';
 import { NO_COUNTS, type Counts } from '../census';
 import { analysisOf, type CodeUse } from '../section';
-import { isSlipFor, type Misspellings } from './likeness';
+import { isSurelySlip } from '@/lib/text/nearness';
+import type { Misspellings } from './speakers';
 
 export type MisspeltValue = Found<'misspelt-value', { member: string; name: string }>;
 
@@ -82,7 +83,7 @@ export function misspeltValues(counts: Counts): Misspellings {
       keys.filter((key) => key[member.length] === mark).map((key) => key.slice(member.length + 1));
     const given = marked(GIVEN).sort();
     for (const text of marked(TESTED)) {
-      const meant = counts.has(member + GIVEN + text) ? undefined : given.find((value) => isSlipFor(text, value));
+      const meant = counts.has(member + GIVEN + text) ? undefined : given.find((value) => isSurelySlip(text, value));
       if (meant !== undefined) misspelt.set(member + TESTED + text, meant);
     }
   }

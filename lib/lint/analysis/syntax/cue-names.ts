@@ -1,7 +1,7 @@
 import { groupBy } from '@/lib/collections';
 import { inFile, type Project, type Script } from '@/lib/project';
 import { isCueName, nameSpan } from '@/lib/script';
-import { editCost, fold, plainText } from '@/lib/slips';
+import { fold, nameCost, ONE_SLIP, plainText } from '@/lib/text/nearness';
 import type { Found, Report } from '../analysis';
 import { analysisOf } from '../section';
 
@@ -46,7 +46,9 @@ function wantedIn(script: Script, project: Project): Map<string, string[]> {
 function nearNames(name: string, wanted: ReadonlyMap<string, string[]>): string[] {
   const typed = fold(name);
   const same = [typed, ...[...mendedCueNames(name), name.split(' ')[0]].map(fold)];
-  const edited = (wanted.size > MAX_COMPARED ? [] : [...wanted.keys()]).filter((key) => editCost(typed, key) !== null);
+  const edited = (wanted.size > MAX_COMPARED ? [] : [...wanted.keys()]).filter(
+    (key) => nameCost(typed, key) <= ONE_SLIP,
+  );
   return [...same, ...edited].flatMap((key) => wanted.get(key) ?? []);
 }
 

@@ -1,18 +1,14 @@
-import { groupBy, oncePer } from '@/lib/collections';
+import { oncePer } from '@/lib/collections';
 import type { Script } from '@/lib/project';
 import { isCueName, nameSpan, type Jump, type NumberedLine } from '@/lib/script';
-import { fold, withoutRepeats } from '@/lib/slips';
 import { insertion, replacement, sliceOf, type Span } from '@/lib/text/edits';
-import { isSubsequence, NameIndex } from '@/lib/text/nearest';
+import { COSTS, NameIndex } from '@/lib/text/nearness';
 import type { CueFinding } from '../../analysis/links/cues';
 import { changeFix, editFix, lineFix } from '../../fixes';
 import type { DraftFix, Handler, HandlerContext } from '../handler';
 import { didYouMean, quote } from '../../wording';
 
 const targetIndex = oncePer(({ project, script }: HandlerContext) => new NameIndex(project.targetsFrom(script)));
-const foldedTargets = oncePer(({ project, script }: HandlerContext) => groupBy(project.targetsFrom(script), fold));
-const skeletonOf = (name: string): string => withoutRepeats(fold(name).replace(/\p{Extended_Pictographic}/gu, ''));
-const skeletons = oncePer(({ project, script }: HandlerContext) => groupBy(project.targetsFrom(script), skeletonOf));
 const references = oncePer(({ project, script }: HandlerContext) => project.referencesInto(script));
 
 /** The target with its cue's new name, if the writer has just renamed that cue. */
@@ -26,11 +22,11 @@ function followedName(target: string, { project, script, renamedCues }: HandlerC
 }
 
 function namesLike(target: string, context: HandlerContext): string[] {
-  const near = foldedTargets(context).get(fold(target)) ?? targetIndex(context).nearest(fold(target));
-  if (near.length > 0) return near;
+  const near = targetIndex(context).near(target);
   // What follows a sound target may have strayed in, but a comment or a condition has a fix that keeps it.
   const firstWord = /^\S+(?= [^#[])/.exec(target)?.[0] ?? '';
-  return skeletons(context).get(skeletonOf(target)) ?? foldedTargets(context).get(fold(firstWord)) ?? [];
+  if (near.length === 0) return context.project.targetsFrom(context.script).filter((name) => name === firstWord);
+  return near.filter(({ cost }) => cost <= COSTS.spacing || near[0].cost > COSTS.spacing).map(({ name }) => name);
 }
 
 /** A file may have both END and a cue named "end", so those that start in the target's case come first. */
@@ -76,7 +72,7 @@ function withCueRenamed(change: DraftFix, cue: NumberedLine, target: string, con
   const { name } = cue.line;
   const rename = lineFix(cue, `Rename the cue to ${quote(target)}`, replacement(nameSpan(cue.line), target));
   const isWantedOften = references(context).get(target)!.length > 1;
-  const isLikelier = name.toLowerCase() === target || (isWantedOften && isSubsequence(name, target));
+  const isLikelier = name.toLowerCase() === target || (isWantedOften && name.length < target.length);
   return isLikelier ? [rename, change] : [change, rename];
 }
 

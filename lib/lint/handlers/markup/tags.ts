@@ -2,7 +2,7 @@ import { lazily } from '@/lib/collections';
 import type { KnownTag } from '@/lib/script';
 import { plainText } from '@/lib/slips';
 import { replacement, shifted } from '@/lib/text/edits';
-import { NameIndex } from '@/lib/text/nearest';
+import { NameIndex, nameCost } from '@/lib/text/nearness';
 import { colourKey, colourKeys, isSoundValue } from '../../analysis/markup/tag-values';
 import type { WritingFault } from '../../analysis/markup/tags';
 import { tidied, writtenValue, type TagUse } from '../../analysis/markup/written-tag';
@@ -24,8 +24,11 @@ const keepAsTextFix = ({ node, span, written }: TagUse): DraftFix =>
   lineFix(node, KEEP_AS_TEXT, replacement(span, `\\${written.text.slice(0, -1)}\\]`));
 
 function meantValues({ name, takes }: KnownTag, value: string): string[] {
-  if (takes === 'colour') return colourIndex().nearest(colourKey(value));
-  if (name === 'next' && new NameIndex(['auto']).nearest(value).length > 0) return ['auto'];
+  if (takes === 'colour')
+    return colourIndex()
+      .near(colourKey(value))
+      .map((near) => near.name);
+  if (name === 'next' && nameCost(value, 'auto') < Infinity) return ['auto'];
   const number = parseFloat(
     plainText(value)
       .replace(',', '.')

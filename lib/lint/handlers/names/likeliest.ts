@@ -1,12 +1,11 @@
 import { oncePer } from '@/lib/collections';
 import { isGamesOwn, type Member } from '@/lib/game';
 import { readExpression, type Code } from '@/lib/script';
-import { COSTS } from '@/lib/slips/costs';
 import { applyEdits, replacement } from '@/lib/text/edits';
+import { COSTS, nameCost, ONE_SLIP } from '@/lib/text/nearness';
 import { words } from '@/lib/text/words';
 import { checkCode } from '../../analysis/code/check-code';
 import type { NameUseFinding } from '../../analysis/code/findings';
-import { resemblance, slipCost } from '../../analysis/names/nearness';
 import { usedIn } from '../../analysis/slips/known-names';
 import type { HandlerContext } from '../handler';
 
@@ -56,22 +55,22 @@ function synonymsIn(members: readonly Member[], name: string): Candidate[] {
   });
 }
 
-function nearIn(members: readonly Member[], name: string, costOf: typeof slipCost): Candidate[] {
-  const near: Candidate[] = [];
-  for (const member of members) {
-    const cost = costOf(name, member.name);
-    if (cost !== null) near.push({ member, cost: cost + (member.origin === 'engine' ? ENGINE_COST : 0) });
-  }
-  return near;
-}
-
 function search(name: string, members: readonly Member[], isLeading: boolean): Candidate[] {
-  // Godot has so many leading names that any word is somewhat like one, and any short word is a slip away.
-  const isTelling = ({ member }: Candidate): boolean =>
-    !isLeading || member.origin !== 'engine' || name.length > SHORT_WORD;
-  const slips = [...synonymsIn(members, name), ...nearIn(members, name, slipCost).filter(isTelling)];
-  const near = slips.length > 0 ? slips : nearIn(isLeading ? members.filter(isGamesOwn) : members, name, resemblance);
-  return near.sort((a, b) => a.cost - b.cost).slice(0, MAX_TRIED);
+  const near = synonymsIn(members, name);
+  for (const member of members) {
+    const cost = nameCost(name, member.name);
+    // Godot has so many leading names that any word is somewhat like one, and any short word is a slip away.
+    const isTelling =
+      !isLeading ||
+      isGamesOwn(member) ||
+      (cost <= ONE_SLIP && (member.origin !== 'engine' || name.length > SHORT_WORD));
+    if (cost > 0 && cost < Infinity && isTelling) near.push({ member, cost });
+  }
+  const slips = near.filter(({ cost }) => cost <= ONE_SLIP);
+  return (slips.length > 0 ? slips : near)
+    .map(({ member, cost }) => ({ member, cost: cost + (cost > 0 && member.origin === 'engine' ? ENGINE_COST : 0) }))
+    .sort((a, b) => a.cost - b.cost)
+    .slice(0, MAX_TRIED);
 }
 
 const searches = oncePer((_members: readonly Member[]) => new Map<string, Candidate[]>());

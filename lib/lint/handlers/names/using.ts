@@ -1,4 +1,4 @@
-import { NameIndex } from '@/lib/text/nearest';
+import { nearNames } from '@/lib/text/nearness';
 import type { NameFinding, UnknownUsing } from '../../analysis/names';
 import { changeFix, editFix } from '../../fixes';
 import type { DraftFix, Handler, HandlerContext } from '../handler';
@@ -45,7 +45,9 @@ export const unknownUsing: Handler<UnknownUsing> = {
   subject: ({ name }) => name,
   describe(finding, context) {
     const { where, span, name } = finding;
-    const near = new NameIndex(context.names.globals.keys()).nearest(name).slice(0, 1);
+    const near = nearNames(name, context.names.globals.keys())
+      .slice(0, 1)
+      .map((each) => each.name);
     const lack = context.names.game
       ? `The game has no autoload named ${quote(name)}.`
       : `No global named ${quote(name)} is declared in Game State.`;
