@@ -7,8 +7,9 @@ import { writeDraft } from '@/store/drafts';
 import { Editor } from '@/store/editor-store';
 import { deleteFile, renameFile } from '@/store/file-actions';
 import { createProject } from '@/store/library-store';
-import { saveCursor, setAddonVersion } from '@/store/project-actions';
-import { changeProject, currentProject, openProject, useProject } from '@/store/project-store';
+import { noteCursor } from '@/store/bookkeeping';
+import { setAddonVersion } from '@/store/project-actions';
+import { currentProject, openProject, useProject } from '@/store/project-store';
 import { services } from '@/store/services';
 import { casting, declaring, deleteGlobal, writeCharacter, writeGlobal } from '@/store/state-actions';
 import { Step, textChanges } from '@/store/step';
@@ -78,7 +79,7 @@ describe('the cursor of a closed file', () => {
   const lineAtCursor = () => textIn('a').slice(fileNamed('a').cursor).split('\n')[0];
 
   test('stays with its line through a step, its undo and a relaunch', async () => {
-    saveCursor(fileNamed('a').id, SCENE.indexOf('=> END'));
+    noteCursor(fileNamed('a').id, SCENE.indexOf('=> END'));
     const step = await renaming('Mira', 'Miranda');
     await step.apply();
     await reopen();
@@ -107,10 +108,10 @@ describe('Undo and Redo are refused whole, and say why,', () => {
   }
 
   test("when a global's old name has been taken since", async () => {
-    await changeProject(global('Old'));
+    await new Step({ write: global('Old') }).apply();
     const step = new Step({ write: global('New', useProject.getState().globals[0].id) });
     await step.apply();
-    await changeProject(global('Old'));
+    await new Step({ write: global('Old') }).apply();
     await expectRefusal(() => step.undo());
   });
 
@@ -118,12 +119,12 @@ describe('Undo and Redo are refused whole, and say why,', () => {
     const step = casting(['Mira']);
     await step.apply();
     await step.undo();
-    await changeProject(writeCharacter({ name: 'Mira', colorHex: '#ffffff', note: '' }));
+    await new Step({ write: writeCharacter({ name: 'Mira', colorHex: '#ffffff', note: '' }) }).apply();
     await expectRefusal(() => step.apply());
   });
 
   test("when a declared member's global has been deleted", async () => {
-    await changeProject(global('State'));
+    await new Step({ write: global('State') }).apply();
     const step = declaring([{ autoloadName: 'State', member: { kind: 'property', name: 'gold', type: 'int' } }]);
     await step.apply();
     await step.undo();

@@ -100,6 +100,7 @@ test('Fix all declares every member that an unknown global is asked for, and Und
     'b.dialogue': 'do Audio.play("door")',
   });
   await new Step({ write: (tables, project) => writeDeclarations(tables, project, [{ autoloadName: 'Inn' }]) }).apply();
+  await analysed();
   const declared = () => useProject.getState().globals.map(({ members }) => members.map(({ name }) => name));
   const { fix } = await fixAll(firstIn('a'));
   expect([fix.title, declared(), (await analysed()).counts.warning]).toEqual([

@@ -1,7 +1,8 @@
 import { Cancelled } from '@/lib/files/job';
 import { createFile } from '@/store/file-actions';
-import { changeProject, currentProject, useProject } from '@/store/project-store';
+import { currentProject, useProject } from '@/store/project-store';
 import { saveStubToFolder } from '@/store/save-actions';
+import { Step } from '@/store/step';
 import {
   disk,
   fillDisk,
@@ -88,7 +89,7 @@ describe('a file with no place', () => {
     fillDisk({ 'game/shop/d.dialogue': 'Shop', 'game/story/d.dialogue': 'Story' });
     await updateFromFolder();
     const first = useProject.getState().files.find(({ name }) => name === 'd');
-    await changeProject((tables) => tables.files.delete(first.id));
+    await new Step({ write: (tables) => tables.files.delete(first.id) }).apply();
     await createFile('d', 'Mine');
     const report = await saveAll({ places: async () => ['story'], writes: all });
     expect(told(report)).toContain('skipped d.dialogue: story/d.dialogue is the place of a file of this project.');
@@ -173,9 +174,8 @@ describe('a stub', () => {
     saveStubToFolder({ ...useProject.getState().globals[0], members }, writer(answers));
 
   beforeEach(() =>
-    changeProject((tables, { id: projectId }) =>
-      tables.globals.save({ id: 'g', projectId, autoloadName: 'GameState', language: 'gdscript' }),
-    ),
+    new Step({ write: (tables, { id: projectId }) =>
+      tables.globals.save({ id: 'g', projectId, autoloadName: 'GameState', language: 'gdscript' }) }).apply(),
   );
 
   test('does not replace an implemented autoload by default', async () => {

@@ -1,7 +1,8 @@
 import { Cancelled } from '@/lib/files/job';
-import { changeProject, useProject } from '@/store/project-store';
+import { useProject } from '@/store/project-store';
 import { saveStubToFolder } from '@/store/save-actions';
 import { services } from '@/store/services';
+import { Step } from '@/store/step';
 import { analysed } from '@/store/workspace-store';
 import { lanternGame, lanternTexts } from './support/lantern-game';
 import { disk, fillDisk, held, pickFolder, told, under, updateFromFolder } from './support/round-trip';
@@ -96,7 +97,7 @@ test('a stub never replaces a script that was read, whatever the writer answers'
   await openFolder(LANTERN);
   const { id: projectId } = useProject.getState().project;
   const ledger = { id: services.newId(), projectId, autoloadName: 'Ledger', language: 'csharp' };
-  await changeProject((tables) => tables.globals.save(ledger));
+  await new Step({ write: (tables) => tables.globals.save(ledger) }).apply();
   const report = await saveStubToFolder({ ...ledger, members: [] }, writer({ writes: async (writes) => writes }));
   expect(told(report)).toEqual([expect.stringMatching(/^skipped autoload\/Ledger.cs: .* a stub never replaces/)]);
   expect(disk()).toEqual(under('game', LANTERN));

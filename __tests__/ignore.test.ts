@@ -7,6 +7,8 @@ import { ignoreWarning, stopIgnoring } from '@/store/ignore-actions';
 import { currentProject } from '@/store/project-store';
 import { services } from '@/store/services';
 import { useSettings } from '@/store/settings-store';
+import { Step } from '@/store/step';
+import { StepHistory } from '@/store/step-history';
 import { analysed } from '@/store/workspace-store';
 import { fileNamed, importAndOpen, importMore, installServices, storedText } from './support/services';
 import { openSqlite } from './support/sqlite';
@@ -49,14 +51,42 @@ describe('an ignored warning', () => {
     expect(lines()).toEqual([[6], [3]]);
   });
 
-  test('ends when its line changes, even if the line changes back', async () => {
-    await retype('a', `${SCENE} `, SCENE);
+  test('ends when its line changes', async () => {
+    await retype('a', `${SCENE} `);
     expect([lines(), await stored()]).toEqual([[[3, 6], []], []]);
   });
 
+  test.each([
+    ['changed', `${SCENE} `],
+    ['deleted', SCENE.replace(/\n=>END$/, '')],
+    ['deleted with all the rest', ''],
+  ])('comes back, and is stored again, when its line is %s and that is undone', async (_, text) => {
+    await retype('a', text, `# Note\n${text}`, `# Note\n${SCENE}`);
+    expect(lines()).toEqual([[4], [7]]);
+    await saveNow();
+    await reopen();
+    expect(lines()).toEqual([[4], [7]]);
+  });
+
+  test('comes back when the step that ended it is undone, and ends again on Redo', async () => {
+    const history = new StepHistory();
+    const texts = [{ fileId: fileNamed('a').id, from: SCENE, to: SCENE.replaceAll('=>END', '=> END') }];
+    await history.perform(new Step({ texts }), 'Fix');
+    await history.undo();
+    expect(lines()).toEqual([[3], [6]]);
+    await history.redo();
+    expect([lines(), await stored()]).toEqual([[[], []], []]);
+  });
+
+  test('does not come back once it has been taken back', async () => {
+    await stopIgnoring(reportIn('a').ignored[0]);
+    await retype('a', `${SCENE} `, SCENE);
+    expect(lines()).toEqual([[3, 6], []]);
+  });
+
   test('does not pass to its twin when its line is deleted', async () => {
-    await retype('a', SCENE.replace(/\n=>END$/, ''));
-    expect(lines()).toEqual([[3], []]);
+    await retype('a', SCENE.replace(/\n=>END$/, ''), '# Note\n~ start\nMira: One.\n=>END\n~ next\nMira: Two!');
+    expect(lines()).toEqual([[4], []]);
   });
 
   test('can be taken back', async () => {

@@ -3,7 +3,7 @@ import { shareAll } from '@/store/export-actions';
 import { checkNewName, createFile, deleteFile, renameFile } from '@/store/file-actions';
 import { ignoreWarning } from '@/store/ignore-actions';
 import { takeOffers } from '@/store/import-actions';
-import { saveCursor } from '@/store/project-actions';
+import { noteCursor } from '@/store/bookkeeping';
 import { currentProject, openProject, useProject } from '@/store/project-store';
 import { services } from '@/store/services';
 import { analysed } from '@/store/workspace-store';
@@ -176,7 +176,7 @@ describe("the writer's marks in a file", () => {
     ['the text shrinks', '~ other', '~ other‸'],
   ])('the cursor stays with its line when %s', async (_, text, line) => {
     await openGame({ a: SCENE });
-    saveCursor(fileAt('story/a.dialogue').id, SCENE.indexOf('bye'));
+    noteCursor(fileAt('story/a.dialogue').id, SCENE.indexOf('bye'));
     atDesk({ a: text });
     await updateFromFolder();
     const { cursor } = fileAt('story/a.dialogue');

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { FileSummary } from '@/lib/model/records';
+import { noteCursor, noteFileOpened } from '@/store/bookkeeping';
 import { Editor } from '@/store/editor-store';
-import { noteFileOpened, saveCursor } from '@/store/project-actions';
 import { useProject } from '@/store/project-store';
 import { textOf } from '@/store/workspace-store';
 import { useLeavingApp } from './use-leaving-app';
@@ -15,7 +15,7 @@ const summaryOf = (fileId: string): FileSummary | undefined =>
 function useStoredCursor(editor: Editor | null): void {
   const store = useCallback(() => {
     const file = editor && summaryOf(editor.fileId);
-    if (file && file.cursor !== editor.state.selection.end) saveCursor(file.id, editor.state.selection.end);
+    if (file && file.cursor !== editor.state.selection.end) noteCursor(file.id, editor.state.selection.end);
   }, [editor]);
   useLeavingApp(store);
   useEffect(() => {
@@ -39,8 +39,7 @@ export function useEditor(fileId: string, complain: (message: string) => void): 
     textOf(fileId).then(
       (text) => {
         setEditor(new Editor(summaryOf(fileId)!, text, complain));
-        // This only picks the Export tab's first file, which is not worth an alarm.
-        noteFileOpened(fileId).catch(() => undefined);
+        noteFileOpened(fileId);
       },
       () => complain('This file could not be read. Go back and try again.'),
     );

@@ -17,7 +17,7 @@ import { stepForFix } from './fix-actions';
 import { currentProject, useProject } from './project-store';
 import { useSettings } from './settings-store';
 import type { Step } from './step';
-import { analysed, lintNow, setText, useWorkspace, type Analysis } from './workspace-store';
+import { analysed, linted, lintNow, setText, useWorkspace, type Analysis } from './workspace-store';
 
 export interface EditorState {
   /** A view of the workspace's text. */
@@ -182,6 +182,7 @@ export class Editor {
       this.showHistory();
       if (taken.selection && this.state.document.text !== text) this.moveTo(taken.selection, false);
       await stored;
+      await linted();
     } catch (error) {
       // Typing that came before the refusal was measured in a text that no entry leads to any more.
       this.history = this.state.document.text === text ? history : new History();

@@ -11,7 +11,8 @@ import {
 } from '@/lib/model/records';
 import { generateStub } from '@/lib/stub';
 import { copyOpenProject, storeWorkingCopy } from './working-copy';
-import { currentProject, patchFiles } from './project-store';
+import { noteFiles } from './bookkeeping';
+import { currentProject } from './project-store';
 import type { Prompts } from './prompts';
 import { services } from './services';
 import { textOf } from './workspace-store';
@@ -20,8 +21,7 @@ import { textOf } from './workspace-store';
 async function noteShared(files: readonly Pick<DialogueFile, 'id' | 'content'>[]): Promise<void> {
   const changes = new Map<string, { sharedHash: string }>();
   for (const { id, content } of files) changes.set(id, { sharedHash: await services.fingerprint(content) });
-  patchFiles(changes);
-  await services.repository.write((tables) => tables.files.updateEach(changes)).catch(() => undefined);
+  await noteFiles(changes);
 }
 
 export async function shareFile(file: FileSummary): Promise<void> {

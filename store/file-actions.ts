@@ -1,16 +1,17 @@
 import { NamePool } from '@/lib/files/names';
 import { folderOf, joinPath, sameName } from '@/lib/files/paths';
-import { fileNameOf, newFile, type FileSummary, type LeftBehind, type Project } from '@/lib/model/records';
+import { fileNameOf, newFile, type FileSummary, type LeftBehind, type StoredProject } from '@/lib/model/records';
 import { checkFileName, MAX_FILE_NAME, type Complaint } from '@/lib/model/validation';
 import { discardUnsaved } from './autosave-store';
-import { changeProject, useProject } from './project-store';
+import { useProject } from './project-store';
 import { services } from './services';
+import { Step } from './step';
 import { textOf } from './workspace-store';
 
 /** Gives the new file's id. */
 export async function createFile(name: string, content = ''): Promise<string> {
   const id = services.newId();
-  await changeProject((tables, project) => tables.files.save(newFile(id, project.id, name, content)));
+  await new Step({ write: (tables, project) => tables.files.save(newFile(id, project.id, name, content)) }).apply();
   return id;
 }
 
@@ -35,7 +36,7 @@ export function checkNewName(name: string, file?: FileSummary): Complaint {
 }
 
 /** Notes that the game still has the file, so that the next update does not bring it back. */
-function leaveBehind({ leftBehind }: Project, { sourcePath: path, syncedHash: hash }: FileSummary): LeftBehind[] {
+function leaveBehind({ leftBehind }: StoredProject, { sourcePath: path, syncedHash: hash }: FileSummary): LeftBehind[] {
   if (path === null || hash === null) return leftBehind;
   return [...leftBehind.filter((other) => !sameName(other.path, path)), { path, hash }];
 }
@@ -44,7 +45,7 @@ function leaveBehind({ leftBehind }: Project, { sourcePath: path, syncedHash: ha
 export async function renameFile(file: FileSummary, name: string): Promise<void> {
   if (name === file.name) return;
   const sourcePath = pathAfterRename(file, name);
-  await changeProject(async (tables, project) => {
+  await new Step({ write: async (tables, project) => {
     const left = leaveBehind(project, file);
     const earlier = left.find(({ path }) => sameName(path, sourcePath ?? ''));
     await tables.files.update(file.id, {
@@ -55,14 +56,14 @@ export async function renameFile(file: FileSummary, name: string): Promise<void>
       isSecondVersion: false,
     });
     await tables.projects.update(project.id, { leftBehind: left.filter((other) => other !== earlier) });
-  });
+  } }).apply();
 }
 
 export async function deleteFile(id: string): Promise<void> {
-  await changeProject(async (tables, project) => {
+  await new Step({ write: async (tables, project) => {
     const file = await tables.files.get(id);
     if (file) await tables.projects.update(project.id, { leftBehind: leaveBehind(project, file) });
     await tables.files.delete(id);
-  });
+  } }).apply();
   discardUnsaved(id);
 }

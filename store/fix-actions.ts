@@ -1,6 +1,6 @@
 import { groupBy, oncePer } from '@/lib/collections';
 import type { Fix, LintProblem } from '@/lib/lint';
-import type { Project } from '@/lib/model/records';
+import type { StoredProject } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import { editsOf, mergeFixes, type MergedFix } from '@/lib/problems';
 import type { Tables } from '@/lib/storage/repository';
@@ -13,7 +13,7 @@ export interface FixForAll extends MergedFix {
   step: Step;
 }
 
-async function writeRecords(fix: Fix, tables: Tables, project: Project): Promise<void> {
+async function writeRecords(fix: Fix, tables: Tables, project: StoredProject): Promise<void> {
   if (fix.kind === 'declare') return writeDeclarations(tables, project, fix.declarations);
   if (fix.kind === 'version') return tables.projects.update(project.id, { addonVersion: fix.addonVersion });
   if (fix.kind !== 'shortcut') return;

@@ -1,22 +1,26 @@
 import { create } from 'zustand';
-import type { Character, FileSummary, GlobalWithMembers, Project, StoredGame } from '@/lib/model/records';
+import type { Character, FileSummary, GlobalWithMembers, StoredProject, StoredGame } from '@/lib/model/records';
 import type { Tables } from '@/lib/storage/repository';
 import { services } from './services';
 
 /** The open project, without its files' text. */
 export interface OpenProject {
-  project: Project | null;
+  project: StoredProject | null;
   files: FileSummary[];
   characters: Character[];
   globals: GlobalWithMembers[];
   game: StoredGame | null;
+  /** Goes up when a project is opened and when a step is stored, which is when lint must look again. Notes leave it. */
+  revision: number;
 }
 
-const CLOSED: OpenProject = { project: null, files: [], characters: [], globals: [], game: null };
+type Records = Omit<OpenProject, 'revision'>;
 
-export const useProject = create<OpenProject>(() => CLOSED);
+const CLOSED: Records = { project: null, files: [], characters: [], globals: [], game: null };
 
-export function currentProject(): Project {
+export const useProject = create<OpenProject>(() => ({ ...CLOSED, revision: 0 }));
+
+export function currentProject(): StoredProject {
   const { project } = useProject.getState();
   if (!project) throw new Error('No project is open.');
   return project;
@@ -36,7 +40,7 @@ export async function readGlobals(tables: Tables, projectId: string): Promise<Gl
   return globals;
 }
 
-async function readProject(tables: Tables, id: string): Promise<OpenProject> {
+async function readProject(tables: Tables, id: string): Promise<Omit<Records, 'game'>> {
   const project = await tables.projects.get(id);
   if (!project) return CLOSED;
   return {
@@ -44,35 +48,30 @@ async function readProject(tables: Tables, id: string): Promise<OpenProject> {
     files: sortedByName(await tables.files.listSummaries(id)),
     characters: sortedByName(await tables.characters.list(id)),
     globals: await readGlobals(tables, id),
-    game: (await tables.games.get(id)) ?? null,
   };
 }
 
+const readWithGame = async (tables: Tables, id: string): Promise<Records> => ({
+  ...(await readProject(tables, id)),
+  game: (await tables.games.get(id)) ?? null,
+});
+
+const show = (records: Partial<Records>): void =>
+  useProject.setState(({ revision }) => ({ ...records, revision: revision + 1 }));
+
 export async function openProject(id: string): Promise<void> {
-  useProject.setState(await services.repository.read((tables) => readProject(tables, id)));
+  show(await services.repository.read((tables) => readWithGame(tables, id)));
 }
 
-/** Shows what storage now holds, unless another project has been opened since. */
-export async function rereadProject(id: string): Promise<void> {
-  const stored = await services.repository.read((tables) => readProject(tables, id));
-  if (useProject.getState().project?.id === id) useProject.setState(stored);
-}
-
-/** Stores a change to the open project and shows it. Bookkeeping, which is no edit, leaves the last-edited time alone. */
-export async function changeProject(
-  work: (tables: Tables, project: Project) => Promise<unknown>,
-  kind: 'edit' | 'bookkeeping' = 'edit',
-): Promise<void> {
-  const project = currentProject();
-  await services.repository.write(async (tables) => {
-    await work(tables, project);
-    if (kind === 'edit') await tables.projects.update(project.id, { updatedAt: Date.now() });
-  });
-  await rereadProject(project.id);
+/** Shows what storage now holds, unless another project has been opened since. A game's JSON can run to megabytes. */
+export async function rereadProject(id: string, hasNewGame: boolean): Promise<void> {
+  const stored = await services.repository.read((tables) => (hasNewGame ? readWithGame : readProject)(tables, id));
+  if (useProject.getState().project?.id === id) show(stored);
 }
 
 /** Shows changes to files that are being stored some other way. */
 export function patchFiles(changes: ReadonlyMap<string, Partial<FileSummary>>): void {
+  if (changes.size === 0) return;
   useProject.setState(({ files }) => ({
     files: files.map((file) => (changes.has(file.id) ? { ...file, ...changes.get(file.id) } : file)),
   }));

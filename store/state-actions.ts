@@ -4,7 +4,7 @@ import type { Declaration } from '@/lib/lint';
 import {
   SCENE_GROUP,
   type Character,
-  type Project,
+  type StoredProject,
   type StateGlobal,
   type StateMember,
   type StubLanguage,
@@ -13,7 +13,7 @@ import { UserError } from '@/lib/model/user-error';
 import { checkAutoloadName, checkMember, type NamedMember } from '@/lib/game-state/name-rules';
 import type { Complaint } from '@/lib/model/validation';
 import type { Tables } from '@/lib/storage/repository';
-import { changeProject, readGlobals } from './project-store';
+import { readGlobals } from './project-store';
 import { services } from './services';
 import { useSettings } from './settings-store';
 import { Step, type Write } from './step';
@@ -79,17 +79,23 @@ export const writeMember =
     await tables.members.save({ ...member, id, globalId: global.id });
   };
 
-export const deleteCharacter = (id: string): Promise<void> => changeProject((tables) => tables.characters.delete(id));
+export const deleteCharacter = (id: string): Promise<void> =>
+  new Step({ write: (tables) => tables.characters.delete(id) }).apply();
 
-export const deleteGlobal = (id: string): Promise<void> => changeProject((tables) => tables.globals.delete(id));
+export const deleteGlobal = (id: string): Promise<void> =>
+  new Step({ write: (tables) => tables.globals.delete(id) }).apply();
 
 /** A record that came with its first member goes with its last, since the writer has no other way to delete it. */
 export const deleteMember = (id: string): Promise<void> =>
-  changeProject(async (tables, project) => {
-    const owner = (await readGlobals(tables, project.id)).find(({ members }) => members.some((each) => each.id === id));
-    if (owner?.members.length === 1 && !hasOwnStub(owner)) await tables.globals.delete(owner.id);
-    else await tables.members.delete(id);
-  });
+  new Step({
+    write: async (tables, project) => {
+      const owner = (await readGlobals(tables, project.id)).find(({ members }) =>
+        members.some((each) => each.id === id),
+      );
+      if (owner?.members.length === 1 && !hasOwnStub(owner)) await tables.globals.delete(owner.id);
+      else await tables.members.delete(id);
+    },
+  }).apply();
 
 /** Holds a declaration to the rules of the Game State forms. */
 function checkDeclaration(
@@ -106,7 +112,7 @@ function checkDeclaration(
 /** What is already declared is left as it is. */
 export async function writeDeclarations(
   tables: Tables,
-  project: Project,
+  project: StoredProject,
   declarations: readonly Declaration[],
 ): Promise<void> {
   const globals = await readGlobals(tables, project.id);

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 import { UserError } from '@/lib/model/user-error';
 import type { Step } from './step';
+import { linted } from './workspace-store';
 
 interface Entry {
   step: Step;
@@ -25,9 +26,12 @@ export class StepHistory {
   /** A quick second Undo waits for the first, and so takes the step before it. */
   private readonly turns = new Mutex();
 
-  perform(step: Step, title: string): Promise<void> {
+  /** One with no title, as a form's plain Save, takes its turn but is not offered for Undo. */
+  perform(step: Step, title?: string): Promise<void> {
     return this.turns.runExclusive(async () => {
       await step.apply();
+      if (title === undefined) return;
+      await linted();
       this.store.setState(({ past }) => ({ past: [...past, { step, title }], future: [], news: `Done: ${title}` }));
     });
   }
@@ -58,6 +62,7 @@ export class StepHistory {
       const rest = { [from]: sources.slice(0, -1) };
       try {
         await run(entry.step);
+        await linted();
       } catch (error) {
         // A step that later edits have overtaken would block those before it for good.
         if (error instanceof UserError)

@@ -1,16 +1,17 @@
 import { groupBy } from '@/lib/collections';
 import { followText } from '@/lib/editing/follow';
-import { fileNameOf, type Project } from '@/lib/model/records';
+import { encodeText, MAX_FILE_BYTES } from '@/lib/files/text';
+import { fileNameOf, type IgnoredWarning, type StoredProject } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import type { Tables } from '@/lib/storage/repository';
 import { applyEdits, type TextEdit } from '@/lib/text/edits';
 import { queueSave, saveNow, saveTogether, type TextChange } from './autosave-store';
-import { saveCursors } from './project-actions';
+import { noteFiles } from './bookkeeping';
 import { currentProject, rereadProject, useProject } from './project-store';
 import { replayRecords, watchRecords, type RecordChange } from './record-changes';
-import { relint, showTexts, useWorkspace } from './workspace-store';
+import { relint, showIgnores, showTexts, useWorkspace } from './workspace-store';
 
-export type Write = (tables: Tables, project: Project) => Promise<unknown>;
+export type Write = (tables: Tables, project: StoredProject) => Promise<unknown>;
 
 /** What edits make of the texts that they were measured in. A file that comes out the same is left out. */
 export const textChanges = (
@@ -21,20 +22,43 @@ export const textChanges = (
     .map(([fileId, own]) => ({ fileId, from: basis.get(fileId)!, to: applyEdits(basis.get(fileId)!, own) }))
     .filter(({ from, to }) => from !== to);
 
+const reverseOf = <Change extends { from: unknown; to: unknown }>(change: Change): Change => ({
+  ...change,
+  from: change.to,
+  to: change.from,
+});
+
 const reversed = <Change extends { from: unknown; to: unknown }>(changes: readonly Change[]): Change[] =>
-  changes.map((change) => ({ ...change, from: change.to, to: change.from }));
+  changes.map(reverseOf);
 
 const outcomeOf = (changes: readonly TextChange[]): Map<string, string> =>
   new Map(changes.map(({ fileId, to }) => [fileId, to]));
 
 const holds = ({ fileId, from }: TextChange): boolean => useWorkspace.getState().texts.get(fileId) === from;
 
+function nameOf(fileId: string): string | undefined {
+  const file = useProject.getState().files.find(({ id }) => id === fileId);
+  return file && fileNameOf(file);
+}
+
 function refuseIfStale(changes: readonly TextChange[]): void {
   const stale = changes.find((change) => !holds(change));
   if (!stale) return;
-  const file = useProject.getState().files.find(({ id }) => id === stale.fileId);
-  const cause = file ? `${fileNameOf(file)} has been edited` : 'One of the files has been deleted';
+  const name = nameOf(stale.fileId);
+  const cause = name ? `${name} has been edited` : 'One of the files has been deleted';
   throw new UserError(`${cause} since then, so nothing was changed.`);
+}
+
+const MOST_BYTES_PER_CHARACTER = 3;
+
+const outgrowsLimit = ({ from, to }: TextChange): boolean =>
+  to.length * MOST_BYTES_PER_CHARACTER > MAX_FILE_BYTES &&
+  encodeText(to).length > Math.max(MAX_FILE_BYTES, encodeText(from).length);
+
+function refuseIfTooLarge(changes: readonly TextChange[]): void {
+  const large = changes.find(outgrowsLimit);
+  if (large)
+    throw new UserError(`That would take ${nameOf(large.fileId)} past the limit of 2 MB, so nothing was changed.`);
 }
 
 /** So that a closed file reopens at the line where it was left. */
@@ -45,70 +69,110 @@ function moveCursors(changes: readonly TextChange[]): void {
     const change = cursor > 0 && byFile.get(id);
     if (change) cursors.set(id, { cursor: followText(change.from, change.to, cursor).selection.end });
   }
-  saveCursors(cursors);
+  void noteFiles(cursors);
 }
 
+/** Ignores to take away, and others to put in their place. */
+interface IgnoreChange {
+  from: readonly IgnoredWarning[];
+  to: readonly IgnoredWarning[];
+}
+
+interface Parts {
+  texts?: readonly TextChange[];
+  ignores?: IgnoreChange;
+  /** Changes records, in the transaction that stores the texts. */
+  write?: Write;
+  /** False for what is no edit to the writer, and so leaves the project's last-edited time alone. */
+  isEdit?: boolean;
+  /** For work that may end after its project has been closed, and then changes no text. */
+  project?: StoredProject;
+}
+
+/** The same tables, which tell when the game's is reached for. */
+const watchingGame = (tables: Tables, onUse: () => void): Tables => ({
+  ...tables,
+  get games() {
+    onUse();
+    return tables.games;
+  },
+});
+
 /**
- * One change to the open project's texts and records, which is made, undone and redone whole or not at all. The texts
- * on screen change within the call; its promise settles once the change is stored and linted.
+ * The one way to change a project, typing and notes aside. It is made, undone and redone whole or not at all. Texts and
+ * ignores change on screen within the call; its promise settles once the change is stored, and lint follows.
  */
 export class Step {
   readonly texts: readonly TextChange[];
-  private readonly write: Write | undefined;
-  private readonly project = currentProject();
+  private readonly project: StoredProject;
   /** What `write` did to the Game State, the Cast and the addon version. Nothing else that it did is undone. */
   private records: readonly RecordChange[] | undefined;
 
-  constructor({ texts = [], write }: { texts?: readonly TextChange[]; write?: Write }) {
-    this.texts = texts;
-    this.write = write;
+  constructor(private readonly parts: Parts) {
+    this.texts = parts.texts ?? [];
+    this.project = parts.project ?? currentProject();
   }
 
   /** Also redoes it. */
-  apply(): Promise<void> {
-    const { id } = this.project;
-    return this.run(this.texts, async (tables) => {
-      if (this.records) return replayRecords(tables, id, this.records);
-      this.records = await watchRecords(tables, id, async () => this.write?.(tables, this.project));
+  async apply(): Promise<void> {
+    const { project } = this;
+    const { ignores, write } = this.parts;
+    refuseIfTooLarge(this.texts);
+    await this.run(this.texts, ignores, async (tables) => {
+      if (this.records) await replayRecords(tables, project.id, this.records);
+      else if (write) this.records = await watchRecords(tables, project.id, () => write(tables, project));
     });
   }
 
   undo(): Promise<void> {
-    return this.run(reversed(this.texts), (tables) =>
+    const { ignores } = this.parts;
+    return this.run(reversed(this.texts), ignores && reverseOf(ignores), (tables) =>
       replayRecords(tables, this.project.id, reversed(this.records ?? [])),
     );
   }
 
-  private async run(changes: readonly TextChange[], writeRecords: (tables: Tables) => Promise<void>): Promise<void> {
-    refuseIfStale(changes);
-    showTexts(outcomeOf(changes));
-    if (this.write) {
-      await this.storeWithRecords(changes, writeRecords);
+  private async run(
+    texts: readonly TextChange[],
+    ignores: IgnoreChange | undefined,
+    writeRecords: (tables: Tables) => Promise<void>,
+  ): Promise<void> {
+    refuseIfStale(texts);
+    showTexts(outcomeOf(texts));
+    if (this.parts.write || ignores) {
+      await this.storeTogether(texts, ignores, writeRecords);
     } else {
       // Texts alone are kept as typing is, also while storage is failing.
-      for (const { fileId, to } of changes) queueSave(this.project.id, fileId, to);
+      for (const { fileId, to } of texts) queueSave(this.project.id, fileId, to);
       void saveNow();
+      void relint();
     }
-    moveCursors(changes);
-    await relint();
+    moveCursors(texts);
   }
 
-  private async storeWithRecords(
-    changes: readonly TextChange[],
+  private async storeTogether(
+    texts: readonly TextChange[],
+    ignores: IgnoreChange | undefined,
     writeRecords: (tables: Tables) => Promise<void>,
   ): Promise<void> {
     const { id } = this.project;
     const { records } = this;
+    let hasNewGame = false;
     const work = async (tables: Tables): Promise<void> => {
-      await writeRecords(tables);
-      await tables.projects.update(id, { updatedAt: Date.now() });
+      await writeRecords(watchingGame(tables, () => (hasNewGame = true)));
+      for (const ignore of ignores?.from ?? []) await tables.ignores.delete(ignore.id);
+      await tables.ignores.save(...(ignores?.to ?? []));
+      if (this.parts.isEdit ?? true) await tables.projects.update(id, { updatedAt: Date.now() });
     };
-    await saveTogether(id, changes, work, (undone) => {
+    const stored = saveTogether(id, texts, work, (undone) => {
       this.records = records;
       // None holds once its project has been closed.
       showTexts(outcomeOf(reversed(undone).filter(holds)));
+      if (ignores) showIgnores(ignores.to, ignores.from);
       void relint();
     });
-    await rereadProject(id);
+    // After the write is queued, so that a move which lint then stores finds the row.
+    if (ignores) showIgnores(ignores.from, ignores.to);
+    await stored;
+    await rereadProject(id, hasNewGame);
   }
 }

@@ -1,7 +1,7 @@
 import { WorkingCopy } from '@/lib/files/working-copy';
 import { UserError } from '@/lib/model/user-error';
 import type { Tables } from '@/lib/storage/repository';
-import { currentProject, rereadProject, useProject } from './project-store';
+import { currentProject, useProject } from './project-store';
 import { services } from './services';
 import { Step } from './step';
 import { allTexts } from './workspace-store';
@@ -33,11 +33,5 @@ export async function storeWorkingCopy(copy: WorkingCopy, more?: (tables: Tables
   const texts = [...fileChanges].flatMap(([fileId, { content }]) =>
     content === undefined ? [] : { fileId, from: copy.textBefore(fileId)!, to: content },
   );
-  if (texts.length > 0) return new Step({ texts, write }).apply();
-  await services.repository.write(async (tables) => {
-    await write(tables);
-    // Anything less is bookkeeping, which leaves the last-edited time alone.
-    if (added.length > 0) await tables.projects.update(projectId, { updatedAt: Date.now() });
-  });
-  await rereadProject(projectId);
+  await new Step({ texts, write, isEdit: texts.length + added.length > 0, project: holdings.project }).apply();
 }

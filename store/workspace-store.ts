@@ -1,9 +1,8 @@
 import { create } from 'zustand';
-import { groupBy } from '@/lib/collections';
 import type { IgnoredWarning } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
 import { createPacer } from '@/lib/pacer';
-import { followIgnores } from '@/lib/problems';
+import { IgnoreFollower } from '@/lib/problems';
 import { Analyser, type Analysis, type Texts } from './analysis';
 import { queueSave, unsavedText } from './autosave-store';
 import { storeCounts, storeIgnoreMoves } from './bookkeeping';
@@ -32,6 +31,7 @@ const FEW_FILES = 8;
 export const useWorkspace = create<Workspace>(() => LOADING);
 
 let analyser = new Analyser();
+let ignoreFollower = new IgnoreFollower();
 let lintTimer: ReturnType<typeof setTimeout> | undefined;
 /** The pass over the whole project that is under way, and whether it must start again. */
 let pass: Promise<void> | null = null;
@@ -45,6 +45,14 @@ export function showTexts(changed: Texts): void {
   useWorkspace.setState({ texts });
 }
 
+/** Swaps ignores on screen, while their lines are still the ones that were linted. Storing them is left to the caller. */
+export function showIgnores(removed: readonly IgnoredWarning[], added: readonly IgnoredWarning[]): void {
+  const kept = useWorkspace.getState().ignores?.filter(({ id }) => !removed.some((old) => old.id === id));
+  if (!kept) return;
+  useWorkspace.setState({ ignores: [...kept, ...added] });
+  lintNow();
+}
+
 /** Typing: it is saved and linted on timers, so that a key press waits for neither. */
 export function setText(fileId: string, text: string): void {
   showTexts(new Map([[fileId, text]]));
@@ -53,8 +61,8 @@ export function setText(fileId: string, text: string): void {
   lintTimer = setTimeout(relint, LINT_DELAY_MS);
 }
 
-/** Takes in stored texts, but never over one that is already here, nor for a file that has left the open project. */
-function takeIn(stored: readonly { id: string; content: string }[]): void {
+/** Shows stored texts, but never over one that is already here, nor for a file that has left the open project. */
+function showStored(stored: readonly { id: string; content: string }[]): void {
   const { texts } = useWorkspace.getState();
   const open = new Set(useProject.getState().files.map(({ id }) => id));
   const fresh = stored.filter(({ id }) => open.has(id) && !texts.has(id));
@@ -64,7 +72,7 @@ function takeIn(stored: readonly { id: string; content: string }[]): void {
 export async function textOf(fileId: string): Promise<string> {
   if (!useWorkspace.getState().texts.has(fileId)) {
     const file = await services.repository.read((tables) => tables.files.get(fileId));
-    if (file) takeIn([file]);
+    if (file) showStored([file]);
   }
   const text = useWorkspace.getState().texts.get(fileId);
   if (text === undefined) throw new Error('The file has gone.');
@@ -76,7 +84,7 @@ export async function allTexts(): Promise<Texts> {
   const { id: projectId } = currentProject();
   const { texts } = useWorkspace.getState();
   const missing = useProject.getState().files.filter(({ id }) => !texts.has(id));
-  if (missing.length > FEW_FILES) takeIn(await services.repository.read((tables) => tables.files.list(projectId)));
+  if (missing.length > FEW_FILES) showStored(await services.repository.read((tables) => tables.files.list(projectId)));
   else await Promise.all(missing.map(({ id }) => textOf(id)));
   return useWorkspace.getState().texts;
 }
@@ -90,9 +98,7 @@ async function loadIgnores(projectId: string): Promise<void> {
 function publish(): void {
   const records = useProject.getState();
   const { texts, ignores: placed, analysis: previous } = useWorkspace.getState();
-  const ignores = [...groupBy(placed!, ({ fileId }) => fileId)].flatMap(([fileId, own]) =>
-    texts.has(fileId) ? followIgnores(own, previous?.texts.get(fileId), texts.get(fileId)!) : [],
-  );
+  const ignores = ignoreFollower.follow(placed!, previous?.texts, texts);
   const analysis = analyser.analyse({ records, texts }, ignores, useSettings.getState().warningsOn);
   useWorkspace.setState({ status: 'ready', ignores, analysis });
   storeIgnoreMoves(placed!, ignores);
@@ -137,6 +143,11 @@ export function relint(): Promise<void> {
   return (pass ??= passUntilCurrent());
 }
 
+/** Waits for the pass that is under way, however it ends. */
+export async function linted(): Promise<void> {
+  while (pass) await pass;
+}
+
 /** The analysis of the texts as they are now, once they are all at hand. */
 export async function analysed(): Promise<Analysis> {
   if (useWorkspace.getState().status === 'failed') void relint();
@@ -148,11 +159,11 @@ export async function analysed(): Promise<Analysis> {
 }
 
 useProject.subscribe((records, previous) => {
-  // The globals are read anew with every stored change, and kept by a patch to a file's summary.
-  if (records.globals === previous.globals) return;
+  if (records.revision === previous.revision) return;
   const { texts } = useWorkspace.getState();
   if (records.project?.id !== previous.project?.id) {
     analyser = new Analyser();
+    ignoreFollower = new IgnoreFollower();
     useWorkspace.setState(LOADING);
   } else {
     const kept = records.files.filter(({ id }) => texts.has(id));

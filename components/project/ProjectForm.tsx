@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import { ChoiceField, TextField } from '@/components/ui/fields';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { Type } from '@/components/ui/Type';
-import type { Project } from '@/lib/model/records';
+import type { StoredProject } from '@/lib/model/records';
 import { checkProjectName } from '@/lib/model/validation';
 import type { AddonVersion } from '@/lib/script';
 import { VERSION_OPTIONS } from './options';
 
 interface Props {
-  project?: Project;
+  project?: StoredProject;
   onSave: (name: string, addonVersion: AddonVersion) => Promise<unknown>;
   onClose: () => void;
 }

@@ -1,7 +1,7 @@
 import { ask } from '@/components/ui/questions';
 import { planRename, type Rename, type RenamePlan } from '@/lib/refactor';
 import { countOf } from '@/lib/text/words';
-import { changeProject } from '@/store/project-store';
+import type { TextChange } from '@/store/autosave-store';
 import { Step, textChanges, type Write } from '@/store/step';
 import type { StepHistory } from '@/store/step-history';
 import { analysed } from '@/store/workspace-store';
@@ -17,24 +17,29 @@ function questionOf({ kind, from, to }: Rename, { edits, joined, lost }: RenameP
     .join('\n\n');
 }
 
+/** The changes that the writer wants in the scripts, or null on Cancel. */
+async function askAboutUses(rename: Rename): Promise<TextChange[] | null> {
+  const { project, names, texts } = await analysed();
+  const plan = await planRename(rename, project, names);
+  const changes = textChanges(texts, plan.edits);
+  if (changes.length === 0) return [];
+  const question = questionOf(rename, plan, countOf(changes.length, 'file'));
+  const answer = await ask(`Write "${rename.to}" in your scripts too?`, question, [
+    { label: 'Cancel', value: null },
+    { label: 'Leave them', value: [] },
+    { label: 'Change them', value: changes, look: 'primary' },
+  ]);
+  return answer ?? null;
+}
+
 /** Stores a form's record. If that renames what the scripts use, it asks about those uses, and gives false on Cancel. */
 export async function saveRenaming(write: Write, rename: Rename | undefined, history: StepHistory): Promise<boolean> {
-  if (rename && rename.from !== rename.to) {
-    const { project, names, texts } = await analysed();
-    const plan = await planRename(rename, project, names);
-    const step = new Step({ texts: textChanges(texts, plan.edits), write });
-    const files = countOf(step.texts.length, 'file');
-    const answer =
-      plan.edits.length === 0
-        ? 'leave'
-        : await ask(`Write "${rename.to}" in your scripts too?`, questionOf(rename, plan, files), [
-            { label: 'Cancel', value: 'cancel' },
-            { label: 'Leave them', value: 'leave' },
-            { label: 'Change them', value: 'change', look: 'primary' },
-          ]);
-    if (answer === 'change') await history.perform(step, `Rename ${rename.from} to ${rename.to}, ${files} changed`);
-    if (answer !== 'leave') return answer === 'change';
-  }
-  await changeProject(write);
+  const texts = rename && rename.from !== rename.to ? await askAboutUses(rename) : [];
+  if (!texts) return false;
+  const title =
+    rename && texts.length > 0
+      ? `Rename ${rename.from} to ${rename.to}, ${countOf(texts.length, 'file')} changed`
+      : undefined;
+  await history.perform(new Step({ texts, write }), title);
   return true;
 }

@@ -1,4 +1,4 @@
-import { countLines, newFile, type DialogueFile, type Project } from '@/lib/model/records';
+import { countLines, newFile, type DialogueFile, type StoredProject } from '@/lib/model/records';
 import { MAX_FILE_NAME } from '@/lib/model/validation';
 import type { Tools } from './job';
 import { NamePool } from './names';
@@ -11,14 +11,14 @@ export type FileChanges = Partial<
 /** A working copy of a project and its files. A job changes it freely, and the changes are stored at once or never. */
 export class WorkingCopy {
   readonly names: NamePool;
-  readonly projectChanges: Partial<Project> = {};
+  readonly projectChanges: Partial<StoredProject> = {};
   /** Of the files that were there before. */
   readonly fileChanges = new Map<string, FileChanges>();
   private readonly before: ReadonlyMap<string, DialogueFile>;
   private readonly now: Map<string, DialogueFile>;
 
   constructor(
-    readonly original: Project,
+    readonly original: StoredProject,
     files: readonly DialogueFile[],
     private readonly tools: Tools,
   ) {
@@ -30,7 +30,7 @@ export class WorkingCopy {
     );
   }
 
-  get project(): Project {
+  get project(): StoredProject {
     return { ...this.original, ...this.projectChanges };
   }
 
@@ -55,7 +55,7 @@ export class WorkingCopy {
     return this.before.get(id)?.content;
   }
 
-  changeProject(changes: Partial<Project>): void {
+  changeProject(changes: Partial<StoredProject>): void {
     Object.assign(this.projectChanges, changes);
   }
 

@@ -19,7 +19,7 @@ export interface LeftBehind {
 }
 
 /** Times are milliseconds since 1970. */
-export interface Project {
+export interface StoredProject {
   id: string;
   name: string;
   addonVersion: AddonVersion;
@@ -42,7 +42,7 @@ export interface Project {
   updatedAt: number;
 }
 
-export interface ProjectSummary extends Project {
+export interface ProjectSummary extends StoredProject {
   fileCount: number;
 }
 
@@ -194,7 +194,7 @@ export function countLines(text: string): number {
   return count;
 }
 
-export function newProject(id: string, name: string, addonVersion: AddonVersion): Project {
+export function newProject(id: string, name: string, addonVersion: AddonVersion): StoredProject {
   const now = Date.now();
   const unlinked = { folderUri: null, folderName: null, folderLastSaved: null, folderAlignment: null };
   const noGame = { isRooted: false, leftBehind: [], gameName: null, stubHashes: [], lastImportAt: null };

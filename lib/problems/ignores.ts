@@ -1,3 +1,4 @@
+import { groupBy, NO_ITEMS } from '@/lib/collections';
 import type { LintProblem } from '@/lib/lint';
 import type { IgnoredWarning } from '@/lib/model/records';
 import { followLines } from './follow-lines';
@@ -46,4 +47,53 @@ export function followIgnores(
     if (index === undefined) return [];
     return index === ignore.line - 1 ? ignore : { ...ignore, line: index + 1 };
   });
+}
+
+type Texts = ReadonlyMap<string, string>;
+
+/** Ignores that one change ended, with the last text in which they stood. */
+interface Ended {
+  ignores: readonly IgnoredWarning[];
+  text: string;
+}
+
+const without = (all: readonly IgnoredWarning[], some: readonly IgnoredWarning[]): IgnoredWarning[] => {
+  const ids = new Set(some.map(({ id }) => id));
+  return all.filter(({ id }) => !ids.has(id));
+};
+
+/** Follows a project's ignores through its texts. One that a change has ended comes back with its line. */
+export class IgnoreFollower {
+  private readonly ended = new Map<string, Ended[]>();
+
+  follow(ignores: readonly IgnoredWarning[], before: Texts | undefined, after: Texts): IgnoredWarning[] {
+    const byFile = groupBy(ignores, ({ fileId }) => fileId);
+    return [...new Set([...byFile.keys(), ...this.ended.keys()])].flatMap((fileId) => {
+      const text = after.get(fileId);
+      if (text !== undefined) return this.followIn(fileId, byFile.get(fileId) ?? NO_ITEMS, before?.get(fileId), text);
+      this.ended.delete(fileId);
+      return [];
+    });
+  }
+
+  private followIn(
+    fileId: string,
+    ignores: readonly IgnoredWarning[],
+    before: string | undefined,
+    after: string,
+  ): readonly IgnoredWarning[] {
+    if (before === after) return ignores;
+    const standing = [...followIgnores(ignores, before, after)];
+    const ended = before === undefined ? [] : [{ ignores: without(ignores, standing), text: before }];
+    for (const { ignores: lost, text } of this.ended.get(fileId) ?? []) {
+      const back = lost.some(({ lineText }) => after.includes(lineText)) ? followIgnores(lost, text, after) : [];
+      standing.push(...back);
+      ended.push({ ignores: without(lost, back), text });
+    }
+    this.ended.set(
+      fileId,
+      ended.filter((each) => each.ignores.length > 0),
+    );
+    return standing;
+  }
 }

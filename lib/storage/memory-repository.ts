@@ -5,7 +5,7 @@ import type {
   IgnoredWarning,
   ImportedFile,
   LastImport,
-  Project,
+  StoredProject,
   ProjectSummary,
   StateGlobal,
   StateMember,
@@ -14,7 +14,7 @@ import type {
 import type { ChildCollection, Collection, Repository, Tables } from './repository';
 
 interface Data {
-  projects: Map<string, Project>;
+  projects: Map<string, StoredProject>;
   files: Map<string, DialogueFile>;
   characters: Map<string, Character>;
   globals: Map<string, StateGlobal>;
@@ -92,7 +92,7 @@ function tablesOf(data: Data): Tables {
   const ofProject = <Row extends { id: string; projectId: string }>(rows: Map<string, Row>): ChildCollection<Row> =>
     children(data, rows, data.projects, (row) => row.projectId);
   const files = ofProject(data.files);
-  const summarise = async (project: Project): Promise<ProjectSummary> => ({
+  const summarise = async (project: StoredProject): Promise<ProjectSummary> => ({
     ...project,
     fileCount: (await files.list(project.id)).length,
   });

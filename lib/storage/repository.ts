@@ -5,7 +5,7 @@ import type {
   IgnoredWarning,
   ImportedFile,
   LastImport,
-  Project,
+  StoredProject,
   ProjectSummary,
   StateGlobal,
   StateMember,
@@ -30,7 +30,7 @@ export interface ChildCollection<Row extends { id: string }> extends Collection<
 }
 
 export interface Tables {
-  projects: Collection<Project> & { list(): Promise<ProjectSummary[]> };
+  projects: Collection<StoredProject> & { list(): Promise<ProjectSummary[]> };
   files: ChildCollection<DialogueFile> & { listSummaries(projectId: string): Promise<FileSummary[]> };
   characters: ChildCollection<Character>;
   globals: ChildCollection<StateGlobal>;
