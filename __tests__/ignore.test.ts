@@ -3,7 +3,7 @@ import { describeCounts, followIgnores, NO_PROBLEMS, verdictOn } from '@/lib/pro
 import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
 import { saveNow } from '@/store/autosave-store';
 import { deleteFile } from '@/store/file-actions';
-import { ignoreWarning, stopIgnoring } from '@/store/ignore-actions';
+import { ignoreWarning, restoreIgnores, stopIgnoring } from '@/store/ignore-actions';
 import { currentProject } from '@/store/project-store';
 import { services } from '@/store/services';
 import { useSettings } from '@/store/settings-store';
@@ -76,6 +76,19 @@ describe('an ignored warning', () => {
     expect(lines()).toEqual([[3], [6]]);
     await history.redo();
     expect([lines(), await stored()]).toEqual([[[], []], []]);
+  });
+
+  test('can be restored after a launch, once, if its line is there again', async () => {
+    const earlier = await stored();
+    await retype('a', 'Gone');
+    await saveNow();
+    await reopen();
+    await restoreIgnores(earlier);
+    expect(await stored()).toEqual([]);
+    await retype('a', SCENE);
+    await restoreIgnores(earlier);
+    await restoreIgnores(earlier);
+    expect([lines(), await stored(), reportIn('a').counts.ignored]).toEqual([[[3], [6]], earlier, 1]);
   });
 
   test('does not come back once it has been taken back', async () => {

@@ -90,13 +90,13 @@ interface Parts {
 }
 
 /** The same tables, which tell when the game's is reached for. */
-const watchingGame = (tables: Tables, onUse: () => void): Tables => ({
-  ...tables,
-  get games() {
-    onUse();
-    return tables.games;
-  },
-});
+const watchingGame = (tables: Tables, onUse: () => void): Tables =>
+  new Proxy(tables, {
+    get(target, name: keyof Tables) {
+      if (name === 'games') onUse();
+      return target[name];
+    },
+  });
 
 /**
  * The one way to change a project, typing and notes aside. It is made, undone and redone whole or not at all. Texts and
