@@ -174,8 +174,10 @@ describe('a stub', () => {
     saveStubToFolder({ ...useProject.getState().globals[0], members }, writer(answers));
 
   beforeEach(() =>
-    new Step({ write: (tables, { id: projectId }) =>
-      tables.globals.save({ id: 'g', projectId, autoloadName: 'GameState', language: 'gdscript' }) }).apply(),
+    new Step({
+      write: (tables, { id: projectId }) =>
+        tables.globals.save({ id: 'g', projectId, autoloadName: 'GameState', language: 'gdscript' }),
+    }).apply(),
   );
 
   test('does not replace an implemented autoload by default', async () => {

@@ -45,25 +45,29 @@ function leaveBehind({ leftBehind }: StoredProject, { sourcePath: path, syncedHa
 export async function renameFile(file: FileSummary, name: string): Promise<void> {
   if (name === file.name) return;
   const sourcePath = pathAfterRename(file, name);
-  await new Step({ write: async (tables, project) => {
-    const left = leaveBehind(project, file);
-    const earlier = left.find(({ path }) => sameName(path, sourcePath ?? ''));
-    await tables.files.update(file.id, {
-      name,
-      sourcePath,
-      syncedHash: earlier?.hash ?? null,
-      sharedHash: null,
-      isSecondVersion: false,
-    });
-    await tables.projects.update(project.id, { leftBehind: left.filter((other) => other !== earlier) });
-  } }).apply();
+  await new Step({
+    write: async (tables, project) => {
+      const left = leaveBehind(project, file);
+      const earlier = left.find(({ path }) => sameName(path, sourcePath ?? ''));
+      await tables.files.update(file.id, {
+        name,
+        sourcePath,
+        syncedHash: earlier?.hash ?? null,
+        sharedHash: null,
+        isSecondVersion: false,
+      });
+      await tables.projects.update(project.id, { leftBehind: left.filter((other) => other !== earlier) });
+    },
+  }).apply();
 }
 
 export async function deleteFile(id: string): Promise<void> {
-  await new Step({ write: async (tables, project) => {
-    const file = await tables.files.get(id);
-    if (file) await tables.projects.update(project.id, { leftBehind: leaveBehind(project, file) });
-    await tables.files.delete(id);
-  } }).apply();
+  await new Step({
+    write: async (tables, project) => {
+      const file = await tables.files.get(id);
+      if (file) await tables.projects.update(project.id, { leftBehind: leaveBehind(project, file) });
+      await tables.files.delete(id);
+    },
+  }).apply();
   discardUnsaved(id);
 }

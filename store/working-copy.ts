@@ -33,5 +33,5 @@ export async function storeWorkingCopy(copy: WorkingCopy, more?: (tables: Tables
   const texts = [...fileChanges].flatMap(([fileId, { content }]) =>
     content === undefined ? [] : { fileId, from: copy.textBefore(fileId)!, to: content },
   );
-  await new Step({ texts, write, isEdit: texts.length + added.length > 0, project: holdings.project }).apply();
+  await new Step({ texts, write, isEdit: texts.length + added.length > 0, project: copy.project }).apply();
 }

@@ -154,7 +154,7 @@ export interface FieldChanges<Row> {
 /** What undoes a project's last import or update, with its `ImportedFile`s. Its id is its project's. */
 export interface LastImport {
   id: string;
-  project: FieldChanges<Project>;
+  project: FieldChanges<StoredProject>;
   /** It made the project's paths start at another folder. */
   isRebased: boolean;
   /** The stored game that it found. Null where there was none. */

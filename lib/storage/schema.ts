@@ -6,7 +6,7 @@ import type {
   IgnoredWarning,
   LeftBehind,
   Param,
-  Project,
+  StoredProject,
 } from '@/lib/model/records';
 import type { AddonVersion } from '@/lib/script';
 
@@ -129,7 +129,7 @@ export const lastImports = sqliteTable('last_imports', {
   id: text('id')
     .primaryKey()
     .references(...toProject),
-  project: text('project', { mode: 'json' }).$type<FieldChanges<Project>>().notNull(),
+  project: text('project', { mode: 'json' }).$type<FieldChanges<StoredProject>>().notNull(),
   isRebased: integer('is_rebased', { mode: 'boolean' }).notNull(),
   gameReadAt: integer('game_read_at'),
   gameLearnt: text('game_learnt'),
