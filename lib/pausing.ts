@@ -22,12 +22,13 @@ export interface OncePer<Owner, Value> {
 /** `oncePer`, for a value that may take long. Work that is dropped halfway leaves nothing behind. */
 export function pausingOncePer<Owner extends object, Value>(
   compute: (owner: Owner) => Pausing<Value>,
+  keyOf: (owner: Owner) => object = (owner) => owner,
 ): OncePer<Owner, Value> {
-  const values = new WeakMap<Owner, Value>();
+  const values = new WeakMap<object, Value>();
   function* pausing(owner: Owner): Pausing<Value> {
-    const value = values.get(owner) ?? (yield* compute(owner));
-    values.set(owner, value);
+    const value = values.get(keyOf(owner)) ?? (yield* compute(owner));
+    values.set(keyOf(owner), value);
     return value;
   }
-  return Object.assign((owner: Owner) => values.get(owner) ?? withoutPauses(pausing(owner)), { pausing });
+  return Object.assign((owner: Owner) => values.get(keyOf(owner)) ?? withoutPauses(pausing(owner)), { pausing });
 }

@@ -61,7 +61,7 @@ type DirectiveKind = 'import' | 'using';
 
 /** `position` is the node's among its section's nodes. */
 export type NodeVisitors<Result> = {
-  [Topic in Exclude<LineKind, 'blank' | 'comment' | DirectiveKind> | LineFeature]?: (
+  [Topic in Exclude<LineKind, 'blank' | 'comment' | DirectiveKind> | 'narration' | LineFeature]?: (
     node: TreeNode,
     context: SectionContext,
     position: number,

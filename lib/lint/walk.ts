@@ -1,6 +1,7 @@
 import { addTo, NO_ITEMS, withItem } from '@/lib/collections';
 import type { Pausing } from '@/lib/pausing';
 import { CHARACTERS_PER_PAUSE } from '@/lib/project';
+import { waysInOf } from '@/lib/project/flow-order';
 import { MAX_LINE_LENGTH, type Line, type LineKind, type NumberedLine, type TreeNode } from '@/lib/script';
 import { legacyRuleOf, legacySectionFindings } from './legacy';
 import type { Finding, Findings, LineFeature, Rule, RuleFinding, SectionContext, Survey, Visitors } from './rule';
@@ -71,6 +72,7 @@ function listenersFor(line: Line): Listener[] {
 
 function gather(kind: Topic, features: number): Listener[] {
   let listeners = listenersOf(kind);
+  if (kind === 'speech' && (features & 1) === 0) listeners = listeners.concat(listenersOf('narration'));
   for (let bit = 0; bit < FEATURES.length; bit++)
     if (features & (1 << bit)) listeners = listeners.concat(listenersOf(FEATURES[bit]));
   return listeners;
@@ -78,6 +80,8 @@ function gather(kind: Topic, features: number): Listener[] {
 
 /** A short line may still be much work, so each counts as this many characters more. */
 const LINE_COST = 32;
+
+const HUGE_SECTION = 1000;
 
 const SECTION_RULES = RULES.filter(({ on }) => on?.section);
 
@@ -99,6 +103,8 @@ export function* walkSection(context: SectionContext): Pausing<WalkedSection> {
   const walked: WalkedSection = { context, found: NO_ITEMS, leads: NO_ITEMS, keys: [] };
   const { nodes, directives } = context.section;
   const { keys } = walked;
+  // A rule may ask for the order of play, which for a huge section cannot be worked out in one piece.
+  if (nodes.length > HUGE_SECTION) yield* waysInOf.pausing(context.section);
   const lines: readonly (TreeNode | NumberedLine)[] = directives.length > 0 ? [...nodes, ...directives] : nodes;
   for (let position = 0, characters = 0; position < lines.length; position++) {
     const where = lines[position];

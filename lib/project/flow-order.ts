@@ -1,4 +1,4 @@
-import { oncePer } from '@/lib/collections';
+import { isPauseDue, pausingOncePer, type Pausing } from '@/lib/pausing';
 import { followsGap, isStatement, type Jump, type Line, type TreeNode } from '@/lib/script';
 import type { Section } from './section';
 
@@ -38,22 +38,29 @@ export class Order {
   /** A line with its other branches, responses, `%` lines or simultaneous lines. */
   private readonly statements: (TreeNode[] | undefined)[];
 
-  constructor(readonly section: Section) {
-    const { nodes, lines } = section;
+  private constructor(readonly section: Section) {
+    const { lines } = section;
     this.firstChildren = new Array(lines.length);
     this.nextSiblings = new Array(lines.length);
     this.statements = new Array(lines.length);
+  }
+
+  static *of(section: Section): Pausing<Order> {
+    const order = new Order(section);
+    const { firstChildren, nextSiblings, statements } = order;
+    const { nodes } = section;
     for (let at = 0; at < nodes.length; at++) {
+      if (isPauseDue(at)) yield;
       const node = nodes[at];
       const { parent, previous } = node;
       if (previous === null) {
-        if (parent !== null) this.firstChildren[parent.index] = node;
+        if (parent !== null) firstChildren[parent.index] = node;
         continue;
       }
-      this.nextSiblings[previous.index] = node;
-      if (continuesStatement(node))
-        (this.statements[node.index] = this.statements[previous.index] ??= [previous]).push(node);
+      nextSiblings[previous.index] = node;
+      if (continuesStatement(node)) (statements[node.index] = statements[previous.index] ??= [previous]).push(node);
     }
+    return order;
   }
 
   siblingAfter(node: TreeNode): Next {
@@ -165,17 +172,23 @@ export class Order {
   }
 }
 
-export const orderOf = oncePer((section: Section) => new Order(section));
+/** A section and lint's copy of it share their nodes, and so what is worked out from them. */
+const nodesOf = ({ nodes }: Section): object => nodes;
+
+export const orderOf = pausingOncePer(Order.of, nodesOf);
 
 /** How many ways lead to each line that play can reach from a cue or the top, and off the section's end. */
-export const waysInOf = oncePer((section: Section): ReadonlyMap<Next, number> => {
-  const order = orderOf(section);
-  const ways = new Map<Next, number>([section.nodes[0] ?? null, ...section.cues].map((entry) => [entry, 0]));
+export const waysInOf = pausingOncePer(function* (section: Section): Pausing<ReadonlyMap<Next, number>> {
+  const order = yield* orderOf.pausing(section);
+  const ways = new Map<Next, number>([[section.nodes[0] ?? null, 0]]);
+  for (const cue of section.cues) ways.set(cue, 0);
+  let count = 0;
   // A map's iterator also visits the entries that are added while it runs.
   for (const node of ways.keys()) {
     const onward = node === null ? [] : order.waysOn(node);
     for (let at = 0; at < onward.length; at++)
       if (onward.indexOf(onward[at]) === at) ways.set(onward[at], (ways.get(onward[at]) ?? 0) + 1);
+    if (isPauseDue(count++)) yield;
   }
   return ways;
-});
+}, nodesOf);
