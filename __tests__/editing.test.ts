@@ -24,14 +24,17 @@ describe('typing', () => {
     },
   );
 
-  test.each(['~ start', 'Mira: Hi', '% Mira: Hi', 'do a()', '=> END'])('Enter after %j keeps the indent', (line) => {
-    expect(key(`\t${line}¦\n\n`, '\n')).toBe(`\t${line}\n\t¦\n\n`);
-  });
+  test.each(['~ start', 'Mira: Hi', '% Mira: Hi', 'do a()', '=> END', '- Buy => shop', '- Ask =>< ask'])(
+    'Enter after %j keeps the indent',
+    (line) => {
+      expect(key(`\t${line}¦\n\n`, '\n')).toBe(`\t${line}\n\t¦\n\n`);
+    },
+  );
 
   test.each([
     ['Hi [#happy¦]', 'Hi [#happy]\n¦'],
     ['\tI have {{gold¦}} coins.', '\tI have {{gold}} coins.\n\t¦'],
-    ['- Pay [if gold > 5¦ /] => shop', '- Pay [if gold > 5 /] => shop\n\t¦'],
+    ['- Pay [if gold > 5¦ /] => shop', '- Pay [if gold > 5 /] => shop\n¦'],
     ['do give("ale¦", 2)\nHi', 'do give("ale", 2)\n¦\nHi'],
     ['[if rich]Hello¦[/if]', '[if rich]Hello[/if]\n¦'],
     ['Hi (or not¦)', 'Hi (or not)\n¦'],
@@ -55,8 +58,66 @@ describe('typing', () => {
     expect(key('\t\t¦a', '', 1, tabWidth)).toBe('\t¦a');
   });
 
-  test('joining lines keeps their tabs', () => {
-    expect(key('a\n¦\t\tb', '', 1)).toBe('a¦\t\tb');
+  test('Enter leaves no line of only tabs behind, and keeps the indent', () => {
+    expect(key('- A\n\t¦', '\n')).toBe('- A\n\n\t¦');
+    expect(key('- A\n\t¦B', '\n')).toBe('- A\n\n\t¦B');
+  });
+
+  test.each([
+    ['- A\n\t\t~¦\nB', '- A\n~ ¦\nB'],
+    ['\t~¦B', '\t~ ¦B'],
+    ['\tA ~¦', '\tA ~ ¦'],
+  ])('a space in %j gives %j', (before, after) => {
+    expect(key(before, ' ')).toBe(after);
+  });
+
+  test.each([
+    ['a\n¦\t\tb', '', 1, 'a¦b'],
+    ['\ta¦\n¦\tb', '', 0, '\ta¦b'],
+    ['a¦b\n\t¦\tc', ' ', 0, 'a ¦c'],
+    ['a\n\n¦\tb', '', 1, 'a\n¦\tb'],
+    ['a\n\t\n¦\tb', '', 1, 'a\n¦\tb'],
+    ['a\n\t\n¦', '', 1, 'a\n\t¦'],
+    ['\t¦a\n\t¦b', '', 0, '\t¦b'],
+  ])('joining the lines of %j leaves no stray tab', (before, typed, erased, after) => {
+    expect(key(before, typed, erased)).toBe(after);
+  });
+
+  const typeEach = (marked, keys) => [...keys].reduce((text, typed) => key(text, typed), marked);
+
+  test.each([
+    ['I have {{¦}}', 'gold}} coins', 'I have {{gold}} coins¦'],
+    ['Hi [#¦]', 'happy] there', 'Hi [#happy] there¦'],
+    ['do give(¦)', 'pick(1), a[0])', 'do give(pick(1), a[0])¦'],
+    [':( {{name(¦)}}', ')}}!', ':( {{name()}}!¦'],
+    ['do say(¦)', '"Hi :)")', 'do say("Hi :)")¦'],
+    ['{{¦}}', ' {"a": 1}.a}}', '{{ {"a": 1}.a}}¦'],
+    ['- Pay [if ¦ /]', 'a[0] > 5] => shop', '- Pay [if a[0] > 5 /] => shop¦'],
+    ['- Pay [if ¦ /]', 'a / 2 /]', '- Pay [if a / 2 /]¦'],
+    ['[if ¦][/if]', 'rich][b]Hi[/b][/if].', '[if rich][b]Hi[/b][/if].¦'],
+    ['[if a]¦[/if]', '[if b]Hi[/if]', '[if a][if b]Hi[/if]¦[/if]'],
+    ['Hi (a smile ¦)', ':)', 'Hi (a smile :)¦)'],
+    ['do a(b(¦)', ')', 'do a(b()¦)'],
+  ])('in %j, typing %j steps over only the spare closers', (before, keys, after) => {
+    expect(typeEach(before, keys)).toBe(after);
+  });
+
+  test.each([
+    ['do give(¦)', '“ale”', 'do give("ale"¦)'],
+    ['if name == ¦', '‘Tom’', "if name == 'Tom'¦"],
+    ['Mira: “Hi” {{say(¦', '„ho“)}} it’s', 'Mira: “Hi” {{say("ho")}} it’s¦'],
+    ['- Pay [if has(¦', '“key”', '- Pay [if has("key"¦'],
+    ['do say(¦', '“it’s”) # “so”', 'do say("it’s") # “so”¦'],
+    ['import ¦', '“res://a.dialogue”', 'import "res://a.dialogue"¦'],
+    ['¦', 'Mira: “It’s me.”', 'Mira: “It’s me.”¦'],
+    ['¦', '[done ’em] # it’s', '[done ’em] # it’s¦'],
+  ])('in %j, typing %j straightens only the quotes round a string', (before, keys, after) => {
+    expect(typeEach(before, keys)).toBe(after);
+  });
+
+  test('a pair of quotes from one key is straightened, and a pasted line is left as it is', () => {
+    expect(key('do give(¦)', '“”')).toBe('do give(""¦)');
+    expect(key('¦', 'do give(“ale”)')).toBe('do give(“ale”)¦');
   });
 
   test('text copied from the editor is pasted with tabs, and gains no indent', () => {
@@ -154,6 +215,13 @@ describe('snippets', () => {
     ['- response', '- Yes\n\t=>< shop¦', '- Yes\n\t=>< shop\n\t- ¦'],
     ['- response', '- Yes\n\t¦=> END', '- Yes\n\t- ¦\n\t=> END'],
     ['- response', '¦Leave', '- ¦Leave'],
+    ['- response', '- Yes¦\n\tA\n\n# b\n\t\tC\n\n- No', '- Yes\n\tA\n\n# b\n\t\tC\n- ¦\n\n- No'],
+    ['- response', '- Yes\n\t¦\n\tGood.\n=> END', '- Yes\n\tGood.\n- ¦\n=> END'],
+    ['- response', '- Yes => a\n¦', '- Yes => a\n- ¦'],
+    ['do', '- Yes¦\n\tGood.', '- Yes\n\tdo ¦\n\tGood.'],
+    ['do', '- Yes => a¦', '- Yes => a\ndo ¦'],
+    ['do', 'Mira: One,¦\n\ttwo.', 'Mira: One,\n\ttwo.\ndo ¦'],
+    ['~ cue', '- Yes\n\tA¦\n\tB', '- Yes\n\tA\n\tB\n~ ¦'],
     ['=>', '- Leave¦', '- Leave => ¦'],
     ['=>', 'Mira: Bye¦', 'Mira: Bye\n=> ¦'],
     ['=><', '% ¦', '% =>< ¦'],
@@ -205,6 +273,10 @@ describe('snippets', () => {
     ['% ¦Tom¦: Hello', '% Mira: ¦Hello'],
     ['¦Hello', 'Mira: ¦Hello'],
     ['Tom: Hel¦lo', 'Tom: Hello\nMira: ¦'],
+    ['\tDr. Tom: ¦', '\tMira: ¦'],
+    ['- Tom: ¦', '- Mira: ¦'],
+    ['Tom: Look: ¦', 'Tom: Look: \nMira: ¦'],
+    ['Tom:¦', 'Tom:\nMira: ¦'],
   ])('a chip on %j', (before, after) => {
     const { text, selection } = parse(before);
     expect(show(text, insertSpeaker('Mira', text, selection, 4))).toBe(after);
@@ -218,6 +290,10 @@ test('find ignores case, takes symbols as text and wraps round', () => {
     { start: 6, end: 9 },
   ]);
   expect([matchFrom(matches, 9, 'next'), matchFrom(matches, 0, 'previous')]).toEqual(matches);
+});
+
+test.each(["it's", 'it’s'])('find takes the quote in %j in any shape', (query) => {
+  expect(findAll(`It’s it's it"s`, query).map(({ start }) => start)).toEqual([0, 5]);
 });
 
 test('typing is undone in bursts, and anything else in single steps', () => {

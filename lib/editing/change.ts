@@ -23,6 +23,8 @@ export function lineAround(text: string, offset: number): Span {
   return { start: offset === 0 ? 0 : text.lastIndexOf('\n', offset - 1) + 1, end: end < 0 ? text.length : end };
 }
 
+export const isOnlyTabs = (text: string): boolean => leadingTabs(text) === text.length;
+
 export function leadingTabs(text: string): number {
   let count = 0;
   while (text[count] === '\t') count++;

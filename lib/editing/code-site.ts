@@ -51,7 +51,8 @@ function readCodeAt(lineText: string, column: number, version: AddonVersion): Re
   return code && { line, code };
 }
 
-function readHalfTyped(lineSoFar: string, version: AddonVersion): Reading | undefined {
+/** The expression in which the line so far ends, if it does. */
+export function readHalfTyped(lineSoFar: string, version: AddonVersion): Reading | undefined {
   // An ending only matters to an open bracket, and this runs at every key.
   for (const ending of /[[{]/.test(lineSoFar) ? ENDINGS : ['']) {
     const reading = readCodeAt(lineSoFar + PROBE + ending, lineSoFar.length, version);

@@ -1,6 +1,6 @@
 import { CLOSER_OF, isCloser, readLine, type AddonVersion, type Code, type Line } from '@/lib/script';
 import type { Span, TextEdit } from '@/lib/text/edits';
-import { lineAround, writeOver, type Change } from './change';
+import { isOnlyTabs, lineAround, writeOver, type Change } from './change';
 import { indentAfter } from './indent';
 
 /** What a key or a completion leaves after the cursor. */
@@ -23,7 +23,10 @@ function isInBrackets(line: Line, column: number): boolean {
 
 /** Makes `edit` and starts a new line after it. No bracket can span lines, so inside one the line stays whole. */
 export function pressEnter(text: string, edit: TextEdit, version: AddonVersion): Change {
-  const before = text.slice(lineAround(text, edit.start).start, edit.start) + edit.text;
+  const lineStart = lineAround(text, edit.start).start;
+  const before = text.slice(lineStart, edit.start) + edit.text;
+  // The tabs go with the cursor, and leave an empty line.
+  if (isOnlyTabs(before)) return writeOver({ start: lineStart, end: edit.end }, `\n${before}`);
   const rest = text.slice(edit.end, lineAround(text, edit.end).end);
   const kept = rest !== '' && isInBrackets(readLine(before + rest, version), before.length) ? rest : '';
   const range = { start: edit.start, end: edit.end + kept.length };

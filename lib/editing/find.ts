@@ -1,9 +1,11 @@
 import type { Span } from '@/lib/text/edits';
+import { anyShapeOf, straighten } from './quotes';
 
-/** Every place that holds the query, in any letter case. */
+/** Every place that holds the query, in any letter case and with its quotes straight or curly. */
 export function findAll(text: string, query: string): Span[] {
   if (query === '') return [];
-  const pattern = new RegExp(query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'gi');
+  const literal = straighten(query).replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  const pattern = new RegExp(literal.replace(/["']/g, anyShapeOf), 'gi');
   return Array.from(text.matchAll(pattern), (match) => ({ start: match.index, end: match.index + match[0].length }));
 }
 

@@ -2,9 +2,13 @@ import { opensBlock, readLine, type AddonVersion } from '@/lib/script';
 import { sliceOf } from '@/lib/text/edits';
 import { caretAt, leadingTabs, lineAround, type Change, type Selection } from './change';
 
-/** The indent for the line that follows `lineText`. A cue adds none: the addon refuses a line indented under one. */
+/**
+ * The indent for the line that follows `lineText`. The addon refuses a line that is indented under a cue, and never
+ * plays one under a response that jumps.
+ */
 export function indentAfter(lineText: string, version: AddonVersion): string {
-  return '\t'.repeat(leadingTabs(lineText) + Number(opensBlock(readLine(lineText, version))));
+  const line = readLine(lineText, version);
+  return '\t'.repeat(leadingTabs(lineText) + Number(opensBlock(line) && !line.jump));
 }
 
 /** Moves every selected line one level in or out. */

@@ -43,14 +43,30 @@ function* enclosingLines({ text, span, version }: Context): Generator<Line> {
   }
 }
 
+/** The end of the lines below the cursor's that are deeper than `depth`. A new line above them would take them over. */
+function endOfDeeperLines({ text, span, version }: Context, depth: number): number {
+  let { end } = span;
+  for (let at = span; at.end < text.length;) {
+    at = lineAround(text, at.end + 1);
+    const line = readLine(sliceOf(text, at), version);
+    if (line.kind !== 'blank' && line.depth > depth) end = at.end;
+    else if (isStatement(line)) break;
+  }
+  return end;
+}
+
 /** Takes an empty line, or opens a line above when the cursor is before the text, or else below. */
 function startLine(context: Context, opening: string, depth?: number, closing = ''): Change {
-  const { span, line, column, version } = context;
+  const { text, span, line, column, version } = context;
   const own = tabs(depth ?? leadingTabs(line.text));
-  if (line.kind === 'blank') return writeOver(span, own + opening, closing);
+  if (line.kind === 'blank') {
+    const end = own.length < line.depth ? endOfDeeperLines(context, own.length) : span.end;
+    const passed = end > span.end ? `${text.slice(span.end + 1, end)}\n` : '';
+    return writeOver({ start: span.start, end }, passed + own + opening, closing);
+  }
   if (column <= line.start) return writeOver(caretAt(span.start), own + opening, `${closing}\n`);
   const indent = depth === undefined ? indentAfter(line.text, version) : own;
-  return writeOver(caretAt(span.end), `\n${indent}${opening}`, closing);
+  return writeOver(caretAt(endOfDeeperLines(context, indent.length)), `\n${indent}${opening}`, closing);
 }
 
 /** Like `startLine`, but goes in front of a line of speech when the cursor is at its start. */
@@ -174,12 +190,14 @@ export const SNIPPET_KEYS = Object.keys(KEYS) as SnippetKey[];
 export const pressSnippet = (key: SnippetKey, text: string, selection: Selection, version: AddonVersion): Change =>
   KEYS[key](contextAt(text, selection, version));
 
-/** A chip takes the place of a speaker's name that is selected, as the `Speaker:` key leaves it. */
+/** A chip takes the place of a speaker who has said nothing, or whose name is selected, as `Speaker:` leaves it. */
 export function insertSpeaker(name: string, text: string, selection: Selection, version: AddonVersion): Change {
   const context = contextAt(text, selection, version);
   const { span, line } = context;
-  const startsSpeech = isSpoken(line) && selection.start === span.start + line.body;
-  return startsSpeech && selection.end > selection.start && text.startsWith(': ', selection.end)
-    ? writeOver({ start: selection.start, end: selection.end + ': '.length }, `${name}: `)
-    : sayAs(context, name);
+  const start = span.start + line.body;
+  const isSelected = selection.start === start && selection.end > start && text.startsWith(': ', selection.end);
+  // With nothing after it, the reader takes a name for narration.
+  const isSilent = line.speaker === '' && !line.markup && line.text.endsWith(': ') && selection.end > start;
+  if (!isSpoken(line) || !(isSelected || isSilent)) return sayAs(context, name);
+  return writeOver({ start, end: isSelected ? selection.end + ': '.length : span.end }, `${name}: `);
 }
