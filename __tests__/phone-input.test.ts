@@ -13,11 +13,9 @@ function openPhone(platform, marked) {
   const link = new PhoneInputLink(editor);
   let reportedCount = 0;
   let sent = link.written;
-  // What TextInput and ScriptInput do in one commit.
-  const draw = () => {
-    const { eventCount, content, selection } = link.written;
-    input.setProps(content, reportedCount);
+  const command = () => {
     if (link.written === sent) return;
+    const { eventCount, content, selection } = link.written;
     input.setTextAndSelection(
       eventCount,
       content === sent.content ? null : content.text,
@@ -26,12 +24,20 @@ function openPhone(platform, marked) {
     );
     sent = link.written;
   };
+  // What TextInput and ScriptInput do in one commit.
+  const draw = () => {
+    if (platform === 'android') command();
+    input.setProps(link.written.content, reportedCount);
+    command();
+  };
   const input = new NativeInput(platform, link.written.content, {
     onChange: (reported, eventCount) => link.takeText(reported, (reportedCount = eventCount)),
     onSelectionChange: (selection) => link.takeSelection(selection),
     onHandled: draw,
   });
   link.connect(() => undefined);
+  draw();
+  input.runCommands();
   const settle = () => {
     do {
       input.deliverEvents();
@@ -80,6 +86,9 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     ['Tom: Hi', ['Mira', 'O', 'h'], 'Tom: Hi\nMira: Oh¦'],
     ['Hi ', ['[#tag]', 'a'], 'Hi [#a¦]'],
     ['Hi\n', ['Speaker:', 'T'], 'Hi\nT¦: '],
+    ['Hi ', ['{{ }}', 'a', '}', '}', '!'], 'Hi {{a}}!¦'],
+    ['Hi {{a¦}}', ['}', '}', '!'], 'Hi {{a}}!¦'],
+    ['- A\n\t', ['~', ' ', 'b'], '- A\n~ b¦'],
     ['Hi', ['Tab', '!'], '\tHi!¦'],
     ['Hi', ['Mira', 'Undo', '!'], 'Hi!¦'],
   ])('%j and then %j, each before our edit has landed, gives %j', (text, keys, expected) => {
@@ -125,6 +134,17 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     expect([result(), input.replacements]).toEqual(['~ start\nMira: Hello\nTo¦', 0]);
   });
 
+  test('a quote is straightened in the text at once, and in the input only once no word can be under way', () => {
+    const { editor, input, press, settle, result } = openPhone(platform, 'do give(');
+    for (const [typed, erased] of [['”'], ['さ'], ['け'], ['酒', 2], ['”']]) {
+      input.type(typed, erased);
+      settle();
+    }
+    expect([editor.state.document.text, input.replacements]).toEqual(['do give("酒"', 0]);
+    press(')');
+    expect(result()).toBe('do give("酒")¦');
+  });
+
   test('an input that began empty is given its text only at the first new line', () => {
     const { input, press, settle } = openPhone(platform, '');
     const counts = [...'a\nb\n'].map((key) => (press(key), settle(), input.replacements));
@@ -136,7 +156,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     const start = '~ start\nMira: There is enough here to erase.\n- Ask¦\n=> END';
     const bars = ['Mira', 'Undo', 'Tab', 'Speaker:', '- response', 'if', 'else', '[#tag]', '{{ }}'];
     const step = fc.record({
-      key: fc.oneof(fc.constantFrom('letter', 'letter', '\n', 'Backspace'), fc.constantFrom(...bars)),
+      key: fc.oneof(fc.constantFrom('letter', 'letter', '\n', 'Backspace', '}', ']'), fc.constantFrom(...bars)),
       isReported: fc.boolean(),
       commandsRun: fc.nat(2),
     });

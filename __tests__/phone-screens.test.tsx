@@ -1,15 +1,20 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { setStringAsync } from 'expo-clipboard';
+import { addClipboardListener, getStringAsync, setStringAsync } from 'expo-clipboard';
 import { impactAsync } from 'expo-haptics';
-import { AppState, Dimensions, StyleSheet, View } from 'react-native';
+import { AppState, Dimensions, Platform, StyleSheet, View } from 'react-native';
 import { dispatchCommand } from 'react-native/Libraries/ReactNative/RendererProxy';
 import { Navigator } from '@/app/Navigator';
 import { useLeavingApp } from '@/hooks/use-leaving-app';
 import { highlight } from '@/lib/script/highlight';
 import { saveBeforeLeaving, saveNow } from '@/store/autosave-store';
+import { useSettings } from '@/store/settings-store';
 import { importAndOpen, installServices, storedText } from './support/services';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-clipboard', () => ({
+  setStringAsync: jest.fn(async () => true),
+  getStringAsync: jest.fn(),
+  addClipboardListener: jest.fn(() => ({ remove: () => undefined })),
+}));
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => undefined),
   ImpactFeedbackStyle: { Light: 'light' },
@@ -41,12 +46,16 @@ function Phone() {
   return <Navigator />;
 }
 
-async function openEditor(text) {
+async function openProject(text) {
   gateway = await installServices();
   await importAndOpen({ 'inn.dialogue': text });
   jest.useFakeTimers();
   render(<Phone />);
   await press(/^inn, 1 file/);
+}
+
+async function openEditor(text) {
+  await openProject(text);
   await press(/^inn\.dialogue/);
   await screen.findByLabelText('Script');
 }
@@ -64,6 +73,71 @@ test("the phone's input indents after Enter, and a key gives a light tap", async
   await press('do');
   expect(script().props.defaultValue).toBe(`- Ask\n${INDENT}do `);
   expect(impactAsync).toHaveBeenCalledWith('light');
+});
+
+describe('on Android, where commands run before views are mounted', () => {
+  const mount = () => fireEvent(script(), 'contentSizeChange', { nativeEvent: { contentSize: {} } });
+  let os;
+  beforeEach(() => {
+    os = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterEach(() => os.restore());
+
+  test('a problem is given the cursor only once the input has its text', async () => {
+    await openProject('A\n=> nowhere\nB');
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    await press(/^All problems/);
+    dispatchCommand.mockClear();
+    await press(/^Error.*line 2/);
+    await screen.findByLabelText('Script');
+    // Its first text puts the input's cursor at the end.
+    fireEvent(script(), 'selectionChange', { nativeEvent: { selection: { start: 14, end: 14 } } });
+    await act(() => jest.advanceTimersByTimeAsync(50));
+    expect(dispatchCommand).not.toHaveBeenCalled();
+    mount();
+    expect(lastCommand()).toEqual(['setTextAndSelection', [0, null, 5, 5]]);
+  });
+
+  test('a text is sent before the props that give it back its line height', async () => {
+    await openEditor('- Ask');
+    mount();
+    const givenAtCommand = [];
+    dispatchCommand.mockImplementationOnce(() => givenAtCommand.push(script().props.defaultValue));
+    typeText('- Ask\n');
+    expect([givenAtCommand, script().props.defaultValue]).toEqual([['- Ask'], `- Ask\n${INDENT}`]);
+    expect(lastCommand()).toEqual(['setTextAndSelection', [eventCount, `- Ask\n${INDENT}`, 8, 8]]);
+  });
+});
+
+test('Copy and Cut give other apps tabs, and no other clipboard is read or changed', async () => {
+  await openEditor('- A\n\tB');
+  const select = async (start, end) => {
+    fireEvent(script(), 'selectionChange', { nativeEvent: { selection: { start, end } } });
+    await act(() => jest.advanceTimersByTimeAsync(10));
+  };
+  const copied = async (text) => {
+    setStringAsync.mockClear();
+    getStringAsync.mockReset().mockResolvedValue(text);
+    await act(async () => addClipboardListener.mock.lastCall[0]());
+    return [getStringAsync.mock.calls.length, ...setStringAsync.mock.calls.flat()];
+  };
+  await select(0, 3);
+  expect(await copied('- A')).toEqual([0]);
+  await select(2, 7);
+  expect(await copied('From another app')).toEqual([1]);
+  expect(await copied(`A\n${INDENT}B`)).toEqual([1, 'A\n\tB']);
+  typeText('- ');
+  expect(await copied(`A\n${INDENT}B`)).toEqual([1, 'A\n\tB']);
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(await copied('Later')).toEqual([0]);
+});
+
+test('with colouring off the input still takes its size from the rows, so that no key measures its text', async () => {
+  await openEditor('A');
+  await act(async () => useSettings.setState({ colouringOn: false }));
+  expect(script()).toHaveStyle(StyleSheet.absoluteFill);
+  expect(script()).toHaveProp('scrollEnabled', true);
+  await act(async () => useSettings.setState({ colouringOn: true }));
 });
 
 test('a key changes none of the text that the input is given, and an undo changes how it is given', async () => {

@@ -15,13 +15,19 @@ interface Props {
   onPlay: () => void;
 }
 
-export function EditorToolbar({ editor, title, onBack, onFind, onPlay }: Props): ReactElement {
+export function UndoButton({ editor }: Pick<Props, 'editor'>): ReactElement {
   const canUndo = useStore(editor.store, (state) => state.canUndo);
+  return (
+    <IconButton label="Undo" icon="undo" disabled={!canUndo} repeats onPress={() => attempt(() => editor.undo())} />
+  );
+}
+
+export function EditorToolbar({ editor, title, onBack, onFind, onPlay }: Props): ReactElement {
   const canRedo = useStore(editor.store, (state) => state.canRedo);
   return (
     <KeepsKeyboard>
       <Header title={title} subtitle={<SavedMark />} back={{ label: 'Back', onPress: onBack }}>
-        <IconButton label="Undo" icon="undo" disabled={!canUndo} repeats onPress={() => attempt(() => editor.undo())} />
+        <UndoButton editor={editor} />
         <IconButton label="Redo" icon="redo" disabled={!canRedo} repeats onPress={() => attempt(() => editor.redo())} />
         <IconButton label="Find" icon="search" onPress={onFind} />
         <IconButton label="Play" icon="play-arrow" tone="accent" onPress={onPlay} />

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { measures, space } from '@/design-tokens';
@@ -7,43 +7,56 @@ import { Input } from '@/components/ui/fields';
 import { Type } from '@/components/ui/Type';
 import { useDismiss } from '@/hooks/use-dismiss';
 import { themedStyles } from '@/hooks/use-palette';
+import { caretAt } from '@/lib/editing/change';
 import { findAll, matchFrom } from '@/lib/editing/find';
 import type { Span } from '@/lib/text/edits';
 import type { Editor } from '@/store/editor-store';
+import { useFind } from '@/store/find-store';
+import { UndoButton } from './EditorToolbar';
 
 /** Takes the toolbar's place, so that it costs the script no room. */
 export function FindBar({ editor, onClose }: { editor: Editor; onClose: () => void }): ReactElement {
   const styles = useStyles();
-  const [query, setQuery] = useState('');
+  const query = useFind((state) => state.query);
   const text = useDeferredValue(useStore(editor.store, (state) => state.document.text));
   const selection = useStore(editor.store, (state) => state.selection);
   const matches = useMemo(() => findAll(text, query), [text, query]);
   const current = matches.findIndex(({ start, end }) => start === selection.start && end === selection.end);
   useDismiss(onClose);
 
-  const show = (match: Span | undefined): void => match && editor.moveTo(match, false);
+  const show = (match: Span | undefined): void => editor.moveTo(match ?? caretAt(selection.start), false);
   const next = (): void => show(matchFrom(matches, selection.end, 'next'));
   const search = (typed: string): void => {
-    setQuery(typed);
+    useFind.setState({ query: typed });
     show(matchFrom(findAll(text, typed), selection.start, 'next'));
   };
   const count = current < 0 ? `${matches.length} found` : `${current + 1} of ${matches.length}`;
   return (
     <View style={styles.bar}>
-      <Input
-        label="Find"
-        placeholder="Find"
-        autoFocus
-        returnKeyType="search"
-        blurOnSubmit={false}
-        value={query}
-        style={styles.input}
-        onChangeText={search}
-        onSubmitEditing={next}
-      />
-      <Type kind="tiny" tone="muted" aria-live="polite" maxFontSizeMultiplier={measures.barTextScale}>
-        {query === '' ? '' : count}
-      </Type>
+      <View style={styles.field}>
+        <Input
+          label="Find"
+          placeholder="Find"
+          autoFocus
+          selectTextOnFocus
+          returnKeyType="search"
+          blurOnSubmit={false}
+          value={query}
+          style={styles.input}
+          onChangeText={search}
+          onSubmitEditing={next}
+        />
+        <Type
+          kind="tiny"
+          tone="muted"
+          aria-live="polite"
+          maxFontSizeMultiplier={measures.barTextScale}
+          style={styles.count}
+        >
+          {query === '' ? '' : count}
+        </Type>
+      </View>
+      <UndoButton editor={editor} />
       <IconButton
         label="Previous"
         icon="keyboard-arrow-up"
@@ -59,5 +72,7 @@ export function FindBar({ editor, onClose }: { editor: Editor; onClose: () => vo
 
 const useStyles = themedStyles((palette) => ({
   bar: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: measures.rule, borderColor: palette.accent },
-  input: { flex: 1, minWidth: 0, borderWidth: 0, paddingLeft: space.medium },
+  field: { flex: 1, minWidth: 0 },
+  input: { borderWidth: 0, paddingLeft: space.medium, paddingRight: 0, paddingTop: 0, paddingBottom: space.medium },
+  count: { position: 'absolute', left: space.medium, bottom: 0, pointerEvents: 'none' },
 }));

@@ -39,7 +39,7 @@ export const ScriptRow = memo(function ScriptRow({ row, number, layout, cursorRe
         {number}
       </Text>
       {Array.from({ length: Math.min(leadingTabs(row.text), MAX_GUIDES) }, (_, level) => (
-        <View key={level} style={[styles.guide, { left: gutter + level * layout.level }]} />
+        <View key={level} style={[styles.guide, { left: gutter + level * layout.level, height: lineHeight }]} />
       ))}
       <RowText row={row} layout={layout} found={found} />
     </View>
@@ -57,5 +57,5 @@ const useStyles = themedStyles((palette) => ({
     color: palette.script.comment,
   },
   cursorNumber: { color: palette.accent },
-  guide: { position: 'absolute', top: 0, bottom: 0, width: measures.rule, backgroundColor: palette.rule },
+  guide: { position: 'absolute', top: 0, width: measures.rule, backgroundColor: palette.rule },
 }));

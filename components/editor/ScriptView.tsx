@@ -5,7 +5,7 @@ import { useScriptLayout } from '@/hooks/use-script-layout';
 import { useScriptViewport } from '@/hooks/use-script-viewport';
 import type { Editor } from '@/store/editor-store';
 import { useSettings } from '@/store/settings-store';
-import { PAGE_STYLE, PLAIN_INPUT_SETS_HEIGHT, ROWS_STYLE } from './platform-layout';
+import { PAGE_STYLE, ROWS_STYLE } from './platform-layout';
 import { ScriptInput } from './ScriptInput';
 import { ScriptRows } from './ScriptRows';
 
@@ -33,12 +33,7 @@ export function ScriptView({ editor, isFinding }: { editor: Editor; isFinding: b
         <View
           aria-hidden
           testID="script-rows"
-          style={[
-            styles.rows,
-            { paddingBottom: layout.lineHeight * SPARE_ROWS },
-            isPlain && styles.hidden,
-            isPlain && PLAIN_INPUT_SETS_HEIGHT && styles.behind,
-          ]}
+          style={[styles.rows, { paddingBottom: layout.lineHeight * SPARE_ROWS }, isPlain && styles.hidden]}
         >
           <ScriptRows editor={editor} layout={layout} viewport={viewport} isFinding={isFinding} />
         </View>
@@ -53,5 +48,4 @@ const styles = StyleSheet.create({
   page: { ...PAGE_STYLE, flexGrow: 1 },
   rows: { ...ROWS_STYLE, paddingRight: space.small, pointerEvents: 'none' },
   hidden: { opacity: 0 },
-  behind: { position: 'absolute', left: 0, right: 0 },
 });

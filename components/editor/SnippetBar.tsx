@@ -8,11 +8,9 @@ import { pressSnippet, SNIPPET_KEYS, type SnippetKey } from '@/lib/editing/snipp
 import type { Editor } from '@/store/editor-store';
 import { BarKey, barKeyWidth } from './BarKey';
 
-const DOTS_WIDTH = measures.dot + space.small;
-/** Where each page starts, with the fewest pages first. */
-const PAGINGS = [[0], [0, 5, 11], [0, 4, 8, 12]].map((starts) =>
-  starts.map((start, index) => SNIPPET_KEYS.slice(start, starts[index + 1])),
-);
+/** It ends every block, so it stays beside the pages. */
+const PINNED: SnippetKey = '⇤';
+const PAGED = SNIPPET_KEYS.filter((key) => key !== PINNED);
 const HINTS: Partial<Record<SnippetKey, string>> = {
   '=>': 'Jump',
   '=><': 'Jump and return',
@@ -23,18 +21,37 @@ const HINTS: Partial<Record<SnippetKey, string>> = {
 };
 
 function pagesFor(width: number, fontScale: number): SnippetKey[][] {
-  const fits = (keys: SnippetKey[]): boolean =>
-    keys.reduce((sum, key) => sum + barKeyWidth(key, fontScale), space.hair) <= width;
-  return PAGINGS.find((pages) => pages.every(fits)) ?? PAGINGS[PAGINGS.length - 1];
+  const pages: SnippetKey[][] = [];
+  let room = 0;
+  for (const key of PAGED) {
+    const keyWidth = barKeyWidth(key, fontScale);
+    if (keyWidth > room) {
+      pages.push([]);
+      room = width;
+    }
+    pages[pages.length - 1].push(key);
+    room -= keyWidth;
+  }
+  return pages;
 }
 
 export const SnippetBar = memo(function SnippetBar({ editor }: { editor: Editor }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const width = windowWidth - insets.left - insets.right - DOTS_WIDTH;
+  const width = windowWidth - insets.left - insets.right - measures.touch - 2 * space.hair;
   const pages = pagesFor(width, fontScale);
   const [page, setPage] = useState(0);
+  const keyFor = (key: SnippetKey): ReactElement => (
+    <BarKey
+      key={key}
+      label={key}
+      repeats={key === 'Tab' || key === '⇤'}
+      hint={HINTS[key]}
+      style={key === PINNED ? styles.pinned : layout.grow}
+      onPress={() => editor.act((...at) => pressSnippet(key, ...at))}
+    />
+  );
   return (
     <View role="toolbar" aria-label="Snippets" style={styles.bar}>
       <ScrollView
@@ -47,20 +64,12 @@ export const SnippetBar = memo(function SnippetBar({ editor }: { editor: Editor 
       >
         {pages.map((keys) => (
           <View key={keys[0]} testID="snippet-page" style={[styles.page, { width }]}>
-            {keys.map((key) => (
-              <BarKey
-                key={key}
-                label={key}
-                repeats={key === 'Tab' || key === '⇤'}
-                hint={HINTS[key]}
-                style={layout.grow}
-                onPress={() => editor.act((...at) => pressSnippet(key, ...at))}
-              />
-            ))}
+            {keys.map(keyFor)}
           </View>
         ))}
       </ScrollView>
-      <View style={styles.dots}>
+      {keyFor(PINNED)}
+      <View style={[styles.dots, { width }]}>
         {pages.length > 1 &&
           pages.map((keys, index) => <View key={keys[0]} style={[styles.dot, index === page && styles.currentDot]} />)}
       </View>
@@ -69,9 +78,17 @@ export const SnippetBar = memo(function SnippetBar({ editor }: { editor: Editor 
 });
 
 const useStyles = themedStyles((palette) => ({
-  bar: { flexDirection: 'row' },
-  page: { flexDirection: 'row', paddingLeft: space.hair },
-  dots: { width: DOTS_WIDTH, alignItems: 'center', justifyContent: 'center', gap: space.tight },
+  bar: { flexDirection: 'row', paddingHorizontal: space.hair, paddingBottom: space.tight },
+  page: { flexDirection: 'row' },
+  pinned: { width: measures.touch },
+  dots: {
+    position: 'absolute',
+    bottom: measures.rule,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.tight,
+    pointerEvents: 'none',
+  },
   dot: { width: measures.dot, height: measures.dot, borderRadius: measures.dot, backgroundColor: palette.outline },
   currentDot: { backgroundColor: palette.accent },
 }));

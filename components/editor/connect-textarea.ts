@@ -35,10 +35,11 @@ export function connectTextarea(area: HTMLTextAreaElement, editor: Editor): () =
   const listening = new AbortController();
   let activity: 'none' | 'typing' | 'placing' = 'none';
   let isBehind = false;
+  let isComposing = false;
 
   function place(): void {
     const { document, selection, placement } = editor.state;
-    isBehind = false;
+    isBehind = isComposing = false;
     activity = 'placing';
     if (placement.focus) area.focus({ preventScroll: true });
     if (area.value !== document.shown) patch(area, document.shown);
@@ -47,8 +48,14 @@ export function connectTextarea(area: HTMLTextAreaElement, editor: Editor): () =
     activity = 'none';
   }
 
+  /** A write would cut a composition short. Should that go on, its next draft is taken as it stands. */
   function catchUp(): void {
-    if (isBehind) place();
+    if (isBehind && !isComposing) place();
+  }
+
+  function endComposition(): void {
+    isComposing = false;
+    if (isBehind) placeAfterPaint();
   }
 
   /** As on a phone, a typed line break lands first. The rows show its indent at once, and the textarea a frame later. */
@@ -66,8 +73,10 @@ export function connectTextarea(area: HTMLTextAreaElement, editor: Editor): () =
     if (!(event as InputEvent).isComposing) takeSelection();
   }
 
-  function onInput(): void {
+  function onInput(event: Event): void {
     if (activity !== 'none') return;
+    isBehind = false;
+    isComposing = (event as InputEvent).isComposing;
     activity = 'typing';
     editor.type(area.value);
     activity = 'none';
@@ -98,6 +107,7 @@ export function connectTextarea(area: HTMLTextAreaElement, editor: Editor): () =
   area.addEventListener('beforeinput', prepareForEdit, listening);
   area.addEventListener('blur', prepareForEdit, listening);
   area.addEventListener('compositionstart', catchUp, listening);
+  area.addEventListener('compositionend', endComposition, listening);
   area.addEventListener('keyup', catchUp, listening);
   area.addEventListener('keydown', onKeyDown, listening);
   area.addEventListener('input', onInput, listening);

@@ -1,6 +1,7 @@
 import { caretAt, isSameSpan, type Selection } from '@/lib/editing/change';
+import { straighten } from '@/lib/editing/quotes';
 import { findOrigin, rebase, type Held } from '@/lib/editing/rebase';
-import { applyEdits } from '@/lib/text/edits';
+import { applyEdits, editBetween, sliceOf } from '@/lib/text/edits';
 import type { Editor } from '@/store/editor-store';
 
 /** What the native input is asked to hold. It refuses, without a word, if it has sent a later event than `eventCount`. */
@@ -14,6 +15,14 @@ export interface Write {
 
 /** A write that no key has crossed by now was taken. */
 const SETTLE_MS = 500;
+/** A phone does not say when a word is being composed, but these keys end one. */
+const ENDS_COMPOSITION = /[\n)\]}]$/;
+
+function differsInQuotesOnly(held: string, wanted: string): boolean {
+  if (held.length !== wanted.length) return false;
+  const edit = editBetween(held, wanted);
+  return edit.text !== '' && straighten(sliceOf(held, edit)) === straighten(edit.text);
+}
 
 /**
  * Keeps a phone's input and an editor in step. The input runs on another thread and never says whether it took a
@@ -44,9 +53,10 @@ export class PhoneInputLink {
     return this.candidates[this.candidates.length - 1];
   }
 
-  /** Gives the function that parts them. */
+  /** Call once the input holds its first text. Gives the function that parts them. */
   connect(send: (write: Write) => void): () => void {
     this.send = send;
+    this.write(false);
     const unsubscribe = this.editor.store.subscribe((state, previous) => {
       if (state.placement !== previous.placement && !this.isTyping) this.write(false);
     });
@@ -65,13 +75,17 @@ export class PhoneInputLink {
     this.eventCount = eventCount;
     this.candidates = [{ text, selection: caretAt(edit.start + edit.text.length) }];
     this.isTyping = true;
-    this.editor.type(wasTaken ? text : applyEdits(wanted.text, [rebase(edit, held, wanted)]));
+    this.editor.type(applyEdits(wanted.text, [wasTaken ? edit : rebase(edit, held, wanted)]));
     this.isTyping = false;
     // Android gives no line height to what is typed into an input that was given no text.
     const lacksLineHeight = this.written.content.text === '' && text.includes('\n');
     // It also holds a refused text back and applies it at its next layout, unless a newer one replaces it.
     const mustReplace = !wasTaken || lacksLineHeight;
-    if (mustReplace || placement !== this.editor.state.placement) this.write(mustReplace);
+    // A straightened quote moves no text, so the input can keep the curly one until a write is safe.
+    const isDue = differsInQuotesOnly(text, this.wanted.text)
+      ? ENDS_COMPOSITION.test(edit.text)
+      : placement !== this.editor.state.placement;
+    if (mustReplace || isDue) this.write(mustReplace);
   }
 
   /** Android reports where the cursor passes through during an edit, so only the last of a run is taken. */
@@ -79,7 +93,7 @@ export class PhoneInputLink {
     clearTimeout(this.selectTimer);
     const isOvertaken = (held: Held): boolean =>
       isSameSpan(held.selection, selection) && held.text !== this.newest.text;
-    if (this.candidates.some(isOvertaken)) return;
+    if (!this.send || this.candidates.some(isOvertaken)) return;
     this.selectTimer = setTimeout(() => {
       this.newest.selection = selection;
       this.editor.select(selection);

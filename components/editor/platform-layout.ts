@@ -1,8 +1,5 @@
 import type { ViewStyle } from 'react-native';
 
-/** On a phone the plain input sets the height itself, in case the rows wrap differently there. */
-export const PLAIN_INPUT_SETS_HEIGHT: boolean = true;
-
 /** Text far from the screen would cost a phone memory. */
 export const DRAWS_FAR_TEXT: boolean = false;
 

@@ -1,5 +1,3 @@
-export const PLAIN_INPUT_SETS_HEIGHT = false;
-
 /** A browser paints only what is near the screen, and a scroll bar can jump anywhere. */
 export const DRAWS_FAR_TEXT = true;
 

@@ -24,7 +24,6 @@ export const SCRIPT_INPUT: TextInputProps = {
   ...SCRIPT_TEXT,
   'aria-label': 'Script',
   multiline: true,
-  scrollEnabled: false,
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,
