@@ -28,7 +28,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     // An app built with Xcode 27 stops at launch unless it adopts UIKit's scenes.
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Before API 28, Android draws an input as tall as a script in software.
+    ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { minSdkVersion: 28 } }],
     [
       'expo-splash-screen',
       {

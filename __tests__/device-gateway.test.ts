@@ -4,7 +4,7 @@ import { createDeviceGateway } from '@/lib/files/device-gateway';
 import { createJob } from '@/lib/files/job';
 import { LinkedFolder } from '@/lib/files/linked-folder';
 import { bytesAt, writeSafely } from '@/lib/files/safe-write';
-import { device, deviceFiles, putFile, resetDevice } from './support/fake-file-system';
+import { device, deviceFiles, Directory, putFile, resetDevice } from './support/fake-file-system';
 
 const GAME = { 'Game/story/Book Study.dialogue': 'A long old text', 'Game/Intro.dialogue': 'Old' };
 
@@ -27,6 +27,8 @@ describe.each(PHONES)('on %s', (_, os, provider) => {
       ['商店 #1%.dialogue', '2'],
       ['Story/act 2/a.dialogue', 'A'],
       ['story/act 2/b.dialogue', ''],
+      ['Game [jam]/a [1].dialogue', 'Long'],
+      ['Game [jam]/a [1].dialogue', 'B'],
     ]) {
       expect(await write(path, text)).toBe('written');
     }
@@ -36,6 +38,7 @@ describe.each(PHONES)('on %s', (_, os, provider) => {
       'Game/商店 #1%.dialogue': '2',
       'Game/story/act 2/a.dialogue': 'A',
       'Game/story/act 2/b.dialogue': '',
+      'Game/Game [jam]/a [1].dialogue': 'B',
     });
   });
 
@@ -108,8 +111,31 @@ test.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])('%s is a cance
   expect(await createDeviceGateway().linkFolder()).toBeNull();
 });
 
-test('the folder shows under its own name', async () => {
-  resetDevice('android', {});
+test('a folder whose ids hold no names is refused before it is read, with the way to pick it', async () => {
+  resetDevice('android', GAME, 'org.example.cloud');
+  const gateway = createDeviceGateway();
+  const linkedEarlier = await Directory.pickDirectoryAsync();
+  await expect(gateway.linkFolder()).rejects.toThrow("starting from the phone's own storage");
+  await expect(gateway.openFolder(linkedEarlier)).rejects.toThrow("starting from the phone's own storage");
+  expect(device.listed).toEqual([]);
+});
+
+test('a file that is only in the cloud is listed under its name, and is never read, replaced or removed', async () => {
+  const files = { 'Game/.a.dialogue.icloud': 'plist', 'Game/b.dialogue': 'B', 'Game/.b.dialogue.icloud': 'plist' };
+  resetDevice('ios', files);
+  const gateway = createDeviceGateway();
+  const link = await gateway.linkFolder();
+  const folder = new LinkedFolder(gateway, link);
+  expect((await gateway.listFolder(link.uri, '')).map(({ name }) => name)).toEqual(['a.dialogue', 'b.dialogue']);
+  expect(String(await bytesAt(folder, 'b.dialogue'))).toBe('B');
+  await expect(bytesAt(folder, 'a.dialogue')).rejects.toThrow('not been downloaded');
+  await expect(folder.write('a.dialogue', Buffer.from('Mine'))).rejects.toThrow('not been downloaded');
+  await expect(folder.remove('a.dialogue')).rejects.toThrow('not been downloaded');
+  expect(deviceFiles()).toEqual(files);
+});
+
+test.each(PHONES)('on %s the folder shows under its own name', async (_, os, provider) => {
+  resetDevice(os, {}, provider);
   expect((await createDeviceGateway().linkFolder()).name).toBe('Game');
 });
 

@@ -18,6 +18,10 @@ test('a release build opts out of cloud backup', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
+test('Android 9 is the oldest that can install it', () => {
+  expect(android.gradleProperties).toContainEqual({ type: 'property', key: 'android.minSdkVersion', value: '28' });
+});
+
 test('iOS starts through a scene delegate, as Xcode 27 demands', () => {
   const [scene] = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
   expect(scene.UISceneDelegateClassName).toBe('EXExpoAppSceneDelegate');

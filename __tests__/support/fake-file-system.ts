@@ -1,6 +1,10 @@
 // expo-file-system and expo-document-picker as their Android and iOS sources behave, faults included. Android is
 // Android 10 or later, in Expo Go.
 export const ANDROID_STORAGE = 'com.android.externalstorage.documents';
+export const DOWNLOADS = 'com.android.providers.downloads.documents';
+
+/** What comes before the path in a provider's ids. Any other's ids hold no path. */
+const ID_PREFIXES = { [ANDROID_STORAGE]: 'primary:', [DOWNLOADS]: 'raw:/storage/emulated/0/Download/' };
 
 export const device = {};
 
@@ -42,16 +46,23 @@ const isPlain = (path) => device.os === 'ios' || /^(host-)?cache/.test(path);
 
 function uriOf(path) {
   if (isPlain(path)) return `file:///${path.split('/').map(encodeURIComponent).join('/')}`;
-  const id = device.provider === ANDROID_STORAGE ? `primary:${path}` : Buffer.from(path).toString('hex');
+  const prefix = ID_PREFIXES[device.provider];
+  const id = prefix ? prefix + path : `msd:${Buffer.from(path).toString('hex')}`;
   return `content://${device.provider}/tree/root/document/${encodeURIComponent(id)}`;
 }
 
 function pathOf(uri) {
   const bare = uri.replace(/\/$/, '');
+  // iOS 17 encodes the whole of a URL that has a raw bracket, its "%" signs included.
+  if (device.os === 'ios' && /[[\]]/.test(bare)) return bare.slice('file:///'.length);
   if (bare.startsWith('file:///')) return decodeURIComponent(bare.slice('file:///'.length));
   const id = decodeURIComponent(nameOf(bare));
-  return device.provider === ANDROID_STORAGE ? id.slice('primary:'.length) : Buffer.from(id, 'hex').toString();
+  const prefix = ID_PREFIXES[device.provider];
+  return prefix ? id.slice(prefix.length) : Buffer.from(id.slice('msd:'.length), 'hex').toString();
 }
+
+/** How `Paths` encodes what it joins or takes apart. */
+const joinable = (path) => path.replace(/[%? #]/g, encodeURIComponent);
 
 const childrenOf = (folder) => [...device.nodes.keys()].filter((path) => parentOf(path) === folder);
 
@@ -60,7 +71,7 @@ export const Paths = { cache: { uri: 'file:///cache/' } };
 
 class Entry {
   constructor(base, name) {
-    this.path = pathOf(base.uri ?? base) + (name ? `/${name}` : '');
+    this.path = pathOf(name ? base.uri + joinable(name) : (base.uri ?? base));
   }
 
   get node() {
@@ -79,7 +90,7 @@ export class File extends Entry {
   name = nameOf(this.path);
 
   get parentDirectory() {
-    return new Directory(uriOf(parentOf(this.path)));
+    return new Directory(`file:///${joinable(parentOf(this.path))}`);
   }
 
   get exists() {
@@ -97,7 +108,8 @@ export class File extends Entry {
 
   /** A content URI is opened with "w", which does not truncate. A plain file is emptied first. */
   write(bytes) {
-    if (device.isRevoked || (!isPlain(this.path) && !this.exists)) throw new Error('It cannot be opened.');
+    const hasPlace = isPlain(this.path) ? device.nodes.has(parentOf(this.path)) : this.exists;
+    if (device.isRevoked || !hasPlace) throw new Error('It cannot be opened.');
     const limit = device.failAfter(this.path);
     const written = bytes.subarray(0, limit);
     const tail = isPlain(this.path) ? [] : [this.node.subarray(written.length)];
@@ -140,10 +152,6 @@ export class Directory extends Entry {
     device.listed.push(this.path);
     const children = this.exists ? childrenOf(this.path) : [];
     return children.map((path) => new (device.nodes.get(path) ? File : Directory)(uriOf(path)));
-  }
-
-  info() {
-    return { files: childrenOf(this.path).map(nameOf) };
   }
 
   create() {

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { BINARY, createChild, listByName, nameInUri, overwrite, type Listing } from './device-files';
+import { BINARY, createChild, downloaded, listByName, nameInUri, overwrite, type Listing } from './device-files';
 import { PermissionRevoked, type FileGateway, type FolderLink } from './gateway';
 import { segmentsOf } from './paths';
 import { encodeText } from './text';
@@ -33,7 +33,7 @@ export function createDeviceGateway(): FileGateway {
     try {
       const { uri } = await Directory.pickDirectoryAsync(startAt);
       pickedThisLaunch.add(uri);
-      return { uri, name: nameInUri(uri) ?? 'Linked folder' };
+      return { uri, name: nameInUri(uri) };
     } catch (error) {
       // ERR_PICKER_CANCELLED on Android, ERR_FILE_PICKING_CANCELLED on iOS.
       if (String((error as { code?: string }).code).endsWith('_CANCELLED')) return null;
@@ -82,7 +82,8 @@ export function createDeviceGateway(): FileGateway {
     async openFolder(link) {
       listings.clear();
       if (Platform.OS === 'ios' && !pickedThisLaunch.has(link.uri)) return pickFolder(link.uri);
-      rootAt(link.uri);
+      // Release 1.1 could link a folder whose ids hold no names.
+      nameInUri(rootAt(link.uri).uri);
       return link;
     },
     async listFolder(uri, path) {
@@ -92,13 +93,16 @@ export function createDeviceGateway(): FileGateway {
     },
     async findInFolder(uri, path) {
       const file = await fileAt(uri, path);
-      return file && { size: file.size, bytes: () => file.bytes() };
+      return file && { size: file.size, bytes: async () => downloaded(file).bytes() };
     },
     async writeToFolder(uri, path, bytes) {
       const file = await entryAt(uri, path, true);
       if (!(file instanceof File)) throw new Error('A file and a folder have the same name.');
-      overwrite(file, bytes);
+      overwrite(downloaded(file), bytes);
     },
-    removeFromFolder: async (uri, path) => (await fileAt(uri, path))?.delete(),
+    async removeFromFolder(uri, path) {
+      const file = await fileAt(uri, path);
+      if (file) downloaded(file).delete();
+    },
   };
 }
