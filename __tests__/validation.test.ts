@@ -2,6 +2,15 @@ import { checkAutoloadName, checkMember } from '@/lib/game-state/name-rules';
 import { checkCharacterName, checkFileName, checkProjectName } from '@/lib/model/validation';
 import { checkParams, checkReturnType, checkType, formatParams, parseParams } from '@/lib/game-state/signature';
 
+const GAME = {
+  autoloads: [{ name: 'Ledger' }],
+  classes: [
+    { id: 'lantern.gd', name: 'Lantern' },
+    { id: 'lantern.gd::Wick', name: 'Wick' },
+    { id: 'Ledger.cs', name: 'Ledger' },
+  ],
+};
+
 /** `signal died` */
 const named = (text) => ({
   kind: 'property',
@@ -46,6 +55,14 @@ test.each([
   [checkMemberName('not', [], ''), 'keyword'],
   [checkAutoloadName('Owner', []), 'C#'],
   [checkAutoloadName('gold', [], [named('gold')]), 'members'],
+  [checkMemberName('größe', [], 'A'), 'cannot read "ö"'],
+  [checkMemberName('gro\u0308sse', [], ''), 'cannot read "ö"'],
+  [checkAutoloadName('상태', []), 'cannot read "상"'],
+  [checkFileName('größe', []), 'not "ö"'],
+  [checkAutoloadName('Lantern', [], [], GAME), 'class named "Lantern"'],
+  [checkParams('2nd', 'method'), 'digit'],
+  [checkParams('a: String = :(, b: String = :)', 'method'), 'Put each text in quotes'],
+  [checkParams("a: String = it's, b: String = he's", 'method'), 'Put each text in quotes'],
   [checkType('void'), 'method'],
   [checkType('int[String]'), 'such as'],
   [checkType('Dictionary[String]'), 'such as'],
@@ -67,6 +84,9 @@ test('sound values pass', () => {
     checkMemberName('method get_gold', ['gold'], 'A'),
     checkMemberName('method add_item', ['signal item'], 'A'),
     checkMemberName('AnimationPlayer', [], ''),
+    checkAutoloadName('Wick', [], [], GAME),
+    checkAutoloadName('Ledger', [], [], GAME),
+    checkParams('größe: int', 'method'),
     checkReturnType('void'),
     checkType('Array[Item]'),
     checkParams('', 'method'),
@@ -79,6 +99,14 @@ test('parameters are split at top-level commas', () => {
   expect(parseParams('a: Dictionary[String, int], b,')).toEqual([
     { name: 'a', type: 'Dictionary[String, int]' },
     { name: 'b', type: '' },
+  ]);
+});
+
+test.each([':)', ':(', '>:[', '}:-)'])('a default of %s swallows no parameter', (face) => {
+  expect(parseParams(`face: String = ${face}, at := Vector2(1, 2), secs: float = 1.0`)).toEqual([
+    { name: 'face', type: 'String', defaultValue: face },
+    { name: 'at', type: '', defaultValue: 'Vector2(1, 2)' },
+    { name: 'secs', type: 'float', defaultValue: '1.0' },
   ]);
 });
 

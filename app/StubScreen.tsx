@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { space } from '@/design-tokens';
 import { runFolderSave, runShare } from '@/components/project/export-flow';
@@ -8,6 +8,7 @@ import { copyText } from '@/components/ui/copy-text';
 import { Notice } from '@/components/ui/Notice';
 import { ActionBar, Header, layout, Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
+import { attempt } from '@/components/ui/toasts';
 import { Type } from '@/components/ui/Type';
 import type { StubLanguage } from '@/lib/model/records';
 import { scriptMembersOf } from '@/lib/game-state/script-members';
@@ -15,7 +16,7 @@ import { generateMembers, generateStub } from '@/lib/stub';
 import { shareStub } from '@/store/export-actions';
 import { useProject } from '@/store/project-store';
 import { saveStubToFolder } from '@/store/save-actions';
-import { gameAutoload, scriptLanguage } from '@/store/state-actions';
+import { gameAutoload, scriptLanguage, setStubLanguage } from '@/store/state-actions';
 import { useWorkspace } from '@/store/workspace-store';
 import type { ScreenProps } from './routes';
 
@@ -33,7 +34,6 @@ const renderLine = ({ item: line, index }: { item: string; index: number }): Rea
 export function StubScreen({ navigation, route }: ScreenProps<'Stub'>): ReactElement | null {
   const stored = useProject(({ globals }) => globals.find(({ id }) => id === route.params.globalId));
   const names = useWorkspace(({ analysis }) => analysis?.names);
-  const [language, setLanguage] = useState<StubLanguage>();
   const preview = useMemo(() => {
     if (!stored) return null;
     const { autoloadName } = stored;
@@ -41,22 +41,27 @@ export function StubScreen({ navigation, route }: ScreenProps<'Stub'>): ReactEle
     const script = autoload && (autoload.scriptPath ?? `the script of ${autoloadName}`);
     const written = new Set(scriptMembersOf(autoloadName, names).map(({ name }) => name));
     const members = stored.members.filter(({ name }) => !written.has(name));
-    const global = { ...stored, members, language: language ?? scriptLanguage(autoloadName) ?? stored.language };
+    const fixed = scriptLanguage(autoloadName);
+    const global = { ...stored, members, language: fixed ?? stored.language };
     return {
       global,
       script,
+      isFixed: fixed !== undefined,
       ...(script ? { name: autoloadName, text: generateMembers(global) } : generateStub(global)),
     };
-  }, [stored, names, language]);
+  }, [stored, names]);
   if (!preview) return null;
-  const { global, script, name, text } = preview;
+  const { global, script, isFixed, name, text } = preview;
+  const setLanguage = (language: StubLanguage): void => attempt(() => setStubLanguage(global.id, language));
   return (
     <Screen>
       <Header title={name} back={{ label: 'Back', onPress: navigation.goBack }} />
       {script && <Notice severity="warning">{`A stub never replaces ${script}. Copy these members into it.`}</Notice>}
-      <View style={[layout.column, layout.padded]}>
-        <Segmented label="Language" options={LANGUAGE_OPTIONS} value={global.language} onChange={setLanguage} />
-      </View>
+      {!isFixed && (
+        <View style={[layout.column, layout.padded]}>
+          <Segmented label="Language" options={LANGUAGE_OPTIONS} value={global.language} onChange={setLanguage} />
+        </View>
+      )}
       <FlatList
         testID="stub"
         data={text.trimEnd().split('\n')}

@@ -1,5 +1,5 @@
 import { CAST_COLOURS } from '@/design-tokens';
-import type { Autoload } from '@/lib/game';
+import type { Autoload, Game } from '@/lib/game';
 import type { Declaration } from '@/lib/lint';
 import {
   SCENE_GROUP,
@@ -22,8 +22,10 @@ import { useWorkspace } from './workspace-store';
 /** A record from a form, which has an id only when it is being edited. */
 type Draft<Row, Given extends keyof Row> = Omit<Row, 'id' | Given> & { id?: string };
 
+export const knownGame = (): Game | undefined => useWorkspace.getState().analysis?.names.game;
+
 export const gameAutoload = (autoloadName: string): Autoload | undefined =>
-  useWorkspace.getState().analysis?.names.game?.autoloads.find(({ name }) => name === autoloadName);
+  knownGame()?.autoloads.find(({ name }) => name === autoloadName);
 
 /** The Scene group has no script, and an autoload of the game's has one already. */
 export const hasOwnStub = ({ autoloadName }: StateGlobal): boolean =>
@@ -79,6 +81,9 @@ export const writeMember =
     await tables.members.save({ ...member, id, globalId: global.id });
   };
 
+export const setStubLanguage = (id: string, language: StubLanguage): Promise<void> =>
+  new Step({ write: (tables) => tables.globals.update(id, { language }) }).apply();
+
 export const deleteCharacter = (id: string): Promise<void> =>
   new Step({ write: (tables) => tables.characters.delete(id) }).apply();
 
@@ -98,15 +103,18 @@ export const deleteMember = (id: string): Promise<void> =>
   }).apply();
 
 /** Holds a declaration to the rules of the Game State forms. */
-function checkDeclaration(
+function refuseUnsound(
   { autoloadName, member }: Declaration,
   globals: readonly { autoloadName: string; members: readonly NamedMember[] }[],
-): Complaint {
+): void {
+  const refuse = (name: string, complaint: Complaint): void => {
+    if (complaint) throw new UserError(`${name} cannot be declared. ${complaint}`);
+  };
   const global = globals.find((each) => each.autoloadName === autoloadName);
   const isKnown = global !== undefined || autoloadName === SCENE_GROUP || gameAutoload(autoloadName) !== undefined;
   const others = globals.map((each) => each.autoloadName);
-  const complaint = isKnown ? undefined : checkAutoloadName(autoloadName, others);
-  return complaint ?? (member && checkMember(member, global?.members ?? [], autoloadName));
+  if (!isKnown) refuse(autoloadName, checkAutoloadName(autoloadName, others, [], knownGame()));
+  if (member) refuse(member.name, checkMember(member, global?.members ?? [], autoloadName));
 }
 
 /** What is already declared is left as it is. */
@@ -120,8 +128,7 @@ export async function writeDeclarations(
   for (const { autoloadName, member } of declarations) {
     let global = globals.find((each) => each.autoloadName === autoloadName);
     if (global?.members.some(({ name }) => name === member?.name)) continue;
-    const complaint = checkDeclaration({ autoloadName, member }, globals);
-    if (complaint) throw new UserError(`${member?.name ?? autoloadName} cannot be declared. ${complaint}`);
+    refuseUnsound({ autoloadName, member }, globals);
     if (!global) {
       const created = newGlobal(project.id, autoloadName);
       await tables.globals.save(created);

@@ -1,9 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
+import { writeClipboard } from './clipboard';
 import { announce, attempt } from './toasts';
 
 export function copyText(text: string): void {
   attempt(async () => {
-    if (!(await setStringAsync(text))) throw new Error('The clipboard refused.');
+    await writeClipboard(text);
     announce('Copied');
-  }, 'It could not be copied. Share it instead.');
+  }, 'It could not be copied. Select the text and copy it yourself.');
 }

@@ -2,9 +2,9 @@ import { HIDDEN_BY_PARAMETER } from '@/lib/godot/reserved';
 import { findType, isVoid, nearestType } from '@/lib/godot/types';
 import type { MemberKind, Param } from '@/lib/model/records';
 import type { Complaint } from '@/lib/model/validation';
-import { readLiteral } from '@/lib/stub/literals';
+import { isBareText, readLiteral } from '@/lib/stub/literals';
 import { splitOutside } from '@/lib/stub/tokens';
-import { checkIdentifier } from './name-rules';
+import { checkCodeName } from './name-rules';
 
 function parseParam(text: string): Param {
   const [declared, ...value] = splitOutside(text, '=');
@@ -67,6 +67,9 @@ function checkOptional({ type, defaultValue }: Param, previous: Param | undefine
   if (defaultValue === undefined)
     return previous?.defaultValue === undefined ? undefined : 'It needs a default, since the one before has one.';
   if (kind === 'signal') return "A signal's parameters cannot have defaults.";
+  // Two stray brackets or apostrophes pair up, and swallow the parameters between them.
+  if (defaultValue.includes(',') && isBareText(defaultValue, nearestType(type)))
+    return `Its default would be all of ${defaultValue}. Put each text in quotes.`;
   return defaultValue === '' ? 'Write a value after "=".' : checkDefault(defaultValue, type);
 }
 
@@ -74,7 +77,7 @@ export function checkParams(text: string, kind: MemberKind): Complaint {
   const params = parseParams(text);
   for (const [index, param] of params.entries()) {
     const { name, type } = param;
-    const complaint = checkIdentifier(name) ?? checkType(type) ?? checkOptional(param, params[index - 1], kind);
+    const complaint = checkCodeName(name) ?? checkType(type) ?? checkOptional(param, params[index - 1], kind);
     if (complaint) return `Parameter ${index + 1}: ${complaint}`;
     if (HIDDEN_BY_PARAMETER.includes(name)) return `In C#, a parameter cannot be named "${name}".`;
     if (params.findIndex((other) => other.name === name) < index) return `Two parameters are named "${name}".`;

@@ -74,6 +74,9 @@ const BY_SPELLING = new Map([
 
 export const VARIANT = TYPES.get('Variant')!;
 
+/** The types that are not classes of nodes or resources. */
+export const valueTypeNames = (): string[] => [...TYPES.keys()];
+
 export const isVoid = (type: string): boolean => type.trim().toLowerCase() === 'void';
 
 export const isEngineType = (name: string): boolean =>

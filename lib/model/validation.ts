@@ -18,6 +18,8 @@ function checkLength(name: string, limit: number): Complaint {
 export const checkProjectName = (name: string): Complaint => checkLength(name, MAX_PROJECT_NAME);
 
 export function checkFileName(name: string, others: readonly string[]): Complaint {
+  const [stray] = /[^A-Za-z0-9_-]/u.exec(name.normalize('NFC')) ?? [];
+  if (stray && /\p{L}/u.test(stray)) return `A name typed here takes the letters A to Z only, and not "${stray}".`;
   if (/[^A-Za-z0-9_-]/.test(name)) return 'Use only letters, digits, "_" and "-".';
   if (others.some((other) => fileNameKey(other) === fileNameKey(name))) return 'A file already has this name.';
   return checkLength(name, MAX_FILE_NAME);

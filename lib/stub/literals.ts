@@ -154,14 +154,17 @@ class LiteralReader {
   }
 }
 
+/** Words without quotes, which a text type takes for the text itself. */
+export const isBareText = (written: string, type: GodotType): boolean =>
+  TEXT_TYPES.includes(type.base) && !/^r"/.test(written) && !QUOTE.test(written) && !LOOKS_LIKE_CODE.test(written);
+
 function read(written: string, type: GodotType): Literal {
   if (written.length > MAX_LENGTH) refuse(`Use at most ${MAX_LENGTH.toLocaleString('en-US')} characters.`);
-  const isBareText = TEXT_TYPES.includes(type.base) && !/^r"/.test(written) && !QUOTE.test(written);
-  if (isBareText && !LOOKS_LIKE_CODE.test(written)) return textLiteral(written, type.base);
+  if (isBareText(written, type)) return textLiteral(written, type.base);
   return new LiteralReader(tokensOf(written)).whole(type);
 }
 
-/** The value, or why the stub cannot hold it. For a text type, words without quotes are the text itself. */
+/** The value, or why the stub cannot hold it. */
 export function readLiteral(written: string, type: GodotType): { literal?: Literal; complaint?: string } {
   try {
     return { literal: read(written.trim(), type) };

@@ -18,16 +18,15 @@ export const tokensOf = (source: string): Token[] =>
     start,
   }));
 
-/** Cuts at each `separator` that is outside all brackets and quotes. */
+/** Cuts at each `separator` that is outside all brackets and quotes. A bracket with no partner, as in `:)`, holds nothing. */
 export function splitOutside(source: string, separator: string): string[] {
-  const parts: string[] = [];
-  let [depth, from] = [0, 0];
+  const cuts: number[] = [];
+  const open: { closer: string; cutsBefore: number }[] = [];
   for (const { type, text, start } of tokensOf(source)) {
     if (type !== 'symbol') continue;
-    depth += Number('([{'.includes(text)) - Number(')]}'.includes(text));
-    if (depth !== 0 || text !== separator) continue;
-    parts.push(source.slice(from, start));
-    from = start + 1;
+    if (text === separator) cuts.push(start);
+    else if ('([{'.includes(text)) open.push({ closer: ')]}'['([{'.indexOf(text)], cutsBefore: cuts.length });
+    else if (text === open.at(-1)?.closer) cuts.length = open.pop()!.cutsBefore;
   }
-  return [...parts, source.slice(from)];
+  return [-1, ...cuts].map((cut, at) => source.slice(cut + 1, cuts[at]));
 }

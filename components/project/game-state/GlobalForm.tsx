@@ -7,7 +7,7 @@ import { checkAutoloadName } from '@/lib/game-state/name-rules';
 import type { Complaint } from '@/lib/model/validation';
 import { useProject } from '@/store/project-store';
 import { useSettings } from '@/store/settings-store';
-import { gameAutoload, writeGlobal } from '@/store/state-actions';
+import { gameAutoload, knownGame, writeGlobal } from '@/store/state-actions';
 import type { StepHistory } from '@/store/step-history';
 import { LANGUAGE_OPTIONS } from '../options';
 import { saveRenaming } from '../rename-flow';
@@ -33,7 +33,7 @@ export function GlobalForm({ global, history, onClose }: Props): ReactElement {
   const check = (name: string): Complaint =>
     !global && gameAutoload(name)
       ? 'The game already has this autoload. Open it in the list to add members.'
-      : checkAutoloadName(name, others, global?.members);
+      : checkAutoloadName(name, others, global?.members, knownGame());
   return (
     <FormDialog
       title={global ? 'Edit global' : 'New global'}

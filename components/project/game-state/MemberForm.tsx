@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ChoiceField, TextField } from '@/components/ui/fields';
 import { FormDialog } from '@/components/ui/FormDialog';
+import { ask } from '@/components/ui/questions';
+import { typesOf, unknownTypes, withTypeRenamed, type UnknownType } from '@/lib/game-state/unknown-types';
 import { isVoid } from '@/lib/godot/types';
 import { groupTitle, SCENE_GROUP, type MemberKind, type StateMember } from '@/lib/model/records';
 import { scriptMembersOf } from '@/lib/game-state/script-members';
@@ -38,6 +40,20 @@ interface Values {
   doc: string;
 }
 
+/** Gives the name to write, or undefined to go back to the form. */
+function askAboutType({ name, nearest }: UnknownType, hasGame: boolean): Promise<string | undefined> {
+  const message = [
+    hasGame ? `Neither Godot nor the game has a type "${name}".` : `Godot has no type "${name}".`,
+    nearest ? `Did you mean ${nearest}?` : 'It may be a class of yours.',
+    'If you keep it, its uses go unchecked and the stub says Variant.',
+  ];
+  return ask('Unknown type', message.join(' '), [
+    { label: 'Back', value: undefined },
+    { label: 'Keep it', value: name },
+    ...(nearest ? [{ label: `Use ${nearest}`, value: nearest, look: 'primary' as const }] : []),
+  ]);
+}
+
 export function MemberForm({ autoloadName, member, history, onClose }: Props): ReactElement {
   const form = useForm<Values>({
     defaultValues: {
@@ -60,7 +76,7 @@ export function MemberForm({ autoloadName, member, history, onClose }: Props): R
     !member && scriptMembersOf(autoloadName, names).some((each) => each.name === name)
       ? "The game's script already has this member."
       : checkMember({ kind, name }, others, autoloadName);
-  const save = (values: Values): Promise<boolean> =>
+  const store = (values: Values): Promise<boolean> =>
     saveRenaming(
       writeMember(autoloadName, {
         id: member?.id,
@@ -74,6 +90,26 @@ export function MemberForm({ autoloadName, member, history, onClose }: Props): R
       member && { kind: 'member', global: autoloadName, from: member.name, to: values.name.trim() },
       history,
     );
+  /** Asks about each type that is new here and that nothing knows. */
+  const save = async (values: Values): Promise<boolean> => {
+    const params = kind === 'property' ? [] : parseParams(values.params);
+    const written = typesOf({ type: kind === 'signal' ? '' : values.type, params });
+    const kept = member ? typesOf(member) : [];
+    let { type } = values;
+    for (const unknown of unknownTypes(
+      written.filter((each) => !kept.includes(each)),
+      names,
+    )) {
+      const chosen = await askAboutType(unknown, names?.game !== undefined);
+      if (chosen === undefined) return false;
+      type = withTypeRenamed(type, unknown.name, chosen);
+      for (const param of params) param.type = withTypeRenamed(param.type, unknown.name, chosen);
+      form.setValue('type', type);
+      if (params.length > 0) form.setValue('params', formatParams(params));
+    }
+    // A default may not suit the type that was chosen.
+    return (await form.trigger()) && store(form.getValues());
+  };
   return (
     <FormDialog
       title={member ? 'Edit member' : `New member of ${groupTitle(autoloadName)}`}

@@ -6,6 +6,7 @@ import { space } from '@/design-tokens';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { deleteAction, ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { ListHeading, PlainRow } from '@/components/ui/rows';
 import { layout } from '@/components/ui/Screen';
 import { baseName } from '@/lib/files/paths';
@@ -56,12 +57,19 @@ function GlobalRow({ row: { global, isMissingFromGame }, actions }: Props<'globa
   );
 }
 
+function sceneDetails({ count, scripts }: Props<'scene'>['row']): (string | false)[] {
+  if (scripts === undefined) return [countOf(count, 'member'), 'names that the running scene supplies'];
+  const read =
+    scripts > 0 ? `names from ${countOf(scripts, 'scene script')} of the game's` : "names from the game's scenes";
+  return [read, count > 0 && `${count} added here`];
+}
+
 function FoldingRow({ row, actions }: Props<'scene' | 'autoload'>): ReactElement {
   const members = countOf(row.count, 'member');
   const group = row.kind === 'scene' ? SCENE_GROUP : row.autoload.name;
   const details =
     row.kind === 'scene'
-      ? [members, 'names that the running scene supplies']
+      ? sceneDetails(row)
       : [
           members,
           row.added > 0 && `${row.added} added here`,
@@ -80,9 +88,19 @@ function FoldingRow({ row, actions }: Props<'scene' | 'autoload'>): ReactElement
   );
 }
 
-function GameHeading(): ReactElement {
+function GameHeading({ row: { isOutdated } }: Pick<Props<'game'>, 'row'>): ReactElement {
   const readAt = useProject(({ game }) => game?.readAt ?? 0);
-  return <ListHeading title="From the game's scripts" detail={`Read ${format(readAt, 'd MMM yyyy, HH:mm')}`} />;
+  return (
+    <>
+      <ListHeading title="From the game's scripts" detail={`Read ${format(readAt, 'd MMM yyyy, HH:mm')}`} />
+      {isOutdated && (
+        <Notice severity="warning">
+          An earlier release read this game. Update from its folder or zip to add the checks of started cues, scene
+          names and quoted keys.
+        </Notice>
+      )}
+    </>
+  );
 }
 
 function Buttons({ row: { group, stubId }, actions }: Props<'buttons'>): ReactElement {
@@ -138,7 +156,7 @@ export function StateRow({ row, actions }: Props): ReactElement {
     case 'autoload':
       return <FoldingRow row={row} actions={actions} />;
     case 'game':
-      return <GameHeading />;
+      return <GameHeading row={row} />;
     case 'buttons':
       return <Buttons row={row} actions={actions} />;
     case 'member':

@@ -1,12 +1,12 @@
-import type { Autoload, Member, Names } from '@/lib/game';
+import { predatesStarts, type Autoload, type Member, type Names } from '@/lib/game';
 import { SCENE_GROUP, type GlobalWithMembers, type StateMember } from '@/lib/model/records';
 import { scriptMembersOf } from '@/lib/game-state/script-members';
 
 /** One row of the Game State tab. `group` is a global's name, or `SCENE_GROUP`. */
 export type Row = { key: string } & (
   | { kind: 'global'; global: GlobalWithMembers; isMissingFromGame: boolean }
-  | { kind: 'scene'; count: number; isOpen: boolean }
-  | { kind: 'game' }
+  | { kind: 'scene'; count: number; scripts: number | undefined; isOpen: boolean }
+  | { kind: 'game'; isOutdated: boolean }
   | { kind: 'autoload'; autoload: Autoload; count: number; added: number; isOpen: boolean }
   | { kind: 'buttons'; group: string; stubId: string | undefined }
   | { kind: 'member'; group: string; member: StateMember; isInScript: boolean }
@@ -51,15 +51,16 @@ export function stateRows(
     ({ autoloadName }) => autoloadName !== SCENE_GROUP && !autoloads.some(({ name }) => name === autoloadName),
   );
   const scene = recordOf(SCENE_GROUP)?.members ?? [];
+  const scripts = names?.game?.classes.filter(({ isInScene }) => isInScene).length;
   return [
     ...own.flatMap((global): Row[] => [
       { kind: 'global', key: global.id, global, isMissingFromGame: names?.game !== undefined },
       buttonsRow(global.autoloadName, global.id),
       ...memberRows(global.autoloadName, global.members),
     ]),
-    { kind: 'scene', key: 'scene', count: scene.length, isOpen: open.has(SCENE_GROUP) },
+    { kind: 'scene', key: 'scene', count: scene.length, scripts, isOpen: open.has(SCENE_GROUP) },
     ...(open.has(SCENE_GROUP) ? [buttonsRow(SCENE_GROUP), ...memberRows(SCENE_GROUP, scene)] : []),
-    ...(names?.game ? [{ kind: 'game', key: 'game' } as const] : []),
+    ...(names?.game ? [{ kind: 'game', key: 'game', isOutdated: predatesStarts(names.game) } as const] : []),
     ...autoloads.flatMap((each) => autoloadRows(each, recordOf(each.name), names!, open.has(each.name))),
   ];
 }
