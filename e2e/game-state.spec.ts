@@ -21,6 +21,7 @@ test("the game's autoloads are listed read-only, and take members that their scr
   await importZip(app, lanternTexts());
   await app.tab('Game State');
   await expect(app.text(/^Read \d+ \w+ \d{4}, \d\d:\d\d$/)).toBeVisible();
+  await expect(app.row('Scene')).toHaveAccessibleName(/^Scene, names from \d+ scene script/);
   await expect(app.row('Weather')).toHaveAccessibleName(/shortcut · weather\.gd$/);
   await app.row('GameState').click();
   await expect(app.text("property · Coins in the keeper's purse.")).toBeVisible();
@@ -41,10 +42,7 @@ test("the game's autoloads are listed read-only, and take members that their scr
   await expect(app.button('Share stub')).toBeDisabled();
 });
 
-test("a member's form follows its kind and type, and the preview leaves the global's language alone", async ({
-  app,
-  page,
-}) => {
+test("a member's form follows its kind and type, and the preview keeps its language", async ({ app, page }) => {
   await app.createProject('Inn');
   await app.declareGameState();
   await app.row('gold: int = 0').click();
@@ -61,11 +59,36 @@ test("a member's form follows its kind and type, and the preview leaves the glob
   await app.pick('C#');
   await expect(page.getByTestId('stub')).toContainText('= Godot.Colors.White;');
   await app.tap('Back');
-  await expect(app.row('GameState')).toHaveAccessibleName('GameState, GDScript · 2 members');
+  await expect(app.row('GameState')).toHaveAccessibleName('GameState, C# · 2 members');
   await app.row('give(item: String, count: int = 1)').click();
   await app.pick('Property');
   await app.submit({});
   await expect(app.row('give: Variant')).toBeVisible();
+});
+
+test('a form asks about an unknown type, and checks the default against the one chosen', async ({ app }) => {
+  await app.createProject('Inn');
+  await app.declareGameState();
+  await app.tap('Add member');
+  await app.fill({ Name: 'luck', Type: 'itn', 'Default value': '"high"' });
+  await app.tap('Save', 'Use int');
+  await expect(app.dialog).toContainText('This is not a value of type int.');
+  await app.submit({ 'Default value': '1' });
+  await expect(app.row('luck: int = 1')).toBeVisible();
+
+  await app.row('give(item: String)').click();
+  await app.fill({ Parameters: 'item: Trinket, note: str' });
+  await app.tap('Save', 'Keep it', 'Use String');
+  await app.row('give(item: Trinket, note: String)').click();
+  await app.submit({ 'Doc line': 'Asked only once.' });
+});
+
+test('a Copy that the browser refuses says so', async ({ app, page }) => {
+  await app.createProject('Inn');
+  await app.declareGameState();
+  await page.evaluate(() => void (navigator.clipboard.writeText = () => Promise.reject(new Error('Denied'))));
+  await app.tap('Generate preview', 'Copy');
+  await expect(app.text('It could not be copied.')).toBeVisible();
 });
 
 test('the shortcut switch and the Scene group each give bare names without a using line', async ({ app, page }) => {
@@ -93,18 +116,30 @@ test('Found in your scripts declares what is ticked, leaves a likely slip, and c
   await app.importProject({ 'inn.dialogue': text });
   await app.tab('Game State');
   await app.row('Found in your scripts').click();
-  await expect(page.getByRole('checkbox', { name: 'Bank.gold: int' })).toContainText(
+  await expect(page.getByRole('radio', { name: 'Bank.gold: int', checked: true })).toContainText(
     /property of Bank\s3 uses in 1 file, from inn\.dialogue:2/,
   );
-  await expect(page.getByRole('checkbox', { checked: false })).toContainText('Likely a slip for Bank.gold');
+  await expect(page.getByRole('radio', { checked: false })).toContainText('Bank.glod');
   await page.getByRole('checkbox', { name: /^bell/ }).click();
   await app.tap('Declare 2 names');
-  await expect(page.getByRole('checkbox')).toHaveText([/bell|glod/, /bell|glod/]);
+  await expect(page.getByRole('checkbox')).toHaveText([/bell/, /Likely a slip for Bank\.gold/]);
   await app.tap('Undo');
-  await expect(page.getByRole('checkbox')).toHaveCount(4);
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+  await expect(page.getByRole('radio')).toHaveCount(2);
   await app.tap('Redo', 'Back');
   await expect(app.row('gold: int')).toBeVisible();
   await expect(app.row('Scene')).toHaveAccessibleName(/^Scene, 1 member/);
+});
+
+test("a global's two spellings are one choice, which brings that spelling's members", async ({ app, page }) => {
+  await app.importProject({ 'inn.dialogue': '~ start\nset Gamestate.gold = 1\nset GameState.trust = 1' });
+  await app.tab('Game State');
+  await app.row('Found in your scripts').click();
+  await expect(app.button('Tick a name to declare')).toBeDisabled();
+  await app.pick('GameState');
+  await expect(page.getByRole('checkbox')).toHaveText([/GameState\.trust: int/]);
+  await app.tap('Declare 2 names', 'Back');
+  await expect(app.row('GameState')).toHaveAccessibleName(/1 member/);
 });
 
 test("three taps clear a real game's warnings about names", async ({ app, page }) => {

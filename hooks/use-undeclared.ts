@@ -1,15 +1,17 @@
 import { useEffect, useState } from 'react';
 import { oncePer } from '@/lib/collections';
-import { findUndeclared, type UndeclaredName } from '@/lib/lint/undeclared';
+import { findUndeclared, type FoundName } from '@/lib/found';
+import { paced } from '@/lib/game/reading/pausing';
+import { createPacer } from '@/lib/pacer';
 import type { Analysis } from '@/store/workspace-store';
 import { useAnalysisInView } from './use-analysis-in-view';
 
-const undeclaredIn = oncePer(({ project, names }: Analysis) => findUndeclared(project, names));
+const undeclaredIn = oncePer(({ project, names }: Analysis) => paced(findUndeclared(project, names), createPacer()));
 
 /** Null until they have first been looked for. After a change, the last ones stay until the new ones are there. */
-export function useUndeclared(): readonly UndeclaredName[] | null {
+export function useUndeclared(): readonly FoundName[] | null {
   const analysis = useAnalysisInView();
-  const [found, setFound] = useState<readonly UndeclaredName[] | null>(null);
+  const [found, setFound] = useState<readonly FoundName[] | null>(null);
   useEffect(() => {
     let isWanted = true;
     if (analysis) void undeclaredIn(analysis).then((names) => isWanted && setFound(names));

@@ -12,14 +12,27 @@ interface Props {
   warning?: string;
   /** For a label that quotes a script. */
   isScript?: boolean;
+  /** One of several, of which at most one is ticked. */
+  isExclusive?: boolean;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
-export function CheckRow({ label, detail, warning, isScript = false, isChecked, onChange }: Props): ReactElement {
+export function CheckRow({
+  label,
+  detail,
+  warning,
+  isScript = false,
+  isExclusive = false,
+  isChecked,
+  onChange,
+}: Props): ReactElement {
+  const [ticked, unticked] = isExclusive
+    ? (['radio-button-checked', 'radio-button-unchecked'] as const)
+    : (['check-box', 'check-box-outline-blank'] as const);
   return (
     <Tappable
-      role="checkbox"
+      role={isExclusive ? 'radio' : 'checkbox'}
       label={label}
       accessibilityHint={[warning, detail].filter(Boolean).join('. ') || undefined}
       aria-checked={isChecked}
@@ -27,7 +40,7 @@ export function CheckRow({ label, detail, warning, isScript = false, isChecked, 
       style={[layout.row, { paddingVertical: space.tight }]}
       onPress={() => onChange(!isChecked)}
     >
-      <Icon name={isChecked ? 'check-box' : 'check-box-outline-blank'} tone={isChecked ? 'accent' : 'muted'} />
+      <Icon name={isChecked ? ticked : unticked} tone={isChecked ? 'accent' : 'muted'} />
       <View style={layout.fill}>
         <Type kind={isScript ? 'script' : 'small'}>{label}</Type>
         {warning ? (
