@@ -2,7 +2,8 @@ import { Names } from '@/lib/game';
 import { UserError } from '@/lib/model/user-error';
 import { planRename } from '@/lib/refactor';
 import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
-import { recoverDrafts, saveBeforeLeaving, saveNow } from '@/store/autosave-store';
+import { saveBeforeLeaving, saveNow } from '@/store/autosave-store';
+import { recoverDrafts } from '@/store/draft-recovery';
 import { writeDraft } from '@/store/drafts';
 import { Editor } from '@/store/editor-store';
 import { deleteFile, renameFile } from '@/store/file-actions';
@@ -192,7 +193,7 @@ describe('typing that storage has not taken', () => {
     saveBeforeLeaving();
     atDesk('Theirs');
     await updateFromFolder();
-    await writeDraft(fileNamed('a').id, draft);
+    await writeDraft(fileNamed('a').id, draft, [SCENE]);
     await recoverDrafts();
     expect([await storedText('a'), await storedText('a_mine')]).toEqual(['Theirs', 'Mine']);
   });

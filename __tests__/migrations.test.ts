@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MIGRATIONS } from '@/lib/storage/migrate';
 import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
-import { recoverDrafts } from '@/store/autosave-store';
+import { recoverDrafts } from '@/store/draft-recovery';
 import { openProject, useProject } from '@/store/project-store';
 import { useSettings } from '@/store/settings-store';
 import { analysed } from '@/store/workspace-store';

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { palettes } from '@/design-tokens';
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
-import { askAboutUnreadDrafts } from '@/components/project/unread-drafts';
+import { askAboutUnusedDrafts } from '@/components/project/unused-drafts';
 import { DialogHost } from '@/components/ui/Dialog';
 import { attempt, ToastHost } from '@/components/ui/toasts';
 import { usePalette } from '@/hooks/use-palette';
@@ -22,7 +22,7 @@ const Stack = createNativeStackNavigator<Routes>();
 export function Navigator(): ReactElement {
   const palette = usePalette();
   const base = palette === palettes.dark ? DarkTheme : DefaultTheme;
-  useEffect(() => attempt(askAboutUnreadDrafts), []);
+  useEffect(() => attempt(askAboutUnusedDrafts), []);
   return (
     <>
       <CrashBoundary>

@@ -1,20 +1,19 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createDeviceGateway } from '@/lib/files/device-gateway';
-import type { FileSummary } from '@/lib/model/records';
 import { messageOf } from '@/lib/model/user-error';
 import { claimDatabase } from '@/lib/storage/claim-database';
 import { openExpoConnection } from '@/lib/storage/expo-connection';
 import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
-import { recoverDrafts } from './autosave-store';
+import { recoverDrafts, type UnusedDraft } from './draft-recovery';
 import { refreshLibrary } from './library-store';
 import { services, type Services } from './services';
 import { useSettings } from './settings-store';
 
 type Startup =
   | { phase: 'opening' | 'waiting' }
-  /** The files whose draft could not be read, or null if no draft could be looked for. */
-  | { phase: 'ready'; unreadDrafts: readonly FileSummary[] | null }
+  /** `unusedDrafts` is null if no draft could be looked for. */
+  | { phase: 'ready'; unusedDrafts: readonly UnusedDraft[] | null }
   | { phase: 'failed'; message: string };
 
 export const useStartup = create<Startup>(() => ({ phase: 'opening' }));
@@ -33,9 +32,9 @@ export async function startUp(): Promise<void> {
       fingerprint: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     };
     Object.assign(services, device);
-    const unreadDrafts = await recoverDrafts();
+    const unusedDrafts = await recoverDrafts();
     await refreshLibrary();
-    useStartup.setState({ phase: 'ready', unreadDrafts });
+    useStartup.setState({ phase: 'ready', unusedDrafts });
   } catch (error) {
     const message = messageOf(
       error,

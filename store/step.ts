@@ -142,7 +142,7 @@ export class Step {
       await this.storeTogether(texts, ignores, writeRecords);
     } else {
       // Texts alone are kept as typing is, also while storage is failing.
-      for (const { fileId, to } of texts) queueSave(this.project.id, fileId, to);
+      for (const change of texts) queueSave(this.project.id, change);
       void saveNow();
       void relint();
     }

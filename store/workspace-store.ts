@@ -55,8 +55,8 @@ export function showIgnores(removed: readonly IgnoredWarning[], added: readonly 
 
 /** Typing: it is saved and linted on timers, so that a key press waits for neither. */
 export function setText(fileId: string, text: string): void {
+  queueSave(currentProject().id, { fileId, from: useWorkspace.getState().texts.get(fileId)!, to: text });
   showTexts(new Map([[fileId, text]]));
-  queueSave(currentProject().id, fileId, text);
   clearTimeout(lintTimer);
   lintTimer = setTimeout(relint, LINT_DELAY_MS);
 }
