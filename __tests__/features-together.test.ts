@@ -51,6 +51,7 @@ describe('a spare that Keep both has left', () => {
     type('a.dialogue', `${SCENE}\n# Mine`);
     atDesk(`${SCENE}\n# Theirs`);
     await updateFromFolder();
+    await analysed();
   });
 
   test('shares its line ids with its original without an error in either', () => {
