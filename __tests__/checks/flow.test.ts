@@ -22,6 +22,8 @@ snapshotChecks(
     ['silent-loop', 'Mira: Hi.\n~ again\nset gold += 1\n=> again'],
     ['silent-loop', 'while day < 3\n\tset gold += 1'],
     ['answer-runs-on', 'Mira: Well?\n- Pay => pay\n- Run => run\n~ pay\nMira: Thanks.\n~ run\nMira: Stop!'],
+    ['snippet-runs-on', '~ start\n=>< rules\n=> END\n~ rules\nMira: No boots.\n~ cellar\nMira: Rats.'],
+    ['never-played', '=> shop\nMira: Come.\n=> END\n~ shop\nMira: Wares.'],
     ['parted-question', 'Mira: Soup?\nset met = true\n- Yes\n- No'],
     ['parted-question', 'Mira: Soup?\nif cold\n\tdo shiver()\n- Yes\n- No'],
     ['parted-question', '~ start\nMira: Hi.\n~ ask\nMira: Soup?\nset met = true\n=> menu\n~ menu\n- Yes\n- No'],
@@ -49,4 +51,8 @@ snapshotChecks(
 
 test('stays quiet beside an orphan branch, which is the cause', () => {
   expect(lint('~ start\nMira: Bye.\n=> END\nelse\n\tMira: Wait.').map(({ check }) => check)).toEqual(['orphan-branch']);
+});
+
+test('stays quiet about a snippet that runs on into a label of its own', () => {
+  expect(lint('=>< shop\nA.\n=> END\n~ shop\nMira: Hi.\n~ wares\nMira: Well?\n- More => wares\n- Go')).toEqual([]);
 });

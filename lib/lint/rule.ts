@@ -22,8 +22,10 @@ export type Finding<Facts = unknown> = Facts & {
   isOddCharacter?: boolean;
 };
 
-/** A finding, several, or none. A generator with much to do also yields `undefined`, which lets lint pause. */
-export type Findings<Facts> = Finding<Facts> | Iterable<Finding<Facts> | undefined> | false | null | undefined;
+/** A generator with much to do also yields `undefined`, which lets lint pause. */
+export type FindingStream<Facts> = Iterable<Finding<Facts> | undefined>;
+
+export type Findings<Facts> = Finding<Facts> | FindingStream<Facts> | false | null | undefined;
 
 /** What a section is checked against. With its text, this is all that its findings depend on. */
 export interface CodeContext {

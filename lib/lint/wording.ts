@@ -8,3 +8,5 @@ export const quote = (text: string): string =>
 
 export const didYouMean = (near: readonly string[]): string =>
   near.length > 0 ? ` Did you mean ${quote(near[0])}?` : '';
+
+export const fileNameIn = (path: string): string => path.slice(path.lastIndexOf('/') + 1);

@@ -1,4 +1,3 @@
-import { keyed } from '@/lib/collections';
 import type { Jump, TreeNode } from '@/lib/script';
 import { continuesGroup, orderOf, waysInOf, type Next, type Order } from './flow-order';
 import type { Project } from './project';
@@ -85,8 +84,6 @@ export function computedJumpTrap(order: Order, node: TreeNode, isUnderSpeech: bo
 
 /** Finds the lines that more than one way leads to, jumps from other files among them. */
 export class Joins {
-  private readonly referencesInto = keyed((script: Script) => this.project.referencesInto(script));
-
   constructor(private readonly project: Project) {}
 
   has({ script, part, node }: PlayPosition): boolean {
@@ -94,7 +91,7 @@ export class Joins {
     if (node?.line.kind !== 'cue') return ways > 1;
     if (part.position > 0 && node.above === null)
       ways += waysInOf(script.parts[part.position - 1].section).get(null) ?? 0;
-    const jumps = this.referencesInto(script).get(node.line.name) ?? [];
+    const jumps = this.project.referencesInto(script).get(node.line.name) ?? [];
     return ways + jumps.filter(({ jump }) => waysInOf(jump.part.section).has(jump.node)).length > 1;
   }
 }

@@ -1,8 +1,8 @@
 import { addTo, sameItems } from '@/lib/collections';
-import { withoutPauses, type Pausing } from '@/lib/pausing';
+import { isPauseDue, pausingOncePer, withoutPauses, type Pausing } from '@/lib/pausing';
 import { END_TARGETS, type AddonVersion } from '@/lib/script';
 import { Links, type Uids } from './links';
-import { across, readScript, type FileNode, type Script, type SourceFile } from './script';
+import { fileNode, readScript, type FileNode, type Script, type SourceFile } from './script';
 
 /** What a jump's target means. `unchecked` goes through an import that the project lacks. */
 export type Destination =
@@ -43,6 +43,11 @@ export class Project {
     return this.links.importers[this.links.positions.get(id)!].map((position) => this.scripts[position]);
   }
 
+  /** The file, and those that it imports. */
+  reachOf(script: Script): Set<Script> {
+    return new Set([script, ...this.importsOf(script).values()].filter((each) => each !== undefined));
+  }
+
   /** The files that it imports, and those that import it. */
   linkedTo({ id }: Script): Script[] {
     return this.links.neighbours[this.links.positions.get(id)!].map((position) => this.scripts[position]);
@@ -72,15 +77,21 @@ export class Project {
   }
 
   /** The jumps into a file, from itself and from those that import it, by the cue that they name, defined or not. */
-  referencesInto(script: Script): Map<string, Reference[]> {
+  readonly referencesInto = pausingOncePer((script: Script) => this.findReferences(script));
+
+  private *findReferences(script: Script): Pausing<ReadonlyMap<string, readonly Reference[]>> {
     const references = new Map<string, Reference[]>();
+    let count = 0;
     for (const from of new Set([script, ...this.importersOf(script)])) {
       const imports = this.importsOf(from);
-      for (const jump of across(from, (section) => section.jumps)) {
-        const { target } = jump.line.jump!;
-        const slash = from.cues.has(target) ? -1 : target.indexOf('/');
-        if ((slash < 0 ? from : imports.get(target.slice(0, slash))) === script)
-          addTo(references, target.slice(slash + 1), { script: from, jump });
+      for (const part of from.parts) {
+        for (const node of part.section.jumps) {
+          const { target } = node.line.jump!;
+          const slash = from.cues.has(target) ? -1 : target.indexOf('/');
+          if ((slash < 0 ? from : imports.get(target.slice(0, slash))) === script)
+            addTo(references, target.slice(slash + 1), { script: from, jump: fileNode(part, node) });
+          if (isPauseDue(count++)) yield;
+        }
       }
     }
     return references;

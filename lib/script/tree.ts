@@ -10,6 +10,8 @@ export interface NumberedLine {
 
 /** A statement in the tree. Links only point backwards, so a tree can be continued from any node in several ways. */
 export interface TreeNode extends NumberedLine {
+  /** Its place among the statements of its tree. */
+  position: number;
   depth: number;
   parent: TreeNode | null;
   /** The sibling before it. */
@@ -33,7 +35,8 @@ export function placeNode(above: TreeNode | null, line: Line, depth: number, ind
     parent = parent.parent;
   }
   const ignored = parent !== null && (parent.ignored || dropsChildren(parent.line));
-  return { line, index, offset, depth, parent, previous, above, ignored };
+  const position = above === null ? 0 : above.position + 1;
+  return { line, index, offset, position, depth, parent, previous, above, ignored };
 }
 
 export interface Tree {

@@ -4,10 +4,9 @@ import type { Analysis, FileContext as OldFileContext } from '../analysis/analys
 import type { Finding, FileContext, Rule, SectionContext } from '../rule';
 import * as brackets from './brackets';
 import * as code from './code';
-import * as flow from './flow';
 import * as lines from './lines';
 
-const PARTS = [lines, brackets, code, flow] as { ANALYSES: Analysis<any>[]; HANDLERS: Record<string, object> }[];
+const PARTS = [lines, brackets, code] as { ANALYSES: Analysis<any>[]; HANDLERS: Record<string, object> }[];
 const ANALYSES = PARTS.flatMap((part) => part.ANALYSES);
 const AREAS = ['slips', 'structure', 'brackets', 'syntax', 'links', 'code', 'names', 'markup', 'flow', 'spelling'];
 

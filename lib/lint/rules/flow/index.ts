@@ -1,1 +1,14 @@
-export {};
+export { answerRunsOn } from './answer-runs-on';
+export { computedJump } from './computed-jump';
+export { coveredBranch } from './covered-branch';
+export { coveredValue } from './covered-value';
+export { earlyElse } from './early-else';
+export { menuAfterJump } from './menu-after-jump';
+export { neverPlayed } from './never-played';
+export { noOpenRoll } from './no-open-roll';
+export { partedQuestion } from './parted-question';
+export { partedRoll } from './parted-roll';
+export { randomReturn } from './random-return';
+export { silentLoop } from './silent-loop';
+export { snippetRunsOn } from './snippet-runs-on';
+export { splitRoll } from './split-roll';

@@ -1,1 +1,10 @@
-export {};
+export { duplicateCue } from './duplicate-cue';
+export { misplacedImport } from './misplaced-import';
+export { missingImport } from './missing-import';
+export { paddedCue } from './padded-cue';
+export { repeatedAlias } from './repeated-alias';
+export { repeatedId } from './repeated-id';
+export { repeatedImport } from './repeated-import';
+export { selfImport } from './self-import';
+export { uidImport } from './uid-import';
+export { unknownCue } from './unknown-cue';

@@ -12,13 +12,13 @@ import {
 } from '@/lib/project/flow';
 import { orderOf, type Next } from '@/lib/project/flow-order';
 import { contentOf, isDot, type Line, type TreeNode } from '@/lib/script';
-import type { Found, Report } from '../analysis';
-import { conditionClaim } from './claims';
-import { Knowledge } from './knowledge';
-import { isAssignment, makesCall, tokensOf } from './tokens';
+import type { Finding, FindingStream, Rule, SectionContext } from '../../rule';
+import { conditionClaim } from './model/claims';
+import { Knowledge } from './model/knowledge';
+import { isAssignment, makesCall, tokensOf } from './model/tokens';
 
 /** `isTested` when the loop has conditions, none of which it can change. */
-export type LoopFinding = Found<'silent-loop', { isTested: boolean }>;
+type Facts = { isTested: boolean };
 
 interface Step {
   at: PlayLine;
@@ -61,6 +61,7 @@ function goesOnSilently(section: Section, start: TreeNode): boolean {
   const reached = new Set<Next>(orderOf(section).waysOn(start));
   for (const node of reached) {
     if (node === start || (node === null && start.line.kind === 'cue')) return true;
+    if (reached.size > MAX_LOOP) return false;
     if (node === null || !isSilent(node)) continue;
     if (node.line.jump && node.line.jump.target !== 'END' && start.line.kind === 'cue') return true;
     for (const next of orderOf(section).waysOn(node)) reached.add(next);
@@ -68,18 +69,10 @@ function goesOnSilently(section: Section, start: TreeNode): boolean {
   return false;
 }
 
-/** Every silent loop passes one of these. */
-export function loopStartsIn(section: Section): TreeNode[] {
-  const { nodes, cues, text } = section;
-  const isOnlyAtTop = cues.length === 1 && cues[0] === nodes[0] && !text.includes('while ');
-  const starts: TreeNode[] = [];
-  for (let at = 0; at < (isOnlyAtTop ? 1 : nodes.length); at++) {
-    const node = nodes[at];
-    if (node.line.kind !== 'cue' && node.line.kind !== 'while') continue;
-    if (at + 1 < nodes.length && !isSilent(nodes[at + 1])) continue;
-    if (isSilent(node) && goesOnSilently(section, node)) starts.push(node);
-  }
-  return starts;
+/** Every silent loop passes such a cue or `while`. */
+function mayStartLoop(node: TreeNode, { section }: SectionContext): boolean {
+  const next: TreeNode | undefined = section.nodes[node.position + 1];
+  return (!next || isSilent(next)) && isSilent(node) && goesOnSilently(section, node);
 }
 
 function waysFrom(project: Project, at: PlayLine, returns: Returns): Way[] {
@@ -126,47 +119,52 @@ function closerOf(script: Script, loop: readonly Step[]): PlayLine | undefined {
 }
 
 /** A depth-first search over silent lines, which looks at each once for every return that is open there. */
-export function findSilentLoops(
-  project: Project,
-  starts: readonly PlayLine[],
-  readable: ReadonlySet<Script>,
-  report: Report<LoopFinding>,
-): void {
+function* findSilentLoops(project: Project, script: Script, starts: readonly PlayLine[]): FindingStream<Facts> {
+  const readable = project.reachOf(script);
   /** The depth of each line on the path, and -1 once it has been left. */
   const depths = new Map<string, number>();
   const path: Step[] = [];
   const keyFor = (at: PlayPosition, returns: Returns): string => `${keyOf(at)} ${returns.slice(-1).map(keyOf)}`;
   const closers = new Set<string>();
 
-  function judge(loop: readonly Step[]): void {
+  function judge(loop: readonly Step[]): Finding<Facts> | undefined {
     const tests = loop.filter(({ taken }) => taken!.holds !== undefined);
-    const closer = closerOf(starts[0].script, loop);
-    if (!closer || closers.has(keyOf(closer)) || !isEndless(tests, loop)) return;
+    const closer = closerOf(script, loop);
+    if (!closer || closers.has(keyOf(closer)) || !isEndless(tests, loop)) return undefined;
     closers.add(keyOf(closer));
-    report({
-      check: 'silent-loop',
-      where: fileNode(closer.part, closer.node),
-      span: closer.node.line,
-      isTested: tests.length > 0,
-    });
+    return { where: fileNode(closer.part, closer.node), span: closer.node.line, isTested: tests.length > 0 };
   }
 
-  function enter({ to, returns }: Way): void {
+  function enter({ to, returns }: Way): Finding<Facts> | undefined {
     if (!to.node)
       return returns.length > 0 ? enter({ to: returns[returns.length - 1], returns: returns.slice(0, -1) }) : undefined;
-    if (!isSilent(to.node) || !readable.has(to.script)) return;
+    if (!isSilent(to.node) || !readable.has(to.script)) return undefined;
     const key = keyFor(to, returns);
     const depth = depths.get(key);
     if (depth === undefined) depths.set(key, path.push({ at: to, returns, ways: waysFrom(project, to, returns) }) - 1);
-    else if (depth >= 0 && path.length - depth <= MAX_LOOP) judge(path.slice(depth));
+    else if (depth >= 0 && path.length - depth <= MAX_LOOP) return judge(path.slice(depth));
+    return undefined;
   }
 
   for (const start of starts) {
-    enter({ to: start, returns: [] });
+    yield enter({ to: start, returns: [] });
     for (let step = path.at(-1); step; step = path.at(-1)) {
       step.taken = step.ways.pop();
-      if (step.taken) enter(step.taken);
-      else depths.set(keyFor(step.at, path.pop()!.returns), -1);
+      if (!step.taken) depths.set(keyFor(step.at, path.pop()!.returns), -1);
+      yield step.taken && enter(step.taken);
     }
   }
 }
+
+export const silentLoop: Rule<Facts> = {
+  check: 'silent-loop',
+  code: 'broken_flow',
+  leads: { cue: mayStartLoop, while: mayStartLoop },
+  onFile: ({ project, script }, { leads }) => findSilentLoops(project, script, leads),
+  describe: ({ isTested }) => ({
+    message: isTested
+      ? 'This loop shows nothing and never changes what it tests, so once in it the game crashes.'
+      : 'This loop shows nothing and has no way out, so the game goes round until it crashes.',
+    fixes: [],
+  }),
+};

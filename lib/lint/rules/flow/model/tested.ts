@@ -7,7 +7,7 @@ import { isSettled, Knowledge } from './knowledge';
 export const MAX_LOOK_BACK = 100;
 
 /** The last name of each path. Conditions with none in common say nothing about each other. */
-const namesIn = oncePer(({ tokens }: Expression): string[] => {
+export const namesIn = oncePer(({ tokens }: Expression): string[] => {
   const names: string[] = [];
   for (let at = 0; at < tokens.length; at++) {
     const { type, text } = tokens[at];

@@ -56,3 +56,11 @@ export function jumpOnOwnLine({ line, offset }: NumberedLine): TextEdit[] {
   }
   return edits.map((edit) => shifted(edit, offset));
 }
+
+/** Closes the gap above each of these lines. Their comments go above the statement that the first gap follows. */
+export function gapsClosed(section: Section, below: readonly TreeNode[]): TextEdit[] {
+  const gaps = below.flatMap(({ above, index }) => section.lines.slice(above!.index + 1, index));
+  const kept = gaps.flatMap(({ kind, text }) => (kind === 'blank' ? [] : `${text}\n`)).join('');
+  const closings = below.map(({ above, offset }) => removal({ start: endOf(above!) + 1, end: offset - 1 }));
+  return kept ? [insertion(orderOf(section).statementOf(below[0].previous!)[0].offset, kept), ...closings] : closings;
+}
