@@ -62,14 +62,14 @@ test.each([
   expect(completions(marked).items.find((item) => item.label === label).result).toBe(expected);
 });
 
-test("the game's names come first, each with its home and type", () => {
+test("the game's names come first, after do its methods, each with its home and type", () => {
   expect(completions('do la¦').items.map(({ label, detail }) => `${label}: ${detail}`)).toEqual([
-    'lamps: Inn · Array[String]',
     'lamp_count: Inn · method → int',
     'lamp_off: Inn · method',
+    'lamps: Inn · Array[String]',
     'lamp_broke: Inn · signal',
   ]);
-  expect(labels('do g¦')).toEqual(['gold', 'give', 'GameState']);
+  expect(labels('do g¦')).toEqual(['give', 'GameState', 'gold']);
   expect(labels('do G¦')[0]).toBe('GameState');
   expect(labels('do ge¦')).toContain('get_node');
 });
@@ -102,6 +102,37 @@ test('after "using" come the globals that the file does not use yet', () => {
   expect(labels('using Inn\nusing ¦')).toEqual(['GameState', 'Quests']);
   expect(first('using qu¦')).toBe('using Quests¦');
   expect(completions('using Inn¦').isWhole).toBe(true);
+});
+
+describe('with nothing declared', () => {
+  const names = new Names([]);
+  const USES =
+    'set Town.trust += 1\nset Town.trust = toll\ndo Town.tax(2)\ndo tidy()\ndo tidy()\ndo hero.turn()\nif true\n\tA.\n';
+  const results = (marked) =>
+    completions(USES + marked, { names }).items.map(({ result }) => result.split('\n').at(-1));
+
+  test.each([
+    ['set to¦', ['set Town.¦', 'set toll¦']],
+    ['do tid¦', ['do tidy()¦']],
+    ['do Town.t¦', ['do Town.trust¦', 'do Town.tax(¦)']],
+    ['set Town.¦', ['set Town.trust¦']],
+    ['do hero.¦', ['do hero.turn()¦']],
+    ['if tru¦', ['if Town.trust¦', 'if true¦']],
+    ['using Town\nif tru¦', ['if trust¦', 'if true¦']],
+    ['if tur¦', []],
+    ['if tol¦k', ['if toll¦']],
+  ])('%j offers what the scripts use', (marked, expected) => expect(results(marked)).toEqual(expected));
+
+  test('a name is whole only if it is used elsewhere too', () => {
+    expect(['if toll¦', 'if tol¦'].map((marked) => completions(USES + marked, { names }).isWhole)).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  test('once something is declared, they are no longer offered', () => {
+    expect(labels(`${USES}do tid¦`)).toEqual([]);
+  });
 });
 
 describe('with a game that was read', () => {
@@ -157,7 +188,7 @@ test.each([
   ['set lamp¦', ['lamps']],
   ['set Inn.¦', ['lamps']],
   ['Hi [set lamp¦]', ['lamps']],
-  ['$> Inn.¦', ['lamps', 'lamp_count', 'lamp_off', 'lamp_broke']],
+  ['$> Inn.¦', ['lamp_count', 'lamp_off', 'lamps', 'lamp_broke']],
 ])('%j offers what can stand there', (marked, expected) => {
   expect(labels(marked)).toEqual(expected);
 });

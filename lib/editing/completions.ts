@@ -1,22 +1,12 @@
 import { readLine, type AddonVersion, type Line } from '@/lib/script';
 import { sliceOf } from '@/lib/text/edits';
-import { lineAround, writeOver, type Change, type Selection } from './change';
+import { lineAround, writeOver, type Selection } from './change';
 import { codeSiteAt, PROBE } from './code-site';
 import { nameCompletions } from './name-completions';
+import type { Completion, Completions } from './offers';
 import type { Outline } from './outline';
 
-export interface Completion {
-  label: string;
-  detail: string;
-  change: Change;
-}
-
-export interface Completions {
-  /** The best first. */
-  items: Completion[];
-  /** What has been typed is a name already, so the writer may well be done with it. */
-  isWhole: boolean;
-}
+export type { Completion, Completions };
 
 export interface Vocabulary {
   outline: Outline;

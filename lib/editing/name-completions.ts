@@ -5,9 +5,18 @@ import type { Project } from '@/lib/project';
 import { identifierEnd, type AddonVersion } from '@/lib/script';
 import { writeOver, type Change } from './change';
 import type { CodeSite } from './code-site';
-import type { Completion, Completions } from './completions';
 import { dottedNamesIn, leadingNamesIn } from './name-counts';
-import { detailOf, leadingOffers, offerAfterDot, qualifiedOffers, suits, type Offer } from './offers';
+import {
+  detailOf,
+  leadingOffers,
+  offerAfterDot,
+  qualifiedOffers,
+  suits,
+  type Completion,
+  type Completions,
+  type Offer,
+} from './offers';
+import { usedOffers } from './used-names';
 
 /** A member with its name ready for matching, since a game has thousands. */
 interface Entry {
@@ -41,6 +50,12 @@ function usesIn(project: Project, { receiver }: CodeSite, { names }: CodeContext
   return ({ name }) => (here.get(name) ?? 0) + (inGlobals.has(name) ? (elsewhere.get(name) ?? 0) : 0);
 }
 
+/** After `do`, a method or an object to call one on is likelier than a plain value or a signal. */
+function rankAfterDo({ kind, type, origin }: Member): number {
+  if (origin === 'engine') return 2;
+  return Number(kind === 'signal' || (kind === 'property' && type.base !== 'Object' && type.base !== 'Variant'));
+}
+
 /** The names that the scripts use most come first, and then those whose capitals match. */
 function matching(entries: readonly Entry[], { typed, need }: CodeSite, usesOf: (member: Member) => number): Member[] {
   const prefix = typed.toLowerCase();
@@ -51,7 +66,13 @@ function matching(entries: readonly Entry[], { typed, need }: CodeSite, usesOf: 
     if (usesOf(member) > 0) used.push(member);
     else if (prefix.length >= letters) (member.name.startsWith(typed) ? exact : others).push(member);
   }
-  return used.sort((a, b) => usesOf(b) - usesOf(a)).concat(exact, others);
+  const all = used.sort((a, b) => usesOf(b) - usesOf(a)).concat(exact, others);
+  if (need !== 'statement') return all;
+  const ranks: Member[][] = [[], [], []];
+  all.forEach((member, at) =>
+    ranks[at < used.length && member.origin === 'engine' ? 0 : rankAfterDo(member)].push(member),
+  );
+  return ranks[0].concat(ranks[1], ranks[2]);
 }
 
 function changeFor({ member, qualifier, isOwner }: Offer, { range, rest, closers }: CodeSite): Change {
@@ -64,20 +85,24 @@ function changeFor({ member, qualifier, isOwner }: Offer, { range, rest, closers
   return needsArguments ? writeOver(range, `${callee}(`, `)${closers}`) : writeOver(range, `${callee}()`, closers);
 }
 
-/** Stops at `limit`, so that a key costs one scan of the names and a few look-ups. */
-export function nameCompletions(site: CodeSite, context: CodeContext, project: Project, limit: number): Completions {
+function* offersAt(site: CodeSite, context: CodeContext, project: Project): Generator<Offer> {
   const owner = site.receiver && typeOf(site.receiver, context);
   const entries = owner ? memberEntries(owner, context.version) : leadingEntries(context.scope);
+  if (context.names.isEmpty && (!owner || entries.length === 0)) yield* usedOffers(site, context, project);
+  for (const member of matching(entries, site, usesIn(project, site, context)))
+    yield* owner ? [offerAfterDot(member)] : leadingOffers(member, context);
+}
+
+/** Stops at `limit`, so that a key costs one scan of the names and a few look-ups. */
+export function nameCompletions(site: CodeSite, context: CodeContext, project: Project, limit: number): Completions {
   const items: Completion[] = [];
   let isWhole = false;
-  for (const member of matching(entries, site, usesIn(project, site, context))) {
+  for (const offer of offersAt(site, context, project)) {
     if (items.length >= limit) break;
-    const offers = owner ? [offerAfterDot(member)] : leadingOffers(member, context);
-    for (const offer of offers.filter((each) => suits(each.member, site.need))) {
-      const change = changeFor(offer, site);
-      if (change.edit.text === site.word) isWhole = true;
-      else items.push({ label: member.name, detail: detailOf(offer), change });
-    }
+    if (!suits(offer.member, site.need)) continue;
+    const change = changeFor(offer, site);
+    if (change.edit.text === site.word) isWhole = true;
+    else items.push({ label: offer.member.name, detail: detailOf(offer), change });
   }
   return { items, isWhole };
 }

@@ -1,17 +1,21 @@
 import { oncePer, sumCounts } from '@/lib/collections';
 import type { Project, Script, Section } from '@/lib/project';
-import { isDot, isNameToken } from '@/lib/script';
+import { isDot, isNameToken, type ExpressionToken } from '@/lib/script';
 
 /** How often code uses each name. */
 type NameCounts = ReadonlyMap<string, number>;
 
-function counter(isAfterDot: boolean): (project: Project) => NameCounts {
+/** Counts each name in code under its key, unless it has none. */
+export function nameCounter(
+  keyOf: (tokens: readonly ExpressionToken[], at: number) => string | null,
+): (project: Project) => NameCounts {
   const inSection = oncePer(({ lines }: Section): NameCounts => {
     const counts = new Map<string, number>();
     for (const { code } of lines)
       for (const { expression } of code)
-        expression.tokens.forEach(({ type, text }, at, tokens) => {
-          if (isNameToken(type) && isDot(tokens[at - 1]) === isAfterDot) counts.set(text, (counts.get(text) ?? 0) + 1);
+        expression.tokens.forEach(({ type }, at, tokens) => {
+          const key = isNameToken(type) ? keyOf(tokens, at) : null;
+          if (key !== null) counts.set(key, (counts.get(key) ?? 0) + 1);
         });
     return counts;
   });
@@ -19,5 +23,5 @@ function counter(isAfterDot: boolean): (project: Project) => NameCounts {
   return oncePer(({ scripts }: Project) => sumCounts(scripts.map(inScript)));
 }
 
-export const leadingNamesIn = counter(false);
-export const dottedNamesIn = counter(true);
+export const leadingNamesIn = nameCounter((tokens, at) => (isDot(tokens[at - 1]) ? null : tokens[at].text));
+export const dottedNamesIn = nameCounter((tokens, at) => (isDot(tokens[at - 1]) ? tokens[at].text : null));

@@ -1,7 +1,21 @@
 import { groupBy, oncePer } from '@/lib/collections';
 import { isGamesOwn, type Found, type Meaning, type Member, type Names } from '@/lib/game';
 import type { CodeContext } from '@/lib/lint/analysis/code';
+import type { Change } from './change';
 import type { Need } from './code-site';
+
+export interface Completion {
+  label: string;
+  detail: string;
+  change: Change;
+}
+
+export interface Completions {
+  /** The best first. */
+  items: Completion[];
+  /** What has been typed is a name already, so the writer may well be done with it. */
+  isWhole: boolean;
+}
 
 /** One way to reach a member. */
 export interface Offer {
