@@ -5,6 +5,7 @@ import { pathOf, type FileSummary, type IgnoredWarning } from '@/lib/model/recor
 import { withoutPauses, type Pausing } from '@/lib/pausing';
 import { addTallies, NO_PROBLEMS, RenameWatcher, reportOn, type FileReport, type ProblemTally } from '@/lib/problems';
 import type { Project, SourceFile } from '@/lib/project';
+import type { LintedText } from '@/lib/writing/trial';
 import type { OpenProject } from './project-store';
 
 export type Texts = ReadonlyMap<string, string>;
@@ -19,6 +20,8 @@ export interface Analysis {
   /** In the order of the file list. One that an edit leaves alone stays the same object. */
   reports: ReadonlyMap<string, FileReport>;
   counts: ProblemTally;
+  /** Runs work that lints a file with other texts. It gives up, with undefined, once the linter is wanted for anything newer. */
+  withTrials<Result>(fileId: string, work: (linted: LintedText) => Pausing<Result>): Pausing<Result | undefined>;
 }
 
 export interface Sources {
@@ -46,8 +49,12 @@ export class Analyser {
   /** By the list of problems, which lint keeps for as long as it holds. */
   private readonly reported = new WeakMap<readonly LintProblem[], Reported>();
   private game: { json: string; game: Game } | undefined;
+  /** Two runs of the linter must never take turns, so each pass and each set of trials counts itself in. */
+  private passes = 0;
+  private trials = 0;
 
-  *prepare({ records, texts }: Sources): Pausing<LintResult> {
+  *prepare({ records, texts }: Sources): Pausing<LintResult & { input: LintInput }> {
+    this.passes++;
     const input: LintInput = {
       files: records.files.map((file) => sourceOf(file, texts)),
       globals: records.globals,
@@ -55,12 +62,13 @@ export class Analyser {
       cast: records.characters.map(({ name }) => name),
       addonVersion: records.project!.addonVersion,
     };
-    const renamedCues = this.renames.see(yield* this.linter.read(input));
-    return yield* this.linter.run({ ...input, renamedCues });
+    input.renamedCues = this.renames.see(yield* this.linter.read(input));
+    return { ...(yield* this.linter.run(input)), input };
   }
 
   analyse(sources: Sources, ignores: readonly IgnoredWarning[], warningsOn: boolean): Analysis {
-    const { project, names, problems } = withoutPauses(this.prepare(sources));
+    const { project, names, problems, input } = withoutPauses(this.prepare(sources));
+    const { passes } = this;
     const ignoresByFile = groupBy(ignores, ({ fileId }) => fileId);
     const reports = new Map<string, FileReport>();
     let counts = NO_PROBLEMS;
@@ -69,7 +77,26 @@ export class Analyser {
       reports.set(fileId, report);
       if (found.length > 0) counts = addTallies(counts, report.counts);
     });
-    return { texts: sources.texts, project, names, reports, counts };
+    const withTrials: Analysis['withTrials'] = (fileId, work) => {
+      const lintWith = (content: string): Pausing<readonly LintProblem[]> => this.lintWith(input, fileId, content);
+      return this.unlessOvertaken(passes, work({ text: sources.texts.get(fileId)!, found: problems.get(fileId)!, lintWith }));
+    };
+    return { texts: sources.texts, project, names, reports, counts, withTrials };
+  }
+
+  private *lintWith(input: LintInput, fileId: string, content: string): Pausing<readonly LintProblem[]> {
+    const files = input.files.map((file) => (file.id === fileId ? { ...file, content } : file));
+    return (yield* this.linter.run({ ...input, files })).problems.get(fileId)!;
+  }
+
+  private *unlessOvertaken<Result>(passes: number, work: Pausing<Result>): Pausing<Result | undefined> {
+    const trials = ++this.trials;
+    while (passes === this.passes && trials === this.trials) {
+      const step = work.next();
+      if (step.done) return step.value;
+      yield;
+    }
+    return undefined;
   }
 
   private report(found: readonly LintProblem[], ignores: readonly IgnoredWarning[], warningsOn: boolean): FileReport {

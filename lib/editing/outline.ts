@@ -1,4 +1,4 @@
-import type { Names } from '@/lib/game';
+import { startsOf, type Names } from '@/lib/game';
 import type { LintProblem } from '@/lib/lint';
 import type { CodeContext } from '@/lib/lint/analysis/code';
 import { lineAt, speakersOf, type Project, type Script } from '@/lib/project';
@@ -11,9 +11,11 @@ export interface Outline {
   code: { context: CodeContext; project: Project } | null;
   /** The Cast and the file's speakers, most used first. */
   speakers: readonly string[];
+  /** The cues at which the game starts the file. */
+  started: ReadonlySet<string>;
 }
 
-export const EMPTY_OUTLINE: Outline = { targets: [], code: null, speakers: [] };
+export const EMPTY_OUTLINE: Outline = { targets: [], code: null, speakers: [], started: new Set() };
 
 interface Sources {
   project: Project;
@@ -37,5 +39,10 @@ function chipsOf(script: Script, { cast, problems }: Sources): string[] {
 export function outlineOf(script: Script, sources: Sources): Outline {
   const { project, names } = sources;
   const context = { version: project.version, names, scope: names.scope(script.usings) };
-  return { targets: project.targetsFrom(script), code: { context, project }, speakers: chipsOf(script, sources) };
+  return {
+    targets: project.targetsFrom(script),
+    code: { context, project },
+    speakers: chipsOf(script, sources),
+    started: new Set(startsOf(names.game, script.path).flatMap(({ cue }) => cue || [])),
+  };
 }

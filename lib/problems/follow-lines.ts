@@ -1,4 +1,5 @@
 import { groupBy } from '@/lib/collections';
+import { sharedEnds } from '@/lib/text/shared-ends';
 
 type Lines = readonly string[];
 
@@ -48,12 +49,9 @@ export function followLines(
   wanted: readonly number[],
   reach: keyof typeof SURROUNDINGS = 'anywhere',
 ): Map<number, number> {
-  const shorter = Math.min(before.length, after.length);
   const growth = after.length - before.length;
-  let start = 0;
-  while (start < shorter && before[start] === after[start]) start++;
-  let end = before.length;
-  while (end > start && end + growth > start && before[end - 1] === after[end - 1 + growth]) end--;
+  const { head: start, tail } = sharedEnds(before, after);
+  const end = before.length - tail;
 
   const texts = new Set(wanted.filter((index) => index >= start && index < end).map((index) => before[index]));
   const moves = pairTwins(

@@ -1,5 +1,6 @@
 import { diffArrays, type ArrayChange } from 'diff';
 import { editBetween } from './edits';
+import { sharedEnds } from './shared-ends';
 
 export interface LinePart {
   text: string;
@@ -28,6 +29,8 @@ interface Options {
   /** How many kept lines to list on each side of a change. */
   context?: number;
   maxLines?: number;
+  /** The number of the first line, where the texts are parts of longer ones. */
+  firstLine?: number;
 }
 
 /** A diff's time grows with the square of this. */
@@ -47,11 +50,7 @@ const run = (value: string[], kind?: 'removed' | 'added'): Run => ({
 
 /** Where the two have too little in common, all between their shared ends counts as replaced. */
 function runsBetween(before: string[], after: string[]): Run[] {
-  const shorter = Math.min(before.length, after.length);
-  let head = 0;
-  while (head < shorter && before[head] === after[head]) head++;
-  let tail = 0;
-  while (tail < shorter - head && before.at(-1 - tail) === after.at(-1 - tail)) tail++;
+  const { head, tail } = sharedEnds(before, after);
   const old = before.slice(head, before.length - tail);
   const fresh = after.slice(head, after.length - tail);
   const middle = diffArrays(old, fresh, { maxEditLength: MAX_EDITS }) ?? [run(old, 'removed'), run(fresh, 'added')];
@@ -85,12 +84,12 @@ function partsAgainst(text: string, other: string): LinePart[] {
 export function changedLines(
   before: string,
   after: string,
-  { context = 0, maxLines = 200 }: Options = {},
+  { context = 0, maxLines = 200, firstLine = 1 }: Options = {},
 ): LineChanges {
   const runs = before === after ? [] : runsBetween(before.split('\n'), after.split('\n'));
   const lines: ChangedLine[] = [];
   const totals = { removed: 0, added: 0, unlisted: 0 };
-  let [oldNumber, newNumber, followsGap] = [1, 1, false];
+  let [oldNumber, newNumber, followsGap] = [firstLine, firstLine, false];
 
   runs.forEach(({ value, added, removed }, at) => {
     const kind = removed ? 'removed' : added ? 'added' : 'kept';
