@@ -19,10 +19,9 @@ import { useEditor } from '@/hooks/use-editor';
 import { saveNow } from '@/store/autosave-store';
 import type { Editor } from '@/store/editor-store';
 import { useFileName } from '@/store/project-store';
-import { lintNow } from '@/store/workspace-store';
 import type { ScreenProps } from './routes';
 
-type OpenSheet = 'problems' | SuggestionList | null;
+type OpenSheet = { problems: { line?: number } } | SuggestionList | null;
 
 function EditorPanes({
   editor,
@@ -34,16 +33,16 @@ function EditorPanes({
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const closeSheet = useCallback(() => setSheet(null), []);
 
-  const openProblems = (): void => {
-    lintNow();
-    setSheet('problems');
+  const openProblems = (line?: number): void => {
+    editor.showAllProblems();
+    setSheet({ problems: { line } });
   };
   const closeFind = (): void => {
     setFinding(false);
     editor.moveTo(editor.state.selection, true);
   };
   const play = (): void => {
-    lintNow();
+    editor.showAllProblems();
     void saveNow();
     Keyboard.dismiss();
     navigation.navigate('Play', { fileId: editor.fileId });
@@ -69,14 +68,18 @@ function EditorPanes({
           <LargeFileNotice editor={editor} />
           <ScriptView editor={editor} isFinding={isFinding} />
           <KeepsKeyboard>
-            <StatusStrip editor={editor} isUnderDrawer={sheet === 'problems'} onOpenProblems={openProblems} />
+            <StatusStrip
+              editor={editor}
+              isUnderDrawer={sheet !== null && 'problems' in sheet}
+              onOpenProblems={openProblems}
+            />
             <SuggestionBar editor={editor} onShowAll={setSheet} />
             <SnippetBar editor={editor} />
           </KeepsKeyboard>
         </Screen>
       </KeyboardAvoidingView>
-      {sheet === 'problems' ? (
-        <ProblemDrawer editor={editor} onClose={closeSheet} />
+      {sheet && 'problems' in sheet ? (
+        <ProblemDrawer editor={editor} {...sheet.problems} onClose={closeSheet} />
       ) : (
         sheet && <SuggestionSheet {...sheet} onClose={closeSheet} />
       )}

@@ -9,7 +9,7 @@ import { StorageNotice } from '@/components/ui/StorageNotice';
 import { useAnalysisInView } from '@/hooks/use-analysis-in-view';
 import { useFileNames } from '@/hooks/use-file-names';
 import type { Fix, LintProblem } from '@/lib/lint';
-import { groupByCause, type FileReport } from '@/lib/problems';
+import { groupByCause, linterFixes, type FileReport } from '@/lib/problems';
 import { stepForFix } from '@/store/fix-actions';
 import { StepHistory } from '@/store/step-history';
 import type { Analysis } from '@/store/workspace-store';
@@ -52,6 +52,7 @@ export function ProblemsScreen({ navigation }: ScreenProps<'Problems'>): ReactEl
           gather={groupByCause}
           fileNames={fileNames}
           onOpen={open}
+          fixesOf={linterFixes}
           onFix={fix}
           onFixAll={fixAll}
         />

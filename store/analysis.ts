@@ -79,7 +79,10 @@ export class Analyser {
     });
     const withTrials: Analysis['withTrials'] = (fileId, work) => {
       const lintWith = (content: string): Pausing<readonly LintProblem[]> => this.lintWith(input, fileId, content);
-      return this.unlessOvertaken(passes, work({ text: sources.texts.get(fileId)!, found: problems.get(fileId)!, lintWith }));
+      return this.unlessOvertaken(
+        passes,
+        work({ text: sources.texts.get(fileId)!, found: problems.get(fileId)!, lintWith }),
+      );
     };
     return { texts: sources.texts, project, names, reports, counts, withTrials };
   }

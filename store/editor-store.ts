@@ -3,21 +3,22 @@ import { caretAt, isSameSpan, type Change, type Selection } from '@/lib/editing/
 import { ScriptDocument } from '@/lib/editing/document';
 import { followText, restoreCursor } from '@/lib/editing/follow';
 import { History, type Replay } from '@/lib/editing/history';
-import { cursorAfterFix, findFixAgain, lineOfMark, marksFor } from '@/lib/editing/marks';
-import { EMPTY_OUTLINE, outlineOf, type Outline } from '@/lib/editing/outline';
+import { cursorAfterFix, findFixAgain, lineOfMark } from '@/lib/editing/marks';
+import { EMPTY_OUTLINE, type Outline } from '@/lib/editing/outline';
 import { readTyping } from '@/lib/editing/typing';
 import { MAX_FILE_BYTES } from '@/lib/files/text';
 import type { Fix, LintProblem } from '@/lib/lint';
 import type { FileSummary } from '@/lib/model/records';
-import type { ProblemTally } from '@/lib/problems';
+import { linterFixes, type FixesOf, type ProblemTally } from '@/lib/problems';
 import type { AddonVersion } from '@/lib/script';
 import { sliceOf } from '@/lib/text/edits';
 import { saveNow } from './autosave-store';
+import { EditorReview } from './editor-review';
 import { stepForFix } from './fix-actions';
-import { currentProject, useProject } from './project-store';
+import { currentProject } from './project-store';
 import { useSettings } from './settings-store';
 import type { Step } from './step';
-import { analysed, linted, lintNow, setText, useWorkspace, type Analysis } from './workspace-store';
+import { analysed, linted, lintNow, setText, useWorkspace } from './workspace-store';
 
 export interface EditorState {
   /** A view of the workspace's text. */
@@ -27,9 +28,12 @@ export interface EditorState {
   placement: { focus: boolean };
   /** A new object asks the view to scroll to the cursor. */
   reveal: { centre: boolean; isAtStart?: boolean };
-  /** Both are null until the first lint. */
+  /** Both are null until the first lint, and leave out what is held back for the line being typed. */
   problems: readonly LintProblem[] | null;
   counts: ProblemTally | null;
+  /** Some problem is held back. */
+  isWaiting: boolean;
+  fixesOf: FixesOf;
   outline: Outline;
   canUndo: boolean;
   canRedo: boolean;
@@ -46,6 +50,7 @@ export const lastEdited: { name: string; text: string | null } = { name: '', tex
 export class Editor {
   readonly fileId: string;
   readonly store: StoreApi<EditorState>;
+  private readonly review: EditorReview;
   private history = new History<Step>();
   private runningSteps = 0;
 
@@ -63,10 +68,13 @@ export class Editor {
       reveal: { centre: true },
       problems: null,
       counts: null,
+      isWaiting: false,
+      fixesOf: linterFixes,
       outline: EMPTY_OUTLINE,
       canUndo: false,
       canRedo: false,
     }));
+    this.review = new EditorReview(id, this.store);
   }
 
   get state(): EditorState {
@@ -81,12 +89,13 @@ export class Editor {
   connect(): () => void {
     const unsubscribe = useWorkspace.subscribe(({ texts, analysis }, previous) => {
       this.takeText(texts.get(this.fileId));
-      if (analysis !== previous.analysis) this.takeAnalysis(analysis);
+      if (analysis !== previous.analysis) this.review.take(analysis);
     });
     this.takeText(useWorkspace.getState().texts.get(this.fileId));
-    this.takeAnalysis(useWorkspace.getState().analysis);
+    this.review.take(useWorkspace.getState().analysis);
     return () => {
       unsubscribe();
+      this.review.take(null);
       lintNow();
       void saveNow();
     };
@@ -141,8 +150,15 @@ export class Editor {
   async applyFix(problem: LintProblem, fix: Fix): Promise<void> {
     const line = lineOfMark(this.state.document, problem);
     const { problems } = (await analysed()).reports.get(this.fileId)!;
-    const current = findFixAgain(problems, problem, fix, line);
+    await this.review.shown;
+    const current = findFixAgain(problems, this.state.fixesOf, { problem, fix }, line);
     await this.perform(stepForFix(current.problem, current.fix), cursorAfterFix(current.fix, this.fileId));
+  }
+
+  /** Lints at once, and holds nothing back for the line being typed. */
+  showAllProblems(): void {
+    this.review.release();
+    lintNow();
   }
 
   moveTo(selection: Selection, focus: boolean): void {
@@ -165,6 +181,7 @@ export class Editor {
     }
     this.history.record(document.text, selection, change, source.typed === undefined ? undefined : Date.now());
     this.show([change], source);
+    this.review.noteTyping(document.text, change.edit);
     setText(this.fileId, this.state.document.text);
   }
 
@@ -172,6 +189,7 @@ export class Editor {
     const [history, { text }] = [this.history.copy(), this.state.document];
     const taken = take();
     if (Array.isArray(taken)) {
+      this.review.forgetLastEdit();
       this.show(taken);
       if (taken.length > 0) setText(this.fileId, this.state.document.text);
       return;
@@ -218,16 +236,7 @@ export class Editor {
     if (text === undefined || text === document.text) return;
     const change = followText(document.text, text, selection.end);
     if (this.runningSteps === 0) this.history.record(document.text, selection, change);
+    this.review.forgetLastEdit();
     this.show([change]);
-  }
-
-  private takeAnalysis(analysis: Analysis | null): void {
-    const { document } = this.state;
-    if (analysis?.texts.get(this.fileId) !== document.text) return;
-    const { project, names, reports } = analysis;
-    const { problems, counts } = reports.get(this.fileId)!;
-    const cast = useProject.getState().characters.map(({ name }) => name);
-    const outline = outlineOf(project.script(this.fileId)!, { project, names, cast, problems });
-    this.store.setState({ problems, counts, outline, document: document.withMarks(marksFor(problems)) });
   }
 }

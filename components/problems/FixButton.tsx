@@ -11,13 +11,11 @@ interface Props {
   isInBar?: boolean;
 }
 
-const BAR_TEXT = { numberOfLines: 3, maxFontSizeMultiplier: measures.barTextScale };
-
 export function FixButton({ title, onPress, isInBar = false }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Tappable label={title} style={isInBar ? styles.inBar : styles.inList} onPress={onPress}>
-      <Type kind="tiny" tone="accent" {...(isInBar && BAR_TEXT)}>
+      <Type kind="tiny" tone="accent" maxFontSizeMultiplier={isInBar ? measures.barTextScale : undefined}>
         {title}
       </Type>
     </Tappable>
@@ -25,9 +23,9 @@ export function FixButton({ title, onPress, isInBar = false }: Props): ReactElem
 }
 
 const useStyles = themedStyles((palette) => ({
-  inBar: { maxWidth: '28%', paddingHorizontal: space.small, backgroundColor: palette.accentWash },
+  inBar: { maxWidth: '32%', paddingHorizontal: space.small, backgroundColor: palette.accentWash },
   inList: {
-    maxWidth: '100%',
+    flexShrink: 1,
     paddingVertical: space.tight,
     paddingHorizontal: space.small,
     backgroundColor: palette.accentWash,

@@ -6,7 +6,6 @@ import { attempt } from '@/components/ui/toasts';
 import type { LintProblem } from '@/lib/lint';
 import { lineTextOf, type ProblemGroup, type ProblemRow } from '@/lib/problems';
 import { countOf } from '@/lib/text/words';
-import { problemsLike } from '@/store/fix-actions';
 import { stopIgnoring } from '@/store/ignore-actions';
 import type { Analysis } from '@/store/workspace-store';
 import { ProblemActions, type FixHandlers } from './ProblemActions';
@@ -58,7 +57,7 @@ export const ProblemListRow = memo(function ProblemListRow(props: RowProps): Rea
           {toggle}
         </View>
       ) : (
-        <ProblemActions {...handlers} problem={problem} isRepeated={problemsLike(problem, analysis).length > 1}>
+        <ProblemActions {...handlers} problem={problem} analysis={analysis}>
           {toggle}
         </ProblemActions>
       )}

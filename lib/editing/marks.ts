@@ -1,5 +1,6 @@
 import { addTo } from '@/lib/collections';
 import type { Fix, LintProblem } from '@/lib/lint';
+import type { FixesOf } from '@/lib/problems';
 import type { Mark, ScriptDocument } from './document';
 
 /** By line index. */
@@ -14,18 +15,18 @@ export function marksFor(problems: readonly LintProblem[]): Map<number, Mark<Lin
 export const lineOfMark = ({ chunks }: ScriptDocument<LintProblem>, problem: LintProblem): number =>
   chunks.flatMap(({ rows }) => rows).findIndex(({ marks }) => marks.some(({ payload }) => payload === problem)) + 1;
 
-/** The same offer among a newer lint's problems, or else the old one. */
-export function findFixAgain(
-  problems: readonly LintProblem[],
-  problem: LintProblem,
-  fix: Fix,
-  line: number,
-): { problem: LintProblem; fix: Fix } {
-  if (problems.includes(problem)) return { problem, fix };
+interface Offer {
+  problem: LintProblem;
+  fix: Fix;
+}
+
+/** The same offer among a newer lint's problems, or else the old one. A sure fix is never swapped for a guess. */
+export function findFixAgain(problems: readonly LintProblem[], fixesOf: FixesOf, old: Offer, line: number): Offer {
+  if (problems.includes(old.problem)) return old;
   const offers = problems
-    .filter((each) => each.line === line && each.cause === problem.cause)
-    .flatMap((each) => each.fixes.map((offered) => ({ problem: each, fix: offered })));
-  return offers.find((offer) => offer.fix.title === fix.title) ?? { problem, fix };
+    .filter((problem) => problem.line === line && problem.cause === old.problem.cause)
+    .flatMap((problem) => [...fixesOf(problem), ...(problem.choices?.fixes ?? [])].map((fix) => ({ problem, fix })));
+  return offers.find(({ fix }) => fix.title === old.fix.title && (old.fix.isGuess || !fix.isGuess)) ?? old;
 }
 
 /** After a fix that edits one place, the cursor goes there. Any other leaves it with its text. */

@@ -26,11 +26,13 @@ export function groupByCause(problems: readonly LintProblem[]): ProblemGroup[] {
   return [bySeverity.get('error'), bySeverity.get('warning')].flatMap((some = []) => groupsOf(some, causeKey));
 }
 
-/** One file's: in line order, with the repeats of a name gathered at the first of them. */
-export const groupByName = (problems: readonly LintProblem[]): ProblemGroup[] =>
-  groupsOf(problems, (problem) =>
+/** One file's: in line order, but for `firstLine`, with the repeats of a name gathered at the first of them. */
+export function groupByName(problems: readonly LintProblem[], firstLine?: number): ProblemGroup[] {
+  const byPlace = groupBy(problems, ({ line }) => line === firstLine);
+  return groupsOf([...(byPlace.get(true) ?? []), ...(byPlace.get(false) ?? [])], (problem) =>
     problem.subject === '' ? `${problem.line}:${problem.column} ${problem.cause}` : causeKey(problem),
   );
+}
 
 export function rowsOf(groups: readonly ProblemGroup[], unfolded: ReadonlySet<string>): ProblemRow[] {
   const rows: ProblemRow[] = [];

@@ -1,3 +1,4 @@
+export * from './fixes';
 export * from './groups';
 export * from './ignores';
 export * from './merge-fixes';

@@ -1,6 +1,7 @@
 import { countLeading } from '@/lib/collections';
 import type { Declaration, FileEdit, Fix, LintProblem } from '@/lib/lint';
 import { createPacer } from '@/lib/pacer';
+import { editsOf } from './fixes';
 
 /** One fix that stands for those of several problems. */
 export interface MergedFix {
@@ -8,9 +9,6 @@ export interface MergedFix {
   /** How many problems it is meant to mend. */
   uses: number;
 }
-
-export const editsOf = (fix: Fix): readonly FileEdit[] =>
-  fix.kind === 'edit' || fix.kind === 'declare' ? fix.edits : [];
 
 const declarationsOf = (fix: Fix): readonly Declaration[] => (fix.kind === 'declare' ? fix.declarations : []);
 
@@ -29,7 +27,7 @@ const homeOf = (fix: Fix): string | undefined => declarationsOf(fix)[0]?.autoloa
  * own line, it has the same rank and verb.
  */
 function fixLike(model: Fix, rank: number, { subject, code, fixes }: LintProblem): Fix | undefined {
-  const kin = fixes.filter(({ kind }) => kind === model.kind);
+  const kin = fixes.filter(({ kind, isGuess }) => kind === model.kind && !isGuess);
   const same = kin.find((fix) => titleOf(fix) === titleOf(model));
   if (same) return same;
   if (model.kind === 'declare') return kin.find((fix) => homeOf(fix) === homeOf(model));
@@ -103,6 +101,7 @@ export async function mergeFixes(problem: LintProblem, group: readonly LintProbl
   const others = group.filter((other) => other !== problem);
   const merged: MergedFix[] = [];
   for (const [rank, model] of problem.fixes.entries()) {
+    if (model.isGuess) continue;
     if (countParts(model) === 0) {
       if (rank === 0) merged.push({ fix: model, uses: group.length });
       continue;
