@@ -28,7 +28,7 @@ const homeOf = (fix: Fix): string | undefined => declarationsOf(fix)[0]?.autoloa
  */
 function fixLike(model: Fix, rank: number, { subject, code, fixes }: LintProblem): Fix | undefined {
   const kin = fixes.filter(({ kind, isGuess }) => kind === model.kind && !isGuess);
-  const same = kin.find((fix) => titleOf(fix) === titleOf(model));
+  const same = kin.find((fix) => (fix.remedy ?? titleOf(fix)) === (model.remedy ?? titleOf(model)));
   if (same) return same;
   if (model.kind === 'declare') return kin.find((fix) => homeOf(fix) === homeOf(model));
   if (subject !== '' && code !== 'misread_syntax') return undefined;
