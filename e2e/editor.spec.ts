@@ -1,5 +1,7 @@
 import { expect, test } from './support/test';
 
+const heightOf = async (part) => (await part.boundingBox())?.height;
+
 test('a branching scene is written from an empty file with the keys, chips and completions', async ({ app }) => {
   await app.createProject('Inn');
   await app.addCharacter('Mira');
@@ -57,9 +59,15 @@ test('in the room that a keyboard leaves, eight lines show with all the bars', a
   await app.write('Mira: Hi.\n'.repeat(30), () => app.declareGameState());
   await page.setViewportSize({ width: 360, height: 400 });
   await app.type('do g');
-  for (const control of [app.problemsButton, app.button('gold'), app.button('~ cue'), app.button('Undo')])
+  for (const control of [
+    app.problemsButton,
+    app.button('gold'),
+    app.button('~ cue'),
+    app.button('⇤'),
+    app.button('Undo'),
+  ])
     await expect(control).toBeInViewport({ ratio: 1 });
-  expect((await page.getByTestId('script-view').boundingBox()).height).toBeGreaterThanOrEqual(8 * 20);
+  await expect.poll(() => heightOf(page.getByTestId('script-view'))).toBeGreaterThanOrEqual(8 * 20);
   await expect(page.getByTestId('script-rows').getByText('31', { exact: true })).toBeInViewport();
 });
 
@@ -94,15 +102,53 @@ test('composition, emoji and the clipboard keep the text right at any tab width'
     'Backspace',
     'Control+v',
   );
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('\t- B\n\t\t日本한😀');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('\t- B\n\t\t日本한😀');
   expect(await app.exportedText()).toBe('\u00a0odd\ttab  \n- A\n\t- B\n\t\t日本한😀\n\t- B\n\t\t日本한😀');
+});
+
+test('closers are stepped over and quotes straightened, but never in the midst of a composition', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.write('Mira: You have ');
+  await app.tap('{{ }}');
+  await app.type('count(“ale”)}} coins.\ndo give(');
+  const keyboard = await context.newCDPSession(page);
+  await app.script.evaluate((area) => {
+    window.compositions = 0;
+    area.addEventListener('compositionstart', () => window.compositions++);
+  });
+  for (const draft of ['”', '”さ', '”さけ']) {
+    await keyboard.send('Input.imeSetComposition', {
+      text: draft,
+      selectionStart: draft.length,
+      selectionEnd: draft.length,
+    });
+    await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
+  }
+  await keyboard.send('Input.insertText', { text: '”酒' });
+  await app.type('”)');
+  await app.expectScript('Mira: You have {{count("ale")}} coins.\ndo give("酒")');
+  expect(await page.evaluate(() => window.compositions)).toBe(1);
+});
+
+test('a menu of jumps is typed with no staircase, and a cue goes to the margin', async ({ app }) => {
+  await app.write('');
+  await app.type('- A => a\n- B => b\n- C\nHi.\n\n~ a');
+  await app.expectScript('- A => a\n- B => b\n- C\n\tHi.\n\n~ a');
+});
+
+test('an indent guide stops at the first row of a wrapped line', async ({ app, page }) => {
+  await app.write(`- A\n\t${'Long words. '.repeat(12)}`);
+  await expect(page.getByTestId('indent-guide')).toHaveCSS('height', '20px');
 });
 
 test('Cut gives the clipboard tabs, and can be undone', async ({ app, page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.write('- A\n\t- B\n\t\tC');
   await app.press('Shift+ArrowUp', 'Shift+Home', 'Control+x');
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('\t- B\n\t\tC');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('\t- B\n\t\tC');
   await app.expectScript('- A\n');
   await app.tap('Undo');
   await app.expectScript('- A\n\t- B\n\t\tC');
@@ -176,6 +222,24 @@ test('find counts the matches and steps through them', async ({ app }) => {
   await app.expectScript('Gold.\nNone.\ngold and silver');
 });
 
+test('find keeps its query and Undo, and selects nothing when it finds nothing', async ({ app, page }) => {
+  const query = page.getByRole('textbox', { name: 'Find' });
+  await app.write('It’s gold');
+  await app.type('!');
+  await app.tap('Find');
+  await app.type("it's");
+  await expect(app.text('1 of 1')).toBeVisible();
+  await app.type('x');
+  await app.tap('Undo', 'Close find', 'Find');
+  await expect(query).toHaveValue("it'sx");
+  await query.fill('gold');
+  await app.type('en');
+  await expect(app.text('0 found')).toBeVisible();
+  await app.tap('Close find');
+  await app.type('all ');
+  await app.expectScript('It’s all gold');
+});
+
 test('the full list of completions opens in a sheet', async ({ app }) => {
   await app.write(`${Array.from({ length: 13 }, (_, index) => `~ c${index}\n`).join('')}=> `);
   await app.tap('All completions', 'c12');
@@ -196,7 +260,7 @@ test('the input and the coloured rows wrap alike, near the screen and far from i
     return area.scrollHeight;
   });
   const spareRows = 4 * 20;
-  expect((await page.getByTestId('script-rows').boundingBox()).height).toBe(inputHeight + spareRows);
+  await expect.poll(() => heightOf(page.getByTestId('script-rows'))).toBe(inputHeight + spareRows);
 });
 
 test('with colouring off the input shows its own text, and lint goes on', async ({ app, page }) => {

@@ -9,8 +9,9 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 /** The texts of the screen or dialog in front that run out of what holds them, or off the screen. */
 function overflowing(page) {
-  return page.locator('[dir]:not([aria-hidden="true"] *)').evaluateAll((texts) =>
-    texts
+  // Found and measured in one task, so that no text can leave the page in between.
+  return page.evaluate(() =>
+    [...document.querySelectorAll('body [dir]:not([aria-hidden="true"] *)')]
       .filter((text) => {
         const [box, holder] = [text, text.parentElement].map((element) => element.getBoundingClientRect());
         return (

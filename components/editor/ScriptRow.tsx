@@ -39,7 +39,11 @@ export const ScriptRow = memo(function ScriptRow({ row, number, layout, cursorRe
         {number}
       </Text>
       {Array.from({ length: Math.min(leadingTabs(row.text), MAX_GUIDES) }, (_, level) => (
-        <View key={level} style={[styles.guide, { left: gutter + level * layout.level, height: lineHeight }]} />
+        <View
+          key={level}
+          testID="indent-guide"
+          style={[styles.guide, { left: gutter + level * layout.level, height: lineHeight }]}
+        />
       ))}
       <RowText row={row} layout={layout} found={found} />
     </View>
