@@ -12,6 +12,10 @@ export const editFix = (title: string, edits: readonly (TextEdit & { fileId?: st
 /** The same fix, for the writer to choose: the evidence leaves other readings. */
 export const asGuess = (fix: DraftFix): DraftFix => ({ ...fix, isGuess: true });
 
+/** Different readings of one problem, likeliest first. Only the first can be sure. */
+export const ranked = (fixes: readonly DraftFix[], isSure: boolean): DraftFix[] =>
+  fixes.map((fix, place) => (isSure && place === 0 ? fix : asGuess(fix)));
+
 /** Fixes that are different readings of one problem. A lone one is sure; of several, each is a guess. */
 export const readings = (fixes: readonly DraftFix[]): readonly DraftFix[] =>
   fixes.length > 1 ? fixes.map(asGuess) : fixes;

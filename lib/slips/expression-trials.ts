@@ -1,7 +1,7 @@
 import { readExpression, type Expression, type ExpressionToken } from '@/lib/script';
 import { applyEdits, insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { bracketTrials, quoteTrials, type Trial } from './closers';
-import { TAKES_CODE } from './code';
+import { TAKES_CODE } from '@/lib/lint/recover/slips/code';
 import { fold, isSymbol, plainText } from './fold';
 import { areNearKeys } from './keys';
 import { COSTS, editCost, substitutionCost } from './costs';

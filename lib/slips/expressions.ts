@@ -1,6 +1,6 @@
 import { isNameToken, readExpression, type Expression } from '@/lib/script';
 import { applyEdits } from '@/lib/text/edits';
-import { isWhole, lacksValue, readAction } from './code';
+import { isWhole, lacksValue, readAction } from '@/lib/lint/recover/slips/code';
 import { COSTS } from './costs';
 import { trialsFor, type Setting } from './expression-trials';
 

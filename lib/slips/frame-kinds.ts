@@ -1,8 +1,8 @@
 import { KNOWN_TAGS, MUTATION_KEYWORDS } from '@/lib/script';
-import { action, condition, type Attempt, type Fit } from './bodies';
-import { isNamedLikeCode, readValue } from './code';
+import { action, condition, type Attempt, type Fit } from '@/lib/lint/recover/slips/bodies';
+import { isNamedLikeCode, readValue } from '@/lib/lint/recover/slips/code';
 import { plainForm } from './fold';
-import { cluesOf, type Syntax } from './guess';
+import { cluesOf, type Syntax } from '@/lib/lint/recover/slips/guess';
 
 /** Syntax inside speech: an opener, what stands in it, and a closer. */
 export interface Frame {

@@ -1,10 +1,17 @@
 import { replacement, sliceOf, type TextEdit } from '@/lib/text/edits';
-import type { Fit } from './bodies';
+import type { Fit } from '@/lib/lint/recover/slips/bodies';
 import { COSTS, leftoverCost } from './costs';
 import { plainText } from './fold';
 import { FRAMES, GATE_CLOSE, type Frame } from './frame-kinds';
 import { shareKey } from './keys';
-import { spellingsBeforeName, spellingsOf, typedAt, type Likeness, type Spelling, type Typed } from './spellings';
+import {
+  spellingsBeforeName,
+  spellingsOf,
+  typedAt,
+  type Likeness,
+  type Spelling,
+  type Typed,
+} from '@/lib/lint/recover/slips/spellings';
 
 /** A stretch of text that is a frame, but for its edits. */
 export interface Match {

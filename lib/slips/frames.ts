@@ -4,7 +4,7 @@ import { applyEdits, shifted, sliceOf } from '@/lib/text/edits';
 import { leftoverCost } from './costs';
 import { FRAMES, GATE_CLOSE } from './frame-kinds';
 import { matchesAt, MAX_INSIDE, type Match } from './frame-matches';
-import type { Guess } from './guess';
+import type { Guess } from '@/lib/lint/recover/slips/guess';
 
 const MAX_OPENERS = 20;
 const MAX_SEARCHED = 2000;

@@ -1,12 +1,12 @@
 /* eslint-disable @typescript-eslint/no-explicit-any */
 // Carries the checks that are not yet in `rules/`.
 import type { Analysis, FileContext as OldFileContext } from '../analysis/analysis';
+import { analysisOf } from '../analysis/section';
 import type { Finding, FileContext, Rule, SectionContext } from '../rule';
 import * as brackets from './brackets';
 import * as code from './code';
-import * as lines from './lines';
 
-const PARTS = [lines, brackets, code] as { ANALYSES: Analysis<any>[]; HANDLERS: Record<string, object> }[];
+const PARTS = [brackets, code] as { ANALYSES: Analysis<any>[]; HANDLERS: Record<string, object> }[];
 const ANALYSES = PARTS.flatMap((part) => part.ANALYSES);
 const AREAS = ['slips', 'structure', 'brackets', 'syntax', 'links', 'code', 'names', 'markup', 'flow', 'spelling'];
 
@@ -29,7 +29,7 @@ export const legacyRuleOf = (finding: Finding): Rule => BY_CHECK.get((finding as
 export function legacySectionFindings(context: SectionContext): Finding[] {
   const found: any[] = [];
   const report = (finding: Finding): number => found.push(finding);
-  for (let at = 0; at < ANALYSES.length; at++) ANALYSES[at].section?.(context.section as any, report, context);
+  for (let at = 0; at < ANALYSES.length; at++) ANALYSES[at].section?.(analysisOf(context.section), report, context);
   return found.filter(legacyRuleOf);
 }
 

@@ -1,10 +1,74 @@
+import { NO_ITEMS, withItem } from '@/lib/collections';
 import type { Pausing } from '@/lib/pausing';
-import type { Section } from '@/lib/project';
-import { analysisOf, type SectionAnalysis } from '../analysis/section';
+import { CHARACTERS_PER_PAUSE, type Section } from '@/lib/project';
+import { isOverlong, type TreeNode } from '@/lib/script';
+import { guessFrames } from '@/lib/slips/frames';
+import { looseBrackets } from '../analysis/repair/prose-brackets';
+import type { RecoveredSection } from './section';
+import { guessLine } from './slips/guess-line';
+import { weighByNeighbours } from './slips/neighbours';
+import { treeFaultOf } from './tree/faults';
+import { hasSpaceIndent, hasSpecialIndent, mendSpecialIndents } from './tree/indents';
+import { mendTree } from './tree/mend';
 
-/** A section as it was written, and as it was meant. */
-export type RecoveredSection = SectionAnalysis;
+export type { RecoveredSection } from './section';
 
-export function* recoverSection(section: Section): Pausing<RecoveredSection> {
-  return analysisOf(section);
+const FIRST_SPECIAL_SPACE = '\u00a0';
+
+/** Lists a line whose indent is not all tabs. True if the game takes that indent for text. */
+function noteIndent(section: RecoveredSection, node: TreeNode, special: TreeNode[]): boolean {
+  const isSpecial = hasSpecialIndent(node, special.at(-1));
+  if (isSpecial) special.push(node);
+  if (isSpecial || hasSpaceIndent(node.line)) section.spaceIndented = withItem(section.spaceIndented, node);
+  return isSpecial;
+}
+
+/** Reads a section as it was meant: first each line by itself and its neighbours, and then the tree that they make. */
+export function* recoverSection(read: Section): Pausing<RecoveredSection> {
+  const { text, version, lines, nodes, directives, cues, jumps, marked, tagged, ids } = read;
+  const section: RecoveredSection = {
+    text,
+    version,
+    lines,
+    nodes,
+    directives,
+    cues,
+    jumps,
+    marked,
+    tagged,
+    ids,
+    spaceIndented: directives.length > 0 ? directives.filter(({ line }) => hasSpaceIndent(line)) : NO_ITEMS,
+    loose: NO_ITEMS,
+    suspects: NO_ITEMS,
+    misread: new Map(),
+    treeSlips: NO_ITEMS,
+    meant: nodes,
+  };
+  const special: TreeNode[] = [];
+  let isTreeSound = true;
+  for (let position = 0, pauseAt = CHARACTERS_PER_PAUSE; position < nodes.length; position++) {
+    const node = nodes[position];
+    const { line } = node;
+    if (node.offset > pauseAt) {
+      pauseAt = node.offset + CHARACTERS_PER_PAUSE;
+      yield;
+    }
+    if (node.depth > 0 || !line.isPlain || line.isSimultaneous)
+      isTreeSound &&= treeFaultOf(node, nodes[position + 1]) === null;
+    const hasOddIndent = line.start > line.depth || line.text[line.start] >= FIRST_SPECIAL_SPACE;
+    const isSpecial = hasOddIndent && noteIndent(section, node, special);
+    let guesses = isSpecial ? NO_ITEMS : guessLine(line, version);
+    if (!line.isPlain && (line.kind === 'speech' || line.kind === 'response') && !isOverlong(line)) {
+      const loose = looseBrackets(line);
+      const frames = loose.length > 0 ? NO_ITEMS : guessFrames(line, version);
+      if (loose.length > 0) section.loose = withItem(section.loose, [node, loose]);
+      if (frames.length > 0) guesses = guesses.concat(frames);
+    }
+    if (guesses === NO_ITEMS) continue;
+    weighByNeighbours(section, position, guesses);
+    yield;
+  }
+  if (special.length > 0) yield* mendSpecialIndents(section, special);
+  if (section.misread.size > 0 || !isTreeSound) yield* mendTree(section);
+  return section;
 }

@@ -10,7 +10,7 @@ import {
 import { guessBrokenFrames, readValue, syntaxIn } from '@/lib/slips';
 import { applyEdits, insertion, replacement, type TextEdit } from '@/lib/text/edits';
 import { closerFor, looseBrackets, type LooseBracket } from '../../analysis/repair/prose-brackets';
-import { ignoredGate } from '../../analysis/syntax/speech';
+import { ignoredGateOf } from '../../rules/syntax/ignored-gate';
 import { lineFix } from '../../fixes';
 import type { DraftFix } from '../handler';
 import { quote } from '../../wording';
@@ -130,7 +130,7 @@ function* attemptsFor(
 }
 
 const faultsIn = (line: Line): number =>
-  line.code.filter(({ expression }) => expression.fault).length + Number(line.hasUnreadGate || !!ignoredGate(line));
+  line.code.filter(({ expression }) => expression.fault).length + Number(line.hasUnreadGate || !!ignoredGateOf(line));
 
 /** The changes that pair a bracket in speech, and that leave no new fault in its line. */
 export function looseBracketFixes(

@@ -1,1 +1,17 @@
+export { badCueName } from './bad-cue-name';
+export { badUsing } from './bad-using';
+export { continuedJump } from './continued-jump';
+export { elifWithoutCondition } from './elif-without-condition';
+export { ignoredGate } from './ignored-gate';
+export { ignoredRandom } from './ignored-random';
+export { loneId } from './lone-id';
 export { longLine } from './long-line';
+export { misplacedGate } from './misplaced-gate';
+export { sentenceSpeaker } from './sentence-speaker';
+export { simultaneousJump } from './simultaneous-jump';
+export { skippedImport } from './skipped-import';
+export { splitMenu } from './split-menu';
+export { spokenBlockEnd } from './spoken-block-end';
+export { textAfterElse } from './text-after-else';
+export { unclosedJumpValue } from './unclosed-jump-value';
+export { unreadGate } from './unread-gate';
