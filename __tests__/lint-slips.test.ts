@@ -117,6 +117,7 @@ const SOUND = [
   '',
   '~ bread',
   '=> END',
+  '~ mclean',
 ].join('\n');
 
 test.each([
@@ -136,6 +137,7 @@ test.each([
   ['~ bread', '~bread'],
   ['~ bread', '～ ｂｒｅａｄ'],
   ['~ npc_talk', '~npc_talk'],
+  ['~ mclean', '~mclean'],
   ['do give', 'dog ive'],
   ['do give', 'do👍 give'],
   ['set gold', 'setbgold'],
@@ -162,6 +164,15 @@ test.each([
   const text = SOUND.replace(meant, typed);
   const [first] = lint(text).filter(({ code }) => !ABOUT_THE_STORY.includes(code));
   expect(applyEdits(text, first.fixes[0].edits)).toBe(SOUND);
+});
+
+test('a slip is reported whatever was linted before', () => {
+  const text = '-Mira: Hello there.\n- No';
+  const linter = new Linter();
+  for (const before of ['', '[#calm]-Mira: Hi', 'Mira: Hi\n-Mira: Hi']) {
+    lint(before, { linter });
+    for (const options of [{ linter }, {}]) expect(afterFirstFix(text, options)).toBe('- Mira: Hello there.\n- No');
+  }
 });
 
 test('a name in the Cast is a speaker, in a file where it has no line yet', () => {
@@ -203,6 +214,12 @@ test.each([
   'The law of [{{gold}}] coins.',
   '[left]1) Measure it.[/left]',
   'Go north -> the mill',
+  'Your total = {{gold}}',
+  'The note reads:',
+  'Warning: \nKeep out.',
+  'Mira:\n- Yes\n- No',
+  '=======',
+  '<<<<<<< The End >>>>>>>',
   '[voice:mira_01] Hello. [go north_gate]',
 ])('prose stays quiet: %j', (prose) => {
   expect(lint(`~ start\n# A note\n${prose}\nMira: Hello.\n${prose}\n=> END`)).toEqual([]);

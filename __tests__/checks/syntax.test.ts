@@ -23,6 +23,12 @@ snapshotChecks(
     ['misplaced-gate', 'Mira: Thanks. [if rich /]'],
     ['sentence-speaker', 'There was just one thing that she wanted to say: goodbye.'],
     ['continued-jump', '~ start\nMira: One,\n\tand two. => start'],
+    ['repeated-speaker', 'Mira: Hello.\nMira: Mira: Hello'],
+    ['silent-speaker', 'Mira: \nTom: Hi.'],
+    ['silent-speaker', 'Mira: Hello.\nMira:\nGoodbye.'],
+    ['merge-marker', '<<<<<<< HEAD\nMira: One.\n=======\nMira: Two.\n>>>>>>> main\n~ main'],
+    ['merge-marker', 'if rich\n<<<<<<< HEAD\n\tOne.\n||||||| base\n\tNone.\n=======\n\tTwo.\n>>>>>>> main'],
+    ['merge-marker', 'Mira: Two.\n>>>>>>> main\n'],
     ['split-menu', '- Stay\nif rich\n\t- Pay\n\t\tMira: Thanks.'],
   ],
 );

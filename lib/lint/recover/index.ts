@@ -1,9 +1,10 @@
 import { NO_ITEMS, withItem } from '@/lib/collections';
 import type { Pausing } from '@/lib/pausing';
 import { CHARACTERS_PER_PAUSE, type Section } from '@/lib/project';
-import { isOverlong, type TreeNode } from '@/lib/script';
+import { isOverlong, readLine, type TreeNode } from '@/lib/script';
 import { guessFrames } from '@/lib/slips/frames';
 import { looseBrackets } from '../analysis/repair/prose-brackets';
+import { isMergeMarker } from './merge-markers';
 import type { RecoveredSection } from './section';
 import { guessLine } from './slips/guess-line';
 import { weighByNeighbours } from './slips/neighbours';
@@ -55,7 +56,12 @@ export function* recoverSection(read: Section): Pausing<RecoveredSection> {
     }
     if (node.depth > 0 || !line.isPlain || line.isSimultaneous)
       isTreeSound &&= treeFaultOf(node, nodes[position + 1]) === null;
-    const hasOddIndent = line.start > line.depth || line.text[line.start] >= FIRST_SPECIAL_SPACE;
+    const first = line.text[line.start];
+    if (first === line.text[6] && isMergeMarker(line)) {
+      section.misread.set(node.index, { meant: readLine('#', version), refused: false });
+      continue;
+    }
+    const hasOddIndent = line.start > line.depth || first >= FIRST_SPECIAL_SPACE;
     const isSpecial = hasOddIndent && noteIndent(section, node, special);
     let guesses = isSpecial ? NO_ITEMS : guessLine(line, version);
     if (!line.isPlain && (line.kind === 'speech' || line.kind === 'response') && !isOverlong(line)) {

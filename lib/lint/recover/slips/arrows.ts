@@ -1,7 +1,7 @@
 import { NO_ITEMS } from '@/lib/collections';
 import { CUT, DRAWN_ARROWS, isCueName, readLine, type AddonVersion, type Line } from '@/lib/script';
 import { applyEdits, insertion, replacement, type Span } from '@/lib/text/edits';
-import { COSTS, isSymbol } from '@/lib/text/nearness';
+import { COSTS, isSymbol, plainText } from '@/lib/text/nearness';
 import { isTarget, rarityOf } from './bodies';
 import { leftoverCost } from '@/lib/slips/costs';
 import { cluesOf, type Guess } from './guess';
@@ -40,6 +40,8 @@ function guessAt(line: Line, text: string, start: number, version: AddonVersion)
       const name = initial + text.slice(end);
       const isWhole = likeness === 'folded' && from < start;
       if (name === '' ? !isWhole : !isTarget(name)) return [];
+      // "Your total = {{gold}}" shows a value. Only an arrow's head points to one that is jumped to.
+      if (name[0] === '{' && likeness === 'edited' && !plainText(text.slice(start, end)).includes('>')) return [];
       const edits =
         name === '' ? [insertion(end, ' END')] : [replacement({ start: from, end }, ` ${marker}${initial}`)];
       const meant = readLine(applyEdits(line.text, edits), version);

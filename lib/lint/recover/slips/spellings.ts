@@ -1,3 +1,5 @@
+import { COSTS, editCost, isSymbol, plainForm, shareKey } from '@/lib/text/nearness';
+
 /**
  * How near written text is to a piece of syntax.
  * - `folded`: the same but for case, accents, width and spaces.
@@ -7,7 +9,6 @@
  * - `begun` and `unfinished`: the line stops within it, or straight after it.
  */
 export type Likeness = 'folded' | 'edited' | 'replaced' | 'missing' | 'begun' | 'unfinished';
-import { COSTS, editCost, isSymbol, plainForm, shareKey } from '@/lib/text/nearness';
 
 /** A way to read the text at some place as a marker. */
 export interface Spelling {

@@ -1,4 +1,5 @@
-import type { NumberedLine } from '@/lib/script';
+import type { Line, NumberedLine } from '@/lib/script';
+import type { Span } from '@/lib/text/edits';
 import type { RecoveredSection } from '../../recover';
 import type { TreeFault } from '../../recover/tree/faults';
 import type { TreeSlip } from '../../recover/tree/repairs';
@@ -17,17 +18,15 @@ export function blockStart({ lines }: RecoveredSection, { fault, node }: TreeSli
   return { line, index: node.index - 1, offset: node.offset - line.text.length - 1 };
 }
 
-function* findingsIn(section: RecoveredSection, faults: readonly string[]): Iterable<Finding<TreeFacts> | undefined> {
-  for (const slip of section.treeSlips) {
-    const where = blockStart(section, slip);
-    const under = slip.fault === 'under-speech' ? slip.node.parent! : undefined;
-    yield faults.includes(slip.fault)
-      ? { where, span: where.line, refused: slip.refused, under, slip, section }
-      : undefined;
-  }
-}
-
 /** Finds the tree's slips that show as one of some faults. */
-export const onTreeSlips = (faults: readonly TreeFault[]): Visitors<TreeFacts> => ({
-  section: ({ section }) => section.treeSlips.length > 0 && findingsIn(section, faults),
-});
+export function onTreeSlips(faults: readonly TreeFault[], spanIn = (line: Line): Span => line): Visitors<TreeFacts> {
+  function* findingsIn(section: RecoveredSection): Iterable<Finding<TreeFacts> | undefined> {
+    for (const slip of section.treeSlips) {
+      const { fault, node, refused } = slip;
+      const where = blockStart(section, slip);
+      const under = fault === 'under-speech' ? node.parent! : undefined;
+      yield faults.includes(fault) ? { where, span: spanIn(where.line), refused, under, slip, section } : undefined;
+    }
+  }
+  return { section: ({ section }) => section.treeSlips.length > 0 && findingsIn(section) };
+}

@@ -1,7 +1,7 @@
 import { startsOf } from '@/lib/game';
 import { inFile } from '@/lib/project';
 import { isCueName, nameSpan } from '@/lib/script';
-import { NameIndex, ONE_SLIP, plainText } from '@/lib/text/nearness';
+import { NameIndex, plainText } from '@/lib/text/nearness';
 import { insertion, replacement } from '@/lib/text/edits';
 import { lineFix, ranked } from '../../fixes';
 import type { FileContext, Rule } from '../../rule';
@@ -51,14 +51,7 @@ export const badCueName: Rule<{ names: readonly string[]; isSettled: boolean }> 
       const { name } = node.line;
       const mended = mendedCueNames(name);
       const forms = [name, ...mended, name.split(' ')[0]];
-      const near = new Set(
-        forms.flatMap((form) =>
-          wanted
-            .near(form)
-            .filter(({ cost }) => cost <= ONE_SLIP)
-            .map((each) => each.name),
-        ),
-      );
+      const near = new Set(forms.flatMap((form) => wanted.slipsFor(form).map((each) => each.name)));
       const names = [...new Set([...near, ...mended.filter((each) => !context.script.cues.has(each))])];
       const place = { where: inFile(part, node), span: nameSpan(node.line), refused: !node.ignored };
       yield {

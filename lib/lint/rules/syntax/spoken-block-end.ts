@@ -10,7 +10,7 @@ export const spokenBlockEnd: Rule = {
   check: 'spoken-block-end',
   code: 'misread_syntax',
   on: {
-    speech(where) {
+    narration(where) {
       const { previous, line } = where;
       if (previous === null || previous === where.above || previous.line.kind === 'response') return;
       return opensBlock(previous.line) && BLOCK_END.test(contentOf(line)) && { where, span: line };
