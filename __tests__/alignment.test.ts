@@ -5,7 +5,7 @@ import { currentProject } from '@/store/project-store';
 import { services } from '@/store/services';
 import { conformanceRows, hasConformance, realGame } from './support/conformance';
 import { disk, fileAt, fillDisk, held, link, saveAll, told, type, under, updateFromFolder } from './support/round-trip';
-import { importAndOpen, importMore, installServices } from './support/services';
+import { importAndOpen, importMore, installServices, writer } from './support/services';
 import { unzip, zipOf } from './support/zips';
 
 const withGames = hasConformance ? test : test.skip;
@@ -75,7 +75,7 @@ describe("another character's folder, with the same file names,", () => {
 
 describe('a flat zip', () => {
   const SHOP = { 'shop/till.dialogue': 'Till' };
-  const flatZip = async () => (await shareAll(), services.gateway.shared.at(-1).bytes);
+  const flatZip = async () => (await shareAll(writer()), services.gateway.shared.at(-1).bytes);
 
   test("of the app's own comes back without doubling a file, and the game's older text does not then win", async () => {
     await importZip(GAME);
@@ -124,7 +124,7 @@ test('a folder that holds the game twice is a question, asked once', async () =>
   await importZip(GAME);
   fillDisk({ ...under('sync/backup', GAME), ...under('sync/game', GAME) });
   type('talk/anne/intro.dialogue', 'Edited');
-  await link('sync', { alignment: async ({ choices }) => choices.find(({ inSource }) => inSource === 'game') });
+  await link('sync', { whichGame: async () => 'game' });
   await saveAll();
   await updateFromFolder();
   const edited = { 'talk/anne/intro.dialogue': 'Edited' };

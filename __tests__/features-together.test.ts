@@ -263,7 +263,9 @@ describe('a Git LFS pointer', () => {
 
   test('in place of a script is named, and its members go unchecked', async () => {
     fillDisk({ ...GAME, 'game/state.gd': LFS_POINTER });
-    expect((await updateFromFolder()).reading.unread).toEqual(['state.gd']);
+    expect((await updateFromFolder()).reading.unread).toEqual([
+      { path: 'state.gd', reason: 'It is only a Git LFS pointer.' },
+    ]);
     expect(messagesIn('b')).toEqual([]);
   });
 

@@ -1,10 +1,12 @@
 import { Cancelled } from '@/lib/files/job';
-import { createFile } from '@/store/file-actions';
+import { UserError } from '@/lib/model/user-error';
+import { createFile, deleteFile, renameFile } from '@/store/file-actions';
 import { currentProject, useProject } from '@/store/project-store';
 import { saveStubToFolder } from '@/store/save-actions';
 import { Step } from '@/store/step';
 import {
   disk,
+  fileAt,
   fillDisk,
   held,
   link,
@@ -58,6 +60,57 @@ test('a change that syncs in while the question is open is not overwritten', asy
   const report = await saveAll({ writes: async (writes) => (fillDisk(synced), writes) });
   expect(told(report).filter((line) => line.endsWith('It changed in the folder just now.'))).toHaveLength(2);
   expect(disk()).toEqual({ ...GAME, ...synced });
+});
+
+test("a second version that is given its original's name saves as that file", async () => {
+  type('story/a.dialogue', 'Mine');
+  fillDisk({ 'game/story/a.dialogue': 'Desk' });
+  await updateFromFolder();
+  await deleteFile(fileAt('story/a.dialogue').id);
+  await renameFile(fileAt('a_mine.dialogue'), 'a');
+  expect(told(await saveAll({ places: undefined }))).toContain('written story/a.dialogue');
+  expect(disk()).toEqual({ ...GAME, 'game/story/a.dialogue': 'Mine' });
+});
+
+test('a new file under the name of a deleted one finds that unchanged', async () => {
+  await deleteFile(fileAt('story/a.dialogue').id);
+  await createFile('a', 'Afresh');
+  expect(told(await saveAll())).toContain('written story/a.dialogue');
+});
+
+test("a rename that changes only letter case leaves the game's name as it is", async () => {
+  await renameFile(fileAt('story/a.dialogue'), 'A');
+  type('story/a.dialogue', 'A2');
+  await saveAll();
+  expect([fileAt('story/a.dialogue').name, currentProject().leftBehind]).toEqual(['A', []]);
+  expect(disk()).toEqual({ ...GAME, 'game/story/a.dialogue': 'A2' });
+});
+
+test('a new file that a killed save has left empty is written by the next', async () => {
+  await createFile('inn', 'I');
+  fillDisk({ 'game/story/inn.dialogue': '' });
+  expect(told(await saveAll())).toContain('written story/inn.dialogue');
+});
+
+test('an older text in the folder is called that, and is left by default', async () => {
+  type('story/a.dialogue', 'A2');
+  await saveAll();
+  fillDisk({ 'game/story/a.dialogue': 'A' });
+  expect(told(await saveAll())).toContain('skipped story/a.dialogue: The folder holds an older text of it.');
+});
+
+test('a file that cannot be read is neither written over nor taken for gone or moved', async () => {
+  const find = gateway.findInFolder.bind(gateway);
+  const inCloud = { size: 1, bytes: () => Promise.reject(new UserError('It has not been downloaded.')) };
+  gateway.findInFolder = async (uri, path) => (path === 'story/a.dialogue' ? inCloud : find(uri, path));
+  fillDisk({ 'game/shop/a.dialogue': 'A' });
+  expect(told(await updateFromFolder()).filter((line) => line.includes('/a.'))).toEqual([
+    'refused story/a.dialogue: It has not been downloaded.',
+    'renamed shop/a.dialogue: a_2.dialogue',
+  ]);
+  type('story/a.dialogue', 'A2');
+  expect(told(await saveAll({ writes: all }))).toContain('failed story/a.dialogue: It has not been downloaded.');
+  expect(disk()['game/story/a.dialogue']).toBe('A');
 });
 
 describe('a file with no place', () => {
@@ -149,6 +202,13 @@ describe('when the picker opens at launch', () => {
     expect([disk()['moved/game/story/a.dialogue'], currentProject().folderUri]).toEqual(['A2', 'moved/game']);
   });
 
+  test('the same folder needs no question when every file in it has changed', async () => {
+    fillDisk(Object.fromEntries(Object.keys(GAME).map((path) => [`moved/${path}`, `Rewritten ${path}`])));
+    relaunchAt('moved/game');
+    await updateFromFolder();
+    expect(currentProject().folderUri).toBe('moved/game');
+  });
+
   test.each(['other', 'other/game'])('another folder, %s, is a question', async (uri) => {
     const other = { [`${uri}/story/a.dialogue`]: 'Unrelated' };
     fillDisk(other);
@@ -183,6 +243,15 @@ describe('a stub', () => {
   test('does not replace an implemented autoload by default', async () => {
     fillDisk(SCRIPT);
     expect(told(await saveStub())).toEqual(['skipped code/GameState.gd: It has changed in the folder.']);
+  });
+
+  test("still replaces itself after the other language's has been saved", async () => {
+    const save = (language, members) =>
+      saveStubToFolder({ ...useProject.getState().globals[0], language, members }, writer());
+    await save('gdscript', []);
+    await save('csharp', []);
+    const gold = { kind: 'property', name: 'gold', type: 'int', params: [], defaultValue: null, doc: '' };
+    expect(told(await save('gdscript', [gold]))).toEqual(['written GameState.gd']);
   });
 
   test('is asked for its folder once, and then replaces itself', async () => {

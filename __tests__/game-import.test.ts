@@ -61,7 +61,7 @@ test.each([
   [
     'a damaged project.godot',
     { ...LANTERN, 'project.godot': '\0', 'dialogue/shop.dialogue': 'New' },
-    'Its project.godot could not be read.',
+    'Its project.godot could not be read. It is not plain text.',
   ],
 ])('a later zip with %s updates the dialogue and keeps what was learnt', async (_, files, reason) => {
   await openFolder(LANTERN);
@@ -76,7 +76,17 @@ test('a script in a Windows code page is read, and one that is not text is named
     [STATE]: Buffer.from('extends Node\n# café\nvar silver := 0', 'latin1'),
     'autoload/Ledger.cs': Buffer.from(LANTERN['autoload/Ledger.cs'], 'utf16le'),
   });
-  expect([memberNames(STATE), reading.unread]).toEqual([['silver'], ['autoload/Ledger.cs']]);
+  expect([memberNames(STATE), reading.unread]).toEqual([
+    ['silver'],
+    [{ path: 'autoload/Ledger.cs', reason: 'It is not plain text.' }],
+  ]);
+});
+
+test('a long script is read whole, wherever its characters fall', async () => {
+  const padded = (name) => `extends Node\n${'# padding\n'.repeat(26_212)}var ${name} := 0`;
+  // The name's bytes lie across the end of the first quarter of a megabyte.
+  await openFolder({ ...LANTERN, [STATE]: padded('商店商店') });
+  expect(memberNames(STATE)).toEqual(['商店商店']);
 });
 
 test.each(['Looking', 'Reading dialogue', 'Reading game', 'Learning', 'Comparing'])(

@@ -1,9 +1,9 @@
 import CRC32 from 'crc-32';
+import JSZip from 'jszip';
 import { Cancelled } from '@/lib/files/job';
 import { MEGABYTE } from '@/lib/files/text';
 import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
 import { duplicateFile } from '@/store/file-actions';
-import { takeOffers } from '@/store/import-actions';
 import { currentProject, useProject } from '@/store/project-store';
 import { services } from '@/store/services';
 import { fillDisk, held, told, under } from './support/round-trip';
@@ -149,6 +149,12 @@ describe('a zip', () => {
     expect(Object.values(await held()).sort()).toEqual(['0', '1', '2', '3', '4', '5']);
   });
 
+  test('skips a symbolic link, and says so', async () => {
+    const zip = new JSZip().file('a.dialogue', TEXT).file('b.dialogue', 'a.dialogue', { unixPermissions: 0o120777 });
+    const bytes = await zip.generateAsync({ type: 'nodebuffer', platform: 'UNIX' });
+    expect([await importZip(bytes), names()]).toEqual([['added a.dialogue', 'link b.dialogue'], ['a']]);
+  });
+
   test.each([false, true])('is not refused for an entry that cannot be unpacked (zip64: %s)', async (isZip64) => {
     const entries = [
       { name: 'art.png', method: 14, data: 'LZMA' },
@@ -207,18 +213,6 @@ test('clashes get _2 and _3, whatever the letter case, and never take a name tha
   });
   expect(names()).toEqual(['intro', 'Intro_2', 'intro_3', 'intro_4']);
   expect([await storedText('intro'), await storedText('intro_3')]).toEqual(['first', 'own']);
-});
-
-test('a loose file with a taken name gets _2, and can replace either namesake instead', async () => {
-  await importZip(await zipOf({ 'a/intro.dialogue': 'A', 'b/intro.dialogue': 'B' }));
-  const report = await importMore({ 'intro.dialogue': 'B, later' });
-  const [{ file, older }] = report.newer;
-  expect([told(report), older.map(({ path }) => path)]).toEqual([
-    ['renamed intro.dialogue: intro_3.dialogue'],
-    ['a/intro.dialogue', 'b/intro.dialogue'],
-  ]);
-  await takeOffers({ replacements: [{ newerId: file.id, olderId: older[1].id }], additions: [] });
-  expect(await held()).toEqual({ 'a/intro.dialogue': 'A', 'b/intro.dialogue': 'B, later' });
 });
 
 test('two zips picked at once do not update one another', async () => {

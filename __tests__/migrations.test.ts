@@ -5,19 +5,27 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MIGRATIONS } from '@/lib/storage/migrate';
 import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
 import { recoverDrafts } from '@/store/draft-recovery';
+import { shareAllInFolders } from '@/store/export-actions';
 import { openProject, useProject } from '@/store/project-store';
 import { useSettings } from '@/store/settings-store';
 import { analysed } from '@/store/workspace-store';
 import { RELEASE_1_1 } from './support/release-1.1-records';
-import { disk, fillDisk, saveAll, told, under } from './support/round-trip';
+import { disk, fillDisk, saveAll, sceneOf, told, under } from './support/round-trip';
 import { ALL_RECORDS, file, readAll } from './support/sample-records';
-import { installServices } from './support/services';
+import { installServices, writer } from './support/services';
 import { openSqlite } from './support/sqlite';
+import { unzip } from './support/zips';
 
 // Each was written by its release, and is never to be written again: every later release must open it whole.
 const openRelease = (version) => openSqlite(readFileSync(join(__dirname, `fixtures/release-${version}.db`)));
 const sha256 = (text) => createHash('sha256').update(text).digest('hex');
 const openReleaseOne = () => openRelease('1');
+const addToReleaseOne = (connection, name, path, text, importedText = text) =>
+  connection.query(
+    `INSERT INTO dialogue_files (id, project_id, name, source_path, synced_hash, line_count, error_count,
+      warning_count, updated_at, content) VALUES (?, 'p', ?, ?, ?, 1, 0, 0, 0, ?)`,
+    [name, name, path, sha256(importedText), text],
+  );
 
 // Every fixture's project has the same id.
 afterEach(() => useProject.getState().project && openProject('none'));
@@ -61,15 +69,9 @@ test("release 1's settings and draft open with its database, and the draft is sa
 
 test("a project that release 1 doubled is saved to the game's own files, and its copies are left out", async () => {
   const connection = await openReleaseOne();
-  const add = (name, path, text) =>
-    connection.query(
-      `INSERT INTO dialogue_files (id, project_id, name, source_path, synced_hash, line_count, error_count,
-        warning_count, updated_at, content) VALUES (?, 'p', ?, ?, ?, 1, 0, 0, 0, ?)`,
-      [name, name, path, sha256('Old'), text],
-    );
   await connection.exec('DELETE FROM dialogue_files');
-  await add('Inn', 'game-main/story/Inn.dialogue', 'Edited');
-  await add('inn_2', null, 'Old');
+  await addToReleaseOne(connection, 'Inn', 'game-main/story/Inn.dialogue', 'Edited', 'Old');
+  await addToReleaseOne(connection, 'inn_2', null, 'Old');
   await installServices(await openSqliteRepository(connection));
   await openProject('p');
   const game = { 'project.godot': '', 'story/Inn.dialogue': 'Old' };
@@ -79,6 +81,18 @@ test("a project that release 1 doubled is saved to the game's own files, and its
     'written story/Inn.dialogue',
   ]);
   expect(disk()).toEqual(under('content://game', { ...game, 'story/Inn.dialogue': 'Edited' }));
+});
+
+test("of release 1's files named like copies, only those that are like their originals are left out", async () => {
+  const connection = await openReleaseOne();
+  await connection.exec('DELETE FROM dialogue_files');
+  await addToReleaseOne(connection, 'act', 'game-main/story/act.dialogue', sceneOf('Mira'));
+  await addToReleaseOne(connection, 'act_2', null, '~ start\nTom: Quite another story begins here.\n=> END');
+  await addToReleaseOne(connection, 'act_3', null, `# Later\n${sceneOf('Mira')}`);
+  const gateway = await installServices(await openSqliteRepository(connection));
+  await openProject('p');
+  expect(await shareAllInFolders(writer({ zipStart: async (top) => top }))).toEqual(['act_3.dialogue']);
+  expect(Object.keys(await unzip(gateway.shared[0].bytes))).toEqual(['story/act.dialogue', 'story/act_2.dialogue']);
 });
 
 test('a migration that fails half-way changes nothing', async () => {

@@ -2,24 +2,29 @@ import { Cancelled } from '@/lib/files/job';
 import { shareAll } from '@/store/export-actions';
 import { checkNewName, createFile, deleteFile, renameFile } from '@/store/file-actions';
 import { ignoreWarning } from '@/store/ignore-actions';
-import { takeOffers } from '@/store/import-actions';
+import { addLeftOut } from '@/store/import-actions';
 import { noteCursor } from '@/store/bookkeeping';
 import { currentProject, openProject, useProject } from '@/store/project-store';
 import { services } from '@/store/services';
 import { analysed } from '@/store/workspace-store';
-import { disk, fileAt, fillDisk, held, link, saveAll, told, type, under, updateFromFolder } from './support/round-trip';
-import { importAndOpen, importMore, installServices, openAsProject, storedText } from './support/services';
+import {
+  disk,
+  fileAt,
+  fillDisk,
+  held,
+  atDesk,
+  link,
+  openGame,
+  questionsIn,
+  story,
+  saveAll,
+  told,
+  type,
+  under,
+  updateFromFolder,
+} from './support/round-trip';
+import { importAndOpen, importMore, installServices, storedText, writer } from './support/services';
 import { zipOf } from './support/zips';
-
-const story = (texts) =>
-  Object.fromEntries(Object.entries(texts).map(([name, text]) => [`story/${name}.dialogue`, text]));
-const atDesk = (texts) => fillDisk(under('game', story(texts)));
-
-async function openGame(texts) {
-  fillDisk({ 'game/project.godot': '' });
-  atDesk(texts);
-  await openAsProject('folder');
-}
 
 beforeEach(() => installServices());
 
@@ -60,7 +65,9 @@ describe('a file changed on both sides', () => {
     await updateFromFolder({ conflicts });
     await updateFromFolder({ conflicts });
     await saveAll();
-    expect(conflicts.mock.calls).toEqual([[['story/a.dialogue']]]);
+    expect(conflicts.mock.calls).toEqual([
+      [[{ kind: 'both', path: 'story/a.dialogue', mine: 'Unsaved', theirs: 'Desk' }]],
+    ]);
     expect(await held()).toEqual({ ...texts, ...story({ b: 'B2' }) });
     expect(disk()).toEqual(under('game', { 'project.godot': '', ...story({ a: saved, b: 'B2' }) }));
   });
@@ -88,15 +95,15 @@ test('a later zip updates by path, whatever wraps it, and in either Unicode form
 test('a file that has been emptied there, as by a failed sync, does not take the text here with it', async () => {
   await openGame({ a: 'A' });
   atDesk({ a: '' });
-  expect(told(await updateFromFolder())).toEqual(['keptBoth story/a.dialogue: a_mine.dialogue']);
-  expect(await held()).toEqual({ 'story/a.dialogue': '', 'a_mine.dialogue': 'A' });
+  expect(await questionsIn(updateFromFolder)).toEqual(['emptied story/a.dialogue']);
+  expect(await held()).toEqual({ 'story/a.dialogue': 'A' });
 });
 
 test('a text that was shared is no change made at the desk when it comes back', async () => {
   await openGame({ a: 'A', b: 'B' });
   type('story/a.dialogue', 'Shared A');
   type('story/b.dialogue', 'Shared B');
-  await shareAll();
+  await shareAll(writer());
   await updateFromFolder();
   type('story/a.dialogue', 'Later A');
   atDesk({ a: 'Shared A', b: 'Desk' });
@@ -113,11 +120,12 @@ test('a rename keeps the folder, and no update brings back a renamed or deleted 
   await deleteFile(fileAt('story/c.dialogue').id);
   await saveAll();
   atDesk({ c: 'C, changed since' });
-  const { leftOut } = await updateFromFolder();
+  const report = await updateFromFolder();
+  const { leftOut } = report;
   expect(disk()).toMatchObject(under('game', story({ a: 'A', inn: 'A', b: 'B' })));
   expect(await held()).toEqual(story({ inn: 'A', c: 'C, changed since' }));
   expect(leftOut.map(({ path }) => path)).toEqual(['story/a.dialogue', 'story/b.dialogue']);
-  await takeOffers({ replacements: [], additions: [leftOut[1]] });
+  await addLeftOut([leftOut[1]], report, writer());
   expect(await held()).toHaveProperty(['story/b.dialogue'], 'B');
 });
 
@@ -135,15 +143,13 @@ test("a rename cannot take another file's name in the game", async () => {
   expect(checkNewName('X', fileAt('b/y.dialogue'))).toBe('x_2.dialogue has this name in the game.');
 });
 
-test('loose and new files find their places in an update, by their text or after a question', async () => {
+test('loose and new files find their places in an update, by their text or their name', async () => {
   await importAndOpen({ 'intro.dialogue': 'B', 'shop.dialogue': 'Old' });
   await createFile('inn', 'Mine alone');
   type('intro.dialogue', 'B2');
   fillDisk(under('game', { 'a/intro.dialogue': 'A', 'b/intro.dialogue': 'B', 'b/shop.dialogue': 'Desk' }));
   await link('game');
-  const conflicts = jest.fn(async () => ['theirs']);
-  await updateFromFolder({ conflicts });
-  expect(conflicts).toHaveBeenCalledWith(['b/shop.dialogue']);
+  expect(await questionsIn(updateFromFolder)).toEqual([]);
   expect(await held()).toEqual({
     'a/intro.dialogue': 'A',
     'b/intro.dialogue': 'B2',

@@ -1,10 +1,13 @@
 import sanitize from 'sanitize-filename';
-import { foldersAbove } from '@/lib/files/paths';
+import { orCancel } from '@/lib/files/job';
+import { foldersAbove, segmentsOf, within } from '@/lib/files/paths';
 import { Places } from '@/lib/files/save-places';
+import { seenMarks } from '@/lib/files/seen-texts';
+import type { WorkingCopy } from '@/lib/files/working-copy';
 import {
   DIALOGUE_EXTENSION,
   fileNameOf,
-  pathOf,
+  gameNameOf,
   type DialogueFile,
   type FileSummary,
   type GlobalWithMembers,
@@ -18,16 +21,17 @@ import { services } from './services';
 import { textOf } from './workspace-store';
 
 /** So that these texts, coming back from the game, are not taken for changes made there. A failure only costs a question. */
-async function noteShared(files: readonly Pick<DialogueFile, 'id' | 'content'>[]): Promise<void> {
-  const changes = new Map<string, { sharedHash: string }>();
-  for (const { id, content } of files) changes.set(id, { sharedHash: await services.fingerprint(content) });
+async function noteShared(files: readonly DialogueFile[]): Promise<void> {
+  const changes = new Map<string, Partial<FileSummary>>();
+  for (const file of files)
+    changes.set(file.id, { sharedHash: await services.fingerprint(file.content), seenTexts: seenMarks(file) });
   await noteFiles(changes);
 }
 
 export async function shareFile(file: FileSummary): Promise<void> {
   const content = await textOf(file.id);
-  await services.gateway.shareFile(fileNameOf(file), content);
-  await noteShared([{ id: file.id, content }]);
+  await services.gateway.shareFile(gameNameOf(file), content);
+  await noteShared([{ ...file, content }]);
 }
 
 export function shareStub(global: GlobalWithMembers): Promise<void> {
@@ -35,7 +39,10 @@ export function shareStub(global: GlobalWithMembers): Promise<void> {
   return services.gateway.shareFile(name, text);
 }
 
-async function shareZip(files: readonly DialogueFile[], nameInZip: (file: DialogueFile) => string): Promise<void> {
+async function shareZip<File extends DialogueFile>(
+  files: readonly File[],
+  nameInZip: (file: File) => string,
+): Promise<void> {
   await services.gateway.shareZip(
     `${sanitize(currentProject().name, { replacement: '_' }) || 'dialogue'}.zip`,
     files.map((file) => ({ name: nameInZip(file), text: file.content })),
@@ -43,24 +50,49 @@ async function shareZip(files: readonly DialogueFile[], nameInZip: (file: Dialog
   await noteShared(files);
 }
 
-/** Every file, at the zip's root. */
-export const shareAll = async (): Promise<void> => shareZip((await copyOpenProject()).files, fileNameOf);
+/** Every file at the zip's root. A second version has its original's line ids, so it goes only if the writer says so. */
+export async function shareAll(prompts: Prompts): Promise<void> {
+  const { files } = await copyOpenProject();
+  const seconds = files.filter(({ isSecondVersion }) => isSecondVersion);
+  const wanted = seconds.length > 0 ? orCancel(await prompts.secondVersions(seconds.map(fileNameOf))) : [];
+  const leftOut = new Set(seconds.filter((_, at) => !wanted[at]));
+  await shareZip(
+    files.filter((file) => !leftOut.has(file)),
+    fileNameOf,
+  );
+}
+
+/** Until the game's root is known, one folder around all of the files may be the game's own, or lie inside it. */
+async function startOfZip({ project, placed }: WorkingCopy, prompts: Prompts): Promise<string> {
+  const tops = new Set(placed.map(({ sourcePath }) => (sourcePath.includes('/') ? segmentsOf(sourcePath)[0] : '')));
+  const [top] = tops;
+  if (project.isRooted || tops.size !== 1 || top === '') return '';
+  return orCancel(await prompts.zipStart(top, placed[0].sourcePath));
+}
 
 /** Each file at its own path, so that the zip unpacks over the game. Gives the names of those that were left out. */
 export async function shareAllInFolders(prompts: Prompts): Promise<string[]> {
   const copy = await copyOpenProject();
+  const start = await startOfZip(copy, prompts);
   const paths = copy.placed.map(({ sourcePath }) => sourcePath);
   const tree = { files: paths, folders: [...new Set(['', ...paths.flatMap(foldersAbove)])] };
   const homeless = copy.files.filter(({ sourcePath }) => sourcePath === null);
-  const placements = await new Places(tree, '', DIALOGUE_EXTENSION, paths).place(
-    homeless.map((file) => ({ name: fileNameOf(file), isSecondVersion: file.isSecondVersion })),
+  const placements = await new Places(tree, start, DIALOGUE_EXTENSION, paths).place(
+    homeless.map((file) => ({
+      name: gameNameOf(file),
+      label: fileNameOf(file),
+      isSecondVersion: file.isSecondVersion,
+    })),
     prompts.places,
   );
   for (const [index, placement] of placements.entries()) {
-    if ('path' in placement)
-      copy.change(homeless[index].id, { sourcePath: placement.path, syncedHash: null, isSecondVersion: false });
+    if (!('path' in placement)) continue;
+    const file = homeless[index];
+    copy.place(file.id, placement.path);
+    // The game has yet to get it at that place.
+    copy.change(file.id, { syncedHash: null, seenTexts: seenMarks(file) });
   }
   await storeWorkingCopy(copy);
-  await shareZip(copy.placed, pathOf);
+  await shareZip(copy.placed, ({ sourcePath }) => within(start, sourcePath)!);
   return copy.files.filter(({ sourcePath }) => sourcePath === null).map(fileNameOf);
 }

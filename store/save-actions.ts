@@ -1,19 +1,20 @@
 import type { WorkingCopy } from '@/lib/files/working-copy';
 import { createJob, type Job } from '@/lib/files/job';
 import type { LinkedFolder } from '@/lib/files/linked-folder';
-import { baseName, toProject, toSource } from '@/lib/files/paths';
+import { toProject, toSource } from '@/lib/files/paths';
 import { nameOf } from '@/lib/files/read-script';
 import { countOutcome, type ReportLine, type SaveOutcome } from '@/lib/files/report';
 import { save } from '@/lib/files/save';
 import { planSave, type Outgoing } from '@/lib/files/save-plan';
+import { currentHashes, seenMarks } from '@/lib/files/seen-texts';
 import {
   DIALOGUE_EXTENSION,
   fileNameOf,
-  knownHashes,
-  pathOf,
+  gameNameOf,
   type Alignment,
   type GlobalWithMembers,
 } from '@/lib/model/records';
+import { fileNameKey } from '@/lib/model/validation';
 import { UserError } from '@/lib/model/user-error';
 import { generateStub } from '@/lib/stub';
 import { alignFolder, openFolder } from './folder-actions';
@@ -66,28 +67,26 @@ export async function saveFilesToFolder(fileIds: readonly string[], prompts: Pro
   const outside: SaveReport['lines'] = [];
   for (const file of fileIds.map((id) => copy.file(id))) {
     const { id, content: text, sourcePath, syncedHash, isSecondVersion } = file;
-    const name = baseName(pathOf(file));
+    const names = { name: gameNameOf(file), label: fileNameOf(file) };
+    const history = { wasThere: syncedHash !== null, knownHashes: currentHashes(file), seenTexts: seenMarks(file) };
     const path = sourcePath === null ? null : toSource(alignment, sourcePath);
     if (sourcePath !== null && path === null) outside.push({ outcome: 'outside', path: sourcePath });
-    else
-      outgoing.push({
-        id,
-        name,
-        text,
-        path,
-        wasThere: syncedHash !== null,
-        knownHashes: knownHashes(file),
-        isSecondVersion,
-      });
+    else outgoing.push({ id, text, path, isSecondVersion, ...names, ...history });
   }
   const ownedPaths = copy.placed.flatMap(({ sourcePath }) => toSource(alignment, sourcePath) ?? []);
-  const scope = { folder, top: alignment.inSource, ownedPaths, extension: DIALOGUE_EXTENSION };
+  const leftHashes = new Map(
+    copy.project.leftBehind.map(({ path, hash }) => [fileNameKey(toSource(alignment, path) ?? ''), hash]),
+  );
+  const scope = { folder, top: alignment.inSource, ownedPaths, leftHashes, extension: DIALOGUE_EXTENSION };
   const lines = await save(folder, await planSave(scope, outgoing, job, prompts.places), job, prompts.writes, {
-    synced: ({ file, path }, hash) => copy.settleAt(file.id, toProject(alignment, path)!, hash),
-    damaged({ file, path }, oldText) {
+    synced({ file, path, finds }, hash) {
+      copy.place(file.id, toProject(alignment, path)!);
+      copy.noteText(file.id, hash, finds === 'same' ? 'read' : 'written');
+    },
+    damaged({ file, path, oldText }) {
       opened.damaged.push(path);
       // So that no update takes the remains for a change made at the desk.
-      copy.change(file.id, { syncedHash: null });
+      copy.change(file.id, { syncedHash: null, takenHash: null, seenTexts: [...file.seenTexts] });
       return oldText === null ? null : fileNameOf(copy.addSecondVersion(nameOf({ path }), 'old', oldText));
     },
   });
@@ -102,10 +101,12 @@ export async function saveStubToFolder(global: GlobalWithMembers, prompts: Promp
   const stub = {
     id: global.id,
     name,
+    label: name,
     text,
     path: null,
     wasThere: false,
     knownHashes: copy.project.stubHashes,
+    seenTexts: [],
     isSecondVersion: false,
   };
   const scope = { folder, top: alignment.inSource, ownedPaths: [], extension: name.slice(name.lastIndexOf('.')) };

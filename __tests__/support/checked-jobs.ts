@@ -1,9 +1,11 @@
-import { folderOf, joinPath } from '@/lib/files/paths';
-import { fileNameOf } from '@/lib/model/records';
+import { addTo } from '@/lib/collections';
+import { baseName, folderOf, joinPath } from '@/lib/files/paths';
+import { resolutionsFor } from '@/lib/files/settle';
+import { fileNameOf, pathOf } from '@/lib/model/records';
 import { importIntoProject } from '@/store/import-actions';
 import { useProject } from '@/store/project-store';
 import { allTexts } from '@/store/workspace-store';
-import { saveAll, updateFromFolder } from './round-trip';
+import { saveAll, storedState, undoImport, updateFromFolder } from './round-trip';
 import { writer } from './services';
 import { zipOf } from './zips';
 
@@ -19,6 +21,10 @@ export class CheckedJobs {
   homes = new Map();
   /** Texts that somebody chose to lose. */
   waived = [];
+  /** By id, the texts that a file has had here and in the game at once. */
+  shared = new Map();
+  /** The game as it was at earlier times. */
+  snapshots = [];
 
   constructor(disk) {
     this.disk = disk;
@@ -43,33 +49,92 @@ export class CheckedJobs {
     async ({ choices }) =>
       choices.find(({ inProject, inSource }) => joinPath(this.top(), inProject) === joinPath(sourceTop, inSource));
 
-  async bringIn(n, isZip) {
-    const before = { texts: await allTexts(), there: this.disk.files(), files: files() };
-    const asked = new Map();
-    const answers = {
-      alignment: this.alignmentFor(isZip ? GAME : this.linked),
-      conflicts: async (paths) =>
-        paths.map((path, index) => asked.set(path, nth(['both', 'mine', 'theirs'], n + index)).get(path)),
-    };
-    if (isZip) this.disk.pick({ 'later.zip': await zipOf(this.filesUnder(GAME)) });
-    const report = await (isZip ? importIntoProject('files', writer(answers)) : updateFromFolder(answers));
+  /** The writer knows which file is which. `homeOf` gives the true place of a text that is coming in. */
+  doubtsFor = (homeOf) => async (doubts) =>
+    doubts.map(({ kind, subject, candidates }) => {
+      const homeHere = ({ path }) => this.homes.get(files().find((file) => pathOf(file) === path)?.id);
+      const [here, there] = kind === 'loose' ? [homeOf, homeHere] : [homeHere, homeOf];
+      const index = candidates.findIndex((candidate) => there(candidate) === here(subject));
+      return index < 0 ? null : index;
+    });
 
+  /** Runs an import. No file may go back to a text that it has had, unless the writer is asked. */
+  async importing(job, homeOf, answerFor, answers) {
+    const before = { texts: await allTexts(), there: this.disk.files(), files: files() };
+    const asked = [];
+    const conflicts = async (all) =>
+      all.map((conflict, index) => asked[asked.push({ ...conflict, answer: answerFor(conflict, index) }) - 1].answer);
+    const report = await job(writer({ ...answers, conflicts, doubts: this.doubtsFor(homeOf) }));
+    for (const [id, text] of await allTexts()) {
+      const isUnasked = text !== before.texts.get(id) && !asked.some(({ mine }) => mine === before.texts.get(id));
+      if (isUnasked) expect(this.shared.get(id) ?? []).not.toContain(text);
+    }
+    expect(this.disk.files()).toEqual(before.there);
+    return { report, before, asked };
+  }
+
+  async accept({ before, asked }) {
+    for (const { answer, mine, theirs } of asked)
+      if (answer !== 'both') this.waived.push(answer === 'mine' ? theirs : mine);
+    await this.expectNothingLost(before);
+  }
+
+  async bringIn(n, isZip) {
+    if (isZip) this.disk.pick({ 'later.zip': await zipOf(this.filesUnder(GAME)) });
+    const there = this.disk.files();
+    const outcome = await this.importing(
+      (answers) => (isZip ? importIntoProject('files', answers) : updateFromFolder(answers)),
+      ({ path, content }) => Object.keys(there).find((each) => each.endsWith(`/${path}`) && there[each] === content),
+      (_, index) => nth(['both', 'mine', 'theirs'], n + index),
+      { alignment: this.alignmentFor(isZip ? GAME : this.linked) },
+    );
+    const { before, asked, report } = outcome;
     const texts = await allTexts();
     const [top, placed] = [this.topAfter(before, isZip), files().filter(({ sourcePath }) => sourcePath)];
     for (const { id, sourcePath } of placed) {
-      const answer = asked.get(sourcePath);
       const wasPlaced = before.files.some((file) => file.id === id && file.sourcePath);
+      const isMoved = report.lines.some(({ outcome, path }) => outcome === 'moved' && path === sourcePath);
       const place = `${top}/${sourcePath}`;
-      if (!this.homes.has(id) || (answer && !wasPlaced)) this.homes.set(id, place);
+      // A file that the desk has deleted cannot be told from one that it has moved to a new file's place.
+      const isGuessed = (isMoved || !wasPlaced) && !(this.homes.get(id) in there);
+      if (isGuessed || !this.homes.has(id) || (!wasPlaced && asked.some(({ path }) => path === sourcePath)))
+        this.homes.set(id, place);
       expect(place).toBe(this.homes.get(id));
-      expect([before.texts.get(id), before.there[place]]).toContain(texts.get(id));
-      if (answer === 'mine') this.waived.push(before.there[place]);
-      if (answer === 'theirs') this.waived.push(before.texts.get(id));
+      expect([before.texts.get(id), there[place]]).toContain(texts.get(id));
+      if (texts.get(id) !== before.texts.get(id)) addTo(this.shared, id, texts.get(id));
+      if (isGuessed && texts.get(id) !== before.texts.get(id)) this.waived.push(before.texts.get(id) ?? '');
     }
     expect(new Set(placed.map(({ sourcePath }) => sourcePath)).size).toBe(placed.length);
-    expect(this.disk.files()).toEqual(before.there);
-    await this.expectNothingLost(before);
+    await this.accept(outcome);
     return report;
+  }
+
+  /** With the default answers. It is undone if it has changed anything. */
+  async bringInOldZip(n) {
+    const snapshot = nth(this.snapshots, n);
+    this.disk.pick({ 'old.zip': await zipOf(snapshot) });
+    const state = await storedState();
+    const { report } = await this.importing(
+      (answers) => importIntoProject('files', answers),
+      ({ path }) => `${GAME}/${path}`,
+      ({ kind }) => resolutionsFor(kind)[0],
+      { alignment: this.alignmentFor(GAME), otherGame: async () => undefined },
+    );
+    if (!report.isUndoable) return;
+    await undoImport();
+    expect(await storedState()).toEqual(state);
+  }
+
+  async bringInLoose(path, n) {
+    this.disk.pick({ [baseName(path)]: this.disk.files()[path] });
+    const outcome = await this.importing(
+      (answers) => importIntoProject('files', answers),
+      () => path,
+      () => nth(['both', 'mine', 'theirs'], n),
+    );
+    const known = new Set(outcome.before.files.map(({ id }) => id));
+    for (const { id, syncedHash } of files()) if (!known.has(id) && syncedHash) this.homes.set(id, path);
+    await this.accept(outcome);
   }
 
   /** With no file placed before, the paths begin at the game's root or at the linked folder inside it. */
@@ -86,9 +151,9 @@ export class CheckedJobs {
     const { lines } = await saveAll({
       alignment: this.alignmentFor(this.linked),
       places: async ({ files: homeless, folders }) =>
-        homeless.map(({ name, folder }, index) => {
+        homeless.map(({ name, label, folder }, index) => {
           // A file that came from the game is sent to no other folder than its own.
-          const home = this.homes.get(files().find((file) => !file.sourcePath && fileNameOf(file) === name)?.id);
+          const home = this.homes.get(files().find((file) => !file.sourcePath && fileNameOf(file) === label)?.id);
           const fitting = folders.filter((each) => !home || joinPath(this.linked, each) === folderOf(home));
           const answer = (n + index) % 3 === 0 ? folder : nth([null, ...fitting], n + index);
           if (answer !== null) answered.set(joinPath(joinPath(this.linked, answer), name), name);
@@ -96,7 +161,8 @@ export class CheckedJobs {
         }),
       writes: async (writes) => {
         const agreed = writes.filter(({ finds }, index) => finds === 'ours' || (n + index) % 2 === 1);
-        for (const { finds, old } of agreed) if (finds === 'foreign') this.waived.push(Buffer.from(old).toString());
+        for (const { finds, old } of agreed)
+          if (finds === 'foreign' || finds === 'older') this.waived.push(Buffer.from(old).toString());
         return agreed;
       },
     });
@@ -119,6 +185,7 @@ export class CheckedJobs {
         ) ?? writers.find(({ id, sourcePath }) => !this.homes.has(id) && path.endsWith(`/${sourcePath}`));
       expect([path, Boolean(owner)]).toEqual([path, true]);
       this.homes.set(owner.id, path);
+      addTo(this.shared, owner.id, there[path]);
     }
     await this.expectNothingLost(before);
   }

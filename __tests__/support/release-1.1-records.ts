@@ -32,7 +32,7 @@ export const RELEASE_1_1 = {
       lineCount: 3,
       sourcePath: null,
       syncedHash: null,
-      writtenHash: null,
+      takenHash: null,
       isSecondVersion: true,
     },
   ],

@@ -1,11 +1,13 @@
 import { pathOf } from '@/lib/model/records';
+import { saveNow } from '@/store/autosave-store';
 import { linkFolder } from '@/store/folder-actions';
 import { importIntoProject } from '@/store/import-actions';
 import { useProject } from '@/store/project-store';
 import { saveFilesToFolder } from '@/store/save-actions';
 import { services } from '@/store/services';
+import { undoLastImport } from '@/store/undo-import-actions';
 import { allTexts, setText } from '@/store/workspace-store';
-import { writer } from './services';
+import { openAsProject, writer } from './services';
 
 export const under = (folder, files) =>
   Object.fromEntries(Object.entries(files).map(([path, data]) => [`${folder}/${path}`, data]));
@@ -48,3 +50,48 @@ export const saveAll = (answers) =>
     useProject.getState().files.map(({ id }) => id),
     writer(answers),
   );
+
+export const story = (texts) =>
+  Object.fromEntries(Object.entries(texts).map(([name, text]) => [`story/${name}.dialogue`, text]));
+
+export const atDesk = (texts) => fillDisk(under('game', story(texts)));
+
+export function openGame(texts, others = {}) {
+  fillDisk(under('game', { 'project.godot': '', ...others }));
+  atDesk(texts);
+  return openAsProject('folder');
+}
+
+/** Runs an import with the default answers, and gives what was asked about single files. */
+export async function questionsIn(job) {
+  const asked = [];
+  const { conflicts, doubts } = writer();
+  await job({
+    conflicts: (all) => (asked.push(...all.map(({ kind, path }) => `${kind} ${path}`)), conflicts(all)),
+    doubts(all) {
+      for (const { kind, subject, candidates } of all)
+        asked.push(`${kind} ${subject.path}: ${candidates.map(({ path }) => path).join(', ')}`);
+      return doubts(all);
+    },
+  });
+  return asked;
+}
+
+/** A scene of several lines, none of which another speaker's has. */
+export const sceneOf = (who) =>
+  `~ start\n${['Good evening', 'The road is long', 'Mind the step', 'Farewell'].map((words) => `${who}: ${words}, traveller.\n`).join('')}=> END`;
+
+export const undoImport = (answers) => undoLastImport(writer(answers));
+
+/** All that an import can change, as it is stored, but for times, cursors and counts of problems. */
+export async function storedState() {
+  await saveNow();
+  const { id } = useProject.getState().project;
+  const unkept = { updatedAt: 0, lastImportAt: 0, cursor: 0, errorCount: 0, warningCount: 0 };
+  return services.repository.read(async (tables) => ({
+    project: { ...(await tables.projects.get(id)), ...unkept },
+    files: (await tables.files.list(id)).map((file) => ({ ...file, ...unkept })),
+    game: await tables.games.get(id),
+    ignores: await tables.ignores.listInProject(id),
+  }));
+}

@@ -24,7 +24,7 @@ export const file = {
   sourcePath: 'story/商店 1.0.dialogue',
   syncedHash: 'abc',
   sharedHash: null,
-  writtenHash: 'abc',
+  takenHash: null,
   seenTexts: [],
   realName: null,
   uid: null,

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MemoryGateway } from '@/lib/files/memory-gateway';
+import { resolutionsFor } from '@/lib/files/settle';
 import { createMemoryRepository } from '@/lib/storage/memory-repository';
 import { importAsProject, importIntoProject } from '@/store/import-actions';
 import { openProject, useProject } from '@/store/project-store';
@@ -25,9 +26,15 @@ export const writer = (answers = {}) => ({
   version: async () => 4,
   otherFolder: unexpected('another folder'),
   alignment: unexpected('how the source lies'),
-  conflicts: async (paths) => paths.map(() => 'both'),
+  whichGame: unexpected('which game'),
+  otherGame: unexpected('another game'),
+  doubts: async (doubts) => doubts.map(({ kind, isAlike }) => (isAlike && kind !== 'loose' ? 0 : null)),
+  conflicts: async (conflicts) => conflicts.map(({ kind }) => resolutionsFor(kind)[0]),
+  undo: async () => true,
+  secondVersions: async (names) => names.map(() => false),
+  zipStart: async () => '',
   places: async ({ files }) => files.map(({ folder }) => folder),
-  writes: async (writes) => writes.filter(({ finds }) => finds === 'ours'),
+  writes: async (writes) => writes.filter(({ finds }) => finds === 'ours' || finds === 'empty'),
   ...answers,
 });
 

@@ -1,5 +1,5 @@
 import { Cancelled } from '@/lib/files/job';
-import { folderOf, isDialogue } from '@/lib/files/paths';
+import { baseName, folderOf, isDialogue } from '@/lib/files/paths';
 import { shareAllInFolders } from '@/store/export-actions';
 import { checkNewName, createFile, deleteFile, renameFile } from '@/store/file-actions';
 import { linkFolder } from '@/store/folder-actions';
@@ -31,7 +31,7 @@ export class Weeks extends CheckedJobs {
   onDisk = () => Object.keys(this.disk.files()).filter(isDialogue).sort();
   async start(how, linked) {
     await installServices(undefined, this.disk.launch());
-    this.disk.put(`${GAME}/project.godot`, '');
+    this.disk.put(`${GAME}/project.godot`, 'config/name="Weeks"');
     for (const folder of FOLDERS.slice(0, 2))
       for (const name of NAMES.slice(0, 4)) this.disk.put(`${folder}/${name}.dialogue`, this.edited());
     const picks = {
@@ -45,6 +45,8 @@ export class Weeks extends CheckedJobs {
     const texts = await allTexts();
     const origins = new Map(Object.entries(this.disk.files()).map(([path, text]) => [text, path]));
     for (const { id } of files()) this.homes.set(id, origins.get(texts.get(id)));
+    for (const { id } of files()) this.shared.set(id, [texts.get(id)]);
+    this.snapshots.push(this.filesUnder(GAME));
     if (picks) await this.link(LINKS.indexOf(linked));
   }
 
@@ -69,10 +71,13 @@ export class Weeks extends CheckedJobs {
   }
 
   async renameHere(n, m) {
-    const [file, name] = [nth(files(), n), nth(NAMES, m)];
+    const [file, name, top] = [nth(files(), n), nth(NAMES, m), this.top()];
     if (checkNewName(name, file) || name === file.name) return;
     await renameFile(file, name);
+    this.shared.delete(file.id);
+    const { sourcePath } = files().find(({ id }) => id === file.id);
     if (file.sourcePath) this.homes.set(file.id, `${folderOf(this.homes.get(file.id))}/${name}.dialogue`);
+    else if (sourcePath) this.homes.set(file.id, `${top}/${sourcePath}`);
     else this.homes.delete(file.id);
   }
 
@@ -100,11 +105,50 @@ export class Weeks extends CheckedJobs {
     this.disk.remove(path);
   }
 
+  /** A file in the linked folder is moved, at times renamed or edited too, and the writer then updates. */
+  async moveThere(n, m) {
+    await this.update(n);
+    const inLinked = (path) => isIn(this.linked, path);
+    const from = nth(this.onDisk().filter(inLinked), n);
+    const folder = nth(
+      FOLDERS.filter((each) => inLinked(`${each}/`)),
+      m,
+    );
+    const to = from && `${folder}/${n % 3 === 0 ? `${nth(NAMES, m)}.dialogue` : baseName(from)}`;
+    const file = files().find(({ id, sourcePath }) => sourcePath && this.homes.get(id) === from);
+    const isFree = !this.onDisk().includes(to) && !files().some(({ id }) => this.homes.get(id) === to);
+    if (!from || !file || !isFree) return;
+    const text = this.disk.files()[from];
+    // Under another name, a text of a line or two is no longer alike once it is edited.
+    this.disk.put(to, m % 2 === 0 && baseName(from) === baseName(to) ? this.edited(text) : text);
+    this.disk.remove(from);
+    this.homes.set(file.id, to);
+    await this.update(m);
+  }
+
+  /** The desk restores a text that the app has had, and so gives up its own later work. */
+  revertThere(n, m) {
+    const { id } = nth(files(), n);
+    const [home, earlier] = [this.homes.get(id), this.shared.get(id)];
+    if (!earlier || !this.onDisk().includes(home)) return;
+    this.waived.push(this.disk.files()[home]);
+    this.disk.put(home, nth(earlier, m));
+  }
+
+  oldZip(n) {
+    return goesAhead(this.bringInOldZip(n));
+  }
+
+  looseFile(n, m) {
+    return this.bringInLoose(nth(this.onDisk(), n), m);
+  }
+
   update(n) {
     return this.bringIn(n, false);
   }
 
   updateFromZip(n) {
+    this.snapshots.push(this.filesUnder(GAME));
     return this.bringIn(n, true);
   }
 

@@ -10,13 +10,14 @@ import { attempt } from '@/components/ui/toasts';
 import { Type } from '@/components/ui/Type';
 import { fileNameOf } from '@/lib/model/records';
 import { countOf } from '@/lib/text/words';
-import { shareAll, shareFile, shareStub } from '@/store/export-actions';
+import { shareFile, shareStub } from '@/store/export-actions';
 import { useProject } from '@/store/project-store';
 import { saveFilesToFolder } from '@/store/save-actions';
 import { hasOwnStub } from '@/store/state-actions';
 import { useWorkspace } from '@/store/workspace-store';
-import { runFolderSave, runLinkFolder, runShare, runShareInFolders } from './export-flow';
-import { IMPORT_FAILED, updateFromFolder } from './import-flow';
+import { runFolderSave, runLinkFolder, runShare, runShareAll, runShareInFolders } from './export-flow';
+import { chooseFile } from './file-list/choose-file';
+import { IMPORT_FAILED, runUndoImport, updateFromFolder } from './import-flow';
 
 export function ExportTab(): ReactElement | null {
   const { project, files, globals: declared } = useProject();
@@ -32,11 +33,8 @@ export function ExportTab(): ReactElement | null {
   const hasFolders = files.some(({ sourcePath }) => sourcePath?.includes('/'));
   const saveFiles = (fileIds: string[]): void => runFolderSave((prompts) => saveFilesToFolder(fileIds, prompts));
 
-  const chooseFile = async (): Promise<void> => {
-    const id = await choose(
-      'Current file',
-      files.map((each) => ({ label: fileNameOf(each), value: each.id })),
-    );
+  const chooseCurrent = async (): Promise<void> => {
+    const id = await chooseFile('Current file', files);
     if (id) setChoice({ id, whileOpened: lastOpenedFileId });
   };
   const shareChosenStub = async (): Promise<void> => {
@@ -62,14 +60,14 @@ export function ExportTab(): ReactElement | null {
         )}
         <Section title="Files">
           {file ? (
-            <ValueRow label="Current file" value={fileNameOf(file)} onPress={chooseFile} />
+            <ValueRow label="Current file" value={fileNameOf(file)} onPress={chooseCurrent} />
           ) : (
             <Type kind="quote" tone="muted">
               Nothing to export yet. Add a file on the Files tab.
             </Type>
           )}
           <Button label="Share file" icon="share" disabled={!file} onPress={() => runShare(() => shareFile(file!))} />
-          <Button label="Share all as zip" icon="folder-zip" disabled={!file} onPress={() => runShare(shareAll)} />
+          <Button label="Share all as zip" icon="folder-zip" disabled={!file} onPress={runShareAll} />
           {hasFolders && <Button label="Share zip with folders" icon="folder-zip" onPress={runShareInFolders} />}
           <Button
             label="Share stub"
@@ -89,6 +87,7 @@ export function ExportTab(): ReactElement | null {
           {project.folderUri && (
             <Button label="Update from folder" icon="sync" onPress={() => attempt(updateFromFolder, IMPORT_FAILED)} />
           )}
+          {project.lastImportAt !== null && <Button label="Undo last import" icon="undo" onPress={runUndoImport} />}
           <Button label="Link folder" icon="link" onPress={runLinkFolder} />
         </Section>
       </ScrollView>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { TextField } from '@/components/ui/fields';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { Type } from '@/components/ui/Type';
 import type { FileSummary } from '@/lib/model/records';
-import { checkNewName, createFile, renameFile } from '@/store/file-actions';
+import { checkNewName, createFile, pathIfRenamed, renameFile } from '@/store/file-actions';
 
 const withoutSuffix = (typed: string): string => typed.trim().replace(/\.dialogue$/i, '');
 
@@ -14,15 +14,19 @@ interface Props {
   onClose: () => void;
 }
 
-function noteOn({ sourcePath, syncedHash }: Partial<FileSummary> = {}): string {
-  if (!sourcePath) return '".dialogue" is added for you.';
-  return syncedHash
-    ? `It keeps its folder. The old file, ${sourcePath}, stays in the game until you delete it there.`
-    : 'It keeps its folder.';
+function noteOn(file: FileSummary | undefined, name: string): string {
+  const path = file ? pathIfRenamed(file, name) : null;
+  if (!file || path === null) return '".dialogue" is added for you.';
+  if (file.sourcePath === null) return `It takes the place of ${path}.`;
+  if (file.syncedHash === null) return 'It keeps its folder.';
+  return path === file.sourcePath && name !== file.name
+    ? `Only its name here changes. It is still saved as ${path}.`
+    : `It keeps its folder. The old file, ${file.sourcePath}, stays in the game until you delete it there.`;
 }
 
 export function FileForm({ file, onCreated, onClose }: Props): ReactElement {
   const form = useForm({ defaultValues: { name: file?.name ?? '' } });
+  const typedName = withoutSuffix(useWatch({ control: form.control, name: 'name' }));
   // An imported name may hold anything, so leaving it as it is passes.
   const check = (typed: string): string | undefined =>
     file && withoutSuffix(typed) === file.name ? undefined : checkNewName(withoutSuffix(typed), file);
@@ -47,7 +51,7 @@ export function FileForm({ file, onCreated, onClose }: Props): ReactElement {
             onSubmitEditing={submit}
           />
           <Type kind="quote" tone="muted">
-            {noteOn(file)}
+            {noteOn(file, typedName)}
           </Type>
         </>
       )}

@@ -1,11 +1,11 @@
 import { announce, attempt } from '@/components/ui/toasts';
 import { countOutcome, type SaveOutcome } from '@/lib/files/report';
 import { countOf } from '@/lib/text/words';
-import { shareAllInFolders } from '@/store/export-actions';
+import { shareAll, shareAllInFolders } from '@/store/export-actions';
 import { linkFolder } from '@/store/folder-actions';
 import type { Prompts } from '@/store/prompts';
 import type { SaveReport } from '@/store/save-actions';
-import { openReview, type FileList } from './transfer/ReviewDialog';
+import { listsOf, openReview, type FileList } from './transfer/ReviewDialog';
 import { withPrompts } from './transfer/with-prompts';
 
 /** In the order in which they show. */
@@ -24,10 +24,7 @@ async function showSaveReport({ folderName, lines }: SaveReport): Promise<void> 
   const written = countOutcome(lines, 'written');
   await openReview({
     title: `${written > 0 ? `Saved ${countOf(written, 'file')}` : 'Nothing was written'} to ${folderName}`,
-    lists: (Object.keys(LISTS) as SaveOutcome[]).map((outcome) => ({
-      ...LISTS[outcome],
-      items: lines.filter((line) => line.outcome === outcome),
-    })),
+    lists: listsOf(LISTS, lines),
   });
 }
 
@@ -42,6 +39,8 @@ export const runLinkFolder = (): void =>
   attempt(() => withPrompts('Linking', linkFolder), 'That folder could not be linked. Try another.');
 
 export const runShare = (share: () => Promise<void>): void => attempt(share, 'It could not be shared. Try again.');
+
+export const runShareAll = (): void => runShare(() => withPrompts('Sharing', shareAll));
 
 export function runShareInFolders(): void {
   runShare(async () => {

@@ -5,7 +5,7 @@ import { isScattered } from './flat';
 import type { WorkingCopy } from './working-copy';
 import { orCancel, type Job } from './job';
 import { baseName, folderOf, foldersAbove, isWithin, sameName, toSource, within } from './paths';
-import { mainRoot, type Source } from './source';
+import type { Source } from './source';
 
 export interface AlignmentQuestion {
   source: Pick<Source, 'kind' | 'name'>;
@@ -20,10 +20,8 @@ const MAX_CHOICES = 12;
 const CONVINCING_SHARE = 0.75;
 
 /** The game's root, when all of the source's dialogue lies in one game. */
-function soleRoot(source: Source): string | null {
-  const root = mainRoot(source);
-  return root !== null && source.scripts.every(({ path }) => isWithin(root, path)) ? root : null;
-}
+const soleRoot = ({ root, scripts }: Source): string | null =>
+  root !== null && scripts.every(({ path }) => isWithin(root, path)) ? root : null;
 
 function isCertain([best, rival]: readonly Candidate[], copy: WorkingCopy, source: Source): boolean {
   if (rival && best.same <= rival.same && (best.same < rival.same || best.matched < 2 * rival.matched)) return false;
@@ -75,13 +73,14 @@ export function widenPaths(copy: WorkingCopy, source: Source, alignment: Alignme
   };
   if (placed.some(({ sourcePath }) => move(sourcePath) === null)) return alignment;
 
+  copy.isRebased ||= placed.some(({ sourcePath }) => move(sourcePath) !== sourcePath);
   for (const { id, sourcePath } of placed) copy.change(id, { sourcePath: move(sourcePath) });
   const { folderAlignment, leftBehind } = project;
   const inProject = folderAlignment && move(folderAlignment.inProject);
   copy.changeProject({
     isRooted: root !== null,
     folderAlignment: folderAlignment && inProject !== null ? { ...folderAlignment, inProject } : null,
-    leftBehind: leftBehind.flatMap(({ path, hash }) => (move(path) === null ? [] : { path: move(path)!, hash })),
+    leftBehind: leftBehind.flatMap((left) => (move(left.path) === null ? [] : { ...left, path: move(left.path)! })),
   });
   return { inProject: '', inSource: top };
 }
@@ -90,7 +89,7 @@ export function widenPaths(copy: WorkingCopy, source: Source, alignment: Alignme
 export async function align(copy: WorkingCopy, source: Source, job: Job, ask: AskAlignment): Promise<Alignment> {
   const root = soleRoot(source);
   const topToTop = { inProject: '', inSource: root ?? '' };
-  if (isScattered(copy, source)) for (const { id } of copy.placed) copy.change(id, { sourcePath: null });
+  if (isScattered(copy, source)) for (const { id } of copy.placed) copy.unplace(id);
   if (copy.placed.length === 0) {
     copy.changeProject({ isRooted: root !== null, folderAlignment: null });
     return topToTop;

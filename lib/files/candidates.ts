@@ -3,7 +3,9 @@ import type { Alignment } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
 import type { PlacedFile } from './working-copy';
 import type { Job } from './job';
+import { MAX_SHARERS } from './likeness';
 import { baseName, joinPath, sameName, segmentsOf } from './paths';
+import { hasSeen } from './seen-texts';
 import type { Source } from './source';
 
 /** A way in which a source might lie, with what speaks for it. */
@@ -16,14 +18,11 @@ export interface Candidate extends Alignment {
   isNamed: boolean;
 }
 
-/** A name or a text that more files share than this says nothing about any of them. */
-const MAX_ALIKE = 32;
-
 /** The longest first. */
 const endingsOf = (path: string): string[] =>
   segmentsOf(fileNameKey(path)).map((_, index, segments) => segments.slice(index).join('/'));
 
-const telling = (files: PlacedFile[] | undefined): PlacedFile[] => (files && files.length <= MAX_ALIKE ? files : []);
+const telling = (files: PlacedFile[] | undefined): PlacedFile[] => (files && files.length <= MAX_SHARERS ? files : []);
 
 /** What is left of two paths once the ending that they share is taken off. */
 function alignmentOf(projectPath: string, sourcePath: string): Alignment {
@@ -55,7 +54,7 @@ export async function rankCandidates(files: readonly PlacedFile[], source: Sourc
       const key = fileNameKey(`${alignment.inProject}//${alignment.inSource}`);
       const candidate = candidates.get(key) ?? { ...alignment, matched: 0, same: 0, isNamed: false };
       candidate.matched++;
-      if (file.syncedHash === hash || file.content === content) candidate.same++;
+      if (hasSeen(file, hash) || file.content === content) candidate.same++;
       candidate.isNamed ||= longest.includes('/') && byPath.includes(file);
       candidates.set(key, candidate);
     }

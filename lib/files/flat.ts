@@ -1,5 +1,5 @@
 import { groupBy } from '@/lib/collections';
-import { fileNameOf, pathOf } from '@/lib/model/records';
+import { fileNameOf, gameNameOf } from '@/lib/model/records';
 import type { WorkingCopy } from './working-copy';
 import { folderOf, nameKey } from './paths';
 import type { Source } from './source';
@@ -14,8 +14,8 @@ function mostInOneFolder(paths: readonly string[], names: ReadonlySet<string>): 
   return Math.max(0, ...[...groupBy(namesakes, folderOf).values()].map(({ length }) => length));
 }
 
-const isFlatZip = ({ kind, roots, scripts }: Source): boolean =>
-  kind === 'zip' && roots.length === 0 && isFlat(scripts.map(({ path }) => path));
+const isFlatZip = ({ kind, root, scripts }: Source): boolean =>
+  kind === 'zip' && root === null && isFlat(scripts.map(({ path }) => path));
 
 /** Whether the source is a flat zip that is no one folder of the project, and whose names leave no doubt. */
 export function goesByName(copy: WorkingCopy, source: Source): boolean {
@@ -26,7 +26,7 @@ export function goesByName(copy: WorkingCopy, source: Source): boolean {
     copy.placed.filter((file) => names.has(nameKey(fileNameOf(file))) === isIn),
   );
   // Without its twin `intro_2`, an `intro` could be either of the two.
-  if (unnamed.some((file) => names.has(nameKey(pathOf(file))))) return false;
+  if (unnamed.some((file) => names.has(nameKey(gameNameOf(file))))) return false;
   return named.length === 0 || named.length > mostInOneFolder(ours, names);
 }
 

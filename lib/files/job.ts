@@ -67,3 +67,19 @@ export function orCancel<Answer>(answer: Answer | null | undefined): Answer {
   if (answer === null || answer === undefined) throw new Cancelled();
   return answer;
 }
+
+const ITEMS_PER_STEP = 500;
+
+/** `filter` for lists as long as all the paths of a game. */
+export async function filterPaced<Item>(
+  job: Job,
+  items: readonly Item[],
+  keeps: (item: Item) => boolean,
+): Promise<Item[]> {
+  const kept: Item[] = [];
+  for (let at = 0; at < items.length; at += ITEMS_PER_STEP) {
+    await job.step();
+    kept.push(...items.slice(at, at + ITEMS_PER_STEP).filter(keeps));
+  }
+  return kept;
+}

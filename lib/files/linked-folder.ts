@@ -1,6 +1,6 @@
 import { UserError } from '@/lib/model/user-error';
 import { fileNameKey } from '@/lib/model/validation';
-import { PermissionRevoked, type FileGateway, type FolderEntry, type FolderLink, type Readable } from './gateway';
+import type { FileGateway, FolderEntry, FolderLink, Readable } from './gateway';
 import type { Job } from './job';
 import { isHidden, joinPath, segmentsOf } from './paths';
 
@@ -61,7 +61,7 @@ export class LinkedFolder {
     const known = this.listings.get(folder);
     if (known) return known;
     const entries = await this.gateway.listFolder(this.link.uri, folder).catch((error: unknown) => {
-      if (error instanceof PermissionRevoked) throw error;
+      if (error instanceof UserError) throw error;
       throw new UserError(`The folder ${joinPath(this.link.name, folder)} could not be read.`);
     });
     const listing = {

@@ -1,10 +1,9 @@
 import { UserError } from '@/lib/model/user-error';
 import type { PickedFile } from './gateway';
 import { counting, type Job } from './job';
-import type { LinkedFolder } from './linked-folder';
 import { hasExtension, isDialogue, withoutExtension } from './paths';
 import { readScript, refusalOf, type Incoming, type Refusal } from './read-script';
-import { isEmpty, readFolder, readZip, type Source } from './source';
+import { isEmpty, readZip, type AskWhichGame, type Source } from './source';
 
 export interface ImportBatch {
   sources: Source[];
@@ -15,16 +14,16 @@ export interface ImportBatch {
   title: string | null;
 }
 
-const givesSomething = ({ scripts, roots }: Source): boolean => scripts.length + roots.length > 0;
+const givesSomething = ({ scripts, root }: Source): boolean => scripts.length > 0 || root !== null;
 
 /** Reads what was picked. It stores nothing, and one bad pick does not stop the others. */
-export async function readPicks(picks: readonly PickedFile[], job: Job): Promise<ImportBatch> {
+export async function readPicks(picks: readonly PickedFile[], job: Job, ask: AskWhichGame): Promise<ImportBatch> {
   const batch: ImportBatch = { sources: [], loose: [], refused: [], title: null };
   for (const [index, picked] of picks.entries()) {
     await job.step(counting('Reading file', index, picks));
     try {
       if (hasExtension(picked.name, '.zip')) {
-        const source = await readZip(picked, job);
+        const source = await readZip(picked, job, ask);
         if (isEmpty(source)) throw new UserError('This zip holds no .dialogue files.');
         batch.sources.push(source);
       } else if (isDialogue(picked.name)) {
@@ -40,7 +39,9 @@ export async function readPicks(picks: readonly PickedFile[], job: Job): Promise
   return batch;
 }
 
-export async function readGameFolder(folder: LinkedFolder, job: Job): Promise<ImportBatch> {
-  const source = await readFolder(folder, job);
-  return { sources: [source], loose: [], refused: [], title: givesSomething(source) ? source.name : null };
-}
+export const batchOf = (source: Source): ImportBatch => ({
+  sources: [source],
+  loose: [],
+  refused: [],
+  title: givesSomething(source) ? source.name : null,
+});

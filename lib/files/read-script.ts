@@ -9,6 +9,8 @@ export interface Incoming {
   path: string;
   content: string;
   hash: string;
+  /** From its `.import` file. */
+  uid: string | null;
 }
 
 export interface Refusal {
@@ -31,7 +33,7 @@ export async function readScript(path: string, file: Readable, job: Job): Promis
     throw new UserError('Cannot read file. It is not plain UTF-8 text. Save it as UTF-8 and import it again.');
   if (isLfsPointer(content))
     throw new UserError('It is only a Git LFS pointer. Fetch the file with "git lfs pull" and import it again.');
-  return { path, content, hash: await job.fingerprint(content) };
+  return { path, content, hash: await job.fingerprint(content), uid: null };
 }
 
 /** One bad file does not stop the others. What does end the whole job is thrown on. */

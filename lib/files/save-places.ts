@@ -6,7 +6,10 @@ import { folderOf, hasExtension, isWithin, joinPath, nameKey } from './paths';
 
 /** A file that has no place in the folder, and where it is proposed to go. */
 export interface Homeless {
+  /** In the game. */
   name: string;
+  /** What the writer knows it as. */
+  label: string;
   /** Null leaves it out. */
   folder: string | null;
   /** The folders that hold a file of its name which is none of the project's. */
@@ -28,9 +31,7 @@ export type AskPlaces = (question: PlaceQuestion) => Promise<readonly (string | 
 
 export type Placement = { path: string } | { whyLeftOut: string };
 
-export interface Unplaced {
-  name: string;
-  isSecondVersion: boolean;
+export interface Unplaced extends Pick<Homeless, 'name' | 'label' | 'isSecondVersion'> {
   /** The folders that it may have come from, going by its text. */
   origins?: readonly string[];
 }
@@ -71,7 +72,10 @@ export class Places {
   async place(files: readonly Unplaced[], ask: AskPlaces): Promise<Placement[]> {
     const { folders, top } = this;
     const startAt = this.usual ?? top;
-    const proposals = files.map((file) => this.propose(file, startAt));
+    const claimed = new Set(
+      files.flatMap(({ name, origins = [] }) => origins.map((each) => fileNameKey(joinPath(each, name)))),
+    );
+    const proposals = files.map((file) => this.propose(file, startAt, claimed));
     const answers = proposals.some(({ folder }) => folders.length > 1 || folder === null)
       ? orCancel(await ask({ files: proposals, folders, top, startAt }))
       : proposals.map(({ folder }) => folder);
@@ -84,13 +88,18 @@ export class Places {
     });
   }
 
-  /** Nothing is proposed for a spare, nor where the usual folder would mean choosing between namesakes. */
-  private propose({ name, isSecondVersion, origins = [] }: Unplaced, usual: string): Homeless {
+  /**
+   * Nothing is proposed for a second version, nor where that would mean choosing between namesakes. `claimed` are the
+   * paths that other files have come from.
+   */
+  private propose({ origins = [], ...file }: Unplaced, usual: string, claimed: ReadonlySet<string>): Homeless {
+    const { name, label, isSecondVersion } = file;
     const namesakes = this.namesakesOf(name);
-    const likely = origins.length > 0 ? origins : namesakes;
-    if (likely.length === 1) return { name, namesakes, isSecondVersion, folder: likely[0] };
-    const isInDoubt = isSecondVersion || namesakes.length > 1 || this.isOwned(joinPath(usual, name));
-    return { name, namesakes, isSecondVersion, folder: isInDoubt ? null : usual };
+    const proposal = (folder: string | null): Homeless => ({ name, label, namesakes, isSecondVersion, folder });
+    const isFree = (folder: string): boolean => !claimed.has(fileNameKey(joinPath(folder, name)));
+    const likely = origins.length > 0 || isSecondVersion ? origins : namesakes.filter(isFree);
+    if (likely.length === 1) return proposal(likely[0]);
+    return proposal(isSecondVersion || namesakes.length > 0 || this.isOwned(joinPath(usual, name)) ? null : usual);
   }
 
   private isOwned(path: string): boolean {

@@ -1,10 +1,10 @@
+import { messageOf } from '@/lib/model/user-error';
 import { Cancelled, counting, orCancel, type Job } from './job';
-import { PermissionRevoked } from './gateway';
 import type { LinkedFolder } from './linked-folder';
 import type { ReportLine, SaveOutcome } from './report';
 import { bytesAt, sameBytes, writeSafely } from './safe-write';
 import type { PlannedWrite, SavePlan } from './save-plan';
-import { decodeText, encodeText } from './text';
+import { encodeText } from './text';
 
 /** Is given the writes that replace or bring back a file, and gives those to make. Undefined when it is dismissed. */
 export type ConfirmWrites = (writes: readonly PlannedWrite[]) => Promise<readonly PlannedWrite[] | undefined>;
@@ -13,13 +13,15 @@ export type ConfirmWrites = (writes: readonly PlannedWrite[]) => Promise<readonl
 export interface SaveListener {
   synced(write: PlannedWrite, hash: string): void;
   /** Gives the name under which the old text is kept, if it is. */
-  damaged(write: PlannedWrite, oldText: string | null): string | null;
+  damaged(write: PlannedWrite): string | null;
 }
 
 type Line = ReportLine<SaveOutcome>;
 
 const WHY_LEFT: Partial<Record<PlannedWrite['finds'], string>> = {
   foreign: 'It has changed in the folder.',
+  older: 'The folder holds an older text of it.',
+  empty: 'It is empty in the folder.',
   gone: 'It has gone from the folder.',
 };
 
@@ -31,8 +33,8 @@ async function carryOut(folder: LinkedFolder, write: PlannedWrite, job: Job, lis
   if (result === 'untouched')
     return { outcome: 'failed', path, detail: old ? 'The old file is as it was.' : 'It could not be created.' };
   if (result === 'damaged') {
-    const spare = listener.damaged(write, old && decodeText(old));
-    const kept = spare === null ? '' : ` Its old text is kept here as ${spare}.`;
+    const second = listener.damaged(write);
+    const kept = second === null ? '' : ` Its old text is kept here as ${second}.`;
     return { outcome: 'failed', path, detail: `The file there may be incomplete.${kept}` };
   }
   listener.synced(write, await job.fingerprint(file.text));
@@ -61,8 +63,12 @@ export async function save(
       else lines.push(await carryOut(folder, write, job, listener));
     } catch (error) {
       if (error instanceof Cancelled) lines.push({ outcome: 'skipped', path, detail: 'The save was stopped.' });
-      else if (error instanceof PermissionRevoked) lines.push({ outcome: 'failed', path, detail: error.message });
-      else lines.push({ outcome: 'failed', path, detail: 'It could not be read, so it was left as it is.' });
+      else
+        lines.push({
+          outcome: 'failed',
+          path,
+          detail: messageOf(error, 'It could not be read, so it was left as it is.'),
+        });
     }
   }
   return lines;

@@ -1,137 +1,158 @@
-import { fileNameOf, type Alignment } from '@/lib/model/records';
+import { addTo, groupBy } from '@/lib/collections';
+import { fileNameOf, type Alignment, type DialogueFile } from '@/lib/model/records';
 import { fileNameKey } from '@/lib/model/validation';
-import type { WorkingCopy } from './working-copy';
-import { orCancel, type Job } from './job';
-import { pairByName, pairFiles, type Pair } from './pair-files';
-import { toProject, toSource } from './paths';
-import { nameOf, type Incoming, type Refusal } from './read-script';
-import type { ImportOutcome, ReportLine } from './report';
+import { addScripts } from './add-scripts';
+import { resolveDoubts, weigh, type AskDoubts, type Weighed } from './doubts';
+import { followMoves } from './follow-moves';
+import type { Job } from './job';
+import { gameNameKey, pairByName, Pairing, textKey, textsOf, type Pair } from './pair-files';
+import { nameKey, toProject, toSource } from './paths';
+import type { Incoming, Refusal } from './read-script';
+import type { ImportLine } from './report';
+import { wasSeenAt } from './seen-texts';
+import { settlePairs, type AskConflicts, type Route } from './settle';
 import type { Source } from './source';
+import type { PlacedFile, WorkingCopy } from './working-copy';
 
-export type Resolution = 'both' | 'mine' | 'theirs';
-
-/** Gives an answer for each path. Undefined when the question is dismissed. */
-export type AskConflicts = (paths: readonly string[]) => Promise<readonly Resolution[] | undefined>;
-
-type Line = ReportLine<ImportOutcome>;
+export interface FileQuestions {
+  doubts: AskDoubts;
+  conflicts: AskConflicts;
+}
 
 export interface Updated {
-  lines: Line[];
-  /** Deleted or renamed here and unchanged there, so not added again. */
+  lines: ImportLine[];
+  /** At a place that their file has left, with a text that it has had, so not added again. */
   leftOut: Incoming[];
 }
 
-export const refusalLine = ({ path, reason }: Refusal): Line => ({ outcome: 'refused', path, detail: reason });
-
-/** A name that is made up for one script never takes the name that another brings. */
-export function takeNames(copy: WorkingCopy, scripts: readonly Incoming[]): string[] {
-  const isOwn = scripts.map((script) => copy.names.claim(nameOf(script)));
-  return scripts.map((script, index) => (isOwn[index] ? nameOf(script) : copy.names.take(nameOf(script))));
+/** A source, and how it stands to the project. */
+export interface AlignedSource {
+  source: Source;
+  alignment: Alignment;
+  /** It seems to be another game's, and the writer went ahead. */
+  isOtherGame: boolean;
 }
 
-export function addScripts(copy: WorkingCopy, scripts: readonly Incoming[], hasPlaces = true): Line[] {
-  const names = takeNames(copy, scripts);
-  return scripts.map((script, index) => {
-    const { path, content, hash } = script;
-    const file = copy.add(names[index], content, { sourcePath: hasPlaces ? path : null, syncedHash: hash });
-    return file.name === nameOf(script)
-      ? { outcome: 'added', path }
-      : { outcome: 'renamed', path, detail: fileNameOf(file) };
-  });
+export const refusalLine = ({ path, reason }: Refusal): ImportLine => ({ outcome: 'refused', path, detail: reason });
+
+const remarksOn = ({ refused, remarks }: Source): ImportLine[] => [...refused.map(refusalLine), ...remarks];
+
+const routeOf = ({ kind, root }: Source): Route => (kind === 'folder' ? kind : root === null ? 'files' : 'game zip');
+
+/** Release 1 could save a file beside its real place. The game's own copy is then not a later version of that text. */
+function findStrays({ pairs, fresh }: Pairing): Set<Pair> {
+  const copies = new Set([...fresh].map(({ path, hash }) => `${hash} ${nameKey(path)}`));
+  const isStray = ({ mine, theirs }: Pair): boolean =>
+    theirs.hash !== mine.syncedHash && copies.has(`${mine.syncedHash} ${fileNameKey(fileNameOf(mine))}`);
+  return new Set(pairs.filter(isStray));
 }
 
-/** Null when it has changed on both sides. */
-async function compare({ mine, theirs, base }: Pair, job: Job): Promise<'unchanged' | Resolution | null> {
-  if (mine.content === theirs.content) return 'unchanged';
-  if (theirs.hash === base || theirs.hash === mine.sharedHash) return 'mine';
-  if ((await job.fingerprint(mine.content)) !== base) return null;
-  // An empty file is more often a sync that failed than an edit.
-  return theirs.content === '' ? 'both' : 'theirs';
-}
-
-/** With both kept, theirs has the place, so that the game stays as it is until the writer has merged the two. */
-function settle(
-  copy: WorkingCopy,
-  source: Source,
-  { mine, theirs, place }: Pair,
-  verdict: 'unchanged' | Resolution,
-): Line {
-  const { path, hash, content } = theirs;
-  // A zip that is no game may be the app's own, which shows nothing of what the game holds.
-  const isEcho = source.kind === 'zip' && source.roots.length === 0 && hash === mine.sharedHash;
-  if (!isEcho) copy.settleAt(mine.id, place, hash);
-  if (verdict === 'unchanged') return { outcome: 'unchanged', path };
-  if (verdict === 'mine') return { outcome: 'kept', path };
-  copy.change(mine.id, { content });
-  if (verdict === 'theirs') return { outcome: 'taken', path };
-  const spare = copy.addSecondVersion(nameOf(theirs), 'mine', mine.content, mine.cursor);
-  return { outcome: 'keptBoth', path, detail: fileNameOf(spare) };
-}
-
-function describeUnpaired(copy: WorkingCopy, pairs: readonly Pair[], source: Source, alignment: Alignment): Line[] {
-  const paired = new Set(pairs.map(({ mine }) => mine.id));
-  const unread = new Set(source.refused.map(({ path }) => fileNameKey(path)));
-  return copy.placed.flatMap(({ id, sourcePath: path, syncedHash }): Line[] => {
-    const there = toSource(alignment, path);
-    if (paired.has(id) || copy.textBefore(id) === undefined || unread.has(fileNameKey(there ?? ''))) return [];
-    return [{ outcome: there === null ? 'outside' : syncedHash === null ? 'kept' : 'gone', path }];
-  });
-}
-
-async function settleAll(
-  copy: WorkingCopy,
-  source: Source,
-  pairs: readonly Pair[],
-  job: Job,
-  ask: AskConflicts,
-): Promise<Line[]> {
-  const lines: Line[] = [];
-  const conflicts: Pair[] = [];
-  for (const pair of pairs) {
-    await job.step('Comparing files');
-    const verdict = await compare(pair, job);
-    if (verdict) lines.push(settle(copy, source, pair, verdict));
-    else conflicts.push(pair);
-  }
-  const answers = conflicts.length > 0 ? orCancel(await ask(conflicts.map(({ theirs }) => theirs.path))) : [];
-  return [...lines, ...conflicts.map((pair, index) => settle(copy, source, pair, answers[index]))];
-}
-
-const faultsOf = ({ refused, misnamed }: Source): Line[] => [
-  ...refused.map(refusalLine),
-  ...misnamed.map((path): Line => ({ outcome: 'misnamed', path })),
-];
-
-/** Brings the project up to date with a source, against what the app last read or wrote. */
+/** Brings the project up to date with a zip or a folder, whose files are known by uid, by path, or as moved. */
 export async function update(
   copy: WorkingCopy,
-  source: Source,
-  alignment: Alignment,
+  { source, alignment, isOtherGame }: AlignedSource,
   job: Job,
-  ask: AskConflicts,
+  ask: FileQuestions,
 ): Promise<Updated> {
-  const lines = faultsOf(source);
-  const scripts: Incoming[] = [];
+  const lines = remarksOn(source);
+  const unread = new Set(lines.flatMap(({ outcome, path }) => (outcome === 'misnamed' ? [] : fileNameKey(path))));
+  const route = routeOf(source);
+  const left = new Map(copy.project.leftBehind.map((place) => [fileNameKey(place.path), place]));
+  const held = new Set(copy.placed.map(({ sourcePath }) => fileNameKey(sourcePath)));
+  const isLeftOut = ({ path, hash }: Incoming): boolean =>
+    !held.has(fileNameKey(path)) && wasSeenAt(left.get(fileNameKey(path)), hash);
+
+  const [scripts, leftOut]: Incoming[][] = [[], []];
   for (const script of source.scripts) {
+    await job.step('Matching files');
     const path = toProject(alignment, script.path);
     if (path === null) lines.push({ outcome: 'beyond', path: script.path });
-    else scripts.push({ ...script, path });
+    // A zip that has a file at its earlier place is older than the move. In the folder, the file has moved back.
+    else (route !== 'folder' && isLeftOut({ ...script, path }) ? leftOut : scripts).push({ ...script, path });
   }
-  const { pairs, fresh } = pairFiles(copy, scripts);
-  // A zip of other files says nothing of ours.
-  if (source.kind === 'folder' || pairs.length > 0) lines.push(...describeUnpaired(copy, pairs, source, alignment));
 
-  const left = new Map(copy.project.leftBehind.map(({ path, hash }) => [fileNameKey(path), hash]));
-  const isLeftOut = ({ path, hash }: Incoming): boolean => left.get(fileNameKey(path)) === hash;
-  const wanted = fresh.filter((script) => !isLeftOut(script));
-  await job.step('Adding files');
-  lines.push(...addScripts(copy, wanted), ...(await settleAll(copy, source, pairs, job, ask)));
-  return { lines, leftOut: fresh.filter(isLeftOut) };
+  // A file that the source holds but could not give is neither gone nor moved.
+  const isUnread = ({ sourcePath }: PlacedFile): boolean =>
+    unread.has(fileNameKey(toSource(alignment, sourcePath) ?? ''));
+  const isInside = ({ sourcePath }: PlacedFile): boolean => toSource(alignment, sourcePath) !== null;
+  const readable = copy.placed.filter((file) => copy.wasStored(file.id) && !isUnread(file));
+  const movable = isOtherGame ? [] : readable.filter((file) => file.syncedHash !== null && isInside(file));
+  const unplaced = copy.files.filter(({ sourcePath }) => sourcePath === null);
+
+  const pairing = new Pairing(scripts, true);
+  pairing.pairUniquely(
+    movable,
+    ({ uid }) => (uid === null ? [] : [uid]),
+    ({ uid }) => uid,
+  );
+  // Exact paths go first, since a zip from Linux may hold both Intro and intro.
+  for (const keyOf of [(path: string) => path, fileNameKey]) {
+    await job.step();
+    pairing.pairInTurn(
+      copy.placed,
+      ({ sourcePath }) => keyOf(sourcePath),
+      ({ path }) => keyOf(path),
+    );
+  }
+  const strays = findStrays(pairing);
+  // A zip that is no game may hold any part of the dialogue, or none that the project has.
+  const meetsOurs = route !== 'files' || pairing.pairs.length > 0;
+  const isWhole = route !== 'files' || source.scripts.length >= movable.length;
+  await followMoves(copy, pairing, { files: [...(meetsOurs ? movable : []), ...unplaced], isWhole }, job, ask.doubts);
+  const pairs = pairing.pairs.map((pair) => {
+    return { ...pair, isUnrelated: isOtherGame || strays.has(pair) || !copy.wasStored(pair.mine.id) };
+  });
+  lines.push(...(await settlePairs(copy, pairs, route, job, ask.conflicts)));
+
+  // A zip of other files says nothing of ours.
+  for (const file of route === 'folder' || pairs.length > 0 ? pairing.unpaired(readable) : []) {
+    const outcome = !isInside(file) ? 'outside' : file.syncedHash === null ? 'kept' : 'gone';
+    lines.push({ outcome, path: file.sourcePath });
+  }
+  const fresh = groupBy(pairing.fresh, isLeftOut);
+  lines.push(...(await addScripts(copy, fresh.get(false) ?? [], job)));
+  copy.vacateSharedPlaces(pairing.unpaired(readable));
+  return { lines, leftOut: [...leftOut, ...(fresh.get(true) ?? [])] };
 }
 
 /** For a flat zip, whose new files have no place yet. */
-export async function updateByName(copy: WorkingCopy, source: Source, job: Job, ask: AskConflicts): Promise<Line[]> {
+export async function updateByName(
+  copy: WorkingCopy,
+  source: Source,
+  job: Job,
+  ask: FileQuestions,
+): Promise<ImportLine[]> {
   const { pairs, fresh } = pairByName(copy, source.scripts);
-  const added = addScripts(copy, fresh, false);
-  return [...faultsOf(source), ...added, ...(await settleAll(copy, source, pairs, job, ask))];
+  const added = await addScripts(copy, [...fresh], job, () => ({}));
+  return [...remarksOn(source), ...added, ...(await settlePairs(copy, pairs, 'files', job, ask.conflicts))];
+}
+
+/** A loose file is the file of its name that has had its text. With another text, the writer says which it is. */
+export async function updateLoose(
+  copy: WorkingCopy,
+  scripts: readonly Incoming[],
+  job: Job,
+  ask: FileQuestions,
+): Promise<ImportLine[]> {
+  const byName = new Map<string, DialogueFile[]>();
+  for (const file of scripts.length > 0 ? copy.files.filter(({ id }) => copy.wasStored(id)) : [])
+    for (const key of new Set([gameNameKey(file), fileNameKey(fileNameOf(file))])) addTo(byName, key, file);
+  const pairing = new Pairing(scripts, false);
+  const namesakesOf = ({ path }: Incoming): DialogueFile[] => pairing.unpaired(byName.get(nameKey(path)) ?? []);
+  const marksOf = await textsOf([...new Set(scripts.flatMap(namesakesOf))], job);
+  for (const script of scripts) {
+    await job.step();
+    const known = namesakesOf(script).filter((file) => marksOf(file).includes(textKey(script)));
+    if (known.length > 0) pairing.pair(known.find(({ content }) => content === script.content) ?? known[0], script);
+  }
+
+  const doubts: Weighed<Incoming, DialogueFile>[] = [];
+  for (const script of pairing.fresh)
+    if (namesakesOf(script).length > 0) doubts.push(await weigh('loose', script, namesakesOf(script), job));
+  for (const [at, file] of (await resolveDoubts(doubts, ask.doubts)).entries())
+    if (file) pairing.pair(file, doubts[at].subject);
+
+  const alike = new Set(doubts.flatMap(({ subject, isAlike }) => (isAlike ? subject : [])));
+  const added = await addScripts(copy, [...pairing.fresh], job, (script) => ({ isSecondVersion: alike.has(script) }));
+  return [...added, ...(await settlePairs(copy, pairing.pairs, 'files', job, ask.conflicts))];
 }

@@ -9,6 +9,8 @@ export interface ZipRecord {
   /** Its name was not UTF-8, and `name` spells out the bytes. */
   isMisnamed: boolean;
   isEncrypted: boolean;
+  /** A symbolic link, whose data is only the path that it points to. */
+  isLink: boolean;
   method: number;
   size: number;
   checksum: number;
@@ -24,6 +26,9 @@ const MAX_COMMENT_LENGTH = 0xffff;
 const IN_ZIP_64 = 0xffffffff;
 const ZIP_64_FIELD = 0x0001;
 const UNICODE_PATH_FIELD = 0x7075;
+/** In the Unix mode, which is the upper half of the external attributes. */
+const FILE_TYPE = 0xf000;
+const LINK_TYPE = 0xa000;
 
 /** Little-endian numbers. Reading past the end throws. */
 class Reader {
@@ -79,6 +84,7 @@ function readRecord(zip: Reader, at: number): { record: ZipRecord; next: number 
     name: name ?? spellBytes(rawName),
     isMisnamed: name === null,
     isEncrypted: (zip.u16(at + 8) & 1) === 1,
+    isLink: (zip.u16(at + 40) & FILE_TYPE) === LINK_TYPE,
     method: zip.u16(at + 10),
     size,
     checksum: zip.u32(at + 16),

@@ -10,6 +10,7 @@ import { zipRecords, type ZipRecord } from './zip-directory';
 export interface ZipEntry extends Readable {
   path: string;
   isMisnamed: boolean;
+  isLink: boolean;
 }
 
 const STORED = 0;
@@ -57,10 +58,10 @@ export async function listZip(bytes: Uint8Array, pace: () => Promise<void>): Pro
   const entries: ZipEntry[] = [];
   for (const record of zipRecords(bytes)) {
     await pace();
-    const { name, size, isMisnamed } = record;
+    const { name, size, isMisnamed, isLink } = record;
     if (/[\\/]$/.test(name)) continue;
     const segments = name.split(/[\\/]/).filter((segment) => !['', '.', '..'].includes(segment));
-    entries.push({ path: segments.join('/'), size, isMisnamed, bytes: () => unpack(record, pace) });
+    entries.push({ path: segments.join('/'), size, isMisnamed, isLink, bytes: () => unpack(record, pace) });
   }
   return entries;
 }

@@ -58,13 +58,13 @@ export interface FileSummary {
   realName: string | null;
   /** From its `.import` file, which Godot moves with it. */
   uid: string | null;
-  /** Of the text last imported or written to the linked folder. */
+  /** Of the text last read from or written to the linked folder. Without such a text, of the one last imported. */
   syncedHash: string | null;
   /** Of a text that has since been shared, so that the game may hold it instead. */
   sharedHash: string | null;
-  /** Of the writer's text last written to the linked folder, which whoever makes a zip may not have had. */
-  writtenHash: string | null;
-  /** Every text that has come in or gone out as this file, each as the start of its hash. */
+  /** Of the text that last came in, by any way. Null once the writer's own has been written over it. */
+  takenHash: string | null;
+  /** The earlier texts that have come in or gone out as this file, each as the start of its hash. */
   seenTexts: string[];
   /** Another version of one of the project's files, which the game has no use for unless the writer says so. */
   isSecondVersion: boolean;
@@ -184,9 +184,9 @@ export const fileNameOf = (file: { name: string }): string => file.name + DIALOG
 /** The path that `import` lines are matched against. */
 export const pathOf = (file: FileSummary): string => file.sourcePath ?? fileNameOf(file);
 
-/** Of the texts that the app has handed to the game or taken from it, which hold nothing that the writer has not seen. */
-export const knownHashes = ({ syncedHash, sharedHash }: FileSummary): string[] =>
-  [syncedHash, sharedHash].filter((hash) => hash !== null);
+/** What the game calls it, with the extension. */
+export const gameNameOf = (file: FileSummary): string =>
+  file.sourcePath?.slice(file.sourcePath.lastIndexOf('/') + 1) ?? file.realName ?? fileNameOf(file);
 
 export function countLines(text: string): number {
   let count = 1;
@@ -204,6 +204,6 @@ export function newProject(id: string, name: string, addonVersion: AddonVersion)
 export function newFile(id: string, projectId: string, name: string, content: string): DialogueFile {
   const counts = { lineCount: countLines(content), errorCount: 0, warningCount: 0, cursor: 0 };
   const unplaced = { sourcePath: null, realName: null, uid: null, isSecondVersion: false };
-  const unseen = { syncedHash: null, sharedHash: null, writtenHash: null, seenTexts: [] };
+  const unseen = { syncedHash: null, sharedHash: null, takenHash: null, seenTexts: [] };
   return { id, projectId, name, content, ...unplaced, ...unseen, ...counts, updatedAt: Date.now() };
 }

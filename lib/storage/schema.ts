@@ -43,7 +43,7 @@ export const files = sqliteTable(
     uid: text('uid'),
     syncedHash: text('synced_hash'),
     sharedHash: text('shared_hash'),
-    writtenHash: text('written_hash'),
+    takenHash: text('taken_hash'),
     seenTexts: text('seen_texts', { mode: 'json' }).$type<string[]>().notNull().default([]),
     isSecondVersion: integer('is_spare', { mode: 'boolean' }).notNull().default(false),
     lineCount: integer('line_count').notNull(),

@@ -71,7 +71,7 @@ function PlaceDialog(props: { question: PlaceQuestion; onClose: (answers?: Answe
     ));
     if (chosen !== undefined) setAnswers(answers.map((answer, index) => (isMeant(index) ? chosen : answer)));
   };
-  // A spare goes to the game only by a choice of its own.
+  // A second version goes to the game only by a choice of its own.
   const wantedCount = files.filter(({ isSecondVersion }) => !isSecondVersion).length;
   const browseForAll = (): Promise<void> =>
     browse(`${wantedCount} files`, null, (index) => !files[index].isSecondVersion);
@@ -79,8 +79,8 @@ function PlaceDialog(props: { question: PlaceQuestion; onClose: (answers?: Answe
     const answer = answers[at];
     const note = noteOn(file, answer);
     return (
-      <View key={at} role="group" aria-label={file.name}>
-        <Type kind="quote">{file.name}</Type>
+      <View key={at} role="group" aria-label={file.label}>
+        <Type kind="quote">{file.label === file.name ? file.name : `${file.label}, saved as ${file.name}`}</Type>
         {note && (
           <Type kind="tiny" tone="muted">
             {note}
@@ -89,7 +89,7 @@ function PlaceDialog(props: { question: PlaceQuestion; onClose: (answers?: Answe
         <ValueRow
           label="Goes to"
           value={answer === null ? 'nowhere' : describeFolder(answer)}
-          onPress={() => browse(file.name, answer, (index) => index === at)}
+          onPress={() => browse(file.label, answer, (index) => index === at)}
         />
       </View>
     );

@@ -8,7 +8,9 @@ import { Type, type Tone } from '@/components/ui/Type';
 import { space } from '@/design-tokens';
 import { groupBy } from '@/lib/collections';
 import { baseName, folderOf } from '@/lib/files/paths';
+import type { ReportLine } from '@/lib/files/report';
 import { openDialog } from '@/store/dialog-store';
+import { Differences, type Comparison } from './Differences';
 
 export interface FileList {
   heading: string;
@@ -16,7 +18,7 @@ export interface FileList {
   note?: string;
   /** Only its count shows at first. */
   isFolded?: boolean;
-  items: readonly { path: string; detail?: string }[];
+  items: readonly { path: string; detail?: string; comparison?: Comparison }[];
 }
 
 /** One choice for one file. The first option is the default. */
@@ -25,6 +27,8 @@ export interface FileChoice {
   options: readonly string[];
   note: string;
   isWarning?: boolean;
+  /** The two texts that are at stake when an option is chosen. */
+  compare?: (option: number) => Comparison;
 }
 
 export interface Review {
@@ -34,6 +38,20 @@ export interface Review {
   lists?: readonly FileList[];
   /** The label of the button that goes ahead. Without it this is a report, which has nothing to cancel. */
   proceed?: string;
+  /** A report's second button, which closes it and then does this. */
+  other?: { label: string; run: () => void };
+}
+
+/** A report's lines under the headings of their outcomes, in the order of `headings`. */
+export function listsOf<Outcome extends string>(
+  headings: Record<Outcome, Omit<FileList, 'items'>>,
+  lines: readonly ReportLine<Outcome>[],
+): FileList[] {
+  const byOutcome = groupBy(lines, ({ outcome }) => outcome);
+  return (Object.keys(headings) as Outcome[]).map((outcome) => ({
+    ...headings[outcome],
+    items: byOutcome.get(outcome) ?? [],
+  }));
 }
 
 const FIRST_CHOICES = 10;
@@ -60,7 +78,7 @@ function byFolder({ items }: FileList): FileList['items'] {
 function List(list: FileList): ReactElement {
   const { heading, tone = 'accent', note, isFolded } = list;
   const items = byFolder(list);
-  const render = ({ path, detail }: FileList['items'][number], index: number): ReactElement => (
+  const render = ({ path, detail, comparison }: FileList['items'][number], index: number): ReactElement => (
     <View key={index} role="listitem">
       <FilePath path={path} above={items[index - 1]?.path} />
       {detail && (
@@ -68,6 +86,7 @@ function List(list: FileList): ReactElement {
           {detail}
         </Type>
       )}
+      {comparison && <Differences comparison={comparison} isFolded={items.length > 1} />}
     </View>
   );
   return (
@@ -84,7 +103,7 @@ function List(list: FileList): ReactElement {
 }
 
 function ChoiceRow(props: FileChoice & { value: number; onChange: (value: number) => void }): ReactElement {
-  const { path, options, note, isWarning, value, onChange } = props;
+  const { path, options, note, isWarning, compare, value, onChange } = props;
   return (
     <View style={{ gap: space.tight }}>
       <FilePath path={path} />
@@ -97,18 +116,20 @@ function ChoiceRow(props: FileChoice & { value: number; onChange: (value: number
         value={value}
         onChange={onChange}
       />
+      {compare && <Differences comparison={compare(value)} />}
     </View>
   );
 }
 
 function ReviewDialog({ review, onClose }: { review: Review; onClose: (answers?: number[]) => void }): ReactElement {
-  const { title, notes = [], choices = [], lists = [], proceed } = review;
+  const { title, notes = [], choices = [], lists = [], proceed, other } = review;
   const [answers, setAnswers] = useState(() => choices.map(() => 0));
   const [first] = choices;
   const areAlike = choices.length > 2 && choices.every(({ options }) => String(options) === String(first.options));
   const actions = (
     <>
       {proceed && <Button label="Cancel" onPress={() => onClose()} />}
+      {other && <Button label={other.label} onPress={() => (onClose(), other.run())} />}
       <Button label={proceed ?? 'OK'} look="primary" onPress={() => onClose(answers)} />
     </>
   );
@@ -121,8 +142,9 @@ function ReviewDialog({ review, onClose }: { review: Review; onClose: (answers?:
       ))}
       {areAlike && (
         <ChoiceRow
-          {...first}
+          options={first.options}
           path={`All ${choices.length} files`}
+          isWarning={first.isWarning}
           note={first.isWarning ? 'Read the warnings below first.' : 'Or choose for each below.'}
           value={answers.every((answer) => answer === answers[0]) ? answers[0] : -1}
           onChange={(value) => setAnswers(answers.map(() => value))}

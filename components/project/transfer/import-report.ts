@@ -1,13 +1,11 @@
 import { announce } from '@/components/ui/toasts';
-import { groupBy } from '@/lib/collections';
-import { baseName, folderOf } from '@/lib/files/paths';
+import type { ImportReport } from '@/lib/files/apply-import';
+import type { Incoming } from '@/lib/files/read-script';
 import { countOutcome, type ImportOutcome } from '@/lib/files/report';
-import type { ImportReport, Newer } from '@/lib/files/apply-import';
-import { fileNameOf } from '@/lib/model/records';
+import { missingAutoloads } from '@/lib/game';
 import type { AddonVersion } from '@/lib/script';
 import { countOf } from '@/lib/text/words';
-import { takeOffers } from '@/store/import-actions';
-import { openReview, type FileChoice, type FileList } from './ReviewDialog';
+import { listsOf, openReview, type FileList } from './ReviewDialog';
 
 /** In the order in which they show. */
 const LISTS: Record<ImportOutcome, Omit<FileList, 'items'>> = {
@@ -19,25 +17,34 @@ const LISTS: Record<ImportOutcome, Omit<FileList, 'items'>> = {
   },
   keptBoth: { heading: 'Kept both', tone: 'warning' },
   taken: { heading: 'Updated' },
+  moved: { heading: 'Moved or renamed' },
   gone: { heading: 'Not there now', tone: 'warning', note: 'They are kept here.' },
   renamed: {
     heading: 'Added under another name',
-    note: 'Each file needs its own name here. Those with a folder keep their real name in the game.',
+    note: 'Each file needs its own name here. They keep their real names in the game.',
   },
   added: { heading: 'Added' },
-  kept: { heading: 'Changed only here', note: 'They are kept as they are.' },
+  kept: { heading: 'Yours kept', note: 'Their text here is as it was.' },
   outside: { heading: 'In other folders', note: 'These lie outside what was read.', isFolded: true },
   beyond: { heading: 'Skipped', tone: 'warning', note: "These lie outside this project's game." },
+  ignored: {
+    heading: 'Not in the game',
+    note: 'They were skipped. Godot does not read a folder with a .gdignore file, nor one outside the game.',
+    isFolded: true,
+  },
+  link: { heading: 'Links skipped', tone: 'warning', note: 'These are symbolic links, which hold no text in a zip.' },
   unchanged: { heading: 'Already the same', isFolded: true },
 };
 
-const DETAILS: Partial<Record<ImportOutcome, string>> = { renamed: 'as ', keptBoth: 'Yours is now ' };
+const DETAILS: Partial<Record<ImportOutcome, string>> = { renamed: 'as ', moved: 'from ', keptBoth: 'Yours is now ' };
 
 function titleOf({ lines }: ImportReport): string {
   const added = countOutcome(lines, 'added', 'renamed');
   const updated = countOutcome(lines, 'taken', 'keptBoth');
+  const moved = countOutcome(lines, 'moved');
   if (updated > 0) return `Updated ${countOf(updated, 'file')}${added > 0 ? ` and added ${added}` : ''}`;
   if (added > 0) return `Imported ${countOf(added, 'file')}`;
+  if (moved > 0) return `Moved ${countOf(moved, 'file')}`;
   return countOutcome(lines, 'unchanged', 'kept', 'gone') > 0 ? 'No dialogue to update' : 'No dialogue was imported';
 }
 
@@ -51,55 +58,55 @@ function notesOf({ reading, addonVersion }: ImportReport, projectVersion: AddonV
   return notes;
 }
 
-function listsOf({ lines, reading }: ImportReport): FileList[] {
-  const byOutcome = groupBy(lines, ({ outcome }) => outcome);
-  const unread = reading && 'unread' in reading ? reading.unread : [];
+function gameListsOf({ reading }: ImportReport): FileList[] {
+  if (!reading || !('game' in reading)) return [];
   return [
-    ...(Object.keys(LISTS) as ImportOutcome[]).map((outcome) => ({
-      ...LISTS[outcome],
-      items: (byOutcome.get(outcome) ?? []).map(({ path, detail }) => ({
-        path,
-        detail: detail && (DETAILS[outcome] ?? '') + detail,
+    {
+      heading: 'Autoloads not checked',
+      tone: 'warning',
+      note: 'Their scripts were not found, so lint cannot know their members.',
+      items: missingAutoloads(reading.game).map(({ name, scriptPath }) => ({
+        path: name,
+        detail: scriptPath ?? undefined,
       })),
-    })),
+    },
     {
       heading: 'Game files not read',
-      note: 'They are damaged, not plain text, Git LFS pointers, or over 16 MB. What they declare is not known.',
-      items: unread.map((path) => ({ path })),
+      note: 'What they declare is not known.',
+      items: reading.unread.map(({ path, reason }) => ({ path, detail: reason })),
     },
   ];
 }
 
-const offerToReplace = ({ file, older }: Newer): FileChoice => ({
-  path: fileNameOf(file),
-  note: `It can take the place of the older ${baseName(older[0].path)}, whose text is then lost.`,
-  options: [
-    'Keep both',
-    ...older.map(({ path }) => (older.length === 1 ? 'Replace the older' : `Replace in ${folderOf(path)}/`)),
-  ],
-});
+interface Update {
+  projectVersion: AddonVersion;
+  /** Missing when there is nothing to undo. */
+  undo?: () => void;
+}
 
-/** Says what an import or an update did, and carries out the offers that the writer takes up. */
-export async function showImportReport(report: ImportReport, projectVersion?: AddonVersion): Promise<void> {
-  const { newer, leftOut, lines } = report;
+/** Says what an import or an update did. Gives the files that it left out, and that the writer wants after all. */
+export async function showImportReport(report: ImportReport, update?: Update): Promise<Incoming[]> {
+  const { leftOut, lines } = report;
   const title = titleOf(report);
-  const notes = notesOf(report, projectVersion);
-  const choices = [
-    ...newer.map(offerToReplace),
-    ...leftOut.map(({ path }) => ({
+  const notes = notesOf(report, update?.projectVersion);
+  if (countOutcome(lines, 'added') === lines.length && notes.length + leftOut.length === 0) {
+    announce(title);
+    return [];
+  }
+  const described = lines.map((line) => ({
+    ...line,
+    detail: line.detail && (DETAILS[line.outcome] ?? '') + line.detail,
+  }));
+  const answers = await openReview({
+    title,
+    notes,
+    choices: leftOut.map(({ path }) => ({
       path,
-      note: 'You deleted or renamed it here, and it is still in the game.',
+      note: 'The file that was there has been deleted, renamed or moved.',
       options: ['Leave out', 'Add again'],
     })),
-  ];
-  const isPlain = countOutcome(lines, 'added') === lines.length && notes.length + choices.length === 0;
-  if (isPlain) return announce(title);
-
-  const answers = (await openReview({ title, notes, choices, lists: listsOf(report) })) ?? [];
-  const replacements = newer.flatMap(({ file, older }, index) =>
-    answers[index] > 0 ? { newerId: file.id, olderId: older[answers[index] - 1].id } : [],
-  );
-  const additions = leftOut.filter((_, index) => answers[newer.length + index] > 0);
-  if (replacements.length + additions.length > 0)
-    announce(`Took in ${countOf(await takeOffers({ replacements, additions }), 'file')}`);
+    lists: [...listsOf(LISTS, described), ...gameListsOf(report)],
+    other: update?.undo && { label: 'Undo', run: update.undo },
+  });
+  return leftOut.filter((_, at) => answers?.[at] === 1);
 }

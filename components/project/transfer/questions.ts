@@ -1,22 +1,18 @@
+import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { ask, choose, type Choice } from '@/components/ui/questions';
 import type { AlignmentQuestion } from '@/lib/files/align';
 import type { Progress } from '@/lib/files/job';
-import { joinPath } from '@/lib/files/paths';
-import type { PlannedWrite } from '@/lib/files/save-plan';
-import type { Resolution } from '@/lib/files/update';
+import { joinPath, within } from '@/lib/files/paths';
+import type { UndoOutcome } from '@/lib/files/report';
+import type { Difference } from '@/lib/files/same-game';
 import type { Alignment } from '@/lib/model/records';
 import type { AddonVersion } from '@/lib/script';
 import { countOf } from '@/lib/text/words';
 import type { Prompts } from '@/store/prompts';
 import { VERSION_OPTIONS } from '../options';
 import { askPlaces } from './PlaceDialog';
-import { openReview, type FileChoice } from './ReviewDialog';
-
-const RESOLUTIONS: readonly { label: string; value: Resolution }[] = [
-  { label: 'Keep both', value: 'both' },
-  { label: 'Keep mine', value: 'mine' },
-  { label: 'Take theirs', value: 'theirs' },
-];
+import { listsOf, openReview, type FileList } from './ReviewDialog';
+import { askConflicts, askDoubts, confirmWrites } from './text-questions';
 
 function alignmentChoice(sourceName: string, choice: AlignmentQuestion['choices'][number]): Choice<Alignment> {
   const { inProject, inSource, matched, same } = choice;
@@ -26,15 +22,24 @@ function alignmentChoice(sourceName: string, choice: AlignmentQuestion['choices'
   return { label: `${joinPath(sourceName, inSource)}/ is the project's ${ours}`, detail, value: choice };
 }
 
-const choiceFor = ({ path, finds }: PlannedWrite): FileChoice =>
-  finds === 'gone'
-    ? { path, options: ['Leave out', 'Put back'], note: 'It has been deleted or moved in the folder.' }
-    : {
-        path,
-        options: ['Leave it', 'Replace'],
-        note: 'Replacing it loses the work that was done there.',
-        isWarning: true,
-      };
+function describeDifference(difference: Difference, kind: string): string {
+  if (difference.kind === 'name')
+    return `This project's game is "${difference.ours}", and this ${kind}'s is "${difference.theirs}".`;
+  return difference.kind === 'autoloads'
+    ? `This ${kind} has none of this game's autoloads, and little of its dialogue.`
+    : `This ${kind} has little dialogue in common with this project.`;
+}
+
+const UNDO_LISTS: Record<UndoOutcome, Omit<FileList, 'items'>> = {
+  restored: { heading: 'To go back' },
+  keptBoth: {
+    heading: 'Edited since',
+    tone: 'warning',
+    note: 'They go back too. Your later text is kept beside each.',
+  },
+  removed: { heading: 'To remove', note: 'The import added them. Nothing is removed from the game.' },
+  kept: { heading: 'To stay', note: 'The import added them, and you have edited or renamed them since.' },
+};
 
 export const QUESTIONS: Omit<Prompts, keyof Progress> = {
   version: () =>
@@ -48,7 +53,7 @@ export const QUESTIONS: Omit<Prompts, keyof Progress> = {
     ask<true | undefined>(
       'Use another folder?',
       picked.name === linked.name
-        ? `This ${picked.name} holds none of the texts that were last read or saved. It may be another folder of that name.`
+        ? `This ${picked.name} does not seem to hold this project's game. It may be another folder of that name.`
         : `This project is linked to ${linked.name}, and you picked ${picked.name}.`,
       [
         { label: 'Link it instead', value: true },
@@ -62,34 +67,52 @@ export const QUESTIONS: Omit<Prompts, keyof Progress> = {
       { label: 'None of these: it holds other files', value: 'none' },
     ]),
 
-  async conflicts(paths) {
-    const options = RESOLUTIONS.map(({ label }) => label);
-    const answers = await openReview({
-      title: `${countOf(paths.length, 'file')} changed on both sides`,
-      notes: ['"Keep both" takes theirs, and puts your text in a new file beside it.'],
-      choices: paths.map((path) => ({ path, options, note: 'Keeping one loses the changes in the other.' })),
-      proceed: 'Update',
-    });
-    return answers?.map((answer) => RESOLUTIONS[answer].value);
+  whichGame: ({ source, roots }) =>
+    choose(
+      `This ${source.kind} holds ${roots.length} games. Which one?`,
+      roots.map((root) => ({ label: `${joinPath(source.name, root)}/`, value: root, icon: 'folder-open' })),
+    ),
+
+  otherGame: ({ source, difference }) =>
+    ask<true | undefined>(
+      `Is ${source.name} another game?`,
+      `${describeDifference(difference, source.kind)} To work on another game, import it from the Library as a project of its own.`,
+      [
+        { label: 'Use it anyway', value: true },
+        { label: 'Cancel', value: undefined, look: 'primary' },
+      ],
+    ),
+
+  async undo({ at, lines, isGameChanged, link }) {
+    const notes = [`It was made ${formatDistanceToNow(at, { addSuffix: true })}.`];
+    if (isGameChanged) notes.push("What it learnt from the game's scripts is taken back.");
+    if (link) notes.push(link.folderName === null ? 'The folder is unlinked.' : `${link.folderName} is linked again.`);
+    const described = lines.map((line) => ({ ...line, detail: line.detail && `as ${line.detail}` }));
+    const lists = listsOf(UNDO_LISTS, described);
+    return (await openReview({ title: 'Undo the last import?', notes, lists, proceed: 'Undo' })) && true;
   },
+
+  async secondVersions(names) {
+    const answers = await openReview({
+      title: `${countOf(names.length, 'second version')} in this project`,
+      choices: names.map((path) => ({
+        path,
+        options: ['Leave out', 'Put in the zip'],
+        note: "In the game, its line ids would clash with the original's.",
+      })),
+      proceed: 'Share',
+    });
+    return answers?.map((answer) => answer === 1);
+  },
+
+  zipStart: (top, example) =>
+    choose("Which path starts at the game's root?", [
+      { label: example, detail: `${top}/ is a folder in the game`, value: '' },
+      { label: within(top, example)!, detail: `${top}/ is the game itself`, value: top },
+    ]),
 
   places: askPlaces,
-
-  async writes(writes) {
-    const ours = writes.filter(({ finds }) => finds === 'ours');
-    const changed = writes.filter(({ finds }) => finds !== 'ours');
-    const isRoutine = changed.length === 0;
-    const answers = await openReview({
-      title: isRoutine
-        ? `Replace ${countOf(ours.length, 'file')}?`
-        : `${countOf(changed.length, 'file')} changed in the folder`,
-      notes: changed.some(({ finds }) => finds !== 'gone')
-        ? ['The folder does not hold what the app last read or wrote.']
-        : [],
-      choices: changed.map(choiceFor),
-      lists: [{ heading: 'To replace', note: 'The folder holds the earlier text, unchanged.', items: ours }],
-      proceed: isRoutine ? 'Replace' : 'Save',
-    });
-    return answers && [...ours, ...changed.filter((_, index) => answers[index] === 1)];
-  },
+  doubts: askDoubts,
+  conflicts: askConflicts,
+  writes: confirmWrites,
 };

@@ -58,8 +58,8 @@ function createPrompts(title: string): { prompts: Prompts; hide: () => void } {
     timer = close = undefined;
   };
   const alone =
-    <Question extends unknown[], Answer>(ask: (...question: Question) => Answer) =>
-    (...question: Question): Answer => {
+    (ask: (...question: never[]) => unknown) =>
+    (...question: never[]): unknown => {
       hide();
       return ask(...question);
     };
@@ -70,12 +70,7 @@ function createPrompts(title: string): { prompts: Prompts; hide: () => void } {
       show({ doing, canCancel: true });
     },
     finish: (doing) => show({ doing, canCancel: false }),
-    version: alone(QUESTIONS.version),
-    otherFolder: alone(QUESTIONS.otherFolder),
-    alignment: alone(QUESTIONS.alignment),
-    conflicts: alone(QUESTIONS.conflicts),
-    places: alone(QUESTIONS.places),
-    writes: alone(QUESTIONS.writes),
+    ...(Object.fromEntries(Object.entries(QUESTIONS).map(([name, ask]) => [name, alone(ask)])) as typeof QUESTIONS),
   };
   return { prompts, hide };
 }

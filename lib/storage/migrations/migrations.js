@@ -3,7 +3,7 @@
 import journal from './meta/_journal.json';
 import m0000 from './0000_first_release.sql';
 import m0001 from './0001_game_ignores_and_places.sql';
-import m0002 from './0002_seen_texts_and_undo.sql';
+import m0002 from './0002_text_history_and_undo.sql';
 
   export default {
     journal,

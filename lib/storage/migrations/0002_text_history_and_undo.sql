@@ -41,7 +41,7 @@ CREATE TABLE `new_dialogue_files` (
 	`uid` text,
 	`synced_hash` text,
 	`shared_hash` text,
-	`written_hash` text,
+	`taken_hash` text,
 	`seen_texts` text DEFAULT '[]' NOT NULL,
 	`is_spare` integer DEFAULT false NOT NULL,
 	`line_count` integer NOT NULL,
@@ -56,7 +56,7 @@ CREATE TABLE `new_dialogue_files` (
 -- In a project that has been saved to a folder, any file's last text may be the writer's.
 INSERT INTO `new_dialogue_files`
 SELECT `id`, `project_id`, `name`, `source_path`, NULL, NULL, `synced_hash`, `shared_hash`,
-	CASE WHEN `project_id` IN (SELECT `id` FROM `projects` WHERE `folder_last_saved` IS NOT NULL) THEN `synced_hash` END,
+	CASE WHEN `project_id` IN (SELECT `id` FROM `projects` WHERE `folder_last_saved` IS NULL) THEN `synced_hash` END,
 	'[]', `is_spare`, `line_count`, `error_count`, `warning_count`, `cursor`, `updated_at`, `content`
 FROM `dialogue_files` ORDER BY rowid;--> statement-breakpoint
 DROP TABLE `dialogue_files`;--> statement-breakpoint
