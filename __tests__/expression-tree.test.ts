@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { readExpression } from '@/lib/script';
-import { childrenOf, nameAt, pathOf, treeOf, walkExpression, type ExpressionNode } from '@/lib/script/expression-tree';
+import type { ExpressionNode } from '@/lib/script/expression-nodes';
+import { childrenOf, nameAt, pathOf, treeOf, walkExpression } from '@/lib/script/expression-tree';
 import { sliceOf } from '@/lib/text/edits';
 
 const parse = (source: string) => treeOf(readExpression(source, false));

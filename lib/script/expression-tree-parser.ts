@@ -1,6 +1,6 @@
 import { MAX_BRACKET_DEPTH } from './expression';
 import { isCloser, isNameToken, type ExpressionToken, type TokenType } from './expression-tokens';
-import type { BinaryNode, DictionaryNode, ExpressionNode, LiteralNode, Word } from './expression-tree';
+import type { BinaryNode, DictionaryNode, ExpressionNode, LiteralNode, Word } from './expression-nodes';
 
 /** The addon stops reading here too, and the limit keeps every walk over a tree within the stack. */
 const MAX_TOKENS = 1000;

@@ -1,5 +1,6 @@
 export * from './escapes';
 export * from './expression';
+export type * from './expression-nodes';
 export * from './expression-tokens';
 export * from './expression-tree';
 export * from './highlight';
