@@ -160,7 +160,7 @@ describe('a renamed cue', () => {
     ['before other edits', [inn('~ bar'), `# New\n\n${inn('~ bar')}`]],
   ])('is followed by the first fix when retyped %s', async (_, texts) => {
     await retype('inn', ...texts);
-    expect(firstFixes()).toEqual(['Change to "bar"', 'Change to "inn/bar"']);
+    expect(firstFixes()).toEqual(Array(2).fill('Point all 3 jumps at "bar"'));
   });
 
   test.each(['inn', 'road'])('is followed in every file from %s, under each alias', async (name) => {

@@ -3,8 +3,9 @@ import { openSqliteRepository } from '@/lib/storage/sqlite-repository';
 import { saveNow } from '@/store/autosave-store';
 import { noteCursor, noteFileOpened } from '@/store/bookkeeping';
 import { currentProject, useProject } from '@/store/project-store';
-import { casting, writeCharacter } from '@/store/state-actions';
+import { casting, deleteCharacter, writeCharacter } from '@/store/state-actions';
 import { Step } from '@/store/step';
+import { StepHistory } from '@/store/step-history';
 import { analysed } from '@/store/workspace-store';
 import { fileNamed, importAndOpen, installServices } from './support/services';
 import { openSqlite } from './support/sqlite';
@@ -70,5 +71,48 @@ describe('the limit of 2 MB', () => {
     await retype('b', comment(MAX_FILE_BYTES + 4));
     await new Step({ texts: [change('b', comment(MAX_FILE_BYTES + 2))] }).apply();
     expect(['a', 'b'].map((name) => Buffer.byteLength(textIn(name)) - MAX_FILE_BYTES)).toEqual([0, 2]);
+  });
+});
+
+describe("a screen's history lets go of", () => {
+  let history;
+  const offered = async () => {
+    await history.dropOvertaken();
+    const { past, future, news } = history.store.getState();
+    return [past.length, future.length, news];
+  };
+  const idOf = (name) => useProject.getState().characters.find((each) => each.name === name).id;
+
+  beforeEach(async () => {
+    history = new StepHistory();
+    await history.perform(casting(['Mira']), 'Add Mira');
+    await history.perform(new Step({ texts: [change('a', 'Tom: A')], write: character('Tom') }), 'Add Tom');
+  });
+
+  test('nothing that still works', async () => {
+    await history.perform(new Step({ write: character('Ann') }));
+    await retype('b', 'Typed');
+    await retype('a', 'Typed', 'Tom: A');
+    expect(await offered()).toEqual([2, 0, 'Done: Add Tom']);
+  });
+
+  test('a step whose file has been edited, and offers the one before it', async () => {
+    await retype('a', 'Typed');
+    expect(await offered()).toEqual([1, 0, 'Done: Add Mira']);
+    await history.undo();
+    expect(useProject.getState().characters.map(({ name }) => name)).toEqual(['Tom']);
+  });
+
+  test('steps whose records have gone, and then has nothing to show', async () => {
+    await deleteCharacter(idOf('Mira'));
+    await deleteCharacter(idOf('Tom'));
+    expect(await offered()).toEqual([0, 0, null]);
+  });
+
+  test('a Redo whose name has been taken', async () => {
+    await history.undo();
+    expect(await offered()).toEqual([1, 1, 'Undone: Add Tom']);
+    await history.perform(new Step({ write: character('Tom') }));
+    expect(await offered()).toEqual([1, 0, 'Done: Add Mira']);
   });
 });

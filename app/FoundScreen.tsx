@@ -8,17 +8,17 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ActionBar, Header, layout, Screen } from '@/components/ui/Screen';
 import { attempt } from '@/components/ui/toasts';
 import { useFileNames } from '@/hooks/use-file-names';
+import { useStepHistory } from '@/hooks/use-step-history';
 import { useUndeclared } from '@/hooks/use-undeclared';
 import { withChoices, type Choices } from '@/lib/found';
 import { countOf } from '@/lib/text/words';
 import { declaring } from '@/store/state-actions';
-import { StepHistory } from '@/store/step-history';
 import type { ScreenProps } from './routes';
 
 export function FoundScreen({ navigation }: ScreenProps<'Found'>): ReactElement {
   const found = useUndeclared();
   const fileNames = useFileNames();
-  const [history] = useState(() => new StepHistory());
+  const history = useStepHistory();
   const [choices, setChoices] = useState<Choices>(new Map());
   /** The list that was last declared from. It stays in view until the scripts have been gone through again. */
   const [spent, setSpent] = useState<typeof found>(null);

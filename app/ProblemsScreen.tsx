@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { Checking } from '@/components/problems/Checking';
 import { ProblemList } from '@/components/problems/ProblemList';
 import { UndoBar } from '@/components/problems/UndoBar';
@@ -8,10 +8,10 @@ import { Header, Screen } from '@/components/ui/Screen';
 import { StorageNotice } from '@/components/ui/StorageNotice';
 import { useAnalysisInView } from '@/hooks/use-analysis-in-view';
 import { useFileNames } from '@/hooks/use-file-names';
+import { useStepHistory } from '@/hooks/use-step-history';
 import type { Fix, LintProblem } from '@/lib/lint';
 import { groupByCause, linterFixes, type FileReport } from '@/lib/problems';
 import { stepForFix } from '@/store/fix-actions';
-import { StepHistory } from '@/store/step-history';
 import type { Analysis } from '@/store/workspace-store';
 import type { ScreenProps } from './routes';
 
@@ -28,7 +28,7 @@ export function ProblemsScreen({ navigation }: ScreenProps<'Problems'>): ReactEl
   const analysis = useAnalysisInView();
   const report = useMemo(() => analysis && wholeReport(analysis), [analysis]);
   const fileNames = useFileNames();
-  const [history] = useState(() => new StepHistory());
+  const history = useStepHistory();
 
   const open = useCallback(
     ({ fileId, line, column }: LintProblem) => navigation.push('Editor', { fileId, goTo: { line, column } }),

@@ -54,27 +54,23 @@ test('Fix all mends every file, says how many, and is one step to undo', async (
   await app.expectScript(GAME['road.dialogue'].replace('tavren', 'tavern'));
 });
 
-test("a cue renamed in the Editor is followed into importing files, and the Editor's Undo takes that back", async ({
-  app,
-}) => {
+test('a cue retyped in the Editor says what it broke, is followed from the strip, and is one Undo', async ({ app }) => {
   await app.importProject({
-    'inn.dialogue': '~ start\n=> tavern\n~ tavern',
+    'inn.dialogue': '~ tavern',
     'road.dialogue': 'import "res://inn.dialogue" as inn\n~ start\n=> inn/tavern',
   });
   await app.openFile('inn');
   await app.toEnd();
   await app.press(...Array(6).fill('Backspace'));
   await app.type('bar');
-  await app.problemsButton.click();
-  await expect(app.problem(2)).toContainText('"tavern" is now named "bar"');
-  await app.tap('Fix all like this');
-  await expect(app.text('Fixed 2 problems, 2 files changed')).toBeVisible();
-  await app.tap('Close');
-  await app.expectScript('~ start\n=> bar\n~ bar');
+  await expect(app.text('road.dialogue still jumps to "tavern"').first()).toBeVisible();
+  await app.page.getByRole('button', { name: /Point the jump at "bar"/ }).click();
+  await expect(app.problemsButton).toHaveAccessibleName(/No problems/);
   await app.tap('Undo');
-  await app.expectScript('~ start\n=> tavern\n~ bar');
+  await app.expectScript('~ tavern');
   await app.tap('Back');
-  await expect(app.row('road.dialogue')).toHaveAccessibleName(/1 error$/);
+  await app.openFile('road');
+  await app.expectScript('import "res://inn.dialogue" as inn\n~ start\n=> inn/tavern');
 });
 
 test('an ignored warning is counted everywhere, follows its line, and can be taken back', async ({ app, page }) => {

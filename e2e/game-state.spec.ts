@@ -216,3 +216,21 @@ test('the Cast offers the speakers but not the misspelt one, and renames a chara
   await expect(app.row('Nan')).toHaveAccessibleName('Nan, 0 lines');
   expect(await sharedTexts(app)).toEqual({ 'inn.dialogue': text('Thomas') });
 });
+
+test("Cast's Undo goes once an edit has overtaken it", async ({ app }) => {
+  await app.importProject({ 'inn.dialogue': '~ start\nTom: Hello.' });
+  await app.tab('Cast');
+  await app.tap('Add Tom, 1 line');
+  await app.row('Tom').click();
+  await app.fill({ Name: 'Thomas' });
+  await app.tap('Save', 'Change them');
+  await expect(app.text('Done: Rename Tom to Thomas')).toBeVisible();
+  await app.tab('Files');
+  await app.openFile('inn');
+  await app.toEnd();
+  await app.type(' Again.');
+  await app.tap('Back');
+  await app.tab('Cast');
+  await expect(app.row('Thomas')).toBeVisible();
+  await expect(app.text('Done:')).toHaveCount(0);
+});

@@ -141,7 +141,12 @@ export class Editor {
   /** Applies a step, whatever it changes, as one entry of the history. */
   perform(step: Step, cursor?: number): Promise<void> {
     return this.replay(() => {
-      this.history.recordStep(step, this.state.selection);
+      const { document, selection } = this.state;
+      const earlier = step.earlier?.fileId === this.fileId ? step.earlier : undefined;
+      this.history.recordStep(
+        step,
+        earlier ? this.history.rewindTo(earlier.from, document.text, selection) : selection,
+      );
       return { step, selection: cursor === undefined ? undefined : caretAt(cursor) };
     });
   }

@@ -2,7 +2,7 @@ import { groupBy, oncePer } from '@/lib/collections';
 import type { Fix, LintProblem } from '@/lib/lint';
 import type { StoredProject } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
-import { editsOf, mergeFixes, type MergedFix } from '@/lib/problems';
+import { editsOf, mergeFixes, retyping, type MergedFix } from '@/lib/problems';
 import type { Tables } from '@/lib/storage/repository';
 import { writeDeclarations } from './state-actions';
 import { Step, textChanges } from './step';
@@ -22,10 +22,11 @@ async function writeRecords(fix: Fix, tables: Tables, project: StoredProject): P
   await tables.globals.update(global.id, { shortcut: true });
 }
 
-const stepOf = (fix: Fix, { texts }: Analysis): Step =>
+const stepOf = (fix: Fix, { texts, project }: Analysis): Step =>
   new Step({
     texts: textChanges(texts, editsOf(fix)),
-    write: fix.kind === 'edit' ? undefined : (tables, project) => writeRecords(fix, tables, project),
+    earlier: fix.follows && retyping(fix.follows, project),
+    write: fix.kind === 'edit' ? undefined : (tables, stored) => writeRecords(fix, tables, stored),
   });
 
 /** A problem's lines and offsets only hold for the texts that were linted, so one of an earlier lint is refused. */

@@ -49,6 +49,19 @@ export class StepHistory {
     return this.move('future', 'past', 'Redone', (step) => step.apply());
   }
 
+  /** Lets go of the steps next in line that other changes have overtaken, so that no button offers what would be refused. */
+  dropOvertaken(): Promise<void> {
+    return this.turns.runExclusive(() => {
+      const was = this.store.getState();
+      const past = was.past.slice(0, was.past.findLastIndex(({ step }) => step.canUndo) + 1);
+      const future = was.future.slice(0, was.future.findLastIndex(({ step }) => step.canRedo) + 1);
+      if (past.length + future.length === was.past.length + was.future.length) return;
+      const [done, undone] = [past.at(-1), future.at(-1)];
+      const news = done ? `Done: ${done.title}` : undone ? `Undone: ${undone.title}` : null;
+      this.store.setState({ past, future, news });
+    });
+  }
+
   private move(
     from: 'past' | 'future',
     to: 'past' | 'future',

@@ -8,7 +8,7 @@ import { applyEdits, type TextEdit } from '@/lib/text/edits';
 import { queueSave, saveNow, saveTogether, type TextChange } from './autosave-store';
 import { noteFiles } from './bookkeeping';
 import { currentProject, rereadProject, useProject } from './project-store';
-import { replayRecords, watchRecords, type RecordChange } from './record-changes';
+import { canReplay, replayRecords, watchRecords, type RecordChange } from './record-changes';
 import { relint, showIgnores, showTexts, useWorkspace } from './workspace-store';
 
 export type Write = (tables: Tables, project: StoredProject) => Promise<unknown>;
@@ -80,6 +80,8 @@ interface IgnoreChange {
 
 interface Parts {
   texts?: readonly TextChange[];
+  /** Typing that the texts already hold, and that the step completes. Undo and Redo take it along. */
+  earlier?: TextChange;
   ignores?: IgnoreChange;
   /** Changes records, in the transaction that stores the texts. */
   write?: Write;
@@ -104,13 +106,25 @@ const watchingGame = (tables: Tables, onUse: () => void): Tables =>
  */
 export class Step {
   readonly texts: readonly TextChange[];
+  readonly earlier: TextChange | undefined;
   private readonly project: StoredProject;
+  private hasBeenUndone = false;
   /** What `write` did to the Game State, the Cast and the addon version. Nothing else that it did is undone. */
   private records: readonly RecordChange[] | undefined;
 
   constructor(private readonly parts: Parts) {
     this.texts = parts.texts ?? [];
+    this.earlier = parts.earlier;
     this.project = parts.project ?? currentProject();
+  }
+
+  /** False once a later change has overtaken it, like `canRedo`. */
+  get canUndo(): boolean {
+    return reversed(this.withEarlier()).every(holds) && canReplay(reversed(this.records ?? []));
+  }
+
+  get canRedo(): boolean {
+    return this.withEarlier().every(holds) && canReplay(this.records ?? []);
   }
 
   /** Also redoes it. */
@@ -118,7 +132,7 @@ export class Step {
     const { project } = this;
     const { ignores, write } = this.parts;
     refuseIfTooLarge(this.texts);
-    await this.run(this.texts, ignores, async (tables) => {
+    await this.run(this.hasBeenUndone ? this.withEarlier() : this.texts, ignores, async (tables) => {
       if (this.records) await replayRecords(tables, project.id, this.records);
       else if (write) this.records = await watchRecords(tables, project.id, () => write(tables, project));
     });
@@ -126,9 +140,17 @@ export class Step {
 
   undo(): Promise<void> {
     const { ignores } = this.parts;
-    return this.run(reversed(this.texts), ignores && reverseOf(ignores), (tables) =>
+    this.hasBeenUndone = true;
+    return this.run(reversed(this.withEarlier()), ignores && reverseOf(ignores), (tables) =>
       replayRecords(tables, this.project.id, reversed(this.records ?? [])),
     );
+  }
+
+  private withEarlier(): readonly TextChange[] {
+    const { texts, earlier } = this;
+    if (!earlier) return texts;
+    const own = texts.find(({ fileId }) => fileId === earlier.fileId);
+    return [{ ...earlier, to: (own ?? earlier).to }, ...texts.filter((change) => change !== own)];
   }
 
   private async run(

@@ -1,5 +1,4 @@
 import { readGame } from '@/lib/game';
-import { Linter } from '@/lib/lint';
 import { readProject } from '@/lib/project';
 import { applyEdits } from '@/lib/text/edits';
 import { snapshotChecks } from '../support/check-snapshot';
@@ -18,6 +17,11 @@ const importer = { others: { 'other.dialogue': 'import "res://main.dialogue" as 
 snapshotChecks(
   ['links'],
   [
+    [
+      'renamed-cue',
+      '~ Cellar',
+      { ...importer, renamedCues: [{ fileId: 'main.dialogue', from: 'Tavern', to: 'Cellar' }] },
+    ],
     ['unknown-cue', '~ start\n=> tavren\n~ tavern\nMira: In.'],
     ['unknown-cue', '~ start\n=> tavern\n~ Tavern\nMira: In.'],
     ['unknown-cue', '~ start\n=> tavern\n~ Tavern\nMira: In.', importer],
@@ -46,21 +50,6 @@ test('a cue that another file jumps to is not offered a new name', () => {
   const text = '=> tavern\n~ Tavern';
   expect(afterFirstFix(text, importer)).toBe('=> Tavern\n~ Tavern');
   expect(lint(text, importer)[0].fixes.map(({ title }) => title)).not.toContain('Rename the cue to "tavern"');
-});
-
-test('jumps follow a cue that was just renamed, in importing files too', () => {
-  const files = [
-    { id: 'a', path: 'a.dialogue', content: '=> tavern\n~ alehouse' },
-    { id: 'b', path: 'b.dialogue', content: 'import "res://a.dialogue" as inn\n=> inn/tavern' },
-    { id: 'c', path: 'c.dialogue', content: '=> tavern' },
-  ];
-  const renamedCues = [{ fileId: 'a', from: 'tavern', to: 'alehouse' }];
-  const problems = new Linter().lint({ files, globals: [], addonVersion: 4, renamedCues });
-  expect(files.map(({ content }, at) => applyEdits(content, problems[at].fixes[0].edits))).toEqual([
-    '=> alehouse\n~ alehouse',
-    'import "res://a.dialogue" as inn\n=> inn/alehouse',
-    '=> tavern\n\n~ tavern\n=> END\n',
-  ]);
 });
 
 test('an import means the file with the longest matching end of its path', () => {

@@ -17,14 +17,17 @@ export const GLOBALS = [
 
 export const SHORTCUTS = GLOBALS.map((global) => ({ ...global, shortcut: true }));
 
-export function lint(text, { version = 4, globals = [], others = {}, game, cast, linter = new Linter() } = {}) {
+export function lint(
+  text,
+  { version = 4, globals = [], others = {}, game, cast, renamedCues, linter = new Linter() } = {},
+) {
   const files = Object.entries({ 'main.dialogue': text, ...others }).map(([path, content]) => ({
     id: path,
     path,
     content,
   }));
   return linter
-    .lint({ files, globals, game, cast, addonVersion: version })
+    .lint({ files, globals, game, cast, renamedCues, addonVersion: version })
     .filter(({ fileId }) => fileId === 'main.dialogue');
 }
 

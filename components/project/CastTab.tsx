@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { UndoBar } from '@/components/problems/UndoBar';
 import { Button } from '@/components/ui/Button';
@@ -10,13 +10,13 @@ import { ActionBar, layout } from '@/components/ui/Screen';
 import { Swatch } from '@/components/ui/Swatch';
 import { attempt } from '@/components/ui/toasts';
 import { useAnalysisInView } from '@/hooks/use-analysis-in-view';
+import { useStepHistory } from '@/hooks/use-step-history';
 import { speakersIn, speakersToOffer } from '@/lib/lint/cast';
 import type { Character } from '@/lib/model/records';
 import { countOf, joinDetails } from '@/lib/text/words';
 import { openDialog } from '@/store/dialog-store';
 import { useProject } from '@/store/project-store';
 import { casting, deleteCharacter } from '@/store/state-actions';
-import { StepHistory } from '@/store/step-history';
 import { CharacterForm } from './CharacterForm';
 
 /** A character, or the name of a speaker who is not in the Cast. */
@@ -25,7 +25,7 @@ type Entry = Character | string;
 export function CastTab(): ReactElement {
   const characters = useProject((state) => state.characters);
   const project = useAnalysisInView()?.project;
-  const [history] = useState(() => new StepHistory());
+  const history = useStepHistory();
   const lines = useMemo(() => project && speakersIn(project), [project]);
   const offered = useMemo(() => {
     const cast = characters.map(({ name }) => name);

@@ -5,11 +5,11 @@ import { UndoBar } from '@/components/problems/UndoBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ActionBar, layout } from '@/components/ui/Screen';
+import { useStepHistory } from '@/hooks/use-step-history';
 import { toggled } from '@/lib/collections';
 import type { GlobalWithMembers } from '@/lib/model/records';
 import { openDialog } from '@/store/dialog-store';
 import { useProject } from '@/store/project-store';
-import { StepHistory } from '@/store/step-history';
 import { useWorkspace } from '@/store/workspace-store';
 import { FoundButton } from './game-state/FoundButton';
 import { GlobalForm } from './game-state/GlobalForm';
@@ -21,7 +21,7 @@ export function GameStateTab(): ReactElement {
   const globals = useProject((state) => state.globals);
   const hasGame = useProject(({ game }) => game !== null);
   const names = useWorkspace(({ analysis }) => analysis?.names);
-  const [history] = useState(() => new StepHistory());
+  const history = useStepHistory();
   const [open, setOpen] = useState<ReadonlySet<string>>(new Set());
   const rows = useMemo(() => stateRows(globals, names, open), [globals, names, open]);
 

@@ -1,5 +1,6 @@
-import { sliceOf } from '@/lib/text/edits';
+import { applyEdits, sliceOf } from '@/lib/text/edits';
 import type { Change, Selection } from './change';
+import { followText } from './follow';
 
 interface Reversible {
   redo: Change;
@@ -14,6 +15,8 @@ export type Replay<Step> = Change[] | { step: Step; selection?: Selection };
 
 const BURST_PAUSE_MS = 1000;
 const MAX_ENTRIES = 500;
+/** More than the retyping of one name takes. */
+const MAX_REWOUND = 30;
 
 /** Undo and redo. An entry is one action, or one burst of typing, which a pause, a jump or a new line ends. */
 export class History<Step = never> {
@@ -49,6 +52,25 @@ export class History<Step = never> {
 
   recordStep(step: Step, selection: Selection): void {
     this.add({ step, selection });
+  }
+
+  /**
+   * Makes the history end at `earlier`, for a step that will undo to there, and gives the selection in that text. The
+   * last entries go if they lead from it to `text`. Otherwise the way back is an entry of its own.
+   */
+  rewindTo(earlier: string, text: string, selection: Selection): Selection {
+    let undone = text;
+    for (let at = this.past.length - 1; at >= Math.max(0, this.past.length - MAX_REWOUND); at--) {
+      const entry = this.past[at];
+      if (!Array.isArray(entry)) break;
+      undone = entry.reduceRight((result, { undo }) => applyEdits(result, [undo.edit]), undone);
+      if (undone !== earlier) continue;
+      this.past.length = at;
+      return entry[0].undo.selection;
+    }
+    const back = followText(text, earlier, selection.end);
+    this.record(text, selection, back);
+    return back.selection;
   }
 
   undo(): Replay<Step> {

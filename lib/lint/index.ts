@@ -3,7 +3,7 @@ import type { LintProblem } from './problem';
 
 export { Linter, type LintInput, type LintResult } from './linter';
 export * from './problem';
-export type { CodeContext, RenamedCue } from './rule';
+export type { CodeContext } from './rule';
 
 const sharedLinter = new Linter();
 

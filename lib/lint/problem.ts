@@ -30,12 +30,21 @@ export interface FileEdit extends TextEdit {
   fileId: string;
 }
 
+/** A cue that the writer has just given another name. */
+export interface RenamedCue {
+  fileId: string;
+  from: string;
+  to: string;
+}
+
 export type Fix<Edit = FileEdit> = {
   title: string;
   /** The evidence leaves more than one reading, so the writer must choose it. Only a sure fix is applied unseen. */
   isGuess?: boolean;
   /** Names what it does, where the title differs from place to place. Fix all spreads one remedy; the default is the title. */
   remedy?: string;
+  /** The rename that it completes, so that the two can be undone as one. */
+  follows?: RenamedCue;
 } & (
   | { kind: 'edit'; edits: readonly Edit[] }
   | { kind: 'declare'; declarations: readonly Declaration[]; edits: readonly Edit[] }

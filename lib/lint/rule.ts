@@ -4,7 +4,7 @@ import type { Part, Project, Script } from '@/lib/project';
 import type { PlayLine } from '@/lib/project/flow';
 import type { AddonVersion, Line, LineKind, NumberedLine, TreeNode } from '@/lib/script';
 import type { Span, TextEdit } from '@/lib/text/edits';
-import type { Fix, ProblemCode, Severity } from './problem';
+import type { Fix, ProblemCode, RenamedCue, Severity } from './problem';
 import type { RecoveredSection } from './recover';
 
 /** What a check found, as facts with no wording. Its positions count from the start of its section, or of its file. */
@@ -37,13 +37,6 @@ export interface CodeContext {
 
 export interface SectionContext extends CodeContext {
   section: RecoveredSection;
-}
-
-/** A cue that the writer has just given another name. */
-export interface RenamedCue {
-  fileId: string;
-  from: string;
-  to: string;
 }
 
 /** Of the project, a rule may read this file, those that it imports, and those that import it. */

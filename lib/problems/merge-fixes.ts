@@ -58,9 +58,10 @@ class Merger {
   }
 
   get fix(): Fix {
-    const { title, kind } = this.model;
+    const { title, kind, follows } = this.model;
     const edits = [...this.edits.values()].flat();
-    if (kind !== 'declare') return { kind: 'edit', title: this.isVaried ? `${title} and the like` : title, edits };
+    if (kind !== 'declare')
+      return { kind: 'edit', title: this.isVaried ? `${title} and the like` : title, edits, follows };
     const declarations = [...this.declarations.values()];
     const more = declarations.length - declarationsOf(this.model).length;
     return { kind, title: more > 0 ? `${title} and ${more} more` : title, edits, declarations };

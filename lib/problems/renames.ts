@@ -1,6 +1,8 @@
 import { sameItems } from '@/lib/collections';
 import type { RenamedCue } from '@/lib/lint';
 import type { Project, Script } from '@/lib/project';
+import { nameSpan } from '@/lib/script';
+import { applyEdits, replacement, shifted } from '@/lib/text/edits';
 import { followLines } from './follow-lines';
 
 /** The line of a cue whose name has gone while something still jumped to it. */
@@ -72,4 +74,14 @@ export class RenameWatcher {
     const renames = lines.flatMap(({ from, line }) => (names.has(line) ? { fileId, from, to: names.get(line)! } : []));
     this.watched.set(fileId, { lines, renames });
   }
+}
+
+/** The cue's file as it would read with the old name, and as it reads now. */
+export function retyping(
+  { fileId, from, to }: RenamedCue,
+  project: Project,
+): { fileId: string; from: string; to: string } {
+  const { cues, content } = project.script(fileId)!;
+  const { line, offset } = cues.get(to)!;
+  return { fileId, from: applyEdits(content, [shifted(replacement(nameSpan(line), from), offset)]), to: content };
 }

@@ -1,7 +1,7 @@
 import type { Script } from '@/lib/project';
 import type { FileContext } from '../analysis/analysis';
-import type { ProblemCode, Severity } from '../problem';
-import type { Description, RenamedCue } from '../rule';
+import type { ProblemCode, RenamedCue, Severity } from '../problem';
+import type { Description } from '../rule';
 
 export type { Description, DraftFix } from '../rule';
 

@@ -2,6 +2,7 @@ export { duplicateCue } from './duplicate-cue';
 export { misplacedImport } from './misplaced-import';
 export { missingImport } from './missing-import';
 export { paddedCue } from './padded-cue';
+export { renamedCue } from './renamed-cue';
 export { repeatedAlias } from './repeated-alias';
 export { repeatedId } from './repeated-id';
 export { repeatedImport } from './repeated-import';

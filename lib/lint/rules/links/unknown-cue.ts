@@ -6,9 +6,11 @@ import { isCueName, nameSpan, type Jump, type NumberedLine } from '@/lib/script'
 import { insertion, replacement, sliceOf, type Span } from '@/lib/text/edits';
 import { COSTS, isClearLead, NameIndex, type NearName } from '@/lib/text/nearness';
 import { asGuess, changeFix, editFix, lineFix } from '../../fixes';
+import type { RenamedCue } from '../../problem';
 import type { DraftFix, FileContext, Rule } from '../../rule';
 import { didYouMean, fileNameIn, quote } from '../../wording';
 import { otherFileFixes, repointing } from './other-cues';
+import { cueOf, followFixIn } from './renamed-cue';
 
 const targetIndex = oncePer(({ project, script }: FileContext) => new NameIndex(project.targetsFrom(script)));
 
@@ -18,13 +20,10 @@ const cueIn = (target: string): string => target.slice(target.indexOf('/') + 1);
 const homeOf = (target: string, { project, script }: FileContext): Script | undefined =>
   target.includes('/') ? project.importsOf(script).get(target.split('/', 1)[0]) : script;
 
-/** The target with its cue's new name, if the writer has just renamed that cue. */
-function followedName(target: string, context: FileContext): string | undefined {
+/** If the writer has just renamed the target's cue. */
+function renameOf(target: string, context: FileContext): RenamedCue | undefined {
   const home = homeOf(target, context);
-  const renamed = context.renamedCues.findLast(
-    ({ fileId, from, to }) => fileId === home?.id && from === cueIn(target) && home.cues.has(to) && isCueName(to),
-  );
-  return renamed && target.slice(0, target.indexOf('/') + 1) + renamed.to;
+  return home && context.renamedCues.findLast((rename) => rename.from === cueIn(target) && cueOf(rename, home));
 }
 
 function nearTargets(target: string, context: FileContext): NearName[] {
@@ -118,11 +117,11 @@ export const unknownCue: Rule = {
     const name = cueIn(target);
     const home = isCueName(name) ? homeOf(target, context) : undefined;
     const creations = home ? [asGuess(createFix(home, name, context.script))] : [];
-    const followed = followedName(target, context);
-    if (followed) {
+    const rename = renameOf(target, context);
+    if (rename) {
       return {
-        message: `The cue ${quote(target)} is now named ${quote(followed)}.`,
-        fixes: [changeFix(where, jump, followed), ...creations],
+        message: `The cue ${quote(rename.from)} is now named ${quote(rename.to)}.`,
+        fixes: [followFixIn(context.project)(rename), ...creations],
       };
     }
     const near = nearTargets(target, context);
