@@ -18,7 +18,7 @@ import { stepForFix } from './fix-actions';
 import { currentProject } from './project-store';
 import { useSettings } from './settings-store';
 import type { Step } from './step';
-import { analysed, linted, lintNow, setText, useWorkspace } from './workspace-store';
+import { analysed, linted, lintNow, setText, useWorkspace, type Analysis } from './workspace-store';
 
 export interface EditorState {
   /** A view of the workspace's text. */
@@ -154,10 +154,16 @@ export class Editor {
   /** A fix's offsets only hold for the text that was linted, so after more typing it is looked for again. */
   async applyFix(problem: LintProblem, fix: Fix): Promise<void> {
     const line = lineOfMark(this.state.document, problem);
-    const { problems } = (await analysed()).reports.get(this.fileId)!;
-    await this.review.shown;
+    const { problems } = (await this.reviewed()).reports.get(this.fileId)!;
     const current = findFixAgain(problems, this.state.fixesOf, { problem, fix }, line);
     await this.perform(stepForFix(current.problem, current.fix), cursorAfterFix(current.fix, this.fileId));
+  }
+
+  /** The analysis of the text as it is now, once the editor shows it. */
+  async reviewed(): Promise<Analysis> {
+    const analysis = await analysed();
+    await this.review.shown;
+    return analysis;
   }
 
   /** Lints at once, and holds nothing back for the line being typed. */

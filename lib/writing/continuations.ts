@@ -18,21 +18,20 @@ const LINE_STARTS = [
 ];
 const TAG_VALUES = { nothing: '', options: '', number: '=1', colour: '=red', text: `=${ANY}` };
 
-/** The language's longer signs, any of which may be half typed; and what may follow a whole word. */
-const IN_CODE = {
-  signs: beforeAny(' and , or , as , in , not ,(not ,&& ,|| ,== ,!= ,?.,&"'),
-  afterWord: ['', '(', ...beforeAny(' , = ,., == ,: '), `.${ANY}(`, '0'],
-};
-const IN_SPEECH = {
-  signs: [
-    ...beforeAny(' => ,{{,[#,[ID:,[if ,[else],[do ,[set ,[$> '),
-    ...[...KNOWN_TAGS.values()].map(({ name, takes }) => `[${name}${TAG_VALUES[takes]}]`),
-  ],
-  afterWord: ['', ...beforeAny(' ,|'), '1'],
-};
+/** The language's longer signs, any of which may be half typed. */
+const CODE_SIGNS = beforeAny(' and , or , as , in , not ,(not ,&& ,|| ,== ,!= ,?.,&"');
+const SPEECH_SIGNS = [
+  ...beforeAny(' => ,{{,[#,[ID:,[if ,[else],[do ,[set ,[$> '),
+  ...[...KNOWN_TAGS.values()].map(({ name, takes }) => `[${name}${TAG_VALUES[takes]}]`),
+];
 
+/** What may come after a name, after any other code, in a bracket in speech, and after all the closers. */
+const AFTER_NAME = ['(', ...beforeAny(' = ,.'), `.${ANY}(`];
+const AFTER_CODE = [...beforeAny(' , == ,: '), '0'];
+const IN_BRACKET = [...beforeAny(' ,|'), '1'];
 const AFTER_CLOSERS = beforeAny(' = ,: , as ');
 
+const NAME_END = /(?:^|[^\p{L}\p{N}_])[\p{L}_][\p{L}\p{N}_]*$/u;
 const BEGUN_CLOSER = /(?:\[(?:\/\w*)?| ?\/| )$/;
 /** How many ways to finish a word are taken from each source. */
 const TRIED = 2;
@@ -68,18 +67,17 @@ export class Continuations {
     this.newLine = `\n${/^\s*/.exec(this.lineSoFar)![0]}`;
   }
 
-  /** Each finishes the line, and gives it a body if it needs one. Those with code that cannot be read are left out. */
+  /** Each finishes the line, and adds the body or the scene's end that it may lack. Those with code that cannot be read are left out. */
   *all(problems: readonly LintProblem[]): Generator<TextEdit[]> {
     const seen = new Set<string>();
     const next = this.nextStatement();
-    const mayEndScene = (!next || next.kind === 'cue') && problems.some(({ code }) => code === 'broken_flow');
+    const endsScene = (!next || next.kind === 'cue') && problems.some(({ code }) => code === 'broken_flow');
     for (const typed of this.lineEndings(problems)) {
       const line = readLine(this.lineSoFar + typed + this.rest, this.vocabulary.version);
-      if (seen.has(typed) || line.code.some(({ expression }) => expression.fault)) continue;
+      if (seen.has(typed) || (typed !== '' && line.code.some(({ expression }) => expression.fault))) continue;
       seen.add(typed);
-      const body = next && next.depth > line.depth ? '' : this.bodyFor(line);
-      if (typed + body !== '') yield this.edits(typed, body);
-      if (mayEndScene && seen.size === 1) yield this.edits(typed, `${body}${this.newLine}=> END`);
+      const below = (next && next.depth > line.depth ? '' : this.bodyFor(line)) + (endsScene ? '\n=> END' : '');
+      if (typed + below !== '') yield this.edits(typed, below);
     }
   }
 
@@ -92,9 +90,8 @@ export class Continuations {
   private *lineEndings(problems: readonly LintProblem[]): Generator<string> {
     const { lineSoFar } = this;
     const { version } = this.vocabulary;
-    const isInCode =
-      openBrackets(lineSoFar, version).at(-1)?.holdsCode ?? !isSpoken(readLine(lineSoFar + ANY, version));
-    const { signs, afterWord } = isInCode ? IN_CODE : IN_SPEECH;
+    const inner = openBrackets(lineSoFar, version).at(-1);
+    const isInCode = inner?.holdsCode ?? !isSpoken(readLine(lineSoFar + ANY, version));
     const begun = lineSoFar.trimStart();
     const lostCues = problems.flatMap(({ code, subject }) => (code === 'unknown_jump' ? `~ ${subject}` : []));
     const starts = [...lostCues.filter(() => begun !== '').slice(0, TRIED), ...LINE_STARTS];
@@ -102,10 +99,13 @@ export class Continuations {
 
     for (const word of words) yield* this.closed(word);
     for (const start of starts) if (start.startsWith(begun)) yield* this.closed(start.slice(begun.length));
-    for (const rest of restsOf(lineSoFar, signs)) yield* this.closed(rest);
-    for (const after of afterWord) for (const word of words) yield* this.closed(word + after);
-    for (const word of words)
-      for (const closed of this.closed(word)) yield* AFTER_CLOSERS.map((after) => closed + after);
+    for (const rest of restsOf(lineSoFar, isInCode ? CODE_SIGNS : SPEECH_SIGNS)) yield* this.closed(rest);
+    const names = isInCode ? words.filter((word) => NAME_END.test(lineSoFar + word)) : [];
+    for (const after of AFTER_NAME) for (const name of names) yield* this.closed(name + after);
+    for (const after of isInCode ? AFTER_CODE : inner ? IN_BRACKET : [` ${ANY}`]) yield* this.closed(after);
+    if (inner || lineSoFar.endsWith(']') || begun.startsWith('import'))
+      for (const word of words)
+        for (const closed of this.closed(word)) yield* AFTER_CLOSERS.map((after) => closed + after);
     for (const { fixes } of problems.slice(0, TRIED))
       for (const fix of fixes) for (const added of this.onlyAdded(editsOf(fix))) yield* this.closed(added);
   }
