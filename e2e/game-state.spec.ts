@@ -122,7 +122,7 @@ test('Found in your scripts declares what is ticked, leaves a likely slip, and c
   await expect(page.getByRole('radio', { checked: false })).toContainText('Bank.glod');
   await page.getByRole('checkbox', { name: /^bell/ }).click();
   await app.tap('Declare 2 names');
-  await expect(page.getByRole('checkbox')).toHaveText([/bell/, /Likely a slip for Bank\.gold/]);
+  await expect(page.getByRole('checkbox')).toHaveText([/Likely a slip for Bank\.gold/, /bell/]);
   await app.tap('Undo');
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   await expect(page.getByRole('radio')).toHaveCount(2);
