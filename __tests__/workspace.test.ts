@@ -21,7 +21,7 @@ beforeEach(async () => {
   await importAndOpen({
     'inn.dialogue': '~ hall\nMira: Hello.\n=> END',
     'road.dialogue': 'import "res://inn.dialogue" as inn\n~ start\n=> inn/hall',
-    'slips.dialogue': '~ start\n=>END\n=> nowhere',
+    'slips.dialogue': '~ start\n=>END\n~ start',
   });
 });
 
@@ -95,4 +95,22 @@ test('texts that cannot be read give no verdict, and are tried again', async () 
   expect(useWorkspace.getState()).toMatchObject({ status: 'failed', analysis: null });
   connection.failOn = null;
   expect((await totals()).error).toBe(1);
+});
+
+test('a key stops the lint that it outdates, and the next one gives the newest text its problems', async () => {
+  const { id } = fileNamed('inn');
+  const published = [];
+  const stop = useWorkspace.subscribe(({ analysis }, before) => analysis !== before.analysis && published.push(analysis));
+  // A clock that races makes lint pause at every chance.
+  let now = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 100));
+  setText(id, '~ hall\n=> first');
+  lintNow();
+  setText(id, '~ hall\n=> second');
+  await linted();
+  expect(published).toEqual([]);
+  await analysed();
+  clock.mockRestore();
+  stop();
+  expect(published.map(({ reports }) => reports.get(id).problems[0].subject)).toEqual(['second']);
 });

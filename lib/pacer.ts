@@ -1,5 +1,7 @@
+import type { Pausing } from './pausing';
+
 /** How long a long job may hold up the screen at a time. */
-const SLICE_MS = 24;
+const SLICE_MS = 16;
 
 /** Gives a function to await inside a long loop. On a phone, only a timer lets the screen draw in between. */
 export function createPacer(): () => Promise<void> {
@@ -13,4 +15,19 @@ export function createPacer(): () => Promise<void> {
       sliceStart = Date.now();
     }));
   };
+}
+
+/** Does the work in slices, the first of them within the call. It gives undefined if, after a pause, it is no longer wanted. */
+export function inSlices<Result>(work: Pausing<Result>): Promise<Result>;
+export function inSlices<Result>(work: Pausing<Result>, isWanted: () => boolean): Promise<Result | undefined>;
+export async function inSlices<Result>(work: Pausing<Result>, isWanted = () => true): Promise<Result | undefined> {
+  do {
+    const end = Date.now() + SLICE_MS;
+    do {
+      const step = work.next();
+      if (step.done) return step.value;
+    } while (Date.now() < end);
+    await new Promise((resume) => setTimeout(resume));
+  } while (isWanted());
+  return undefined;
 }

@@ -2,7 +2,7 @@ import { groupBy, NO_ITEMS, sameItems } from '@/lib/collections';
 import type { Game, Names } from '@/lib/game';
 import { Linter, type LintInput, type LintProblem, type LintResult } from '@/lib/lint';
 import { pathOf, type FileSummary, type IgnoredWarning } from '@/lib/model/records';
-import { withoutPauses, type Pausing } from '@/lib/pausing';
+import type { Pausing } from '@/lib/pausing';
 import { addTallies, NO_PROBLEMS, RenameWatcher, reportOn, type FileReport, type ProblemTally } from '@/lib/problems';
 import type { Project, SourceFile } from '@/lib/project';
 import type { LintedText } from '@/lib/writing/trial';
@@ -36,6 +36,11 @@ const sourceOf = (file: FileSummary, texts: Texts): SourceFile => ({
   isSecondVersion: file.isSecondVersion,
 });
 
+export interface Linted extends LintResult {
+  input: LintInput;
+  texts: Texts;
+}
+
 interface Reported {
   report: FileReport;
   ignores: readonly IgnoredWarning[];
@@ -53,7 +58,7 @@ export class Analyser {
   private passes = 0;
   private trials = 0;
 
-  *prepare({ records, texts }: Sources): Pausing<LintResult & { input: LintInput }> {
+  *lint({ records, texts }: Sources): Pausing<Linted> {
     this.passes++;
     const input: LintInput = {
       files: records.files.map((file) => sourceOf(file, texts)),
@@ -63,11 +68,12 @@ export class Analyser {
       addonVersion: records.project!.addonVersion,
     };
     input.renamedCues = this.renames.see(yield* this.linter.read(input));
-    return { ...(yield* this.linter.run(input)), input };
+    return { ...(yield* this.linter.run(input)), input, texts };
   }
 
-  analyse(sources: Sources, ignores: readonly IgnoredWarning[], warningsOn: boolean): Analysis {
-    const { project, names, problems, input } = withoutPauses(this.prepare(sources));
+  /** Takes the latest lint. */
+  analyse(linted: Linted, ignores: readonly IgnoredWarning[], warningsOn: boolean): Analysis {
+    const { project, names, problems, input, texts } = linted;
     const { passes } = this;
     const ignoresByFile = groupBy(ignores, ({ fileId }) => fileId);
     const reports = new Map<string, FileReport>();
@@ -81,10 +87,10 @@ export class Analyser {
       const lintWith = (content: string): Pausing<readonly LintProblem[]> => this.lintWith(input, fileId, content);
       return this.unlessOvertaken(
         passes,
-        work({ text: sources.texts.get(fileId)!, found: problems.get(fileId)!, lintWith }),
+        work({ text: texts.get(fileId)!, found: problems.get(fileId)!, lintWith }),
       );
     };
-    return { texts: sources.texts, project, names, reports, counts, withTrials };
+    return { texts, project, names, reports, counts, withTrials };
   }
 
   private *lintWith(input: LintInput, fileId: string, content: string): Pausing<readonly LintProblem[]> {

@@ -166,7 +166,7 @@ export class Step {
       // Texts alone are kept as typing is, also while storage is failing.
       for (const change of texts) queueSave(this.project.id, change);
       void saveNow();
-      void relint();
+      relint();
     }
     moveCursors(texts);
   }
@@ -190,7 +190,7 @@ export class Step {
       // None holds once its project has been closed.
       showTexts(outcomeOf(reversed(undone).filter(holds)));
       if (ignores) showIgnores(ignores.to, ignores.from);
-      void relint();
+      relint();
     });
     // After the write is queued, so that a move which lint then stores finds the row.
     if (ignores) showIgnores(ignores.from, ignores.to);

@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 import type { IgnoredWarning } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
-import { createPacer } from '@/lib/pacer';
+import { inSlices } from '@/lib/pacer';
+import type { Pausing } from '@/lib/pausing';
 import { IgnoreFollower } from '@/lib/problems';
 import { Analyser, type Analysis, type Texts } from './analysis';
 import { queueSave, unsavedText } from './autosave-store';
@@ -33,15 +34,17 @@ export const useWorkspace = create<Workspace>(() => LOADING);
 let analyser = new Analyser();
 let ignoreFollower = new IgnoreFollower();
 let lintTimer: ReturnType<typeof setTimeout> | undefined;
-/** The pass over the whole project that is under way, and whether it must start again. */
-let pass: Promise<void> | null = null;
-let isPassStale = false;
+/** The lint that is under way. Whatever outdates it takes its place, or clears it, and it stops at its next pause. */
+let pass: { done: Promise<void> } | null = null;
+/** Something has changed that the analysis does not show yet. */
+let isOutdated = false;
 
 /** Changes texts on screen. Storing and linting them is left to the caller. */
 export function showTexts(changed: Texts): void {
   if (changed.size === 0) return;
   const texts = new Map(useWorkspace.getState().texts);
   for (const [fileId, text] of changed) texts.set(fileId, text);
+  isOutdated = true;
   useWorkspace.setState({ texts });
 }
 
@@ -53,12 +56,13 @@ export function showIgnores(removed: readonly IgnoredWarning[], added: readonly 
   lintNow();
 }
 
-/** Typing: it is saved and linted on timers, so that a key press waits for neither. */
+/** Typing: it is saved and linted on timers, so that a key press waits for neither, and it stops the lint that it outdates. */
 export function setText(fileId: string, text: string): void {
   queueSave(currentProject().id, { fileId, from: useWorkspace.getState().texts.get(fileId)!, to: text });
   showTexts(new Map([[fileId, text]]));
+  pass = null;
   clearTimeout(lintTimer);
-  lintTimer = setTimeout(relint, LINT_DELAY_MS);
+  lintTimer = setTimeout(lintNow, LINT_DELAY_MS);
 }
 
 /** Shows stored texts, but never over one that is already here, nor for a file that has left the open project. */
@@ -95,64 +99,64 @@ async function loadIgnores(projectId: string): Promise<void> {
   if (useProject.getState().project?.id === projectId) useWorkspace.setState({ ignores });
 }
 
-function publish(): void {
+function* lintAndPublish(): Pausing {
   const records = useProject.getState();
+  const linted = yield* analyser.lint({ records, texts: useWorkspace.getState().texts });
   const { texts, ignores: placed, analysis: previous } = useWorkspace.getState();
+  // A step that changed the texts meanwhile asks for a lint of its own.
+  if (texts !== linted.texts) return;
   const ignores = ignoreFollower.follow(placed!, previous?.texts, texts);
-  const analysis = analyser.analyse({ records, texts }, ignores, useSettings.getState().warningsOn);
+  const analysis = analyser.analyse(linted, ignores, useSettings.getState().warningsOn);
+  isOutdated = false;
   useWorkspace.setState({ status: 'ready', ignores, analysis });
   storeIgnoreMoves(placed!, ignores);
   storeCounts(records.files, previous, analysis);
 }
 
-/** Lints an edit at once. A pass that is under way ends with the newest texts, so it is left to do so. */
-export function lintNow(): void {
-  clearTimeout(lintTimer);
-  if (!pass && useWorkspace.getState().status === 'ready') publish();
+function isAllAtHand(): boolean {
+  const { texts, ignores } = useWorkspace.getState();
+  return ignores !== null && useProject.getState().files.every(({ id }) => texts.has(id));
 }
 
-async function passOver(projectId: string): Promise<void> {
-  await Promise.all([allTexts(), loadIgnores(projectId)]);
-  const pace = createPacer();
-  const pieces = analyser.prepare({ records: useProject.getState(), texts: useWorkspace.getState().texts });
-  while (!isPassStale && !pieces.next().done) await pace();
-}
-
-async function passUntilCurrent(): Promise<void> {
-  let hasFailed: boolean;
-  do {
-    // Changes made in one go share a pass.
-    await Promise.resolve();
-    isPassStale = false;
+async function runPass(isCurrent: () => boolean, waitFor?: Promise<void>): Promise<void> {
+  try {
+    if (waitFor) await waitFor;
     const { project } = useProject.getState();
-    hasFailed = project
-      ? await passOver(project.id).then(
-          () => false,
-          () => true,
-        )
-      : false;
-  } while (isPassStale);
-  pass = null;
-  if (hasFailed) useWorkspace.setState({ status: 'failed' });
-  else if (useProject.getState().project) publish();
+    if (!project) return;
+    if (isCurrent() && !isAllAtHand()) await Promise.all([allTexts(), loadIgnores(project.id)]);
+    if (isCurrent()) await inSlices(lintAndPublish(), isCurrent);
+  } catch {
+    if (isCurrent()) useWorkspace.setState({ status: 'failed' });
+  } finally {
+    if (isCurrent()) pass = null;
+  }
 }
 
-/** Lints what has changed, which may be every file, letting the screen draw meanwhile. */
-export function relint(): Promise<void> {
-  isPassStale = true;
-  return (pass ??= passUntilCurrent());
+function startPass(waitFor?: Promise<void>): void {
+  clearTimeout(lintTimer);
+  isOutdated = true;
+  const own = (pass = { done: Promise.resolve() });
+  own.done = runPass(() => pass === own, waitFor);
 }
 
-/** Waits for the pass that is under way, however it ends. */
+/** Lints what has changed, letting the screen draw meanwhile. An ordinary edit is done within the call. */
+export const lintNow = (): void => startPass();
+
+/** The same, once the present work is over, so that changes made in one go share a lint. */
+export const relint = (): void => startPass(Promise.resolve());
+
+/** Waits for the lint that is under way, however it ends. */
 export async function linted(): Promise<void> {
-  while (pass) await pass;
+  while (pass) await pass.done;
 }
 
 /** The analysis of the texts as they are now, once they are all at hand. */
 export async function analysed(): Promise<Analysis> {
-  if (useWorkspace.getState().status === 'failed') void relint();
-  while (pass) await pass;
-  if (useWorkspace.getState().analysis?.texts !== useWorkspace.getState().texts) lintNow();
+  while (isOutdated && useProject.getState().project) {
+    if (!pass) lintNow();
+    await linted();
+    if (useWorkspace.getState().status === 'failed') break;
+  }
   const { status, analysis } = useWorkspace.getState();
   if (status !== 'ready' || !analysis) throw new UserError('Some files could not be read. Open the project again.');
   return analysis;
@@ -169,7 +173,7 @@ useProject.subscribe((records, previous) => {
     const kept = records.files.filter(({ id }) => texts.has(id));
     if (kept.length < texts.size) useWorkspace.setState({ texts: new Map(kept.map(({ id }) => [id, texts.get(id)!])) });
   }
-  void relint();
+  relint();
 });
 
 useSettings.subscribe((settings, previous) => settings.warningsOn !== previous.warningsOn && lintNow());

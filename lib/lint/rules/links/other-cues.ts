@@ -11,6 +11,14 @@ import type { Description, DraftFix, FileContext } from '../../rule';
 import { fileNameIn, quote } from '../../wording';
 import { resPathOf, stemOf } from './imports';
 
+export const cueIn = (target: string): string => target.slice(target.indexOf('/') + 1);
+
+/** Its remedy leaves out the alias, which each file chooses for itself. */
+export const retargetFix = (where: NumberedLine, target: string): DraftFix => ({
+  ...changeFix(where, where.line.jump!, target),
+  remedy: `jump to ${cueIn(target)}`,
+});
+
 const filesByCue = oncePer(({ scripts }: Project) =>
   groupBy(
     scripts.flatMap((script) =>
@@ -41,7 +49,7 @@ export function otherFileFixes(where: NumberedLine, { project, script }: FileCon
     .map((other) => {
       const known = aliases.get(other);
       const alias = known ?? aliasFor(other, written, script);
-      const change = changeFix(where, jump, `${alias}/${name}`);
+      const change = retargetFix(where, `${alias}/${name}`);
       if (known) return isOnlyOne ? change : asGuess(change);
       const line = insertion(0, `import "${resPathOf(other)}" as ${alias}\n`);
       const edits = change.kind === 'edit' && alias !== written ? change.edits : [];

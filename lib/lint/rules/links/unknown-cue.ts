@@ -5,16 +5,14 @@ import { fileNode, type Script } from '@/lib/project';
 import { isCueName, nameSpan, type Jump, type NumberedLine } from '@/lib/script';
 import { insertion, replacement, sliceOf, type Span } from '@/lib/text/edits';
 import { COSTS, isClearLead, NameIndex, type NearName } from '@/lib/text/nearness';
-import { asGuess, changeFix, editFix, lineFix } from '../../fixes';
+import { asGuess, editFix, lineFix } from '../../fixes';
 import type { RenamedCue } from '../../problem';
 import type { DraftFix, FileContext, Rule } from '../../rule';
 import { didYouMean, fileNameIn, quote } from '../../wording';
-import { otherFileFixes, repointing } from './other-cues';
+import { cueIn, otherFileFixes, repointing, retargetFix } from './other-cues';
 import { cueOf, followFixIn } from './renamed-cue';
 
 const targetIndex = oncePer(({ project, script }: FileContext) => new NameIndex(project.targetsFrom(script)));
-
-const cueIn = (target: string): string => target.slice(target.indexOf('/') + 1);
 
 /** The file that a target looks into. */
 const homeOf = (target: string, { project, script }: FileContext): Script | undefined =>
@@ -77,9 +75,8 @@ function createFix({ id: fileId, path, parts, content }: Script, name: string, f
 /** With no jump leading to the near cue and the game not starting it, the slip may be in the cue's own line. */
 function nearFixes(where: NumberedLine, near: readonly NearName[], context: FileContext): DraftFix[] {
   const { project, script, names } = context;
-  const jump = where.line.jump!;
-  const { target } = jump;
-  const [best, ...others] = near.slice(0, 2).map(({ name }) => changeFix(where, jump, name));
+  const { target } = where.line.jump!;
+  const [best, ...others] = near.slice(0, 2).map(({ name }) => retargetFix(where, name));
   const change = isClearLead(near) ? best : asGuess(best);
   const { name } = near[0];
   const cue = script.cues.get(name);
