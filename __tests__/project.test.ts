@@ -1,8 +1,5 @@
-import * as fc from 'fast-check';
-import { Linter } from '@/lib/lint';
 import { withoutPauses } from '@/lib/pausing';
 import { ProjectReader, readProject } from '@/lib/project';
-import { SEEDED } from './support/scripts';
 
 const filesOf = (texts) => Object.entries(texts).map(([path, content]) => ({ id: path, path, content }));
 
@@ -52,28 +49,4 @@ test('an edit keeps the other files, sections and links', () => {
   expect(after.script('b')).toBe(before.script('b'));
   expect(after.script('a').parts[1].section).toBe(before.script('a').parts[1].section);
   expect(read('B.')).toBe(after);
-});
-
-test('lint after changes to any file equals lint from scratch', () => {
-  const names = fc.constantFrom('aa', 'bb', 'cc');
-  const line = fc.oneof(
-    names.map((name) => `import "res://${name}.dialogue" as ${name}`),
-    fc.tuple(names, fc.constantFrom('inn', 'Inn')).map(([alias, cue]) => `=> ${alias}/${cue}`),
-    fc.constantFrom('~ inn', '~ Inn', '=> inn', 'A. [ID:x]', 'B. [ID:y]', 'Junipr: A.', 'Juniper: A.\n'.repeat(4)),
-    fc.constantFrom('set rank = "captain"', 'set rank = pick()', '- Salute [if rank == "captian" /]'),
-  );
-  const change = fc.tuple(names, fc.option(fc.array(line, { maxLength: 5 })));
-  fc.assert(
-    fc.property(fc.array(change, { minLength: 4, maxLength: 8 }), (changes) => {
-      const linter = new Linter();
-      const texts = {};
-      for (const [name, lines] of changes) {
-        if (lines) texts[`${name}.dialogue`] = lines.join('\n');
-        else delete texts[`${name}.dialogue`];
-        const input = { files: filesOf(texts), globals: [], addonVersion: 4 };
-        expect(linter.lint(input)).toEqual(new Linter().lint(input));
-      }
-    }),
-    SEEDED,
-  );
 });

@@ -5,7 +5,7 @@ import { setAddonVersion } from '@/store/project-actions';
 import { currentProject, openProject } from '@/store/project-store';
 import { services } from '@/store/services';
 import { useSettings } from '@/store/settings-store';
-import { analysed, setText, useWorkspace } from '@/store/workspace-store';
+import { analysed, linted, lintNow, setText, useWorkspace } from '@/store/workspace-store';
 import { brief } from './support/lint';
 import { fileNamed, importAndOpen, installServices } from './support/services';
 import { openSqlite } from './support/sqlite';
@@ -100,7 +100,9 @@ test('texts that cannot be read give no verdict, and are tried again', async () 
 test('a key stops the lint that it outdates, and the next one gives the newest text its problems', async () => {
   const { id } = fileNamed('inn');
   const published = [];
-  const stop = useWorkspace.subscribe(({ analysis }, before) => analysis !== before.analysis && published.push(analysis));
+  const stop = useWorkspace.subscribe(
+    ({ analysis }, before) => analysis !== before.analysis && published.push(analysis),
+  );
   // A clock that races makes lint pause at every chance.
   let now = Date.now();
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 100));

@@ -85,10 +85,7 @@ export class Analyser {
     });
     const withTrials: Analysis['withTrials'] = (fileId, work) => {
       const lintWith = (content: string): Pausing<readonly LintProblem[]> => this.lintWith(input, fileId, content);
-      return this.unlessOvertaken(
-        passes,
-        work({ text: texts.get(fileId)!, found: problems.get(fileId)!, lintWith }),
-      );
+      return this.unlessOvertaken(passes, work({ text: texts.get(fileId)!, found: problems.get(fileId)!, lintWith }));
     };
     return { texts, project, names, reports, counts, withTrials };
   }

@@ -9,6 +9,19 @@ export const EXTREME_SCRIPTS = {
   'a line of 50,000 invented tags': (scale) => `Mira: ${'[a]'.repeat(50_000 * scale)}`,
   'a 1 MB gap before an arrow': (scale) => `Mira: a${' '.repeat(1_000_000 * scale)}=>END`,
   'a 1 MB cue name': (scale) => `~ ${'a b'.repeat(330_000 * scale)}`,
+  '2 MB of the longest lines of speech': (scale) =>
+    numbered(400 * scale, (index) => `Mira: ${index} ${'la [b]la[/b] (la) {{gold}} '.repeat(184)}`),
+  '2 MB of the longest expressions': (scale) =>
+    numbered(400 * scale, (index) => `set gold = ${'gold + 1 + '.repeat(450)}${index}`),
+  '2 MB of the longest slips': (scale) =>
+    numbered(
+      400 * scale,
+      (index) =>
+        [`If ${'(gold = 1 or '.repeat(380)}${index}`, `Mira: ${'[b la {{gold '.repeat(380)}${index}`][index % 2],
+    ),
+  '2 MB of cues': (scale) =>
+    numbered(40_000 * scale, (index) => `~ scene_${index}\nMira: Hello there.\n=> scene_${index >> 1}`),
+  '2 MB in one cue': (scale) => numbered(100_000 * scale, (index) => `Mira: Line ${index}.`),
   '50,000 lines': (scale) =>
     numbered(
       12_500 * scale,
