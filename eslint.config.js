@@ -7,6 +7,8 @@ const PURE = [
   'game',
   'game-state',
   'found',
+  'typing',
+  'undeclared',
   'slips',
   'lint',
   'problems',

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { Names } from '@/lib/game';
-import { membersInReach, referencesTo, typeOf } from '@/lib/lint/analysis/code';
+import { membersInReach, referencesTo, typeOf } from '@/lib/typing';
 import { readProject } from '@/lib/project';
 import { readExpression, treeOf } from '@/lib/script';
 import { applyEdits } from '@/lib/text/edits';

@@ -1,6 +1,6 @@
 import { oncePer } from '@/lib/collections';
 import { isGamesOwn, type Member, type Scope, type Type } from '@/lib/game';
-import { membersInReach, typeOf, type CodeContext } from '@/lib/lint/analysis/code';
+import { membersInReach, typeOf, type CodeContext } from '@/lib/typing';
 import type { Project } from '@/lib/project';
 import { identifierEnd, type AddonVersion } from '@/lib/script';
 import { writeOver, type Change } from './change';

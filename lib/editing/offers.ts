@@ -1,6 +1,6 @@
 import { groupBy, oncePer } from '@/lib/collections';
 import { isGamesOwn, type Found, type Meaning, type Member, type Names } from '@/lib/game';
-import type { CodeContext } from '@/lib/lint/analysis/code';
+import type { CodeContext } from '@/lib/typing';
 import type { Change } from './change';
 import type { Need } from './code-site';
 

@@ -1,6 +1,6 @@
 import { startsOf, type Names } from '@/lib/game';
 import type { LintProblem } from '@/lib/lint';
-import type { CodeContext } from '@/lib/lint/analysis/code';
+import type { CodeContext } from '@/lib/typing';
 import { lineAt, speakersOf, type Project, type Script } from '@/lib/project';
 
 /** The names that the editor offers in a file. */

@@ -1,7 +1,7 @@
 import { groupBy, oncePer } from '@/lib/collections';
 import { VARIANT } from '@/lib/game';
 import { toMember } from '@/lib/game/layers';
-import type { CodeContext } from '@/lib/lint/analysis/code';
+import type { CodeContext } from '@/lib/typing';
 import type { Project } from '@/lib/project';
 import { isDot } from '@/lib/script';
 import type { CodeSite } from './code-site';

@@ -1,6 +1,6 @@
 import { Names } from '@/lib/game';
 import type { Declaration } from '@/lib/lint';
-import { guessMember } from '@/lib/lint/analysis/names/guess-member';
+import { guessMember } from '@/lib/undeclared';
 import { SCENE_GROUP } from '@/lib/model/records';
 import type { Pausing } from '@/lib/pausing';
 import type { Project } from '@/lib/project';

@@ -1,11 +1,10 @@
 import { addTo, groupBy } from '@/lib/collections';
 import type { Names } from '@/lib/game';
-import { homesOf, type Home } from '@/lib/lint/analysis/names/homes';
-import { nameFindingsIn } from '@/lib/lint/analysis/names/in-file';
 import { SCENE_GROUP } from '@/lib/model/records';
 import type { Pausing } from '@/lib/pausing';
 import type { Project } from '@/lib/project';
 import { isSurelySlip } from '@/lib/text/nearness';
+import { homesOf, unknownNamesIn, type Home } from '@/lib/undeclared';
 
 /** One use of an undeclared name, with the likeliest home that its own line suggests. Lines count from 1. */
 export interface Use extends Home {
@@ -33,10 +32,10 @@ export function* usesIn(project: Project, names: Names): Pausing<Use[]> {
     const scope = names.scope(script.usings);
     const context = { version: project.version, names, scope };
     const reached = [...script.usings, ...scope.reached];
-    for (const { finding, line } of nameFindingsIn(script, context)) {
-      const home = homesOf(finding, context).find(({ needsUsing }) => !needsUsing);
-      const isBare = finding.check === 'unknown-name' && home?.autoloadName !== finding.name;
-      if (home) uses.push({ ...home, fileId: script.id, line: line + 1, isBare, reached });
+    for (const unknown of unknownNamesIn(script, context)) {
+      const home = unknown && homesOf(unknown, context).find(({ needsUsing }) => !needsUsing);
+      const isBare = unknown?.kind === 'leading' && home?.autoloadName !== unknown.name;
+      if (home) uses.push({ ...home, fileId: script.id, line: unknown.line + 1, isBare, reached });
       yield;
     }
     yield;

@@ -3,9 +3,9 @@ import { Names, type DeclaredGlobal, type Game, type Scope } from '@/lib/game';
 import { isPauseDue, withoutPauses, type Pausing } from '@/lib/pausing';
 import { ProjectReader, type Project, type Script, type Section, type SourceFile } from '@/lib/project';
 import type { AddonVersion } from '@/lib/script';
-import { Surveyor } from './analysis/surveys';
 import { Census, type Verdicts } from './census';
 import { checkFile } from './check-file';
+import { walkCode, type WalkedExpressions } from './code-walk';
 import type { LintProblem, RenamedCue } from './problem';
 import { recoverSection } from './recover';
 import type { CodeContext, FileContext, FileFinding } from './rule';
@@ -60,10 +60,10 @@ interface Settings extends Omit<Shared, 'project'> {
 export class Linter {
   private readonly reader = new ProjectReader();
   private readonly sections = new WeakMap<Section, WalkedSection>();
+  private readonly expressions: WalkedExpressions = new WeakMap();
   private readonly walked = new Map<string, WalkedFile>();
   private readonly checked = new Map<string, CheckedFile>();
   private readonly censuses = SURVEYS.map((_, index) => new Census(index));
-  private readonly surveyor = new Surveyor();
   private settings: Settings | undefined;
 
   /** The problems in file, line and column order. */
@@ -96,21 +96,19 @@ export class Linter {
       const files = new Map(counted.map(({ id }) => [id, this.walked.get(id)!.sections]));
       verdicts.push(yield* census.survey(files, { names, cast }));
     }
-    const surveys = this.surveyor.survey(project, cast);
     const problems = new Map<string, readonly LintProblem[]>();
     for (const script of project.scripts) {
       const inputs = [
         this.walked.get(script.id),
         this.settings,
         project.links,
-        surveys,
         ...verdicts,
         ...project.linkedTo(script),
       ];
       let known = this.checked.get(script.id);
       if (known && !sameItems(known.inputs, inputs)) known = undefined;
       if (!known || (known.wordedFor ?? project) !== project)
-        known = yield* this.check(script, { ...shared, surveys } as Shared, verdicts, inputs, known?.found);
+        known = yield* this.check(script, shared, verdicts, inputs, known?.found);
       problems.set(script.id, known.problems);
     }
     return { project, names, problems };
@@ -134,7 +132,7 @@ export class Linter {
       let walked = this.sections.get(read);
       if (walked?.context.scope !== scope) {
         const section = walked?.context.section ?? (yield* recoverSection(read));
-        this.sections.set(read, (walked = yield* walkSection({ version, names, scope, section })));
+        this.sections.set(read, (walked = yield* walkSection({ version, names, scope, section }, this.expressions)));
         yield;
       } else if (isPauseDue(at)) yield;
       sections.push(walked);
@@ -151,7 +149,7 @@ export class Linter {
   ): Pausing<CheckedFile> {
     const { scope, sections: walked } = this.walked.get(script.id)!;
     const sections = walked.map(({ context }) => context.section);
-    const context: FileContext = { ...shared, version: shared.project.version, scope, script, sections };
+    const context: FileContext = { ...shared, version: shared.project.version, scope, script, sections, walkCode };
     const found = kept ?? (yield* checkFile(context, walked, verdicts));
     const problems: LintProblem[] = [];
     let wordedFor: Project | undefined;

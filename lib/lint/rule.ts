@@ -1,9 +1,11 @@
-import type { Names, Scope } from '@/lib/game';
+import type { Names, Type } from '@/lib/game';
 import type { Pausing } from '@/lib/pausing';
 import type { Part, Project, Script } from '@/lib/project';
 import type { PlayLine } from '@/lib/project/flow';
-import type { AddonVersion, Line, LineKind, NumberedLine, TreeNode } from '@/lib/script';
+import type { Code, Line, LineKind, NumberedLine, TreeNode } from '@/lib/script';
 import type { Span, TextEdit } from '@/lib/text/edits';
+import type { CodeContext } from '@/lib/typing';
+import type { CodeFault, CodeVisitors } from './code-rule';
 import type { Fix, ProblemCode, RenamedCue, Severity } from './problem';
 import type { RecoveredSection } from './recover';
 
@@ -27,14 +29,9 @@ export type FindingStream<Facts> = Iterable<Finding<Facts> | undefined>;
 
 export type Findings<Facts> = Finding<Facts> | FindingStream<Facts> | false | null | undefined;
 
-/** What a section is checked against. With its text, this is all that its findings depend on. */
-export interface CodeContext {
-  version: AddonVersion;
-  names: Names;
-  /** The names that this file reaches. */
-  scope: Scope;
-}
+export type { CodeContext };
 
+/** With the section's text, this is all that its findings depend on. */
 export interface SectionContext extends CodeContext {
   section: RecoveredSection;
 }
@@ -47,6 +44,8 @@ export interface FileContext extends CodeContext {
   sections: readonly RecoveredSection[];
   cast: readonly string[];
   renamedCues: readonly RenamedCue[];
+  /** What the rules for code find in an expression, so that a fix can be tried. `subject` is given in a `when`. */
+  walkCode(code: Code, context: CodeContext, subject?: Type): readonly CodeFault[];
 }
 
 /** Beside each kind of line, a rule can ask for any line that has one of these. */
@@ -108,6 +107,10 @@ export interface Rule<Facts = unknown> {
   code: ProblemCode;
   /** Run once for each text of a section and each scope. */
   on?: Visitors<Facts>;
+  /** For the parts of code that compiles. Lines with the same expression share what these find. */
+  onCode?: CodeVisitors<{ span: Span }>;
+  /** Settles a finding of `onCode` by its own line, or drops it. */
+  inLine?(finding: Finding<Facts>): Finding<Facts> | false;
   /** Picks out the lines that only the whole file can judge, so that `onFile` needs no walk. With none, it is not run. */
   leads?: NodeVisitors<boolean>;
   survey?: Survey;

@@ -3,6 +3,7 @@ import type { Pausing } from '@/lib/pausing';
 import { CHARACTERS_PER_PAUSE } from '@/lib/project';
 import { waysInOf } from '@/lib/project/flow-order';
 import { MAX_LINE_LENGTH, type Line, type LineKind, type NumberedLine, type TreeNode } from '@/lib/script';
+import { withCodeFindings, type WalkedExpressions } from './code-walk';
 import { legacyRuleOf, legacySectionFindings } from './legacy';
 import type { Finding, Findings, LineFeature, Rule, RuleFinding, SectionContext, Survey, Visitors } from './rule';
 import { RULES } from './rules';
@@ -99,7 +100,7 @@ const take = (walked: WalkedSection, rule: Rule, findings: Findings<unknown>): P
   takeFindings(findings, (finding) => (walked.found = withItem(walked.found, { rule, finding })));
 
 /** The one walk: every line goes to the rules for its kind, whatever was linted before. */
-export function* walkSection(context: SectionContext): Pausing<WalkedSection> {
+export function* walkSection(context: SectionContext, expressions: WalkedExpressions): Pausing<WalkedSection> {
   const walked: WalkedSection = { context, found: NO_ITEMS, leads: NO_ITEMS, keys: [] };
   const { nodes, directives } = context.section;
   const { keys } = walked;
@@ -119,6 +120,8 @@ export function* walkSection(context: SectionContext): Pausing<WalkedSection> {
       else if (typeof result === 'string') (keys[survey] ??= []).push(result);
       else (keys[survey] ??= []).push(...(result as string[]));
     }
+    if (where.line.code.length > 0 && where.line.text.length <= MAX_LINE_LENGTH)
+      walked.found = withCodeFindings(walked.found, where as TreeNode, context, expressions);
     if ((characters += where.line.text.length + LINE_COST) > CHARACTERS_PER_PAUSE) {
       characters = 0;
       yield;

@@ -1,5 +1,5 @@
 import { Names, type DeclaredGlobal, type Scope } from '@/lib/game';
-import { referencesTo } from '@/lib/lint/analysis/code';
+import { referencesTo } from '@/lib/typing';
 import { SCENE_GROUP } from '@/lib/model/records';
 import { scriptMembersOf } from '@/lib/game-state/script-members';
 import type { Script } from '@/lib/project';

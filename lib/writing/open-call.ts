@@ -2,7 +2,7 @@ import { lineAround } from '@/lib/editing/change';
 import { codeSiteAt } from '@/lib/editing/code-site';
 import type { Member } from '@/lib/game';
 import type { CodeContext } from '@/lib/lint';
-import { typeOf } from '@/lib/lint/analysis/code';
+import { typeOf } from '@/lib/typing';
 import type { ExpressionNode } from '@/lib/script';
 import { openBrackets } from './open-brackets';
 

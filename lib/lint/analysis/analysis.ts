@@ -4,7 +4,6 @@ import type { AddonVersion, NumberedLine } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 import type { Finding } from '../rule';
 import type { SectionAnalysis } from './section';
-import type { Surveys } from './surveys';
 
 /** What a check found, as facts with no wording. `check` is its stable name, and picks its handler. */
 export type Found<Check extends string, Facts = unknown> = Facts & {
@@ -40,7 +39,7 @@ export interface SectionContext {
 
 export interface FileContext extends SectionContext {
   project: Project;
-  surveys: Surveys;
+  cast: readonly string[];
 }
 
 export interface Analysis<Finding> {

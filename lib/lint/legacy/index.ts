@@ -4,9 +4,8 @@ import type { Analysis, FileContext as OldFileContext } from '../analysis/analys
 import { analysisOf } from '../analysis/section';
 import type { Finding, FileContext, Rule, SectionContext } from '../rule';
 import * as brackets from './brackets';
-import * as code from './code';
 
-const PARTS = [brackets, code] as { ANALYSES: Analysis<any>[]; HANDLERS: Record<string, object> }[];
+const PARTS = [brackets] as { ANALYSES: Analysis<any>[]; HANDLERS: Record<string, object> }[];
 const ANALYSES = PARTS.flatMap((part) => part.ANALYSES);
 const AREAS = ['slips', 'structure', 'brackets', 'syntax', 'links', 'code', 'names', 'markup', 'flow', 'spelling'];
 

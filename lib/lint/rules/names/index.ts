@@ -1,1 +1,4 @@
-export {};
+export { missingUsing } from './missing-using';
+export { unknownMember } from './unknown-member';
+export { unknownName } from './unknown-name';
+export { unknownUsing } from './unknown-using';

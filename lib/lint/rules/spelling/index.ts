@@ -1,1 +1,2 @@
-export {};
+export { misspeltSpeaker } from './misspelt-speaker';
+export { misspeltValue } from './misspelt-value';

@@ -1,0 +1,5 @@
+export { codeByName } from './code-index';
+export { guessMember } from './guess-member';
+export * from './homes';
+export * from './name-use';
+export * from './unknown-names';

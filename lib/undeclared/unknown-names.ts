@@ -1,0 +1,66 @@
+import type { Script } from '@/lib/project';
+import { isIdentifier, type Line } from '@/lib/script';
+import {
+  isReachable,
+  isWordOperator,
+  subjectOf,
+  typeCode,
+  type CodeContext,
+  type Typed,
+  type TypedCall,
+  type TypedName,
+} from '@/lib/typing';
+import { soundCodeIn, type CodeInFile } from './code-index';
+
+/** A name in code that the game does not find, or the name in a `using` line that is no autoload's. */
+export type UnknownName = { name: string } & (
+  | { kind: 'leading' | 'needs-using'; part: TypedName | TypedCall }
+  | { kind: 'member'; part: (TypedName | TypedCall) & { owner: Typed } }
+  | { kind: 'using'; part?: undefined }
+);
+
+/** Its place in a file. The spans of its `part` count from `offset`. */
+export type UnknownUse = UnknownName & { line: number; offset: number };
+
+export const isUnknownLeading = ({ meaning, node }: TypedName | TypedCall): boolean =>
+  meaning!.source === 'unknown' && !isWordOperator(node.name.text);
+
+export const isUnknownMember = ({
+  member,
+  node,
+  owner: { type },
+}: (TypedName | TypedCall) & { owner: Typed }): boolean =>
+  !member && isReachable(type) && !type.isOpen(node.kind === 'call');
+
+export const isUnknownUsing = ({ kind, name }: Line, { names }: CodeContext): boolean =>
+  kind === 'using' && !names.isEmpty && isIdentifier(name) && !names.isAutoload(name);
+
+function asUnknown(part: Typed): UnknownName | undefined {
+  if (part.kind !== 'name' && part.kind !== 'call') return undefined;
+  const name = part.node.name.text;
+  const { owner } = part;
+  if (owner)
+    return isUnknownMember({ ...part, owner })
+      ? { kind: 'member', name, part: part as typeof part & { owner: Typed } }
+      : undefined;
+  if (part.meaning!.source === 'needs_using') return { kind: 'needs-using', name, part };
+  return isUnknownLeading(part) ? { kind: 'leading', name, part } : undefined;
+}
+
+export function unknownNamesAt({ part, node, code }: CodeInFile, context: CodeContext): UnknownUse[] {
+  const place = { line: part.firstLine + node.index, offset: part.offset + node.offset + code.start };
+  return typeCode(code, context, subjectOf(node, context)).flatMap((each) => {
+    const unknown = asUnknown(each);
+    return unknown ? { ...unknown, ...place } : [];
+  });
+}
+
+/** Every use of an unknown name in one file. It also yields `undefined`, which lets its caller pause. */
+export function* unknownNamesIn(script: Script, context: CodeContext): Generator<UnknownUse | undefined> {
+  for (const part of script.parts) {
+    for (const { line, index, offset } of part.section.directives)
+      if (isUnknownUsing(line, context))
+        yield { kind: 'using', name: line.name, line: part.firstLine + index, offset: part.offset + offset };
+    for (const place of soundCodeIn(part)) yield* [...unknownNamesAt(place, context), undefined];
+  }
+}
