@@ -22,8 +22,8 @@ export function regrouped(fault: Misordered, source: Source): TextEdit[] | null 
   for (let round = 0; round < MAX_ROUNDS; round++) {
     const faults: readonly (CodeFault & Partial<Misordered>)[] = source.faultsIn(text);
     // A `not` before a chain is meant for all of it.
-    const ranked = [...faults.filter(({ check }) => check === 'chained-comparison'), ...faults];
-    const edits = ranked.map((each) => each.regroup?.(text)).find(Boolean);
+    const inOrder = [...faults.filter(({ check }) => check === 'chained-comparison'), ...faults];
+    const edits = inOrder.map((each) => each.regroup?.(text)).find(Boolean);
     if (!edits) break;
     text = applyEdits(text, edits);
   }

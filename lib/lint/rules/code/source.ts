@@ -2,7 +2,7 @@ import { VARIANT } from '@/lib/game';
 import { readExpression, type BinaryNode, type ExpressionNode } from '@/lib/script';
 import { applyEdits, insertion, replacement, shifted, sliceOf, type Span, type TextEdit } from '@/lib/text/edits';
 import type { CodeFault, CodeVisitors, InCode } from '../../code-rule';
-import { asGuess, lineFix } from '../../fixes';
+import { asGuess, lineFix, ranked } from '../../fixes';
 import type { Description, DraftFix, FileContext, Finding, Rule } from '../../rule';
 import { quote } from '../../wording';
 
@@ -91,6 +91,6 @@ export const codeRule = <Facts extends { span: Span }>({
   ...rule,
   describe(finding, context) {
     const { fixes = [], ...words } = describe(finding, new Source(finding, context));
-    return { ...words, fixes: fixes.map((fix, at) => (at > 0 ? asGuess(fix) : fix)) };
+    return { ...words, fixes: ranked(fixes, true) };
   },
 });

@@ -84,7 +84,7 @@ export function respellings({ name, part }: UnknownInCode, members: readonly Mem
       .faultsIn(applyEdits(source.whole, [replacement(node.name, text)]))
       .filter(({ check }) => check !== 'missing-using').length;
   const before = faultsWith(name);
-  const ranked = known.get(name)!.flatMap(({ member: listed, cost }) => {
+  const tested = known.get(name)!.flatMap(({ member: listed, cost }) => {
     // `Color` is both a value and a call.
     const member = (!owner && scope.find(listed.name, node.kind === 'call').member) || listed;
     const isMethod = member.kind === 'method';
@@ -116,7 +116,7 @@ export function respellings({ name, part }: UnknownInCode, members: readonly Mem
         ]
       : [];
   });
-  const [first, second] = ranked.sort((a, b) => a.cost - b.cost);
+  const [first, second] = tested.sort((a, b) => a.cost - b.cost);
   const isClear = first?.isSlip && (!second || second.cost - first.cost > COSTS.rarer);
-  return ranked.slice(0, isClear ? 1 : 2).map(({ text }) => ({ text, isSure: isClear }));
+  return tested.slice(0, isClear ? 1 : 2).map(({ text }) => ({ text, isSure: isClear }));
 }

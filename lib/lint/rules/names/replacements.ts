@@ -5,7 +5,7 @@ import { isIdentifier } from '@/lib/script';
 import { shiftedSpan } from '@/lib/text/edits';
 import { canEqual, isKnown, takes } from '@/lib/typing';
 import { codeByName, guessUse, unknownNamesAt, type UnknownName } from '@/lib/undeclared';
-import { asGuess, changeFix, editFix, readings } from '../../fixes';
+import { changeFix, editFix, ranked } from '../../fixes';
 import type { FileEdit } from '../../problem';
 import type { Description, DraftFix, FileContext, Finding } from '../../rule';
 import { scopeOf } from '../../scope';
@@ -85,7 +85,7 @@ export function replacementsFor(
   const editsTo = lazily(() => everyUse(finding, context));
   const everywhere = (name: string): DraftFix => {
     const edits = editsTo()(reached(name));
-    return edits.length > 1 && !name.endsWith('()') && reached(name) === name
+    return edits.length > 1 && !name.endsWith('()')
       ? editFix(`Change all ${edits.length} uses to "${name}"`, edits)
       : changeFix(finding.where, finding.span, reached(name));
   };
@@ -105,12 +105,14 @@ export function replacementsFor(
     ...others,
     ...declares.slice(0, 1),
     ...changes.slice(1),
-    ...(isRenamed ? [asGuess(everywhere(unused[0].name))] : []),
+    ...(isRenamed ? [everywhere(unused[0].name)] : []),
     ...declares.slice(1),
   ];
+  // The capital of `Audio.play()` tells a global from an object of the scene, but a lone name could belong to any.
+  const hasOneHome = declares.length === 1 || guessUse(finding.part).next !== undefined;
   return {
     advice,
-    fixes: near.length > 0 ? fixes.map(asGuess) : readings(fixes),
+    fixes: ranked(fixes, hasOneHome && fixes.length === declares.length),
     choices:
       fitting.length > 0
         ? {

@@ -1,7 +1,7 @@
 import { nameSpan } from '@/lib/script';
 import { isClearLead, isSurelySlip, nearNames } from '@/lib/text/nearness';
 import { isUnknownUsing } from '@/lib/undeclared';
-import { asGuess, changeFix } from '../../fixes';
+import { changeFix, ranked } from '../../fixes';
 import type { Rule } from '../../rule';
 import { didYouMean, quote } from '../../wording';
 import { declareFixes } from './declare';
@@ -22,14 +22,14 @@ export const unknownUsing: Rule = {
     const { name } = where.line;
     const near = nearNames(name, context.names.globals.keys()).slice(0, 2);
     const changes = near.map((each) => changeFix(where, span, each.name));
-    const [first, ...others] = [...changes, ...declareFixes({ kind: 'using', name }, context)];
+    const fixes = [...changes, ...declareFixes({ kind: 'using', name }, context)];
     const isSure = near.length === 0 || (isClearLead(near) && isSurelySlip(name, near[0].name));
     const lack = context.names.game
       ? `The game has no autoload named ${quote(name)}.`
       : `No global named ${quote(name)} is declared in Game State.`;
     return {
       message: lack + didYouMean(near.map((each) => each.name)),
-      fixes: first ? [isSure ? first : asGuess(first), ...others.map(asGuess)] : [],
+      fixes: ranked(fixes, isSure),
     };
   },
 };
