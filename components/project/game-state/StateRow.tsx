@@ -59,8 +59,7 @@ function GlobalRow({ row: { global, isMissingFromGame }, actions }: Props<'globa
 
 function sceneDetails({ count, scripts }: Props<'scene'>['row']): (string | false)[] {
   if (scripts === undefined) return [countOf(count, 'member'), 'names that the running scene supplies'];
-  const read =
-    scripts > 0 ? `names from ${countOf(scripts, 'scene script')} of the game's` : "names from the game's scenes";
+  const read = scripts > 0 ? `names from ${countOf(scripts, 'scene script')}` : "names from the game's scenes";
   return [read, count > 0 && `${count} added here`];
 }
 
