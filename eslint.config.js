@@ -1,25 +1,42 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const noImportCircles = require('./scripts/no-import-circles');
 
+/** The folders of `lib` that are plain TypeScript, lowest first. */
 const PURE = [
+  'text',
   'script',
+  'godot',
+  'model',
   'project',
   'game',
+  'stub',
   'game-state',
-  'found',
   'typing',
   'undeclared',
-  'slips',
   'lint',
   'problems',
   'refactor',
+  'found',
   'editing',
+  'writing',
   'play',
-  'stub',
-  'text',
-  'godot',
-  'model',
 ];
+
+/** Each may import only from those before it. */
+const LAYERS = [
+  ...[...PURE, 'storage', 'files'].map((folder) => `lib/${folder}`),
+  'store',
+  'hooks',
+  'components',
+  'app',
+];
+
+const zones = LAYERS.slice(0, -1).map((target, rank) => ({
+  target,
+  from: LAYERS.slice(rank + 1),
+  message: `${target} imports only from the layers below it, which eslint.config.js lists.`,
+}));
 
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-phones', 'test-results', '.expo', 'android', 'ios', 'lib/storage/migrations'] },
@@ -36,20 +53,15 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['hooks/**', 'store/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: '^(@|\\.\\.)/(app|components)/',
-              message: 'Screens call hooks and stores, never the other way round.',
-            },
-          ],
-        },
-      ],
-    },
+    files: ['{app,components,hooks,store,lib}/**/*.{ts,tsx}'],
+    ignores: ['lib/lint/analysis/**', 'store/editor-{store,review}.ts'],
+    plugins: { project: { rules: { 'no-import-circles': noImportCircles } } },
+    rules: { 'project/no-import-circles': 'error' },
+  },
+  {
+    files: LAYERS.map((folder) => `${folder}/**`),
+    ignores: ['lib/godot/{engine,notation}.ts'],
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
   },
   {
     files: PURE.map((folder) => `lib/${folder}/**`),
@@ -59,8 +71,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex:
-                '^(react|expo|@expo|@react|zustand|drizzle)|^@/(app|components|hooks|store)/|(^@/lib|\\.\\.)/(storage|files)/',
+              regex: '^(react|expo|@expo|@react|zustand|drizzle)',
               message: 'The language and its features are plain TypeScript: no React, Expo or storage.',
             },
           ],
