@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { oncePer } from '@/lib/collections';
 import { findUndeclared, type FoundName } from '@/lib/found';
-import { paced } from '@/lib/game/reading/pausing';
+import { paced } from '@/lib/pausing';
 import { createPacer } from '@/lib/pacer';
 import type { Analysis } from '@/store/workspace-store';
 import { useAnalysisInView } from './use-analysis-in-view';

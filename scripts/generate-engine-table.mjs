@@ -1,4 +1,5 @@
-// Writes lib/godot/engine-table.json, in the form that lib/godot/notation.ts reads. Needs `godot` on PATH.
+// Writes lib/godot/engine-table.json, in the form that lib/godot/notation.ts reads, and engine-names.json beside it.
+// Needs `godot` on PATH.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -11,7 +12,7 @@ const REACHED_VALUES = words(
   'String StringName Array PackedStringArray Dictionary Vector2 Vector3 Vector4 Quaternion Color Signal Callable',
 );
 const SCALARS = words('bool int float');
-/** Classes that dialogue calls directly, which get their parameters and constants too. */
+/** Classes that dialogue calls directly, which get their parameters too. */
 const DETAILED = words('Object Node SceneTree Engine Input OS Time TranslationServer');
 /** Besides nodes, the classes whose members are listed. The rest are left open, to keep the table small. */
 const LISTED = words('RefCounted Resource MainLoop SceneTreeTimer Tween RandomNumberGenerator ProjectSettings');
@@ -63,7 +64,7 @@ function classRow({ name, inherits = '', properties = [], methods = [], signals 
     ...properties.filter((each) => /^\w+$/.test(each.name)).map(property),
     ...called.map((each) => `${each.name}(${params(each)})${typeName(each.return_value?.type)}`),
     ...signals.map((each) => `${each.name}!(${params(each)})`),
-    ...(isDetailed ? [...constants, ...enums.flatMap((each) => each.values)] : []).map((each) => `${each.name}=int`),
+    ...[...constants, ...enums.flatMap((each) => each.values)].map((each) => `${each.name}=int`),
   ].join(' ');
 }
 
@@ -89,4 +90,32 @@ const table = {
 };
 // The engine binds these two by hand, so its own list leaves them out.
 table.classes.Object += ' script: free()void';
-writeFileSync(new URL('../lib/godot/engine-table.json', import.meta.url), `${JSON.stringify(table, null, 2)}\n`);
+
+/** Every other member's name, less the `get_x`, `set_x` and `is_x` that follow from a name `x`. */
+function otherNames() {
+  const members = [...api.builtin_classes, ...inGames].flatMap((each) =>
+    [
+      each.members,
+      each.properties,
+      each.methods,
+      each.signals,
+      each.constants,
+      each.enums?.flatMap(({ values }) => values),
+    ].flat(),
+  );
+  const all = new Set(
+    members.flatMap((each) => (each && !each.is_virtual && /^\w+$/.test(each.name) ? each.name : [])),
+  );
+  const listed = new Set(
+    Object.values({ ...table.values, ...table.classes })
+      .join(' ')
+      .match(/(?<= )\w+(?=[:=!(])/g),
+  );
+  const isAccessor = (name) => all.has(/^(?:get|set|is)_(.+)/.exec(name)?.[1]);
+  return [...all].filter((name) => !listed.has(name) && !isAccessor(name)).sort();
+}
+
+const write = (name, data) =>
+  writeFileSync(new URL(`../lib/godot/${name}.json`, import.meta.url), `${JSON.stringify(data, null, 2)}\n`);
+write('engine-table', table);
+write('engine-names', { source: table.source, names: otherNames().join(' ') });

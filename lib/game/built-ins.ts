@@ -38,6 +38,8 @@ export const ADDED_PROPERTIES = new Map(
   ['Array', 'PackedStringArray', 'Dictionary', 'String'].map((type) => [type, SIZES]),
 );
 
+export const isAddedProperty = (name: string): boolean => findDeclaration(SIZES, name) !== undefined;
+
 export const ADDON_SINGLETON = 'DialogueManager';
 
 export const singletonNames = (): string[] => [...engineSingletons(), ADDON_SINGLETON];

@@ -50,9 +50,19 @@ export class GameTypes {
     return [...classes.map(this.ownLayer), ...engine, ...(classes[0]?.isCSharp ? [this.csharpLayer(engineClass)] : [])];
   }
 
+  layersOfNode(node: GameNode): Layer[] {
+    return this.layersOf(this.ancestryOf(node));
+  }
+
+  /** The type of exactly this node. */
+  readonly typeOfNode = (node: GameNode): Type => {
+    const script = this.hierarchy.withId(node.scriptPath);
+    const name = script ? nameOf(script) : node.nodeClass;
+    return name ? new Type(name, 'Object', () => this.layersOfNode(node)) : VARIANT;
+  };
+
   /** The members of any of these classes, found by name and not by asking each class. */
-  layerOfAny(classes: Iterable<GameClass>): Layer {
-    const all = [...new Set(classes)];
+  layerOfAny(all: readonly GameClass[]): Layer {
     const owners = lazily(() => {
       const named = all.flatMap((owner) => owner.members.map(({ name }) => ({ name, owner })));
       return groupBy(named, ({ name }) => name);
@@ -96,7 +106,9 @@ export class GameTypes {
       const inner = declaration.kind === 'class' && this.hierarchy.withId(declaration.type);
       const itself =
         declaration.kind === 'enum' ? this.enumOf(declaration).itself : inner ? this.classType(inner) : undefined;
-      return toMember(declaration, 'script', itself ? () => itself : this.finderIn(owner));
+      const held = owner.heldNodes?.filter(({ name }) => name === declaration.name).map(this.typeOfNode) ?? [];
+      const known = itself ?? (held.length > 0 ? held.reduce(eitherType) : undefined);
+      return toMember(declaration, 'script', known ? () => known : this.finderIn(owner));
     });
     return owner.isOpen ? { ...layer, open: 'all' } : layer;
   });

@@ -1,3 +1,7 @@
+import type { Declaration } from '@/lib/godot/declaration';
+
+export type { Declaration, DeclarationKind, DeclaredParam } from '@/lib/godot/declaration';
+
 /** What is learnt from a game's files. It is stored as JSON, so it holds plain data only, and none of the source. */
 export interface Game {
   autoloads: Autoload[];
@@ -17,8 +21,35 @@ export interface Game {
 /** How the game runs its dialogue, and what its scripts and scenes spell. */
 export interface Usage {
   starts: Start[];
-  /** The single words that stand in quotes. */
-  quotedWords: string[];
+  /** One for each dialogue file that the game names. */
+  reaches: Reach[];
+  /** The root of each scene that may be the running one. */
+  sceneRoots: GameNode[];
+  /** What the keys of passed dictionaries were seen to hold. */
+  passedNodes: GameNode[];
+  /** The nodes that all dialogue can reach, each under its alias. */
+  contexts: GameNode[];
+  dialoguePaths: string[];
+  /** The single words that stand in quotes, parted by spaces. */
+  quotedWords: string;
+  /** Every word of its scripts and every name of a node, likewise. */
+  words: string;
+}
+
+/** What the bare names of a dialogue file can reach when the game starts it. */
+export interface Reach {
+  path: string;
+  /** Missing unless every start of the file is known. */
+  known?: KnownReach;
+}
+
+export interface KnownReach {
+  /** What is passed, and the roots of the scenes that may be running. */
+  objects: GameNode[];
+  keys: GameNode[];
+  /** The ids of the classes that start it. */
+  starters: string[];
+  isInAnyScene: boolean;
 }
 
 /** One way in which the game starts a dialogue file. */
@@ -59,32 +90,10 @@ export interface GameClass {
   /** A type's name, or a script's path. */
   parent: string;
   members: Declaration[];
+  /** The nodes that scenes give to its untyped variables, each under its variable's name. */
+  heldNodes?: GameNode[];
   /** It could not be read, or it makes up members as it runs. */
   isOpen?: boolean;
-}
-
-export type DeclarationKind = 'property' | 'method' | 'signal' | 'constant' | 'enum' | 'class';
-
-export interface DeclaredParam {
-  name: string;
-  type: string;
-  /** Present when the argument may be left out. */
-  defaultValue?: string | null;
-}
-
-/** A member as it is written, in a script, the engine's table or the Game State form. */
-export interface Declaration {
-  kind: DeclarationKind;
-  name: string;
-  /** As GDScript writes it, or empty. A method's is what it returns, and a class's is that class's id. */
-  type: string;
-  params?: readonly DeclaredParam[];
-  /** Takes any number of arguments after `params`. */
-  isVariadic?: boolean;
-  isStatic?: boolean;
-  /** An enum's. */
-  values?: readonly string[];
-  doc?: string;
 }
 
 export interface DeclaredMember extends Pick<Declaration, 'name' | 'type' | 'params' | 'doc'> {

@@ -1,6 +1,7 @@
 import { addTo, keyed } from '@/lib/collections';
 import { engineAncestry, engineClassSpelt } from '@/lib/godot/engine';
-import type { Declaration, Game, GameClass } from './game';
+import { isPauseDue, type Pausing } from '@/lib/pausing';
+import type { Declaration, GameClass, GameNode } from './game';
 
 /** A class and those that it extends, nearest first, down to one of Godot's if that is known. */
 export interface Ancestry {
@@ -12,13 +13,18 @@ export interface Ancestry {
 const lowerOf = (a: string | undefined, b: string | undefined): string | undefined =>
   !a || (b && engineAncestry(b).length > engineAncestry(a).length) ? b : a;
 
+/** No real class has this many above it. One that does is left open, so that a chain costs no more than its length. */
+const MAX_ANCESTRY = 32;
+
 /** Which of a game's classes a name means, and what each one extends. */
 export class Hierarchy {
   private readonly byId = new Map<string, GameClass>();
   private readonly byName = new Map<string, GameClass[]>();
   private readonly ancestries = new Map<GameClass, Ancestry>();
 
-  constructor(game: Game) {
+  private readonly families = new Map<GameClass, GameClass[]>();
+
+  constructor(game: { classes: readonly GameClass[]; autoloads: readonly GameNode[] }) {
     for (const each of game.classes) {
       this.byId.set(each.id, each);
       if (each.name) addTo(this.byName, each.name, each);
@@ -34,17 +40,52 @@ export class Hierarchy {
   }
 
   ancestryOf(start: GameClass): Ancestry {
-    const known = this.ancestries.get(start);
-    if (known) return known;
-    // Set before the parent is looked for, so that classes which extend each other come to an end.
-    const ancestry: Ancestry = { classes: [start] };
-    this.ancestries.set(start, ancestry);
-    const parents = this.parentsOf(start).map((parent) => this.ancestryOf(parent));
-    const inherited = parents.filter(({ classes }) => !classes.includes(start));
-    const engineClasses = [...inherited.map(({ engineClass }) => engineClass), engineClassSpelt(start.parent)];
-    ancestry.classes = [...new Set([start, ...inherited.flatMap(({ classes }) => classes)])];
-    ancestry.engineClass = engineClasses.reduce(lowerOf);
-    return ancestry;
+    const { ancestries } = this;
+    const waiting = ancestries.has(start) ? [] : [start];
+    while (waiting.length > 0) {
+      const child = waiting[waiting.length - 1];
+      // Set before the parents are looked for, so that classes which extend each other come to an end.
+      if (!ancestries.has(child)) ancestries.set(child, { classes: [child] });
+      const parents = this.parentsOf(child);
+      const unread = parents.find((parent) => !ancestries.has(parent));
+      if (unread) waiting.push(unread);
+      else ancestries.set(waiting.pop()!, this.inherit(child, parents));
+    }
+    return ancestries.get(start)!;
+  }
+
+  withAncestors(classes: Iterable<GameClass>): GameClass[] {
+    const all = new Set(classes);
+    for (const each of all) for (const parent of this.parentsOf(each)) all.add(parent);
+    return [...all];
+  }
+
+  /** Works out every ancestry, which `familyOf` needs. */
+  *prepare(): Pausing {
+    let count = 0;
+    for (const each of this.byId.values()) {
+      for (const ancestor of this.ancestryOf(each).classes) addTo(this.families, ancestor, each);
+      if (isPauseDue(count++)) yield;
+    }
+  }
+
+  /** The class and those below it. */
+  familyOf(ancestor: GameClass): readonly GameClass[] {
+    return this.families.get(ancestor) ?? [];
+  }
+
+  private inherit(child: GameClass, parents: readonly GameClass[]): Ancestry {
+    const inherited = parents
+      .map((parent) => this.ancestries.get(parent)!)
+      .filter(({ classes }) => !classes.includes(child));
+    const above =
+      inherited.length === 1 ? inherited[0].classes : [...new Set(inherited.flatMap(({ classes }) => classes))];
+    const classes = [child].concat(above.slice(0, MAX_ANCESTRY - 1));
+    if (above.length >= MAX_ANCESTRY) return { classes };
+    return {
+      classes,
+      engineClass: inherited.map(({ engineClass }) => engineClass).reduce(lowerOf, engineClassSpelt(child.parent)),
+    };
   }
 
   /** The classes or enum that `Outer.Inner` may mean in a script. C# can have one name in several namespaces. */
@@ -59,13 +100,13 @@ export class Hierarchy {
     return found;
   }
 
-  private parentsOf(child: GameClass): GameClass[] {
+  private readonly parentsOf = keyed((child: GameClass): GameClass[] => {
     const byPath = this.withId(child.parent);
     const found = byPath ? [byPath] : this.lookUp(child.parent, this.outerOf(child));
     return found.filter(
       (each): each is GameClass => 'id' in each && each !== child && !each.isCSharp === !child.isCSharp,
     );
-  }
+  });
 
   private outerOf({ id }: GameClass): GameClass | undefined {
     return this.withId(id.slice(0, Math.max(0, id.lastIndexOf('::'))));

@@ -59,13 +59,17 @@ const engineLayer = keyed((name: string): Layer => {
 /** The members of an engine class or value type, with those that it inherits. */
 export const engineLayers = (name: string): Layer[] => engineAncestry(name).map(engineLayer);
 
+export const inSnakeCase = (name: string): string =>
+  /^[A-Z]/.test(name) ? name.replace(/(?<=[a-z])[A-Z\d]/g, '_$&').toLowerCase() : name;
+
 /** C# also has each of the engine's members under a name of its own: `QueueFree` for `queue_free`. */
 export function inPascalCase(layers: readonly Layer[]): Layer {
   const engine = anyOf(layers);
   return {
     find(name) {
-      const spelt = name.replace(/(?<=[a-z])[A-Z\d]/g, '_$&').toLowerCase();
-      return /^[A-Z]/.test(name) ? engine.find(spelt).map((member) => ({ ...member, name, isVariadic: true })) : [];
+      return /^[A-Z]/.test(name)
+        ? engine.find(inSnakeCase(name)).map((member) => ({ ...member, name, isVariadic: true }))
+        : [];
     },
     list: () => [],
   };

@@ -1,14 +1,14 @@
 import { UserError } from '@/lib/model/user-error';
 import { createPacer } from '@/lib/pacer';
+import { paced, withoutPauses } from '@/lib/pausing';
 import { countOf } from '@/lib/text/words';
 import type { Game, GameFile } from './game';
 import { GameReader } from './reading/game-reader';
-import { paced, withoutPauses } from './reading/pausing';
 
 export const MAX_GAME_FILES = 50_000;
 export const MAX_GAME_SCRIPT_TEXT = 50_000_000;
 
-const GAME_FILE = /^project\.godot$|\.(?:gd|cs|tscn|(?:gd|cs)\.uid|dialogue\.import)$/;
+const GAME_FILE = /^project\.godot$|\.(?:gd|cs|tscn|tres|(?:gd|cs)\.uid|dialogue(?:\.import)?)$/;
 /** Godot passes over folders that start with a dot. */
 const HIDDEN = /(?:^|\/)\.[^/]*\//;
 

@@ -1,3 +1,6 @@
+import type { GameClass, KnownReach } from './game';
+import { scriptOf } from './reading/declarations';
+import type { SceneNames } from './scene-names';
 import { BUILT_IN_VALUES, type Sources } from './sources';
 import { distinct, fits, isGamesOwn, likeliest, type Layer, type Member, type Type } from './type';
 
@@ -8,6 +11,13 @@ export type Found =
 
 export type Meaning = Found | { source: 'unknown' | 'cannot_tell'; member?: undefined };
 
+/** The script that has a name which the file cannot reach. */
+export interface OutOfReach {
+  script: string;
+  /** It starts the file, and does not pass itself. */
+  isStarter: boolean;
+}
+
 const UNKNOWN: Meaning = { source: 'unknown' };
 const CANNOT_TELL: Meaning = { source: 'cannot_tell' };
 
@@ -15,13 +25,17 @@ const CANNOT_TELL: Meaning = { source: 'cannot_tell' };
 export class Scope {
   private readonly values = new Map<string, Meaning>();
   private readonly calls = new Map<string, Meaning>();
+  private readonly scene: SceneNames;
   /** The autoloads whose members can be written bare. */
   readonly reached: readonly string[];
 
   constructor(
     private readonly sources: Sources,
     readonly usings: readonly string[],
+    /** Those of the files through which the game enters this one. Empty unless all are known. */
+    private readonly reaches: readonly KnownReach[],
   ) {
+    this.scene = reaches.length > 0 ? sources.knownScene(reaches) : sources.anyScene();
     const shortcuts = [...sources.globals].flatMap(([name, { shortcut }]) => (shortcut ? [name] : []));
     this.reached = [...new Set([...usings, ...shortcuts])].filter((name) => sources.globals.has(name));
   }
@@ -34,17 +48,29 @@ export class Scope {
     return meaning;
   }
 
+  /** For a name that is unknown only because the file's starts do not supply it. */
+  outOfReach(name: string, isCall = false): OutOfReach | undefined {
+    if (this.reaches.length === 0) return undefined;
+    const { game, types } = this.sources;
+    const has = ({ members }: GameClass): boolean =>
+      members.some((member) => member.name === name && (member.kind === 'method') === isCall);
+    const starters = this.reaches.flatMap((reach) => reach.starters.flatMap((id) => types.hierarchy.withId(id) ?? []));
+    const starter = starters.find((each) => types.hierarchy.ancestryOf(each).classes.some(has));
+    const owner = starter ?? game.classes.find((each) => each.isInScene && has(each));
+    return owner && { script: scriptOf(owner.id), isStarter: owner === starter };
+  }
+
   /** Every leading name, the likeliest sources first. What scenes inherit from the engine is left out unless asked for. */
   list(withEngine = false): Member[] {
-    const { globals, scene, sceneGuesses, sceneEngine, classes, singletons, builtInCalls } = this.sources;
+    const { globals, classes, singletons, builtInCalls } = this.sources;
     const membersOf = (autoload: string): Member[] => this.typeOf(autoload).members().filter(isGamesOwn);
-    const others = [classes(), builtInCalls(), BUILT_IN_VALUES, sceneGuesses(), singletons()];
+    const others = [classes(), builtInCalls(), BUILT_IN_VALUES, this.scene.guesses(), singletons()];
     return distinct([
       ...this.reached.flatMap(membersOf),
       ...[...globals.values()].map(({ member }) => member),
-      ...scene().list(),
+      ...this.scene.declared().list(),
       ...[...globals.keys()].flatMap(membersOf),
-      ...[...others, ...(withEngine ? [sceneEngine()] : [])].flatMap((layer) => layer.list()),
+      ...[...others, ...(withEngine ? [this.scene.engine()] : [])].flatMap((layer) => layer.list()),
     ]);
   }
 
@@ -64,14 +90,13 @@ export class Scope {
 
   /** The game tries what the scene supplies before any shortcut, but which scene is running cannot be known. */
   private inReach(name: string, isCall: boolean): Found | undefined {
-    const { scene, sceneGuesses, sceneEngine } = this.sources;
     const global = this.inGlobals('global', name, isCall);
     if (global?.source === 'global' && fits(global.member, isCall) && this.usings.includes(global.autoloads[0]))
       return global;
-    const declared = [...(global ? [global.member] : []), ...scene().find(name)];
+    const declared = [...(global ? [global.member] : []), ...this.scene.declared().find(name)];
     // What is declared in the form is meant, even if nodes have something of that name too.
     const isSettled = declared.some((each) => each.origin === 'form' && fits(each, isCall));
-    const others = isSettled ? [] : [...sceneGuesses().find(name), ...sceneEngine().find(name)];
+    const others = isSettled ? [] : [...this.scene.guesses().find(name), ...this.scene.engine().find(name)];
     const member = likeliest([...declared, ...others], isCall);
     return member && (global ? { ...global, member } : { source: 'scene', member });
   }

@@ -3,11 +3,10 @@ import { engineType } from '@/lib/godot/engine';
 import { findType } from '@/lib/godot/types';
 import { SCENE_GROUP } from '@/lib/model/records';
 import { ADDON_CALLS, ADDON_SINGLETON, ADDON_VALUES, singletonNames } from './built-ins';
-import { emptyGame, type DeclaredGlobal, type DeclaredMember, type Game, type GameNode } from './game';
+import { emptyGame, type DeclaredGlobal, type DeclaredMember, type Game, type KnownReach } from './game';
 import { GameTypes } from './game-types';
 import {
   engineLayers,
-  inPascalCase,
   layerOf,
   notationLayer,
   plainType,
@@ -16,7 +15,8 @@ import {
   withCollections,
   type TypeFinder,
 } from './layers';
-import { anyOf, OPEN_LAYER, Type, VARIANT, type Layer, type Member } from './type';
+import { anySceneNames, knownSceneNames, type SceneNames } from './scene-names';
+import { anyOf, Type, type Layer, type Member } from './type';
 
 export interface Global {
   /** The autoload itself, as a value. */
@@ -37,8 +37,8 @@ export class Sources {
   readonly isEmpty: boolean;
   readonly globals = new Map<string, Global>();
   readonly typeOf: TypeFinder;
-  private readonly game: Game;
-  private readonly types: GameTypes;
+  readonly game: Game;
+  readonly types: GameTypes;
 
   constructor(
     private readonly declared: readonly DeclaredGlobal[],
@@ -58,48 +58,20 @@ export class Sources {
     return anyOf([BUILT_IN_CALLS, notationLayer(others.map((name) => ` ${name}(...)`).join(''), 'addon')]);
   });
 
-  /** The Scene group, and the members of the scripts that may be in a scene. */
-  readonly scene = lazily((): Layer => {
-    const scripts = this.game.classes.filter(({ isInScene }) => isInScene);
-    const inherited = scripts.flatMap((each) => this.types.hierarchy.ancestryOf(each).classes);
-    return anyOf([this.formLayer(SCENE_GROUP), this.types.layerOfAny(inherited)]);
-  });
+  readonly anyScene = lazily(() => anySceneNames(this.sceneGroup, this.game, this.types));
 
-  /** Nodes and dictionary keys, which are names only if the game hands them to dialogue. It may hand over something else. */
-  readonly sceneGuesses = lazily((): Layer => {
-    const nodes = this.game.nodes.filter(({ name }) => name !== '');
-    const property = (name: string, type: Type): Member =>
-      toMember({ kind: 'property', name, type: '' }, 'script', () => type);
-    return anyOf([
-      layerOf(
-        this.game.passedKeys.map((name) => ({ name })),
-        ({ name }) => property(name, VARIANT),
-      ),
-      layerOf(nodes, (node) =>
-        property(node.name, new Type(node.name, 'Object', () => [...this.layersOf(node), OPEN_LAYER])),
-      ),
-    ]);
-  });
+  knownScene(reaches: readonly KnownReach[]): SceneNames {
+    return knownSceneNames(this.sceneGroup, reaches, this.game, this.types);
+  }
 
-  /** What the scenes' scripts and the autoloads inherit from the engine. */
-  readonly sceneEngine = lazily((): Layer => {
-    const { classes, nodes, autoloads } = this.game;
-    const scripts = classes.filter(({ isInScene }) => isInScene).map(({ id }) => ({ name: '', scriptPath: id }));
-    const scripted = [...scripts, ...nodes, ...autoloads].filter(({ scriptPath }) => scriptPath);
-    const engineClasses = new Set([
-      'Node',
-      ...scripted.flatMap((node) => this.types.ancestryOf(node).engineClass ?? []),
-    ]);
-    const layers = [...engineClasses].flatMap(engineLayers);
-    return anyOf(classes.some(({ isCSharp }) => isCSharp) ? [...layers, inPascalCase(layers)] : layers);
-  });
+  private readonly sceneGroup = (): Layer => this.formLayer(SCENE_GROUP);
 
   readonly singletons = lazily((): Layer =>
     layerOf(
       singletonNames().map((name) => ({ name })),
       ({ name }) => {
         const node = name === ADDON_SINGLETON ? { name, scriptPath: ADDON_SCRIPT } : { name, nodeClass: name };
-        return standingFor(name, new Type(name, 'Object', () => this.layersOf(node)), 'engine');
+        return standingFor(name, new Type(name, 'Object', () => this.types.layersOfNode(node)), 'engine');
       },
     ),
   );
@@ -111,14 +83,12 @@ export class Sources {
     );
   });
 
-  private layersOf(node: GameNode): Layer[] {
-    return this.types.layersOf(this.types.ancestryOf(node));
-  }
-
   /** A script that was read comes before the form, whose members the programmer may have written since. */
   private addGlobal(name: string, autoload?: Game['autoloads'][number]): void {
     const layers = (): Layer[] =>
-      autoload ? [...this.layersOf(autoload), this.formLayer(name)] : [this.formLayer(name), ...engineLayers('Node')];
+      autoload
+        ? [...this.types.layersOfNode(autoload), this.formLayer(name)]
+        : [this.formLayer(name), ...engineLayers('Node')];
     const isSwitchedOn = this.declared.some(({ autoloadName, shortcut }) => autoloadName === name && shortcut);
     this.globals.set(name, {
       member: standingFor(name, new Type(name, 'Object', layers), autoload ? 'script' : 'form'),

@@ -112,9 +112,15 @@ function either(a: Member, b: Member): Member {
   };
 }
 
+/** No known type, though it is likely to be one of these. Their members are listed as guesses, and nothing is held to them. */
+function likely(types: readonly Type[]): Type {
+  const list = (): Member[] => types.flatMap((type) => type.members(true));
+  return new Type(VARIANT.name, VARIANT.base, () => [{ ...OPEN_LAYER, list, isGuess: true }]);
+}
+
 export function eitherType(a: Type, b: Type): Type {
   if (a === b) return a;
-  if (a.base !== b.base) return VARIANT;
+  if (a.base !== b.base || a.base === 'Variant') return likely([a, b]);
   return new Type(a.name === b.name ? a.name : a.base, a.base, () => [anyOf([...a.layers, ...b.layers])]);
 }
 

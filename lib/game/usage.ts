@@ -1,8 +1,6 @@
 import { groupBy, NO_ITEMS, oncePer } from '@/lib/collections';
-import type { Autoload, Game, Start } from './game';
-
-/** Windows and macOS find a file whatever the case or Unicode form of its path, so games come to rely on that. */
-export const foldedPath = (path: string): string => path.normalize('NFC').toLowerCase();
+import type { Autoload, Game, Reach, Start } from './game';
+import { foldedPath } from './reading/paths';
 
 const startsByPath = oncePer((game: Game) => groupBy(game.usage?.starts ?? [], ({ path }) => foldedPath(path)));
 
@@ -10,8 +8,20 @@ const startsByPath = oncePer((game: Game) => groupBy(game.usage?.starts ?? [], (
 export const startsOf = (game: Game | undefined, path: string): readonly Start[] =>
   (game && startsByPath(game).get(foldedPath(path))) ?? NO_ITEMS;
 
-const wordsIn = oncePer((game: Game): ReadonlySet<string> => new Set(game.usage?.quotedWords));
+const reachesByPath = oncePer(
+  (game: Game) => new Map(game.usage?.reaches.map((each) => [foldedPath(each.path), each])),
+);
+
+/** Undefined for a file that the game never names. */
+export const reachOf = (game: Game | undefined, path: string): Reach | undefined =>
+  game && reachesByPath(game).get(foldedPath(path));
+
+const wordsIn = oncePer((game: Game): ReadonlySet<string> => new Set(game.usage?.quotedWords.match(/\S+/g)));
+const pathsIn = oncePer((game: Game): ReadonlySet<string> => new Set(game.usage?.dialoguePaths));
 const NO_WORDS: ReadonlySet<string> = new Set();
+
+/** The path of each dialogue file that the game had when it was read. */
+export const dialoguePaths = (game: Game | undefined): ReadonlySet<string> => (game ? pathsIn(game) : NO_WORDS);
 
 /** The single words that the game's scripts, scenes and resources have in quotes. */
 export const quotedWords = (game: Game | undefined): ReadonlySet<string> => (game ? wordsIn(game) : NO_WORDS);

@@ -1,8 +1,8 @@
 import { groupBy, lazily } from '@/lib/collections';
-import type { Declaration } from '@/lib/game/game';
+import type { Declaration } from './declaration';
 import { words } from '@/lib/text/words';
 import type engineTable from './engine-table.json';
-import { findDeclaration, listDeclarations } from './notation';
+import { findDeclaration, hasWord, listDeclarations, wordsStartingWith } from './notation';
 
 /** A class or a value type of Godot's. */
 export interface EngineType {
@@ -19,8 +19,6 @@ type Table = Omit<typeof engineTable, 'values' | 'classes'> & Record<'values' | 
 
 /** An import would load it as the app starts. */
 const table = lazily((): Table => require('./engine-table.json'));
-
-const hasWord = (list: string, word: string): boolean => ` ${list} `.includes(` ${word} `);
 
 export const engineSingletons = lazily((): readonly string[] => words(table().singletons));
 
@@ -75,6 +73,23 @@ const engineDeclarations = (name: string): Declaration[] =>
 
 export const hasEngineMember = (type: string, name: string): boolean =>
   engineAncestry(type).some((each) => findDeclaration(engineType(each)!.members, name));
+
+/** The members that the table leaves out, as names alone. Few scripts need them. */
+const otherNames = lazily((): string => require('./engine-names.json').names);
+
+const listedMembers = lazily(() => [...Object.values(table().values), ...Object.values(table().classes)].join(' '));
+
+/** Whether any of Godot's classes or value types has a member or a constant of this name. */
+export const isEngineMemberName = (name: string): boolean =>
+  [name, name.replace(ACCESSOR, '')].some(
+    (each) => findDeclaration(listedMembers(), each) || hasWord(otherNames(), each),
+  );
+
+export const engineMemberNames = (firstLetter: string): string[] => [
+  ...new Set([listedMembers(), otherNames()].flatMap((list) => wordsStartingWith(list, firstLetter))),
+];
+
+const ACCESSOR = /^(?:get|set|is)_/;
 
 /** The table leaves out most `get_x`, `set_x` and `is_x`, since they follow from the property `x`. */
 export function findAccessor(members: string, name: string): Declaration | undefined {

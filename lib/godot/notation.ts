@@ -1,4 +1,4 @@
-import type { Declaration, DeclaredParam } from '@/lib/game/game';
+import type { Declaration, DeclaredParam } from './declaration';
 
 /*
  * A class's members as one string, which costs nothing until a name is looked for in it. Each follows a space:
@@ -32,3 +32,23 @@ export function findDeclaration(members: string, name: string): Declaration | un
 
 export const listDeclarations = (members: string): Declaration[] =>
   [...members.matchAll(new RegExp(ENTRY.source, 'g'))].map(readEntry);
+
+/** In a list of words that are parted by spaces. */
+export function hasWord(list: string, word: string): boolean {
+  for (let at = list.indexOf(word); at >= 0 && word !== ''; at = list.indexOf(word, at + 1))
+    if ((list[at - 1] ?? ' ') === ' ' && (list[at + word.length] ?? ' ') === ' ') return true;
+  return false;
+}
+
+const WORD = /[^ :=!(]*/y;
+
+/** The words of such a list, or the names of a class's members, that have this first letter. */
+export function wordsStartingWith(list: string, letter: string): string[] {
+  const found: string[] = [];
+  const spaced = ` ${list}`;
+  for (let at = spaced.indexOf(` ${letter}`); at >= 0; at = spaced.indexOf(` ${letter}`, at + 1)) {
+    WORD.lastIndex = at + 1;
+    found.push(WORD.exec(spaced)![0]);
+  }
+  return found;
+}

@@ -1,4 +1,5 @@
-import { isPauseBetween, type Pausing } from './pausing';
+import type { Pausing } from '@/lib/pausing';
+import { isPauseBetween } from './stretches';
 
 /*
  * Each pattern finds a language's next bracket, separator, string or comment. Closers are optional in them, so a

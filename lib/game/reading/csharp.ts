@@ -1,8 +1,9 @@
+import { withoutPauses, type Pausing } from '@/lib/pausing';
 import type { Declaration, DeclaredParam, GameClass } from '../game';
 import { CSHARP_HEAD_MARKS, CSHARP_MARKS, isComment, nextMark, readList, skipBlock, Unreadable } from './brackets';
 import { toGDScriptType } from './csharp-types';
-import { addMember, enumValues, innerId, MAX_NESTING, NAME } from './declarations';
-import { isPauseBetween, withoutPauses, type Pausing } from './pausing';
+import { addMember, enumValues, innerId, MAX_NESTING, NAME, type MemberHead, type ReadScript } from './declarations';
+import { isPauseBetween } from './stretches';
 
 /** All that stands before a declaration's body or value. */
 interface Head {
@@ -57,6 +58,7 @@ function readParams(items: readonly string[]): Pick<Declaration, 'params' | 'isV
 /** Reads the heads of declarations, and passes over their bodies. */
 class CSharpReader {
   readonly classes: GameClass[] = [];
+  readonly heads: MemberHead[] = [];
   private at = 0;
 
   constructor(
@@ -72,7 +74,7 @@ class CSharpReader {
       if (head.stop === '') return;
       const declared = withoutModifiers(head.words);
       const type = head.stop === '{' && TYPE_HEAD.exec(declared);
-      yield* type ? this.readType(type, head, owner, depth) : this.readMember(declared, head, owner);
+      yield* type ? this.readType(type, head, owner, depth) : this.readMember(declared, head, owner, from);
       if (isPauseBetween(from, this.at)) yield;
       from = this.at;
     }
@@ -114,7 +116,7 @@ class CSharpReader {
     const { 1: keyword, 2: name, 3: parent = '' } = type;
     if (keyword === 'namespace') return yield* this.readBlock(owner, depth + 1);
     if (keyword === 'enum') {
-      const values = enumValues((yield* this.takeList()).map((item) => item.replace(/^\[[^\]]*\]\s*/, '')));
+      const values = yield* enumValues(yield* this.takeList());
       if (owner) addMember(owner, { kind: 'enum', name, type: '', values }, head.doc);
     } else if (keyword === 'class') {
       // Godot takes the class that is named like the file for the file's script.
@@ -129,16 +131,18 @@ class CSharpReader {
     } else this.at = yield* skipBlock(this.text, this.at);
   }
 
-  private *readMember(declared: string, head: Head, owner: GameClass | undefined): Pausing {
+  private *readMember(declared: string, head: Head, owner: GameClass | undefined, start: number): Pausing {
     const values = head.stop === '=' ? yield* this.takeList() : [];
     if (head.stop === '{') this.at = yield* skipBlock(this.text, this.at);
     const [first, ...others] = joinGenerics(declared.split(','));
     const [, written, name] = TYPE_AND_NAME.exec(first.trim()) ?? [];
+    if (owner && !name && head.params) this.heads.push({ owner, start });
     if (!owner || !name || /^event |\boperator\b/.test(declared)) return;
     const type = toGDScriptType(written);
     const add = (member: Declaration): void => {
       if (/\bstatic\s/.test(head.words)) member.isStatic = true;
       addMember(owner, member, head.doc);
+      this.heads.push({ owner, member, start });
     };
     if (!head.params) {
       const kind = /\bconst\s/.test(head.words) ? 'constant' : 'property';
@@ -150,19 +154,20 @@ class CSharpReader {
   }
 }
 
-export function* readCSharp(path: string, text: string): Pausing<GameClass[]> {
+export function* readCSharp(path: string, text: string): Pausing<ReadScript> {
   const reader = new CSharpReader(path, text);
   yield* reader.readBlock(undefined, 0);
-  return reader.classes;
+  return { classes: reader.classes, heads: reader.heads, text, isCSharp: true };
 }
 
-/** Gathers the parts of each partial class into one, which is its file's script if any part is. */
+/** Gathers the parts of each partial class into one, which is its file's script if any part is. The parts take its id. */
 export function joinPartials(classes: readonly GameClass[]): GameClass[] {
   const isScript = ({ id }: GameClass): boolean => id.endsWith('.cs');
   const scripts = new Map(classes.filter(isScript).map((each) => [each.name, each]));
   return classes.filter((part) => {
     const whole = scripts.get(part.name);
     if (!whole || whole === part || (isScript(part) && part.parent !== '')) return true;
+    part.id = whole.id;
     whole.parent ||= part.parent;
     whole.members = whole.members.concat(part.members);
     if (part.isOpen) whole.isOpen = true;

@@ -1,4 +1,21 @@
+import { isPauseDue, type Pausing } from '@/lib/pausing';
 import type { Declaration, GameClass } from '../game';
+
+/** Where a member's text starts. It runs on to the next head. A C# constructor's has no member. */
+export interface MemberHead {
+  owner: GameClass;
+  member?: Declaration;
+  start: number;
+}
+
+export interface ReadScript {
+  /** Its own class first. */
+  classes: GameClass[];
+  heads: MemberHead[];
+  /** The text that the heads are measured in. */
+  text: string;
+  isCSharp: boolean;
+}
 
 /** No script has classes this deep inside each other. */
 export const MAX_NESTING = 20;
@@ -7,11 +24,18 @@ const MAX_DOC = 200;
 /** A name in either language, as a pattern. Anything beyond ASCII is taken for a letter. */
 export const NAME = String.raw`[A-Za-z_\u0080-\uffff][\w\u0080-\uffff]*`;
 
-const LEADING_NAME = new RegExp(`^${NAME}`);
+const LEADING_NAME = new RegExp(String.raw`^(?:\[[^\]]*\]\s*)?(${NAME})`);
 
-/** The names of an enum's `A, B = 2`. */
-export const enumValues = (items: readonly string[]): string[] =>
-  items.flatMap((item) => LEADING_NAME.exec(item)?.[0] ?? []);
+/** The names of an enum's `A, B = 2`, less any C# attribute. */
+export function* enumValues(items: readonly string[]): Pausing<string[]> {
+  const names: string[] = [];
+  for (let at = 0; at < items.length; at++) {
+    const name = LEADING_NAME.exec(items[at])?.[1];
+    if (name) names.push(name);
+    if (isPauseDue(at)) yield;
+  }
+  return names;
+}
 
 export function addMember(owner: GameClass, member: Declaration, doc: string): void {
   if (doc !== '') member.doc = doc.trim().slice(0, MAX_DOC);
@@ -21,13 +45,5 @@ export function addMember(owner: GameClass, member: Declaration, doc: string): v
 
 export const innerId = (outer: string, name: string): string => `${outer}::${name}`;
 
-/** A `res://` path, or one relative to the file at `from`, as a path from the game's root. A `uid://` stays as it is. */
-export function rootedPath(written: string, from: string): string {
-  if (written.startsWith('uid://')) return written;
-  const parts = written.startsWith('res://') ? [] : from.split('/').slice(0, -1);
-  for (const part of written.replace(/^res:\/\//, '').split('/')) {
-    if (part === '..') parts.pop();
-    else if (part !== '.' && part !== '') parts.push(part);
-  }
-  return parts.join('/');
-}
+/** The id of the script that a class lies in, or is. */
+export const scriptOf = (id: string): string => id.replace(/(\.(?:gd|cs))::.*/, '$1');

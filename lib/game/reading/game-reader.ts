@@ -1,28 +1,24 @@
+import { isPauseDue, type Pausing } from '@/lib/pausing';
 import { ADDON_SINGLETON } from '../built-ins';
-import type { Autoload, Game, GameClass, GameFile, GameNode, Start } from '../game';
+import { followGame, type SearchedScript } from '../following';
+import type { Autoload, Game, GameClass, GameFile, GameNode, Usage } from '../game';
 import { isAddonRuntime, readAddonCalls } from './addon';
 import { Unreadable } from './brackets';
 import { joinPartials, readCSharp } from './csharp';
-import { MAX_NESTING, rootedPath } from './declarations';
+import { MAX_NESTING, scriptOf, type ReadScript } from './declarations';
+import { readDialogue, type DialogueFile } from './dialogue';
 import { readGDScript } from './gdscript';
 import { readCustomTags, readHandovers } from './handovers';
-import { forEachMatch, type Pausing } from './pausing';
+import { Paths } from './paths';
 import { readProjectSettings, type ProjectSettings } from './project-settings';
 import { salvage } from './salvage';
-import { readScene, type Scene, type SceneNode } from './scene';
+import { locateFiles, readScene, type Scene, type SceneNode } from './scene';
+import { isSingleWord, readWords, storedWords } from './words';
 
 const UID = /uid:\/\/\w+/;
 const IDENTIFIER = /^[^\s\d!-/:-@[-^`{-~][^\s!-/:-@[-^`{-~]*$/;
 
-const QUOTED_WORD = /"(\w+)"/g;
-const PLAIN_START = /^[^#\n]*dialogue_balloon\((?:pre)?load\("res:\/\/([^"]+\.dialogue)"\)(?:\)|, *"(\w+)" *[,)])/gm;
-
-const NODES_BETWEEN_PAUSES = 1000;
-
 const addonOf = (path: string): string | undefined => (path.startsWith('addons/') ? path.split('/', 2)[1] : undefined);
-
-/** The id of the script that a class lies in, or is. */
-const scriptOf = (id: string): string => id.replace(/(\.(?:gd|cs))::.*/, '$1');
 
 /** Takes in a game's files one at a time, and links up what they say at the end. */
 export class GameReader {
@@ -30,7 +26,9 @@ export class GameReader {
   private readonly gdscript: GameClass[] = [];
   private readonly csharp: GameClass[] = [];
   private readonly scenes = new Map<string, Scene>();
-  private readonly uids = new Map<string, string>();
+  private readonly scripts: (SearchedScript & { quoted: ReadonlySet<string> })[] = [];
+  private readonly dialogue = new Map<string, DialogueFile>();
+  private readonly paths = new Paths();
   private readonly dialogueUids: Record<string, string> = {};
   private readonly passedKeys = new Set<string>();
   /** Autoloads by name, and scripts that hand themselves over by path. */
@@ -40,53 +38,72 @@ export class GameReader {
   /** The other addons that use this one. */
   private readonly talkingAddons = new Set<string | undefined>();
   private readonly customTags = new Set<string>();
-  private readonly starts: Start[] = [];
-  private readonly quotedWords = new Set<string>();
   private addonCalls: string[] = [];
 
   *add(file: GameFile): Pausing {
     const { path } = file;
     const text = file.text.replace(/^\ufeff/, '');
+    this.paths.add(path);
     if (path === 'project.godot') this.settings = readProjectSettings(text);
-    else if (path.endsWith('.tscn')) yield* this.addScene(path, text);
-    else if (path.endsWith('.gd') || path.endsWith('.cs')) yield* this.addScript(path, text);
+    else if (path.endsWith('.tscn') || path.endsWith('.tres')) yield* this.addScene(path, text);
+    else if (path.endsWith('.gd') || path.endsWith('.cs')) yield* this.addScript(path, path, text);
+    else if (path.endsWith('.dialogue')) this.dialogue.set(path, yield* readDialogue(path, text));
     else {
       const uid = UID.exec(text)?.[0];
       const target = path.slice(0, path.lastIndexOf('.'));
       if (uid && target.endsWith('.dialogue')) this.dialogueUids[uid] = target;
-      else if (uid) this.uids.set(uid, target);
+      this.paths.addUid(uid, target);
     }
   }
 
   *finish(): Pausing<Game> {
+    const { paths, dialogueUids, addonCalls } = this;
+    for (const scene of this.scenes.values()) yield* locateFiles(scene, paths);
     const classes = [...this.gdscript, ...joinPartials(this.csharp)];
     const settings = this.settings.autoloads.filter(({ name }) => name !== ADDON_SINGLETON);
-    const autoloads = settings.map(({ name, target }) => this.autoload(name, this.pathOf(target)));
-    const autoloadScenes = new Set(settings.map(({ target }) => this.pathOf(target)));
-    const nodes = yield* this.distinctNodes(autoloadScenes);
+    const autoloads = settings.map(({ name, target }) => this.autoload(name, paths.locate(target)));
+    const nodes = yield* this.distinctNodes(new Set(settings.map(({ target }) => paths.locate(target))));
     this.markInScene(classes, nodes, autoloads);
-    for (const each of classes) {
-      each.parent = this.uids.get(each.parent) ?? each.parent;
+    for (const [count, each] of classes.entries()) {
+      if (/^uid:|\.gd$/.test(each.parent)) each.parent = paths.locate(each.parent);
       for (const member of each.members) if (member.kind === 'class') this.linkPreload(member);
+      if (isPauseDue(count)) yield;
     }
-    const { dialogueUids, addonCalls } = this;
+    const usage = yield* this.usage(classes);
     const [passedKeys, customTags] = [[...this.passedKeys], [...this.customTags]];
-    const usage = { starts: this.starts, quotedWords: [...this.quotedWords] };
     return { autoloads, classes, passedKeys, nodes, dialogueUids, customTags, addonCalls, usage };
+  }
+
+  private *usage(classes: GameClass[]): Pausing<Usage> {
+    const { settings, dialogue, paths } = this;
+    const scripts = this.scripts.filter(({ path }) => this.isGamesOwn(path));
+    const scenes = new Map([...this.scenes].filter(([path]) => this.isGamesOwn(path)));
+    const nodeNames = [...scenes.values()].map(
+      ({ byPath }) => new Set([...byPath.values()].map(({ name }) => name).filter(isSingleWord)),
+    );
+    return {
+      ...(yield* followGame({ settings, classes, scripts, scenes, dialogue, paths })),
+      dialoguePaths: [...dialogue.keys()],
+      quotedWords: yield* storedWords([
+        ...scripts.map(({ quoted }) => quoted),
+        ...[...scenes.values()].map(({ words }) => words),
+      ]),
+      words: yield* storedWords([...this.scripts.map(({ words }) => words), ...nodeNames]),
+    };
   }
 
   /** Of the game's own scenes, less the roots that are autoloads. */
   private *distinctNodes(autoloadScenes: ReadonlySet<string>): Pausing<GameNode[]> {
     const distinct = new Map<string, GameNode>();
     let seen = 0;
-    for (const [path, { nodes }] of this.scenes) {
+    for (const [path, { byPath }] of this.scenes) {
       if (!this.isGamesOwn(path)) continue;
-      for (const node of nodes.slice(autoloadScenes.has(path) ? 1 : 0)) {
-        if (++seen % NODES_BETWEEN_PAUSES === 0) yield;
-        const { name: written, type, script } = this.resolved(node);
+      for (const node of byPath.values()) {
+        if (isPauseDue(seen++)) yield;
+        const { type, script } = this.resolved(node);
         // A node that only changes part of an instanced scene says nothing of its own class.
-        if (!type && !script) continue;
-        const name = IDENTIFIER.test(written) && !(type && written.startsWith(type)) ? written : '';
+        if (node.isResource || (!type && !script) || (node.path === '' && autoloadScenes.has(path))) continue;
+        const name = IDENTIFIER.test(node.name) && !(type && node.name.startsWith(type)) ? node.name : '';
         const known = { name, ...(type && { nodeClass: type }), ...(script && { scriptPath: script }) };
         distinct.set(`${name} ${type} ${script}`, known);
       }
@@ -114,21 +131,21 @@ export class GameReader {
     }
   }
 
-  private *addScript(id: string, text: string): Pausing {
-    const isCSharp = id.endsWith('.cs');
+  private *readScript(id: string, text: string): Pausing<ReadScript> {
     try {
-      if (isCSharp) for (const each of yield* readCSharp(id, text)) this.csharp.push(each);
-      else for (const each of yield* readGDScript(id, text)) this.gdscript.push(each);
+      return yield* id.endsWith('.cs') ? readCSharp(id, text) : readGDScript(id, text);
     } catch (error) {
       // A pattern that meets a string of many megabytes runs out of stack.
       if (!(error instanceof Unreadable || error instanceof RangeError)) throw error;
-      this.gdscript.push(yield* salvage(id, text));
+      return { classes: [yield* salvage(id, text)], heads: [], text, isCSharp: false };
     }
+  }
+
+  private *addScript(id: string, path: string, text: string): Pausing {
+    const script = yield* this.readScript(id, text);
+    for (const each of script.classes) (script.isCSharp ? this.csharp : this.gdscript).push(each);
+    this.scripts.push({ ...script, ...(yield* readWords(text)), path });
     for (const tag of readCustomTags(text)) this.customTags.add(tag);
-    if (this.isGamesOwn(id)) {
-      yield* forEachMatch(text, QUOTED_WORD, ([, word]) => this.quotedWords.add(word));
-      yield* forEachMatch(text, PLAIN_START, ([, path, cue = '']) => this.starts.push({ path, cue, from: id }));
-    }
     if (isAddonRuntime(id)) this.addonCalls = readAddonCalls(text);
     const isTalking = addonOf(id) !== 'dialogue_manager' && text.includes(`${ADDON_SINGLETON}.`);
     if (isTalking) this.talkingAddons.add(addonOf(id));
@@ -140,37 +157,30 @@ export class GameReader {
   }
 
   private *addScene(path: string, text: string): Pausing {
-    const scene = yield* readScene(path, text);
+    const scene = yield* readScene(path, text, this.paths);
     this.scenes.set(path, scene);
-    if (scene.uid) this.uids.set(scene.uid, path);
-    for (const [uid, target] of scene.uids) if (!this.uids.has(uid)) this.uids.set(uid, target);
-    for (const script of scene.scripts) yield* this.addScript(script.id, script.text);
-    for (const alias of scene.aliases) this.passedKeys.add(alias);
-  }
-
-  private pathOf(target: string): string {
-    return this.uids.get(target) ?? rootedPath(target, '');
+    for (const script of scene.scripts) yield* this.addScript(script.id, path, script.text);
   }
 
   /** A `uid://` does not show whether it is a script. */
   private linkPreload(member: GameClass['members'][number]): void {
-    if (!member.type.startsWith('uid://')) return;
-    const path = this.pathOf(member.type);
+    if (!/^uid:|\.gd$/.test(member.type)) return;
+    const path = this.paths.locate(member.type);
     Object.assign(member, path.endsWith('.gd') ? { type: path } : { kind: 'constant', type: '' });
   }
 
   /** An instance has the class and script of its scene's root, unless it has its own. */
-  private resolved(node: SceneNode, depth = 0): SceneNode {
-    const root = node.instance === undefined ? undefined : this.scenes.get(node.instance)?.nodes[0];
+  private resolved(node: Pick<SceneNode, 'type' | 'script' | 'instance'>, depth = 0): typeof node {
+    const root = node.instance === undefined ? undefined : this.scenes.get(node.instance)?.byPath.get('');
     if (!root || depth > MAX_NESTING) return node;
     const { type, script } = this.resolved(root, depth + 1);
-    return { name: node.name, type, script: node.script ?? script };
+    return { type, script: node.script ?? script };
   }
 
   private autoload(name: string, path: string): Autoload {
     const shortcut = this.settings.shortcuts.includes(name);
     if (/\.(?:gd|cs)$/.test(path)) return { name, scriptPath: path, shortcut };
-    const { type, script = null } = this.resolved({ name, instance: path });
+    const { type, script = null } = this.resolved({ instance: path });
     return { name, scriptPath: script, shortcut, ...(type && { nodeClass: type }) };
   }
 }

@@ -1,7 +1,9 @@
+import { isPauseDue, withoutPauses, type Pausing } from '@/lib/pausing';
 import type { Declaration, DeclaredParam, GameClass } from '../game';
 import { GDSCRIPT_MARKS, nextMark, readList, Unreadable } from './brackets';
-import { addMember, enumValues, innerId, MAX_NESTING, NAME, rootedPath } from './declarations';
-import { isPauseBetween, withoutPauses, type Pausing } from './pausing';
+import { addMember, enumValues, innerId, MAX_NESTING, NAME, type MemberHead, type ReadScript } from './declarations';
+import { rootedPath } from './paths';
+import { isPauseBetween } from './stretches';
 
 const TYPE = String.raw`${NAME}(?:\.${NAME})*(?:\[[^\]\n]*\])?`;
 const GAP = String.raw`[ \t]*(?:\\\r?\n[ \t]*)?`;
@@ -20,6 +22,7 @@ const PRELOADED_SCRIPT = /^preload\(\s*["']([^"']*\.gd|uid:[^"']*)["']\s*\)$/;
 const LONG_STRING = /#.*|"""[^]*?(?:"""|$)|'''[^]*?(?:'''|$)|"(?:[^"\\\n]+|\\.)*"?|'(?:[^'\\\n]+|\\.)*'?/g;
 /** What may stand where a statement does: nothing, or an unindented line of a long list or string. */
 const NO_STATEMENT = /[ \t\r]*(?:$|#|[)\]}])|.*(?:["',:]|[)\]}]\r?$|\r?\n\s*[)\]}])/my;
+const NEXT_ON_LINE = /[ \t]*;[ \t]*/y;
 const INDENT = /[ \t]*/y;
 
 /** What `:=` makes of a value, where its text alone shows that. */
@@ -51,10 +54,13 @@ function readParam(item: string): DeclaredParam[] {
 /** Reads the statements that stand directly in a class, and passes over every line that is indented further. */
 class GDScriptReader {
   readonly classes: GameClass[];
+  readonly heads: MemberHead[] = [];
   /** The classes that the present line may be in, each with its members' indent once that is seen. */
   private readonly open: { owner: GameClass; indent?: number }[];
   private at = 0;
   private doc = '';
+  /** The enum whose values come next. They are read apart from other members, since they may run to megabytes. */
+  private enumeration?: { owner: GameClass; member?: Declaration };
 
   constructor(
     private readonly id: string,
@@ -70,6 +76,7 @@ class GDScriptReader {
       const from = this.at;
       const first = text[from];
       if (this.open.length > 1 || (first !== '\t' && first !== ' ' && first !== '\n')) this.readLine();
+      while (this.enumeration) yield* this.readEnum(this.enumeration);
       this.at = text.indexOf('\n', this.at) + 1;
       if (isPauseBetween(from, this.at)) yield;
     } while (this.at > 0);
@@ -89,6 +96,20 @@ class GDScriptReader {
     return items;
   }
 
+  private *readEnum({ owner, member }: { owner: GameClass; member?: Declaration }): Pausing {
+    this.enumeration = undefined;
+    if (!this.take(/\s*\{/y)) return;
+    const { items, end } = yield* readList(GDSCRIPT_MARKS, this.text, this.at);
+    this.at = end;
+    const values = yield* enumValues(items);
+    if (member) member.values = values;
+    for (const [count, name] of member ? [] : values.entries()) {
+      addMember(owner, { kind: 'constant', name, type: 'int' }, '');
+      if (isPauseDue(count)) yield;
+    }
+    while (!this.enumeration && this.take(NEXT_ON_LINE)) this.readStatement(owner);
+  }
+
   private readLine(): void {
     const { text, open } = this;
     const indent = this.take(INDENT)![0].length;
@@ -101,7 +122,7 @@ class GDScriptReader {
       return;
     }
     do this.readStatement(innermost.owner);
-    while (this.take(/[ \t]*;[ \t]*/y));
+    while (this.take(NEXT_ON_LINE));
   }
 
   private readStatement(owner: GameClass): void {
@@ -117,15 +138,16 @@ class GDScriptReader {
     const { doc } = this;
     this.doc = '';
     if (keyword === 'enum' && !name) {
-      for (const value of enumValues(this.takeList('{')))
-        addMember(owner, { kind: 'constant', name: value, type: 'int' }, '');
+      this.enumeration = { owner };
     } else if (keyword === 'class_name') {
       if (name) Object.assign(owner, { name, isGlobal: true });
       this.readParent(owner);
     } else if (name) {
       const member = this.readMember(keyword, name, owner);
       if (isStatic) member.isStatic = true;
+      if (keyword === 'enum') this.enumeration = { owner, member };
       addMember(owner, member, doc);
+      this.heads.push({ owner, member, start: statement.index });
     }
   }
 
@@ -144,10 +166,7 @@ class GDScriptReader {
   private readMember(keyword: string, name: string, owner: GameClass): Declaration {
     if (keyword === 'var' || keyword === 'const') return this.readValue(name, keyword === 'const');
     if (keyword === 'class') return { kind: 'class', name, type: this.openClass(innerId(owner.id, name)) };
-    if (keyword === 'enum') {
-      this.take(/\s*/y);
-      return { kind: 'enum', name, type: '', values: enumValues(this.takeList('{')) };
-    }
+    if (keyword === 'enum') return { kind: 'enum', name, type: '', values: [] };
     const items = this.takeList('(');
     const params = items.flatMap(readParam);
     // Godot does not hold a signal to its parameters, and many scripts send values through one that lists none.
@@ -192,9 +211,9 @@ function* withoutLongStrings(text: string): Pausing<string> {
   return code + text.slice(copied);
 }
 
-/** The script's own class, then the classes inside it. */
-export function* readGDScript(id: string, text: string): Pausing<GameClass[]> {
-  const reader = new GDScriptReader(id, yield* withoutLongStrings(text));
+export function* readGDScript(id: string, source: string): Pausing<ReadScript> {
+  const text = yield* withoutLongStrings(source);
+  const reader = new GDScriptReader(id, text);
   yield* reader.read();
-  return reader.classes;
+  return { classes: reader.classes, heads: reader.heads, text, isCSharp: false };
 }

@@ -1,5 +1,6 @@
+import type { Pausing } from '@/lib/pausing';
 import { NAME } from './declarations';
-import { forEachMatch, type Pausing } from './pausing';
+import { forEachMatch } from './stretches';
 
 /** What a script may hand to dialogue when it starts one. Bodies are only skimmed, so this errs towards too much. */
 export interface Handovers {

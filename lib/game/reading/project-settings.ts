@@ -2,6 +2,7 @@ export interface ProjectSettings {
   /** Each with a script's or a scene's `res://` path, or a `uid://`. */
   autoloads: { name: string; target: string }[];
   shortcuts: string[];
+  mainScene?: string;
 }
 
 const AUTOLOAD = /^"?([^\s;="]+)"?[ \t]*=[ \t]*"\*?([^"\n]*)"/gm;
@@ -21,6 +22,7 @@ export function readProjectSettings(text: string): ProjectSettings {
   const autoloads = [...sectionOf(text, 'autoload').matchAll(AUTOLOAD)];
   const lists = [...sectionOf(text, 'dialogue_manager').matchAll(SHORTCUTS)];
   return {
+    mainScene: /^run\/main_scene[ \t]*=[ \t]*"([^"\n]*)"/m.exec(text)?.[1],
     autoloads: autoloads.map(([, name, target]) => ({ name, target })),
     shortcuts: lists.flatMap(([, list]) => list.split('"').filter((_, at) => at % 2 === 1)),
   };

@@ -1,6 +1,7 @@
+import type { Pausing } from '@/lib/pausing';
 import type { Declaration, GameClass } from '../game';
 import { NAME } from './declarations';
-import { forEachMatch, type Pausing } from './pausing';
+import { forEachMatch } from './stretches';
 
 const GDSCRIPT_NAME = new RegExp(String.raw`\b(?:var|func|const|signal|enum|class)[ \t]+(${NAME})`, 'g');
 const CSHARP_NAME = new RegExp(
