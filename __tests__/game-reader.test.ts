@@ -129,7 +129,7 @@ describe('one large file', () => {
     ['keys.gd', `# dialogue\nconst KEYS = {\n${many((at) => `\t"key_${at}": 1,`)}\n}`, countKeys],
     ['A.cs', `class A : Node {\n${many((at) => `public int Value${at} { get; set; }`)}}`, countMembers],
     ['Keys.cs', `class Keys { Dialogue all = new() {\n${many((at) => `{ "key_${at}", 1 },`)} }; }`, countKeys],
-    ['a.tscn', many((at) => `[node name="Door${at}" type="Node"]`), ({ nodes }) => nodes.length],
+    ['a.tscn', many((at) => `[node name="Door${at}" type="Node" parent="."]`), ({ nodes }) => nodes.length],
   ])('%s is read with pauses, and nothing is lost at them', async (path, text, count) => {
     expect([...new GameReader().add({ path, text })].length).toBeGreaterThanOrEqual(Math.floor(text.length / 40_000));
     expect(count(await readGamePaced([{ path, text }]))).toBe(COUNT);

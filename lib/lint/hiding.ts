@@ -99,6 +99,12 @@ export const HIDING: readonly Hiding[] = [
     echoKey: ({ finding }) => finding.where.line.jump?.target,
   },
   {
+    causes: EVERY_CHECK,
+    echoes: ['started-cue'],
+    key: meantAs('cue'),
+    echoKey: ({ rule, finding }) => rule.subject!(finding),
+  },
+  {
     causes: [...SLIPS, 'skipped-import'],
     echoes: ['unknown-cue'],
     key: meantAs('import'),

@@ -17,8 +17,8 @@ export interface World {
   routines: Routines;
   instances: Instances;
   paths: Paths;
-  /** The names that dialogue itself assigns to. */
-  setByDialogue: ReadonlySet<string>;
+  /** What dialogue itself assigns to each name. */
+  setByDialogue: ReadonlyMap<string, Values>;
 }
 
 /** The call by which the addon starts a game's own balloon. What it passes is followed where the addon is called. */
@@ -229,7 +229,7 @@ export class Follower {
     const first = under(itself, set.length > 0 ? set : yield* this.resultsOf(declared));
     if (kind === 'constant') return first;
     const assigned = under(itself, yield* this.assigned(declared, 'sets'));
-    const later = this.world.setByDialogue.has(name) ? [...assigned, ...UNSEEN] : assigned;
+    const later = [...assigned, ...(this.world.setByDialogue.get(name) ?? [])];
     return withLater(first, later, mayHoldItems(first) ? under(itself, yield* this.assigned(declared, 'adds')) : []);
   }
 

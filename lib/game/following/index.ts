@@ -16,6 +16,7 @@ import { findReaches } from './reach';
 import { Routines, type SearchedScript } from './routines';
 import { findRuns } from './runs';
 import { findStarts } from './starts';
+import { just, UNSEEN, type Values } from './values';
 
 export type { SearchedScript };
 
@@ -53,7 +54,14 @@ function* followerOf(files: ReadFiles): Pausing<Follower> {
   const instances = new Instances(scenes, hierarchy);
   for (const scene of scenes.values()) yield* instances.add(scene);
   for (const { name, scriptPath } of autoloads) instances.addAutoload(name, scriptPath);
-  const setByDialogue = new Set([...dialogue.values()].flatMap(({ assigned }) => [...assigned]));
+  const setByDialogue = new Map<string, Values>();
+  for (const { path: from, assignments } of dialogue.values()) {
+    for (const { name, file } of assignments) {
+      const values = setByDialogue.get(name) ?? UNSEEN;
+      setByDialogue.set(name, file ? [...values, ...just({ kind: 'text', text: file, from })] : values);
+    }
+    yield;
+  }
   return new Follower({ hierarchy, routines, instances, paths, setByDialogue });
 }
 

@@ -73,10 +73,17 @@ export function* findStarts(
   const unfinished = followedMentions(
     runs.filter(({ cues }) => cues.length === 0 || cues.some(({ thing }) => thing.kind.startsWith('un'))),
   );
+  // A file that was lost on its way may be the one that reaches a call whose file was not found.
+  const strays = runs.flatMap(({ file, cues }) =>
+    file.thing.kind.startsWith('un') ? cues.map(({ thing }) => thing) : [],
+  );
+  const strayCues = new Map(strays.flatMap((thing) => (thing.kind === 'text' ? [[cueOf(thing), thing.from]] : [])));
   for (const [count, mention] of mentions.entries()) {
     const { from, path, nextWord } = mention;
     const isLost = !followed.has(mentionKey(mention));
     if (isLost && nextWord) add({ path, cue: nextWord, from });
+    for (const cue of isLost ? (dialogue.get(path)?.cues ?? []) : [])
+      if (strayCues.has(cue)) add({ path, cue, from: strayCues.get(cue)! });
     if (isLost || unfinished.has(mentionKey(mention)))
       for (const cue of yield* mention.words()) if (has(path, cue)) add({ path, cue, from });
     if (isPauseDue(count)) yield;

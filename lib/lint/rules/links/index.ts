@@ -7,5 +7,6 @@ export { repeatedAlias } from './repeated-alias';
 export { repeatedId } from './repeated-id';
 export { repeatedImport } from './repeated-import';
 export { selfImport } from './self-import';
+export { startedCue } from './started-cue';
 export { uidImport } from './uid-import';
 export { unknownCue } from './unknown-cue';

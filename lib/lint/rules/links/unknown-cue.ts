@@ -64,7 +64,7 @@ function layoutFixes(where: NumberedLine, jump: Jump): DraftFix[] {
 }
 
 /** The new cue goes last, behind an END so that the scene above does not run on into it. */
-function createFix({ id: fileId, path, parts, content }: Script, name: string, from: Script): DraftFix {
+export function createFix({ id: fileId, path, parts, content }: Script, name: string, from: Script): DraftFix {
   const last = parts[parts.length - 1].section.nodes.at(-1);
   const hasEnded = last?.depth === 0 && last.line.kind === 'jump' && !last.line.isRandom && !last.line.jump!.returns;
   const opening = `${content.endsWith('\n') ? '' : '\n'}${hasEnded ? '' : '=> END\n'}`;
