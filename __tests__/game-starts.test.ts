@@ -12,7 +12,9 @@ const HELPER = `extends Node\nfunc say(file, cue = ""):\n\t${SHOW}(file, cue)`;
 const startsIn = (files) =>
   [...new Set(smallGame(files).usage.starts.map(({ path, cue }) => `${path.split('.')[0]}:${cue}`))].sort().join(' ');
 
-const script = (body, head = '') => ({ 'npc.gd': `extends Node\n${head}\nfunc talk(day):\n\t${body.replaceAll('\n', '\n\t')}` });
+const script = (body, head = '') => ({
+  'npc.gd': `extends Node\n${head}\nfunc talk(day):\n\t${body.replaceAll('\n', '\n\t')}`,
+});
 const csharp = (members) => ({ 'x/Npc.cs': `public partial class Npc : Node {\n${members}\n}` });
 
 describe('GDScript', () => {
@@ -101,7 +103,10 @@ describe('scenes and resources', () => {
     ],
     [
       'a child of an instance',
-      { ...inn({ Door: '<door.tscn>\ntalk = <a.dialogue>' }), 'town.tscn': scene({ '.': 'Node', Inn: '<inn.tscn>', 'Inn/Door': '\ncue = "hi"' }) },
+      {
+        ...inn({ Door: '<door.tscn>\ntalk = <a.dialogue>' }),
+        'town.tscn': scene({ '.': 'Node', Inn: '<inn.tscn>', 'Inn/Door': '\ncue = "hi"' }),
+      },
       'a:hi a:null',
     ],
     [
@@ -126,7 +131,10 @@ describe('scenes and resources', () => {
       {
         ...script(`${SHOW}(load(quest.path), quest.cue)`, '@export var quest: Resource'),
         'quest.gd': 'extends Resource\n@export_file("*.dialogue") var path\n@export var cue: String',
-        'q.tres': scene({ '.': '\nscript = <quest.gd>\npath = "uid://a1"\ncue = "hi"' }).replace(/\[node.*/, '[resource]'),
+        'q.tres': scene({ '.': '\nscript = <quest.gd>\npath = "uid://a1"\ncue = "hi"' }).replace(
+          /\[node.*/,
+          '[resource]',
+        ),
         'a.dialogue.import': 'uid="uid://a1"',
         'npc.tscn': scene({ '.': 'Node\nscript = <npc.gd>\nquest = <q.tres>' }),
       },
@@ -135,7 +143,8 @@ describe('scenes and resources', () => {
   ])('%s', (_, files, expected) => expect(startsIn(files)).toBe(expected));
 
   test('scenes that instance each other come to an end', () => {
-    const loop = (other) => scene({ '.': 'Node\nscript = <door.gd>\ntalk = <a.dialogue>', A: `<${other}>`, B: `<${other}>` });
+    const loop = (other) =>
+      scene({ '.': 'Node\nscript = <door.gd>\ntalk = <a.dialogue>', A: `<${other}>`, B: `<${other}>` });
     expect(startsIn({ 'door.gd': DOOR, 'x.tscn': loop('y.tscn'), 'y.tscn': loop('x.tscn') })).toMatch(/^a:\w+$/);
   });
 });
@@ -208,7 +217,9 @@ test('keeps single quoted words and the paths of dialogue', () => {
 
 test("finds an autoload's script in any case or Unicode form, and names those still missing", () => {
   const paths = { Inn: 'Auto/INN.gd', Cafe: 'caf\u00e9.gd', Gone: 'gone.gd', Lost: 'lost.tscn' };
-  const text = `[autoload]\n${Object.entries(paths).map(([name, path]) => `${name}="*res://${path}"\n`).join('')}`;
+  const text = `[autoload]\n${Object.entries(paths)
+    .map(([name, path]) => `${name}="*res://${path}"\n`)
+    .join('')}`;
   const scripts = ['auto/inn.gd', 'cafe\u0301.gd'].map((path) => ({ path, text: 'extends Node' }));
   const game = readGame([{ path: 'project.godot', text }, ...scripts]);
   expect(missingAutoloads(game).map(({ name }) => name)).toEqual(['Gone', 'Lost']);

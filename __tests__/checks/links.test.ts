@@ -12,6 +12,8 @@ const game = readGame([
   { path: 'talk/inn.dialogue.import', text: '[remap]\nuid="uid://b1"\n' },
 ]);
 const inGame = { game, others: { 'talk/inn.dialogue': '~ greet' } };
+const starter = 'func talk():\n\tDialogueManager.show_dialogue_balloon(load("res://main.dialogue"), "greet")';
+const started = { game: readGame([{ path: 'actors/npc.gd', text: starter }]) };
 const importer = { others: { 'other.dialogue': 'import "res://main.dialogue" as inn\n=> inn/Tavern' } };
 
 snapshotChecks(
@@ -32,6 +34,8 @@ snapshotChecks(
     ['unknown-cue', '~ start\n=> greet', inn],
     ['unknown-cue', '~ start\n=> inn/greet', inn],
     ['unknown-cue', '~ start\n- A => hall\n- B => hall\n~ throne_room\nMira: In.'],
+    ['started-cue', '~ greeet\nMira: Hi.', started],
+    ['started-cue', '~ hello\nMira: Hi.', started],
     ['misplaced-import', 'import "res://quests/inn.dialogue" as inn\n=> inn/greet', inGame],
     ['uid-import', 'import "uid://b1" as inn\n=> inn/greet', inGame],
     ['uid-import', 'import "uid://b1" as inn\n=> inn/greet', { ...inGame, version: 3 }],

@@ -7,7 +7,13 @@ const USED_AS = { gd: 'Script', cs: 'Script', tscn: 'PackedScene' };
  * word is the node's class, and one that is only a file makes it an instance.
  */
 export function scene(nodes) {
-  const files = [...new Set(Object.values(nodes).join().match(/(?<=<)[^<>]+(?=>)/g))];
+  const files = [
+    ...new Set(
+      Object.values(nodes)
+        .join()
+        .match(/(?<=<)[^<>]+(?=>)/g),
+    ),
+  ];
   const withIds = (text) => text.replace(/<([^<>]+)>/g, (_, file) => `ExtResource("${files.indexOf(file)}")`);
   const blocks = Object.entries(nodes).map(([path, text]) => {
     const [first, ...lines] = text.split('\n');

@@ -145,7 +145,7 @@ export class Follower {
 
   /** The entries of a collection that may be under the key, or with a `HOLE` in it, all of them. */
   private entriesOf(thing: Thing, name: string): Values | Pausing<Values> {
-    if (thing.kind !== 'collection') return thing.kind === 'none' ? [] : thing.kind === 'unseen' ? UNSEEN : UNKNOWN;
+    if (thing.kind !== 'collection') return thing.kind === 'none' ? [] : UNKNOWN;
     const { entries, context } = thing;
     const isAny = name.includes(HOLE);
     const fitting = entries.filter(({ key }) => isAny || key?.kind !== 'text' || key.text === name);

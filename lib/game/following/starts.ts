@@ -59,7 +59,7 @@ export function* findStarts(
       const cue = cueOf(thing);
       const isWritten = cue && thing.kind === 'text';
       const isSure = isWritten && !isLoose && pathsOf(thing.origin!)(thing.text).size === 1;
-      if (isWritten && !isSure && !has(path, cue)) continue;
+      if (isWritten ? !isSure && !has(path, cue) : thing.kind === 'none' && isLoose && cues.length > 1) continue;
       add({ path, cue, from: isWritten ? thing.from : from });
       isNamed = true;
     }
