@@ -48,7 +48,7 @@ interface CheckedFile {
 
 type Shared = Pick<FileContext, 'project' | 'names' | 'cast' | 'renamedCues'>;
 
-interface Settings extends Omit<Shared, 'project'> {
+interface Settings extends Pick<FileContext, 'names' | 'cast'> {
   /** As JSON. */
   globals: string;
 }
@@ -79,8 +79,7 @@ export class Linter {
   /** It can be dropped at any pause, and what it finished is kept. It must not be taken up again once another has begun. */
   *run(input: LintInput): Pausing<LintResult> {
     const project = yield* this.read(input);
-    const { names, cast, renamedCues } = this.settle(input);
-    const shared = { project, names, cast, renamedCues };
+    const { names, cast } = this.settle(input);
     for (const id of this.walked.keys()) if (!project.script(id) && this.walked.delete(id)) this.checked.delete(id);
     for (const script of project.scripts) {
       const scope = scopeOf(script, project, names);
@@ -98,31 +97,28 @@ export class Linter {
     }
     const problems = new Map<string, readonly LintProblem[]>();
     for (const script of project.scripts) {
-      const inputs = [
-        this.walked.get(script.id),
-        this.settings,
-        project.links,
-        ...verdicts,
-        ...project.linkedTo(script),
-      ];
+      const linked = [script, ...project.linkedTo(script)];
+      const renamedCues = input.renamedCues?.filter(({ fileId }) => linked.some(({ id }) => id === fileId)) ?? NO_ITEMS;
+      const renames = renamedCues.flatMap(({ fileId, from, to }) => [fileId, from, to]);
+      const inputs = [this.walked.get(script.id), cast, project.links, ...verdicts, ...linked, ...renames];
       let known = this.checked.get(script.id);
       if (known && !sameItems(known.inputs, inputs)) known = undefined;
       if (!known || (known.wordedFor ?? project) !== project)
-        known = yield* this.check(script, shared, verdicts, inputs, known?.found);
+        known = yield* this.check(script, { project, names, cast, renamedCues }, verdicts, inputs, known?.found);
       problems.set(script.id, known.problems);
     }
     return { project, names, problems };
   }
 
   /** Callers make their lists anew, so those that read the same are taken for the ones that are known. */
-  private settle({ globals, game, cast = NO_ITEMS, renamedCues = NO_ITEMS }: LintInput): Settings {
+  private settle({ globals, game, cast = NO_ITEMS }: LintInput): Settings {
     const known = this.settings;
     const key = JSON.stringify(globals);
-    const hasSameNames = known?.globals === key && known.names.game === game;
-    if (hasSameNames && JSON.stringify([known.cast, known.renamedCues]) === JSON.stringify([cast, renamedCues]))
-      return known;
-    const names = hasSameNames ? known.names : new Names(globals, game);
-    return (this.settings = { globals: key, names, cast: [...cast], renamedCues: [...renamedCues] });
+    return (this.settings = {
+      globals: key,
+      names: known?.globals === key && known.names.game === game ? known.names : new Names(globals, game),
+      cast: known && sameItems(known.cast, cast) ? known.cast : [...cast],
+    });
   }
 
   private *walk(script: Script, { version, names, scope }: CodeContext): Pausing {

@@ -43,6 +43,7 @@ export interface FileContext extends CodeContext {
   /** By the position of their parts. */
   sections: readonly RecoveredSection[];
   cast: readonly string[];
+  /** Those of this file and of the files linked to it. */
   renamedCues: readonly RenamedCue[];
   /** What the rules for code find in an expression, so that a fix can be tried. `subject` is given in a `when`. */
   walkCode(code: Code, context: CodeContext, subject?: Type): readonly CodeFault[];

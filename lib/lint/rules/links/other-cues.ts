@@ -3,13 +3,14 @@ import { groupBy, oncePer } from '@/lib/collections';
 import { startsOf } from '@/lib/game';
 import type { Project, Script } from '@/lib/project';
 import { isIdentifier, type NumberedLine } from '@/lib/script';
-import { insertion, replacement } from '@/lib/text/edits';
+import { insertion } from '@/lib/text/edits';
 import { plainText } from '@/lib/text/nearness';
-import { countOf, freeName } from '@/lib/text/words';
+import { freeName } from '@/lib/text/words';
 import { asGuess, changeFix, editFix } from '../../fixes';
 import type { Description, DraftFix, FileContext } from '../../rule';
 import { fileNameIn, quote } from '../../wording';
 import { resPathOf, stemOf } from './imports';
+import { pointingFix, theseJumps } from './renamed-cue';
 
 export const cueIn = (target: string): string => target.slice(target.indexOf('/') + 1);
 
@@ -66,18 +67,8 @@ export function repointing(home: Script, lost: string, context: FileContext): Om
   const { project, names } = context;
   const references = project.referencesInto(home);
   const jumps = references.get(lost) ?? [];
-  const these = ['this jump', 'both jumps'][jumps.length - 1] ?? `all ${countOf(jumps.length, 'jump')}`;
   const started = new Set(startsOf(names.game, home.path).map(({ cue }) => cue));
-  const fixFor = (name: string): DraftFix =>
-    asGuess(
-      editFix(
-        `Point ${these} at ${quote(name)}`,
-        jumps.map(({ script, jump: { offset, line } }) => {
-          const end = offset + line.jump!.end;
-          return { fileId: script.id, ...replacement({ start: end - lost.length, end }, name) };
-        }),
-      ),
-    );
+  const fixFor = (name: string): DraftFix => asGuess(pointingFix(jumps, lost, name));
   const cues = [...home.cues.keys()];
   // The first cue is where the game starts by default.
   const unreached = cues.slice(1).filter((name) => !references.has(name) && !started.has(name));
@@ -86,7 +77,7 @@ export function repointing(home: Script, lost: string, context: FileContext): Om
   return {
     fixes: likely.map(fixFor),
     choices: {
-      title: `Point ${these} at another cue`,
+      title: `Point ${theseJumps(jumps)} at another cue`,
       fixes: () => [...new Set([...alike, ...unreached, ...cues])].map(fixFor),
     },
   };
