@@ -1,4 +1,4 @@
-import { predatesStarts } from '@/lib/game';
+import { dialoguePaths } from '@/lib/game';
 import type { Script } from '@/lib/project';
 import { readings } from '../../fixes';
 import type { Rule } from '../../rule';
@@ -12,7 +12,7 @@ export const misplacedImport: Rule<{ imported: Script }> = {
     for (const where of script.imports) {
       const { importPath } = where.line;
       const imported = project.scriptAt(importPath);
-      if (!imported || isUid(importPath) || !names.game || predatesStarts(names.game)) continue;
+      if (!imported || isUid(importPath) || !dialoguePaths(names.game).has(imported.path)) continue;
       const isRight = importPath.normalize() === resPathOf(imported).normalize();
       yield isRight ? undefined : { where, span: where.line, refused: true, imported };
     }
