@@ -27,6 +27,8 @@ test('files are renamed, duplicated and deleted, by menu or by swipe', async ({ 
   await app.submit({ 'File name': 'copy' }, 'Rename');
   await expect(app.row('copy.dialogue')).toHaveAccessibleName('copy.dialogue, 2 lines, 1 error');
 
+  // This waits until the row is still and nothing covers it.
+  await app.row('copy.dialogue').hover();
   const { y, height } = await app.row('copy.dialogue').boundingBox();
   await page.mouse.move(300, y + height / 2);
   await page.mouse.down();
