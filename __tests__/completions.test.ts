@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { completionsAt, isHalfTyped } from '@/lib/editing/completions';
+import { completionsAt } from '@/lib/editing/completions';
 import { outlineOf } from '@/lib/editing/outline';
 import { Names } from '@/lib/game';
 import { readProject } from '@/lib/project';
@@ -251,20 +251,6 @@ test.each([
   ['if gold¦', false],
 ])('whether %j ends in a whole name', (marked, isWhole) => {
   expect(completions(marked).isWhole).toBe(isWhole);
-});
-
-test.each([
-  ['if ¦', true],
-  ['do GameState.gi¦', true],
-  ['=> EN¦', true],
-  ['=> end¦', false],
-  ['=> ¦EN', false],
-  ['if gold¦', false],
-  ['if lamps¦', false],
-  ['if silver¦', false],
-])('whether %j ends in a half-typed name', (marked, expected) => {
-  const { text, selection } = parse(marked);
-  expect(isHalfTyped(text, selection, { outline: outline(text), version: 4 })).toBe(expected);
 });
 
 test('among thousands of names, only those that are shown are looked up', () => {

@@ -1,3 +1,4 @@
+import { importFolder } from './support/folder';
 import { expect, test } from './support/test';
 
 const heightOf = async (part) => (await part.boundingBox())?.height;
@@ -142,6 +143,22 @@ test('a menu of jumps is typed with no staircase, and a cue goes to the margin',
 test('an indent guide stops at the first row of a wrapped line', async ({ app, page }) => {
   await app.write(`- A\n\t${'Long words. '.repeat(12)}`);
   await expect(page.getByTestId('indent-guide')).toHaveCSS('height', '20px');
+});
+
+test('a cue that the game starts is marked in the gutter, until it is renamed', async ({ app, page }) => {
+  await importFolder(app, {
+    'project.godot': 'config_version=5\n\n[application]\n\nconfig/name="Inn"\n',
+    'door.gd':
+      'extends Node\nfunc _ready():\n\tDialogueManager.show_dialogue_balloon(load("res://inn.dialogue"), "door")\n',
+    'inn.dialogue': '~ hall\nA door.\n=> END\n~ door',
+  });
+  await app.tap('Version 4', 'OK');
+  await app.openFile('inn');
+  const mark = page.getByTestId('start-mark');
+  await expect(mark.locator('..')).toContainText('~ door');
+  await app.toEnd();
+  await app.type('way');
+  await expect(mark).toHaveCount(0);
 });
 
 test('Cut gives the clipboard tabs, and can be undone', async ({ app, page, context }) => {

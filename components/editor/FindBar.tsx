@@ -74,5 +74,5 @@ const useStyles = themedStyles((palette) => ({
   bar: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: measures.rule, borderColor: palette.accent },
   field: { flex: 1, minWidth: 0 },
   input: { borderWidth: 0, paddingLeft: space.medium, paddingRight: 0, paddingTop: 0, paddingBottom: space.medium },
-  count: { position: 'absolute', left: space.medium, bottom: 0, pointerEvents: 'none' },
+  count: { position: 'absolute', left: space.medium, bottom: space.hair, pointerEvents: 'none' },
 }));

@@ -19,6 +19,7 @@ export interface ChunkProps {
   cursorRow: number;
   cursorRef: Ref<View>;
   found: Span | null;
+  started: ReadonlySet<string>;
   onHeight: (key: number, height: number) => void;
 }
 
@@ -30,6 +31,7 @@ export const ScriptChunk = memo(function ScriptChunk({
   cursorRow,
   cursorRef,
   found,
+  started,
   onHeight,
 }: ChunkProps): ReactElement {
   // Colouring other chunks, and renumbering the rows below a new line, wait until the typed line is drawn.
@@ -50,6 +52,7 @@ export const ScriptChunk = memo(function ScriptChunk({
             layout={layout}
             cursorRef={index === cursorRow ? cursorRef : null}
             found={index === cursorRow ? found : null}
+            started={started}
           />
         ))
       )}

@@ -8,6 +8,7 @@ import { leadingTabs } from '@/lib/editing/change';
 import type { Row } from '@/lib/editing/document';
 import { worstProblem } from '@/lib/editing/paint';
 import type { LintProblem } from '@/lib/lint';
+import { readLine, type AddonVersion } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 import { RowText } from './RowText';
 
@@ -18,11 +19,25 @@ interface Props {
   /** Given only to the cursor's row. */
   cursorRef: Ref<View> | null;
   found: Span | null;
+  /** The cues that the game starts. */
+  started: ReadonlySet<string>;
 }
 
 const MAX_GUIDES = 16;
 
-export const ScriptRow = memo(function ScriptRow({ row, number, layout, cursorRef, found }: Props): ReactElement {
+function isStartedCue(text: string, started: ReadonlySet<string>, version: AddonVersion): boolean {
+  const line = started.size > 0 && text.includes('~') ? readLine(text, version) : null;
+  return line?.kind === 'cue' && started.has(line.name);
+}
+
+export const ScriptRow = memo(function ScriptRow({
+  row,
+  number,
+  layout,
+  cursorRef,
+  found,
+  started,
+}: Props): ReactElement {
   const styles = useStyles();
   const severity = worstProblem(row.marks)?.severity;
   const { gutter, lineHeight, numberSize } = layout;
@@ -30,9 +45,12 @@ export const ScriptRow = memo(function ScriptRow({ row, number, layout, cursorRe
   return (
     <View style={{ paddingLeft: gutter }}>
       {cursorRef && <View ref={cursorRef} style={styles.cursor} />}
-      {severity && (
-        <View testID={`${severity}-mark`} style={[styles.mark, { top: (lineHeight - measures.smallIcon) / 2 }]}>
-          <Icon name={severity} tone={severity} isSmall />
+      {(severity || isStartedCue(row.text, started, layout.version)) && (
+        <View
+          testID={`${severity ?? 'start'}-mark`}
+          style={[styles.mark, { top: (lineHeight - measures.smallIcon) / 2 }]}
+        >
+          <Icon name={severity ?? 'play-arrow'} tone={severity ?? 'accent'} isSmall />
         </View>
       )}
       <Text allowFontScaling={false} style={[styles.number, cursorRef && styles.cursorNumber, numberBox]}>

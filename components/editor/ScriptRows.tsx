@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { ScriptLayout } from '@/hooks/use-script-layout';
 import type { ScriptViewport } from '@/hooks/use-script-viewport';
+import { EMPTY_OUTLINE } from '@/lib/editing/outline';
 import { cursorOf, type Editor } from '@/store/editor-store';
 import { DRAWS_FAR_TEXT } from './platform-layout';
 import { ScriptChunk, type ChunkProps } from './ScriptChunk';
@@ -32,6 +34,10 @@ const ChunkGroup = memo(
 export function ScriptRows({ editor, layout, viewport, isFinding }: Props): ReactElement[] {
   const document = useStore(editor.store, (state) => state.document);
   const selection = useStore(editor.store, (state) => state.selection);
+  const started = useStore(
+    editor.store,
+    useShallow((state) => state.outline.started),
+  );
   const cursor = document.placeAt(useStore(editor.store, cursorOf));
   const found = isFinding ? { start: selection.start - cursor.start, end: selection.end - cursor.start } : null;
   const { coloured, drawn } = viewport.bands;
@@ -49,6 +55,7 @@ export function ScriptRows({ editor, layout, viewport, isFinding }: Props): Reac
       cursorRow: hasCursor ? cursor.rowIndex : -1,
       cursorRef: viewport.cursorRef,
       found: hasCursor ? found : null,
+      started: isNear ? started : EMPTY_OUTLINE.started,
       onHeight: viewport.onChunkHeight,
     });
     firstNumber += chunk.rows.length;

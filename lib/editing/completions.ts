@@ -1,5 +1,4 @@
 import { readLine, type AddonVersion, type Line } from '@/lib/script';
-import { sliceOf } from '@/lib/text/edits';
 import { lineAround, writeOver, type Selection } from './change';
 import { codeSiteAt, PROBE } from './code-site';
 import { nameCompletions } from './name-completions';
@@ -60,12 +59,4 @@ export function completionsAt(
   if (site === undefined) return wordCompletions(text, cursor, vocabulary, limit);
   const { code } = vocabulary.outline;
   return site && code ? nameCompletions(site, code.context, code.project, limit) : NONE;
-}
-
-/** Whether the cursor ends the start of a name that could be completed, or stands where one is awaited. */
-export function isHalfTyped(text: string, selection: Selection, vocabulary: Vocabulary): boolean {
-  const { items, isWhole } = completionsAt(text, selection, vocabulary, MAX_DOCKED);
-  const goesOn = ({ label, change: { edit } }: Completion): boolean =>
-    edit.end === selection.end && sliceOf(text, edit).toLowerCase() !== label.toLowerCase();
-  return items.length > 0 && !isWhole && items.every(goesOn);
 }
