@@ -60,7 +60,6 @@ module.exports = defineConfig([
   },
   {
     files: LAYERS.map((folder) => `${folder}/**`),
-    ignores: ['lib/godot/{engine,notation}.ts'],
     rules: { 'import/no-restricted-paths': ['error', { zones }] },
   },
   {

@@ -266,6 +266,7 @@ describe('a Git LFS pointer', () => {
     expect((await updateFromFolder()).reading.unread).toEqual([
       { path: 'state.gd', reason: 'It is only a Git LFS pointer.' },
     ]);
+    await analysed();
     expect(messagesIn('b')).toEqual([]);
   });
 
@@ -277,6 +278,7 @@ describe('a Git LFS pointer', () => {
     fillDisk({ ...GAME, 'game/project.godot': text });
     const { reading } = await updateFromFolder();
     expect(reading.refusal.reason).toMatch(/^Its project.godot could not be read./);
+    await analysed();
     expect([useProject.getState().game, reportIn('b').counts.error]).toEqual([null, 0]);
     expect(await storedText('b')).toBe(GAME['game/b.dialogue']);
   });

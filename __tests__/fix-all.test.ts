@@ -19,6 +19,7 @@ const firstIn = (name) => reportIn(name).problems[0];
 async function fixAll(problem) {
   const [best] = (await fixesForAllLike(problem)).offers;
   await history.perform(best.step, best.fix.title);
+  await analysed();
   return best;
 }
 
@@ -61,6 +62,7 @@ describe('Fix all', () => {
 
   test('is not undone over later typing, and then no longer blocks the steps before it', async () => {
     await history.perform(stepForFix(firstIn('c'), firstIn('c').fixes[0]), 'One');
+    await analysed();
     await fixAll(firstIn('a'));
     await retype('b', 'Newer');
     await expect(history.undo()).rejects.toThrow('b.dialogue has been edited');

@@ -29,6 +29,7 @@ describe('an ignored warning', () => {
     useSettings.setState(useSettings.getInitialState());
     await importAndOpen(await gameZip(SCENE));
     await ignoreWarning(reportIn('a').problems[1]);
+    await analysed();
   });
   afterEach(saveNow);
 
@@ -72,9 +73,12 @@ describe('an ignored warning', () => {
     const history = new StepHistory();
     const texts = [{ fileId: fileNamed('a').id, from: SCENE, to: SCENE.replaceAll('=>END', '=> END') }];
     await history.perform(new Step({ texts }), 'Fix');
+    await analysed();
     await history.undo();
+    await analysed();
     expect(lines()).toEqual([[3], [6]]);
     await history.redo();
+    await analysed();
     expect([lines(), await stored()]).toEqual([[[], []], []]);
   });
 
@@ -84,15 +88,19 @@ describe('an ignored warning', () => {
     await saveNow();
     await reopen();
     await restoreIgnores(earlier);
+    await analysed();
     expect(await stored()).toEqual([]);
     await retype('a', SCENE);
     await restoreIgnores(earlier);
+    await analysed();
     await restoreIgnores(earlier);
+    await analysed();
     expect([lines(), await stored(), reportIn('a').counts.ignored]).toEqual([[[3], [6]], earlier, 1]);
   });
 
   test('does not come back once it has been taken back', async () => {
     await stopIgnoring(reportIn('a').ignored[0]);
+    await analysed();
     await retype('a', `${SCENE} `, SCENE);
     expect(lines()).toEqual([[3, 6], []]);
   });
@@ -104,6 +112,7 @@ describe('an ignored warning', () => {
 
   test('can be taken back', async () => {
     await stopIgnoring(reportIn('a').ignored[0]);
+    await analysed();
     expect([lines(), await stored()]).toEqual([[[3, 6], []], []]);
   });
 
@@ -112,20 +121,23 @@ describe('an ignored warning', () => {
     expect([(await analysed()).counts, await stored()]).toEqual([NO_PROBLEMS, []]);
   });
 
-  test('is counted once when warnings are also switched off', () => {
+  test('is counted once when warnings are also switched off', async () => {
     useSettings.setState({ warningsOn: false });
+    await analysed();
     expect(describeCounts(reportIn('a').counts)).toBe('1 warning switched off, 1 ignored');
   });
 
   test('shows again if storage refuses it', async () => {
     connection.failOn = (statement) => statement.startsWith('insert');
     await expect(ignoreWarning(reportIn('a').problems[0])).rejects.toThrow();
+    await analysed();
     expect(lines()).toEqual([[3], [6]]);
   });
 
   test('does not cover another warning on its line', async () => {
     await retype('a', 'Mira: [wiat=1] Well [sped=2] then.');
     await ignoreWarning(reportIn('a').problems[0]);
+    await analysed();
     expect(reportIn('a').problems.map(({ message }) => message)).toEqual([expect.stringContaining('sped')]);
   });
 });

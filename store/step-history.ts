@@ -2,7 +2,6 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 import { UserError } from '@/lib/model/user-error';
 import type { Step } from './step';
-import { linted } from './workspace-store';
 
 interface Entry {
   step: Step;
@@ -31,7 +30,6 @@ export class StepHistory {
     return this.turns.runExclusive(async () => {
       await step.apply();
       if (title === undefined) return;
-      await linted();
       this.store.setState(({ past }) => ({ past: [...past, { step, title }], future: [], news: `Done: ${title}` }));
     });
   }
@@ -75,7 +73,6 @@ export class StepHistory {
       const rest = { [from]: sources.slice(0, -1) };
       try {
         await run(entry.step);
-        await linted();
       } catch (error) {
         // A step that later edits have overtaken would block those before it for good.
         if (error instanceof UserError)

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { UndoBar } from '@/components/problems/UndoBar';
@@ -17,6 +18,7 @@ import { countOf, joinDetails } from '@/lib/text/words';
 import { openDialog } from '@/store/dialog-store';
 import { useProject } from '@/store/project-store';
 import { casting, deleteCharacter } from '@/store/state-actions';
+import { useWorkspace } from '@/store/workspace-store';
 import { CharacterForm } from './CharacterForm';
 
 /** A character, or the name of a speaker who is not in the Cast. */
@@ -24,7 +26,11 @@ type Entry = Character | string;
 
 export function CastTab(): ReactElement {
   const characters = useProject((state) => state.characters);
-  const project = useAnalysisInView()?.project;
+  const analysis = useAnalysisInView();
+  const isFocused = useIsFocused();
+  // A rename is shown as soon as it is stored, and lint may take a while longer.
+  const isBehind = useWorkspace(({ texts }) => isFocused && texts !== analysis?.texts);
+  const project = isBehind ? undefined : analysis?.project;
   const history = useStepHistory();
   const lines = useMemo(() => project && speakersIn(project), [project]);
   const offered = useMemo(() => {
