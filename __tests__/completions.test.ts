@@ -174,7 +174,8 @@ describe('with a game that was read', () => {
     );
     const whole = lines.filter((line) => !line.endsWith('.'));
     const faults = lint(whole.join('\n\tHi.\n'), { game }).filter(
-      ({ code, message }) => code === 'missing_using' || (code === 'unknown_member' && !/argument/.test(message)),
+      ({ code, message }) =>
+        code === 'missing_using' || (code === 'unknown_member' && !/in its brackets/.test(message)),
     );
     expect([whole.length > 30, faults.map(({ message }) => message)]).toEqual([true, []]);
   });
