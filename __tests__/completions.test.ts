@@ -69,7 +69,7 @@ test("the game's names come first, after do its methods, each with its home and 
     'lamps: Inn · Array[String]',
     'lamp_broke: Inn · signal',
   ]);
-  expect(labels('do g¦')).toEqual(['give', 'GameState', 'gold']);
+  expect(labels('do g¦')).toEqual(['give', 'gold', 'GameState']);
   expect(labels('do G¦')[0]).toBe('GameState');
   expect(labels('do ge¦')).toContain('get_node');
 });

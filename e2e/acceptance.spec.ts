@@ -91,7 +91,7 @@ test('acceptance check 9: an undeclared member is a warning, and declared ones a
   await expect(app.problemsButton).toContainText('"take_gold" is not declared');
   await app.type('\ndo g');
   const completions = page.getByRole('toolbar', { name: 'Completions' });
-  await expect(completions.getByRole('button')).toHaveText([/^give/, /^GameState/, /^gold/]);
+  await expect(completions.getByRole('button')).toHaveText([/^give/, /^gold/, /^GameState/]);
   await app.tap('give');
   await app.type('"key"');
   await app.expectScript('~ start\ndo take_gold()\ndo GameState.give("key")');

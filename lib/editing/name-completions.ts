@@ -51,9 +51,10 @@ function usesIn(project: Project, { receiver }: CodeSite, { names }: CodeContext
 }
 
 /** After `do`, a method or an object to call one on is likelier than a plain value or a signal. */
-function rankAfterDo({ kind, type, origin }: Member): number {
+function rankAfterDo({ kind, name, type, origin }: Member, typed: string): number {
   if (origin === 'engine') return 2;
-  return Number(kind === 'signal' || (kind === 'property' && type.base !== 'Object' && type.base !== 'Variant'));
+  const mayBeObject = kind !== 'signal' && (kind !== 'property' || type.base === 'Object' || type.base === 'Variant');
+  return kind === 'method' || (mayBeObject && name.startsWith(typed)) ? 0 : 1;
 }
 
 /** The names that the scripts use most come first, and then those whose capitals match. */
@@ -70,7 +71,7 @@ function matching(entries: readonly Entry[], { typed, need }: CodeSite, usesOf: 
   if (need !== 'statement') return all;
   const ranks: Member[][] = [[], [], []];
   all.forEach((member, at) =>
-    ranks[at < used.length && member.origin === 'engine' ? 0 : rankAfterDo(member)].push(member),
+    ranks[at < used.length && member.origin === 'engine' ? 0 : rankAfterDo(member, typed)].push(member),
   );
   return ranks[0].concat(ranks[1], ranks[2]);
 }
