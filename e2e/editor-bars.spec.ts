@@ -19,7 +19,7 @@ test('with warnings off, the strip counts them and gives no all-clear', async ({
 test('on the narrowest phone, the counts, the fix and a whole page of keys are in view', async ({ app, page }) => {
   await app.write(`${'=>END\n~ again\n'.repeat(12)}=> a_cue_with_a_very_long_name_that_is_nowhere`);
   await page.setViewportSize({ width: 320, height: 400 });
-  const fix = page.getByRole('button', { name: /^Create cue/ });
+  const fix = page.getByRole('button', { name: /^See fix/ });
   for (const part of [app.cursor, app.problemsButton.getByText('12').first(), fix, app.button('=>'), app.button('⇤')])
     await expect(part).toBeInViewport({ ratio: 1 });
 });

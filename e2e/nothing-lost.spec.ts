@@ -33,7 +33,7 @@ test('a page closed straight after a key loses nothing', async ({ app, context, 
 test('a page hidden straight after a key saves without waiting for a timer', async ({ app, page }) => {
   await app.write('Mira: Wai');
   await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 5000);
+  await page.clock.pauseAt(Date.now() + 3_600_000);
   await app.type('t');
   expect(await hide(page)).toContain('Mira: Wait');
   // The draft is only removed once the database has the text.
