@@ -32,6 +32,8 @@ const GIVES_AN_ELEMENT = /^(?:get|pickrandom|popfront|popback|popat|front|back|d
 const GIVES_ITS_RECEIVER = /^(?:duplicate|stripedges|tostring|values|as)$/;
 const GIVES_ITS_ARGUMENT = /^(?:str|string|stringname|nodepath)$/;
 
+const LOADED_FILE = /^res:.*\.(?:dialogue|tscn|tres)$/;
+
 const objectOr = (instance: Instance | undefined): Values => (instance ? just({ kind: 'object', instance }) : UNKNOWN);
 
 const textOf = (thing: Thing): string => (thing.kind === 'text' ? thing.text : HOLE);
@@ -303,8 +305,12 @@ export class Follower {
     const { instances, routines } = this.world;
     const { receiver, args } = node;
     const [name, first] = [plainName(node.name), args[0]?.value];
-    if (first && /^(?:pre)?load$/.test(name))
-      return yield* thenEach(yield* this.valuesOf(first, routine), (thing) => this.loaded(thing, routine.from));
+    if (first && name.includes('load')) {
+      const paths = yield* this.valuesOf(first, routine);
+      // A loader of the game's own may go through threads and caches, but it is known by what it is given.
+      if (/^(?:pre)?load$/.test(name) || paths.some(({ thing }) => LOADED_FILE.test(textOf(thing))))
+        return yield* thenEach(paths, (thing) => this.loaded(thing, routine.from));
+    }
     if (first && !receiver && GIVES_ITS_ARGUMENT.test(name)) {
       const parts = args.map(({ value }) => value);
       return yield* this.valuesOf(

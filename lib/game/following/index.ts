@@ -71,7 +71,7 @@ export function* followGame(files: ReadFiles): Pausing<Omit<Usage, 'words' | 'qu
   const follower = yield* followerOf(files);
   const runs = yield* findRuns(follower);
   const mentions = yield* findMentions(follower.world, [...dialogue.values()]);
-  const starts = yield* findStarts(runs, mentions, dialogue);
+  const starts = yield* findStarts(runs, mentions, dialogue, follower.world);
   const mainScene = settings.mainScene && paths.locate(settings.mainScene);
   const reaches = yield* findReaches(runs, mentions, [...dialogue.keys()], mainScene, follower);
   const contexts = yield* findContexts(follower);

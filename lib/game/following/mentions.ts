@@ -7,8 +7,10 @@ import type { Routine, SearchedScript } from './routines';
 export interface Mention {
   from: string;
   path: string;
-  /** The words in quotes beside it. */
-  words: () => Pausing<readonly string[]>;
+  /** The words in quotes on the same node, or the same line of dialogue. */
+  ownWords: readonly string[];
+  /** The scripts whose quoted words stand beside it. */
+  scripts: readonly SearchedScript[];
   /** A word that is passed straight after it, as a cue would be. */
   nextWord?: string;
 }
@@ -18,7 +20,7 @@ const QUOTED_NEXT = /^["']\)[ \t]*,\s*&?["']([a-z]\w*)["']\s*[,)]/;
 
 export const isDialogue = (path: string): boolean => path.endsWith('.dialogue');
 
-function* textsIn(scripts: readonly SearchedScript[], { routines }: World): Pausing<string[]> {
+export function* textsIn(scripts: readonly SearchedScript[], { routines }: World): Pausing<string[]> {
   const quoting = [
     ...(yield* routines.mentioning('"', ANYTHING, scripts)),
     ...(yield* routines.mentioning("'", ANYTHING, scripts)),
@@ -31,33 +33,27 @@ const inRoutine = ({ body, from, script, text }: Routine, world: World): Mention
     const path = isDialogue(written) || written.startsWith('uid://') ? world.paths.locate(written, from) : '';
     if (!isDialogue(path)) return [];
     const nextWord = QUOTED_NEXT.exec(text.slice(text.indexOf(written) + written.length))?.[1];
-    return { from, path, nextWord, words: () => textsIn([script], world) };
+    return { from, path, nextWord, ownWords: [], scripts: [script] };
   });
 
 export function* findMentions(world: World, dialogue: readonly DialogueFile[]): Pausing<Mention[]> {
-  const { routines, instances, hierarchy, paths } = world;
+  const { routines, instances, paths } = world;
   const byPath = yield* routines.mentioning('.dialogue', /["']/y, routines.scriptsWith('dialogue'));
   const byUid = yield* routines.mentioning('uid', /:\/\//y);
   const mentions = [...new Set([...byPath, ...byUid])].flatMap((routine) => inRoutine(routine, world));
   for (const scene of instances.scenes.values()) {
     for (const node of scene.byPath.values()) {
       if (!node.files.some(isDialogue)) continue;
-      const script = instances.at(scene, node.path)?.script;
-      const scripts = script ? hierarchy.ancestryOf(script).classes.flatMap((each) => routines.scriptsOf(each)) : [];
-      const words = function* (): Pausing<string[]> {
-        return [...node.words, ...(yield* textsIn(scripts, world))];
-      };
-      for (const path of node.files.filter(isDialogue)) mentions.push({ from: scene.path, path, words });
+      const scripts = routines.scriptsBehind(instances.at(scene, node.path)?.script);
+      for (const path of node.files.filter(isDialogue))
+        mentions.push({ from: scene.path, path, ownWords: node.words, scripts });
     }
     yield;
   }
   for (const { path: from, linesWithFiles } of dialogue) {
-    for (const quoted of linesWithFiles) {
-      const words = function* (): Pausing<string[]> {
-        return quoted;
-      };
-      for (const written of quoted.filter(isDialogue)) mentions.push({ from, path: paths.locate(written), words });
-    }
+    for (const ownWords of linesWithFiles)
+      for (const written of ownWords.filter(isDialogue))
+        mentions.push({ from, path: paths.locate(written), ownWords, scripts: [] });
   }
   return mentions;
 }

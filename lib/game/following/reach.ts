@@ -70,7 +70,7 @@ class RunningScenes {
   constructor(private readonly follower: Follower) {}
 
   *read(mainScene: string | undefined): Pausing {
-    const { routines, instances, paths, hierarchy } = this.follower.world;
+    const { routines, instances, paths } = this.follower.world;
     const spawners = new Set(['instantiate', 'Instantiate', 'instance'].flatMap((word) => routines.scriptsWith(word)));
     for (const script of new Set([...routines.scriptsWith('tscn'), ...routines.scriptsWith('uid')])) {
       const lines = script.text
@@ -89,9 +89,7 @@ class RunningScenes {
       const root = scene.path.endsWith('.tscn') && this.mayRun(scene) && instances.at(scene, '');
       if (!root) continue;
       this.roots.add(root.node);
-      const scripts = root.script
-        ? hierarchy.ancestryOf(root.script).classes.flatMap((each) => routines.scriptsOf(each))
-        : [];
+      const scripts = routines.scriptsBehind(root.script);
       if (
         scene.path === mainScene ||
         scripts.some((script) => spawners.has(script) && /\bload\(\s*[^"'\s]|\bLoad</.test(script.text))

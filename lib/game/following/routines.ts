@@ -67,8 +67,10 @@ export class Routines {
     return this.scriptsByWord.get(word) ?? [];
   }
 
-  scriptsOf(owner: GameClass): readonly SearchedScript[] {
-    return this.scriptsByClass.get(owner) ?? [];
+  /** The scripts of a class and of those that it extends. */
+  scriptsBehind(owner: GameClass | undefined): SearchedScript[] {
+    const classes = owner ? this.hierarchy.ancestryOf(owner).classes : [];
+    return classes.flatMap((each) => this.scriptsByClass.get(each) ?? []);
   }
 
   /** Those in which `text` stands before a match of `follows`, which must be sticky. Each is parsed, with a pause. */
@@ -89,7 +91,7 @@ export class Routines {
   }
 
   private readonly declaredBy = keyed((owner: GameClass) => {
-    const routines = this.scriptsOf(owner).flatMap(this.of);
+    const routines = (this.scriptsByClass.get(owner) ?? []).flatMap(this.of);
     return groupBy(routines, (routine) => routine.owner === owner && routine.member?.name);
   });
 

@@ -3,7 +3,8 @@ import { isPauseDue, type Pausing } from '@/lib/pausing';
 import type { Start } from '../game';
 import type { DialogueFile } from '../reading/dialogue';
 import { isSingleWord } from '../reading/words';
-import type { Mention } from './mentions';
+import type { World } from './follower';
+import { textsIn, type Mention } from './mentions';
 import { filesMatching, type Run } from './runs';
 import { HOLE } from './syntax';
 import type { Thing } from './values';
@@ -38,6 +39,7 @@ export function* findStarts(
   runs: readonly Run[],
   mentions: readonly Mention[],
   dialogue: ReadonlyMap<string, DialogueFile>,
+  world: World,
 ): Pausing<Start[]> {
   const starts = new Map<string, Start>();
   const add = (start: Start): unknown => starts.set(`${mentionKey(start)}\n${JSON.stringify(start.cue)}`, start);
@@ -51,22 +53,20 @@ export function* findStarts(
     yield;
   }
 
-  for (const { file, path, cues, routine } of runs) {
+  for (const { file, path, cues } of runs) {
     if (!path || file.thing.kind !== 'text') continue;
     const { from } = file.thing;
-    let isNamed = false;
-    for (const { thing, isLoose } of path.includes(HOLE) ? [] : cues) {
-      const cue = cueOf(thing);
-      const isWritten = cue && thing.kind === 'text';
-      const isSure = isWritten && !isLoose && pathsOf(thing.origin!)(thing.text).size === 1;
-      if (isWritten ? !isSure && !has(path, cue) : thing.kind === 'none' && isLoose && cues.length > 1) continue;
-      add({ path, cue, from: isWritten ? thing.from : from });
-      isNamed = true;
+    const isWorkedOut = path.includes(HOLE);
+    for (const each of matching(path)) {
+      const named = cues.flatMap(({ thing, isLoose }): Start | [] => {
+        const cue = cueOf(thing);
+        if (!cue || thing.kind !== 'text') return isLoose && cues.length > 1 ? [] : { path: each, cue, from };
+        const isSure = !isLoose && !isWorkedOut && pathsOf(thing.origin!)(thing.text).size === 1;
+        return isSure || has(each, cue) ? { path: each, cue, from: thing.from } : [];
+      });
+      (named.length > 0 ? named : [{ path: each, cue: null, from }]).forEach(add);
+      yield;
     }
-    if (!isNamed)
-      for (const each of matching(path))
-        add({ path: each, cue: null, from: path.includes(HOLE) ? routine.from : from });
-    yield;
   }
 
   const followed = followedMentions(runs);
@@ -79,13 +79,14 @@ export function* findStarts(
   );
   const strayCues = new Map(strays.flatMap((thing) => (thing.kind === 'text' ? [[cueOf(thing), thing.from]] : [])));
   for (const [count, mention] of mentions.entries()) {
-    const { from, path, nextWord } = mention;
+    const { from, path, nextWord, ownWords } = mention;
+    for (const cue of ownWords) if (has(path, cue)) add({ path, cue, from });
     const isLost = !followed.has(mentionKey(mention));
     if (isLost && nextWord) add({ path, cue: nextWord, from });
     for (const cue of isLost ? (dialogue.get(path)?.cues ?? []) : [])
       if (strayCues.has(cue)) add({ path, cue, from: strayCues.get(cue)! });
     if (isLost || unfinished.has(mentionKey(mention)))
-      for (const cue of yield* mention.words()) if (has(path, cue)) add({ path, cue, from });
+      for (const cue of yield* textsIn(mention.scripts, world)) if (has(path, cue)) add({ path, cue, from });
     if (isPauseDue(count)) yield;
   }
   return [...starts.values()];

@@ -5,7 +5,7 @@ import { rootedPath, type Paths } from './paths';
 import { isPauseBetween } from './stretches';
 import { isSingleWord } from './words';
 
-/** A node, or a resource that has a script. */
+/** A node, or a resource that has a script or names a file. */
 export interface SceneNode {
   name: string;
   /** From its scene's root, whose own is empty. */
@@ -95,7 +95,7 @@ function* readNode(header: string, settings: string, scene: Scene): Pausing {
   const { files, words } = yield* readQuoted(settings, scene);
   const isResource = !header.startsWith('[node ');
   const script = settings.includes('\nscript = ') ? SCRIPT.exec(settings) : null;
-  if (isResource && !script) return;
+  if (isResource && !script && files.length === 0) return;
   const instance = header.includes(' instance=') ? INSTANCE.exec(header) : null;
   const name = attribute(header, 'name') ?? '';
   const path = pathIn(header, name);
