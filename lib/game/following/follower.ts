@@ -8,7 +8,7 @@ import type { Instance, Instances } from './instances';
 import { parseValue } from './parser';
 import { Routine, type Routines } from './routines';
 import { HOLE, plainName, type Call, type Expression, type Name } from './syntax';
-import { ALWAYS, assuming, gather, just, NONE, PERHAPS, thenEach, under, UNKNOWN, UNSEEN } from './values';
+import { ALWAYS, assuming, gather, just, NONE, PERHAPS, thenEach, thinned, under, UNKNOWN, UNSEEN } from './values';
 import type { Condition, Context, Setting, Thing, Values } from './values';
 
 /** All that was read of a game, as following its values needs it. */
@@ -62,7 +62,7 @@ export class Follower {
     this.known.set(subject, answers.set(question, []));
     this.depth++;
     const result = answer();
-    const values = 'next' in result ? yield* result : result;
+    const values = thinned('next' in result ? yield* result : result);
     this.depth--;
     answers.set(question, values);
     return values;

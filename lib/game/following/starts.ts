@@ -60,7 +60,8 @@ export function* findStarts(
     for (const each of matching(path)) {
       const named = cues.flatMap(({ thing, isLoose }): Start | [] => {
         const cue = cueOf(thing);
-        if (!cue || thing.kind !== 'text') return isLoose && cues.length > 1 ? [] : { path: each, cue, from };
+        if (!cue || thing.kind !== 'text')
+          return thing.kind === 'none' && isLoose && cues.length > 1 ? [] : { path: each, cue, from };
         const isSure = !isLoose && !isWorkedOut && pathsOf(thing.origin!)(thing.text).size === 1;
         return isSure || has(each, cue) ? { path: each, cue, from: thing.from } : [];
       });

@@ -3,7 +3,7 @@ import type { Pausing } from '@/lib/pausing';
 import type { GameClass } from '../game';
 import type { Entry as SceneEntry, Instance } from './instances';
 import type { Routine } from './routines';
-import type { Entry } from './syntax';
+import { HOLE, type Entry } from './syntax';
 
 /** A property that a scene or a resource gives to one object. */
 export interface Setting {
@@ -95,6 +95,32 @@ const MAX_VALUES = 2000;
 const VALUES_PER_PAUSE = 64;
 
 export type Values = readonly Value[];
+
+/** More ways than this to one thing are kept as one, or they would multiply at every step. */
+const MAX_WAYS = 16;
+
+function identityOf(thing: Thing): unknown {
+  if (thing.kind === 'text') return thing.origin ?? (thing.text.includes(HOLE) ? HOLE : thing);
+  if (thing.kind === 'object') return thing.instance;
+  return thing.kind === 'collection' ? thing.entries : thing.kind === 'class' ? thing.script : thing.kind;
+}
+
+/** One value for them all, under only what they all assume. */
+function merged(ways: Values): Value {
+  const shared = [...ways[0].given].filter(([choice, option]) =>
+    ways.every(({ given }) => given.get(choice) === option),
+  );
+  return { thing: ways[0].thing, given: new Map(shared), isLoose: ways.every(({ isLoose }) => isLoose) };
+}
+
+export function thinned(values: Values): Values {
+  if (values.length <= MAX_WAYS) return values;
+  const groups = [...groupBy(values, ({ thing }) => identityOf(thing)).values()];
+  const alike = groups.flatMap((group) => [
+    ...groupBy(group, ({ thing }) => thing.kind === 'text' && thing.text).values(),
+  ]);
+  return alike.flatMap((ways) => (ways.length > MAX_WAYS ? merged(ways) : ways));
+}
 
 /** The values that `step` gives for each item. */
 export function* gather<Item>(items: readonly Item[], step: (item: Item) => Values | Pausing<Values>): Pausing<Values> {
