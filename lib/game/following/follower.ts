@@ -26,6 +26,8 @@ export const BY_THE_ADDON = {};
 
 /** How many expressions a value may pass through. */
 const MAX_DEPTH = 40;
+/** With more keys than this, any entry may be meant. */
+const MAX_KEYS = 32;
 const MAX_STEPS = 200_000;
 
 const GIVES_AN_ELEMENT = /^(?:get|pickrandom|popfront|popback|popat|front|back|dequeue)$/;
@@ -136,7 +138,10 @@ export class Follower {
   }
 
   private *element(receiver: Expression, key: Expression | undefined, context: Context): Pausing<Values> {
-    const keys = key ? yield* this.valuesOf(key, context) : UNKNOWN;
+    const written = key ? yield* this.valuesOf(key, context) : UNKNOWN;
+    const isFew =
+      written.length > 0 && written.length <= MAX_KEYS && written.every(({ thing }) => thing.kind === 'text');
+    const keys = isFew ? written : UNKNOWN;
     return yield* gather(yield* this.valuesOf(receiver, context), (value) =>
       thenEach(under(value, keys), (each) => {
         const name = textOf(each);

@@ -1,4 +1,4 @@
-import { groupBy, keyed, oncePer } from '@/lib/collections';
+import { groupBy, keyed, NO_ITEMS, oncePer } from '@/lib/collections';
 import type { Pausing } from '@/lib/pausing';
 import type { GameClass } from '../game';
 import type { Entry as SceneEntry, Instance } from './instances';
@@ -33,11 +33,14 @@ export type Thing =
   | { kind: 'none' | 'unknown' | 'unseen' };
 
 /**
- * What must hold for a value to arise: the call that entered a routine, the object that a class's code runs on, and the entry
- * that was taken from a collection. Values go together only if they agree on these, which keeps each file with its own cue.
+ * The call that entered a routine, the object that a class's code runs on, and the entry that was taken from a collection. Values
+ * go together only if they agree on these, which keeps each file with its own cue.
  */
+type Given = ReadonlyMap<object, object>;
+
+/** What must hold for a value to arise. */
 export interface Condition {
-  given: ReadonlyMap<object, object>;
+  given: Given;
   /** It may never arise, even then. */
   isLoose: boolean;
 }
@@ -60,34 +63,43 @@ export const UNKNOWN = just({ kind: 'unknown' });
 export const UNSEEN = just({ kind: 'unseen' });
 export const NONE = just({ kind: 'none' });
 
-function agree(a: Condition, b: Condition): boolean {
-  for (const [choice, option] of a.given) if ((b.given.get(choice) ?? option) !== option) return false;
-  return true;
+/** What both assume. Undefined when they disagree. */
+function combined(a: Given, b: Given): Given | undefined {
+  if (a.size < b.size) return combined(b, a);
+  let all = a;
+  for (const choice of b.keys()) {
+    const option = b.get(choice)!;
+    const other = a.get(choice);
+    if (other && other !== option) return undefined;
+    if (!other) all = ((all === a ? new Map(a) : all) as Map<object, object>).set(choice, option);
+  }
+  return all;
 }
 
-const byOption = oncePer((values: readonly Condition[]) =>
+const byOption = oncePer((values: Values) =>
   keyed((choice: object) => groupBy(values, ({ given }) => given.get(choice))),
 );
 
 const FEW = 8;
 
 /** The values that can arise under the condition, each with that condition added to its own. */
-export function under<Each extends Condition>(condition: Condition, values: readonly Each[]): readonly Each[] {
-  if (condition === ALWAYS) return values;
+export function under(condition: Condition, values: Values): Values {
+  if (condition.given.size === 0 && !condition.isLoose) return values;
   let candidates = values;
-  for (const [choice, option] of condition.given) {
-    if (candidates.length <= FEW) break;
-    const groups = byOption(values)(choice) as Map<object | undefined, Each[]>;
-    const [chosen = [], free = []] = [groups.get(option), groups.get(undefined)];
+  for (const choice of values.length > FEW ? condition.given.keys() : NO_ITEMS) {
+    const groups = byOption(values)(choice);
+    const chosen = groups.get(condition.given.get(choice)) ?? [];
+    const free = groups.get(undefined) ?? [];
     if (chosen.length + free.length < candidates.length) candidates = chosen.concat(free);
+    if (candidates.length <= FEW) break;
   }
-  return candidates
-    .filter((value) => agree(condition, value))
-    .map((value) => ({
-      ...value,
-      given: value.given.size === 0 ? condition.given : new Map([...condition.given, ...value.given]),
-      isLoose: condition.isLoose || value.isLoose,
-    }));
+  const agreeing: Value[] = [];
+  for (let at = 0; at < candidates.length; at++) {
+    const { thing, given, isLoose } = candidates[at];
+    const all = combined(condition.given, given);
+    if (all) agreeing.push({ thing, given: all, isLoose: isLoose || condition.isLoose });
+  }
+  return agreeing;
 }
 
 /** Past this, an expression could be anything. */
@@ -97,7 +109,7 @@ const VALUES_PER_PAUSE = 64;
 export type Values = readonly Value[];
 
 /** More ways than this to one thing are kept as one, or they would multiply at every step. */
-const MAX_WAYS = 16;
+const MAX_WAYS = 8;
 
 function identityOf(thing: Thing): unknown {
   if (thing.kind === 'text') return thing.origin ?? (thing.text.includes(HOLE) ? HOLE : thing);

@@ -1,3 +1,4 @@
+import { addTo } from '@/lib/collections';
 import { isPauseDue, type Pausing } from '@/lib/pausing';
 import { stretchesOf } from './stretches';
 
@@ -22,19 +23,21 @@ export function* readWords(text: string): Pausing<{ words: Set<string>; quoted: 
 
 /** As they are stored: in order, which keeps nothing of the source, and parted by spaces. Numbers are left out. */
 export function* storedWords(sets: Iterable<ReadonlySet<string>>): Pausing<string> {
-  const byStart = new Map<string, Set<string>>();
-  let count = 0;
+  const all = new Set<string>();
   for (const words of sets) {
-    for (const word of words) {
-      const start = word.slice(0, 1);
-      if (word.length <= MAX_WORD && !(start <= '9' && /^\d+$/.test(word)))
-        byStart.set(start, (byStart.get(start) ?? new Set<string>()).add(word));
-      if (isPauseDue(count++)) yield;
-    }
+    words.forEach(all.add, all);
+    yield;
+  }
+  // Sorted a letter at a time, since one sort could not pause.
+  const byStart = new Map<string, string[]>();
+  let count = 0;
+  for (const word of all) {
+    if (word.length <= MAX_WORD && !(word[0] <= '9' && /^\d+$/.test(word))) addTo(byStart, word[0], word);
+    if (isPauseDue(count++)) yield;
   }
   const groups: string[] = [];
   for (const start of [...byStart.keys()].sort()) {
-    groups.push([...byStart.get(start)!].sort().join(' '));
+    groups.push(byStart.get(start)!.sort().join(' '));
     yield;
   }
   return groups.join(' ');
