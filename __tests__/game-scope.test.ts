@@ -5,6 +5,7 @@ const A = 'load("res://a.dialogue")';
 const CONTEXT = 'addons/dialogue_manager/nodes/context/dialogue_state_context.gd';
 
 const TOWN = {
+  'a.dialogue': '',
   'mate.gd': 'extends Node2D\nfunc wave():\n\tpass',
   'dock.gd': 'extends Node\nvar tide',
   'mine.gd': 'extends Node\nvar anim\nvar ore',
@@ -37,6 +38,7 @@ describe('bare names', () => {
     [`${SHOW}(${A}, "", [{ who.name: 1 }])`, ALL],
     [`${SHOW}(${A})\n\t${SHOW}(load(who.path), "", who.states)`, ALL],
     [`DialogueManager.get_current_scene = func(): return self\n\t${SHOW}(${A})`, ALL],
+    [`${SHOW}(load("res://a%s.dialogue" % who))`, ALL],
     ['pass', ALL],
   ])('after %j reach %j', (body, expected) => expect(reached(townWith(body))).toBe(expected));
 

@@ -158,7 +158,7 @@ describe('a start that is only possible counts where the file has the cue', () =
     [`queue.push(${A})\nqueue.push_cue("hi")`, 'a:hi'],
     [`${SHOW}(${A}, "hi")\n$Anim.play("idle")`, 'a:hi'],
     [`${SHOW}(load("res://%s.dialogue" % day), "hi")`, ''],
-    [`${SHOW}(load("res://a%s.dialogue" % day), "hi")`, 'a:null'],
+    [`${SHOW}(load("res://a%s.dialogue" % day), "hi")`, 'a:hi'],
   ])('%j starts %j', (body, expected) => expect(startsIn({ ...dialogue, ...script(body) })).toBe(expected));
 
   test('dialogue may choose the file', () => {
@@ -211,7 +211,7 @@ test('keeps single quoted words and the paths of dialogue', () => {
     'a.tscn': scene({ '.': 'Node\nscript = <npc.gd>\nitem = &"ключ"' }),
     'a.dialogue': '',
   });
-  expect([...quotedWords(game)]).toEqual(['gate_open', 'rope', 'ключ']);
+  expect([...quotedWords(game)]).toEqual(['Root', 'gate_open', 'rope', 'ключ']);
   expect([...dialoguePaths(game)]).toEqual(['a.dialogue']);
 });
 
@@ -223,4 +223,10 @@ test("finds an autoload's script in any case or Unicode form, and names those st
   const scripts = ['auto/inn.gd', 'cafe\u0301.gd'].map((path) => ({ path, text: 'extends Node' }));
   const game = readGame([{ path: 'project.godot', text }, ...scripts]);
   expect(missingAutoloads(game).map(({ name }) => name)).toEqual(['Gone', 'Lost']);
+});
+
+test('a merge may leave the list of autoloads in two parts', () => {
+  const text =
+    '[autoload]\nInn="*res://inn.gd"\n[input]\nup="w"\n[autoload]\nInn="*res://inn.gd"\nMill="*res://mill.gd"';
+  expect(readGame([{ path: 'project.godot', text }]).autoloads.map(({ name }) => name)).toEqual(['Inn', 'Mill']);
 });

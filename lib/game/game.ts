@@ -30,9 +30,9 @@ export interface Usage {
   /** The nodes that all dialogue can reach, each under its alias. */
   contexts: GameNode[];
   dialoguePaths: string[];
-  /** The single words that stand in quotes, parted by spaces. */
+  /** The single words that stand in quotes, the names of nodes and groups included, parted by spaces. */
   quotedWords: string;
-  /** Every word of its scripts and every name of a node, likewise. */
+  /** Every word of its scripts, likewise. */
   words: string;
 }
 

@@ -1,6 +1,6 @@
 import { addTo, keyed } from '@/lib/collections';
 import { engineAncestry, engineClassSpelt } from '@/lib/godot/engine';
-import { isPauseDue, type Pausing } from '@/lib/pausing';
+import { isPauseDue, withoutPauses, type Pausing } from '@/lib/pausing';
 import type { Declaration, GameClass, GameNode } from './game';
 
 /** A class and those that it extends, nearest first, down to one of Godot's if that is known. */
@@ -40,9 +40,14 @@ export class Hierarchy {
   }
 
   ancestryOf(start: GameClass): Ancestry {
+    return this.ancestries.get(start) ?? withoutPauses(this.findAncestry(start));
+  }
+
+  private *findAncestry(start: GameClass): Pausing<Ancestry> {
     const { ancestries } = this;
     const waiting = ancestries.has(start) ? [] : [start];
-    while (waiting.length > 0) {
+    for (let count = 0; waiting.length > 0; count++) {
+      if (isPauseDue(count)) yield;
       const child = waiting[waiting.length - 1];
       // Set before the parents are looked for, so that classes which extend each other come to an end.
       if (!ancestries.has(child)) ancestries.set(child, { classes: [child] });
@@ -64,7 +69,7 @@ export class Hierarchy {
   *prepare(): Pausing {
     let count = 0;
     for (const each of this.byId.values()) {
-      for (const ancestor of this.ancestryOf(each).classes) addTo(this.families, ancestor, each);
+      for (const ancestor of (yield* this.findAncestry(each)).classes) addTo(this.families, ancestor, each);
       if (isPauseDue(count++)) yield;
     }
   }

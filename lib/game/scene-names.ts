@@ -1,4 +1,5 @@
 import { lazily } from '@/lib/collections';
+import { engineClassSpelt } from '@/lib/godot/engine';
 import type { Game, GameClass, GameNode, KnownReach } from './game';
 import type { GameTypes } from './game-types';
 import { engineLayers, inPascalCase, layerOf, toMember } from './layers';
@@ -17,7 +18,15 @@ const propertiesOf = (nodes: readonly GameNode[], typeOf: (node: GameNode) => Ty
   layerOf(nodes, (node) => toMember({ kind: 'property', name: node.name, type: '' }, 'script', () => typeOf(node)));
 
 function inheritedBy(nodes: readonly GameNode[], { classes }: Game, types: GameTypes): Layer {
-  const engineClasses = new Set(['Node', ...nodes.flatMap((node) => types.ancestryOf(node).engineClass ?? [])]);
+  const scripts = types.hierarchy.withAncestors(
+    nodes.flatMap(({ scriptPath }) => types.hierarchy.withId(scriptPath) ?? []),
+  );
+  const written = new Set([
+    'Node',
+    ...scripts.map(({ parent }) => parent),
+    ...nodes.map(({ nodeClass = '' }) => nodeClass),
+  ]);
+  const engineClasses = new Set([...written].flatMap((name) => engineClassSpelt(name) ?? []));
   const layers = [...engineClasses].flatMap(engineLayers);
   return anyOf(classes.some(({ isCSharp }) => isCSharp) ? [...layers, inPascalCase(layers)] : layers);
 }

@@ -3,7 +3,7 @@ import type { GameClass } from '../game';
 import type { Hierarchy } from '../hierarchy';
 import type { Paths } from '../reading/paths';
 import { resourcePath, settingOf } from '../reading/scene';
-import { argumentFor, assignmentsTo, callsOf, isBalloonStart, testsForCues, type Caller, type Use } from './uses';
+import { argumentFor, isBalloonStart, isOnSelf, testsForCues, type Effect, type Use, type Uses } from './uses';
 import type { Instance, Instances } from './instances';
 import { parseValue } from './parser';
 import { Routine, type Routines } from './routines';
@@ -15,6 +15,7 @@ import type { Condition, Context, Setting, Thing, Values } from './values';
 export interface World {
   hierarchy: Hierarchy;
   routines: Routines;
+  uses: Uses;
   instances: Instances;
   paths: Paths;
   /** What dialogue itself assigns to each name. */
@@ -43,7 +44,6 @@ const textOf = (thing: Thing): string => (thing.kind === 'text' ? thing.text : H
 /** Finds what an expression can be, by following it back to where its values are written. */
 export class Follower {
   private readonly known = new Map<object, Map<string, Values>>();
-  private readonly calls = new Map<Routine, Caller[]>();
   private depth = 0;
   private steps = 0;
 
@@ -250,11 +250,11 @@ export class Follower {
     });
   }
 
-  private assigned(declared: Routine, effect: 'sets' | 'adds'): Pausing<Values> {
+  private assigned(declared: Routine, effect: Effect): Pausing<Values> {
     const follower = this;
     return this.once(declared, effect, function* () {
       return yield* gather(
-        yield* assignmentsTo(declared, effect, follower.world),
+        yield* follower.world.uses.assignmentsTo(declared, effect),
         function* ({ node, routine, value }) {
           const conditions = yield* follower.meaning(declared, { node, routine });
           return conditions.length === 0 ? [] : yield* passed(conditions, yield* follower.valuesOf(value, routine));
@@ -268,13 +268,12 @@ export class Follower {
   /** The conditions under which a use of a name means this member. None if it surely means another. */
   private *meaning(declared: Routine, { node, routine }: Use): Pausing<Values> {
     const { routines, instances, hierarchy } = this.world;
-    const isOwn = (node.receiver?.kind ?? 'self') === 'self';
-    if (isOwn && routine.owner === declared.owner) return NONE;
-    const isRelated = (a: GameClass, b: GameClass): boolean => hierarchy.ancestryOf(a).classes.includes(b);
-    if (isOwn && !isRelated(routine.owner, declared.owner) && !isRelated(declared.owner, routine.owner)) return [];
+    if (isOnSelf(node) && routine.owner === declared.owner) return NONE;
+    if (this.steps++ > MAX_STEPS) return [];
     const receivers = yield* this.receiverOf(node, routine);
     const known = yield* thenEach(receivers, (thing) => {
-      if (thing.kind === 'class') return isRelated(thing.script, declared.owner) ? NONE : [];
+      if (thing.kind === 'class')
+        return hierarchy.ancestryOf(thing.script).classes.includes(declared.owner) ? NONE : [];
       if (thing.kind !== 'object' || !instances.isOf(thing.instance, declared.owner)) return [];
       return node.name === 'new' ? [] : under(assuming(declared.owner, thing.instance), NONE);
     });
@@ -286,8 +285,7 @@ export class Follower {
   private *parameter(routine: Routine, name: string): Pausing<Values> {
     const follower = this;
     const fallback = routine.body.defaults.get(name);
-    if (!this.calls.has(routine)) this.calls.set(routine, yield* callsOf(routine, this.world));
-    const values = yield* gather(this.calls.get(routine)!, function* (call) {
+    const values = yield* gather(yield* this.world.uses.callsOf(routine), function* (call) {
       const given = argumentFor(name, routine, call.node);
       const conditions = !given ? [] : call.isSignal ? NONE : yield* follower.meaning(routine, call);
       if (conditions.length === 0) return [];

@@ -16,6 +16,7 @@ import { findReaches } from './reach';
 import { Routines, type SearchedScript } from './routines';
 import { findRuns } from './runs';
 import { findStarts } from './starts';
+import { Uses } from './uses';
 import { just, UNSEEN, type Values } from './values';
 
 export type { SearchedScript };
@@ -62,7 +63,14 @@ function* followerOf(files: ReadFiles): Pausing<Follower> {
     }
     yield;
   }
-  return new Follower({ hierarchy, routines, instances, paths, setByDialogue });
+  return new Follower({
+    hierarchy,
+    routines,
+    uses: new Uses(routines, hierarchy, scenes),
+    instances,
+    paths,
+    setByDialogue,
+  });
 }
 
 /** Follows the game's values to the calls that start dialogue. It also notes on each class the nodes that it holds. */

@@ -176,9 +176,10 @@ export function* findReaches(
 
   const passedNodes = new NodeSet();
   for (const handed of [balloons, ...byPath.values()]) for (const node of handed.keys.list()) passedNodes.add(node);
+  const named = new Set(byPath.keys());
   const worked = [...byPath].filter(([path]) => path.includes(HOLE));
   for (const [pattern, handed] of worked) {
-    for (const path of filesMatching(pattern, [...new Set([...dialoguePaths, ...byPath.keys()])]))
+    for (const path of filesMatching(pattern, [...new Set([...dialoguePaths, ...named])]))
       if (!path.includes(HOLE)) handedTo(path).take(handed);
     yield;
   }
@@ -190,7 +191,8 @@ export function* findReaches(
     scriptPath ? !!hierarchy.withId(scriptPath) : !!nodeClass;
   const reaches = [...byPath].flatMap(([path, { objects, keys, starters, isInAnyScene, isOpen }]): Reach[] => {
     if (path.includes(HOLE)) return [];
-    if (isOpen || isChanged || !objects.list().every(isKnown)) return [{ path }];
+    // With only a worked-out path to go by, it is not known that these are the file's starts.
+    if (isOpen || isChanged || !named.has(path) || !objects.list().every(isKnown)) return [{ path }];
     return [{ path, known: { objects: objects.list(), keys: keys.list(), starters: [...starters], isInAnyScene } }];
   });
   return { reaches, sceneRoots: scenes.roots.list(), passedNodes: passedNodes.list() };

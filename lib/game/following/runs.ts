@@ -2,7 +2,7 @@ import type { Pausing } from '@/lib/pausing';
 import type { Follower } from './follower';
 import type { Routine } from './routines';
 import { HOLE, nameIn, plainName, type Call, type Expression } from './syntax';
-import { callsNamed, testsForCues } from './uses';
+import { testsForCues } from './uses';
 import { NONE, PERHAPS, under, type Value, type Values } from './values';
 
 /** One call of the addon, with one of the files that may reach it, and the cues and states that go with that file. */
@@ -53,7 +53,7 @@ function pathOf({ thing }: Value, follower: Follower): string | undefined {
 export function* findRuns(follower: Follower): Pausing<Run[]> {
   const runs: Run[] = [];
   for (const name of STARTING_CALLS) {
-    for (const { node, routine } of yield* callsNamed(name, follower.world)) {
+    for (const { node, routine } of yield* follower.world.uses.callsNamed(name)) {
       const [fileArgument, cue, passed] = argumentsOf(node, follower);
       // A balloon asks for each further line by its id.
       if (!fileArgument || (cue?.kind === 'name' && /^(?:next)?id$/.test(plainName(cue.name)))) continue;

@@ -1,10 +1,10 @@
-import { oncePer } from '@/lib/collections';
-import type { Pausing } from '@/lib/pausing';
-import type { World } from './follower';
-import type { Routine, SearchedScript } from './routines';
+import { groupBy, keyed, oncePer } from '@/lib/collections';
+import { isPauseDue, pausingOncePer, type Pausing } from '@/lib/pausing';
+import type { GameClass } from '../game';
+import type { Hierarchy } from '../hierarchy';
+import type { Scene } from '../reading/scene';
+import type { Routine, Routines, SearchedScript } from './routines';
 import { nameIn, plainName, type Call, type Expression, type Name } from './syntax';
-
-/* The places that may call a method or assign to a property, found by its name alone. */
 
 export interface Use<Node = Name | Call> {
   node: Node;
@@ -16,38 +16,103 @@ export interface Caller extends Use<Call> {
   isSignal?: boolean;
 }
 
+export interface Assigner extends Use<Name> {
+  value: Expression;
+}
+
+export type Effect = 'sets' | 'adds';
+
 const ENDS_WORD = /(?!\w)/y;
-const IS_SET = /[ \t]*\+?=[^=]/y;
-const IS_ADDED_TO = /\[|\.\w+[ \t]*(?:\(|=[^=])/y;
+const FOLLOWS = { sets: /[ \t]*\+?=[^=]/y, adds: /\[|\.\w+[ \t]*(?:\(|=[^=])/y };
 
-export function* callsNamed(name: string, { routines }: World, word = name): Pausing<Use<Call>[]> {
-  const callers = yield* routines.mentioning(word, ENDS_WORD);
-  return callers.flatMap((routine) =>
-    routine.body.calls.flatMap((node) => (node.name === name ? { node, routine } : [])),
-  );
-}
+export const isOnSelf = ({ receiver }: Name | Call): boolean => (receiver?.kind ?? 'self') === 'self';
 
-/** The signals that a script or a scene connects to a method of this name. */
-function* signalsTo(name: string, { routines, instances }: World): Pausing<Set<string>> {
-  const signals = new Set<string>();
-  for (const { body } of yield* routines.mentioning(name, ENDS_WORD)) {
-    for (const { name: called, receiver, args } of body.calls) {
-      const at = plainName(called) === 'connect' ? args.findIndex(({ value }) => nameIn(value) === name) : -1;
-      if (at >= 0) signals.add(nameIn(at === 0 ? receiver : args[0].value) ?? '');
-    }
+/** Those on `self` by their class, and the others under `undefined`. */
+const byClass = oncePer((uses: readonly Use[]) =>
+  groupBy(uses, ({ node, routine }) => (isOnSelf(node) ? routine.owner : undefined)),
+);
+
+/** The places that may call a method or assign to a property, found by its name. */
+export class Uses {
+  /** One object for each name, under which its answers are kept. */
+  private readonly question = keyed((name: string) => ({ name }));
+
+  constructor(
+    private readonly routines: Routines,
+    private readonly hierarchy: Hierarchy,
+    private readonly scenes: ReadonlyMap<string, Scene>,
+  ) {}
+
+  callsNamed(name: string): Pausing<Caller[]> {
+    return this.calls.pausing(this.question(name));
   }
-  for (const { connections } of instances.scenes.values())
-    for (const signal of connections.get(name) ?? []) signals.add(signal);
-  return signals;
-}
 
-export function* callsOf(method: Routine, world: World): Pausing<Caller[]> {
-  const { name } = method.member!;
-  if (name === '_init') return method.owner.name ? yield* callsNamed('new', world, method.owner.name) : [];
-  let calls = yield* callsNamed(name, world);
-  for (const signal of yield* signalsTo(name, world))
-    calls = calls.concat((yield* callsNamed(signal, world)).map((use) => ({ ...use, isSignal: true })));
-  return calls;
+  /** The same call always gives the same object. */
+  readonly callsOf = pausingOncePer((method: Routine) => this.findCallers(method)).pausing;
+
+  *assignmentsTo(property: Routine, effect: Effect): Pausing<Assigner[]> {
+    const all = yield* this.assigners[effect].pausing(this.question(property.member!.name));
+    // Its own setter only passes on what is assigned elsewhere.
+    return this.mayMean(property, all).filter(({ routine }) => routine !== property);
+  }
+
+  *findAssigners(name: string, effect: Effect, scripts?: readonly SearchedScript[]): Pausing<Assigner[]> {
+    return (yield* this.routines.mentioning(name, FOLLOWS[effect], scripts)).flatMap((routine) => {
+      const own = routine.body.assignments.filter(({ target }) => target.name === name);
+      const isHidden =
+        own.some((each) => each.effect === 'declares') || routine.member?.params?.some((each) => each.name === name);
+      const meant = own.filter((each) => each.effect === effect && (each.target.receiver || !isHidden));
+      return meant.map(({ target, value }) => ({ node: target, routine, value }));
+    });
+  }
+
+  private readonly assigners = {
+    sets: pausingOncePer(({ name }: { name: string }) => this.findAssigners(name, 'sets')),
+    adds: pausingOncePer(({ name }: { name: string }) => this.findAssigners(name, 'adds')),
+  };
+
+  private readonly calls = pausingOncePer(({ name }: { name: string }) => this.findCalls(name, name));
+
+  private readonly signalCalls = pausingOncePer(({ name }: { name: string }) => this.findSignalCalls(name));
+
+  /** Leaves out the uses on `self` in classes that are neither above nor below the member's. */
+  private mayMean<Each extends Use>({ owner }: Routine, uses: readonly Each[]): Each[] {
+    const { hierarchy } = this;
+    const related = new Set<GameClass>([...hierarchy.ancestryOf(owner).classes, ...hierarchy.familyOf(owner)]);
+    return [undefined, ...related].flatMap((each) => (byClass(uses).get(each) ?? []) as Each[]);
+  }
+
+  private *findCalls(name: string, word: string): Pausing<Caller[]> {
+    const calls: Caller[] = [];
+    for (const [count, routine] of (yield* this.routines.mentioning(word, ENDS_WORD)).entries()) {
+      for (const node of routine.body.calls) if (node.name === name) calls.push({ node, routine });
+      if (isPauseDue(count)) yield;
+    }
+    return calls;
+  }
+
+  private *findCallers(method: Routine): Pausing<Caller[]> {
+    const { name } = method.member!;
+    if (name === '_init') return method.owner.name ? yield* this.findCalls('new', method.owner.name) : [];
+    const direct = this.mayMean(method, yield* this.callsNamed(name));
+    return direct.concat(yield* this.signalCalls.pausing(this.question(name)));
+  }
+
+  /** Where the signals are sent that a script or a scene connects to a method of this name. */
+  private *findSignalCalls(name: string): Pausing<Caller[]> {
+    const signals = new Set<string>();
+    for (const { body } of yield* this.routines.mentioning(name, ENDS_WORD)) {
+      for (const { name: called, receiver, args } of body.calls) {
+        const at = /^connect$/i.test(called) ? args.findIndex(({ value }) => nameIn(value) === name) : -1;
+        if (at >= 0) signals.add(nameIn(at === 0 ? receiver : args[0].value) ?? '');
+      }
+    }
+    for (const { connections } of this.scenes.values()) connections.get(name)?.forEach(signals.add, signals);
+    let calls: Caller[] = [];
+    for (const signal of signals)
+      calls = calls.concat((yield* this.callsNamed(signal)).map((use) => ({ ...use, isSignal: true })));
+    return calls;
+  }
 }
 
 /** What a call passes for a parameter. Undefined when it cannot be a call of this method. */
@@ -61,24 +126,6 @@ export function argumentFor(
   if (args.length > params.length || (lacking > 0 && !isBound)) return undefined;
   const placed = args[params.findIndex((param) => param.name === name) - lacking];
   return (args.find(({ key }) => nameIn(key) === name) ?? (placed?.key ? undefined : placed))?.value ?? 'default';
-}
-
-export function* assignmentsTo(
-  property: Routine,
-  effect: 'sets' | 'adds',
-  { routines }: World,
-  scripts?: readonly SearchedScript[],
-): Pausing<(Use<Name> & { value: Expression })[]> {
-  const { name } = property.member!;
-  const assigners = yield* routines.mentioning(name, effect === 'sets' ? IS_SET : IS_ADDED_TO, scripts);
-  // Its own setter only passes on what is assigned elsewhere.
-  return assigners.flatMap((routine) => {
-    const own = routine === property ? [] : routine.body.assignments.filter(({ target }) => target.name === name);
-    const isHidden =
-      own.some((each) => each.effect === 'declares') || routine.member?.params?.some((each) => each.name === name);
-    const meant = own.filter((each) => each.effect === effect && (each.target.receiver || !isHidden));
-    return meant.map(({ target, value }) => ({ node: target, routine, value }));
-  });
 }
 
 /** The addon starts a balloon by a method of this name. */

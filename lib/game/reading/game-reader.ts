@@ -13,7 +13,7 @@ import { Paths } from './paths';
 import { readProjectSettings, type ProjectSettings } from './project-settings';
 import { salvage } from './salvage';
 import { locateFiles, readScene, type Scene, type SceneNode } from './scene';
-import { isSingleWord, readWords, storedWords } from './words';
+import { readWords, storedWords } from './words';
 
 const UID = /uid:\/\/\w+/;
 const IDENTIFIER = /^[^\s\d!-/:-@[-^`{-~][^\s!-/:-@[-^`{-~]*$/;
@@ -28,6 +28,7 @@ export class GameReader {
   private readonly scenes = new Map<string, Scene>();
   private readonly scripts: (SearchedScript & { quoted: ReadonlySet<string> })[] = [];
   private readonly dialogue = new Map<string, DialogueFile>();
+  private readonly words = new Set<string>();
   private readonly paths = new Paths();
   private readonly dialogueUids: Record<string, string> = {};
   private readonly passedKeys = new Set<string>();
@@ -63,7 +64,7 @@ export class GameReader {
     const settings = this.settings.autoloads.filter(({ name }) => name !== ADDON_SINGLETON);
     const autoloads = settings.map(({ name, target }) => this.autoload(name, paths.locate(target)));
     const nodes = yield* this.distinctNodes(new Set(settings.map(({ target }) => paths.locate(target))));
-    this.markInScene(classes, nodes, autoloads);
+    yield* this.markInScene(classes, nodes, autoloads);
     for (const [count, each] of classes.entries()) {
       if (/^uid:|\.gd$/.test(each.parent)) each.parent = paths.locate(each.parent);
       for (const member of each.members) if (member.kind === 'class') this.linkPreload(member);
@@ -78,17 +79,16 @@ export class GameReader {
     const { settings, dialogue, paths } = this;
     const scripts = this.scripts.filter(({ path }) => this.isGamesOwn(path));
     const scenes = new Map([...this.scenes].filter(([path]) => this.isGamesOwn(path)));
-    const nodeNames = [...scenes.values()].map(
-      ({ byPath }) => new Set([...byPath.values()].map(({ name }) => name).filter(isSingleWord)),
-    );
+    const quoted = new Set<string>();
+    for (const each of [...scripts.map((script) => script.quoted), ...[...scenes.values()].map(({ words }) => words)]) {
+      each.forEach(quoted.add, quoted);
+      yield;
+    }
     return {
       ...(yield* followGame({ settings, classes, scripts, scenes, dialogue, paths })),
       dialoguePaths: [...dialogue.keys()],
-      quotedWords: yield* storedWords([
-        ...scripts.map(({ quoted }) => quoted),
-        ...[...scenes.values()].map(({ words }) => words),
-      ]),
-      words: yield* storedWords([...this.scripts.map(({ words }) => words), ...nodeNames]),
+      quotedWords: yield* storedWords(quoted),
+      words: yield* storedWords(this.words),
     };
   }
 
@@ -118,11 +118,12 @@ export class GameReader {
   }
 
   /** Any of the game's scripts may be the scene's, but an autoload's is only if it is attached or handed over too. */
-  private markInScene(classes: GameClass[], nodes: readonly GameNode[], autoloads: readonly Autoload[]): void {
+  private *markInScene(classes: GameClass[], nodes: readonly GameNode[], autoloads: readonly Autoload[]): Pausing {
     const { passedObjects: passed } = this;
     const attached = new Set(nodes.map(({ scriptPath }) => scriptPath));
     const apart = new Set(autoloads.map(({ name, scriptPath }) => (passed.has(name) ? null : scriptPath)));
-    for (const each of classes) {
+    for (const [count, each] of classes.entries()) {
+      if (isPauseDue(count)) yield;
       const { id, name = id } = each;
       const script = scriptOf(id);
       const isLikely = script === id ? !apart.has(id) : this.starters.has(script);
@@ -144,7 +145,7 @@ export class GameReader {
   private *addScript(id: string, path: string, text: string): Pausing {
     const script = yield* this.readScript(id, text);
     for (const each of script.classes) (script.isCSharp ? this.csharp : this.gdscript).push(each);
-    this.scripts.push({ ...script, ...(yield* readWords(text)), path });
+    this.scripts.push({ ...script, ...(yield* readWords(text, this.words)), path });
     for (const tag of readCustomTags(text)) this.customTags.add(tag);
     if (isAddonRuntime(id)) this.addonCalls = readAddonCalls(text);
     const isTalking = addonOf(id) !== 'dialogue_manager' && text.includes(`${ADDON_SINGLETON}.`);

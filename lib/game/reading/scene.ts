@@ -36,12 +36,13 @@ export interface Scene {
   connections: Map<string, string[]>;
   /** Scripts that are saved inside it. */
   scripts: { id: string; text: string }[];
-  /** All that it has in quotes, the names of its animations included. */
+  /** All that it has in quotes, the names of its nodes and animations included. */
   words: Set<string>;
 }
 
 const SCRIPT = /\nscript = (Ext|Sub)Resource\( ?"?([^")\s]*)/;
 const INSTANCE = / instance=ExtResource\( ?"?([^")\s]*)/;
+const GROUPS = / groups=\[([^\]]*)/;
 const SOURCE = /script\/source = "((?:[^"\\]+|\\[^])*)/y;
 const FOLLOWED_FILE = /\.(?:gd|cs|t?scn|tres|dialogue)"/;
 const NEXT_SETTING = /\n[\w/]+ = /;
@@ -99,6 +100,8 @@ function* readNode(header: string, settings: string, scene: Scene): Pausing {
   const instance = header.includes(' instance=') ? INSTANCE.exec(header) : null;
   const name = attribute(header, 'name') ?? '';
   const path = pathIn(header, name);
+  const groups = header.includes(' groups=') ? GROUPS.exec(header)?.[1].split('"') : undefined;
+  for (const word of [name, ...(groups ?? [])]) if (isSingleWord(word)) scene.words.add(word);
   scene.byPath.set(path, {
     name,
     path,

@@ -1,5 +1,4 @@
-import { addTo } from '@/lib/collections';
-import { isPauseDue, type Pausing } from '@/lib/pausing';
+import type { Pausing } from '@/lib/pausing';
 import { stretchesOf } from './stretches';
 
 const MAX_WORD = 60;
@@ -8,37 +7,34 @@ const SINGLE_WORD = new RegExp(`^${WORD.source}$`);
 
 export const isSingleWord = (text: string): boolean => text.length <= MAX_WORD && SINGLE_WORD.test(text);
 
-/** Every word of a script, and those that stand alone in quotes. */
-export function* readWords(text: string): Pausing<{ words: Set<string>; quoted: Set<string> }> {
+/** Every word of a script, and those that stand alone in quotes. The words are also added to `all`. */
+export function* readWords(
+  text: string,
+  all = new Set<string>(),
+): Pausing<{ words: Set<string>; quoted: Set<string> }> {
   const [words, quoted] = [new Set<string>(), new Set<string>()];
   for (const stretch of stretchesOf(text)) {
-    (stretch.match(WORD) ?? []).forEach(words.add, words);
+    const found = new Set(stretch.match(WORD));
+    for (const set of [words, all]) found.forEach(set.add, set);
     // What lies between two strings is never one word, so it does not matter which parts are the strings.
     for (const quote of '"\'')
-      for (const part of stretch.split(quote).slice(1, -1)) if (words.has(part)) quoted.add(part);
+      for (const part of stretch.split(quote).slice(1, -1)) if (found.has(part)) quoted.add(part);
     yield;
   }
   return { words, quoted };
 }
 
-/** As they are stored: in order, which keeps nothing of the source, and parted by spaces. Numbers are left out. */
-export function* storedWords(sets: Iterable<ReadonlySet<string>>): Pausing<string> {
-  const all = new Set<string>();
-  for (const words of sets) {
-    words.forEach(all.add, all);
+/** As many as can be sorted with no pause. */
+const WORDS_PER_RUN = 4000;
+
+/** As they are stored: parted by spaces, and in sorted runs, which keeps nothing of the source. Numbers are left out. */
+export function* storedWords(words: ReadonlySet<string>): Pausing<string> {
+  const all = [...words];
+  const runs: string[] = [];
+  for (let at = 0; at < all.length; at += WORDS_PER_RUN) {
+    const run = all.slice(at, at + WORDS_PER_RUN).filter((word) => word.length <= MAX_WORD && /\D/.test(word));
+    runs.push(run.sort().join(' '));
     yield;
   }
-  // Sorted a letter at a time, since one sort could not pause.
-  const byStart = new Map<string, string[]>();
-  let count = 0;
-  for (const word of all) {
-    if (word.length <= MAX_WORD && !(word[0] <= '9' && /^\d+$/.test(word))) addTo(byStart, word[0], word);
-    if (isPauseDue(count++)) yield;
-  }
-  const groups: string[] = [];
-  for (const start of [...byStart.keys()].sort()) {
-    groups.push(byStart.get(start)!.sort().join(' '));
-    yield;
-  }
-  return groups.join(' ');
+  return runs.join(' ');
 }
