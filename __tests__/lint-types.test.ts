@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { Names } from '@/lib/game';
-import { membersInReach, referencesTo, typeOf } from '@/lib/typing';
+import { contextOf, membersInReach, referencesTo, typeOf } from '@/lib/typing';
 import { readProject } from '@/lib/project';
 import { readExpression, treeOf } from '@/lib/script';
 import { applyEdits } from '@/lib/text/edits';
@@ -171,11 +171,15 @@ describe('references', () => {
     'set gold = "gold" +',
     'do GameState.emit_signal("door_opened")',
   ].join('\n');
-  const [script] = readProject([{ id: 'a', path: 'a.dialogue', content }], 4).scripts;
+  const project = readProject([{ id: 'a', path: 'a.dialogue', content }], 4);
+  const [script] = project.scripts;
   const marked = (referent) =>
     applyEdits(
       content,
-      referencesTo(script, referent, { version: 4, names: new Names(GLOBALS) }).map((span) => ({ ...span, text: '@' })),
+      referencesTo(script, referent, contextOf(script, project, new Names(GLOBALS))).map((span) => ({
+        ...span,
+        text: '@',
+      })),
     ).split('\n');
 
   test('to a member are its uses in code, whether or not that compiles', () => {

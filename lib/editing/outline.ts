@@ -1,7 +1,7 @@
 import { startsOf, type Names } from '@/lib/game';
 import type { LintProblem } from '@/lib/lint';
-import type { CodeContext } from '@/lib/typing';
 import { lineAt, speakersOf, type Project, type Script } from '@/lib/project';
+import { contextOf, type CodeContext } from '@/lib/typing';
 
 /** The names that the editor offers in a file. */
 export interface Outline {
@@ -38,7 +38,7 @@ function chipsOf(script: Script, { cast, problems }: Sources): string[] {
 
 export function outlineOf(script: Script, sources: Sources): Outline {
   const { project, names } = sources;
-  const context = { version: project.version, names, scope: names.scope(script.usings) };
+  const context = contextOf(script, project, names);
   return {
     targets: project.targetsFrom(script),
     code: { context, project },

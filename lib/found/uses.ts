@@ -4,6 +4,7 @@ import { SCENE_GROUP } from '@/lib/model/records';
 import type { Pausing } from '@/lib/pausing';
 import type { Project } from '@/lib/project';
 import { isSurelySlip } from '@/lib/text/nearness';
+import { contextOf } from '@/lib/typing';
 import { homesOf, unknownNamesIn, type Home } from '@/lib/undeclared';
 
 /** One use of an undeclared name, with the likeliest home that its own line suggests. Lines count from 1. */
@@ -29,9 +30,8 @@ export const isCall = ({ member }: Use): boolean => member?.use.kind === 'method
 export function* usesIn(project: Project, names: Names): Pausing<Use[]> {
   const uses: Use[] = [];
   for (const script of project.scripts) {
-    const scope = names.scope(script.usings);
-    const context = { version: project.version, names, scope };
-    const reached = [...script.usings, ...scope.reached];
+    const context = contextOf(script, project, names);
+    const reached = [...context.scope.usings, ...context.scope.reached];
     for (const unknown of unknownNamesIn(script, context)) {
       const home = unknown && homesOf(unknown, context).find(({ needsUsing }) => !needsUsing);
       const isBare = unknown?.kind === 'leading' && home?.autoloadName !== unknown.name;

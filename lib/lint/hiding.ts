@@ -113,9 +113,16 @@ export const HIDING: readonly Hiding[] = [
   // A `using` line that is only mistyped is not missing too.
   {
     causes: [...SLIPS, 'bad-using', 'unknown-using'],
-    echoes: ['missing-using'],
+    echoes: ['missing-using', 'imported-using'],
     key: ({ finding }) => ((finding.meant ?? finding.where.line).kind === 'using' ? 'using' : undefined),
     echoKey: () => 'using',
+  },
+  // Its fix may add the same line.
+  { causes: ['missing-using'], echoes: ['imported-using'], key: () => 'using' },
+  {
+    causes: ['misspelt-value', 'unknown-member'],
+    echoes: ['misspelt-key'],
+    key: ({ line, finding }) => `${line} ${finding.span.start}`,
   },
   { causes: ['split-roll'], echoes: ['never-played'], key: sameLine },
   // Where a section does not compile, or is misread, where its lines lead is a guess.

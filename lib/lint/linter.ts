@@ -3,13 +3,13 @@ import { Names, type DeclaredGlobal, type Game, type Scope } from '@/lib/game';
 import { isPauseDue, withoutPauses, type Pausing } from '@/lib/pausing';
 import { ProjectReader, type Project, type Script, type Section, type SourceFile } from '@/lib/project';
 import type { AddonVersion } from '@/lib/script';
+import { contextOf } from '@/lib/typing';
 import { Census, type Verdicts } from './census';
 import { checkFile } from './check-file';
 import { walkCode, type WalkedExpressions } from './code-walk';
 import type { LintProblem, RenamedCue } from './problem';
 import { recoverSection } from './recover';
 import type { CodeContext, FileContext, FileFinding } from './rule';
-import { scopeOf } from './scope';
 import { toProblem } from './to-problem';
 import { SURVEYS, walkSection, type WalkedSection } from './walk';
 
@@ -82,10 +82,9 @@ export class Linter {
     const { names, cast } = this.settle(input);
     for (const id of this.walked.keys()) if (!project.script(id) && this.walked.delete(id)) this.checked.delete(id);
     for (const script of project.scripts) {
-      const scope = scopeOf(script, project, names);
+      const context = contextOf(script, project, names);
       const known = this.walked.get(script.id);
-      if (known?.script !== script || known.scope !== scope)
-        yield* this.walk(script, { version: project.version, names, scope });
+      if (known?.script !== script || known.scope !== context.scope) yield* this.walk(script, context);
     }
     const verdicts: Verdicts[] = [];
     for (const [index, census] of this.censuses.entries()) {

@@ -19,7 +19,7 @@ export interface RenamePlan {
 
 /** `names` are those from before the rename. */
 export async function planRename(rename: Rename, project: Project, names: Names): Promise<RenamePlan> {
-  const renameIn = rename.kind === 'character' ? speakerRenamer(rename) : nameRenamer(rename, project.version, names);
+  const renameIn = rename.kind === 'character' ? speakerRenamer(rename) : nameRenamer(rename, project, names);
   const plan: RenamePlan = { edits: [], joined: 0, lost: 0 };
   const pace = createPacer();
   for (const script of project.scripts) {

@@ -1,10 +1,9 @@
 import { Names, type DeclaredGlobal, type Scope } from '@/lib/game';
-import { referencesTo } from '@/lib/typing';
 import { SCENE_GROUP } from '@/lib/model/records';
 import { scriptMembersOf } from '@/lib/game-state/script-members';
-import type { Script } from '@/lib/project';
-import type { AddonVersion } from '@/lib/script';
+import type { Project, Script } from '@/lib/project';
 import { replacement, type Span } from '@/lib/text/edits';
+import { contextOf, referencesTo } from '@/lib/typing';
 import type { Rename, Renamer } from './rename';
 
 type MemberRename = Extract<Rename, { kind: 'member' }>;
@@ -37,14 +36,15 @@ const isInScripts = ({ global, from }: MemberRename, isCall: boolean, after: Nam
 };
 
 /** For a global or a member. A bare use gains its global's name where something else would answer to the new one. */
-export function nameRenamer(rename: Rename, version: AddonVersion, names: Names): Renamer {
+export function nameRenamer(rename: Rename, project: Project, names: Names): Renamer {
   const after = new Names(renamed(names.declared, rename), names.game);
   const usesOf = (script: Script, name: string, known: Names): Span[] =>
     script.content.includes(name)
-      ? referencesTo(script, rename.kind === 'member' ? { global: rename.global, member: name } : { global: name }, {
-          version,
-          names: known,
-        })
+      ? referencesTo(
+          script,
+          rename.kind === 'member' ? { global: rename.global, member: name } : { global: name },
+          contextOf(script, project, known),
+        )
       : [];
   const isCall =
     rename.kind === 'member' &&
@@ -57,7 +57,7 @@ export function nameRenamer(rename: Rename, version: AddonVersion, names: Names)
     const spans = isGamesOwn ? [] : usesOf(script, rename.from, names);
     const joined = usesOf(script, rename.to, after).length;
     const edits = spans.map((span) => replacement(span, rename.to));
-    if (rename.kind !== 'member' || standsAlone(rename, isCall, after.scope(script.usings)))
+    if (rename.kind !== 'member' || standsAlone(rename, isCall, contextOf(script, project, after).scope))
       return { edits, joined, lost: 0 };
     const bare = edits.filter((edit) => isBare(script, edit));
     if (rename.global === SCENE_GROUP) return { edits, joined, lost: bare.length };

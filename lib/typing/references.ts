@@ -24,8 +24,7 @@ function means(node: Named, { global, member }: Referent, context: CodeContext):
 }
 
 /** Where in the file each name stands that means `referent`, in order. Code that does not compile counts too. */
-export function referencesTo(script: Script, referent: Referent, known: Omit<CodeContext, 'scope'>): Span[] {
-  const context = { ...known, scope: known.names.scope(script.usings) };
+export function referencesTo(script: Script, referent: Referent, context: CodeContext): Span[] {
   const name = referent.member ?? referent.global;
   const spans: Span[] = [];
   const add = (origin: number, { start, end }: Span): number =>

@@ -1,4 +1,4 @@
-export { codeByName } from './code-index';
+export { codeByName, soundCodeIn } from './code-index';
 export { guessMember } from './guess-member';
 export * from './homes';
 export * from './name-use';

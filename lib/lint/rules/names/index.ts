@@ -1,3 +1,4 @@
+export { importedUsing } from './imported-using';
 export { missingUsing } from './missing-using';
 export { unknownMember } from './unknown-member';
 export { unknownName } from './unknown-name';

@@ -3,12 +3,11 @@ import { isGamesOwn, type Member } from '@/lib/game';
 import type { Project } from '@/lib/project';
 import { isIdentifier } from '@/lib/script';
 import { shiftedSpan } from '@/lib/text/edits';
-import { canEqual, isKnown, takes } from '@/lib/typing';
+import { canEqual, contextOf, isKnown, takes } from '@/lib/typing';
 import { codeByName, guessUse, unknownNamesAt, type UnknownName } from '@/lib/undeclared';
 import { changeFix, editFix, ranked } from '../../fixes';
 import type { FileEdit } from '../../problem';
 import type { Description, DraftFix, FileContext, Finding } from '../../rule';
-import { scopeOf } from '../../scope';
 import { didYouMean } from '../../wording';
 import type { Source } from '../code/source';
 import { declareFixes } from './declare';
@@ -21,11 +20,11 @@ export const subjectOfUnknown = ({ name, part }: UnknownName): string =>
   part?.owner && isKnown(part.owner.type) ? `${part.owner.type.name}.${name}` : name;
 
 /** The edits that give every use of one unknown name, in every file, another name. */
-function everyUse(unknown: UnknownInCode, { project, names, version }: FileContext): (text: string) => FileEdit[] {
+function everyUse(unknown: UnknownInCode, { project, names }: FileContext): (text: string) => FileEdit[] {
   const subject = subjectOfUnknown(unknown);
   const spans = project.scripts.flatMap((script) => {
     if (script.isSecondVersion || !script.content.includes(unknown.name)) return [];
-    const context = { version, names, scope: scopeOf(script, project, names) };
+    const context = contextOf(script, project, names);
     const uses = (codeByName(script).get(unknown.name) ?? []).flatMap((place) => unknownNamesAt(place, context));
     return uses
       .filter((use) => use.kind === unknown.kind && subjectOfUnknown(use) === subject)

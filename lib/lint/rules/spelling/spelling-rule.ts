@@ -4,6 +4,7 @@ import { inFile } from '@/lib/project';
 import { isOverlong, type TreeNode } from '@/lib/script';
 import { sliceOf, type Span } from '@/lib/text/edits';
 import { COSTS, isSurelySlip, NameIndex, type NearName } from '@/lib/text/nearness';
+import type { CodeContext } from '@/lib/typing';
 import { changeFix, readings } from '../../fixes';
 import type { Counts, Finding, FindingStream, Gathered, Rule, Survey } from '../../rule';
 import { didYouMean, quote } from '../../wording';
@@ -24,7 +25,7 @@ interface SpellingRule {
   check: string;
   survey: Survey;
   /** Finds again, with their places, the keys that the survey counted. */
-  spellingsIn(node: TreeNode): readonly Spelling[];
+  spellingsIn(node: TreeNode, context: CodeContext): readonly Spelling[];
   /** What the game does with it. */
   outcome(quoted: string, key: string): string;
 }
@@ -76,11 +77,11 @@ export function* rareBesideCommon(
 
 /** A check of words that nothing declares, held against how the rest of the project spells them. */
 export function spellingRule({ check, survey, spellingsIn, outcome }: SpellingRule): Rule<Misspelt> {
-  function* findings({ parts, verdicts }: Gathered): FindingStream<Misspelt> {
+  function* findings(context: CodeContext, { parts, verdicts }: Gathered): FindingStream<Misspelt> {
     for (const part of parts) {
       const { nodes } = part.section;
       for (let at = 0; at < nodes.length; at++) {
-        for (const { key, span } of isOverlong(nodes[at].line) ? NO_ITEMS : spellingsIn(nodes[at]))
+        for (const { key, span } of isOverlong(nodes[at].line) ? NO_ITEMS : spellingsIn(nodes[at], context))
           if (verdicts.has(key))
             yield { where: inFile(part, nodes[at]), span, key, words: verdicts.get(key)!.split('\n') };
         if (isPauseDue(at)) yield;
@@ -93,7 +94,7 @@ export function spellingRule({ check, survey, spellingsIn, outcome }: SpellingRu
     code: 'misspelt_name',
     // A second version would double every slip.
     survey: { ...survey, isOfGameOnly: true },
-    onFile: (_context, gathered) => gathered.parts.length > 0 && findings(gathered),
+    onFile: (context, gathered) => gathered.parts.length > 0 && findings(context, gathered),
     subject: written,
     describe(finding) {
       const { where, span, key, words } = finding;

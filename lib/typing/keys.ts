@@ -1,0 +1,51 @@
+import { NO_ITEMS, oncePer, withItem } from '@/lib/collections';
+import { isDot, type Expression, type ExpressionToken } from '@/lib/script';
+import type { Span } from '@/lib/text/edits';
+
+/** A word under which the game may keep something: `"met"` in `flag("met")`, or `met` in `flags.met`. */
+export interface Key {
+  word: string;
+  /** Within its expression, and inside any quotes. */
+  span: Span;
+  /** `text` is a word in quotes that is stored or joined to others, and so may be only something to show. */
+  form: 'quoted' | 'text' | 'dotted';
+  /** The name of what it is passed to, looked up in or compared with. */
+  holder: string;
+  /** It is assigned to, as in `flags["met"] = true`. */
+  isSet: boolean;
+}
+
+const WORD = /^[\p{L}_][\p{L}\p{N}_]*$/u;
+
+/** The call or index that is open at `at`, or else the name before the comparison. */
+export function holderAt(tokens: readonly ExpressionToken[], at: number): string {
+  if (tokens[at - 1]?.type === 'comparison' || isDot(tokens[at - 1])) return tokens[at - 2]?.text ?? '';
+  for (let depth = 0; at-- > 0;) {
+    const { type, text } = tokens[at];
+    if (type === ')' || type === ']') depth++;
+    else if ((type === 'call' || type === 'index' || type === '(' || type === '[') && depth-- === 0) return text;
+  }
+  return '';
+}
+
+export const keysIn = oncePer(({ tokens }: Expression): readonly Key[] => {
+  let keys: readonly Key[] = NO_ITEMS;
+  for (let at = 0; at < tokens.length; at++) {
+    const { type, text, start, end } = tokens[at];
+    if (type !== 'string' && (type !== 'name' || !isDot(tokens[at - 1]))) continue;
+    const span = type === 'string' ? { start: start + (text[0] === '&' ? 2 : 1), end: end - 1 } : { start, end };
+    const word = text.slice(span.start - start, span.end - start);
+    if (type === 'string' && !WORD.test(word)) continue;
+    const [before, after] = [tokens[at - 1]?.type, tokens[at + 1]?.type];
+    const isText = before === 'assignment' || before === 'operator' || after === 'operator';
+    const isSet = tokens[after === ']' ? at + 2 : at + 1]?.type === 'assignment' || after === ':';
+    keys = withItem(keys, {
+      word,
+      span,
+      form: type === 'name' ? 'dotted' : isText ? 'text' : 'quoted',
+      holder: holderAt(tokens, at),
+      isSet,
+    });
+  }
+  return keys;
+});
