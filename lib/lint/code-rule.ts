@@ -1,6 +1,6 @@
-import type { Code, TreeNode } from '@/lib/script';
+import type { Code, NumberedLine } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
-import type { CodeContext, Typed, TypedAs, TypedCall, TypedName } from '@/lib/typing';
+import type { CodeContext, Dotted, Typed, TypedAs, TypedCall, TypedName } from '@/lib/typing';
 
 /** What a check found in an expression. Its span, like every node's, counts from the start of the expression. */
 export interface CodeFault {
@@ -10,7 +10,7 @@ export interface CodeFault {
 
 /** Where a fault of an expression stands, once it is a finding. */
 export interface InCode {
-  where: TreeNode;
+  where: NumberedLine;
   code: Code;
 }
 
@@ -18,8 +18,7 @@ export interface InCode {
 interface Roles {
   /** A name or a call with no dot before it. */
   leading: TypedName | TypedCall;
-  /** One after a dot. */
-  dotted: (TypedName | TypedCall) & { owner: Typed };
+  dotted: Dotted;
   /** Its place cannot use what it gives. */
   unusable: Typed;
   statement: Typed;

@@ -17,5 +17,6 @@ export function entrancesTo(script: Script, project: Project): Script[] {
 export function contextOf(script: Script, project: Project, names: Names): CodeContext {
   const entrances = entrancesTo(script, project);
   const usings = entrances.length === 1 ? script.usings : [...new Set(entrances.flatMap((each) => each.usings))];
-  return { version: project.version, names, scope: names.scope(usings) };
+  const paths = entrances.map(({ path }) => path);
+  return { version: project.version, names, scope: names.scope(usings, paths) };
 }

@@ -7,7 +7,7 @@ export interface Key {
   word: string;
   /** Within its expression, and inside any quotes. */
   span: Span;
-  /** `text` is a word in quotes that is stored or joined to others, and so may be only something to show. */
+  /** `text` is a word in quotes that is stored, joined to others, or compared and written like a name: it may be only for show. */
   form: 'quoted' | 'text' | 'dotted';
   /** The name of what it is passed to, looked up in or compared with. */
   holder: string;
@@ -37,7 +37,8 @@ export const keysIn = oncePer(({ tokens }: Expression): readonly Key[] => {
     const word = text.slice(span.start - start, span.end - start);
     if (type === 'string' && !WORD.test(word)) continue;
     const [before, after] = [tokens[at - 1]?.type, tokens[at + 1]?.type];
-    const isText = before === 'assignment' || before === 'operator' || after === 'operator';
+    const isName = (before === 'comparison' || after === 'comparison') && /^\p{Lu}\p{Ll}+$/u.test(word);
+    const isText = isName || before === 'assignment' || before === 'operator' || after === 'operator';
     const isSet = tokens[after === ']' ? at + 2 : at + 1]?.type === 'assignment' || after === ':';
     keys = withItem(keys, {
       word,

@@ -108,4 +108,7 @@ export type Typed =
   | Plain<'namedArgument', BinaryNode>
   | Plain<'missing', ExpressionNode>;
 
+/** A name or a call after a dot. */
+export type Dotted = (TypedName | TypedCall) & { owner: Typed };
+
 export type TypedAs<Kind extends Typed['kind']> = Extract<Typed, { kind: Kind }>;

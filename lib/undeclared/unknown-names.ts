@@ -6,6 +6,7 @@ import {
   subjectOf,
   typeCode,
   type CodeContext,
+  type Dotted,
   type Typed,
   type TypedCall,
   type TypedName,
@@ -15,7 +16,9 @@ import { soundCodeIn, type CodeInFile } from './code-index';
 /** A name in code that the game does not find, or the name in a `using` line that is no autoload's. */
 export type UnknownName = { name: string } & (
   | { kind: 'leading' | 'needs-using'; part: TypedName | TypedCall }
-  | { kind: 'member'; part: (TypedName | TypedCall) & { owner: Typed } }
+  | { kind: 'member'; part: Dotted }
+  /** What stands before its dot has no known type, and nothing in the game has the name. */
+  | { kind: 'untyped'; part: Dotted }
   | { kind: 'using'; part?: undefined }
 );
 
@@ -25,32 +28,35 @@ export type UnknownUse = UnknownName & { line: number; offset: number };
 export const isUnknownLeading = ({ meaning, node }: TypedName | TypedCall): boolean =>
   meaning!.source === 'unknown' && !isWordOperator(node.name.text);
 
-export const isUnknownMember = ({
-  member,
-  node,
-  owner: { type },
-}: (TypedName | TypedCall) & { owner: Typed }): boolean =>
+export const isUnknownMember = ({ member, node, owner: { type } }: Dotted): boolean =>
   !member && isReachable(type) && !type.isOpen(node.kind === 'call');
 
 export const isUnknownUsing = ({ kind, name }: Line, { names }: CodeContext): boolean =>
   kind === 'using' && !names.isEmpty && isIdentifier(name) && !names.isAutoload(name);
 
-function asUnknown(part: Typed): UnknownName | undefined {
+const isDotted = (part: TypedName | TypedCall): part is Dotted => part.owner !== undefined;
+
+function asUnknown(part: Typed, { names }: CodeContext): UnknownName | undefined {
   if (part.kind !== 'name' && part.kind !== 'call') return undefined;
   const name = part.node.name.text;
-  const { owner } = part;
-  if (owner)
-    return isUnknownMember({ ...part, owner })
-      ? { kind: 'member', name, part: part as typeof part & { owner: Typed } }
-      : undefined;
-  if (part.meaning!.source === 'needs_using') return { kind: 'needs-using', name, part };
-  return isUnknownLeading(part) ? { kind: 'leading', name, part } : undefined;
+  if (!isDotted(part)) {
+    if (part.meaning!.source === 'needs_using') return { kind: 'needs-using', name, part };
+    return isUnknownLeading(part) ? { kind: 'leading', name, part } : undefined;
+  }
+  if (isUnknownMember(part)) return { kind: 'member', name, part };
+  const { base } = part.owner.type;
+  const isUntyped = !part.member && (base === 'Variant' || base === 'Object') && names.standsNowhere(name);
+  return isUntyped ? { kind: 'untyped', name, part } : undefined;
 }
 
+/** The unknown names in one expression. Whatever follows one after a dot is unknown because of it, and is left out. */
 export function unknownNamesAt({ part, node, code }: CodeInFile, context: CodeContext): UnknownUse[] {
   const place = { line: part.firstLine + node.index, offset: part.offset + node.offset + code.start };
+  const lost = new Set<Typed>();
   return typeCode(code, context, subjectOf(node, context)).flatMap((each) => {
-    const unknown = asUnknown(each);
+    const isLost = each.owner !== undefined && lost.has(each.owner);
+    const unknown = isLost ? undefined : asUnknown(each, context);
+    if (isLost || (unknown && unknown.kind !== 'needs-using')) lost.add(each);
     return unknown ? { ...unknown, ...place } : [];
   });
 }

@@ -1,3 +1,4 @@
+import type { TreeNode } from '@/lib/script';
 import { isApplied, withAllParts, type Typed, type TypedIndex } from '@/lib/typing';
 import { asGuess, switchVersionFix } from '../../fixes';
 import { bracketsOf, indexCallFix } from './index-calls';
@@ -21,7 +22,7 @@ export const chainedIndex = codeRule({
   // It breaks even a `%` line's condition, whose other faults the compiler lets pass.
   inLine(finding) {
     const { where, code } = finding;
-    return { ...finding, refused: (code.compiled || code === where.line.gate) && !where.ignored };
+    return { ...finding, refused: (code.compiled || code === where.line.gate) && !(where as TreeNode).ignored };
   },
   describe: ({ part }, source) => ({
     message: 'Version 4 cannot read two "[ ]" in a row. Reach the inner value with ".get()" or ".set()".',

@@ -3,3 +3,4 @@ export { missingUsing } from './missing-using';
 export { unknownMember } from './unknown-member';
 export { unknownName } from './unknown-name';
 export { unknownUsing } from './unknown-using';
+export { untypedMember } from './untyped-member';

@@ -31,7 +31,7 @@ const SYNONYMS = [
   'self this',
 ].map(words);
 
-export type UnknownInCode = UnknownName & { kind: 'leading' | 'member' };
+export type UnknownInCode = UnknownName & { kind: 'leading' | 'member' | 'untyped' };
 
 const MAX_TRIED = 8;
 const SHORT_WORD = 4;

@@ -36,7 +36,7 @@ function everyUse(unknown: UnknownInCode, { project, names }: FileContext): (tex
 const wordsOf = (name: string): string[] => name.split(/_|(?<=[a-z])(?=[A-Z])/).map((word) => word.toLowerCase());
 
 /** The game's own members that could stand where the name does. Those that no script uses yet come first, the likest first. */
-function successors(
+function fitting(
   { name, part }: UnknownInCode,
   members: readonly Member[],
   { project, names }: FileContext,
@@ -65,6 +65,8 @@ const namesInUse = oncePer(
 
 interface Candidates {
   members: readonly Member[];
+  /** Those that it could have been renamed to, if they are fewer. */
+  successors?: readonly Member[];
   /** The name as this file must write it. */
   reached?(text: string): string;
   /** Other readings, which come after a near name. */
@@ -77,7 +79,7 @@ interface Candidates {
  */
 export function replacementsFor(
   finding: Finding<UnknownInCode>,
-  { members, reached = (text) => text, others = [] }: Candidates,
+  { members, successors = members, reached = (text) => text, others = [] }: Candidates,
   source: Source,
 ): Pick<Description, 'fixes' | 'choices'> & { advice: string } {
   const { context } = source;
@@ -93,8 +95,8 @@ export function replacementsFor(
   const declares = declareFixes(finding, context);
   if (near[0]?.isSure)
     return { advice, fixes: [changeFix(finding.where, finding.span, reached(near[0].text)), ...others, ...declares] };
-  const fitting = successors(finding, members, context);
-  const unused = fitting.filter(({ isUnused }) => isUnused);
+  const fits = fitting(finding, successors, context);
+  const unused = fits.filter(({ isUnused }) => isUnused);
   // Only the game's scripts can have changed behind the writer's back.
   const isRenamed =
     near.length === 0 && context.names.game && (unused.length === 1 || unused[0]?.shared > (unused[1]?.shared ?? 0));
@@ -113,10 +115,10 @@ export function replacementsFor(
     advice,
     fixes: ranked(fixes, hasOneHome && fixes.length === declares.length),
     choices:
-      fitting.length > 0
+      fits.length > 0
         ? {
             title: 'Change to another name',
-            fixes: () => fitting.slice(0, MAX_CHOICES).map(({ name }) => everywhere(name)),
+            fixes: () => fits.slice(0, MAX_CHOICES).map(({ name }) => everywhere(name)),
           }
         : undefined,
   };

@@ -1,7 +1,7 @@
 import { oncePer } from '@/lib/collections';
 import { isGamesOwn, type Names, type Type } from '@/lib/game';
 import type { Span } from '@/lib/text/edits';
-import type { Typed, TypedCall, TypedName } from '@/lib/typing';
+import type { Dotted } from '@/lib/typing';
 import { isGlobal, isUnknownMember, type UnknownName } from '@/lib/undeclared';
 import { readings } from '../../fixes';
 import { quote } from '../../wording';
@@ -12,7 +12,7 @@ import { replacementsFor, subjectOfUnknown } from './replacements';
 const membersOf = oncePer((type: Type) => type.members(true));
 
 /** The other globals that have this member. */
-function rightOwners({ node, owner }: (TypedName | TypedCall) & { owner: Typed }, names: Names): string[] {
+function rightOwners({ node, owner }: Dotted, names: Names): string[] {
   if (!isGlobal(owner.type, names)) return [];
   return [...names.globals].flatMap(([global, { member }]) => {
     const found = member.type.member(node.name.text, node.kind === 'call');

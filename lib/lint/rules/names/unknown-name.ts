@@ -57,10 +57,14 @@ function lengthFix({ node, parts: [first, second] }: Leading, source: Source): D
   return source.change(node, `${source.text(first.node)}.${isText(first.type) ? 'length' : 'size'}()`);
 }
 
-function lackOf({ node }: Leading, { names }: CodeContext): string {
+function lackOf({ node }: Leading, { names, scope }: CodeContext): string {
   const name = quote(node.name.text);
   if (isGDScriptOnly(node)) return `Dialogue cannot use ${name}, which only the game's own scripts have.`;
   if (engineType(node.name.text)) return `Dialogue cannot reach Godot's ${name}.`;
+  const elsewhere = scope.outOfReach(node.name.text, node.kind === 'call');
+  const script = elsewhere?.script.split('/').at(-1);
+  if (elsewhere?.isStarter) return `${name} is in ${script}, which starts this file but does not pass itself to it.`;
+  if (elsewhere) return `${name} is in ${script}, which belongs to no scene that starts this file.`;
   return `${name} is not ${names.game ? "in the game's scripts or" : 'declared'} in Game State.`;
 }
 

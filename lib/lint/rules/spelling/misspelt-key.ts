@@ -3,7 +3,7 @@ import { quotedWords, type Game, type Names } from '@/lib/game';
 import { isPauseDue, pausingOncePer, type Pausing } from '@/lib/pausing';
 import { nameAt, type Expression, type TreeNode } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
-import { NameIndex } from '@/lib/text/nearness';
+import { COSTS, NameIndex } from '@/lib/text/nearness';
 import { keysIn, typeOf, type CodeContext } from '@/lib/typing';
 import type { Counts } from '../../rule';
 import { spellingsInCode } from './in-code';
@@ -24,35 +24,42 @@ const inCode = spellingsInCode(spellingsOf);
 
 const gameIndex = pausingOncePer((game: Game) => NameIndex.of(quotedWords(game)));
 
-/** The keys that stand nowhere else, and are one slip from one that does. */
+/** Shorter words that are each used once are too often a slip apart by chance. */
+const MIN_PAIRED_LENGTH = 6;
+
+/** The keys that stand nowhere else, and are one slip from another. */
 function* judge(totals: Counts, { names }: { names: Names }): Pausing<Map<string, string>> {
   const usesOf = (word: string): number =>
     (totals.get(QUOTED + word) ?? 0) + (totals.get(DOTTED + word) ?? 0) + (totals.get(TEXT + word) ?? 0);
+  const isLone = (word: string): boolean => usesOf(word) <= 1 && !names.isSpeltInGame(word);
   const [lone, quoted, dotted]: string[][] = [[], [], []];
   let seen = 0;
   for (const key of totals.keys()) {
-    const word = key.slice(1);
-    if (usesOf(word) > 1) (key[0] === DOTTED ? dotted : quoted).push(word);
-    else if (key[0] !== TEXT) lone.push(key);
-    if (isPauseDue(seen++)) yield;
+    (key[0] === DOTTED ? dotted : quoted).push(key.slice(1));
+    if (key[0] !== TEXT && isLone(key.slice(1))) lone.push(key);
+    if (isPauseDue(seen++) || names.game) yield;
   }
   const verdicts = new Map<string, string>();
-  let indexes: NameIndex[] | undefined;
+  if (lone.length === 0) return verdicts;
+  const forQuoted = [yield* NameIndex.of(quoted), ...(names.game ? [yield* gameIndex.pausing(names.game)] : [])];
+  const forDotted = [...forQuoted, yield* NameIndex.of(dotted)];
   for (const key of lone) {
     const word = key.slice(1);
-    yield;
-    if (names.isSpeltInGame(word)) continue;
-    indexes ??= [
-      yield* NameIndex.of(dotted),
-      yield* NameIndex.of(quoted),
-      ...(names.game ? [yield* gameIndex.pausing(names.game)] : []),
-    ];
-    const near = indexes.slice(key[0] === DOTTED ? 0 : 1).flatMap((index) => index.slipsFor(word));
+    const near = (key[0] === DOTTED ? forDotted : forQuoted).flatMap((index) => index.slipsFor(word));
+    near.sort((a, b) => a.cost - b.cost || usesOf(b.name) - usesOf(a.name));
     const verdict = verdictOn(
       word,
-      near.sort((a, b) => a.cost - b.cost || usesOf(b.name) - usesOf(a.name)),
+      near.filter(({ name }) => !isLone(name)),
     );
-    if (verdict !== '') verdicts.set(key, verdict);
+    // Of two lone keys, either may be the right one.
+    const twin =
+      word.length >= MIN_PAIRED_LENGTH &&
+      verdictOn(
+        word,
+        near.filter(({ cost }) => cost > COSTS.spacing),
+      );
+    if (verdict || twin) verdicts.set(key, verdict || `${twin}\n${word}`);
+    yield;
   }
   return verdicts;
 }

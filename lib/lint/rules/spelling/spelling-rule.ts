@@ -5,7 +5,7 @@ import { isOverlong, type TreeNode } from '@/lib/script';
 import { sliceOf, type Span } from '@/lib/text/edits';
 import { COSTS, isSurelySlip, NameIndex, type NearName } from '@/lib/text/nearness';
 import type { CodeContext } from '@/lib/typing';
-import { changeFix, readings } from '../../fixes';
+import { changeFix, ranked } from '../../fixes';
 import type { Counts, Finding, FindingStream, Gathered, Rule, Survey } from '../../rule';
 import { didYouMean, quote } from '../../wording';
 
@@ -17,7 +17,7 @@ export interface Spelling {
 
 interface Misspelt {
   key: string;
-  /** Likeliest first. */
+  /** What may have been meant, likeliest first. The word itself comes last if it may be right after all. */
   words: readonly string[];
 }
 
@@ -97,11 +97,15 @@ export function spellingRule({ check, survey, spellingsIn, outcome }: SpellingRu
     onFile: (context, gathered) => gathered.parts.length > 0 && findings(context, gathered),
     subject: written,
     describe(finding) {
-      const { where, span, key, words } = finding;
+      const { where, span, key } = finding;
+      const words = finding.words.filter((word) => word !== written(finding));
       const advice = HIDDEN_CHARACTER.test(written(finding)) ? ' It holds a hidden character.' : didYouMean(words);
       return {
         message: outcome(quote(written(finding)), key) + advice,
-        fixes: readings(words.map((name) => changeFix(where, span, name))),
+        fixes: ranked(
+          words.map((name) => changeFix(where, span, name)),
+          finding.words.length === 1,
+        ),
       };
     },
   };
