@@ -1,4 +1,6 @@
-import { afterFirstFix, brief, SHORTCUTS, lint } from './support/lint';
+import { Linter } from '@/lib/lint';
+import { afterFirstFix, brief, GLOBALS, SHORTCUTS, lint } from './support/lint';
+import { TYPED_GAME } from './support/typed-game';
 
 const declared = { globals: SHORTCUTS };
 
@@ -44,4 +46,42 @@ test.each([
 test('an uncalled method is one problem', () => {
   expect(brief(lint('do rest', declared))).toEqual(['1 unknown_member warning']);
   expect(afterFirstFix('do rest', declared)).toBe('do rest()');
+});
+
+describe('lines that share an expression are each checked in their own place:', () => {
+  const linesOf = (text, options) =>
+    lint(text, { game: TYPED_GAME, ...options }).map(({ line, check }) => `${line} ${check}`);
+
+  test('under another "match"', () => {
+    expect(linesOf('match gold\n\twhen 7\n\t\tA.\nmatch title\n\twhen 7\n\t\tA.')).toEqual(['5 unlike-comparison']);
+  });
+
+  test('as a value and as a mutation', () => {
+    expect(linesOf('do rest()\n{{rest()}}')).toEqual(['2 no-value']);
+  });
+
+  test('after a "using" line is added', () => {
+    const options = { game: undefined, globals: GLOBALS, linter: new Linter() };
+    expect(linesOf('Hi.\n~ a\n{{gold}}', options)).toEqual(['3 missing-using']);
+    expect(linesOf('using GameState\n~ a\n{{gold}}', options)).toEqual([]);
+  });
+});
+
+test.each([
+  ['set gold == 5', 'set gold = 5', false],
+  ['set gold + 1', 'set gold += 1', true],
+  ['set gold =- 1', 'set gold -= 1', true],
+  ['set title = "Day " + gold', 'set title = "Day " + str(gold)', false],
+  ['set gold = gold + "1"', 'set gold = gold + 1', true],
+  ['set title = gold', 'set title = str(gold)', true],
+  ['do serve(dish = "soup")', 'do serve("soup")', false],
+  ['do serve(portions = "soup")', 'do serve("soup")', true],
+  ['set flags = {seen: 1}', 'set flags = {"seen": 1}', false],
+  ['set flags = {title: 1}', 'set flags = {"title": 1}', true],
+  ['set met = not gold > 5', 'set met = not (gold > 5)', false],
+  ['set met = met or met and met', 'set met = met or (met and met)', true],
+  ['set gold = items.is_empty > title', 'set gold = items.is_empty() > title', true],
+])('the first fix of %j gives %j, and is a guess: %s', (text, fixed, isGuess) => {
+  expect(afterFirstFix(text, { game: TYPED_GAME })).toBe(fixed);
+  expect(lint(text, { game: TYPED_GAME })[0].fixes[0].isGuess ?? false).toBe(isGuess);
 });

@@ -1,14 +1,24 @@
 import { Linter } from '@/lib/lint';
 import { snapshotChecks } from '../support/check-snapshot';
 import { afterFirstFix, brief, lint } from '../support/lint';
+import { smallGame } from '../support/small-game';
 
 const spokenBy = (name) => ({ others: { 'other.dialogue': `${name}: Hello.\n`.repeat(5) } });
+
+const game = smallGame({
+  'Game.gd':
+    'extends Node\nvar flags := {}\nvar place: String\nvar lanterns\nfunc flag(key): pass\nfunc open():\n\tflags["gate_opened"] = true',
+});
+const tagged = (tag, times = 4) => ({ others: { 'other.dialogue': `Yes. [#${tag}]\n`.repeat(times) } });
 
 snapshotChecks(
   ['spelling'],
   [
     ['misspelt-speaker', 'Junpier: Three.', spokenBy('Juniper')],
     ['misspelt-speaker', 'Juni\u200bper: Three.', spokenBy('Juniper')],
+    ['misspelt-key', 'do Game.flag("gate_opend")', { game }],
+    ['misspelt-key', 'do set_flag("met_mira")\nif flag("met_mria")\n\tYes.'],
+    ['misspelt-tag', 'Mira: No. [#hapy]', tagged('happy')],
     ['misspelt-value', 'set title = "captain"\nif title == "captian"\n\tMira: Yes.'],
   ],
 );
@@ -80,7 +90,75 @@ describe('a string that a member is held against', () => {
     'set rank = "captain"',
     'set title = "captain"\nset title = "captian"',
     'set title = "captain"\nset title = pick()',
-  ])('stays quiet after %j', (code) => {
-    expect(lint('if title == "captian"\n\tA.', given(code))).toEqual([]);
+  ])('is not said never to match after %j', (code) => {
+    expect(lint('if title == "captian"\n\tA.', given(code)).map(({ check }) => check)).not.toContain('misspelt-value');
   });
+});
+
+test('a speaker needs four times the lines of a slip, which has at most three', () => {
+  const count = (slips, sound) => lint('Junipr: Hi.\n'.repeat(slips) + 'Juniper: Hi.\n'.repeat(sound)).length;
+  expect([count(1, 3), count(1, 4), count(2, 7), count(3, 12), count(4, 40)]).toEqual([0, 1, 0, 3, 0]);
+});
+
+test('a slip between two speakers offers both, as guesses', () => {
+  const [{ fixes }] = lint('Marin: Hi.', { cast: ['Marian', 'Martin'] });
+  expect(fixes.map(({ title, isGuess }) => [title, isGuess])).toEqual([
+    ['Change to "Marian"', true],
+    ['Change to "Martin"', true],
+  ]);
+});
+
+describe('a key', () => {
+  const twice = {
+    others: { 'other.dialogue': 'do give("lantern")\ndo give("lantern")\nset locals.visits = locals.visits' },
+  };
+
+  test.each([
+    ['do Game.flag(&"gate_opend")', 'gate_opend', 'gate_opened', { game }],
+    ['{{Game.flags["Gate_opened"]}}', 'Gate_opened', 'gate_opened', { game }],
+    ['{{Game.flags.gate_opend}}', 'gate_opend', 'gate_opened', { game }],
+    ['- Go [if Game.place == "gate_opend" /]', 'gate_opend', 'gate_opened', { game }],
+    ['{{"lantren" in items}}', 'lantren', 'lantern', twice],
+    ['{{locals.vistis}}', 'vistis', 'visits', twice],
+  ])('is surely a slip in %j', (text, typed, meant, options) => {
+    expect(lint(text, options).map(({ check, fixes }) => [check, fixes[0].isGuess])).toEqual([
+      ['misspelt-key', undefined],
+    ]);
+    expect(afterFirstFix(text, options)).toBe(text.replace(typed, meant));
+  });
+
+  test.each([
+    'do give("lantren")\ndo take("lantren")',
+    'do give("lanterns")\ndo give("lantern_2")\ndo give("rope")',
+    'set title = "Lantern"',
+    'do give("lantren" + size)',
+    '{{name == "Lantern"}}',
+    '{{hero.vistis}}',
+    'do give("flame")\ndo give("fame")',
+    'do greet("RaiDev")\ndo greet("Raidev")',
+  ])('stays quiet in %j', (text) => expect(lint(text, twice)).toEqual([]));
+
+  test('stays quiet when the game spells it so', () => {
+    const others = { 'other.dialogue': 'do Game.flag("lanternss")\n'.repeat(2) };
+    expect(lint('do Game.flag("lanterns")', { game, others })).toEqual([]);
+  });
+
+  test('is one problem when its member is given the right one', () => {
+    const text = 'set title = "captain"\nset title = "captain"\n{{title == "captian"}}';
+    expect(lint(text).map(({ check }) => check)).toEqual(['misspelt-value']);
+  });
+});
+
+describe('a tag', () => {
+  test('is checked word by word', () => {
+    expect(afterFirstFix('No. [#loud, mood=hapy]', tagged('mood=happy'))).toBe('No. [#loud, mood=happy]');
+  });
+
+  test.each([
+    ['hapy', tagged('happy', 3)],
+    ['mood=mad', tagged('mood=sad')],
+    ['face_2', tagged('face_1')],
+    ['mood={{hapy}}', tagged('happy')],
+    ['gate_opened', { ...tagged('gate_openned'), game }],
+  ])('stays quiet on %j', (tag, options) => expect(lint(`No. [#${tag}]`, options)).toEqual([]));
 });

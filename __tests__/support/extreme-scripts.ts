@@ -1,5 +1,8 @@
 const numbered = (count, line) => Array.from({ length: count }, (_, index) => line(index)).join('\n');
 
+/** A different word for each number, with no digit to tell it from its neighbours. */
+const wordFor = (index) => `a${(index * 7919 + 1e8).toString(26).replace(/\d/g, (digit) => 'qrstuvwxyz'[digit])}`;
+
 /** Each makes a script whose size is in proportion to `scale`, which is 1 at full size. */
 export const EXTREME_SCRIPTS = {
   'a 1 MB line of speech': (scale) => `Mira: ${'la [b]la[/b] (la) {{gold}} '.repeat(40_000 * scale)}`,
@@ -51,6 +54,18 @@ export const EXTREME_SCRIPTS = {
   '10,000 space indents': (scale) => numbered(10_000 * scale, () => '- Ask\n    Mira: Yes?'),
   '10,000 misread lines': (scale) => numbered(5_000 * scale, () => 'If has_key\n\tMira: Yes.\n=>END'),
   '10,000 repeated line ids': (scale) => numbered(10_000 * scale, () => 'Mira: Hello. [ID:same]'),
+  '16,000 distinct speakers': (scale) =>
+    numbered(
+      16_000 * scale,
+      (index) => `${wordFor(index)}: Hi.${`\n${wordFor(index)}: Hm.`.repeat(index % 2 ? 3 : 0)}`,
+    ),
+  '4,000 tested strings': (scale) =>
+    numbered(
+      4_000 * scale,
+      (index) => `set title = "${wordFor(index)}"\nif title == "${wordFor(index + 4_000)}"\n\tA.`,
+    ),
+  '10,000 keys and tags': (scale) =>
+    numbered(10_000 * scale, (index) => `[do give("${wordFor(index)}")]Hi. [#${wordFor(index % 3_000)}]`),
   '10,000 undeclared names': (scale) => numbered(10_000 * scale, (index) => `set flag_${index} = true`),
   '10,000 undeclared names in a line': (scale) =>
     `do debug(${numbered(10_000 * scale, (index) => `f${index}(1),`).replaceAll('\n', ' ')} 1)`,

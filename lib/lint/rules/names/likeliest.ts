@@ -45,10 +45,10 @@ interface Candidate {
   cost: number;
 }
 
-/** What may have been meant in a name's place. */
-export interface Respelling {
-  text: string;
-  /** Nothing else is as near, and the name is no likely name of its own. */
+/** What may have been meant in a name's place, likeliest first. */
+interface Respellings {
+  near: string[];
+  /** Nothing else is as near as the first, and the name is no likely name of its own. */
   isSure: boolean;
 }
 
@@ -74,7 +74,11 @@ function search(name: string, members: readonly Member[], isLeading: boolean): C
 const searches = oncePer((_members: readonly Member[]) => new Map<string, Candidate[]>());
 
 /** The names that may have been meant, likeliest first: near in spelling, sound in this place, and used elsewhere in the file. */
-export function respellings({ name, part }: UnknownInCode, members: readonly Member[], source: Source): Respelling[] {
+export function respellings(
+  { kind, name, part }: UnknownInCode,
+  members: readonly Member[],
+  source: Source,
+): Respellings {
   const { node, owner } = part;
   const { scope, script } = source.context;
   const known = searches(members);
@@ -83,7 +87,8 @@ export function respellings({ name, part }: UnknownInCode, members: readonly Mem
     source
       .faultsIn(applyEdits(source.whole, [replacement(node.name, text)]))
       .filter(({ check }) => check !== 'missing-using').length;
-  const before = faultsWith(name);
+  // Only the whole project can fault a name on a value of no known type.
+  const before = faultsWith(name) + Number(kind === 'untyped');
   const tested = known.get(name)!.flatMap(({ member: listed, cost }) => {
     // `Color` is both a value and a call.
     const member = (!owner && scope.find(listed.name, node.kind === 'call').member) || listed;
@@ -116,7 +121,9 @@ export function respellings({ name, part }: UnknownInCode, members: readonly Mem
         ]
       : [];
   });
-  const [first, second] = tested.sort((a, b) => a.cost - b.cost);
-  const isClear = first?.isSlip && (!second || second.cost - first.cost > COSTS.rarer);
-  return tested.slice(0, isClear ? 1 : 2).map(({ text }) => ({ text, isSure: isClear }));
+  tested.sort((a, b) => a.cost - b.cost);
+  const first = tested.at(0);
+  const second = tested.find(({ text }) => text.replace('()', '') !== first!.text.replace('()', ''));
+  const isSure = first?.isSlip === true && (!second || second.cost - first.cost > COSTS.rarer);
+  return { near: [first, isSure ? undefined : second].flatMap((each) => each?.text ?? []), isSure };
 }

@@ -1,9 +1,12 @@
 import { oncePer } from '@/lib/collections';
+import { startsOf } from '@/lib/game';
+import type { Script } from '@/lib/project';
 import { nameCost } from '@/lib/text/nearness';
+import { entrancesTo } from '@/lib/typing';
 import { codeByName, unknownNamesAt, type UnknownName } from '@/lib/undeclared';
 import { asGuess, changeFix, editFix } from '../../fixes';
 import type { DraftFix, FileContext } from '../../rule';
-import { quote } from '../../wording';
+import { fileNameIn, quote } from '../../wording';
 import { codeRule } from '../code/source';
 import { usingEdit } from './declare';
 
@@ -24,6 +27,12 @@ const neededUsings = oncePer((context: FileContext): string[] => {
   return [...needed];
 });
 
+/** Where a `using` line counts for this file: in itself, unless the game is known to start only files that import it. */
+function startersOf({ script, project, names }: FileContext): Script[] {
+  const started = entrancesTo(script, project).filter(({ path }) => startsOf(names.game, path).length > 0);
+  return started.length === 0 || started[0] === script ? [script] : started;
+}
+
 export const missingUsing = codeRule({
   check: 'missing-using',
   code: 'missing_using',
@@ -31,6 +40,7 @@ export const missingUsing = codeRule({
     leading: ({ node: { name }, meaning }) =>
       meaning!.source === 'needs_using' && { span: name, name: name.text, autoloads: meaning!.autoloads },
   },
+  describesProject: true,
   subject: ({ autoloads }) => autoloads[0],
   // A slip in a `using` line explains it only if that line names this global.
   outlives({ autoloads }, cause) {
@@ -41,7 +51,17 @@ export const missingUsing = codeRule({
     const needed = neededUsings(context);
     const autoloadName = autoloads.find((each) => needed.includes(each)) ?? autoloads[0];
     const title = needed.length > 1 ? `Add ${needed.length} "using" lines` : `Add "using ${autoloadName}"`;
-    const adding = editFix(title, [usingEdit(context.script, needed)]);
+    const starters = startersOf(context);
+    const place =
+      starters[0] === context.script
+        ? ''
+        : starters.length > 1
+          ? ` to ${starters.length} files`
+          : ` to ${fileNameIn(starters[0].path)}`;
+    const adding = editFix(
+      title + place,
+      starters.map((starter) => usingEdit(starter, needed)),
+    );
     // For an autoload of the game's, only `project.godot` can say that it is a shortcut.
     const switches: DraftFix[] = context.names.globals.get(autoloadName)!.isInGame
       ? []

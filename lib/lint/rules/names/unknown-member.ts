@@ -7,7 +7,8 @@ import { readings } from '../../fixes';
 import { quote } from '../../wording';
 import { codeRule } from '../code/source';
 import { declareFixes } from './declare';
-import { replacementsFor, subjectOfUnknown } from './replacements';
+import { subjectOfUnknown } from './every-use';
+import { describeUnknown } from './replacements';
 
 const membersOf = oncePer((type: Type) => type.members(true));
 
@@ -47,7 +48,6 @@ export const unknownMember = codeRule<UnknownName & { kind: 'member'; span: Span
         fixes: [...readings(changes), ...declareFixes(finding, source.context)],
       };
     }
-    const { advice, ...offers } = replacementsFor(finding, { members: membersOf(type) }, source);
-    return { message: lack + advice, ...offers };
+    return describeUnknown(finding, lack, { members: membersOf(type) }, source);
   },
 });

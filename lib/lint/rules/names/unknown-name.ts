@@ -7,22 +7,16 @@ import { isText, type CodeContext, type TypedCall, type TypedName } from '@/lib/
 import { guessUse, isGDScriptOnly, isUnknownLeading, oldEmitOf, type UnknownName } from '@/lib/undeclared';
 import { readings } from '../../fixes';
 import type { Description, DraftFix } from '../../rule';
-import { didYouMean, quote } from '../../wording';
+import { didYouMean, fileNameIn, quote } from '../../wording';
 import { around, codeRule, type Source } from '../code/source';
 import { declareFixes } from './declare';
-import { replacementsFor, subjectOfUnknown } from './replacements';
+import { reachable, subjectOfUnknown } from './every-use';
+import { describeUnknown } from './replacements';
 
 type Leading = TypedName | TypedCall;
 
 const leadingNames = oncePer((scope: Scope) => scope.list(true));
 const enumsIn = oncePer((scope: Scope) => leadingNames(scope).filter(({ kind }) => kind === 'enum'));
-
-/** The name with its global in front, where this file needs that. */
-function reachable(written: string, scope: Scope, isCall = false): string {
-  const name = written.replace('()', '');
-  const meaning = scope.find(name, isCall || name !== written);
-  return meaning.source === 'needs_using' ? `${meaning.autoloads[0]}.${written}` : written;
-}
 
 function describeOldEmit({ start, args }: CallNode, signal: string, source: Source): Description {
   const callee = `${reachable(signal, source.context.scope)}.emit`;
@@ -62,7 +56,7 @@ function lackOf({ node }: Leading, { names, scope }: CodeContext): string {
   if (isGDScriptOnly(node)) return `Dialogue cannot use ${name}, which only the game's own scripts have.`;
   if (engineType(node.name.text)) return `Dialogue cannot reach Godot's ${name}.`;
   const elsewhere = scope.outOfReach(node.name.text, node.kind === 'call');
-  const script = elsewhere?.script.split('/').at(-1);
+  const script = elsewhere && fileNameIn(elsewhere.script);
   if (elsewhere?.isStarter) return `${name} is in ${script}, which starts this file but does not pass itself to it.`;
   if (elsewhere) return `${name} is in ${script}, which belongs to no scene that starts this file.`;
   return `${name} is not ${names.game ? "in the game's scripts or" : 'declared'} in Game State.`;
@@ -91,12 +85,13 @@ export const unknownName = codeRule<UnknownName & { kind: 'leading'; span: Span 
         message: lack + didYouMean(values),
         fixes: [...readings(rewrites), ...declareFixes(finding, source.context)],
       };
-    const reached = (text: string): string => reachable(text, scope, part.kind === 'call');
-    const { advice, ...offers } = replacementsFor(
+    // What is only out of reach has not been renamed.
+    const heirs = scope.outOfReach(name, part.kind === 'call') && [];
+    return describeUnknown(
       finding,
-      { members: leadingNames(scope), reached, others: quotingFix(part, source) },
+      lack,
+      { members: leadingNames(scope), heirs, others: quotingFix(part, source) },
       source,
     );
-    return { message: lack + advice, ...offers };
   },
 });

@@ -10,28 +10,29 @@ import { soundCodeIn, unknownNamesAt, type UnknownName } from '@/lib/undeclared'
 import type { Counts, FileContext, FindingStream, Gathered, Rule } from '../../rule';
 import { quote } from '../../wording';
 import { Source } from '../code/source';
-import { replacementsFor } from './replacements';
+import { describeUnknown } from './replacements';
 
-/** Counted before a word that dialogue gives a meaning: one that it sets, or has in quotes. */
-const GIVEN = '=';
+// A survey's key is one of these and a word.
+const READ = '.';
+const SET = '=';
+/** In quotes, or as in `{met = true}`. */
+const NAMED = '"';
 
 const keysOf = oncePer((expression: Expression): string[] => [
-  ...expression.tokens.flatMap(({ type, text }, at, tokens) => (type === 'call' && isDot(tokens[at - 1]) ? text : [])),
-  ...keysIn(expression).flatMap(({ word, form, isSet }) =>
-    form !== 'dotted' ? GIVEN + word : isSet ? [word, GIVEN + word] : word,
-  ),
-  // `{met = true}`
-  ...expression.tokens.flatMap(({ text }, at, tokens) =>
-    tokens[at + 1]?.text === '=' && /^[{,]$/.test(tokens[at - 1]?.text) ? GIVEN + text : [],
-  ),
+  ...keysIn(expression).map(({ word, form, isSet }) => (form !== 'dotted' ? NAMED : isSet ? SET : READ) + word),
+  ...expression.tokens.flatMap(({ type, text }, at, tokens) => {
+    if (type === 'call' || type === 'index') return isDot(tokens[at - 1]) ? READ + text : [];
+    return tokens[at + 1]?.text === '=' && /^[{,]$/.test(tokens[at - 1]?.text) ? NAMED + text : [];
+  }),
 ]);
 
 /** A value of no known type may be a dictionary, so a name that the scripts both set and read is sound. */
 function* judge(totals: Counts, { names }: { names: Names }): Pausing<Map<string, string>> {
   const verdicts = new Map<string, string>();
-  for (const [word, uses] of totals) {
-    const isKey = totals.has(GIVEN + word) && totals.get(GIVEN + word) !== uses;
-    if (word[0] !== GIVEN && !isKey && names.standsNowhere(word)) verdicts.set(word, word);
+  for (const key of totals.keys()) {
+    const word = key.slice(1);
+    const isKey = totals.has(NAMED + word) || (totals.has(SET + word) && totals.has(READ + word));
+    if (!isKey && names.standsNowhere(word)) verdicts.set(key, word);
     yield;
   }
   return verdicts;
@@ -43,7 +44,7 @@ function* findUses(context: FileContext, { parts, verdicts }: Gathered): Finding
   for (const place of parts.flatMap(soundCodeIn)) {
     const { part, node, code } = place;
     for (const use of keysOf(code.expression).some((key) => verdicts.has(key)) ? unknownNamesAt(place, context) : [])
-      if (use.kind === 'untyped' && verdicts.has(use.name))
+      if (use.kind === 'untyped' && (verdicts.has(READ + use.name) || verdicts.has(SET + use.name)))
         yield {
           kind: use.kind,
           name: use.name,
@@ -76,11 +77,7 @@ export const untypedMember: Rule<Facts> = {
     const members = likely.some((member) => nameCost(name, member.name) <= ONE_SLIP)
       ? likely
       : context.names.membersLike(name);
-    const { advice, ...offers } = replacementsFor(
-      finding,
-      { members, successors: likely },
-      new Source(finding, context),
-    );
-    return { message: `Nothing in the game has a member ${quote(name)}.${advice}`, ...offers };
+    const lack = `Nothing in the game has a member ${quote(name)}.`;
+    return describeUnknown(finding, lack, { members, heirs: likely }, new Source(finding, context));
   },
 };

@@ -76,5 +76,5 @@ export const misspeltKey = spellingRule({
   survey: { keys: inCode.keys, judge },
   spellingsIn: (node, context) =>
     inCode.spellingsIn(node).filter(({ key, span }) => key[0] !== DOTTED || isInDictionary(node, span, context)),
-  outcome: (key) => `${key} stands nowhere else, so the game takes it for a new key.`,
+  outcome: (key) => `${key} is written nowhere else, and the game goes by the exact spelling.`,
 });
