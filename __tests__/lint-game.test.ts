@@ -42,6 +42,7 @@ test.each([
   ['do Gate.unheard_of()', []],
   ['do Ledger.QueueFree()\ndo Ledger.DebtPaid.emit(1)', []],
   ['do Saves.anything(Saves.at_all)', []],
+  ['do Saves.slot.wipe()', []],
   ['using Saves\n{{anything}}', []],
   ['using DialogueManager', []],
   ['do start_storm()\ndo start_storm(0.5)', []],
@@ -79,7 +80,10 @@ test('a variable may hold any class below the one that it is declared as', () =>
     'actors/hero.gd': 'extends CharacterBody2D\nfunc bow():\n\tpass',
   });
   const text = 'do Cast.hero.bow()\ndo Cast.hero.play()\ndo Cast.thing.bwo()\ndo Cast.hero.bwo()';
-  expect(lint(text, { game }).map(({ line, fixes }) => [line, fixes[0].title])).toEqual([[4, 'Change to "bow"']]);
+  expect(lint(text, { game }).map(({ line, fixes }) => [line, fixes[0].title])).toEqual([
+    [3, 'Change to "bow"'],
+    [4, 'Change to "bow"'],
+  ]);
 });
 
 test('a C# class inherits through generics, parts and namespaces', () => {

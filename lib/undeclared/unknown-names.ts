@@ -1,6 +1,7 @@
 import type { Script } from '@/lib/project';
 import { isIdentifier, type Line } from '@/lib/script';
 import {
+  isKnown,
   isReachable,
   isWordOperator,
   subjectOf,
@@ -44,19 +45,19 @@ function asUnknown(part: Typed, { names }: CodeContext): UnknownName | undefined
     return isUnknownLeading(part) ? { kind: 'leading', name, part } : undefined;
   }
   if (isUnknownMember(part)) return { kind: 'member', name, part };
-  const { base } = part.owner.type;
-  const isUntyped = !part.member && (base === 'Variant' || base === 'Object') && names.standsNowhere(name);
+  const isUntyped = !isKnown(part.owner.type) && !part.member && names.standsNowhere(name);
   return isUntyped ? { kind: 'untyped', name, part } : undefined;
 }
 
-/** The unknown names in one expression. Whatever follows one after a dot is unknown because of it, and is left out. */
+/** The unknown names in one expression. What follows one after a dot is left out, as is what follows a member of an unread script. */
 export function unknownNamesAt({ part, node, code }: CodeInFile, context: CodeContext): UnknownUse[] {
   const place = { line: part.firstLine + node.index, offset: part.offset + node.offset + code.start };
   const lost = new Set<Typed>();
   return typeCode(code, context, subjectOf(node, context)).flatMap((each) => {
     const isLost = each.owner !== undefined && lost.has(each.owner);
     const unknown = isLost ? undefined : asUnknown(each, context);
-    if (isLost || (unknown && unknown.kind !== 'needs-using')) lost.add(each);
+    const isInUnreadScript = !each.member && each.owner?.type.base === 'Object';
+    if (isLost || isInUnreadScript || (unknown && unknown.kind !== 'needs-using')) lost.add(each);
     return unknown ? { ...unknown, ...place } : [];
   });
 }
