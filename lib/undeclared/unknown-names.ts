@@ -1,3 +1,4 @@
+import type { Type } from '@/lib/game';
 import type { Script } from '@/lib/project';
 import { isIdentifier, type Line } from '@/lib/script';
 import {
@@ -35,6 +36,10 @@ export const isUnknownMember = ({ member, node, owner: { type } }: Dotted): bool
 export const isUnknownUsing = ({ kind, name }: Line, { names }: CodeContext): boolean =>
   kind === 'using' && !names.isEmpty && isIdentifier(name) && !names.isAutoload(name);
 
+/** Of no known type, or an object that may have any of the game's scripts. One whose own script was not read is neither. */
+const mayBeAnything = (type: Type): boolean =>
+  !isKnown(type) || (type.base === 'Object' && type.layers.every(({ open, isGuess }) => isGuess || !open));
+
 const isDotted = (part: TypedName | TypedCall): part is Dotted => part.owner !== undefined;
 
 function asUnknown(part: Typed, { names }: CodeContext): UnknownName | undefined {
@@ -45,7 +50,7 @@ function asUnknown(part: Typed, { names }: CodeContext): UnknownName | undefined
     return isUnknownLeading(part) ? { kind: 'leading', name, part } : undefined;
   }
   if (isUnknownMember(part)) return { kind: 'member', name, part };
-  const isUntyped = !isKnown(part.owner.type) && !part.member && names.standsNowhere(name);
+  const isUntyped = !part.member && mayBeAnything(part.owner.type) && names.standsNowhere(name);
   return isUntyped ? { kind: 'untyped', name, part } : undefined;
 }
 
@@ -56,7 +61,7 @@ export function unknownNamesAt({ part, node, code }: CodeInFile, context: CodeCo
   return typeCode(code, context, subjectOf(node, context)).flatMap((each) => {
     const isLost = each.owner !== undefined && lost.has(each.owner);
     const unknown = isLost ? undefined : asUnknown(each, context);
-    const isInUnreadScript = !each.member && each.owner?.type.base === 'Object';
+    const isInUnreadScript = !each.member && each.owner?.type.base === 'Object' && !mayBeAnything(each.owner.type);
     if (isLost || isInUnreadScript || (unknown && unknown.kind !== 'needs-using')) lost.add(each);
     return unknown ? { ...unknown, ...place } : [];
   });
