@@ -4,6 +4,7 @@ import { Editor } from '@/store/editor-store';
 import { fixesForAllLike, stepForFix } from '@/store/fix-actions';
 import { StepHistory } from '@/store/step-history';
 import { analysed } from '@/store/workspace-store';
+import { writerIn } from './support/editor';
 import { brief } from './support/lint';
 import { fileNamed, importAndOpen, installServices } from './support/services';
 import { reportIn, retype, textIn } from './support/workspace';
@@ -36,6 +37,16 @@ describe('a retyped cue that another file jumps to', () => {
       [inn('great_hall'), road('great_hall')],
       { error: 0, warning: 0 },
     ]);
+  });
+
+  test('is shown at the first pause, unless the typing may be on its way back to the old name', async () => {
+    const writer = await writerIn(fileNamed('inn'), inn('hall').length);
+    const shown = () => [writer.editor.state.isWaiting, brief(writer.editor.state.problems)];
+    await writer.type('⌫⌫');
+    expect(shown()).toEqual([true, []]);
+    await writer.type('ven');
+    expect(shown()).toEqual([false, ['3 unknown_jump warning']]);
+    writer.close();
   });
 
   test('counts the files, and is followed in each under its alias, and in its own', async () => {

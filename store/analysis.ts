@@ -92,7 +92,8 @@ export class Analyser {
 
   private *lintWith(input: LintInput, fileId: string, content: string): Pausing<readonly LintProblem[]> {
     const files = input.files.map((file) => (file.id === fileId ? { ...file, content } : file));
-    return (yield* this.linter.run({ ...input, files })).problems.get(fileId)!;
+    const renamedCues = this.renames.copy().see(yield* this.linter.read({ ...input, files }));
+    return (yield* this.linter.run({ ...input, files, renamedCues })).problems.get(fileId)!;
   }
 
   private *unlessOvertaken<Result>(passes: number, work: Pausing<Result>): Pausing<Result | undefined> {

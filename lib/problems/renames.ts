@@ -64,6 +64,11 @@ export class RenameWatcher {
     return this.renames;
   }
 
+  /** To show a text that is only being tried. */
+  copy(): RenameWatcher {
+    return Object.assign(new RenameWatcher(), this, { watched: new Map(this.watched) });
+  }
+
   private update(earlier: Project, before: Script, after: Script): void {
     const fileId = after.id;
     const kept = this.watched.get(fileId)?.lines.filter(({ from }) => !after.cues.has(from)) ?? [];
