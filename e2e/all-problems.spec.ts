@@ -65,7 +65,7 @@ test('a cue retyped in the Editor says what it broke, is followed from the strip
   await app.type('bar');
   await expect(app.text('road.dialogue still jumps to "tavern"').first()).toBeVisible();
   await app.page.getByRole('button', { name: /Point the jump at "bar"/ }).click();
-  await expect(app.problemsButton).toHaveAccessibleName(/No problems/);
+  await expect(app.problemsButton).toHaveAccessibleName(/no problems/);
   await app.tap('Undo');
   await app.expectScript('~ tavern');
   await app.tap('Back');
