@@ -102,7 +102,7 @@ describe('types', () => {
   });
 
   test('a name stands nowhere unless the game or the engine has it', () => {
-    const names = townWith('who.from_a_body');
+    const names = townWith('who.from_a_body', { 'x/A.cs': 'class A : Node { }' });
     const all = [
       'wave',
       'from_a_body',

@@ -3,7 +3,7 @@ import { engineAncestry, engineType, findAccessor } from '@/lib/godot/engine';
 import { findDeclaration, listDeclarations } from '@/lib/godot/notation';
 import { ADDED_PROPERTIES } from './built-ins';
 import type { Declaration } from './game';
-import { anyOf, OPEN_LAYER, Type, VARIANT, type Layer, type Member } from './type';
+import { ANY_SCRIPT, anyOf, OPEN_LAYER, Type, VARIANT, type Layer, type Member } from './type';
 
 /** Gives the type that a declaration means, or that one of its parameters does. */
 export type TypeFinder = (written: string) => Type;
@@ -59,8 +59,9 @@ const engineLayer = keyed((name: string): Layer => {
 /** The members of an engine class or value type, with those that it inherits. */
 export const engineLayers = (name: string): Layer[] => engineAncestry(name).map(engineLayer);
 
+/** The engine's own name for one that is spelt as in C#. */
 export const inSnakeCase = (name: string): string =>
-  /^[A-Z]/.test(name) ? name.replace(/(?<=[a-z])[A-Z\d]/g, '_$&').toLowerCase() : name;
+  /^[A-Z][^_]*$/.test(name) ? name.replace(/(?<=[a-z])[A-Z\d]/g, '_$&').toLowerCase() : name;
 
 /** C# also has each of the engine's members under a name of its own: `QueueFree` for `queue_free`. */
 export function inPascalCase(layers: readonly Layer[]): Layer {
@@ -80,7 +81,7 @@ export const plainType: TypeFinder = keyed((written) => {
   const engine = engineType(written);
   if (!engine) return written === 'void' ? VOID : VARIANT;
   if (engine.isValue) return new Type(written, written, () => engineLayers(written));
-  return new Type(written, 'Object', () => [...engineLayers(written), OPEN_LAYER]);
+  return new Type(written, 'Object', () => [...engineLayers(written), ANY_SCRIPT]);
 });
 
 /** Adds `Array[int]` and `Dictionary[String, int]` to the types that `typeOf` knows. */

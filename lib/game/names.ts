@@ -68,7 +68,10 @@ export class Names {
   standsNowhere(name: string): boolean {
     if (!this.game?.usage || this.isSpeltInGame(name)) return false;
     const isInForm = this.declared.some(({ members }) => members.some((member) => member.name === name));
-    return !isInForm && !isEngineMemberName(name) && !isEngineMemberName(inSnakeCase(name)) && !isAddedProperty(name);
+    const hasCSharp = this.game.classes.some(({ isCSharp }) => isCSharp);
+    return (
+      !isInForm && !isAddedProperty(name) && ![name, hasCSharp ? inSnakeCase(name) : name].some(isEngineMemberName)
+    );
   }
 
   /** Members of any type that a misspelt name may be, for a value with no known type. The game's own come first. */

@@ -3,7 +3,7 @@ import { engineClassSpelt } from '@/lib/godot/engine';
 import type { Game, GameClass, GameNode, KnownReach } from './game';
 import type { GameTypes } from './game-types';
 import { engineLayers, inPascalCase, layerOf, toMember } from './layers';
-import { anyOf, eitherType, OPEN_LAYER, Type, VARIANT, type Layer } from './type';
+import { ANY_SCRIPT, anyOf, eitherType, Type, VARIANT, type Layer } from './type';
 
 /** The bare names that come of the running scene, and of what the game hands to dialogue. */
 export interface SceneNames {
@@ -51,7 +51,7 @@ export function anySceneNames(form: () => Layer, game: Game, types: GameTypes): 
       const nodes = game.nodes.filter(({ name }) => name !== '');
       return anyOf([
         propertiesOf(keys, (key) => eitherType(types.typeOfNode(key), VARIANT)),
-        propertiesOf(nodes, (node) => new Type(node.name, 'Object', () => [...types.layersOfNode(node), OPEN_LAYER])),
+        propertiesOf(nodes, (node) => new Type(node.name, 'Object', () => [...types.layersOfNode(node), ANY_SCRIPT])),
       ]);
     }),
     engine: lazily(() => {

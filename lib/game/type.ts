@@ -76,6 +76,9 @@ export class Type {
 
 export const OPEN_LAYER: Layer = { find: () => [], list: () => [], open: 'all' };
 
+/** For an object that may have any script, as opposed to one whose script was not read. */
+export const ANY_SCRIPT: Layer = { ...OPEN_LAYER, isGuess: true };
+
 /** What has no known type. */
 export const VARIANT = new Type('Variant', 'Variant', () => [OPEN_LAYER]);
 
@@ -115,7 +118,7 @@ function either(a: Member, b: Member): Member {
 /** No known type, though it is likely to be one of these. Their members are listed as guesses, and nothing is held to them. */
 function likely(types: readonly Type[]): Type {
   const list = (): Member[] => types.flatMap((type) => type.members(true));
-  return new Type(VARIANT.name, VARIANT.base, () => [{ ...OPEN_LAYER, list, isGuess: true }]);
+  return new Type(VARIANT.name, VARIANT.base, () => [{ ...ANY_SCRIPT, list }]);
 }
 
 export function eitherType(a: Type, b: Type): Type {
