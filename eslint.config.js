@@ -54,7 +54,7 @@ module.exports = defineConfig([
   },
   {
     files: ['{app,components,hooks,store,lib}/**/*.{ts,tsx}'],
-    ignores: ['lib/lint/analysis/**', 'store/editor-{store,review}.ts'],
+    ignores: ['store/editor-{store,review}.ts'],
     plugins: { project: { rules: { 'no-import-circles': noImportCircles } } },
     rules: { 'project/no-import-circles': 'error' },
   },

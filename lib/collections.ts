@@ -53,15 +53,6 @@ export function keyed<Key, Value>(compute: (key: Key) => Value): (key: Key) => V
   };
 }
 
-const MAX_REMEMBERED = 500;
-
-/** Stores a value in a cache that lasts as long as the app, and so starts afresh when it is full. */
-export function remember<Key, Value>(cache: Map<Key, Value>, key: Key, value: Value): Value {
-  if (cache.size >= MAX_REMEMBERED) cache.clear();
-  cache.set(key, value);
-  return value;
-}
-
 /** Works out a value when it is first asked for. */
 export function lazily<Value>(compute: () => Value): () => Value {
   let value: Value | undefined;

@@ -13,6 +13,10 @@ snapshotChecks(
     ['bad-tag-value', 'Mira: [speed=0,5]Slowly, [color=rde]Tom[/color].'],
     ['needless-closer', 'Mira: Well[wait=1] I never.[/wait]'],
     ['unopened-tag', 'Mira: Never.[/b]'],
+    ['unopened-tag', 'Mira: I was [/i]there[/i].'],
+    ['note-after-speech', '- Stay\n\tMira: Go away. # too cold? [ID:away]'],
+    ['single-variation', 'Mira: [Hi|Hello], friend.'],
+    ['id-after-speaker', 'Mira: [ID:k1]Hello. => END'],
     ['reopened-tag', 'Mira: I was [i]there[i], Tom.'],
     ['wrong-closer', 'Mira: I was [i]there[/b].'],
     ['wrong-closer', 'Mira: I was [b][i]there[/b][/i].'],
@@ -91,4 +95,13 @@ test("a game's own tags are known once its scripts are read", () => {
   const game = { ...emptyGame(), customTags: ['wavy', 'ghost'] };
   expect(lint('[wavy]A[/wavy]', { game })).toEqual([]);
   expect(afterFirstFix('[gohst]A[/ghost]', { game })).toBe('[ghost]A[/ghost]');
+});
+
+test.each([
+  'Mira: Room # 5, and we are #1. #blessed',
+  'Mira: Press [key=a|b] or [url=x]a|b[/url].',
+  'Mira: Press {{tint}}jump[/color] now.',
+  'Mira: [ID:k1] Hello.',
+])('stays quiet on %j', (text) => {
+  expect(lint(text)).toEqual([]);
 });

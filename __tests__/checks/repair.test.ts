@@ -1,7 +1,7 @@
 import { snapshotChecks } from '../support/check-snapshot';
 
 snapshotChecks(
-  ['structure', 'brackets'],
+  ['structure'],
   [
     ['over-indent', 'if rich\n\t\tMira: Yes.\n\t\tMira: Come in.'],
     ['over-indent', '~ start\n\tMira: Hello.'],
@@ -19,23 +19,5 @@ snapshotChecks(
     ['space-indent', 'if rich\n        if kind\n                Mira: Yes.'],
     ['space-indent', '- Stay\n\u00a0\u00a0Mira: Good.\n- Go'],
     ['refused-indent', 'if rich\n\u3000Mira: Yes.'],
-    ['loose-bracket', 'Mira: You have {{gold * 2'],
-    ['loose-bracket', 'Mira: You have {{ gold coins.'],
-    ['loose-bracket', '- Pay [if rich'],
-    ['loose-bracket', '- Pay [if rich', { version: 3 }],
-    ['loose-bracket', 'Mira: Well, quietly) then.'],
-    ['aside-over-lines', 'Mira: (She is late.\nMira: Again.)'],
-    ['unpaired-condition-tag', 'Mira: [if rich]Welcome.'],
-    ['unpaired-condition-tag', 'Mira: Welcome.[/if]'],
-    ['code-bracket', 'if not (rich or kind\n\tMira: No.'],
-    ['code-bracket', 'do give("key"]'],
-    ['refused-code', 'if gold = 5\n\tMira: Yes.'],
-    ['refused-code', 'do give(“key”)'],
-    ['refused-code', 'set gold = gold -1'],
-    ['refused-code', 'set gold ＋＝ 1'],
-    ['refused-code', 'Mira: [done] Goodbye.'],
-    ['refused-code', '- Pay [if rich /]', { version: 3 }],
-    ['refused-code', '- Pay [if rich] [#calm]', { version: 3 }],
-    ['unreadable-code', '% [if gold = 5 /] Mira: Five.\n% Mira: Other.'],
   ],
 );

@@ -4,7 +4,6 @@ import { partAt, type Part, type Script } from '@/lib/project';
 import type { PlayLine } from '@/lib/project/flow';
 import { NO_VERDICTS, type Verdicts } from './census';
 import { withoutEchoes } from './without-echoes';
-import { legacyFileFindings, legacyRuleOf } from './legacy';
 import type { FileContext, FileFinding, Rule } from './rule';
 import { RULES } from './rules';
 import { SURVEYS, takeFindings, type WalkedSection } from './walk';
@@ -65,7 +64,6 @@ export function* checkFile(
     if (rule.leads && leads.length === 0) continue;
     yield* takeFindings(rule.onFile!(context, { leads, verdicts: own, parts }), (finding) => add(rule, finding));
   }
-  for (const finding of legacyFileFindings(context)) add(legacyRuleOf(finding), finding);
   if (byLine.size === 0) return NO_ITEMS;
 
   const inOrder: FileFinding[] = [];

@@ -16,6 +16,7 @@ const checksOf = (area: Area): string[] => rulesOf(area).map(({ check }) => chec
 const EVERY_CHECK = RULES.map(({ check }) => check);
 const SLIPS = checksOf('slips');
 const INDENTS = ['space-indent', 'refused-indent'];
+const INLINE_BRANCHES = ['bracket-in-inline-if', 'extra-inline-branch', 'mutation-in-inline-else'];
 const FAULTY_CODE = ['refused-code', 'unreadable-code'];
 
 const sameLine: Key = ({ line }) => line;
@@ -29,6 +30,7 @@ const meantAs =
 export const HIDING: readonly Hiding[] = [
   // Only the start of such a line is read.
   { causes: ['long-line'], echoes: EVERY_CHECK, key: sameLine },
+  { causes: ['id-after-speaker'], echoes: ['misread-speaker'], key: sameLine },
   // Until a line is read as it was meant, what else seems wrong in it comes of the wrong reading.
   { causes: SLIPS, echoes: EVERY_CHECK.filter((check) => !SLIPS.includes(check)), key: sameLine },
   // What is indented under a slip that only the whole file could settle.
@@ -47,7 +49,7 @@ export const HIDING: readonly Hiding[] = [
   // A colon inside code or between paired tags cuts the line where no speaker was meant to end.
   {
     causes: ['colon-in-code', 'tag-split-by-colon'],
-    echoes: ['sentence-speaker', 'misspelt-speaker', 'tag-in-speaker', 'loose-bracket'],
+    echoes: ['sentence-speaker', 'misspelt-speaker', 'tag-in-speaker', 'loose-bracket', ...INLINE_BRANCHES],
     key: sameLine,
   },
   // A loose bracket shifts where the line's tags end.
@@ -76,7 +78,7 @@ export const HIDING: readonly Hiding[] = [
   },
   { causes: ['extra-inline-branch'], echoes: ['unpaired-condition-tag'], key: sameLine },
   { causes: ['ignored-gate', 'misplaced-gate', 'sentence-speaker'], echoes: ['tag-in-speaker'], key: sameLine },
-  { causes: ['tag-in-speaker'], echoes: ['misspelt-speaker'], key: sameLine },
+  { causes: ['tag-in-speaker'], echoes: ['misspelt-speaker', ...INLINE_BRANCHES], key: sameLine },
   // What else seems wrong in `(gold => 5)` or `gold +== 1` comes of the slipped operator.
   { causes: ['missing-value'], echoes: checksOf('code'), key: sameLine },
   // One character that the game cannot read stands for the others in its line, which the same fix mends.

@@ -122,11 +122,12 @@ export class Linter {
 
   private *walk(script: Script, { version, names, scope }: CodeContext): Pausing {
     const sections: WalkedSection[] = [];
+    const tagMatches = new Map();
     for (let at = 0; at < script.sections.length; at++) {
       const read = script.sections[at];
       let walked = this.sections.get(read);
       if (walked?.context.scope !== scope) {
-        const section = walked?.context.section ?? (yield* recoverSection(read));
+        const section = walked?.context.section ?? (yield* recoverSection(read, tagMatches));
         this.sections.set(read, (walked = yield* walkSection({ version, names, scope, section }, this.expressions)));
         yield;
       } else if (isPauseDue(at)) yield;

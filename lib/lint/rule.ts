@@ -50,7 +50,16 @@ export interface FileContext extends CodeContext {
 }
 
 /** Beside each kind of line, a rule can ask for any line that has one of these. */
-export type LineFeature = 'withSpeaker' | 'withJump' | 'withTags' | 'withCode' | 'withPercent' | 'withSigns';
+export type LineFeature =
+  | 'withSpeaker'
+  | 'withJump'
+  | 'withTags'
+  | 'withCode'
+  | 'withPercent'
+  | 'withSigns'
+  | 'withConditionTag'
+  | 'withSignInSpeaker'
+  | 'withFaultyCode';
 
 type DirectiveKind = 'import' | 'using';
 

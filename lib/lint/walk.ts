@@ -4,7 +4,6 @@ import { CHARACTERS_PER_PAUSE } from '@/lib/project';
 import { waysInOf } from '@/lib/project/flow-order';
 import { MAX_LINE_LENGTH, type Line, type LineKind, type NumberedLine, type TreeNode } from '@/lib/script';
 import { withCodeFindings, type WalkedExpressions } from './code-walk';
-import { legacyRuleOf, legacySectionFindings } from './legacy';
 import type { Finding, Findings, LineFeature, Rule, RuleFinding, SectionContext, Survey, Visitors } from './rule';
 import { RULES } from './rules';
 
@@ -45,20 +44,31 @@ for (const rule of RULES) {
 
 const FEATURES: readonly LineFeature[] = [
   'withSpeaker',
+  'withPercent',
   'withSigns',
   'withJump',
   'withTags',
+  'withConditionTag',
+  'withSignInSpeaker',
   'withCode',
-  'withPercent',
+  'withFaultyCode',
 ];
 
-/** A bit for each of `FEATURES` that the line has. */
+/** A bit for each of `FEATURES` that the line has, the first lowest. */
 function featuresOf(line: Line): number {
-  const bits = (line.speaker === '' ? 0 : 1) | (line.code.length > 0 ? 16 : 0) | (line.head > line.start ? 32 : 0);
-  if (line.isPlain) return bits;
-  const hasSigns = line.kind === 'speech' || line.kind === 'response';
-  return bits | (hasSigns ? 2 : 0) | (line.jump === null ? 0 : 4) | (line.markup === null ? 0 : 8);
+  const { speaker } = line;
+  let bits = (speaker === '' ? 0 : 1) | (line.head > line.start ? 2 : 0);
+  if (line.isPlain && line.gate === null) return bits;
+  const { kind, markup, code } = line;
+  if (!line.isPlain && (kind === 'speech' || kind === 'response')) bits |= 4;
+  if (line.jump !== null) bits |= 8;
+  if (markup !== null) bits |= markup.hasConditionTag ? 16 | 32 : 16;
+  if (speaker !== '' && SIGN.test(speaker)) bits |= 64;
+  for (let at = 0; at < code.length; at++) bits |= code[at].expression.fault === null ? 128 : 128 | 256;
+  return bits;
 }
+
+const SIGN = /\[|\{\{/;
 
 const listenersOf = (topic: Topic): Listener[] => BY_TOPIC.get(topic) ?? [];
 
@@ -131,7 +141,5 @@ export function* walkSection(context: SectionContext, expressions: WalkedExpress
     const findings = SECTION_RULES[at].on!.section!(context);
     if (findings) yield* take(walked, SECTION_RULES[at], findings);
   }
-  for (const finding of legacySectionFindings(context))
-    walked.found = withItem(walked.found, { rule: legacyRuleOf(finding), finding });
   return walked;
 }

@@ -24,8 +24,6 @@ export interface Section {
   directives: readonly NumberedLine[];
   cues: readonly TreeNode[];
   jumps: readonly TreeNode[];
-  /** Spoken lines that are not plain. */
-  marked: readonly TreeNode[];
   /** Lines that hold `[…]`. */
   tagged: readonly TreeNode[];
   /** Lines that hold `[ID:…]`. */
@@ -61,8 +59,7 @@ interface Growing extends Section {
 
 function listNode(section: Section, node: TreeNode): void {
   const { line } = node;
-  if (line.kind === 'speech' || line.kind === 'response') section.marked = withItem(section.marked, node);
-  else if (line.kind === 'cue') section.cues = withItem(section.cues, node);
+  if (line.kind === 'cue') section.cues = withItem(section.cues, node);
   if (line.jump !== null) section.jumps = withItem(section.jumps, node);
   if (line.markup === null) return;
   section.tagged = withItem(section.tagged, node);
@@ -101,7 +98,6 @@ export function* readSection(text: string, shared: SharedReading): Pausing<Secti
     directives: NO_ITEMS,
     cues: NO_ITEMS,
     jumps: NO_ITEMS,
-    marked: NO_ITEMS,
     tagged: NO_ITEMS,
     ids: NO_ITEMS,
   };

@@ -53,3 +53,7 @@ export const labelsOf = (line: Line): string[] =>
       .split(',')
       .map((entry) => entry.trim().replace(/^#/, '')),
   );
+
+/** Those whose condition compiles. */
+export const soundConditionalsIn = (line: Line): Conditional[] =>
+  conditionalsIn(line).pairs.filter(({ code }) => !code.expression.fault);

@@ -2,8 +2,8 @@ import { NO_ITEMS, withItem } from '@/lib/collections';
 import type { Pausing } from '@/lib/pausing';
 import { CHARACTERS_PER_PAUSE, type Section } from '@/lib/project';
 import { isOverlong, readLine, type TreeNode } from '@/lib/script';
-import { guessFrames } from '@/lib/slips/frames';
-import { looseBrackets } from '../analysis/repair/prose-brackets';
+import { guessFrames, type TagMatches } from './frames/guess-frames';
+import { looseBrackets } from './brackets/loose';
 import { isMergeMarker } from './merge-markers';
 import type { RecoveredSection } from './section';
 import { guessLine } from './slips/guess-line';
@@ -25,8 +25,8 @@ function noteIndent(section: RecoveredSection, node: TreeNode, special: TreeNode
 }
 
 /** Reads a section as it was meant: first each line by itself and its neighbours, and then the tree that they make. */
-export function* recoverSection(read: Section): Pausing<RecoveredSection> {
-  const { text, version, lines, nodes, directives, cues, jumps, marked, tagged, ids } = read;
+export function* recoverSection(read: Section, tagMatches: TagMatches = new Map()): Pausing<RecoveredSection> {
+  const { text, version, lines, nodes, directives, cues, jumps, tagged, ids } = read;
   const section: RecoveredSection = {
     text,
     version,
@@ -35,7 +35,6 @@ export function* recoverSection(read: Section): Pausing<RecoveredSection> {
     directives,
     cues,
     jumps,
-    marked,
     tagged,
     ids,
     spaceIndented: directives.length > 0 ? directives.filter(({ line }) => hasSpaceIndent(line)) : NO_ITEMS,
@@ -66,7 +65,7 @@ export function* recoverSection(read: Section): Pausing<RecoveredSection> {
     let guesses = isSpecial ? NO_ITEMS : guessLine(line, version);
     if (!line.isPlain && (line.kind === 'speech' || line.kind === 'response') && !isOverlong(line)) {
       const loose = looseBrackets(line);
-      const frames = loose.length > 0 ? NO_ITEMS : guessFrames(line, version);
+      const frames = loose.length > 0 ? NO_ITEMS : guessFrames(line, version, tagMatches);
       if (loose.length > 0) section.loose = withItem(section.loose, [node, loose]);
       if (frames.length > 0) guesses = guesses.concat(frames);
     }

@@ -1,7 +1,7 @@
 import { countLeading } from '@/lib/collections';
 import type { Section } from '@/lib/project';
 import type { Line, NumberedLine, TreeNode } from '@/lib/script';
-import type { LooseBracket } from '../analysis/repair/prose-brackets';
+import type { LooseBracket } from './brackets/loose';
 import type { Suspect } from './slips/guess';
 import type { TreeSlip } from './tree/repairs';
 

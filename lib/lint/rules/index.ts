@@ -1,5 +1,3 @@
-/* eslint-disable import/namespace */
-import { LEGACY_RULES } from '../legacy';
 import type { Rule } from '../rule';
 import * as brackets from './brackets';
 import * as code from './code';
@@ -18,6 +16,6 @@ const BY_AREA = { slips, structure, brackets, syntax, links, code, names, markup
 export type Area = keyof typeof BY_AREA;
 
 export const rulesOf = (area: Area): Rule[] =>
-  [...Object.values<Rule>(BY_AREA[area]), ...LEGACY_RULES[area]].sort((a, b) => (a.check < b.check ? -1 : 1));
+  Object.values<Rule>(BY_AREA[area]).sort((a, b) => (a.check < b.check ? -1 : 1));
 
 export const RULES: readonly Rule[] = (Object.keys(BY_AREA) as Area[]).flatMap(rulesOf);

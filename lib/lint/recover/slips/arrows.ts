@@ -3,7 +3,7 @@ import { CUT, DRAWN_ARROWS, isCueName, readLine, type AddonVersion, type Line } 
 import { applyEdits, insertion, replacement, type Span } from '@/lib/text/edits';
 import { COSTS, isSymbol, plainText } from '@/lib/text/nearness';
 import { isTarget, rarityOf } from './bodies';
-import { leftoverCost } from '@/lib/slips/costs';
+import { leftoverCost } from './leftover';
 import { cluesOf, type Guess } from './guess';
 import { spellingsBeforeName, typedAt, type Spelling, type Typed } from './spellings';
 

@@ -1,4 +1,4 @@
-import { expressionFixes } from '../../handlers/repair/expressions';
+import { expressionFixes } from '../brackets/code-fixes';
 import { quote } from '../../wording';
 import { codeRule } from './source';
 

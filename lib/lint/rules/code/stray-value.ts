@@ -1,5 +1,5 @@
 import { isLambda } from '@/lib/typing';
-import { expressionFixes } from '../../handlers/repair/expressions';
+import { expressionFixes } from '../brackets/code-fixes';
 import { codeRule, hasFaultIn } from './source';
 
 export const strayValue = codeRule({

@@ -3,7 +3,7 @@ import { isSpoken, type Line } from '@/lib/script';
 import { applyEdits } from '@/lib/text/edits';
 import { COSTS } from '@/lib/text/nearness';
 import { lineFix } from '../../fixes';
-import { distinctFixes } from '../../handlers/repair/titles';
+import { distinctFixes } from '../../titles';
 import type { ProblemCode } from '../../problem';
 import type { Guess } from '../../recover/slips/guess';
 import { slipsIn, type LineSlip } from '../../recover/slips/in-file';

@@ -4,7 +4,7 @@ import { editBetween, replacement, shifted } from '@/lib/text/edits';
 import { freeName } from '@/lib/text/words';
 import { plainText } from '@/lib/text/nearness';
 import { editFix, lineFix } from '../../fixes';
-import { mendTitle } from '../../handlers/repair/titles';
+import { mendTitle } from '../../titles';
 import type { DraftFix, FileContext, Finding, Rule } from '../../rule';
 import { quote } from '../../wording';
 import { mendedCueNames } from './bad-cue-name';

@@ -1,1 +1,0 @@
-export { fold, isSymbol, narrowed, plainForm, plainText, withoutRepeats } from '@/lib/text/nearness';

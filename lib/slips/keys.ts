@@ -1,1 +1,0 @@
-export { areNearKeys, shareKey } from '@/lib/text/nearness';
