@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { shiftLines } from '@/lib/editing/indent';
 import { applyEdits } from '@/lib/text/edits';
 import { takingBack } from '@/lib/writing/last-edit';

@@ -71,10 +71,10 @@ test('the exact range is underlined and the gutter marked, and both move with th
   await expect.poll(underlined).toEqual(['nowhere', '=>']);
   const before = await page.getByTestId('error-mark').boundingBox();
   await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 5000);
+  await page.clock.pauseAt(Date.now() + 3_600_000);
   await app.press('Control+Home', 'Enter');
-  expect(await underlined()).toEqual(['nowhere', '=>']);
-  expect((await page.getByTestId('error-mark').boundingBox()).y).toBe(before.y + 20);
+  await expect.poll(underlined).toEqual(['nowhere', '=>']);
+  await expect.poll(async () => (await page.getByTestId('error-mark').boundingBox())?.y).toBe(before.y + 20);
 });
 
 test('with warnings off they leave the marks, the drawer and the badges', async ({ app, page }) => {

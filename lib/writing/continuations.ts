@@ -130,14 +130,16 @@ export class Continuations {
     return edited === applyEdits(text, [insertion(cursor, added)]) && !added.includes('\n') ? [added] : [];
   }
 
-  /** `typed` and the closers that it needs. Where the line goes on, it may hold the outer ones already. */
+  /** `typed` and the closers that it needs. A tag may stay open, and the rest of the line may hold the outer ones. */
   private closed(typed: string): string[] {
     const lineSoFar = this.lineSoFar + typed;
     const [begun] = BEGUN_CLOSER.exec(lineSoFar) ?? [''];
     const lacking = this.closersOf(lineSoFar.slice(0, lineSoFar.length - begun.length));
     const isBegun = lacking[0]?.startsWith(begun);
     const closers = isBegun ? [lacking[0].slice(begun.length), ...lacking.slice(1)] : this.closersOf(lineSoFar);
-    const counts = this.rest === '' ? [closers.length] : [0, ...closers.map((_, index) => index + 1)];
+    const brackets = closers.findIndex((closer) => closer.startsWith('[/'));
+    const atEnd = brackets < 0 ? [closers.length] : [closers.length, brackets];
+    const counts = this.rest === '' ? atEnd : [0, ...closers.map((_, index) => index + 1)];
     return counts.map((count) => typed + closers.slice(0, count).join(''));
   }
 
