@@ -54,7 +54,6 @@ module.exports = defineConfig([
   },
   {
     files: ['{app,components,hooks,store,lib}/**/*.{ts,tsx}'],
-    ignores: ['store/editor-{store,review}.ts'],
     plugins: { project: { rules: { 'no-import-circles': noImportCircles } } },
     rules: { 'project/no-import-circles': 'error' },
   },

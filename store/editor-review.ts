@@ -11,7 +11,7 @@ import type { TextEdit } from '@/lib/text/edits';
 import { heldProblems } from '@/lib/writing/held';
 import { fixesAfterEdit, takingBack } from '@/lib/writing/last-edit';
 import type { LintedText } from '@/lib/writing/trial';
-import type { EditorState } from './editor-store';
+import type { EditorState } from './editor-state';
 import { currentProject, useProject } from './project-store';
 import type { Analysis } from './workspace-store';
 
@@ -126,7 +126,7 @@ export class EditorReview {
   private suspectsAmong(problems: readonly LintProblem[]): LintProblem[] {
     const { document } = this.store.getState();
     const { typedLine } = this;
-    if (typedLine === undefined) return [];
+    if (typedLine === undefined || problems.length === 0) return [];
     const rows = document.chunks.flatMap((chunk) => chunk.rows);
     return problems.filter(
       ({ line, cause }) =>

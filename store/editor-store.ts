@@ -4,40 +4,22 @@ import { ScriptDocument } from '@/lib/editing/document';
 import { followText, restoreCursor } from '@/lib/editing/follow';
 import { History, type Replay } from '@/lib/editing/history';
 import { cursorAfterFix, findFixAgain, lineOfMark } from '@/lib/editing/marks';
-import { EMPTY_OUTLINE, type Outline } from '@/lib/editing/outline';
+import { EMPTY_OUTLINE } from '@/lib/editing/outline';
 import { readTyping } from '@/lib/editing/typing';
 import { MAX_FILE_BYTES } from '@/lib/files/text';
 import type { Fix, LintProblem } from '@/lib/lint';
 import type { FileSummary } from '@/lib/model/records';
-import { linterFixes, type FixesOf, type ProblemTally } from '@/lib/problems';
+import { linterFixes } from '@/lib/problems';
 import type { AddonVersion } from '@/lib/script';
 import { sliceOf } from '@/lib/text/edits';
 import { saveNow } from './autosave-store';
 import { EditorReview } from './editor-review';
+import type { EditorState } from './editor-state';
 import { stepForFix } from './fix-actions';
 import { currentProject } from './project-store';
 import { useSettings } from './settings-store';
 import type { Step } from './step';
 import { analysed, linted, lintNow, setText, useWorkspace, type Analysis } from './workspace-store';
-
-export interface EditorState {
-  /** A view of the workspace's text. */
-  document: ScriptDocument<LintProblem>;
-  selection: Selection;
-  /** A new object asks the input to take the store's text and selection, and perhaps the focus. */
-  placement: { focus: boolean };
-  /** A new object asks the view to scroll to the cursor. */
-  reveal: { centre: boolean; isAtStart?: boolean };
-  /** Both are null until the first lint, and leave out what is held back for the line being typed. */
-  problems: readonly LintProblem[] | null;
-  counts: ProblemTally | null;
-  /** Some problem is held back. */
-  isWaiting: boolean;
-  fixesOf: FixesOf;
-  outline: Outline;
-  canUndo: boolean;
-  canRedo: boolean;
-}
 
 /** The end of the selection that moved last. */
 export const cursorOf = ({ selection, reveal }: EditorState): number =>

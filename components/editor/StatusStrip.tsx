@@ -15,7 +15,8 @@ import { worstProblem } from '@/lib/editing/paint';
 import type { LintProblem } from '@/lib/lint';
 import { countHidden, describeCounts, isAllClear } from '@/lib/problems';
 import { callHintAt, type CallHint } from '@/lib/writing/open-call';
-import { cursorOf, type Editor, type EditorState } from '@/store/editor-store';
+import type { EditorState } from '@/store/editor-state';
+import { cursorOf, type Editor } from '@/store/editor-store';
 
 function CursorPosition({ editor, isShort }: { editor: Editor; isShort: boolean }): ReactElement {
   const position = useStore(editor.store, (state) => {

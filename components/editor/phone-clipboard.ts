@@ -1,7 +1,8 @@
 import { addClipboardListener, getStringAsync, setStringAsync } from 'expo-clipboard';
 import { straighten } from '@/lib/editing/quotes';
 import { sliceOf } from '@/lib/text/edits';
-import type { Editor, EditorState } from '@/store/editor-store';
+import type { EditorState } from '@/store/editor-state';
+import type { Editor } from '@/store/editor-store';
 
 /** Copy and Cut may end the selection before the clipboard tells of them. */
 const REPORT_MS = 1000;

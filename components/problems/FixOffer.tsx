@@ -32,8 +32,8 @@ function Note({ text }: { text: string }): ReactElement {
 }
 
 /** A fix's button, over what it would do. */
-export function FixOffer({ fix, fileId, analysis: { texts, project }, onPress }: Props): ReactElement {
-  const { files, otherFiles } = useMemo(() => resultOf(fix, texts), [fix, texts]);
+export function FixOffer({ fix, fileId, analysis: { project }, onPress }: Props): ReactElement {
+  const { files, otherFiles } = useMemo(() => resultOf(fix, project), [fix, project]);
   return (
     <View role="group" aria-label={`${fix.isGuess ? 'Guess' : 'Fix'}: ${fix.title}`} style={styles.offer}>
       <View style={layout.row}>

@@ -19,13 +19,14 @@ interface Props {
 }
 
 const EXCERPT_LEAD = 24;
-const EXCERPT_LENGTH = 120;
+const EXCERPT_LENGTH = 160;
 
 export function ProblemItem({ problem, lineText, fileName, onPress, children }: Props): ReactElement {
   const styles = useStyles();
   const { severity, line, column, endColumn, message, code } = problem;
   const from = Math.max(0, column - 1 - EXCERPT_LEAD);
-  const cut = (start: number, end: number): string => lineText.slice(start, Math.min(end, from + EXCERPT_LENGTH));
+  const to = Math.min(endColumn - 1 + EXCERPT_LEAD, from + EXCERPT_LENGTH);
+  const cut = (start: number, end: number): string => lineText.slice(start, Math.min(end, to));
   return (
     <View style={styles.item}>
       <Tappable
@@ -46,12 +47,12 @@ export function ProblemItem({ problem, lineText, fileName, onPress, children }: 
           </Type>
         )}
         <Type kind="quote">{message}</Type>
-        <Type kind="quote" tone="muted" numberOfLines={2} style={styles.excerpt}>
+        <Type kind="quote" tone="muted" style={styles.excerpt}>
           {(from > 0 ? '…' : '') + cut(from, column - 1).trimStart()}
           <Type kind="quote" tone={severity} style={styles.range}>
             {cut(column - 1, endColumn - 1)}
           </Type>
-          {cut(endColumn - 1, lineText.length)}
+          {cut(endColumn - 1, lineText.length) + (lineText.length > to ? '…' : '')}
         </Type>
       </Tappable>
       {children}

@@ -7,7 +7,7 @@ import { countOf } from '@/lib/text/words';
 import { Type } from './Type';
 
 const LOOKS = {
-  removed: { sign: '-', tone: 'error', word: 'Removed' },
+  removed: { sign: '−', tone: 'error', word: 'Removed' },
   added: { sign: '+', tone: 'clean', word: 'Added' },
   kept: { sign: ' ', tone: 'muted', word: 'Unchanged' },
 } as const;
@@ -24,6 +24,7 @@ function Row({ line, digits }: { line: ChangedLine; digits: number }): ReactElem
   const styles = useStyles();
   const { kind, number, parts, followsGap } = line;
   const { sign, tone, word } = LOOKS[kind];
+  const look = kind === 'kept' ? undefined : styles[parts.length > 1 ? (`${kind}Part` as const) : kind];
   const spoken = parts.map(({ text }) => text.replace(/\t/g, 'tab ')).join('');
   return (
     <View
@@ -37,7 +38,7 @@ function Row({ line, digits }: { line: ChangedLine; digits: number }): ReactElem
       </Type>
       <Type kind="quote" tone={kind === 'added' ? 'text' : 'muted'} style={styles.text}>
         {parts.map((part, index) => (
-          <Text key={index} style={part.isChanged && kind !== 'kept' && styles[kind]}>
+          <Text key={index} style={part.isChanged && look}>
             {visible(part)}
           </Text>
         ))}
@@ -74,6 +75,9 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.rule,
   },
   text: { flex: 1, minWidth: 0 },
-  removed: { color: palette.error, backgroundColor: palette.errorWash },
-  added: { color: palette.clean, backgroundColor: palette.accentWash },
+  removed: { color: palette.error },
+  added: { color: palette.clean },
+  // One changed bracket has to stand out of a whole sentence.
+  removedPart: { color: palette.ground, backgroundColor: palette.error },
+  addedPart: { color: palette.ground, backgroundColor: palette.clean },
 }));

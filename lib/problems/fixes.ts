@@ -1,5 +1,6 @@
 import type { FileEdit, Fix, LintProblem } from '@/lib/lint';
-import { groupBy } from '@/lib/collections';
+import { countLeading, groupBy } from '@/lib/collections';
+import type { Project, Script } from '@/lib/project';
 import { changedLines, type LineChanges } from '@/lib/text/changed-lines';
 import { applyEdits, shifted, sliceOf } from '@/lib/text/edits';
 
@@ -14,12 +15,13 @@ export const editsOf = (fix: Fix): readonly FileEdit[] =>
 const MAX_LINES = 10;
 const MAX_FILES = 2;
 
-function changesIn(text: string, edits: readonly FileEdit[]): LineChanges {
+function changesIn({ content: text, parts }: Script, edits: readonly FileEdit[]): LineChanges {
   // Where a line moves or changes its indent, its neighbours are what tell one result from another.
   const context = Number(edits.some((edit) => /[\n\t]/.test(sliceOf(text, edit) + edit.text)));
   const first = edits.reduce((least, { start }) => Math.min(least, start), Infinity);
   const last = edits.reduce((most, { end }) => Math.max(most, end), 0);
-  const above = text.slice(0, first).split('\n');
+  const { offset, firstLine } = parts[Math.max(0, countLeading(parts, (part) => part.offset <= first) - 2)];
+  const above = text.slice(offset, first).split('\n');
   const start = first - above.slice(-2).join('\n').length;
   const end = last + text.slice(last).split('\n', 2).join('\n').length;
   const before = text.slice(start, end);
@@ -27,7 +29,11 @@ function changesIn(text: string, edits: readonly FileEdit[]): LineChanges {
     before,
     edits.map((edit) => shifted(edit, -start)),
   );
-  return changedLines(before, after, { context, maxLines: MAX_LINES, firstLine: Math.max(1, above.length - 1) });
+  return changedLines(before, after, {
+    context,
+    maxLines: MAX_LINES,
+    firstLine: firstLine + Math.max(1, above.length - 1),
+  });
 }
 
 export interface FixResult {
@@ -36,11 +42,11 @@ export interface FixResult {
   otherFiles: number;
 }
 
-/** What a fix would do to the texts that it was made for. */
-export function resultOf(fix: Fix, texts: ReadonlyMap<string, string>): FixResult {
+/** What a fix would do to the project that it was made for. */
+export function resultOf(fix: Fix, project: Project): FixResult {
   const edited = [...groupBy(editsOf(fix), ({ fileId }) => fileId)];
   const files = edited
     .slice(0, MAX_FILES)
-    .map(([fileId, edits]) => ({ fileId, changes: changesIn(texts.get(fileId)!, edits) }));
+    .map(([fileId, edits]) => ({ fileId, changes: changesIn(project.script(fileId)!, edits) }));
   return { files, otherFiles: edited.length - files.length };
 }

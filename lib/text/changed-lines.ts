@@ -61,11 +61,14 @@ function runsBetween(before: string[], after: string[]): Run[] {
 const headOf = (text: string, length: number): string => text.slice(0, length).replace(/[\uD800-\uDBFF]$/, '');
 const tailOf = (text: string, length: number): string => text.slice(-length).replace(/^[\uDC00-\uDFFF]/, '');
 
+/** An unchanged stretch keeps only the ends that touch a change. A line with no change keeps its start. */
 function shortened({ text, isChanged }: LinePart, index: number, all: readonly LinePart[]): LinePart {
   const side = isChanged ? MAX_PART / 2 : KEPT_BESIDE_CHANGE;
   if (text.length <= 2 * side + 1) return { text, isChanged };
-  const isLast = !isChanged && index === all.length - 1;
-  return { text: isLast ? `${headOf(text, 2 * side)}…` : `${headOf(text, side)}…${tailOf(text, side)}`, isChanged };
+  if (!isChanged && all.length === 1) return { text: `${headOf(text, 2 * side)}…`, isChanged };
+  const head = isChanged || index > 0 ? headOf(text, side) : '';
+  const tail = isChanged || index < all.length - 1 ? tailOf(text, side) : '';
+  return { text: `${head}…${tail}`, isChanged };
 }
 
 /** `text` in parts, by what `other` lacks of it. */
