@@ -101,6 +101,14 @@ test.each([
   expect([shown(), writer.editor.state.isWaiting]).toEqual([[], true]);
 });
 
+test('a new name for a cue that another file jumps to shows at once, and the start of its old name does not', async () => {
+  writer = await openWriter('~ tavern¦', GLOBALS, { 'b.dialogue': 'import "res://a.dialogue" as inn\n=> inn/tavern' });
+  await writer.type('⌫⌫⌫');
+  expect([shown(), writer.editor.state.isWaiting]).toEqual([[], true]);
+  await writer.type('⌫⌫⌫bar');
+  expect(shown()).toEqual(['1 unknown_jump warning']);
+});
+
 test('a problem that stood on another line stays in view, and in the counts', async () => {
   await open(`${SCENE}\n~ more\n=> attic`);
   await writer.type('~ at');

@@ -36,10 +36,10 @@ export async function writerIn(file, cursor = 0) {
   };
 }
 
-/** Opens a project of one file, `a`, with the cursor at its "¦". */
-export async function openWriter(marked, globals) {
+/** Opens a project's file `a`, with the cursor at its "¦". */
+export async function openWriter(marked, globals, others = {}) {
   const { text, selection } = parse(marked);
-  await importAndOpen({ 'a.dialogue': text });
+  await importAndOpen({ 'a.dialogue': text, ...others });
   await declare(globals.flatMap(({ autoloadName, members }) => members.map((member) => ({ autoloadName, member }))));
   return writerIn(fileNamed('a'), selection.start);
 }

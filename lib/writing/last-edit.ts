@@ -62,7 +62,11 @@ export function* fixesAfterEdit(linted: LintedText, fileId: string, takeBack: Te
   const isSmall = added + removed !== '' && added.length <= MAX_SLIP.added && removed.length <= MAX_SLIP.removed;
   const outcome = isSmall && found.length > 0 ? yield* tryEdits(linted, [edit]) : undefined;
 
-  const isMended = (problem: LintProblem): boolean => outcome?.fresh.length === 0 && outcome.ends(problem);
+  /** The edit may have hidden a warning, which then comes back. */
+  const isMended = (problem: LintProblem): boolean =>
+    outcome !== undefined &&
+    outcome.ends(problem) &&
+    outcome.fresh.every(({ severity }) => severity === 'warning' && problem.severity === 'error');
   /** Added words are the writer's own, and a name that is shortened where others use it is being renamed. */
   const isSlip = ({ line }: LintProblem): boolean =>
     !WORD.test(added) && (SIGN.test(added + removed) || line === text.slice(0, edit.start).split('\n').length);
