@@ -187,6 +187,28 @@ describe('a renamed cue', () => {
   });
 });
 
+test('Fix all goes by remedy, and never by what a title starts with', async () => {
+  const problem = (start, fix) => ({
+    fixes: [{ kind: 'edit', edits: [{ fileId: 'a', start, end: start, text: ' ' }], ...fix }],
+  });
+  const group = [
+    problem(0, { title: 'Add the space', remedy: 'space after colon' }),
+    problem(1, { title: 'Add a space after "Tom:"', remedy: 'space after colon' }),
+    problem(2, { title: 'Add the space', remedy: 'space after arrow' }),
+    problem(3, { title: 'Add the colon' }),
+    problem(4, { title: 'Add the space', remedy: 'space after colon', isGuess: true }),
+  ];
+  const [{ fix }] = await mergeFixes(group[0], group);
+  expect([fix.title, fix.edits.map(({ start }) => start)]).toEqual(['Add the space and the like', [0, 1]]);
+});
+
+test("Fix all for a speaker's missing space does not make narration into speech", async () => {
+  const text = 'Mira: Hi.\nMira: So.\nMira:Well.\nMira:Yes.\nMira Levenor has joined the party!';
+  await importAndOpen({ 'a.dialogue': text });
+  await fixAll(firstIn('a'));
+  expect(textIn('a')).toBe(text.replace(/:(?=\w)/g, ': '));
+});
+
 test('of two fixes that overlap, only the first is made', async () => {
   const problem = (start, end) => ({
     subject: '',

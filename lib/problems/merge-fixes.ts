@@ -15,25 +15,12 @@ const declarationsOf = (fix: Fix): readonly Declaration[] => (fix.kind === 'decl
 /** A fix of a setting has none, and mends every use as it is. */
 const countParts = (fix: Fix): number => editsOf(fix).length + declarationsOf(fix).length;
 
-const ALIAS = /"[^"/\s]+\//g;
+/** A declaration is of one kind with all others in the same global. */
+const remedyOf = (fix: Fix): string => fix.remedy ?? declarationsOf(fix)[0]?.autoloadName ?? fix.title;
 
-const titleOf = ({ title }: Fix): string => title.replace(ALIAS, '"');
-const verbOf = ({ title }: Fix): string => title.split(' ', 1)[0];
-const homeOf = (fix: Fix): string | undefined => declarationsOf(fix)[0]?.autoloadName;
-
-/**
- * The other problem's fix that does the same. For a name, it writes that very name, through whatever alias its file
- * has, or declares its own member in the same place. For a slip or a fault with no name, whose title may quote its
- * own line, it has the same rank and verb.
- */
-function fixLike(model: Fix, rank: number, { subject, code, fixes }: LintProblem): Fix | undefined {
-  const kin = fixes.filter(({ kind, isGuess }) => kind === model.kind && !isGuess);
-  const same = kin.find((fix) => (fix.remedy ?? titleOf(fix)) === (model.remedy ?? titleOf(model)));
-  if (same) return same;
-  if (model.kind === 'declare') return kin.find((fix) => homeOf(fix) === homeOf(model));
-  if (subject !== '' && code !== 'misread_syntax') return undefined;
-  return kin.find((fix) => fix === fixes[rank] && verbOf(fix) === verbOf(model));
-}
+/** The other problem's sure fix that does the same. */
+const fixLike = (model: Fix, { fixes }: LintProblem): Fix | undefined =>
+  fixes.find((fix) => !fix.isGuess && fix.kind === model.kind && remedyOf(fix) === remedyOf(model));
 
 const isSame = (a: FileEdit, b: FileEdit): boolean => a.start === b.start && a.end === b.end && a.text === b.text;
 
@@ -70,7 +57,7 @@ class Merger {
   private take(fix: Fix): boolean {
     const fresh = editsOf(fix).filter((edit) => !this.neighboursOf(edit).some((other) => isSame(edit, other)));
     if (fresh.some((edit) => this.neighboursOf(edit).some((other) => clash(edit, other)))) return false;
-    this.isVaried ||= titleOf(fix) !== titleOf(this.model);
+    this.isVaried ||= fix.title !== this.model.title;
     for (const edit of fresh) {
       if (!this.edits.has(edit.fileId)) this.edits.set(edit.fileId, []);
       this.edits.get(edit.fileId)!.splice(this.countUpTo(edit.fileId, edit.start), 0, edit);
@@ -94,15 +81,14 @@ class Merger {
 }
 
 /**
- * Each of a problem's fixes, widened to the others of its group, best first. A later fix that widens to no more than
+ * Each of a problem's sure fixes, widened to the others of its group, best first. A later fix that widens to no more than
  * it does alone is left out. Wording every problem takes a while, so the screen may draw meanwhile.
  */
 export async function mergeFixes(problem: LintProblem, group: readonly LintProblem[]): Promise<MergedFix[]> {
   const pace = createPacer();
   const others = group.filter((other) => other !== problem);
   const merged: MergedFix[] = [];
-  for (const [rank, model] of problem.fixes.entries()) {
-    if (model.isGuess) continue;
+  for (const [rank, model] of problem.fixes.filter(({ isGuess }) => !isGuess).entries()) {
     if (countParts(model) === 0) {
       if (rank === 0) merged.push({ fix: model, uses: group.length });
       continue;
@@ -110,7 +96,7 @@ export async function mergeFixes(problem: LintProblem, group: readonly LintProbl
     const merger = new Merger(model);
     merger.add(model);
     for (const other of others) {
-      const fix = fixLike(model, rank, other);
+      const fix = fixLike(model, other);
       if (fix) merger.add(fix);
       await pace();
     }
