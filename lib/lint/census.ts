@@ -1,5 +1,5 @@
 import { NO_ITEMS } from '@/lib/collections';
-import { isPauseDue, type Pausing } from '@/lib/pausing';
+import { isPauseDue, ITEMS_PER_PAUSE, type Pausing } from '@/lib/pausing';
 import { sharedEnds } from '@/lib/text/shared-ends';
 import type { Survey } from './rule';
 import { SURVEYS, type WalkedSection } from './walk';
@@ -51,12 +51,14 @@ export class Census {
       [before, -1],
       [after, 1],
     ] as const) {
+      const add = (uses: number, key: string): undefined =>
+        void changes.set(key, (changes.get(key) ?? 0) + sign * uses);
       for (let at = head; at < sections.length - tail; at++) {
-        const keys = sections[at].keys[this.index] ?? NO_ITEMS;
-        for (let each = 0; each < keys.length; each++) {
-          changes.set(keys[each], (changes.get(keys[each]) ?? 0) + sign);
-          if (isPauseDue(count++)) yield;
-        }
+        const counts = sections[at].counts[this.index];
+        if (counts !== undefined && counts.size > ITEMS_PER_PAUSE)
+          for (const [key, uses] of counts) yield add(uses, key);
+        else counts?.forEach(add);
+        if (isPauseDue(count++)) yield;
       }
     }
     for (const [key, change] of changes) {

@@ -22,7 +22,9 @@ function* partsHolding(
 ): Pausing<Part[]> {
   const holding: Part[] = [];
   for (let at = 0; at < parts.length; at++) {
-    if (walked[at].keys[survey]?.some((key) => verdicts.has(key))) holding.push(parts[at]);
+    const counts = walked[at].counts[survey] ?? NO_VERDICTS;
+    const [fewer, more] = counts.size < verdicts.size ? [counts, verdicts] : [verdicts, counts];
+    if (fewer.size > 0 && [...fewer.keys()].some((key) => more.has(key))) holding.push(parts[at]);
     if (isPauseDue(at)) yield;
   }
   return holding;

@@ -59,10 +59,20 @@ interface WalkedCode {
   subject: Type | undefined;
   scope: Scope;
   version: AddonVersion;
+  /** For what a `match` tests, its type. */
+  type?: Type;
 }
 
 /** Lines share their expressions, so the driver keeps the latest walk of each. */
 export type WalkedExpressions = WeakMap<Expression, WalkedCode>;
+
+/** A `match` is walked just before its cases, which can then share its type. */
+function sharedSubject(where: TreeNode, context: CodeContext, walked: WalkedExpressions): Type | undefined {
+  const header = where.parent?.line;
+  const known = header?.kind === 'match' ? walked.get(header.code[0].expression) : undefined;
+  const isCurrent = known?.scope === context.scope && known.version === context.version && known.role === 'subject';
+  return isCurrent ? (known.type ??= subjectOf(where, context)) : subjectOf(where, context);
+}
 
 /** Adds the findings in a line's code to `found`, and gives the list to keep. */
 export function withCodeFindings(
@@ -73,7 +83,7 @@ export function withCodeFindings(
 ): readonly RuleFinding[] {
   const { scope, version } = context;
   const { line } = where;
-  const subject = line.kind === 'when' ? subjectOf(where, context) : undefined;
+  const subject = line.kind === 'when' ? sharedSubject(where, context, walked) : undefined;
   for (let index = 0; index < line.code.length; index++) {
     const code = line.code[index];
     const { expression, role } = code;

@@ -1,9 +1,10 @@
 import { NO_ITEMS, sameItems } from '@/lib/collections';
 import { Names, type DeclaredGlobal, type Game, type Scope } from '@/lib/game';
 import { isPauseDue, withoutPauses, type Pausing } from '@/lib/pausing';
-import { ProjectReader, type Project, type Script, type Section, type SourceFile } from '@/lib/project';
+import { CHARACTERS_PER_PAUSE, ProjectReader, type Project, type Script, type SourceFile } from '@/lib/project';
 import type { AddonVersion } from '@/lib/script';
 import { contextOf } from '@/lib/typing';
+import { sharedEnds } from '@/lib/text/shared-ends';
 import { Census, type Verdicts } from './census';
 import { checkFile } from './check-file';
 import { walkCode, type WalkedExpressions } from './code-walk';
@@ -59,7 +60,6 @@ interface Settings extends Pick<FileContext, 'names' | 'cast'> {
  */
 export class Linter {
   private readonly reader = new ProjectReader();
-  private readonly sections = new WeakMap<Section, WalkedSection>();
   private readonly expressions: WalkedExpressions = new WeakMap();
   private readonly walked = new Map<string, WalkedFile>();
   private readonly checked = new Map<string, CheckedFile>();
@@ -121,16 +121,28 @@ export class Linter {
   }
 
   private *walk(script: Script, { version, names, scope }: CodeContext): Pausing {
+    const before = this.walked.get(script.id);
+    const { head, tail } = sharedEnds(before?.script.sections ?? NO_ITEMS, script.sections);
+    const growth = script.sections.length - (before?.sections.length ?? 0);
     const sections: WalkedSection[] = [];
     const tagMatches = new Map();
-    for (let at = 0; at < script.sections.length; at++) {
+    for (let at = 0, characters = 0; at < script.sections.length; at++) {
       const read = script.sections[at];
-      let walked = this.sections.get(read);
+      let walked =
+        at < head
+          ? before!.sections[at]
+          : at >= script.sections.length - tail
+            ? before!.sections[at - growth]
+            : undefined;
       if (walked?.context.scope !== scope) {
         const section = walked?.context.section ?? (yield* recoverSection(read, tagMatches));
-        this.sections.set(read, (walked = yield* walkSection({ version, names, scope, section }, this.expressions)));
+        walked = yield* walkSection({ version, names, scope, section }, this.expressions);
+        characters += read.text.length;
+      }
+      if (++characters > CHARACTERS_PER_PAUSE) {
+        characters = 0;
         yield;
-      } else if (isPauseDue(at)) yield;
+      }
       sections.push(walked);
     }
     this.walked.set(script.id, { script, scope, sections });

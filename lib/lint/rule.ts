@@ -58,6 +58,10 @@ export type LineFeature =
   | 'withPercent'
   | 'withSigns'
   | 'withConditionTag'
+  | 'withLabels'
+  | 'withId'
+  | 'withComputedJump'
+  | 'withLongSpeaker'
   | 'withSignInSpeaker'
   | 'withFaultyCode';
 
@@ -72,18 +76,23 @@ export type NodeVisitors<Result> = {
   ) => Result;
 };
 
+export type SectionVisitor<Facts> = (context: SectionContext) => Findings<Facts>;
+
 export type Visitors<Facts> = NodeVisitors<Findings<Facts>> & {
   /** A line past the limit goes to `overlong` alone. */
   [Kind in DirectiveKind | 'overlong']?: (where: NumberedLine, context: SectionContext) => Findings<Facts>;
 } & {
-  section?: (context: SectionContext) => Findings<Facts>;
+  /** A faulty section has a slip in its tree, an indent of spaces or a loose bracket. */
+  [Kind in 'section' | 'taggedSection' | 'faultySection']?: SectionVisitor<Facts>;
 };
 
 export type Counts = ReadonlyMap<string, number>;
 
 /** What only the whole project can settle: the walk counts keys, and their totals are judged. */
 export interface Survey {
-  keys: NodeVisitors<string | readonly string[] | false | undefined>;
+  keys?: NodeVisitors<string | readonly string[] | false | undefined>;
+  /** In place of `keys`, for what the reader has already counted. */
+  counts?(section: RecoveredSection): Counts;
   /** Leaves out the second versions of files, which the game does not get. */
   isOfGameOnly?: boolean;
   /** A verdict for each key that is at fault. It runs after most edits. */

@@ -2,9 +2,28 @@ import { addTo, NO_ITEMS, withItem } from '@/lib/collections';
 import type { Pausing } from '@/lib/pausing';
 import { CHARACTERS_PER_PAUSE } from '@/lib/project';
 import { waysInOf } from '@/lib/project/flow-order';
-import { MAX_LINE_LENGTH, type Line, type LineKind, type NumberedLine, type TreeNode } from '@/lib/script';
+import {
+  MAX_LINE_LENGTH,
+  SHORTEST_SENTENCE,
+  type Line,
+  type LineKind,
+  type NumberedLine,
+  type TreeNode,
+} from '@/lib/script';
 import { withCodeFindings, type WalkedExpressions } from './code-walk';
-import type { Finding, Findings, LineFeature, Rule, RuleFinding, SectionContext, Survey, Visitors } from './rule';
+import type {
+  Counts,
+  Finding,
+  Findings,
+  LineFeature,
+  Rule,
+  RuleFinding,
+  SectionContext,
+  SectionVisitor,
+  Survey,
+  Visitors,
+} from './rule';
+import type { RecoveredSection } from './recover';
 import { RULES } from './rules';
 
 /** All that one walk learns of a section. */
@@ -12,8 +31,8 @@ export interface WalkedSection {
   context: SectionContext;
   found: readonly RuleFinding[];
   leads: readonly { rule: Rule; node: TreeNode }[];
-  /** Each survey's keys, once for every use, by the survey's place in `SURVEYS`. */
-  keys: (string[] | undefined)[];
+  /** The uses of each survey's keys, by the survey's place in `SURVEYS`. */
+  counts: (Counts | undefined)[];
 }
 
 export const SURVEYS: readonly Survey[] = RULES.flatMap(({ survey }) => survey ?? []);
@@ -42,31 +61,37 @@ for (const rule of RULES) {
   listen(rule, 'keys', rule.survey?.keys);
 }
 
+/** A bit for each. The rare ones come last, which keeps `BY_KIND`'s lists short. */
 const FEATURES: readonly LineFeature[] = [
   'withSpeaker',
-  'withPercent',
   'withSigns',
   'withJump',
   'withTags',
-  'withConditionTag',
-  'withSignInSpeaker',
   'withCode',
+  'withPercent',
+  'withConditionTag',
+  'withLabels',
+  'withId',
   'withFaultyCode',
+  'withComputedJump',
+  'withSignInSpeaker',
+  'withLongSpeaker',
 ];
-
-/** A bit for each of `FEATURES` that the line has, the first lowest. */
-function featuresOf(line: Line): number {
-  const { speaker } = line;
-  let bits = (speaker === '' ? 0 : 1) | (line.head > line.start ? 2 : 0);
-  if (line.isPlain && line.gate === null) return bits;
-  const { kind, markup, code } = line;
-  if (!line.isPlain && (kind === 'speech' || kind === 'response')) bits |= 4;
-  if (line.jump !== null) bits |= 8;
-  if (markup !== null) bits |= markup.hasConditionTag ? 16 | 32 : 16;
-  if (speaker !== '' && SIGN.test(speaker)) bits |= 64;
-  for (let at = 0; at < code.length; at++) bits |= code[at].expression.fault === null ? 128 : 128 | 256;
-  return bits;
-}
+const [
+  SPEAKER,
+  SIGNS,
+  JUMP,
+  TAGS,
+  CODE,
+  PERCENT,
+  CONDITION_TAG,
+  LABELS,
+  ID,
+  FAULTY_CODE,
+  COMPUTED_JUMP,
+  SIGN_IN_SPEAKER,
+  LONG_SPEAKER,
+] = FEATURES.map((_, bit) => 1 << bit);
 
 const SIGN = /\[|\{\{/;
 
@@ -76,25 +101,53 @@ const listenersOf = (topic: Topic): Listener[] => BY_TOPIC.get(topic) ?? [];
 const BY_KIND: Partial<Record<LineKind, Listener[][]>> = {};
 
 function listenersFor(line: Line): Listener[] {
+  const { kind, speaker } = line;
   if (line.text.length > MAX_LINE_LENGTH) return listenersOf('overlong');
-  const features = featuresOf(line);
-  return ((BY_KIND[line.kind] ??= new Array(1 << FEATURES.length))[features] ??= gather(line.kind as Topic, features));
+  let bits = speaker === '' ? 0 : speaker.length < SHORTEST_SENTENCE ? SPEAKER : SPEAKER | LONG_SPEAKER;
+  if (line.head > line.start) bits |= PERCENT | codeFeatures(line);
+  if (!line.isPlain) {
+    const { markup, jump } = line;
+    if (kind === 'speech' || kind === 'response')
+      bits |= speaker !== '' && SIGN.test(speaker) ? SIGNS | SIGN_IN_SPEAKER : SIGNS;
+    if (jump !== null) bits |= jump.target[0] === '{' ? JUMP | COMPUTED_JUMP : JUMP;
+    if (line.code !== NO_ITEMS) bits |= codeFeatures(line);
+    if (markup !== null) {
+      bits |= TAGS | (markup.hasConditionTag || line.hasUnreadGate ? CONDITION_TAG : 0);
+      bits |= (markup.labels === NO_ITEMS ? 0 : LABELS) | (markup.id === null ? 0 : ID);
+    }
+  }
+  return ((BY_KIND[kind] ??= new Array(FAULTY_CODE))[bits] ??= gather(kind as Topic, bits));
+}
+
+function codeFeatures({ code }: Line): number {
+  for (let at = 0; at < code.length; at++) if (code[at].expression.fault !== null) return CODE | FAULTY_CODE;
+  return code.length > 0 ? CODE : 0;
 }
 
 function gather(kind: Topic, features: number): Listener[] {
   let listeners = listenersOf(kind);
-  if (kind === 'speech' && (features & 1) === 0) listeners = listeners.concat(listenersOf('narration'));
+  if (kind === 'speech' && (features & SPEAKER) === 0) listeners = listeners.concat(listenersOf('narration'));
   for (let bit = 0; bit < FEATURES.length; bit++)
     if (features & (1 << bit)) listeners = listeners.concat(listenersOf(FEATURES[bit]));
   return listeners;
 }
 
 /** A short line may still be much work, so each counts as this many characters more. */
-const LINE_COST = 32;
+const LINE_COST = 64;
 
 const HUGE_SECTION = 1000;
 
-const SECTION_RULES = RULES.filter(({ on }) => on?.section);
+/** A section meets the rules for what it has, as a line does. */
+const SECTION_LISTENERS = listenersOf('section');
+const TAGGED_LISTENERS = [...SECTION_LISTENERS, ...listenersOf('taggedSection')];
+const FAULTY_LISTENERS = [...TAGGED_LISTENERS, ...listenersOf('faultySection')];
+
+function sectionListeners({ tagged, treeSlips, spaceIndented, loose }: RecoveredSection): Listener[] {
+  if (treeSlips.length + spaceIndented.length + loose.length > 0) return FAULTY_LISTENERS;
+  return tagged.length > 0 ? TAGGED_LISTENERS : SECTION_LISTENERS;
+}
+
+const COUNTING_SURVEYS = SURVEYS.filter(({ counts }) => counts);
 
 /** Hands over each of a rule's findings. */
 export function* takeFindings(findings: Findings<unknown>, take: (finding: Finding) => void): Pausing {
@@ -106,40 +159,47 @@ export function* takeFindings(findings: Findings<unknown>, take: (finding: Findi
   }
 }
 
-const take = (walked: WalkedSection, rule: Rule, findings: Findings<unknown>): Pausing =>
-  takeFindings(findings, (finding) => (walked.found = withItem(walked.found, { rule, finding })));
+const take = (walked: WalkedSection, rule: Rule, findings: unknown): Pausing =>
+  takeFindings(findings as Findings<unknown>, (finding) => (walked.found = withItem(walked.found, { rule, finding })));
+
+function count({ counts }: WalkedSection, survey: number, keys: readonly string[]): void {
+  const own = (counts[survey] ??= new Map()) as Map<string, number>;
+  for (let at = 0; at < keys.length; at++) own.set(keys[at], (own.get(keys[at]) ?? 0) + 1);
+}
 
 /** The one walk: every line goes to the rules for its kind, whatever was linted before. */
 export function* walkSection(context: SectionContext, expressions: WalkedExpressions): Pausing<WalkedSection> {
-  const walked: WalkedSection = { context, found: NO_ITEMS, leads: NO_ITEMS, keys: [] };
-  const { nodes, directives } = context.section;
-  const { keys } = walked;
+  const { section } = context;
+  const { nodes, directives } = section;
+  const walked: WalkedSection = { context, found: NO_ITEMS, leads: NO_ITEMS, counts: new Array(SURVEYS.length) };
   // A rule may ask for the order of play, which for a huge section cannot be worked out in one piece.
-  if (nodes.length > HUGE_SECTION) yield* waysInOf.pausing(context.section);
-  const lines: readonly (TreeNode | NumberedLine)[] = directives.length > 0 ? [...nodes, ...directives] : nodes;
+  if (nodes.length > HUGE_SECTION) yield* waysInOf.pausing(section);
+  const lines: readonly NumberedLine[] = directives.length > 0 ? [...nodes, ...directives] : nodes;
   for (let position = 0, characters = 0; position < lines.length; position++) {
     const where = lines[position];
-    const listeners = listenersFor(where.line);
+    const { line } = where;
+    const listeners = listenersFor(line);
     for (let at = 0; at < listeners.length; at++) {
-      const listener = listeners[at];
-      const result = listener.visit(where, context, position);
+      const result = listeners[at].visit(where, context, position);
       if (!result) continue;
-      const { rule, gives, survey } = listener;
-      if (gives === 'findings') yield* take(walked, rule, result as Findings<unknown>);
+      const { rule, gives, survey } = listeners[at];
+      if (gives === 'keys') count(walked, survey, typeof result === 'string' ? [result] : (result as string[]));
       else if (gives === 'leads') walked.leads = withItem(walked.leads, { rule, node: where as TreeNode });
-      else if (typeof result === 'string') (keys[survey] ??= []).push(result);
-      else (keys[survey] ??= []).push(...(result as string[]));
+      else yield* take(walked, rule, result);
     }
-    if (where.line.code.length > 0 && where.line.text.length <= MAX_LINE_LENGTH)
+    if (line.code !== NO_ITEMS && line.text.length <= MAX_LINE_LENGTH)
       walked.found = withCodeFindings(walked.found, where as TreeNode, context, expressions);
-    if ((characters += where.line.text.length + LINE_COST) > CHARACTERS_PER_PAUSE) {
+    if ((characters += line.text.length + LINE_COST) > CHARACTERS_PER_PAUSE) {
       characters = 0;
       yield;
     }
   }
-  for (let at = 0; at < SECTION_RULES.length; at++) {
-    const findings = SECTION_RULES[at].on!.section!(context);
-    if (findings) yield* take(walked, SECTION_RULES[at], findings);
+  const listeners = sectionListeners(section);
+  for (let at = 0; at < listeners.length; at++) {
+    const findings = (listeners[at].visit as unknown as SectionVisitor<unknown>)(context);
+    if (findings) yield* take(walked, listeners[at].rule, findings);
   }
+  for (let at = 0; at < COUNTING_SURVEYS.length; at++)
+    walked.counts[SURVEYS.indexOf(COUNTING_SURVEYS[at])] = COUNTING_SURVEYS[at].counts!(section);
   return walked;
 }

@@ -1,4 +1,4 @@
-import { countSpeakers, readLine, type AddonVersion } from '@/lib/script';
+import { isSpeakerName, readLine, type AddonVersion } from '@/lib/script';
 
 /** What is wrong with a field, or undefined when nothing is. */
 export type Complaint = string | undefined;
@@ -26,10 +26,10 @@ export function checkFileName(name: string, others: readonly string[]): Complain
 }
 
 /** Whether the name's chip writes an ordinary line of that speaker's. */
-function isSpeakerName(name: string, version: AddonVersion): boolean {
+function readsAsSpeaker(name: string, version: AddonVersion): boolean {
   const line = readLine(`${name}: Hello`, version);
   const isSound = line.code.every(({ role, expression }) => role === 'value' && !expression.fault);
-  return line.kind === 'speech' && isSound && countSpeakers([line]).has(name);
+  return line.kind === 'speech' && isSound && line.speaker === name && isSpeakerName(name);
 }
 
 export function checkCharacterName(name: string, others: readonly string[], version: AddonVersion): Complaint {
@@ -37,6 +37,6 @@ export function checkCharacterName(name: string, others: readonly string[], vers
   if (others.includes(name)) return 'A character already has this name.';
   return (
     checkLength(name, MAX_CHARACTER_NAME) ??
-    (isSpeakerName(name, version) ? undefined : `The game would not take "${name}" for the speaker of a line.`)
+    (readsAsSpeaker(name, version) ? undefined : `The game would not take "${name}" for the speaker of a line.`)
   );
 }

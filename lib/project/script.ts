@@ -2,7 +2,7 @@ import { countLeading } from '@/lib/collections';
 import { isPauseDue, type Pausing } from '@/lib/pausing';
 import { splitSections, type AddonVersion, type Line, type NumberedLine, type TreeNode } from '@/lib/script';
 import { sharedEnds } from '@/lib/text/shared-ends';
-import { readSection, startReading, type Section } from './section';
+import { CHARACTERS_PER_PAUSE, readSection, startReading, type Section } from './section';
 
 export interface SourceFile {
   id: string;
@@ -98,8 +98,10 @@ function* readSections(content: string, version: AddonVersion, before: readonly 
     }
   }
   const sections = before.slice(0, head);
-  for (let at = head; at < texts.length - tail; at++) {
+  for (let at = head, characters = 0; at < texts.length - tail; at++) {
     sections.push(between.get(texts[at]) ?? (yield* readSection(texts[at], shared)));
+    if ((characters += texts[at].length) < CHARACTERS_PER_PAUSE) continue;
+    characters = 0;
     yield;
   }
   return sections.concat(before.slice(before.length - tail));

@@ -28,10 +28,12 @@ export interface Section {
   tagged: readonly TreeNode[];
   /** Lines that hold `[ID:…]`. */
   ids: readonly TreeNode[];
+  /** How many lines each speaker has, whether or not that is anybody's name. */
+  speakers: ReadonlyMap<string, number>;
 }
 
 /** Work on a section's lines pauses after about this many characters. */
-export const CHARACTERS_PER_PAUSE = 1024;
+export const CHARACTERS_PER_PAUSE = 2048;
 
 /** Up to this length, lines such as `else` and `=> END` repeat often enough to be worth looking up. */
 const OFTEN_REPEATED = 28;
@@ -55,6 +57,7 @@ export const startReading = (version: AddonVersion): SharedReading => ({
 interface Growing extends Section {
   lines: Line[];
   nodes: TreeNode[];
+  speakers: Map<string, number>;
 }
 
 function listNode(section: Section, node: TreeNode): void {
@@ -67,7 +70,7 @@ function listNode(section: Section, node: TreeNode): void {
 }
 
 function addLines(section: Growing, texts: readonly string[], offset: number, shared: SharedReading): void {
-  const { lines, nodes, version } = section;
+  const { lines, nodes, version, speakers } = section;
   const { lines: known, isEdit } = shared;
   let above = nodes.length > 0 ? nodes[nodes.length - 1] : null;
   for (let at = 0, index = lines.length; at < texts.length; at++, index++) {
@@ -81,6 +84,8 @@ function addLines(section: Growing, texts: readonly string[], offset: number, sh
     lines[index] = line;
     if (line.isPlain || isStatement(line)) {
       nodes.push((above = placeNode(above, line, line.depth, index, offset)));
+      const { speaker } = line;
+      if (speaker !== '') speakers.set(speaker, (speakers.get(speaker) ?? 0) + 1);
       if (!line.isPlain) listNode(section, above);
     } else if (line.kind === 'import' || line.kind === 'using') {
       section.directives = withItem(section.directives, { line, index, offset });
@@ -100,6 +105,7 @@ export function* readSection(text: string, shared: SharedReading): Pausing<Secti
     jumps: NO_ITEMS,
     tagged: NO_ITEMS,
     ids: NO_ITEMS,
+    speakers: new Map(),
   };
   for (let start = 0; ; yield) {
     const end = text.indexOf('\n', start + CHARACTERS_PER_PAUSE);

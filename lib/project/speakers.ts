@@ -1,13 +1,19 @@
-import { oncePer, sumCounts } from '@/lib/collections';
-import { countSpeakers } from '@/lib/script';
+import { isPauseDue, pausingOncePer, type Pausing } from '@/lib/pausing';
+import { isSpeakerName } from '@/lib/script';
 import type { Script } from './script';
-import type { Section } from './section';
 
 /** How many lines each speaker has. */
 export type Speakers = ReadonlyMap<string, number>;
 
-export const speakersOfSection = oncePer(({ lines }: Section): Speakers => countSpeakers(lines));
-
-export const speakersOf = oncePer(({ parts }: Script): Speakers =>
-  sumCounts(parts.map(({ section }) => speakersOfSection(section))),
-);
+export const speakersOf = pausingOncePer(function* ({ sections }: Script): Pausing<Speakers> {
+  const sums = new Map<string, number>();
+  const add = (count: number, name: string): void => {
+    const sum = sums.get(name);
+    if (sum !== undefined || isSpeakerName(name)) sums.set(name, (sum ?? 0) + count);
+  };
+  for (let at = 0; at < sections.length; at++) {
+    sections[at].speakers.forEach(add);
+    if (isPauseDue(at)) yield;
+  }
+  return sums;
+});

@@ -1,4 +1,4 @@
-import { across, speakersOf, speakersOfSection, type FileNode } from '@/lib/project';
+import { across, speakersOf, type FileNode } from '@/lib/project';
 import { CUT } from '@/lib/script';
 import type { TextEdit } from '@/lib/text/edits';
 import type { Rename, Renamer } from './rename';
@@ -18,7 +18,7 @@ export const speakerRenamer =
   ({ from, to }: Rename): Renamer =>
   (script) => {
     const spoken = across(script, (section) =>
-      speakersOfSection(section).has(from) ? section.nodes.filter(({ line }) => line.speaker === from) : [],
+      section.speakers.has(from) ? section.nodes.filter(({ line }) => line.speaker === from) : [],
     );
     return { edits: spoken.map((each) => speakerEdit(each, to)), joined: speakersOf(script).get(to) ?? 0, lost: 0 };
   };

@@ -6,6 +6,7 @@ import { guessFrames, type TagMatches } from './frames/guess-frames';
 import { looseBrackets } from './brackets/loose';
 import { isMergeMarker } from './merge-markers';
 import type { RecoveredSection } from './section';
+import { hasDoubtfulSpeaker } from './slips/first-look';
 import { guessLine } from './slips/guess-line';
 import { weighByNeighbours } from './slips/neighbours';
 import { treeFaultOf } from './tree/faults';
@@ -26,7 +27,7 @@ function noteIndent(section: RecoveredSection, node: TreeNode, special: TreeNode
 
 /** Reads a section as it was meant: first each line by itself and its neighbours, and then the tree that they make. */
 export function* recoverSection(read: Section, tagMatches: TagMatches = new Map()): Pausing<RecoveredSection> {
-  const { text, version, lines, nodes, directives, cues, jumps, tagged, ids } = read;
+  const { text, version, lines, nodes, directives, cues, jumps, tagged, ids, speakers } = read;
   const section: RecoveredSection = {
     text,
     version,
@@ -37,8 +38,10 @@ export function* recoverSection(read: Section, tagMatches: TagMatches = new Map(
     jumps,
     tagged,
     ids,
+    speakers,
     spaceIndented: directives.length > 0 ? directives.filter(({ line }) => hasSpaceIndent(line)) : NO_ITEMS,
     loose: NO_ITEMS,
+    doubtful: NO_ITEMS,
     suspects: NO_ITEMS,
     misread: new Map(),
     treeSlips: NO_ITEMS,
@@ -55,15 +58,17 @@ export function* recoverSection(read: Section, tagMatches: TagMatches = new Map(
     }
     if (node.depth > 0 || !line.isPlain || line.isSimultaneous)
       isTreeSound &&= treeFaultOf(node, nodes[position + 1]) === null;
+    const isSpoken = line.kind === 'speech' || line.kind === 'response';
+    if (isSpoken && hasDoubtfulSpeaker(line)) section.doubtful = withItem(section.doubtful, node);
     const first = line.text[line.start];
-    if (first === line.text[6] && isMergeMarker(line)) {
+    if (isSpoken && (first === '<' || first === '=' || first === '>' || first === '|') && isMergeMarker(line)) {
       section.misread.set(node.index, { meant: readLine('#', version), refused: false });
       continue;
     }
     const hasOddIndent = line.start > line.depth || first >= FIRST_SPECIAL_SPACE;
     const isSpecial = hasOddIndent && noteIndent(section, node, special);
     let guesses = isSpecial ? NO_ITEMS : guessLine(line, version);
-    if (!line.isPlain && (line.kind === 'speech' || line.kind === 'response') && !isOverlong(line)) {
+    if (isSpoken && !line.isPlain && !isOverlong(line)) {
       const loose = looseBrackets(line);
       const frames = loose.length > 0 ? NO_ITEMS : guessFrames(line, version, tagMatches);
       if (loose.length > 0) section.loose = withItem(section.loose, [node, loose]);

@@ -16,6 +16,8 @@ export interface Misread {
 export interface RecoveredSection extends Section {
   spaceIndented: readonly NumberedLine[];
   loose: readonly [TreeNode, readonly LooseBracket[]][];
+  /** Lines whose speaker only the whole file can judge. */
+  doubtful: readonly TreeNode[];
   /** Lines that may be slips. The whole file settles them. */
   suspects: readonly Suspect[];
   /** The lines that the section alone shows to be meant otherwise, by line index. */

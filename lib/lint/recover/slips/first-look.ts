@@ -1,12 +1,12 @@
 // Nearly every line leaves here, so all of this must stay cheap.
-import { DRAWN_ARROWS, isCueName, type Line } from '@/lib/script';
+import { DRAWN_ARROWS, isCueName, MAX_LINE_LENGTH, type Line } from '@/lib/script';
 import { plainText } from '@/lib/text/nearness';
 import { isTarget } from './bodies';
 import { endsLikeCode, TAKES_CODE } from './code';
 
 const LOOKED_AT = 8;
 
-const PLAIN_WORDS = /[A-Za-z]{2}|[A-Z] [A-Za-z]/y;
+const PLAIN_WORDS = /[A-Za-z\u00c0-\u052f\u3041-\u30fa\u4e01-\ud7ff]{2}|[A-Z] [A-Za-z]/y;
 /** A marker's sign is at most one key from the start, or a lone sign or tapped letter stands for it. */
 const SIGNED = new RegExp(
   `^ ?.? ?[-%|#~=$>${DRAWN_ARROWS}]|^[^\\sA-Za-z\\u00c0-\\u1fff\\u3040-\\ud7ff]{1,3}(?: |$)|^[a-z] [^a-z]|^[\\d.]+%`,
@@ -66,4 +66,10 @@ export function mayStartOtherwise(line: Line): boolean {
     default:
       return false;
   }
+}
+
+/** A spoken line with no speaker, or with one that could hold a slipped colon. */
+export function hasDoubtfulSpeaker({ speaker, text, speechStart }: Line): boolean {
+  const last = speaker === '' ? ':' : text[speechStart - 3];
+  return (last === ':' || last === ';' || speaker.includes(' ')) && text.length <= MAX_LINE_LENGTH;
 }

@@ -1,7 +1,7 @@
-import { addTo, NO_ITEMS, withItem } from '@/lib/collections';
-import { isPauseDue, ITEMS_PER_PAUSE, pausingOncePer, type Pausing } from '@/lib/pausing';
-import { speakersOf, type Part, type Section } from '@/lib/project';
-import { isOverlong, type Line, type TreeNode } from '@/lib/script';
+import { addTo, NO_ITEMS } from '@/lib/collections';
+import { isPauseDue, ITEMS_PER_PAUSE, type Pausing } from '@/lib/pausing';
+import { speakersOf, type Part } from '@/lib/project';
+import type { Line, TreeNode } from '@/lib/script';
 import type { FileContext } from '../../rule';
 import type { Suspect } from './guess';
 import { guessSpeaker } from './speakers';
@@ -24,24 +24,9 @@ function unknownName({ text, body, speaker, kind }: Line): string[] {
 
 const isNarration = (line: Line | undefined): boolean => line?.kind === 'speech' && line.speaker === '';
 
-/** The spoken lines with no speaker, or with one that could hold a slipped colon. */
-const doubtfulIn = pausingOncePer(function* ({ nodes }: Section): Pausing<readonly TreeNode[]> {
-  let doubtful: readonly TreeNode[] = NO_ITEMS;
-  for (let at = 0; at < nodes.length; at++) {
-    const { speaker, kind, text, speechStart } = nodes[at].line;
-    const isDoubtful =
-      speaker === ''
-        ? kind === 'speech' || kind === 'response'
-        : text[speechStart - 3] === ':' || text[speechStart - 3] === ';' || speaker.includes(' ');
-    if (isDoubtful && !isOverlong(nodes[at].line)) doubtful = withItem(doubtful, nodes[at]);
-    if (at > 0 && at % ITEMS_PER_PAUSE === 0) yield;
-  }
-  return doubtful;
-});
-
 /** The lines that start with the name of one of the file's speakers or of the Cast, and are not read as theirs. */
-export function* speakerSuspects({ script, version, cast }: FileContext): Pausing<[Part, Suspect][]> {
-  const speakers = speakersOf(script);
+export function* speakerSuspects({ script, sections, version, cast }: FileContext): Pausing<[Part, Suspect][]> {
+  const speakers = yield* speakersOf.pausing(script);
   const lengthsByInitial = new Map<string, number[]>();
   const everyone = new Set<string>();
   for (const name of [...speakers.keys(), ...cast]) {
@@ -68,8 +53,7 @@ export function* speakerSuspects({ script, version, cast }: FileContext): Pausin
   };
   for (let at = 0, count = 0; at < script.parts.length; at++) {
     const part = script.parts[at];
-    const doubtful =
-      part.section.nodes.length > ITEMS_PER_PAUSE ? yield* doubtfulIn.pausing(part.section) : doubtfulIn(part.section);
+    const { doubtful } = sections[at];
     for (let index = 0; index < doubtful.length; index++) {
       const { text, body, speaker } = doubtful[index].line;
       if (++count % ITEMS_PER_PAUSE === 0) yield;

@@ -6,7 +6,7 @@ import { looseIn } from './asides';
 export const asideOverLines: Rule = {
   check: 'aside-over-lines',
   code: 'unbalanced_bracket',
-  on: { section: ({ section }) => section.loose.length > 1 && looseIn(section, true) },
+  on: { faultySection: ({ section }) => section.loose.length > 1 && looseIn(section, true) },
   describe: ({ where, span }) => ({
     message: `This ${quote(sliceOf(where.line.text, span))} closes on a later line. The game shows each line on its own.`,
     fixes: [],

@@ -30,7 +30,7 @@ const faultsIn = (line: Line): number =>
 export const looseBracket: Rule<{ bracket: LooseBracket; loose: readonly LooseBracket[] }> = {
   check: 'loose-bracket',
   code: 'unbalanced_bracket',
-  on: { section: ({ section }) => section.loose.length > 0 && looseIn(section, false) },
+  on: { faultySection: ({ section }) => section.loose.length > 0 && looseIn(section, false) },
   severity: () => 'error',
   // A round bracket moves no tag's end.
   leaves: ({ loose }, _, check) =>

@@ -15,7 +15,7 @@ export const computedJump: Rule<{ trap: ComputedJumpTrap; isFollowed: boolean }>
   check: 'computed-jump',
   code: 'broken_flow',
   on: {
-    withJump(where, { section }) {
+    withComputedJump(where, { section }) {
       const span = where.line.jump!;
       if (!isComputed(span)) return null;
       const order = orderOf(section);

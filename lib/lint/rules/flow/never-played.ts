@@ -54,7 +54,7 @@ function mayHaveDeadLines({ jumps, nodes, text }: Section): boolean {
     const below = jumps[at].position + 1;
     if (below < nodes.length && !jumps[at].line.jump!.returns && mayCutOff(nodes[below])) return true;
   }
-  return text.includes('while ');
+  return text.includes('while ') && /while +true/.test(text);
 }
 
 function reasonFor({ first }: Facts): string {

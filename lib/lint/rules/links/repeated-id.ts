@@ -25,7 +25,7 @@ export const repeatedId: Rule<Facts> = {
   check: 'repeated-id',
   code: 'invalid_syntax',
   survey: {
-    keys: { withTags: ({ line, ignored }) => !ignored && line.markup!.id?.key },
+    keys: { withId: ({ line, ignored }) => !ignored && line.markup!.id?.key },
     isOfGameOnly: true,
     *judge(totals) {
       const repeated = new Map<string, string>();

@@ -6,7 +6,7 @@ export const idAfterSpeaker: Rule = {
   check: 'id-after-speaker',
   code: 'misread_syntax',
   on: {
-    withTags(where) {
+    withId(where) {
       const { text, kind, speaker, markup, body } = where.line;
       const span = markup!.id;
       // The compiler takes out the space before an id, and with it the ": " that ends a speaker.

@@ -1,11 +1,11 @@
 import { NO_ITEMS } from '@/lib/collections';
 import type { Pausing } from '@/lib/pausing';
-import { isSentence } from '@/lib/script';
+import { isSpeakerName } from '@/lib/script';
 import type { Counts } from '../../rule';
 import { rareBesideCommon, spellingRule } from './spelling-rule';
 
 /** A computed speaker is nobody in particular, and a sentence is no speaker. */
-const isName = (speaker: string): boolean => !speaker.includes('{{') && speaker[0] !== '\\' && !isSentence(speaker);
+const isName = (speaker: string): boolean => !speaker.includes('{{') && isSpeakerName(speaker);
 
 export const misspeltSpeakers = (lines: Counts, cast: readonly string[]): Pausing<Map<string, string>> =>
   rareBesideCommon(lines, cast, isName);
@@ -13,7 +13,7 @@ export const misspeltSpeakers = (lines: Counts, cast: readonly string[]): Pausin
 export const misspeltSpeaker = spellingRule({
   check: 'misspelt-speaker',
   survey: {
-    keys: { withSpeaker: (node) => node.line.speaker },
+    counts: ({ speakers }) => speakers,
     judge: (totals, { cast }) => misspeltSpeakers(totals, cast),
   },
   spellingsIn({ line: { text, speaker, body } }) {

@@ -21,7 +21,7 @@ function spellingsIn({ line: { markup, text } }: TreeNode): readonly Spelling[] 
 export const misspeltTag = spellingRule({
   check: 'misspelt-tag',
   survey: {
-    keys: { withTags: (node) => node.line.markup!.labels.length > 0 && spellingsIn(node).map(({ key }) => key) },
+    keys: { withLabels: (node) => spellingsIn(node).map(({ key }) => key) },
     judge: (totals, { names }) => rareBesideCommon(totals, NO_ITEMS, (word) => !names.isSpeltInGame(word)),
   },
   spellingsIn,

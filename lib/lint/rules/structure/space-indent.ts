@@ -16,7 +16,7 @@ function* findingsIn(section: RecoveredSection, isRefused: boolean): Iterable<Fi
 const indentRule = (check: string, code: ProblemCode, isRefused: boolean): Rule => ({
   check,
   code,
-  on: { section: ({ section }) => section.spaceIndented.length > 0 && findingsIn(section, isRefused) },
+  on: { faultySection: ({ section }) => section.spaceIndented.length > 0 && findingsIn(section, isRefused) },
   leaves: ({ span, where }) => span.end <= where.line.start,
   describe: ({ where, span }, context) => ({
     message:

@@ -28,5 +28,5 @@ export function onTreeSlips(faults: readonly TreeFault[], spanIn = (line: Line):
       yield faults.includes(fault) ? { where, span: spanIn(where.line), refused, under, slip, section } : undefined;
     }
   }
-  return { section: ({ section }) => section.treeSlips.length > 0 && findingsIn(section) };
+  return { faultySection: ({ section }) => section.treeSlips.length > 0 && findingsIn(section) };
 }

@@ -36,8 +36,8 @@ export const ignoredGate: Rule = {
   check: 'ignored-gate',
   code: 'misread_syntax',
   on: {
-    withTags(where) {
-      const span = where.line.markup!.hasConditionTag && ignoredGateOf(where.line);
+    withConditionTag(where) {
+      const span = ignoredGateOf(where.line);
       return span && { where, span };
     },
   },

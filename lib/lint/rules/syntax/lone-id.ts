@@ -7,7 +7,7 @@ export const loneId: Rule<{ above: TreeNode | null }> = {
   check: 'lone-id',
   code: 'invalid_syntax',
   on: {
-    withTags(where, { section }, position) {
+    withId(where, { section }, position) {
       const { line } = where;
       const { id } = line.markup!;
       if (id === null || line.kind !== 'speech' || id.start > line.head || id.end < line.end) return;

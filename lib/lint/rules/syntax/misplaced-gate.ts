@@ -9,9 +9,9 @@ export const misplacedGate: Rule<{ standsAlone: boolean }> = {
   check: 'misplaced-gate',
   code: 'misread_syntax',
   on: {
-    withTags(where, { version }) {
+    withConditionTag(where, { version }) {
       const { line } = where;
-      if (!line.markup!.hasConditionTag || (version === 3 && line.kind === 'speech')) return;
+      if (version === 3 && line.kind === 'speech') return;
       const span = line.markup!.tags.find(({ name, end }) => name === 'if' && line.text[end - 2] === '/');
       if (!span || ignoredGateOf(line)) return;
       const standsAlone = line.kind === 'speech' && !line.isRandom && !line.isSimultaneous && !isContinuation(where);

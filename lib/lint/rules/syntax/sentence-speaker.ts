@@ -7,7 +7,7 @@ export const sentenceSpeaker: Rule = {
   check: 'sentence-speaker',
   code: 'misread_syntax',
   on: {
-    withSpeaker: (where) =>
+    withLongSpeaker: (where) =>
       isSentence(where.line.speaker) &&
       !isContinuation(where) && { where, span: { start: where.line.body, end: where.line.speechStart - 1 } },
   },

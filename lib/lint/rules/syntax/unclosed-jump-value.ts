@@ -6,7 +6,7 @@ export const unclosedJumpValue: Rule = {
   check: 'unclosed-jump-value',
   code: 'invalid_syntax',
   on: {
-    withJump(where) {
+    withComputedJump(where) {
       const span = where.line.jump!;
       const { target } = span;
       return (

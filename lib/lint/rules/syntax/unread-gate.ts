@@ -5,7 +5,7 @@ import type { Rule } from '../../rule';
 export const unreadGate: Rule = {
   check: 'unread-gate',
   code: 'invalid_syntax',
-  on: { withTags: (where) => where.line.hasUnreadGate && { where, span: where.line, refused: !where.ignored } },
+  on: { withConditionTag: (where) => where.line.hasUnreadGate && { where, span: where.line, refused: !where.ignored } },
   describe: (_, { version }) => ({
     message: `The game cannot find where this response's condition ends. Write it last, as in [if has_key${gateEnding(version)}.`,
     fixes: [],

@@ -118,7 +118,7 @@ function* pausingFaults(context: SectionContext, check: string): FindingStream<T
 
 /** The tags of a speech are judged together, and each check takes its own faults. */
 export const tagFaults = (check: string): Visitors<TagFault> => ({
-  section(context) {
+  taggedSection(context) {
     const { tagged, text } = context.section;
     if (tagged.length === 0) return null;
     return text.length > 4 * CHARACTERS_PER_PAUSE ? pausingFaults(context, check) : faultsByCheck(context).get(check);
