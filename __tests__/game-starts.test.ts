@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { dialoguePaths, missingAutoloads, predatesStarts, quotedWords, readGame, startsOf } from '@/lib/game';
 import { Linter } from '@/lib/lint';
 import { applyEdits } from '@/lib/text/edits';
@@ -157,6 +158,8 @@ describe('a start that is only possible counts where the file has the cue', () =
     [`for cue in ["hi", "other"]:\n\t${SHOW}(${A}, cue)`, 'a:hi'],
     [`queue.push(${A})\nqueue.push_cue("hi")`, 'a:hi'],
     [`${SHOW}(${A}, "hi")\n$Anim.play("idle")`, 'a:hi'],
+    [`var file = ${A}\n${SHOW}(file, "hi")\nDialogueManager.show_on_top(file, "idle")`, 'a:hi a:idle'],
+    [`${SHOW}(await Loader.load_soon("res://" + "a.dialogue"), "hi")`, 'a:hi'],
     [`${SHOW}(load("res://%s.dialogue" % day), "hi")`, ''],
     [`${SHOW}(load("res://a%s.dialogue" % day), "hi")`, 'a:hi'],
   ])('%j starts %j', (body, expected) => expect(startsIn({ ...dialogue, ...script(body) })).toBe(expected));
@@ -230,3 +233,22 @@ test('a merge may leave the list of autoloads in two parts', () => {
     '[autoload]\nInn="*res://inn.gd"\n[input]\nup="w"\n[autoload]\nInn="*res://inn.gd"\nMill="*res://mill.gd"';
   expect(readGame([{ path: 'project.godot', text }]).autoloads.map(({ name }) => name)).toEqual(['Inn', 'Mill']);
 });
+
+test.each(['npc.gd', 'x/Npc.cs'])(
+  'no jumble of code in %s stops the search, or hides a plain start before it',
+  (path) => {
+    const pieces = `( ) [ ] { } , . : ; = += => ? % $ + " if else for in var func return new self file cue talk get_node load "hi" \n\t`;
+    const piece = fc.constantFrom(...pieces.split(' '), A, `${SHOW}(`, '('.repeat(200));
+    fc.assert(
+      fc.property(fc.array(piece, { maxLength: 60 }), (jumble) => {
+        const body = `${SHOW}(${B}, "ho");\nfile = ${jumble.join(' ')}\n${SHOW}(file, cue, [file])`;
+        const isCSharp = path.endsWith('.cs');
+        const starts = startsIn(
+          isCSharp ? csharp(`void talk() { ${body.replace(/(?<= )[{}"](?=\s)/g, '')} }`) : script(body),
+        );
+        expect(starts).toContain('b:ho');
+      }),
+      { seed: 21, numRuns: 200 },
+    );
+  },
+);

@@ -1,6 +1,6 @@
 import type { Pausing } from '@/lib/pausing';
 import type { GameNode } from '../game';
-import type { Follower } from './follower';
+import type { Follower } from './world';
 import { NodeSet } from './node-set';
 import type { SearchedScript } from './routines';
 import { withCSharpName } from './runs';
@@ -11,10 +11,10 @@ const STARTS_AS_NODE = /^[^\n=]*=[ \t]*(?:[$%]|get_node|get_parent|owner\b)/;
 /** Notes on each class the nodes that its untyped variables hold, as in `@onready var anim = $Anim`. */
 export function* markHeldNodes(script: SearchedScript, follower: Follower): Pausing {
   if (!script.words.has('onready')) return;
-  for (const routine of follower.world.routines.of(script)) {
+  for (const routine of follower.routines.of(script)) {
     const { member, owner } = routine;
     if (member?.kind !== 'property' || member.type !== '' || !STARTS_AS_NODE.test(routine.text)) continue;
-    if ((yield* follower.world.uses.findAssigners(member.name, 'sets', [script])).length > 0) continue;
+    if ((yield* follower.uses.findAssigners(member.name, 'sets', [script])).length > 0) continue;
     const held = new NodeSet();
     for (const { thing } of yield* follower.valuesOf(routine.body.results[0], routine))
       held.addThing(member.name, thing);
@@ -26,7 +26,7 @@ export function* markHeldNodes(script: SearchedScript, follower: Follower): Paus
 export function* findContexts(follower: Follower): Pausing<GameNode[]> {
   const contexts = new NodeSet();
   for (const name of withCSharpName('register_state_context')) {
-    for (const { node, routine } of yield* follower.world.uses.callsNamed(name)) {
+    for (const { node, routine } of yield* follower.uses.callsNamed(name)) {
       if (node.args.length < 2) continue;
       const targets = yield* follower.valuesOf(node.args[1].value, routine);
       for (const alias of yield* follower.valuesOf(node.args[0].value, routine)) {

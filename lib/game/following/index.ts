@@ -8,12 +8,14 @@ import type { ProjectSettings } from '../reading/project-settings';
 import type { Scene } from '../reading/scene';
 import { readWords } from '../reading/words';
 import { standInFor } from './addon-nodes';
-import { Follower } from './follower';
+import { createFollower } from './follower';
+import type { Follower } from './world';
 import { findContexts, markHeldNodes } from './held-nodes';
 import { Instances } from './instances';
 import { findMentions } from './mentions';
 import { findReaches } from './reach';
 import { Routines, type SearchedScript } from './routines';
+import { findRunningScenes } from './running-scenes';
 import { findRuns } from './runs';
 import { findStarts } from './starts';
 import { Uses } from './uses';
@@ -63,7 +65,7 @@ function* followerOf(files: ReadFiles): Pausing<Follower> {
     }
     yield;
   }
-  return new Follower({
+  return createFollower({
     hierarchy,
     routines,
     uses: new Uses(routines, hierarchy, scenes),
@@ -78,11 +80,11 @@ export function* followGame(files: ReadFiles): Pausing<Omit<Usage, 'words' | 'qu
   const { settings, dialogue, paths } = files;
   const follower = yield* followerOf(files);
   const runs = yield* findRuns(follower);
-  const mentions = yield* findMentions(follower.world, [...dialogue.values()]);
-  const starts = yield* findStarts(runs, mentions, dialogue, follower.world);
-  const mainScene = settings.mainScene && paths.locate(settings.mainScene);
-  const reaches = yield* findReaches(runs, mentions, [...dialogue.keys()], mainScene, follower);
+  const mentions = yield* findMentions(follower, [...dialogue.values()]);
+  const { starts, strayed } = yield* findStarts(runs, mentions, dialogue, follower);
+  const scenes = yield* findRunningScenes(settings.mainScene && paths.locate(settings.mainScene), follower);
+  const reaches = yield* findReaches(runs, { all: [...dialogue.keys()], strayed }, scenes, follower);
   const contexts = yield* findContexts(follower);
   for (const script of files.scripts) yield* markHeldNodes(script, follower);
-  return { starts, ...reaches, contexts };
+  return { starts, ...reaches, sceneRoots: scenes.roots, contexts };
 }

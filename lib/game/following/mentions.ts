@@ -1,6 +1,6 @@
 import type { Pausing } from '@/lib/pausing';
 import type { DialogueFile } from '../reading/dialogue';
-import type { World } from './follower';
+import type { World } from './world';
 import type { Routine, SearchedScript } from './routines';
 
 /** A place that names a dialogue file, whether or not it was followed from there to the addon. */
@@ -15,18 +15,9 @@ export interface Mention {
   nextWord?: string;
 }
 
-const ANYTHING = /(?:)/y;
 const QUOTED_NEXT = /^["']\)[ \t]*,\s*&?["']([a-z]\w*)["']\s*[,)]/;
 
-export const isDialogue = (path: string): boolean => path.endsWith('.dialogue');
-
-export function* textsIn(scripts: readonly SearchedScript[], { routines }: World): Pausing<string[]> {
-  const quoting = [
-    ...(yield* routines.mentioning('"', ANYTHING, scripts)),
-    ...(yield* routines.mentioning("'", ANYTHING, scripts)),
-  ];
-  return quoting.flatMap(({ body }) => body.texts);
-}
+const isDialogue = (path: string): boolean => path.endsWith('.dialogue');
 
 const inRoutine = ({ body, from, script, text }: Routine, world: World): Mention[] =>
   body.texts.flatMap((written) => {

@@ -9,6 +9,10 @@ export class NodeSet {
     this.nodes.set(`${node.name} ${node.nodeClass} ${node.scriptPath}`, node);
   }
 
+  addAll(nodes: readonly GameNode[]): void {
+    for (const node of nodes) this.add(node);
+  }
+
   /** What a name holds. With neither a class nor a script, it may be anything. */
   addThing(name: string, thing: Thing): void {
     this.add({ ...(thing.kind === 'object' && thing.instance.node), name });

@@ -1,16 +1,20 @@
+import { keyed } from '@/lib/collections';
 import type { Pausing } from '@/lib/pausing';
 import type { GameClass, GameNode, Reach } from '../game';
-import type { Scene } from '../reading/scene';
-import { BY_THE_ADDON, type Follower } from './follower';
+import { BY_THE_ADDON } from './callers';
 import type { Instance } from './instances';
-import type { Mention } from './mentions';
 import { NodeSet } from './node-set';
 import type { Routine } from './routines';
+import type { RunningScenes } from './running-scenes';
 import { filesMatching, type Run } from './runs';
-import { followedMentions, mentionKey } from './starts';
 import { HOLE } from './syntax';
 import type { Use } from './uses';
-import { under, type Value, type Values } from './values';
+import { textOf, under, UNKNOWN, type Value, type Values } from './values';
+import type { Follower } from './world';
+
+/** What lets a game look for names in other places than the addon's own. */
+const CHANGES_THE_SEARCH =
+  /DialogueManager(?:"\))?\.(?:game_?states|get_?current_?scene)|DialogueActionable\w*\.start_?dialogue/i;
 
 /** What some runs hand to dialogue. */
 class Handed {
@@ -21,183 +25,131 @@ class Handed {
   /** Something was handed over that could not be followed. */
   isOpen = false;
 
+  constructor(private readonly follower: Follower) {}
+
   take(other: Handed): void {
-    for (const node of other.objects.list()) this.objects.add(node);
-    for (const node of other.keys.list()) this.keys.add(node);
+    this.objects.addAll(other.objects.list());
+    this.keys.addAll(other.keys.list());
     for (const id of other.starters) this.starters.add(id);
     this.isInAnyScene ||= other.isInAnyScene;
     this.isOpen ||= other.isOpen;
   }
-}
 
-function* addStates(handed: Handed, states: Values, follower: Follower): Pausing {
-  function* entriesOf(value: Value, take: (item: Value, key: Values) => Pausing | void): Pausing {
-    const { thing } = value;
-    if (thing.kind !== 'collection') return void (handed.isOpen = true);
-    for (const entry of thing.entries) {
-      const keys = entry.key ? under(value, yield* follower.valuesOf(entry.key, thing.context)) : [];
-      const items = under(value, yield* follower.valuesOf(entry.value, thing.context));
-      for (const item of items.length > 0 ? items : [{ ...value, thing: { kind: 'unknown' as const } }])
-        yield* take(item, keys) ?? [];
-      yield;
-    }
-  }
-  const addKey = (item: Value, keys: Values): void => {
-    for (const { thing } of keys) {
-      if (thing.kind === 'text' && !thing.text.includes(HOLE)) handed.keys.addThing(thing.text, item.thing);
-      else handed.isOpen = true;
-    }
-  };
-  const addState = (state: Value): Pausing | void =>
-    state.thing.kind === 'object' ? handed.objects.add(state.thing.instance.node) : entriesOf(state, addKey);
-  if (states.length === 0) handed.isOpen = true;
-  for (const list of states) if (list.thing.kind !== 'none') yield* entriesOf(list, addState);
-}
-
-/** What lets a game look for names in other places than the addon's own. */
-const CHANGES_THE_SEARCH =
-  /DialogueManager(?:"\))?\.(?:game_?states|get_?current_?scene)|DialogueActionable\w*\.start_?dialogue/i;
-const NAMED_FILE = /["'](uid:\/\/\w+|[^"'\n]{1,200}\.tscn)["']/g;
-
-/** Works out which scene may be the running one when a script starts dialogue. */
-class RunningScenes {
-  /** Scenes that a script may put inside any other. */
-  private readonly spawned = new Set<string>();
-  /** The roots that may stay the running scene while they load others by a worked-out path. */
-  readonly hosts = new NodeSet();
-  readonly roots = new NodeSet();
-
-  constructor(private readonly follower: Follower) {}
-
-  *read(mainScene: string | undefined): Pausing {
-    const { routines, instances, paths } = this.follower.world;
-    const spawners = new Set(['instantiate', 'Instantiate', 'instance'].flatMap((word) => routines.scriptsWith(word)));
-    for (const script of new Set([...routines.scriptsWith('tscn'), ...routines.scriptsWith('uid')])) {
-      const lines = script.text
-        .split('\n')
-        .filter((line) => /\.tscn|uid:/.test(line) && !/change_?scene_?to/i.test(line));
-      for (const { 1: path } of lines.join('\n').matchAll(NAMED_FILE))
-        this.spawned.add(paths.locate(path, script.path));
-      yield;
-    }
-    for (const scene of instances.scenes.values()) {
-      for (const { files } of scene.byPath.values())
-        for (const file of files) if (file.endsWith('.tscn')) this.spawned.add(file);
-      yield;
-    }
-    for (const scene of instances.scenes.values()) {
-      const root = scene.path.endsWith('.tscn') && this.mayRun(scene) && instances.at(scene, '');
-      if (!root) continue;
-      this.roots.add(root.node);
-      const scripts = routines.scriptsBehind(root.script);
-      if (
-        scene.path === mainScene ||
-        scripts.some((script) => spawners.has(script) && /\bload\(\s*[^"'\s]|\bLoad</.test(script.text))
-      )
-        this.hosts.add(root.node);
-      yield;
+  /** Each list holds objects and dictionaries. */
+  *addStates(lists: Values): Pausing {
+    if (lists.length === 0) this.isOpen = true;
+    for (const list of lists) {
+      for (const { item: state } of list.thing.kind === 'none' ? [] : yield* this.itemsOf(list)) {
+        if (state.thing.kind === 'object') this.objects.add(state.thing.instance.node);
+        else yield* this.addKeys(state);
+      }
     }
   }
 
-  private mayRun(scene: Scene): boolean {
-    return !this.follower.world.instances.isPart(scene) || this.spawned.has(scene.path) || this.isEntered(scene);
+  private *addKeys(dictionary: Value): Pausing {
+    for (const { item, keys } of yield* this.itemsOf(dictionary)) {
+      for (const name of keys.map(({ thing }) => textOf(thing))) {
+        if (name.includes(HOLE)) this.isOpen = true;
+        else this.keys.addThing(name, item.thing);
+      }
+    }
   }
 
-  private isEntered({ path }: Scene): boolean {
-    return this.follower.world.routines.scriptsWith('tscn').some(({ text }) => text.includes(path));
-  }
-
-  /** Undefined when the objects may be in any scene. */
-  around(objects: readonly Instance[]): GameNode[] | undefined {
-    const { instances } = this.follower.world;
-    const isFixed = ({ top }: Instance): boolean =>
-      top !== undefined && top.path.endsWith('.tscn') && !this.spawned.has(top.path) && !instances.isAutoload(top);
-    return objects.every(isFixed) ? objects.map(({ top }) => instances.at(top!, '')?.node ?? { name: '' }) : undefined;
+  private *itemsOf(collection: Value): Pausing<{ item: Value; keys: Values }[]> {
+    const { thing } = collection;
+    const found: { item: Value; keys: Values }[] = [];
+    if (thing.kind !== 'collection') this.isOpen = true;
+    else
+      for (const { key, value } of thing.entries) {
+        const keys = key ? under(collection, yield* this.follower.valuesOf(key, thing.context)) : [];
+        const items = under(collection, yield* this.follower.valuesOf(value, thing.context));
+        for (const item of items.length > 0 ? items : UNKNOWN) found.push({ item, keys });
+        yield;
+      }
+    return found;
   }
 }
 
-/** The routines that a run passes through, from the addon's call outwards. */
-const routinesOf = ({ routine, file, cues }: Run): Routine[] => {
-  const options = [file, ...cues].flatMap(({ given }) => [...given.values()]);
-  return [...new Set([routine, ...options.flatMap((option) => ('routine' in option ? (option as Use).routine : []))])];
-};
-
-export interface Reaches {
-  reaches: Reach[];
-  sceneRoots: GameNode[];
-  /** What each key of a passed dictionary was seen to hold. */
-  passedNodes: GameNode[];
+/** What the game's balloons add to whatever they are given. */
+function* handedByBalloons(runs: readonly Run[], follower: Follower): Pausing<Handed> {
+  const [balloons, uncalled] = [new Handed(follower), new Handed(follower)];
+  for (const { file, states } of runs) {
+    if ([...file.given.values()].includes(BY_THE_ADDON)) yield* balloons.addStates(states);
+    else if (file.thing.kind === 'unseen') yield* uncalled.addStates(states);
+  }
+  // Code with no caller in sight may be part of a balloon, or may never run.
+  uncalled.isOpen = false;
+  balloons.take(uncalled);
+  return balloons;
 }
 
-/** For each file that the game names, what its bare names can reach. */
+/** The classes whose code a run passes through. */
+function classesOf({ routine, file, cues }: Run): Set<GameClass> {
+  const classes = new Set([routine.owner]);
+  for (const { given } of [file, ...cues])
+    for (const option of given.values()) if ('routine' in option) classes.add((option as Use).routine.owner);
+  return classes;
+}
+
+/** Whether the run entered a routine of this class from another. */
+const isHelper = (owner: GameClass, { given }: Value): boolean =>
+  [...given].some(([choice, call]) => (choice as Routine).owner === owner && (call as Use).routine?.owner !== owner);
+
+/** A run is in the scenes of the objects that set it off. A helper that is in no known scene says nothing of that. */
+function* addScene(handed: Handed, run: Run, scenes: RunningScenes, { instances }: Follower): Pausing {
+  let isPlaced = false;
+  for (const owner of classesOf(run)) {
+    const chosen = run.file.given.get(owner) as Instance | undefined;
+    const roots = scenes.around(chosen ? [chosen] : yield* instances.of(owner));
+    handed.starters.add(owner.id);
+    handed.objects.addAll(roots ?? []);
+    if (roots) isPlaced = true;
+    else if (!isHelper(owner, run.file)) handed.isInAnyScene = true;
+    yield;
+  }
+  if (!isPlaced) handed.isInAnyScene = true;
+}
+
+/** For each file that the game names, what its bare names can reach. `strayed` are those that were lost on some way. */
 export function* findReaches(
   runs: readonly Run[],
-  mentions: readonly Mention[],
-  dialoguePaths: readonly string[],
-  mainScene: string | undefined,
+  { all, strayed }: { all: readonly string[]; strayed: ReadonlySet<string> },
+  scenes: RunningScenes,
   follower: Follower,
-): Pausing<Reaches> {
-  const { routines, instances, hierarchy } = follower.world;
-  const scenes = new RunningScenes(follower);
-  if (runs.some(({ path }) => path)) yield* scenes.read(mainScene);
-  const balloons = new Handed();
-  for (const { file, states } of runs) {
-    const isByTheAddon = [...file.given.values()].includes(BY_THE_ADDON);
-    const wasOpen = balloons.isOpen;
-    if (isByTheAddon || file.thing.kind === 'unseen') yield* addStates(balloons, states, follower);
-    if (!isByTheAddon) balloons.isOpen = wasOpen;
-  }
-
-  const byPath = new Map<string, Handed>();
-  const handedTo = (path: string): Handed => byPath.get(path) ?? byPath.set(path, new Handed()).get(path)!;
+): Pausing<{ reaches: Reach[]; passedNodes: GameNode[] }> {
+  const balloons = yield* handedByBalloons(runs, follower);
+  const handedTo = keyed((_path: string) => new Handed(follower));
+  const started = new Set<string>();
   for (const run of runs) {
     if (!run.path) continue;
-    const handed = handedTo(run.path);
-    yield* addStates(handed, run.states, follower);
-    if (run.hasBalloon) handed.take(balloons);
-    const owners = [...new Set(routinesOf(run).map(({ owner }) => owner))];
-    for (const owner of owners) handed.starters.add(owner.id);
-    const roots = yield* rootsAround(owners, run);
-    for (const node of roots ? [...roots, ...scenes.hosts.list()] : []) handed.objects.add(node);
-    handed.isInAnyScene ||= !roots;
-  }
-
-  /** It is enough that the classes which start the run are all in known scenes. Helpers in an autoload say nothing. */
-  function* rootsAround(owners: readonly GameClass[], { file }: Run): Pausing<GameNode[] | undefined> {
-    const roots: GameNode[] = [];
-    for (const owner of owners) {
-      const chosen = file.given.get(owner) as Instance | undefined;
-      const around = scenes.around(chosen ? [chosen] : yield* instances.of(owner));
-      if (around) roots.push(...around);
-      else if (!isPassedThrough(owner, file)) return undefined;
-    }
-    return roots.length > 0 ? roots : undefined;
+    started.add(run.path);
+    yield* handedTo(run.path).addStates(run.states);
+    if (run.hasBalloon) handedTo(run.path).take(balloons);
+    yield* addScene(handedTo(run.path), run, scenes, follower);
   }
 
   const passedNodes = new NodeSet();
-  for (const handed of [balloons, ...byPath.values()]) for (const node of handed.keys.list()) passedNodes.add(node);
-  const named = new Set(byPath.keys());
-  const worked = [...byPath].filter(([path]) => path.includes(HOLE));
-  for (const [pattern, handed] of worked) {
-    for (const path of filesMatching(pattern, [...new Set([...dialoguePaths, ...named])]))
-      if (!path.includes(HOLE)) handedTo(path).take(handed);
-    yield;
+  const named = [...started].filter((path) => !path.includes(HOLE));
+  const existing = [...new Set([...all, ...named])];
+  const paths = new Set([...named, ...strayed]);
+  for (const written of started) {
+    passedNodes.addAll(handedTo(written).keys.list());
+    for (const path of written.includes(HOLE) ? filesMatching(written, existing) : []) {
+      paths.add(path);
+      handedTo(path).take(handedTo(written));
+      yield;
+    }
   }
-  const followed = followedMentions(runs);
-  for (const mention of mentions) if (!followed.has(mentionKey(mention))) handedTo(mention.path).isOpen = true;
 
-  const isChanged = routines.scriptsWith('DialogueManager').some(({ text }) => CHANGES_THE_SEARCH.test(text));
-  const isKnown = ({ scriptPath, nodeClass }: GameNode): boolean =>
-    scriptPath ? !!hierarchy.withId(scriptPath) : !!nodeClass;
-  const reaches = [...byPath].flatMap(([path, { objects, keys, starters, isInAnyScene, isOpen }]): Reach[] => {
-    if (path.includes(HOLE)) return [];
+  const isChanged = follower.routines.scriptsWith('DialogueManager').some(({ text }) => CHANGES_THE_SEARCH.test(text));
+  const wasRead = ({ scriptPath, nodeClass }: GameNode): boolean =>
+    !!(scriptPath ? follower.hierarchy.withId(scriptPath) : nodeClass);
+  const reaches = [...paths].map((path): Reach => {
+    const { objects, keys, starters, isInAnyScene, isOpen } = handedTo(path);
+    const known = { objects: objects.list(), keys: keys.list(), starters: [...starters], isInAnyScene };
     // With only a worked-out path to go by, it is not known that these are the file's starts.
-    if (isOpen || isChanged || !named.has(path) || !objects.list().every(isKnown)) return [{ path }];
-    return [{ path, known: { objects: objects.list(), keys: keys.list(), starters: [...starters], isInAnyScene } }];
+    const isKnown = started.has(path) && !strayed.has(path) && !isOpen && !isChanged && known.objects.every(wasRead);
+    return isKnown ? { path, known } : { path };
   });
-  return { reaches, sceneRoots: scenes.roots.list(), passedNodes: passedNodes.list() };
+  return { reaches, passedNodes: passedNodes.list() };
 }
-
-/** Whether the run entered a routine of this class from outside. */
-const isPassedThrough = (owner: GameClass, { given }: Value): boolean =>
-  [...given].some(([choice, call]) => (choice as Routine).owner === owner && (call as Use).routine?.owner !== owner);

@@ -1,5 +1,5 @@
 import type { Pausing } from '@/lib/pausing';
-import type { Follower } from './follower';
+import type { Follower } from './world';
 import type { Routine } from './routines';
 import { HOLE, nameIn, plainName, type Call, type Expression } from './syntax';
 import { testsForCues } from './uses';
@@ -34,7 +34,7 @@ const isAddon = (receiver: Expression | undefined): boolean =>
 
 /** The file, the cue and the states. Empty for a method of the game's own that has the same name. */
 function argumentsOf({ name, receiver, args }: Call, follower: Follower): (Expression | undefined)[] {
-  if (!isAddon(receiver) && follower.world.routines.named(name).length > 0) return [];
+  if (!isAddon(receiver) && follower.routines.named(name).length > 0) return [];
   const all = args.flatMap(({ key, value }) => (key ? [] : value));
   const named = (pattern: RegExp): Expression | undefined =>
     args.find(({ key }) => pattern.test(nameIn(key) ?? ''))?.value;
@@ -44,16 +44,16 @@ function argumentsOf({ name, receiver, args }: Call, follower: Follower): (Expre
   return [file ?? named(/Resource$/), cue ?? named(/^key$/), states ?? named(/States$/)];
 }
 
-function pathOf({ thing }: Value, follower: Follower): string | undefined {
+export function pathOf({ thing }: Value, follower: Follower): string | undefined {
   if (thing.kind !== 'text') return thing.kind === 'unknown' ? HOLE : undefined;
-  const path = follower.world.paths.locate(thing.text);
+  const path = follower.paths.locate(thing.text);
   return path.endsWith('.dialogue') || path.endsWith(HOLE) ? path : undefined;
 }
 
 export function* findRuns(follower: Follower): Pausing<Run[]> {
   const runs: Run[] = [];
   for (const name of STARTING_CALLS) {
-    for (const { node, routine } of yield* follower.world.uses.callsNamed(name)) {
+    for (const { node, routine } of yield* follower.uses.callsNamed(name)) {
       const [fileArgument, cue, passed] = argumentsOf(node, follower);
       // A balloon asks for each further line by its id.
       if (!fileArgument || (cue?.kind === 'name' && /^(?:next)?id$/.test(plainName(cue.name)))) continue;

@@ -63,6 +63,13 @@ export const UNKNOWN = just({ kind: 'unknown' });
 export const UNSEEN = just({ kind: 'unseen' });
 export const NONE = just({ kind: 'none' });
 
+export const objectOr = (instance: Instance | undefined): Values =>
+  instance ? just({ kind: 'object', instance }) : UNKNOWN;
+
+export const textOf = (thing: Thing): string => (thing.kind === 'text' ? thing.text : HOLE);
+
+export const isUnsure = ({ thing }: Value): boolean => thing.kind === 'unknown' || thing.kind === 'unseen';
+
 /** What both assume. Undefined when they disagree. */
 function combined(a: Given, b: Given): Given | undefined {
   if (a.size < b.size) return combined(b, a);
