@@ -53,6 +53,14 @@ describe('bare names', () => {
       'tide',
     ],
     [
+      'has a balloon that asks for every line in one place',
+      {
+        'b.gd':
+          'var file\nfunc start(a, b):\n\tfile = a\n\tnext(b)\nfunc next(next_id):\n\tfile.get_next_dialogue_line(next_id, [{ pal = 1 }])',
+      },
+      'tide pal',
+    ],
+    [
       'has a balloon that adds names',
       { 'b.gd': 'func start(a, b, more):\n\ta.get_next_dialogue_line(b, [{ pal = 1 }] + more)' },
       'tide pal',

@@ -39,7 +39,7 @@ test.each([
   ['do keeper.move_and_slide()\ndo keeper.wave()', []],
   ['do keeper.wav()', ['unknown-member wav']],
   ['{{position.x}}\ndo Gate.hide()', []],
-  ['do Gate.unheard_of()', []],
+  ['do Gate.unheard_of()', ['untyped-member unheard_of']],
   ['do Ledger.QueueFree()\ndo Ledger.DebtPaid.emit(1)', []],
   ['do Saves.anything(Saves.at_all)', []],
   ['do Saves.slot.wipe()', []],
@@ -152,4 +152,13 @@ test.each([
 ])('the first fix of %j is %s', (text, title) => {
   const script = 'extends Node\nvar title := ""\nvar guests := []\nfunc give(item: String):\n\tpass';
   expect(lint(text, { game: gameOf({ 'Inn.gd': script }, ['Inn']) })[0].fixes[0].title).toBe(title);
+});
+
+test('a name that two scripts give different classes is still checked after its dot', () => {
+  const game = gameOf({
+    'x/a.gd': 'var stage: Node',
+    'x/b.gd': 'var stage: Node2D',
+    'x/c.gd': 'extends Node\nfunc _get(name):\n\tpass',
+  });
+  expect(marked('do stage.hide()\ndo stage.hdie()', game)).toEqual(['untyped-member hdie']);
 });

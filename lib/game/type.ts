@@ -124,7 +124,12 @@ function likely(types: readonly Type[]): Type {
 export function eitherType(a: Type, b: Type): Type {
   if (a === b) return a;
   if (a.base !== b.base || a.base === 'Variant') return likely([a, b]);
-  return new Type(a.name === b.name ? a.name : a.base, a.base, () => [anyOf([...a.layers, ...b.layers])]);
+  return new Type(a.name === b.name ? a.name : a.base, a.base, () => {
+    const layers = [...a.layers, ...b.layers];
+    const either = anyOf(layers);
+    const { open } = anyOf(layers.filter(({ isGuess }) => !isGuess));
+    return open === either.open ? [either] : [{ ...either, open }, ANY_SCRIPT];
+  });
 }
 
 /** The members that only some subclasses have. Gathering them takes a while, so it waits until one is wanted. */

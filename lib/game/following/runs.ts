@@ -3,7 +3,7 @@ import type { Follower } from './world';
 import type { Routine } from './routines';
 import { HOLE, nameIn, plainName, type Call, type Expression } from './syntax';
 import { testsForCues } from './uses';
-import { NONE, PERHAPS, under, type Value, type Values } from './values';
+import { isUnsure, NONE, PERHAPS, under, type Value, type Values } from './values';
 
 /** One call of the addon, with one of the files that may reach it, and the cues and states that go with that file. */
 export interface Run {
@@ -55,16 +55,19 @@ export function* findRuns(follower: Follower): Pausing<Run[]> {
   for (const name of STARTING_CALLS) {
     for (const { node, routine } of yield* follower.uses.callsNamed(name)) {
       const [fileArgument, cue, passed] = argumentsOf(node, follower);
-      // A balloon asks for each further line by its id.
-      if (!fileArgument || (cue?.kind === 'name' && /^(?:next)?id$/.test(plainName(cue.name)))) continue;
+      if (!fileArgument) continue;
       const files = yield* follower.valuesOf(fileArgument, routine);
       const written = cue ? yield* follower.valuesOf(cue, routine) : NONE;
-      const cues = testsForCues(routine) ? under(PERHAPS, written) : written;
+      // A balloon asks for each further line by its id, which starts nothing.
+      const isForNextLine = cue?.kind === 'name' && /^(?:next)?id$/.test(plainName(cue.name));
+      const asked = isForNextLine ? written.filter((value) => !isUnsure(value)) : written;
+      const allCues = testsForCues(routine) ? under(PERHAPS, asked) : asked;
       const states = passed ? yield* follower.valuesOf(passed, routine) : NONE;
       const hasBalloon = /^show/i.test(name);
       for (const file of files) {
-        const path = pathOf(file, follower);
-        runs.push({ routine, file, path, cues: under(file, cues), states: under(file, states), hasBalloon });
+        const [path, cues] = [pathOf(file, follower), under(file, allCues)];
+        if (!path || cues.length > 0 || !isForNextLine)
+          runs.push({ routine, file, path, cues, states: under(file, states), hasBalloon });
         yield;
       }
     }
