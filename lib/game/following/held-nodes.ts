@@ -1,5 +1,6 @@
 import type { Pausing } from '@/lib/pausing';
 import type { GameNode } from '../game';
+import { forEachMatch } from '../reading/stretches';
 import type { Follower } from './world';
 import { NodeSet } from './node-set';
 import type { SearchedScript } from './routines';
@@ -7,14 +8,17 @@ import { withCSharpName } from './runs';
 import { under } from './values';
 
 const STARTS_AS_NODE = /^[^\n=]*=[ \t]*(?:[$%]|get_node|get_parent|owner\b)/;
+const ASSIGNMENT = /(?:^ |[\t:;.]) *(\w+)[ \t]*=[^=]/gm;
 
 /** Notes on each class the nodes that its untyped variables hold, as in `@onready var anim = $Anim`. */
 export function* markHeldNodes(script: SearchedScript, follower: Follower): Pausing {
   if (!script.words.has('onready')) return;
+  const reassigned = new Set<string>();
+  yield* forEachMatch(script.text, ASSIGNMENT, ([, name]) => reassigned.add(name));
   for (const routine of follower.routines.of(script)) {
     const { member, owner } = routine;
     if (member?.kind !== 'property' || member.type !== '' || !STARTS_AS_NODE.test(routine.text)) continue;
-    if ((yield* follower.uses.findAssigners(member.name, 'sets', [script])).length > 0) continue;
+    if (reassigned.has(member.name)) continue;
     const held = new NodeSet();
     for (const { thing } of yield* follower.valuesOf(routine.body.results[0], routine))
       held.addThing(member.name, thing);

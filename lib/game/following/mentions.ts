@@ -31,7 +31,11 @@ export function* findMentions(world: World, dialogue: readonly DialogueFile[]): 
   const { routines, instances, paths } = world;
   const byPath = yield* routines.mentioning('.dialogue', /["']/y, routines.scriptsWith('dialogue'));
   const byUid = yield* routines.mentioning('uid', /:\/\//y);
-  const mentions = [...new Set([...byPath, ...byUid])].flatMap((routine) => inRoutine(routine, world));
+  const mentions: Mention[] = [];
+  for (const routine of new Set([...byPath, ...byUid])) {
+    mentions.push(...inRoutine(routine, world));
+    yield;
+  }
   for (const scene of instances.scenes.values()) {
     for (const node of scene.byPath.values()) {
       if (!node.files.some(isDialogue)) continue;

@@ -144,12 +144,14 @@ export function* findReaches(
   const isChanged = follower.routines.scriptsWith('DialogueManager').some(({ text }) => CHANGES_THE_SEARCH.test(text));
   const wasRead = ({ scriptPath, nodeClass }: GameNode): boolean =>
     !!(scriptPath ? follower.hierarchy.withId(scriptPath) : nodeClass);
-  const reaches = [...paths].map((path): Reach => {
+  const reaches: Reach[] = [];
+  for (const path of paths) {
     const { objects, keys, starters, isInAnyScene, isOpen } = handedTo(path);
     const known = { objects: objects.list(), keys: keys.list(), starters: [...starters], isInAnyScene };
     // With only a worked-out path to go by, it is not known that these are the file's starts.
     const isKnown = started.has(path) && !strayed.has(path) && !isOpen && !isChanged && known.objects.every(wasRead);
-    return isKnown ? { path, known } : { path };
-  });
+    reaches.push(isKnown ? { path, known } : { path });
+    yield;
+  }
   return { reaches, passedNodes: passedNodes.list() };
 }

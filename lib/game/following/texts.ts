@@ -3,6 +3,9 @@ import { HOLE, type Expression } from './syntax';
 import { gather, NONE, textOf, under, type Context, type Values } from './values';
 import type { Follower } from './world';
 
+/** Longer than any path. A text that is joined to itself doubles at each step. */
+const MAX_LENGTH = 500;
+
 /** Two lists give the items of both. */
 export function* sum(follower: Follower, left: Expression, right: Expression, context: Context): Pausing<Values> {
   const [lefts, rights] = [yield* follower.valuesOf(left, context), yield* follower.valuesOf(right, context)];
@@ -34,7 +37,7 @@ function joined(
   return gather(lefts, (left) =>
     under(left, rights).map((right) => {
       const text = join(textOf(left.thing), textOf(right.thing));
-      return { ...right, thing: { kind: 'text' as const, text, from } };
+      return { ...right, thing: { kind: 'text' as const, text: text.length > MAX_LENGTH ? HOLE : text, from } };
     }),
   );
 }

@@ -56,8 +56,8 @@ export class Uses {
     return this.mayMean(property, all).filter(({ routine }) => routine !== property);
   }
 
-  *findAssigners(name: string, effect: Effect, scripts?: readonly SearchedScript[]): Pausing<Assigner[]> {
-    return (yield* this.routines.mentioning(name, FOLLOWS[effect], scripts)).flatMap((routine) => {
+  private *findAssigners(name: string, effect: Effect): Pausing<Assigner[]> {
+    return (yield* this.routines.mentioning(name, FOLLOWS[effect])).flatMap((routine) => {
       const own = routine.body.assignments.filter(({ target }) => target.name === name);
       const isHidden =
         own.some((each) => each.effect === 'declares') || routine.member?.params?.some((each) => each.name === name);
