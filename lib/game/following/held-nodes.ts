@@ -23,6 +23,7 @@ export function* markHeldNodes(script: SearchedScript, follower: Follower): Paus
     for (const { thing } of yield* follower.valuesOf(routine.body.results[0], routine))
       held.addThing(member.name, thing);
     for (const node of held.list()) (owner.heldNodes ??= []).push(node);
+    yield;
   }
 }
 

@@ -85,6 +85,9 @@ export function* followGame(files: ReadFiles): Pausing<Omit<Usage, 'words' | 'qu
   const scenes = yield* findRunningScenes(settings.mainScene && paths.locate(settings.mainScene), follower);
   const reaches = yield* findReaches(runs, { all: [...dialogue.keys()], strayed }, scenes, follower);
   const contexts = yield* findContexts(follower);
-  for (const script of files.scripts) yield* markHeldNodes(script, follower);
+  for (const script of files.scripts) {
+    yield* markHeldNodes(script, follower);
+    yield;
+  }
   return { starts, ...reaches, sceneRoots: scenes.roots, contexts };
 }
