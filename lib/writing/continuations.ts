@@ -1,5 +1,7 @@
 import { caretAt, lineAround } from '@/lib/editing/change';
 import { completionsAt, MAX_DOCKED, type Vocabulary } from '@/lib/editing/completions';
+import { engineMemberNames } from '@/lib/godot/engine';
+import { wordsStartingWith } from '@/lib/godot/notation';
 import type { LintProblem } from '@/lib/lint';
 import { editsOf } from '@/lib/problems';
 import { isSpoken, isStatement, KNOWN_TAGS, opensBlock, readLine, type Line } from '@/lib/script';
@@ -74,7 +76,8 @@ export class Continuations {
     const endsScene = (!next || next.kind === 'cue') && problems.some(({ code }) => code === 'broken_flow');
     for (const typed of this.lineEndings(problems)) {
       const line = readLine(this.lineSoFar + typed + this.rest, this.vocabulary.version);
-      if (seen.has(typed) || (typed !== '' && line.code.some(({ expression }) => expression.fault))) continue;
+      const isUnreadable = line.code.some(({ end, expression }) => expression.fault && end >= this.lineSoFar.length);
+      if (seen.has(typed) || (typed !== '' && isUnreadable)) continue;
       seen.add(typed);
       const below = (next && next.depth > line.depth ? '' : this.bodyFor(line)) + (endsScene ? '\n=> END' : '');
       if (typed + below !== '') yield this.edits(typed, below);
@@ -103,7 +106,7 @@ export class Continuations {
     const names = isInCode ? words.filter((word) => NAME_END.test(lineSoFar + word)) : [];
     for (const after of AFTER_NAME) for (const name of names) yield* this.closed(name + after);
     for (const after of isInCode ? AFTER_CODE : inner ? IN_BRACKET : [` ${ANY}`]) yield* this.closed(after);
-    if (inner || lineSoFar.endsWith(']') || begun.startsWith('import'))
+    if (inner || /[\]}]$/.test(lineSoFar) || begun.startsWith('import'))
       for (const word of words)
         for (const closed of this.closed(word)) yield* AFTER_CLOSERS.map((after) => closed + after);
     for (const { fixes } of problems.slice(0, TRIED))
@@ -119,7 +122,16 @@ export class Continuations {
       const typed = text.slice(edit.start, cursor);
       return typed !== '' && edit.end === cursor && label.startsWith(typed) ? label.slice(typed.length) : [];
     });
-    return rests.slice(0, TRIED);
+    return (rests.length > 0 ? rests : this.membersBegun()).slice(0, TRIED);
+  }
+
+  /** A value of no known type has no completions, and may have any member that the game or the engine spells. */
+  private membersBegun(): string[] {
+    const usage = this.vocabulary.outline.code?.context.names.game?.usage;
+    const begun = /[\w)\]]\.(\w+)$/.exec(this.lineSoFar)?.[1];
+    if (!usage || !begun) return [];
+    const names = [...engineMemberNames(begun), ...wordsStartingWith(usage.words, begun)];
+    return names.flatMap((name) => name.slice(begun.length) || []);
   }
 
   /** What a fix writes at the cursor, if it does nothing else. */
@@ -130,7 +142,7 @@ export class Continuations {
     return edited === applyEdits(text, [insertion(cursor, added)]) && !added.includes('\n') ? [added] : [];
   }
 
-  /** `typed` and the closers that it needs. A tag may stay open, and the rest of the line may hold the outer ones. */
+  /** `typed` and the closers that it needs. A tag or a smiley may stay open, and the rest of the line may hold the outer ones. */
   private closed(typed: string): string[] {
     const lineSoFar = this.lineSoFar + typed;
     const [begun] = BEGUN_CLOSER.exec(lineSoFar) ?? [''];
@@ -138,14 +150,16 @@ export class Continuations {
     const isBegun = lacking[0]?.startsWith(begun);
     const closers = isBegun ? [lacking[0].slice(begun.length), ...lacking.slice(1)] : this.closersOf(lineSoFar);
     const brackets = closers.findIndex((closer) => closer.startsWith('[/'));
-    const atEnd = brackets < 0 ? [closers.length] : [closers.length, brackets];
+    const atEnd = [closers.length, Math.max(0, brackets)];
     const counts = this.rest === '' ? atEnd : [0, ...closers.map((_, index) => index + 1)];
     return counts.map((count) => typed + closers.slice(0, count).join(''));
   }
 
   private closersOf(lineSoFar: string): string[] {
-    const open = openBrackets(lineSoFar, this.vocabulary.version).reverse();
-    return open.map((bracket) => this.argumentsLacking(lineSoFar, bracket) + bracket.closer);
+    const openIn = (text: string): OpenBracket[] => openBrackets(text, this.vocabulary.version).reverse();
+    const closers = openIn(lineSoFar).map((bracket) => this.argumentsLacking(lineSoFar, bracket) + bracket.closer);
+    // Closing "[if x" opens a tag, which needs closing in its turn.
+    return [...closers, ...openIn(lineSoFar + closers.join('')).map(({ closer }) => closer)];
   }
 
   private argumentsLacking(lineSoFar: string, { at, commas }: OpenBracket): string {

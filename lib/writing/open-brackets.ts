@@ -9,13 +9,13 @@ export interface OpenBracket {
   commas: number;
 }
 
-const SIGN = /\\.|\[\/\w*\]|[()[\]{}"',]/g;
+const SIGN = /\\.|\[\/\w*\]|[()[\]{}（）［］｛｝"',]/g;
 const CLOSERS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
 const CODE_TAG = /^\[(?:if|do!?|set|\$>>?) /;
 
 /** The tag that ends the one which starts `text`, where it needs one. */
 function closingTag(text: string): string | undefined {
-  const [, name] = /^\[(\w*)/.exec(text)!;
+  const name = /^\[(\w*)/.exec(text)?.[1] ?? '';
   return name === 'if' || KNOWN_TAGS.get(name)?.closes ? `[/${name}]` : undefined;
 }
 
@@ -27,7 +27,9 @@ export function openBrackets(lineSoFar: string, version: AddonVersion): OpenBrac
   const add = (at: number, closer: string, holdsCode: boolean): number =>
     open.push({ at, closer, holdsCode, commas: 0 });
 
-  for (const { 0: sign, index: at } of lineSoFar.matchAll(SIGN)) {
+  for (const { 0: written, index: at } of lineSoFar.matchAll(SIGN)) {
+    // A full-width bracket pairs with its ASCII partner.
+    const sign = written.normalize('NFKC');
     const inner = open.at(-1);
     const isInCode = inner?.holdsCode ?? !isSpoken(line);
     const isInString = inner?.closer === '"' || inner?.closer === "'";
