@@ -1,6 +1,6 @@
 import { END_TARGETS, isCueName, isIdentifier, type Line } from '@/lib/script';
 import { areNearKeys, COSTS, isSymbol, plainForm, plainText } from '@/lib/text/nearness';
-import { isNamedLikeCode, readAction, readCases, readCondition, TAKES_CODE, type Reading } from './code';
+import { isNamedLikeCode, readAction, readCases, readCondition, SENTENCE_END, TAKES_CODE, type Reading } from './code';
 import { cluesOf, type Guess } from './guess';
 import { type Spelling } from './spellings';
 
@@ -59,6 +59,15 @@ export function action({ marker, written, rest, likeness, isGlued, cost }: Attem
     name,
     cost: cost + rarity + (mayBeOneWord ? COSTS.whole : 0),
   };
+}
+
+const CODE_START = /^(?:not |!|\()*([A-Za-z_]\w*)[\w.]*(?:(\(| ?[-+*/]?=(?!=))|\[| ?[<>!=]| (?:and|or) [\w.]*[_.(])/;
+
+/** After a keyword with one slip, code that has another: `If gold = 5`, `Do give("key`. */
+export function brokenCode({ rest, likeness, isGlued, cost }: Attempt): Fit | null {
+  const [, name, effect] = CODE_START.exec(rest) ?? [];
+  if (!name || isGlued || likeness !== 'folded' || SENTENCE_END.test(rest)) return null;
+  return { clues: cluesOf({ broken: true, code: true, action: effect !== undefined }), name, cost: cost + COSTS.whole };
 }
 
 export const isTarget = (text: string): boolean =>

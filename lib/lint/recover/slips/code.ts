@@ -14,7 +14,7 @@ export interface Reading {
 export const TAKES_CODE = /^(?:if|elif|while|match|when|do|set)$/;
 
 const MAX_LENGTH = 300;
-const SENTENCE_END = /[.,!?…。！？]$/;
+export const SENTENCE_END = /[.,!?…。！？]$/;
 
 export const isNamedLikeCode = (name: string): boolean => /._|[a-z][A-Z\d]/.test(name);
 

@@ -11,7 +11,7 @@ interface Standard {
 const VITAL = 10;
 const NEVER = Infinity;
 
-const BLOCK = { code: 1, 'known-name': 1, body: 1, 'firm-body': 1, 'in-match': -VITAL };
+const BLOCK = { code: 1, 'known-name': 1, body: 1, 'firm-body': 1, broken: -2, 'in-match': -VITAL };
 const ACTION = { action: 1, code: 1, 'known-name': 1, 'lower-case': 1 };
 const TARGET = {
   'known-cue': 2,
@@ -43,7 +43,7 @@ const STANDARDS: Record<Syntax, Standard> = {
   },
   jump: { doubts: [0, 2, 2, 4], weights: TARGET },
   response: {
-    doubts: [3, 3, 4, 3],
+    doubts: [3, 3, 5, 3],
     weights: {
       'firm-body': 4,
       code: 4,
@@ -88,7 +88,7 @@ const STANDARDS: Record<Syntax, Standard> = {
   while: { doubts: [1, 2, 3, NEVER], weights: BLOCK },
   match: { doubts: [1, 2, 3, 3], weights: { ...BLOCK, 'above-cases': 3 } },
   when: { doubts: [VITAL - 4, VITAL - 3, VITAL + 1, VITAL + 1], weights: { 'in-match': VITAL, body: 1 } },
-  mutation: { doubts: [1, 2, 3, 2], weights: ACTION },
+  mutation: { doubts: [1, 2, 3, 2], weights: { ...ACTION, broken: -1, 'firm-body': -1 } },
   using: { doubts: [2, 3, NEVER, NEVER], weights: { 'above-cues': 2, code: 1, 'known-name': 1 } },
   import: { doubts: [0, 0, 0, 0], weights: {} },
   speaker: {
@@ -115,7 +115,7 @@ export const evidenceFor = ({ syntax }: Guess): Evidence[] => Object.keys(STANDA
 export function marginOf(guess: Guess, holds: (evidence: Evidence) => boolean): number {
   if (guess.likeness === 'unfinished') return 0;
   const { doubts, weights } = STANDARDS[guess.syntax];
-  let margin = -doubts[COLUMNS[guess.likeness]];
+  let margin = -doubts[COLUMNS[guess.likeness]] - Number(holds('tab-off'));
   for (const [evidence, weight] of Object.entries(weights) as [Evidence, number][]) {
     if ((guess.clues as Evidence[]).includes(evidence) || holds(evidence)) margin += weight;
   }

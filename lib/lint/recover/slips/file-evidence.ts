@@ -77,7 +77,7 @@ export class FileEvidence {
       case 'known-name':
         return name !== '' && (uses(name) > 0 || !!(scope.find(name).member ?? scope.find(name, true).member));
       case 'known-cue':
-        return isCue();
+        return guess.meant.jump !== null && isCue();
       case 'wanted-cue':
         return !isCue() && (uses(name) > 0 || startsOf(names.game, script.path).some(({ cue }) => cue === name));
       case 'known-speaker':

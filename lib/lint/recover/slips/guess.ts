@@ -38,6 +38,7 @@ export type Clue =
   | 'capital'
   | 'stray-space' // A dropped marker left its space behind.
   | 'spoken' // A speaker, a jump or a condition follows the marker.
+  | 'broken' // Its code has a slip of its own.
   | 'paired' // The mended tag pairs with another.
   | 'other-syntax'; // As written it is already syntax, of another kind.
 
@@ -57,7 +58,8 @@ export type NeighbourEvidence =
   | 'closing-word' // It is a bare END, and the last line of its block.
   | 'above-cues'
   | 'beside-comment'
-  | 'continues-speech';
+  | 'continues-speech'
+  | 'tab-off'; // All these hold only if the line is also a tab off.
 
 /** What the rest of the file shows. The first five are about the guess's `name`. */
 const FILE_EVIDENCE = [

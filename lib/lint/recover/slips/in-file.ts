@@ -1,7 +1,6 @@
 import { NO_ITEMS } from '@/lib/collections';
 import { isPauseDue, pausingOncePer, type Pausing } from '@/lib/pausing';
-import { inFile, type Part } from '@/lib/project';
-import type { NumberedLine } from '@/lib/script';
+import { fileNode, type FileNode, type Part } from '@/lib/project';
 import type { FileContext } from '../../rule';
 import { evidenceFor, standing } from './evidence';
 import { FileEvidence } from './file-evidence';
@@ -10,7 +9,7 @@ import { speakerSuspects } from './speaker-suspects';
 
 /** A line that the game reads otherwise than its neighbours and its file show it to be meant. */
 export interface LineSlip {
-  where: NumberedLine;
+  where: FileNode;
   /** The guesses that stand, likeliest first. */
   readings: readonly Weighed[];
   refused: boolean;
@@ -41,7 +40,7 @@ export const slipsIn = pausingOncePer(function* (context: FileContext): Pausing<
   const slips = new Map<number, LineSlip>();
   for (const [part, suspect] of all) {
     const { node } = suspect;
-    const where = inFile(part, node);
+    const where = fileNode(part, node);
     const readings = slips.has(where.index) ? [] : yield* settle(suspect, file);
     yield;
     if (readings.length === 0) continue;

@@ -112,7 +112,9 @@ function guessWith(line: Line, text: string, each: Marker, spelling: Spelling, v
   if (after !== line.text.slice(end, line.end)) edits.push(shifted(editBetween(line.text.slice(end), after), end));
   let meant: Line | undefined;
   const readMeant = (): Line => (meant ??= readLine(applyEdits(line.text, edits), version));
-  const fit = each.judge({ ...spelling, marker: each.text, written, rest: keepsSpace ? ` ${rest}` : rest }, readMeant);
+  const attempt = { ...spelling, marker: each.text, written, rest: keepsSpace ? ` ${rest}` : rest };
+  const takesCode = each.syntax === 'mutation' || BLOCKS.includes(each.syntax);
+  const fit = each.judge(attempt, readMeant) ?? (takesCode ? judges.brokenCode(attempt) : null);
   if (!fit || (rest === '' && each.syntax !== 'else' && each.syntax !== 'random')) return null;
   const { clues = [], name = '', cost = spelling.cost } = fit;
   if (isDropped) clues.push('stray-space');

@@ -1,5 +1,5 @@
 import { withItem } from '@/lib/collections';
-import { contentOf, END_TARGETS, followsGap, type Line, type TreeNode } from '@/lib/script';
+import { contentOf, END_TARGETS, followsGap, placeNode, type Line, type TreeNode } from '@/lib/script';
 import type { RecoveredSection } from '../section';
 import { marginOf, standing } from './evidence';
 import { isFileEvidence, type Guess, type NeighbourEvidence, type Suspect } from './guess';
@@ -7,31 +7,28 @@ import { isFileEvidence, type Guess, type NeighbourEvidence, type Suspect } from
 /** How many statements are searched for a line's next sibling. */
 const REACH = 60;
 
-function nextSibling(nodes: readonly TreeNode[], position: number): TreeNode | undefined {
-  const { depth } = nodes[position];
-  let at = position + 1;
-  while (at < position + REACH && nodes[at]?.depth > depth) at++;
-  return nodes[at]?.previous === nodes[position] ? nodes[at] : undefined;
-}
+type Shown = Record<Exclude<NeighbourEvidence, 'tab-off'>, boolean>;
 
 const couldContinueSpeech = (line: Line): boolean =>
   line.kind === 'speech' && line.speaker === '' && !line.isRandom && !line.isSimultaneous;
 
-function evidenceAround(section: RecoveredSection, position: number): Record<NeighbourEvidence, boolean> {
+/** `node` may be the line at another depth than it was written at. */
+function evidenceAround(section: RecoveredSection, node: TreeNode, position: number): Shown {
   const { nodes, lines, misread } = section;
-  const node = nodes[position];
   const meant = (other: TreeNode | null): Line | undefined =>
     other ? (misread.get(other.index)?.meant ?? other.line) : undefined;
   const [previous, parent] = [meant(node.previous), meant(node.parent)];
-  const sibling = nextSibling(nodes, position);
-  const next = sibling?.line;
   const body: TreeNode[] = [];
-  for (let at = position + 1; at < position + REACH && nodes[at]?.depth > node.depth; at++) body.push(nodes[at]);
+  while (body.length < REACH && nodes[position + 1 + body.length]?.depth > node.depth)
+    body.push(nodes[position + 1 + body.length]);
+  const after: TreeNode | undefined = nodes[position + 1 + body.length];
+  const sibling = after?.depth === node.depth ? after : undefined;
+  const next = sibling?.line;
   return {
     body: body.length > 0,
     'firm-body':
       body[0]?.depth === node.depth + 1 &&
-      body.some((child) => child.parent !== node || !couldContinueSpeech(child.line)),
+      body.some((child) => child.depth > node.depth + 1 || !couldContinueSpeech(child.line)),
     'after-branch': previous?.kind === 'if' || previous?.kind === 'elif',
     'before-branch': next?.kind === 'elif' || next?.kind === 'else',
     'in-match': parent?.kind === 'match',
@@ -53,10 +50,21 @@ function evidenceAround(section: RecoveredSection, position: number): Record<Nei
 /** Keeps the guesses that the file could still bear out. The best of those that need no more is taken for the tree. */
 export function weighByNeighbours(section: RecoveredSection, position: number, guesses: readonly Guess[]): void {
   const node = section.nodes[position];
-  const shown: Suspect['shown'] = evidenceAround(section, position);
-  const open = guesses.filter((guess) => marginOf(guess, (each) => shown[each] ?? isFileEvidence(each)) >= 0);
-  if (open.length === 0) return;
-  section.suspects = withItem(section.suspects, { node, guesses: open, shown });
-  const best = standing(open, (evidence) => shown[evidence] === true)[0]?.guess;
-  if (best) section.misread.set(node.index, { meant: best.meant, refused: false });
+  const { above, line, depth, index, offset } = node;
+  // A marker that is all there may be on a line that is a tab off as well, which takes more evidence.
+  const depths = guesses.some(({ likeness }) => likeness === 'folded') ? [depth, depth - 1, depth + 1] : [depth];
+  for (const tried of depths.filter((each) => each === depth || (each >= 0 && each <= (above?.depth ?? -1) + 1))) {
+    const isMoved = tried !== depth;
+    const placed = isMoved ? placeNode(above, line, tried, index, offset) : node;
+    const shown: Suspect['shown'] = { ...evidenceAround(section, placed, position), 'tab-off': isMoved };
+    const open = guesses.filter(
+      (guess) =>
+        (!isMoved || guess.likeness === 'folded') &&
+        marginOf(guess, (each) => shown[each] ?? isFileEvidence(each)) >= 0,
+    );
+    if (open.length === 0) continue;
+    section.suspects = withItem(section.suspects, { node, guesses: open, shown });
+    const best = standing(open, (evidence) => shown[evidence] === true)[0]?.guess;
+    if (best) return void section.misread.set(index, { meant: best.meant, refused: false });
+  }
 }

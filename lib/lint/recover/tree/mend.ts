@@ -1,138 +1,76 @@
-import { isStatement, placeNode, type AddonVersion, type TreeNode } from '@/lib/script';
-import type { Pausing } from '@/lib/pausing';
-import type { Misread, RecoveredSection } from '../section';
-import { compilerRefuses, isIndentFault, treeFaultOf, type TreeFault } from './faults';
-import { proposeRepairs, type Draft, type FaultSite, type TreeRepair, type TreeSlip } from './repairs';
+import { isPauseDue, type Pausing } from '@/lib/pausing';
+import { isStatement, placeNode, type TreeNode } from '@/lib/script';
+import type { RecoveredSection } from '../section';
+import { compilerRefuses, treeFaultOf } from './faults';
+import { proposeRepairs, type Draft, type Repair, type TreeSlip } from './repairs';
+import { rankRepairs } from './trials';
 
-/** How many statements around a fault a repair is tried on. */
-const REACH = 30;
-const MAX_REPAIRS = 3;
-
-/** The faults, by position, that a window of the drafts would have with a repair applied. */
-function tryRepair(
-  drafts: readonly Draft[],
-  placed: readonly (TreeNode | null)[],
-  window: { from: number; to: number },
-  repair: TreeRepair | null,
-): Map<number, TreeFault> {
-  const faults = new Map<number, TreeFault>();
-  let above = window.from > 0 ? placed[window.from - 1] : null;
-  let abovePosition = window.from - 1;
-  const judgeAbove = (next: TreeNode | undefined): void => {
-    const fault = above && treeFaultOf(above, next);
-    if (fault) faults.set(abovePosition, fault);
-  };
-  for (let position = window.from; position < window.to; position++) {
-    const draft = drafts[position];
-    const isRepaired = repair !== null && position >= repair.from && position < repair.to;
-    const line = isRepaired && repair.line !== undefined ? repair.line : draft.line;
-    if (!line) continue;
-    const depth = draft.depth + (isRepaired ? repair.shift : 0);
-    const node = placeNode(above, line, depth, draft.written.index, draft.written.offset);
-    judgeAbove(node);
-    above = node;
-    abovePosition = position;
+/** The line indexes at which the compiler refuses a tree. */
+function* refusalsIn(nodes: readonly TreeNode[]): Pausing<Set<number>> {
+  const refused = new Set<number>();
+  for (let position = 0; position < nodes.length; position++) {
+    const [node, next] = [nodes[position], nodes[position + 1]];
+    const fault = treeFaultOf(node, next);
+    if (fault && (compilerRefuses(fault) || (fault === 'orphan' && next?.parent !== node))) refused.add(node.index);
+    if (isPauseDue(position)) yield;
   }
-  if (window.to === drafts.length) judgeAbove(undefined);
-  return faults;
+  return refused;
 }
 
-function applyRepair(drafts: Draft[], repair: TreeRepair): void {
-  for (let position = repair.from; position < repair.to; position++) drafts[position].depth += repair.shift;
-  if (repair.line !== undefined) drafts[repair.from].line = repair.line;
-}
-
-/** The best repairs for a fault, and the positions whose faults the first of them clears. */
-function chooseRepairs(
-  drafts: readonly Draft[],
-  placed: readonly (TreeNode | null)[],
-  site: FaultSite,
-  version: AddonVersion,
-): { repairs: TreeRepair[]; cleared: number[] } {
-  const window = {
-    from: Math.min(site.position, ...site.relatives),
-    to: Math.min(drafts.length, site.position + REACH),
-  };
-  const before = tryRepair(drafts, placed, window, null);
-  const trials = proposeRepairs(drafts, site, version)
-    .map((repair) => ({ repair, left: tryRepair(drafts, placed, window, repair) }))
-    .filter(({ repair, left }) => {
-      const own = left.get(site.position);
-      if (!isIndentFault(site.fault) || repair.from !== site.position) {
-        return !own && [...left.keys()].every((position) => before.has(position));
-      }
-      // Moving a block into place may uncover faults in it, which are then reported in their turn.
-      return !own || !isIndentFault(own);
-    });
-  const fewest = Math.min(...trials.map(({ left }) => left.size));
-  const best = trials.filter(({ left }) => left.size === fewest).slice(0, MAX_REPAIRS);
-  return {
-    repairs: best.map(({ repair }) => repair),
-    cleared: best.length > 0 ? [...before.keys()].filter((position) => !best[0].left.has(position)) : [],
-  };
-}
-
-/** Applies the misreadings, and blames each for the compile errors that vanish between it and the next. */
-function draftMisreadings(drafts: Draft[], misread: ReadonlyMap<number, Misread>, refused: ReadonlySet<number>): void {
-  for (const draft of drafts) {
-    const meant = misread.get(draft.written.index)?.meant;
-    if (meant) Object.assign(draft, { line: isStatement(meant) ? meant : null, depth: meant.depth });
+/** The statements with their misread lines as meant. Each of those is blamed for the refusals that vanish below it. */
+function* draftsOf({ nodes, misread }: RecoveredSection, refused: ReadonlySet<number>): Pausing<TreeNode[]> {
+  const drafts: TreeNode[] = [];
+  for (const { line: written, index, offset, position } of nodes) {
+    const line = misread.get(index)?.meant ?? written;
+    if (isStatement(line)) drafts.push(placeNode(drafts.at(-1) ?? null, line, line.depth, index, offset));
+    if (isPauseDue(position)) yield;
   }
-  const left = tryRepair(drafts, [], { from: 0, to: drafts.length }, null);
-  let latest = misread.values().next().value!;
-  drafts.forEach((draft, position) => {
-    latest = misread.get(draft.written.index) ?? latest;
-    const fault = left.get(position);
-    if (refused.has(position) && !(fault && compilerRefuses(fault))) latest.refused = true;
-  });
+  let latest = misread.values().next().value;
+  if (!latest) return drafts;
+  const left = yield* refusalsIn(drafts);
+  for (const { index, position } of nodes) {
+    latest = misread.get(index) ?? latest;
+    if (refused.has(index) && !left.has(index)) latest.refused = true;
+    if (isPauseDue(position)) yield;
+  }
+  return drafts;
+}
+
+function applyRepair(drafts: Draft[], { type, from, to, shift, line }: Repair): void {
+  if (type === 'delete') return void drafts.splice(from, 1);
+  for (let position = from; position < to; position++) drafts[position].depth += shift;
+  if (line) drafts[from] = { ...drafts[from], line };
 }
 
 /**
- * Walks a tree that has faults. At each one it tries the likely slips, keeps the repair that leaves the fewest
- * faults and goes on from the mended tree, so that a slip is reported once however many lines it upsets.
+ * Walks a tree that has faults. At each one it tries the likely slips, and goes on from the best repair, so that a slip
+ * is reported once however many lines it upsets.
  */
 export function* mendTree(section: RecoveredSection): Pausing {
-  const { nodes: written, misread, version } = section;
-  const refused = new Set<number>();
-  const positionOf = new Map<number, number>();
-  const drafts = written.map((node, position): Draft => {
-    const fault = treeFaultOf(node, written[position + 1]);
-    const isBare = fault === 'orphan' && written[position + 1]?.parent !== node;
-    if (fault && (isBare || compilerRefuses(fault))) refused.add(position);
-    positionOf.set(node.index, position);
-    return { written: node, line: node.line, depth: node.depth };
-  });
-  if (misread.size > 0) draftMisreadings(drafts, misread, refused);
-
+  const { nodes, misread, version } = section;
+  const refused = yield* refusalsIn(nodes);
+  const drafts: Draft[] = yield* draftsOf(section, refused);
   const slips: TreeSlip[] = [];
   const reported = new Set<number>();
-  // A deleted repeat holds the node above it, so that each position can be continued from.
-  const placed: (TreeNode | null)[] = [];
+  const placed: TreeNode[] = [];
   for (let position = 0; position <= drafts.length; position++) {
+    if (isPauseDue(position)) yield;
     const node = position > 0 ? placed[position - 1] : null;
     const draft: Draft | undefined = drafts[position];
-    const next = draft?.line
-      ? placeNode(node, draft.line, draft.depth, draft.written.index, draft.written.offset)
-      : null;
-    placed[position] = next ?? node;
-    const fault = node && (next || !draft) && treeFaultOf(node, next ?? undefined);
-    if (!node || !fault || reported.has(node.index)) continue;
+    const next = draft && (placed[position] = placeNode(node, draft.line, draft.depth, draft.index, draft.offset));
+    const fault = node && treeFaultOf(node, next);
+    if (!fault || reported.has(node.index)) continue;
     reported.add(node.index);
-
-    const at = positionOf.get(node.index)!;
-    const relatives = [node.above, node.previous, node.parent]
-      .map((relative) => (relative ? positionOf.get(relative.index)! : -Infinity))
-      .filter((relative) => relative >= at - REACH);
-    const { repairs, cleared } = chooseRepairs(drafts, placed, { fault, node, position: at, relatives }, version);
-    slips.push({ fault, node, repairs, refused: [at, ...cleared].some((each) => refused.has(each)) });
+    const proposed = proposeRepairs(drafts, node, fault, version);
+    const { repairs, cleared } = rankRepairs({ drafts, placed }, node, fault, proposed);
+    slips.push({ fault, node, repairs, refused: [node.index, ...cleared].some((index) => refused.has(index)) });
     yield;
     if (repairs.length === 0) continue;
     applyRepair(drafts, repairs[0]);
-    position = Math.min(at, repairs[0].from) - 1;
+    position = Math.min(node.position, repairs[0].from) - 1;
   }
-
   const causes = [...slips, ...misread.values()];
   if (refused.size > 0 && !causes.some((cause) => cause.refused)) causes[0].refused = true;
   section.treeSlips = slips;
-  section.meant = [...new Set(placed)].filter((node) => node !== null);
+  section.meant = placed.slice(0, drafts.length);
 }

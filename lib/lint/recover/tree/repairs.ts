@@ -1,21 +1,28 @@
-import { isSpoken, readLine, type AddonVersion, type Line, type TreeNode } from '@/lib/script';
-import { applyEdits, replacement } from '@/lib/text/edits';
-import { isIndentFault, type TreeFault } from './faults';
+import { readLine, type AddonVersion, type Line, type NumberedLine, type TreeNode } from '@/lib/script';
+import { applyEdits, insertion, replacement } from '@/lib/text/edits';
+import type { TreeFault } from './faults';
 
-/** A statement as the writer most likely meant it. `line` is null for an accidental repeat, or what was meant as no statement. */
-export interface Draft {
-  written: TreeNode;
-  line: Line | null;
+/** A statement as the writer most likely meant it. */
+export interface Draft extends NumberedLine {
   depth: number;
 }
 
-/** A change to the drafts from `from` up to `to`. */
-export interface TreeRepair {
-  type: 'shift' | 'delete' | 'to-if';
+/** A change to the drafts from `from` up to `to`. Only a shift covers more than one. */
+export interface Repair {
+  type: 'shift' | 'delete' | 'to-if' | 'to-response' | 'jump-last';
   from: number;
   to: number;
   shift: number;
-  line?: Line | null;
+  /** What the first of them becomes. */
+  line?: Line;
+  /** How unlikely the slip is that it undoes, in the units of `ODDITIES`. */
+  cost: number;
+}
+
+/** A repair that was tried. Its cost now holds the oddness of the scene that it leaves. */
+export interface TreeRepair extends Repair {
+  first: NumberedLine;
+  last: NumberedLine;
 }
 
 /** One cause of faults in the tree. */
@@ -25,71 +32,106 @@ export interface TreeSlip {
   node: TreeNode;
   /** The compiler refuses the file because of it. */
   refused: boolean;
-  /** The repairs that leave the fewest faults, likeliest first. */
-  repairs: TreeRepair[];
+  /** Likeliest first. */
+  repairs: readonly TreeRepair[];
 }
 
-export interface FaultSite {
-  fault: TreeFault;
-  node: TreeNode;
-  position: number;
-  /** Positions of the earlier lines that could be the cause: the one above, the sibling before, the parent. */
-  relatives: number[];
-}
+/** The likeliest slip, one tab more on one line, costs nothing. */
+export const SLIP_COSTS = {
+  lostTab: 1,
+  twoTabs: 1.5,
+  wholeBlock: 3.5,
+  partOfBlock: 4,
+  repeat: -2,
+  lostHyphen: 1.5,
+  elifForIf: 3.5,
+  earlyJump: 1.5,
+};
 
-const shift = (from: number, to: number, by: number): TreeRepair => ({ type: 'shift', from, to, shift: by });
+/** How many lines a run that was pasted a level off is looked for over, unless it is a whole block. */
+export const MAX_RUN = 6;
+/** How far above a fault its parent, or the sibling before it, may be the cause. */
+export const REACH = 30;
 
-function endOfRun(drafts: readonly Draft[], from: number, minDepth: number): number {
+/** Just past the drafts that follow one and are at least so deep. */
+export function endOfRun(drafts: readonly Draft[], from: number, minDepth: number): number {
   let to = from + 1;
   while (to < drafts.length && drafts[to].depth >= minDepth) to++;
   return to;
 }
 
-function* ownShifts(drafts: readonly Draft[], site: FaultSite): Generator<TreeRepair> {
-  const { fault, node, position } = site;
-  const alone = position + 1;
-  const withBody = endOfRun(drafts, position, node.depth + 1);
-  if (isIndentFault(fault)) {
-    const withBlock = endOfRun(drafts, position, node.depth);
-    const least = Math.max(1, node.depth - (node.above ? node.above.depth + 1 : 0));
-    // Speech follows speech, and a response a response, far more often than it stands under one.
-    const isLikelySibling = fault === 'too-deep' && isSpoken(node.line) && node.above?.line.kind === node.line.kind;
-    const further = isLikelySibling ? [1, 0, 2] : [0, 1, 2];
-    for (const to of [withBlock, alone, withBody]) for (const by of further) yield shift(position, to, -least - by);
-    return;
+/** Every way in which a line, or a run of lines, at or around a node could be some levels off. */
+export function proposeShifts(
+  drafts: readonly Draft[],
+  { position, depth, above, previous, parent }: TreeNode,
+): Repair[] {
+  const shifts: Repair[] = [];
+  const propose = (from: number, to: number, amounts: readonly number[]): void => {
+    let least = drafts[from].depth;
+    for (let at = from + 1; at < to; at++) least = Math.min(least, drafts[at].depth);
+    for (const shift of amounts) {
+      if (least + shift < 0) continue;
+      const isWhole = least === drafts[from].depth && (drafts[to]?.depth ?? 0) <= least;
+      const extent = to === from + 1 ? 0 : isWhole ? SLIP_COSTS.wholeBlock : SLIP_COSTS.partOfBlock;
+      const cost =
+        extent + (shift > 0 ? SLIP_COSTS.lostTab : 0) + (Math.min(Math.abs(shift), 3) - 1) * SLIP_COSTS.twoTabs;
+      shifts.push({ type: 'shift', from, to, shift, cost });
+    }
+  };
+  const excess = Math.max(1, depth - (above ? above.depth + 1 : 0));
+  const [own, others] = [
+    [-excess, -excess - 1, 1, 2],
+    [1, -1, 2, -2],
+  ];
+  for (let from = position; from <= position + 1 && from < drafts.length; from++) {
+    const ends = new Set([endOfRun(drafts, from, drafts[from].depth + 1)]);
+    if (drafts[from].depth > (drafts[from - 1]?.depth ?? 0)) ends.add(endOfRun(drafts, from, drafts[from].depth));
+    for (let to = from + 1; to <= Math.min(drafts.length, from + MAX_RUN); to++) ends.add(to);
+    for (const to of ends) propose(from, to, from === position ? own : others);
   }
-  if (alone < drafts.length && fault === 'early-jump') {
-    yield shift(alone, endOfRun(drafts, alone, drafts[alone].depth), -1);
-    yield shift(alone, alone + 1, -2);
+  const starts = new Set([previous?.position ?? -1, parent?.position ?? -1]);
+  for (let from = position - 1; from >= position - MAX_RUN; from--) starts.add(from);
+  for (const from of starts) {
+    if (from < 0 || from < position - REACH) continue;
+    propose(from, from + 1, others);
+    if (from + 1 < position) propose(from, position, [1, -1]);
+    propose(from, position + 1, [1, -1]);
   }
-  if (alone < drafts.length && (fault === 'no-body' || fault === 'empty-loop')) {
-    const by = node.depth + 1 - drafts[alone].depth;
-    yield shift(alone, alone + 1, by);
-    yield shift(alone, endOfRun(drafts, alone, drafts[alone].depth + 1), by);
-  }
-  for (const to of [alone, withBody]) for (const by of [-1, 1, -2]) yield shift(position, to, by);
+  return shifts;
 }
 
-/** The likely slips behind a fault, likeliest first. Whether each one helps is for the caller to try. */
-export function proposeRepairs(drafts: readonly Draft[], site: FaultSite, version: AddonVersion): TreeRepair[] {
-  const { fault, node, position } = site;
-  const { line } = node;
+/** The likely slips behind a fault. Whether each one helps is for the caller to try. */
+export function proposeRepairs(
+  drafts: readonly Draft[],
+  node: TreeNode,
+  fault: TreeFault | null,
+  version: AddonVersion,
+): Repair[] {
   if (fault === 'one-line') return [];
-  const repairs: TreeRepair[] = [];
-  const repeat = [position + 1, position].find(
-    (at) => at > 0 && drafts[at]?.written.line.text === drafts[at - 1].written.line.text,
-  );
-  if (repeat && !isIndentFault(fault)) repairs.push({ ...shift(repeat, repeat + 1, 0), type: 'delete', line: null });
-  repairs.push(...ownShifts(drafts, site));
-  for (const relative of site.relatives) for (const by of [1, -1, -2]) repairs.push(shift(relative, relative + 1, by));
+  const { line, position, parent, above } = node;
+  const repairs = proposeShifts(drafts, node);
+  const propose = (type: Repair['type'], from: number, cost: number, changed?: Line): number =>
+    repairs.push({ type, from, to: from + 1, shift: 0, line: changed, cost });
+  const isRepeat = (at: number): boolean =>
+    drafts[at]?.line.text === drafts[at - 1]?.line.text && drafts[at].index === drafts[at - 1].index + 1;
+  const repeat = [position + 1, position].find(isRepeat);
+  if (repeat) propose('delete', repeat, SLIP_COSTS.repeat);
   if (fault === 'orphan' && line.kind === 'elif' && line.code.length > 0) {
     const asIf = applyEdits(line.text, [replacement({ start: line.head, end: line.code[0].start }, 'if ')]);
-    repairs.push({ ...shift(position, position + 1, 0), type: 'to-if', line: readLine(asIf, version) });
+    propose('to-if', position, SLIP_COSTS.elifForIf, readLine(asIf, version));
   }
-
-  const seen = new Set<string>();
-  return repairs.filter((repair) => {
-    const key = `${repair.from} ${repair.to} ${repair.shift}`;
-    return drafts[repair.from].depth + repair.shift >= 0 && !seen.has(key) && seen.add(key);
-  });
+  const header = fault === 'under-speech' ? parent : above;
+  if (
+    header?.line.kind === 'speech' &&
+    header.position >= position - REACH &&
+    header.line.speaker === '' &&
+    header.line.body === header.line.start
+  ) {
+    const asResponse = readLine(applyEdits(header.line.text, [insertion(header.line.start, '- ')]), version);
+    propose('to-response', header.position, SLIP_COSTS.lostHyphen, asResponse);
+  }
+  const isReply = fault === 'dropped' && parent!.line.kind === 'response';
+  if (isReply && drafts[endOfRun(drafts, position, node.depth) - 1].line.jump === null)
+    propose('jump-last', parent!.position, SLIP_COSTS.earlyJump, { ...parent!.line, jump: null });
+  return repairs;
 }

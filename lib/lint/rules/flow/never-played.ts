@@ -1,15 +1,17 @@
 import { isPauseDue } from '@/lib/pausing';
 import type { Section } from '@/lib/project';
 import { continuesStatement, isCall, orderOf, waysInOf } from '@/lib/project/flow-order';
-import { END_TARGETS, skipSpaceBack, type TreeNode } from '@/lib/script';
-import { insertion, replacement, shifted } from '@/lib/text/edits';
+import { END_TARGETS, type TreeNode } from '@/lib/script';
+import { insertion } from '@/lib/text/edits';
 import { asGuess, editFix, lineFix } from '../../fixes';
+import type { RecoveredSection } from '../../recover';
 import type { DraftFix, FindingStream, Rule } from '../../rule';
 import { quote } from '../../wording';
-import { endOf, indentOf, lastUnder, linesFrom, movedBelow, reindented } from './model/edits';
+import { indentFixes } from '../structure/tree-fixes';
+import { jumpMovedBelow, lastUnder, linesFrom, movedBelow } from './model/edits';
 
 /** `first` and `last` are the ends of a run of lines that play never reaches. `where` skips the jumps that open it. */
-type Facts = { section: Section; first: TreeNode; last: TreeNode };
+type Facts = { section: RecoveredSection; first: TreeNode; last: TreeNode };
 
 const isPlainJump = ({ line }: TreeNode): boolean => line.kind === 'jump' && !line.jump!.returns;
 
@@ -31,7 +33,7 @@ function mayCutOff(below: TreeNode): boolean {
   return true;
 }
 
-function* deadRunsIn(section: Section): FindingStream<Facts> {
+function* deadRunsIn(section: RecoveredSection): FindingStream<Facts> {
   const reached = waysInOf(section);
   const { nodes } = section;
   for (let at = 0; at < nodes.length; at++) {
@@ -66,16 +68,6 @@ function reasonFor({ first }: Facts): string {
   return `Every ${line.isRandom ? '"%" line' : 'branch'} above jumps away.`;
 }
 
-/** A response below a jump was meant for the menu around it, or the jump for the response above. */
-function menuFixes({ section, first }: Facts, jump: TreeNode): DraftFix[] {
-  if (first.line.kind !== 'response') return [];
-  if (jump.line.kind === 'jump' && jump.previous?.line.kind === 'response' && !jump.previous.line.jump)
-    return [editFix('Indent the jump under its response', reindented(section, jump, jump, 1))];
-  if (first.parent?.line.kind !== 'response') return [];
-  const last = orderOf(section).childrenOf(first.parent).at(-1)!;
-  return [editFix('Move it out to the menu above', reindented(section, first, last, -1))];
-}
-
 /** The lines go before the jump, as far as their own first jump. */
 function moveFix({ section, first, last }: Facts, jump: TreeNode): DraftFix[] {
   const order = orderOf(section);
@@ -85,11 +77,7 @@ function moveFix({ section, first, last }: Facts, jump: TreeNode): DraftFix[] {
   if (!end) return [];
   const title = 'Move the jump below these lines';
   if (jump.line.kind === 'jump') return [editFix(title, movedBelow(section, linesFrom(section, jump), end))];
-  const { text, head } = jump.line;
-  const { arrow, end: targetEnd } = jump.line.jump!;
-  const own = replacement({ start: skipSpaceBack(text, arrow, head), end: targetEnd }, '');
-  const moved = insertion(endOf(lastUnder(section, end)), `\n${indentOf(jump.depth)}${text.slice(arrow, targetEnd)}`);
-  return jump.line.markup ? [] : [editFix(title, [shifted(own, jump.offset), moved])];
+  return [editFix(title, jumpMovedBelow(jump, lastUnder(section, end), jump.depth))];
 }
 
 function jumpFixes(facts: Facts, jump: TreeNode): DraftFix[] {
@@ -104,11 +92,11 @@ export const neverPlayed: Rule<Facts> = {
   code: 'broken_flow',
   on: { section: ({ section }) => mayHaveDeadLines(section) && deadRunsIn(section) },
   describe(finding) {
-    const { where, first, last } = finding;
+    const { section, where, first, last } = finding;
     const { previous } = first;
     return {
       message: `The game never plays ${where.index === last.index ? 'this line' : 'these lines'}. ${reasonFor(finding)}`,
-      fixes: previous ? [...menuFixes(finding, previous), ...jumpFixes(finding, previous)].map(asGuess) : [],
+      fixes: [...indentFixes(section, first), ...(previous ? jumpFixes(finding, previous).map(asGuess) : [])],
     };
   },
 };

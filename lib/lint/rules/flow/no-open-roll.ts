@@ -4,7 +4,7 @@ import { treeOf, type TreeNode } from '@/lib/script';
 import { asGuess, editFix } from '../../fixes';
 import type { DraftFix, Rule } from '../../rule';
 import { conditionClaim } from './model/claims';
-import { indentOf, reindented } from './model/edits';
+import { indentOf, lastUnder, shiftEdits } from './model/edits';
 import { Knowledge } from './model/knowledge';
 import { MAX_LOOK_BACK } from './model/tested';
 
@@ -24,7 +24,7 @@ function guardFix(section: Section, group: readonly TreeNode[]): DraftFix[] {
   const tests = conditions.map((each) =>
     treeOf(each).kind === 'logic' ? `(${each.source.trim()})` : each.source.trim(),
   );
-  const [first, ...rest] = reindented(section, group[0], group[group.length - 1], 1);
+  const [first, ...rest] = shiftEdits(section, group[0], lastUnder(section, group[group.length - 1]), 1);
   const guard = `${indentOf(group[0].depth)}if ${[...new Set(tests)].join(' or ')}\n`;
   return [asGuess(editFix('Skip the group when none holds', [{ ...first, text: guard + first.text }, ...rest]))];
 }

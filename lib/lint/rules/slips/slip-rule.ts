@@ -1,42 +1,9 @@
-import { groupBy } from '@/lib/collections';
 import { isSpoken, type Line } from '@/lib/script';
-import { applyEdits } from '@/lib/text/edits';
-import { COSTS } from '@/lib/text/nearness';
-import { lineFix } from '../../fixes';
-import { distinctFixes } from '../../titles';
 import type { ProblemCode } from '../../problem';
 import type { Guess } from '../../recover/slips/guess';
 import { slipsIn, type LineSlip } from '../../recover/slips/in-file';
-import type { DraftFix, Finding, Rule } from '../../rule';
-import { KEEP_AS_TEXT, quote } from '../../wording';
-import { lacksOnlySpaces, mendedFor } from './slip-words';
-
-function titleFor(line: Line, guess: Guess): string {
-  const { syntax, likeness, marker, edits } = guess;
-  if (syntax === 'prose' || edits[0].text === '\\') return KEEP_AS_TEXT;
-  if (likeness === 'begun' || likeness === 'unfinished')
-    return syntax === 'inline-jump' ? 'Jump to END' : 'Comment it out';
-  if (lacksOnlySpaces(line, guess)) return 'Add the space';
-  if (likeness === 'missing') return `Add ${quote(marker.trim())}`;
-  if (syntax === 'speaker') return `Change to ${quote(`${guess.name}:`)}`;
-  return `Change to ${quote(mendedFor(line, guess))}`;
-}
-
-function fixesFor({ where, readings }: LineSlip): DraftFix[] {
-  const guesses = readings.map(({ guess }) => guess);
-  const [best] = guesses;
-  // Beside a near spelling, the markers that the writer shows less sign of are noise.
-  const isNoise = ({ likeness, cost }: Guess): boolean =>
-    (cost >= COSTS.unheardOf && cost > best.cost) ||
-    (likeness !== best.likeness && (likeness === 'replaced' || best.likeness === 'folded'));
-  const byResult = groupBy(
-    guesses.filter((guess) => !isNoise(guess)),
-    ({ edits }) => applyEdits(where.line.text, edits),
-  );
-  return distinctFixes(
-    [...byResult.values()].map(([guess]) => lineFix(where, titleFor(where.line, guess), ...guess.edits)),
-  );
-}
+import type { Finding, Rule } from '../../rule';
+import { slipFixes } from './slip-fixes';
 
 /** What a line has wrong apart from its slip, and keeps once that is mended. */
 function outlivesSlip({ where: { line }, readings }: LineSlip, echo: Finding, check: string): boolean {
@@ -68,5 +35,8 @@ export const slipRule = ({ check, code = 'misread_syntax', isOwn, word }: SlipCh
   },
   variety: ({ readings: [{ guess }] }) => (guess.syntax === 'speaker' ? '' : guess.marker),
   leaves: outlivesSlip,
-  describe: (slip) => ({ message: word(slip.where.line, slip.readings[0].guess), fixes: fixesFor(slip) }),
+  describe: (slip, { sections }) => ({
+    message: word(slip.where.line, slip.readings[0].guess),
+    fixes: slipFixes(slip, sections[slip.where.part.position]),
+  }),
 });

@@ -1,10 +1,12 @@
+import { countLeading } from '@/lib/collections';
 import type { NumberedLine } from '@/lib/script';
 import { replacement } from '@/lib/text/edits';
 import { asGuess, editFix } from '../../fixes';
 import type { RecoveredSection } from '../../recover';
-import type { TreeSlip } from '../../recover/tree/repairs';
+import { endOfRun, type TreeSlip } from '../../recover/tree/repairs';
 import type { DraftFix, Rule } from '../../rule';
-import { shiftEdits, treeFixes } from './tree-fixes';
+import { shiftEdits } from '../flow/model/edits';
+import { treeFixes } from './tree-fixes';
 import { onTreeSlips, type TreeFacts } from './tree-slips';
 
 function messageFor({ fault, node }: TreeSlip): string {
@@ -17,13 +19,13 @@ function messageFor({ fault, node }: TreeSlip): string {
 /** For an `else` that belongs to no `if`: its lines stay, and take its place. */
 function dropElseFix(section: RecoveredSection, { index, offset }: NumberedLine): DraftFix {
   const { text, depth } = section.lines[index];
-  const later = section.nodes.filter((node) => node.index > index);
-  const after = later.findIndex((node) => node.depth <= depth);
-  const body = after < 0 ? later : later.slice(0, after);
+  const { nodes } = section;
+  const position = countLeading(nodes, (node) => node.index < index);
+  const body = nodes.slice(position + 1, endOfRun(nodes, position, depth + 1));
   const isLastLine = index === section.lines.length - 1;
   const cut = { start: offset - Number(isLastLine && index > 0), end: offset + text.length + Number(!isLastLine) };
   if (body.length === 0) return editFix('Remove the "else"', [replacement(cut, '')]);
-  const edits = shiftEdits(section, body[0], body.at(-1)!.index, depth - body[0].depth);
+  const edits = shiftEdits(section, body[0], body.at(-1)!, depth - body[0].depth);
   return editFix('Remove the "else", and always play its lines', [replacement(cut, ''), ...edits]);
 }
 

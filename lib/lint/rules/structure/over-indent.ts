@@ -35,6 +35,6 @@ export const overIndent: Rule<TreeFacts> = {
   on: onTreeSlips(INDENT_FAULTS),
   describe: (facts, context) => ({
     message: messageFor(facts.slip),
-    fixes: [...(facts.slip.fault === 'continued-id' ? moveIdFixes(facts.slip.node) : []), ...treeFixes(facts, context)],
+    fixes: treeFixes(facts, context, facts.slip.fault === 'continued-id' ? moveIdFixes(facts.slip.node) : []),
   }),
 };

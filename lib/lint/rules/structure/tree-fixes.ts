@@ -1,54 +1,74 @@
-import { contentOf, isStatement, type Line, type NumberedLine } from '@/lib/script';
-import { replacement, shifted, type TextEdit } from '@/lib/text/edits';
-import { deleteRepeatFix, editFix, lineFix } from '../../fixes';
+import { contentOf, type NumberedLine, type TreeNode } from '@/lib/script';
+import { editBetween, insertion } from '@/lib/text/edits';
+import { deleteRepeatFix, editFix, lineFix, ranked } from '../../fixes';
 import type { RecoveredSection } from '../../recover';
-import type { TreeRepair, TreeSlip } from '../../recover/tree/repairs';
+import { meantPosition } from '../../recover/section';
+import { endOfRun, proposeRepairs, type TreeRepair } from '../../recover/tree/repairs';
+import { leadsClearly, rankRepairs } from '../../recover/tree/trials';
 import type { DraftFix, FileContext } from '../../rule';
 import { quote } from '../../wording';
+import { jumpMovedBelow, shiftEdits } from '../flow/model/edits';
 import { conversionOf, isCuredByTabs } from './conversion';
 import { blockStart, type TreeFacts } from './tree-slips';
 
-export const reindent = (line: Line, depth: number): TextEdit =>
-  replacement({ start: 0, end: line.start }, '\t'.repeat(Math.max(0, depth)));
+/** Where nothing is refused, the line may as well be out of order as a tab off. Only a much likelier scene settles it. */
+const SURE_GAIN = 9;
 
-/** Moves the lines from `first` through the one at `lastIndex` by some levels. */
-export function shiftEdits(
-  { lines }: RecoveredSection,
-  first: NumberedLine,
-  lastIndex: number,
-  by: number,
-): TextEdit[] {
-  const edits: TextEdit[] = [];
-  for (let { index, offset } = first; index <= lastIndex; index++) {
-    const line = lines[index];
-    if (isStatement(line) || line.kind === 'comment') edits.push(shifted(reindent(line, line.depth + by), offset));
-    offset += line.text.length + 1;
+/** Names the lines of a shift, as seen from the line that has the problem. */
+function subjectOf({ first, from, to }: TreeRepair, node: TreeNode): string {
+  const count = to - from;
+  if (from === node.position) return count > 1 ? `these ${count} lines` : 'this line';
+  const lines = count > 1 ? `${count} lines` : 'line';
+  if (to === node.position) return `the ${lines} above`;
+  if (from > node.position) return `the ${lines} below`;
+  return (count > 1 ? `${lines} from ` : '') + quote(contentOf(first.line));
+}
+
+/** `start` is where the problem is shown, which may be a comment above its node. */
+function repairFix(section: RecoveredSection, repair: TreeRepair, node: TreeNode, start: NumberedLine): DraftFix {
+  const { type, from, shift, first, last } = repair;
+  const written = { ...first, line: section.lines[first.index] };
+  if (type === 'delete') return deleteRepeatFix(written);
+  if (type === 'to-if') return lineFix(written, 'Change to "if"', editBetween(written.line.text, repair.line!.text));
+  if (type === 'to-response') {
+    const title = `Make ${subjectOf(repair, node)} a response`;
+    return { ...lineFix(written, title, insertion(written.line.start, '- ')), remedy: 'Make it a response' };
   }
-  return edits;
+  if (type === 'jump-last') {
+    const position = meantPosition(section, first);
+    const { meant } = section;
+    const end = meant[endOfRun(meant, position, meant[position].depth + 1) - 1];
+    return editFix(
+      'Jump after the reply',
+      jumpMovedBelow(first, { ...end, line: section.lines[end.index] }, first.line.depth + 1),
+    );
+  }
+  const amount = Math.abs(shift) > 1 ? ` by ${Math.abs(shift)}` : '';
+  const title = `${shift > 0 ? 'Indent' : 'Unindent'} ${subjectOf(repair, node)}${amount}`;
+  const edits = shiftEdits(section, from === node.position ? start : first, last, shift);
+  return { ...editFix(title, edits), remedy: 'Mend the indent' };
 }
 
-function shiftFix(section: RecoveredSection, slip: TreeSlip, repair: TreeRepair): DraftFix {
-  const first = section.nodes[repair.from];
-  const last = section.nodes[repair.to - 1];
-  const isOwn = first.index === slip.node.index;
-  const edits = shiftEdits(section, isOwn ? blockStart(section, slip) : first, last.index, repair.shift);
-  const single = isOwn ? 'this line' : `the line ${first.index < slip.node.index ? 'above' : 'below'}`;
-  const isFar = !isOwn && first.index < (slip.node.above?.index ?? 0);
-  const subject = first === last ? (isFar ? quote(contentOf(first.line)) : single) : 'the block';
-  const amount = Math.abs(repair.shift) > 1 ? ` by ${Math.abs(repair.shift)}` : '';
-  return editFix(`${repair.shift > 0 ? 'Indent' : 'Unindent'} ${subject}${amount}`, edits);
+/** The repairs of a slip in the tree. `others` are other readings of it, which leave none of them sure. */
+export function treeFixes({ section, slip }: TreeFacts, context: FileContext, others: DraftFix[] = []): DraftFix[] {
+  const { repairs, node } = slip;
+  const fixes = [...others, ...repairs.map((repair) => repairFix(section, repair, node, blockStart(section, slip)))];
+  if (isCuredByTabs(section, node, context)) return ranked([conversionOf(context), ...fixes], true);
+  return ranked(fixes, others.length === 0 && leadsClearly(repairs));
 }
 
-function slipFixes(section: RecoveredSection, slip: TreeSlip): DraftFix[] {
-  return slip.repairs.map((repair) => {
-    const node = section.nodes[repair.from];
-    if (repair.type === 'shift') return shiftFix(section, slip, repair);
-    if (repair.type === 'delete') return deleteRepeatFix(node);
-    return lineFix(node, 'Change to "if"', replacement({ start: 0, end: node.line.text.length }, repair.line!.text));
-  });
+/** For a line that compiles and cannot be meant where it stands: the repairs that would make a likelier scene. */
+export function indentFixes(section: RecoveredSection, where: NumberedLine): DraftFix[] {
+  const { meant, version } = section;
+  const node = meant[meantPosition(section, where)];
+  if (!node) return [];
+  const { repairs } = rankRepairs(
+    { drafts: meant, placed: meant },
+    node,
+    null,
+    proposeRepairs(meant, node, null, version),
+  );
+  const better = repairs.filter(({ cost }) => cost < 0);
+  const fixes = better.map((repair) => repairFix(section, repair, node, node));
+  return ranked(fixes, leadsClearly(better) && better[0]?.cost <= -SURE_GAIN);
 }
-
-export const treeFixes = ({ section, slip }: TreeFacts, context: FileContext): DraftFix[] => [
-  ...(isCuredByTabs(section, slip.node, context) ? [conversionOf(context)] : []),
-  ...slipFixes(section, slip),
-];

@@ -1,9 +1,9 @@
 import { gateEnding, type AddonVersion, type TreeNode } from '@/lib/script';
-import { insertion, shifted, sliceOf, type TextEdit } from '@/lib/text/edits';
+import { insertion, sliceOf, type TextEdit } from '@/lib/text/edits';
 import { editFix } from '../../fixes';
 import { meantPosition, type RecoveredSection } from '../../recover/section';
 import type { DraftFix, Rule } from '../../rule';
-import { reindent } from '../structure/tree-fixes';
+import { shiftEdits } from '../flow/model/edits';
 
 /** Drops the `if` and puts its condition on each of its responses. */
 function foldIntoResponses(section: RecoveredSection, position: number, version: AddonVersion): DraftFix[] {
@@ -15,7 +15,7 @@ function foldIntoResponses(section: RecoveredSection, position: number, version:
   let node: TreeNode | undefined;
   for (let at = position + 1; (node = section.meant[at])?.depth > header.depth; at++) {
     const line = section.lines[node.index];
-    edits.push(shifted(reindent(line, line.depth - 1), node.offset));
+    edits.push(...shiftEdits(section, node, node, -1));
     if (node.parent !== header) continue;
     if (line.kind !== 'response' || line.gate) return [];
     edits.push(insertion(node.offset + line.speechEnd, gate));

@@ -1,6 +1,6 @@
 import type { Section } from '@/lib/project';
 import { orderOf } from '@/lib/project/flow-order';
-import { skipSpaceBack, type NumberedLine, type TreeNode } from '@/lib/script';
+import { isStatement, skipSpaceBack, type NumberedLine, type TreeNode } from '@/lib/script';
 import { insertion, replacement, shifted, sliceOf, type Span, type TextEdit } from '@/lib/text/edits';
 
 export const endOf = ({ offset, line }: NumberedLine): number => offset + line.text.length;
@@ -32,15 +32,26 @@ export const movedBelow = (section: Section, lines: Span, target: TreeNode): Tex
   insertion(endOf(lastUnder(section, target)), `\n${sliceOf(section.text, lines)}`),
 ];
 
-/** Moves each line from `first` to the end of `last`'s body by some levels, comments too. */
-export function reindented(section: Section, first: TreeNode, last: TreeNode, levels: number): TextEdit[] {
+/** Moves each line from `first` through `last` by some levels, comments too. */
+export function shiftEdits({ lines }: Section, first: NumberedLine, last: NumberedLine, levels: number): TextEdit[] {
   let { offset } = first;
-  return section.lines.slice(first.index, lastUnder(section, last).index + 1).flatMap((line) => {
+  return lines.slice(first.index, last.index + 1).flatMap((line) => {
     const indent = { start: offset, end: offset + line.start };
     offset += line.text.length + 1;
-    const isFixed = line.kind === 'blank' || line.kind === 'import';
-    return isFixed ? [] : replacement(indent, indentOf(Math.max(0, line.depth + levels)));
+    return isStatement(line) || line.kind === 'comment'
+      ? replacement(indent, indentOf(Math.max(0, line.depth + levels)))
+      : [];
   });
+}
+
+/** Takes the jump off the end of a line, and gives it a line of its own below `last`. */
+export function jumpMovedBelow({ line, offset }: NumberedLine, last: NumberedLine, depth: number): TextEdit[] {
+  const { text, head, markup } = line;
+  const { arrow } = line.jump!;
+  // Tags and a line id may follow the target, and stay with the line.
+  const end = arrow + (markup?.masked ?? text).slice(arrow).replace(/[\s\0]+$/, '').length;
+  const own = replacement({ start: skipSpaceBack(text, arrow, head), end }, '');
+  return [shifted(own, offset), insertion(endOf(last), `\n${indentOf(depth)}${text.slice(arrow, end)}`)];
 }
 
 /** Gives a line's jump a line of its own, in a block if the line is a response or has a `%`. */
