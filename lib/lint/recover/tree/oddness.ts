@@ -5,18 +5,18 @@ import { followsGap, needsBody, type Line, type TreeNode } from '@/lib/script';
  * to slips made in public games, and only rank the ways to mend a fault.
  */
 export const ODDITIES = {
-  unreachedLine: 7,
+  unreachedLine: 6,
   lineAfterJumpingAnswer: 4,
   indentedCue: 4,
-  menuWithNoQuestion: 2.5,
-  jumpInBranch: 2.5,
-  gapBeforeBody: 2.5,
+  menuWithNoQuestion: 2,
+  jumpInBranch: 2,
+  gapBeforeBody: 2,
   wordsAfterMenu: 2.5,
   unlikeEndings: 2,
-  loneResponse: 1.5,
+  loneResponse: 2,
   nothingAfterMenu: 2,
-  continuedSpeech: 1,
-  blockEndsWithNoGap: 1.5,
+  continuedSpeech: 1.5,
+  blockEndsWithNoGap: 1,
   nothingAfterBranch: 2,
   emptyResponse: 1,
 };

@@ -1,4 +1,4 @@
-import { readLine, type AddonVersion, type Line, type NumberedLine, type TreeNode } from '@/lib/script';
+import { opensBlock, readLine, type AddonVersion, type Line, type LineKind, type NumberedLine, type TreeNode } from '@/lib/script';
 import { applyEdits, insertion, replacement } from '@/lib/text/edits';
 import type { TreeFault } from './faults';
 
@@ -39,19 +39,21 @@ export interface TreeSlip {
 /** The likeliest slip, one tab more on one line, costs nothing. */
 export const SLIP_COSTS = {
   lostTab: 1,
-  twoTabs: 1.5,
+  bodyNotIndented: 1,
+  moreTabs: 1.5,
   wholeBlock: 3.5,
   partOfBlock: 4,
-  repeat: -2,
+  repeat: -3,
   lostHyphen: 1.5,
   elifForIf: 3.5,
   earlyJump: 1.5,
 };
 
 /** How many lines a run that was pasted a level off is looked for over, unless it is a whole block. */
-export const MAX_RUN = 6;
+const MAX_RUN = 6;
 /** How far above a fault its parent, or the sibling before it, may be the cause. */
-export const REACH = 30;
+const REACH = 30;
+const NEAR = [1, -1, 2, -2];
 
 /** Just past the drafts that follow one and are at least so deep. */
 export function endOfRun(drafts: readonly Draft[], from: number, minDepth: number): number {
@@ -60,42 +62,51 @@ export function endOfRun(drafts: readonly Draft[], from: number, minDepth: numbe
   return to;
 }
 
-/** Every way in which a line, or a run of lines, at or around a node could be some levels off. */
-export function proposeShifts(
-  drafts: readonly Draft[],
-  { position, depth, above, previous, parent }: TreeNode,
-): Repair[] {
-  const shifts: Repair[] = [];
-  const propose = (from: number, to: number, amounts: readonly number[]): void => {
-    let least = drafts[from].depth;
-    for (let at = from + 1; at < to; at++) least = Math.min(least, drafts[at].depth);
-    for (const shift of amounts) {
-      if (least + shift < 0) continue;
-      const isWhole = least === drafts[from].depth && (drafts[to]?.depth ?? 0) <= least;
-      const extent = to === from + 1 ? 0 : isWhole ? SLIP_COSTS.wholeBlock : SLIP_COSTS.partOfBlock;
-      const cost =
-        extent + (shift > 0 ? SLIP_COSTS.lostTab : 0) + (Math.min(Math.abs(shift), 3) - 1) * SLIP_COSTS.twoTabs;
-      shifts.push({ type: 'shift', from, to, shift, cost });
-    }
-  };
-  const excess = Math.max(1, depth - (above ? above.depth + 1 : 0));
-  const [own, others] = [
-    [-excess, -excess - 1, 1, 2],
-    [1, -1, 2, -2],
-  ];
-  for (let from = position; from <= position + 1 && from < drafts.length; from++) {
-    const ends = new Set([endOfRun(drafts, from, drafts[from].depth + 1)]);
-    if (drafts[from].depth > (drafts[from - 1]?.depth ?? 0)) ends.add(endOfRun(drafts, from, drafts[from].depth));
-    for (let to = from + 1; to <= Math.min(drafts.length, from + MAX_RUN); to++) ends.add(to);
-    for (const to of ends) propose(from, to, from === position ? own : others);
+const PARTS_BODIES: readonly LineKind[] = ['elif', 'else', 'when', 'response', 'cue'];
+
+/** Where a run of lines that starts at `from` could well end. */
+function endsOfRuns(drafts: readonly Draft[], from: number): Set<number> {
+  const { depth } = drafts[from];
+  const ends = new Set([endOfRun(drafts, from, depth + 1)]);
+  if (depth > (drafts[from - 1]?.depth ?? 0)) ends.add(endOfRun(drafts, from, depth));
+  for (let to = from + 1; to <= Math.min(drafts.length, from + REACH); to++) {
+    const next: Draft | undefined = drafts[to];
+    const endsBody = !next || next.depth < depth || (next.depth === depth && PARTS_BODIES.includes(next.line.kind));
+    if (to <= from + MAX_RUN || (endsBody && lacksIndent(drafts, from))) ends.add(to);
+    if (to >= from + MAX_RUN && next?.depth < depth) break;
   }
+  return ends;
+}
+
+/** True for a line that stands level with the header above it. */
+const lacksIndent = (drafts: readonly Draft[], at: number): boolean =>
+  drafts[at - 1]?.depth === drafts[at].depth && opensBlock(drafts[at - 1].line) && !drafts[at - 1].line.jump;
+
+export function shiftsOf(drafts: readonly Draft[], from: number, to: number, amounts: readonly number[]): Repair[] {
+  let least = drafts[from].depth;
+  for (let at = from + 1; at < to; at++) least = Math.min(least, drafts[at].depth);
+  const isWhole = least === drafts[from].depth && (drafts[to]?.depth ?? 0) <= least;
+  return amounts
+    .filter((shift) => least + shift >= 0)
+    .map((shift) => {
+      const whole = shift > 0 && lacksIndent(drafts, from) ? SLIP_COSTS.bodyNotIndented : SLIP_COSTS.wholeBlock;
+      const extent = to === from + 1 ? 0 : isWhole ? whole : SLIP_COSTS.partOfBlock;
+      const cost = extent + (shift > 0 ? SLIP_COSTS.lostTab : 0) + (Math.abs(shift) > 1 ? SLIP_COSTS.moreTabs : 0);
+      return { type: 'shift', from, to, shift, cost };
+    });
+}
+
+/** Every way in which a line, or a run of lines, at or around a node could be some levels off. */
+function proposeShifts(drafts: readonly Draft[], { position, depth, above, previous, parent }: TreeNode): Repair[] {
+  const excess = Math.max(1, depth - (above ? above.depth + 1 : 0));
+  const shifts = [...endsOfRuns(drafts, position)].flatMap((to) => shiftsOf(drafts, position, to, [-excess, -excess - 1, 1, 2]));
+  for (const to of position + 1 < drafts.length ? endsOfRuns(drafts, position + 1) : [])
+    shifts.push(...shiftsOf(drafts, position + 1, to, NEAR));
   const starts = new Set([previous?.position ?? -1, parent?.position ?? -1]);
   for (let from = position - 1; from >= position - MAX_RUN; from--) starts.add(from);
   for (const from of starts) {
     if (from < 0 || from < position - REACH) continue;
-    propose(from, from + 1, others);
-    if (from + 1 < position) propose(from, position, [1, -1]);
-    propose(from, position + 1, [1, -1]);
+    for (const to of new Set([from + 1, position, position + 1])) shifts.push(...shiftsOf(drafts, from, to, to === from + 1 ? NEAR : [1, -1]));
   }
   return shifts;
 }

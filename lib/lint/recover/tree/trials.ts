@@ -2,7 +2,7 @@ import { keyed } from '@/lib/collections';
 import { placeNode, type TreeNode } from '@/lib/script';
 import { isIndentFault, treeFaultOf, type TreeFault } from './faults';
 import { oddnessOf } from './oddness';
-import { endOfRun, MAX_RUN, proposeShifts, type Draft, type Repair, type TreeRepair } from './repairs';
+import { shiftsOf, type Draft, type Repair, type TreeRepair } from './repairs';
 
 /** The statements of a section as mended so far. `placed` is their tree, at least as far as the fault in hand. */
 export interface Scene {
@@ -17,14 +17,14 @@ interface Trial {
 }
 
 /** A fault that is left needs a second slip to explain it. */
-const FAULT_COST = 11;
+const FAULT_COST = 10;
 /** A repair that costs this much more than another is no longer worth offering. */
 const MAX_LAG = 9;
 /** The first repair is sure when it costs this much less than the next. */
 const CLEAR_LEAD = 3;
 const MAX_REPAIRS = 3;
-/** A repair is judged by at least and at most this many statements below the fault. */
-const [LEAST_AHEAD, MOST_AHEAD] = [MAX_RUN + 2, 100];
+/** How many statements below a repair it is judged by, and how many below the fault at least and at most. */
+const [AFTER, LEAST_AHEAD, MOST_AHEAD] = [2, 6, 100];
 
 /** Places the drafts from `from` up to `to`, with a repair applied. Gives up at a fault that `allows` does not. */
 function tryOut(
@@ -70,9 +70,8 @@ export function rankRepairs(
   const { drafts } = scene;
   const { position } = node;
   const isTooDeep = fault !== null && isIndentFault(fault);
-  // What follows a block that is too deep shows where the block belongs.
-  const blockEnd = isTooDeep ? endOfRun(drafts, position, node.depth) + 2 : 0;
-  const to = Math.min(Math.max(position + LEAST_AHEAD, blockEnd), position + MOST_AHEAD);
+  // All are judged by the same lines, and what follows the longest run shows where that belongs.
+  const to = Math.min(Math.max(position + LEAST_AHEAD, ...proposed.map((repair) => repair.to)) + AFTER, position + MOST_AHEAD);
   const unchangedFrom = keyed((from: number) => tryOut(scene, from, to)!);
   const known = unchangedFrom(Math.min(position, ...proposed.map(({ from }) => from))).faulty;
   const kept: (TreeRepair & { cleared: number[] })[] = [];
@@ -101,6 +100,6 @@ export const leadsClearly = ([first, second]: readonly Repair[]): boolean =>
 
 /** The tab more or fewer that would make a likelier scene of a line that has no fault, if any would. */
 export function likelierShift(meant: readonly TreeNode[], node: TreeNode): TreeRepair | undefined {
-  const alone = proposeShifts(meant, node).filter(({ from, to }) => from === node.position && to === from + 1);
+  const alone = shiftsOf(meant, node.position, node.position + 1, [1, -1]);
   return rankRepairs({ drafts: meant, placed: meant }, node, null, alone).repairs.find(({ cost }) => cost < 0);
 }

@@ -49,9 +49,8 @@ function isSettled([best, ...others]: readonly Weighed[]): boolean {
     (guess.syntax === 'speaker' && guess.likeness !== 'folded' && !guess.clues.includes('code'))
   )
     return false;
-  return others.every(({ guess: { cost }, rank }) => rank < best.rank || cost >= guess.cost + CLEAR);
+  return others.every(({ guess: { cost }, rank }) => rank < best.rank || cost > guess.cost);
 }
-const CLEAR = 0.04;
 
 /** `gain` is how much likelier the scene is if the line is also a tab off. */
 function withTabMended(

@@ -52,8 +52,8 @@ function repairFix(section: RecoveredSection, repair: TreeRepair, node: TreeNode
 /** The repairs of a slip in the tree. `others` are other readings of it, which leave none of them sure. */
 export function treeFixes({ section, slip }: TreeFacts, context: FileContext, others: DraftFix[] = []): DraftFix[] {
   const { repairs, node } = slip;
+  if (isCuredByTabs(section, node, context)) return [conversionOf(context)];
   const fixes = [...others, ...repairs.map((repair) => repairFix(section, repair, node, blockStart(section, slip)))];
-  if (isCuredByTabs(section, node, context)) return ranked([conversionOf(context), ...fixes], true);
   return ranked(fixes, others.length === 0 && leadsClearly(repairs));
 }
 
