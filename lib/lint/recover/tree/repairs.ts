@@ -1,4 +1,12 @@
-import { opensBlock, readLine, type AddonVersion, type Line, type LineKind, type NumberedLine, type TreeNode } from '@/lib/script';
+import {
+  opensBlock,
+  readLine,
+  type AddonVersion,
+  type Line,
+  type LineKind,
+  type NumberedLine,
+  type TreeNode,
+} from '@/lib/script';
 import { applyEdits, insertion, replacement } from '@/lib/text/edits';
 import type { TreeFault } from './faults';
 
@@ -99,14 +107,17 @@ export function shiftsOf(drafts: readonly Draft[], from: number, to: number, amo
 /** Every way in which a line, or a run of lines, at or around a node could be some levels off. */
 function proposeShifts(drafts: readonly Draft[], { position, depth, above, previous, parent }: TreeNode): Repair[] {
   const excess = Math.max(1, depth - (above ? above.depth + 1 : 0));
-  const shifts = [...endsOfRuns(drafts, position)].flatMap((to) => shiftsOf(drafts, position, to, [-excess, -excess - 1, 1, 2]));
+  const shifts = [...endsOfRuns(drafts, position)].flatMap((to) =>
+    shiftsOf(drafts, position, to, [-excess, -excess - 1, 1, 2]),
+  );
   for (const to of position + 1 < drafts.length ? endsOfRuns(drafts, position + 1) : [])
     shifts.push(...shiftsOf(drafts, position + 1, to, NEAR));
   const starts = new Set([previous?.position ?? -1, parent?.position ?? -1]);
   for (let from = position - 1; from >= position - MAX_RUN; from--) starts.add(from);
   for (const from of starts) {
     if (from < 0 || from < position - REACH) continue;
-    for (const to of new Set([from + 1, position, position + 1])) shifts.push(...shiftsOf(drafts, from, to, to === from + 1 ? NEAR : [1, -1]));
+    for (const to of new Set([from + 1, position, position + 1]))
+      shifts.push(...shiftsOf(drafts, from, to, to === from + 1 ? NEAR : [1, -1]));
   }
   return shifts;
 }

@@ -71,7 +71,10 @@ export function rankRepairs(
   const { position } = node;
   const isTooDeep = fault !== null && isIndentFault(fault);
   // All are judged by the same lines, and what follows the longest run shows where that belongs.
-  const to = Math.min(Math.max(position + LEAST_AHEAD, ...proposed.map((repair) => repair.to)) + AFTER, position + MOST_AHEAD);
+  const to = Math.min(
+    Math.max(position + LEAST_AHEAD, ...proposed.map((repair) => repair.to)) + AFTER,
+    position + MOST_AHEAD,
+  );
   const unchangedFrom = keyed((from: number) => tryOut(scene, from, to)!);
   const known = unchangedFrom(Math.min(position, ...proposed.map(({ from }) => from))).faulty;
   const kept: (TreeRepair & { cleared: number[] })[] = [];
