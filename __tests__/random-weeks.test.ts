@@ -44,7 +44,7 @@ test.each(DISKS)(
           await weeks.settle();
         },
       ),
-      { seed: name.length, numRuns: 40 },
+      { seed: name.length, numRuns: Number(process.env.PROPERTY_RUNS ?? 400) / 10 },
     ),
-  120_000,
+  600_000,
 );

@@ -147,13 +147,13 @@ test('loose and new files find their places in an update, by their text or their
   await importAndOpen({ 'intro.dialogue': 'B', 'shop.dialogue': 'Old' });
   await createFile('inn', 'Mine alone');
   type('intro.dialogue', 'B2');
-  fillDisk(under('game', { 'a/intro.dialogue': 'A', 'b/intro.dialogue': 'B', 'b/shop.dialogue': 'Desk' }));
+  fillDisk(under('game', { 'a/intro.dialogue': 'A', 'b/intro.dialogue': 'B', 'c/shop.dialogue': 'Desk' }));
   await link('game');
   expect(await questionsIn(updateFromFolder)).toEqual([]);
   expect(await held()).toEqual({
     'a/intro.dialogue': 'A',
     'b/intro.dialogue': 'B2',
-    'b/shop.dialogue': 'Desk',
+    'c/shop.dialogue': 'Desk',
     'inn.dialogue': 'Mine alone',
   });
 });

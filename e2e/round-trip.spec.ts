@@ -79,7 +79,8 @@ test('three weeks with a real game leave 30 files on each side, each in its own 
 
   expect(Object.keys(game)).toHaveLength(30);
   expect(await readFolder(app)).toEqual(game);
-  expect(await unzip((await app.download('Share zip with folders')).bytes)).toEqual(game);
+  await app.tap('Share zip with folders');
+  expect(await unzip((await app.download(/asset\/ is a folder in the game$/)).bytes)).toEqual(game);
   await app.tap('Back');
   await expect(app.row('game')).toHaveAccessibleName(/30 files/);
 });
@@ -119,12 +120,13 @@ test('a slow import shows its progress, and Cancel leaves no project', async ({ 
   await expect(app.text('No projects yet')).toBeVisible();
 });
 
-test('a new file is asked for its folder, and a loose one offers to replace its namesake', async ({ app }) => {
+test('a new file is asked for its folder, and a loose one whether it updates its namesake', async ({ app }) => {
   await importFolder(app, LANTERN);
   await app.tap('OK');
   await app.pickFiles({ 'shop.dialogue': '~ counter\nChandler: Closed.', 'inn.dialogue': '~ inn' });
-  await app.pick('Replace the older');
-  await app.tap('OK');
+  await expect(app.dialog.getByRole('radio', { name: 'Keep both' })).toBeChecked();
+  await app.pick('Update dialogue/shop.dialogue');
+  await app.tap('Continue', 'OK');
   await expect(app.row('shop_2.dialogue')).toBeHidden();
   await app.tab('Export');
   await app.tap('Save all to folder', 'Goes to: dialogue/', 'Up', 'levels', 'Put it here', 'Continue', 'Replace');
@@ -134,4 +136,45 @@ test('a new file is asked for its folder, and a loose one offers to replace its 
     'dialogue/shop.dialogue': '~ counter\nChandler: Closed.',
     'levels/inn.dialogue': '~ inn',
   });
+});
+
+test('an older text is shown and kept out, and an update is undone after a relaunch', async ({ app, page }) => {
+  const [shop, harbour] = ['dialogue/shop.dialogue', 'dialogue/harbour.dialogue'];
+  await importFolder(app, LANTERN);
+  await app.tap('OK');
+  await append(app, 'shop', '# mine');
+  await app.tab('Export');
+  await app.tap('Save to folder');
+  await expect(app.dialog.getByRole('listitem', { name: /^Added, line \d+: # mine$/ })).toBeVisible();
+  await app.tap('Replace');
+  await expect(app.text('Saved game/dialogue/shop.dialogue')).toBeVisible();
+
+  await writeFolder(app, { [shop]: LANTERN[shop], [harbour]: null, 'levels/quay.dialogue': LANTERN[harbour] });
+  await app.tap('Update from folder');
+  await expect(app.dialog.getByRole('radio', { name: 'Keep mine' })).toBeChecked();
+  await expect(app.dialog.getByRole('listitem', { name: /^Removed, line \d+: # mine$/ })).toBeVisible();
+  await app.pick('Take theirs');
+  await app.tap('Update');
+  await expectReport(app, 'Updated 1 file', ['Updated · 1', 'Moved or renamed · 1']);
+
+  await page.reload();
+  await app.row('game').click();
+  await expect(app.row('quay.dialogue')).toBeVisible();
+  await app.tap('Import', 'Undo last import', 'Undo');
+  await expect(app.row('harbour.dialogue')).toBeVisible();
+  await app.openFile('shop');
+  await app.expectScript(`${LANTERN[shop]}# mine`);
+});
+
+test("another game's zip is a question, and a missing autoload is named", async ({ app }) => {
+  const { 'autoload/saves.gd': _saves, ...incomplete } = LANTERN;
+  await importFolder(app, incomplete);
+  await expect(app.dialog.getByRole('list', { name: 'Autoloads not checked' })).toContainText('autoload/saves.gd');
+  await app.tap('OK');
+  const other = { 'project.godot': '[autoload]\nQuests="*res://q.gd"', 'dialogue/shop.dialogue': '~ cave' };
+  await app.pickFiles({ 'dragon.zip': await zipOf(other) });
+  await expect(app.dialog).toContainText('Is dragon another game?');
+  await app.tap('Cancel');
+  await app.openFile('shop');
+  await app.expectScript(LANTERN['dialogue/shop.dialogue']);
 });

@@ -1,6 +1,6 @@
 import { addTo } from '@/lib/collections';
 import { baseName, folderOf, joinPath } from '@/lib/files/paths';
-import { resolutionsFor } from '@/lib/files/settle';
+import { defaultResolution } from '@/lib/files/settle';
 import { fileNameOf, pathOf } from '@/lib/model/records';
 import { importIntoProject } from '@/store/import-actions';
 import { useProject } from '@/store/project-store';
@@ -117,7 +117,7 @@ export class CheckedJobs {
     const { report } = await this.importing(
       (answers) => importIntoProject('files', answers),
       ({ path }) => `${GAME}/${path}`,
-      ({ kind }) => resolutionsFor(kind)[0],
+      ({ kind }) => defaultResolution(kind),
       { alignment: this.alignmentFor(GAME), otherGame: async () => undefined },
     );
     if (!report.isUndoable) return;
@@ -139,13 +139,17 @@ export class CheckedJobs {
 
   /** With no file placed before, the paths begin at the game's root or at the linked folder inside it. */
   topAfter(before, isZip) {
-    const kept = files().find(({ id }) => before.files.some((file) => file.id === id && file.sourcePath));
+    const isStillThere = (id) => this.homes.get(id) in before.there;
+    const kept = files().find(
+      ({ id }) => isStillThere(id) && before.files.some((file) => file.id === id && file.sourcePath),
+    );
     if (kept) return this.homes.get(kept.id).slice(0, -kept.sourcePath.length - 1);
     return isZip || !isIn(GAME, this.linked) ? GAME : this.linked;
   }
 
   async write(n, failures) {
-    const before = { texts: await allTexts(), there: this.disk.files() };
+    const unplaced = new Set(files().flatMap(({ id, sourcePath }) => (sourcePath ? [] : id)));
+    const before = { texts: await allTexts(), there: this.disk.files(), unplaced };
     const answered = new Map();
     this.disk.failWrites(failures);
     const { lines } = await saveAll({
@@ -177,12 +181,13 @@ export class CheckedJobs {
     expect(changed.sort()).toEqual([...told('written'), ...damaged].sort());
     expect(lines).toHaveLength(before.texts.size);
     this.waived.push(...damaged.map((path) => there[path]));
+    const isHomeless = (id) => before.unplaced.has(id) && !isIn(this.linked, this.homes.get(id) ?? '');
     for (const path of [...told('written'), ...told('same')]) {
       const writers = files().filter(({ id, sourcePath }) => sourcePath && before.texts.get(id) === there[path]);
       const owner =
         writers.find(({ id, sourcePath }) =>
           answered.has(path) ? path.endsWith(`/${sourcePath}`) : this.homes.get(id) === path,
-        ) ?? writers.find(({ id, sourcePath }) => !this.homes.has(id) && path.endsWith(`/${sourcePath}`));
+        ) ?? writers.find(({ id, sourcePath }) => isHomeless(id) && path.endsWith(`/${sourcePath}`));
       expect([path, Boolean(owner)]).toEqual([path, true]);
       this.homes.set(owner.id, path);
       addTo(this.shared, owner.id, there[path]);

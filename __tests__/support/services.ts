@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MemoryGateway } from '@/lib/files/memory-gateway';
-import { resolutionsFor } from '@/lib/files/settle';
+import { defaultResolution } from '@/lib/files/settle';
 import { createMemoryRepository } from '@/lib/storage/memory-repository';
 import { importAsProject, importIntoProject } from '@/store/import-actions';
 import { openProject, useProject } from '@/store/project-store';
@@ -29,7 +29,7 @@ export const writer = (answers = {}) => ({
   whichGame: unexpected('which game'),
   otherGame: unexpected('another game'),
   doubts: async (doubts) => doubts.map(({ kind, isAlike }) => (isAlike && kind !== 'loose' ? 0 : null)),
-  conflicts: async (conflicts) => conflicts.map(({ kind }) => resolutionsFor(kind)[0]),
+  conflicts: async (conflicts) => conflicts.map(({ kind }) => defaultResolution(kind)),
   undo: async () => true,
   secondVersions: async (names) => names.map(() => false),
   zipStart: async () => '',

@@ -17,7 +17,12 @@ const endingOf = (path: string, segments: number): string => segmentsOf(fileName
 /** Files with one text are told apart by this many segments at the end of their paths, the most first. */
 const ENDINGS = [3, 2, 1];
 
-async function pairByText(pairing: Pairing, files: readonly DialogueFile[], job: Job): Promise<void> {
+async function pairByText(
+  copy: WorkingCopy,
+  pairing: Pairing,
+  files: readonly DialogueFile[],
+  job: Job,
+): Promise<void> {
   const marksOf = await textsOf(files, job);
   for (const segments of ENDINGS) {
     await job.step();
@@ -27,8 +32,14 @@ async function pairByText(pairing: Pairing, files: readonly DialogueFile[], job:
       (script) => `${textKey(script)} ${endingOf(script.path, segments)}`,
     );
   }
-  // Under another name, only a text that has been outside counts: two new files may well start alike.
-  pairing.pairUniquely(files, seenMarks, (script) => (script.content === '' ? null : textKey(script)));
+  // Under another name the text may be a backup's, or that of the file which a rename made here left in the game.
+  const names = new Set([...pairing.fresh].map(({ path }) => nameKey(path)));
+  const left = new Set(copy.project.leftBehind.map(({ path }) => fileNameKey(path)));
+  pairing.pairUniquely(
+    files.filter((file) => !names.has(gameNameKey(file))),
+    seenMarks,
+    (script) => (script.content === '' || left.has(fileNameKey(script.path)) ? null : textKey(script)),
+  );
 }
 
 /** A file goes where the others of its folder went. */
@@ -40,6 +51,12 @@ function pairByNeighbours(pairing: Pairing, files: readonly DialogueFile[]): voi
     return folder === undefined ? [] : [fileNameKey(joinPath(folder, gameNameOf(file)))];
   };
   pairing.pairUniquely(files, expected, ({ path }) => fileNameKey(path));
+}
+
+/** The folders that are laid out like others, as characters' often are, so that a name in them tells little. */
+function patternedFolders({ pairs, fresh }: Pairing): Set<string> {
+  const paths = [...pairs.map(({ theirs }) => theirs), ...fresh].map(({ path }) => path);
+  return new Set([...groupBy(paths, nameKey).values()].flatMap((all) => (all.length > 1 ? all.map(folderOf) : [])));
 }
 
 export interface MoveScope {
@@ -63,7 +80,7 @@ export async function followMoves(
   // A second version has the texts of its original, which comes first.
   for (const isSecond of [false, true]) {
     const some = lost.filter(({ isSecondVersion }) => isSecondVersion === isSecond);
-    await pairByText(pairing, some, job);
+    await pairByText(copy, pairing, some, job);
   }
   pairByNeighbours(pairing, lost);
 
@@ -73,6 +90,7 @@ export async function followMoves(
   const namesakes = groupBy(pairing.fresh, ({ path }) => nameKey(path));
   const rivals = groupBy(rest, gameNameKey);
   const uses = groupBy([...copy.files.map(gameNameOf), ...copy.project.leftBehind.map(({ path }) => path)], nameKey);
+  const patterned = patternedFolders(pairing);
   const doubts: Weighed<DialogueFile, Incoming>[] = [];
   for (const file of rest) {
     await job.step();
@@ -84,7 +102,8 @@ export async function followMoves(
     const [best] = doubt.candidates;
     const isOnlyMatch = named.length === 1 && named[0] === best && rivals.get(key)!.length === 1;
     const hasOtherUid = file.uid !== null && best.uid !== null && file.uid !== best.uid;
-    const isTelling = doubt.isAlike || (uses.get(key)!.length === 1 && !hasOtherUid);
+    const isTelling =
+      doubt.isAlike || (uses.get(key)!.length === 1 && !patterned.has(folderOf(best.path)) && !hasOtherUid);
     if (isOnlyMatch && isTelling && isLost(file)) pairing.pair(file, best);
     else doubts.push(doubt);
   }

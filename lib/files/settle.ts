@@ -29,9 +29,9 @@ export type AskConflicts = (conflicts: readonly Conflict[]) => Promise<readonly 
 /** `files` are loose files, or a zip that is no game. Those may be what the app itself has shared. */
 export type Route = 'folder' | 'game zip' | 'files';
 
-/** The first is the default. An empty file is more often a sync that failed than an edit. */
-export const resolutionsFor = (kind: ConflictKind): Resolution[] =>
-  kind === 'older' || kind === 'emptied' ? ['mine', 'both', 'theirs'] : ['both', 'mine', 'theirs'];
+/** An empty file is more often a sync that failed than an edit. */
+export const defaultResolution = (kind: ConflictKind): Resolution =>
+  kind === 'older' || kind === 'emptied' ? 'mine' : 'both';
 
 type Verdict = 'unchanged' | Resolution;
 

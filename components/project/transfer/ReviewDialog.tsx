@@ -21,10 +21,12 @@ export interface FileList {
   items: readonly { path: string; detail?: string; comparison?: Comparison }[];
 }
 
-/** One choice for one file. The first option is the default. */
+/** One choice for one file. */
 export interface FileChoice {
   path: string;
   options: readonly string[];
+  /** The index of the default, if that is not the first. */
+  initial?: number;
   note: string;
   isWarning?: boolean;
   /** The two texts that are at stake when an option is chosen. */
@@ -123,9 +125,10 @@ function ChoiceRow(props: FileChoice & { value: number; onChange: (value: number
 
 function ReviewDialog({ review, onClose }: { review: Review; onClose: (answers?: number[]) => void }): ReactElement {
   const { title, notes = [], choices = [], lists = [], proceed, other } = review;
-  const [answers, setAnswers] = useState(() => choices.map(() => 0));
+  const [answers, setAnswers] = useState(() => choices.map(({ initial = 0 }) => initial));
   const [first] = choices;
   const areAlike = choices.length > 2 && choices.every(({ options }) => String(options) === String(first.options));
+  const isAnyWarning = choices.some(({ isWarning }) => isWarning);
   const actions = (
     <>
       {proceed && <Button label="Cancel" onPress={() => onClose()} />}
@@ -144,8 +147,8 @@ function ReviewDialog({ review, onClose }: { review: Review; onClose: (answers?:
         <ChoiceRow
           options={first.options}
           path={`All ${choices.length} files`}
-          isWarning={first.isWarning}
-          note={first.isWarning ? 'Read the warnings below first.' : 'Or choose for each below.'}
+          isWarning={isAnyWarning}
+          note={isAnyWarning ? 'Read the warnings below first.' : 'Or choose for each below.'}
           value={answers.every((answer) => answer === answers[0]) ? answers[0] : -1}
           onChange={(value) => setAnswers(answers.map(() => value))}
         />

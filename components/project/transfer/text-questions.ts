@@ -1,12 +1,16 @@
 import type { AskDoubts, Doubt } from '@/lib/files/doubts';
 import type { ConfirmWrites } from '@/lib/files/save';
 import type { Finding, PlannedWrite } from '@/lib/files/save-plan';
-import { resolutionsFor, type AskConflicts, type ConflictKind, type Resolution } from '@/lib/files/settle';
+import { defaultResolution, type AskConflicts, type ConflictKind, type Resolution } from '@/lib/files/settle';
 import { countOf } from '@/lib/text/words';
 import type { Comparison } from './Differences';
 import { openReview, type FileChoice } from './ReviewDialog';
 
-const RESOLUTIONS: Record<Resolution, string> = { both: 'Keep both', mine: 'Keep mine', theirs: 'Take theirs' };
+const RESOLUTIONS: readonly { label: string; value: Resolution }[] = [
+  { label: 'Keep both', value: 'both' },
+  { label: 'Keep mine', value: 'mine' },
+  { label: 'Take theirs', value: 'theirs' },
+];
 
 const CONFLICT_NOTES: Record<ConflictKind, string> = {
   older: 'Theirs is an older text, which this file has had before.',
@@ -29,13 +33,14 @@ export const askConflicts: AskConflicts = async (conflicts) => {
     notes: ['"Keep both" takes theirs, and puts your text in a new file beside it.'],
     choices: conflicts.map(({ kind, path, mine, theirs }) => ({
       path,
-      options: resolutionsFor(kind).map((resolution) => RESOLUTIONS[resolution]),
+      options: RESOLUTIONS.map(({ label }) => label),
+      initial: RESOLUTIONS.findIndex(({ value }) => value === defaultResolution(kind)),
       note: CONFLICT_NOTES[kind],
       compare: () => ({ before: { label: 'mine', text: mine }, after: { label: 'theirs', text: theirs } }),
     })),
     proceed: 'Update',
   });
-  return answers?.map((answer, at) => resolutionsFor(conflicts[at].kind)[answer]);
+  return answers?.map((answer) => RESOLUTIONS[answer].value);
 };
 
 const DOUBT_WORDS: Record<Doubt['kind'], { note: string; none: string; one: string }> = {
@@ -44,27 +49,18 @@ const DOUBT_WORDS: Record<Doubt['kind'], { note: string; none: string; one: stri
   loose: { note: 'This name is taken. Is it a new text of that file?', none: 'Keep both', one: 'Update' },
 };
 
-/** In the order in which they are offered. A loose file replaces nothing by default. */
-function answersTo({ kind, candidates, isAlike }: Doubt): (number | null)[] {
-  const indexes = [...candidates.keys()];
-  return isAlike && kind !== 'loose' ? [...indexes, null] : [null, ...indexes];
-}
-
-function choiceOf(doubt: Doubt): FileChoice {
-  const { kind, subject, candidates } = doubt;
+/** The first option is none of the candidates. A loose file replaces nothing by default. */
+function choiceOf({ kind, subject, candidates, isAlike }: Doubt): FileChoice {
   const { note, none, one } = DOUBT_WORDS[kind];
-  const answers = answersTo(doubt);
   const compare = (option: number): Comparison => {
-    const sides = [subject, candidates[answers[option] ?? 0]];
-    const [here, there] = kind === 'loose' ? sides.reverse() : sides;
-    const label = kind === 'loose' ? 'picked' : there.path;
-    return {
-      before: { label: kind === 'loose' ? here.path : 'mine', text: here.content },
-      after: { label, text: there.content },
-    };
+    const { path, content } = candidates[Math.max(0, option - 1)];
+    const candidate = { label: path, text: content };
+    return kind === 'loose'
+      ? { before: candidate, after: { label: 'picked', text: subject.content } }
+      : { before: { label: 'mine', text: subject.content }, after: candidate };
   };
-  const options = answers.map((answer) => (answer === null ? none : `${one} ${candidates[answer].path}`));
-  return { path: subject.path, note, options, compare };
+  const options = [none, ...candidates.map(({ path }) => `${one} ${path}`)];
+  return { path: subject.path, note, options, initial: isAlike && kind !== 'loose' ? 1 : 0, compare };
 }
 
 export const askDoubts: AskDoubts = async (doubts) => {
@@ -73,23 +69,17 @@ export const askDoubts: AskDoubts = async (doubts) => {
     choices: doubts.map(choiceOf),
     proceed: 'Continue',
   });
-  return answers?.map((answer, at) => answersTo(doubts[at])[answer]);
+  return answers?.map((answer) => (answer === 0 ? null : answer - 1));
 };
 
-const WRITE_CHOICES: Partial<Record<Finding, Omit<FileChoice, 'path'> & { writes: number }>> = {
-  gone: { options: ['Leave out', 'Put back'], writes: 1, note: 'It has been deleted or moved in the folder.' },
-  empty: {
-    options: ['Replace', 'Leave it'],
-    writes: 0,
-    note: 'It is empty there, as after a save that was cut short.',
-  },
-  older: { options: ['Leave it', 'Replace'], writes: 1, note: 'The folder holds an older text of it.' },
-  foreign: {
-    options: ['Leave it', 'Replace'],
-    writes: 1,
-    note: 'Replacing it loses the work that was done there.',
-    isWarning: true,
-  },
+const LEAVE_OR_REPLACE = ['Leave it', 'Replace'];
+
+/** The second option writes the file. */
+const WRITE_CHOICES: Partial<Record<Finding, Omit<FileChoice, 'path'>>> = {
+  gone: { options: ['Leave out', 'Put back'], note: 'It has been deleted or moved in the folder.' },
+  empty: { options: LEAVE_OR_REPLACE, initial: 1, note: 'It is empty there, as after a save that was cut short.' },
+  older: { options: LEAVE_OR_REPLACE, note: 'The folder holds an older text of it.' },
+  foreign: { options: LEAVE_OR_REPLACE, note: 'Replacing it loses the work that was done there.', isWarning: true },
 };
 
 const comparisonOf = ({ oldText, file }: PlannedWrite): Comparison | undefined =>
@@ -121,5 +111,5 @@ export const confirmWrites: ConfirmWrites = async (writes) => {
     ],
     proceed: isRoutine ? 'Replace' : 'Save',
   });
-  return answers && [...ours, ...changed.filter(({ finds }, at) => answers[at] === WRITE_CHOICES[finds]!.writes)];
+  return answers && [...ours, ...changed.filter((_, at) => answers[at] === 1)];
 };
