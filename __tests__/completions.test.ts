@@ -8,6 +8,7 @@ import { parse, show } from './support/cursor';
 import { lanternGame } from './support/lantern-game';
 import { GLOBALS, lint } from './support/lint';
 import { anyScript, anyVersion, SEEDED } from './support/scripts';
+import { smallGame } from './support/small-game';
 
 const method = (name, type, params = []) => ({ kind: 'method', name, type, params });
 const NAMES = new Names([
@@ -286,4 +287,33 @@ test("speakers are the Cast and the file's own, once each, most used first, and 
   const problems = [{ code: 'misspelt_name', line: 5, column: 1 }];
   const { speakers } = outline('Tom: A\nMira: B\n~ next\nTom: C\nMria: D', { cast: ['Wren', 'Mira'], problems });
   expect(speakers).toEqual(['Tom', 'Mira', 'Wren']);
+});
+
+describe('inside quotes', () => {
+  const USED = 'do give("garlic")\ndo flag("gate_shut")\ndo flag("met")\ndo flag("met")\nset title = "gaoler"\n';
+  const names = new Names([], smallGame({ 'Game.gd': 'extends Node\nvar flags = {"gate_opened": true}' }));
+
+  test.each([
+    ['if flag("¦")', ['met', 'gate_shut']],
+    ['if flag("g¦")', ['gate_shut', 'garlic', 'gaoler']],
+    ['if flag("ga¦")', ['gate_shut', 'garlic', 'gaoler', 'gate_opened']],
+    ['if title == "¦', ['gaoler']],
+    ['if flag("met"¦', []],
+    ['if flag("a b ga¦', []],
+    ['Mira: She said "ga¦', []],
+    ['do rest() # "ga¦', []],
+  ])('%j offers the keys %j', (line, keys) => expect(labels(USED + line, { names })).toEqual(keys));
+
+  test.each([
+    ['if flag("me¦")', 'if flag("met"¦)'],
+    ["if flag('me¦)", "if flag('met'¦)"],
+    ['if flag(&"m¦ex")', 'if flag(&"met"¦)'],
+    ['- Go [if flags["gate_o¦', '- Go [if flags["gate_opened"¦'],
+    ['Mira: {{flag("me¦")}} Hi.', 'Mira: {{flag("met"¦)}} Hi.'],
+  ])('%j becomes %j', (line, result) => expect(first(USED + line, { names })).toBe(USED + result));
+
+  test('a key that stands elsewhere is whole', () => {
+    const lines = ['if flag("met¦")', 'if flag("gate_opened¦")', 'if flag("gate¦")'];
+    expect(lines.map((line) => completions(USED + line, { names }).isWhole)).toEqual([true, true, false]);
+  });
 });

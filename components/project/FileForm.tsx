@@ -5,6 +5,7 @@ import { FormDialog } from '@/components/ui/FormDialog';
 import { Type } from '@/components/ui/Type';
 import type { FileSummary } from '@/lib/model/records';
 import { checkNewName, createFile, pathIfRenamed, renameFile } from '@/store/file-actions';
+import { whatBreaks } from './what-breaks';
 
 const withoutSuffix = (typed: string): string => typed.trim().replace(/\.dialogue$/i, '');
 
@@ -30,6 +31,8 @@ export function FileForm({ file, onCreated, onClose }: Props): ReactElement {
   // An imported name may hold anything, so leaving it as it is passes.
   const check = (typed: string): string | undefined =>
     file && withoutSuffix(typed) === file.name ? undefined : checkNewName(withoutSuffix(typed), file);
+  const isLeaving = file && typedName !== file.name && pathIfRenamed(file, typedName) !== file.sourcePath;
+  const breakage = isLeaving ? whatBreaks(file) : '';
   return (
     <FormDialog
       title={file ? 'Rename file' : 'New file'}
@@ -53,6 +56,11 @@ export function FileForm({ file, onCreated, onClose }: Props): ReactElement {
           <Type kind="quote" tone="muted">
             {noteOn(file, typedName)}
           </Type>
+          {breakage !== '' && (
+            <Type kind="quote" tone="warning">
+              {`${breakage} Until the new name is put in, the game goes on playing the old file.`}
+            </Type>
+          )}
         </>
       )}
     </FormDialog>

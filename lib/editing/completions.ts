@@ -1,6 +1,7 @@
 import { readLine, type AddonVersion, type Line } from '@/lib/script';
 import { lineAround, writeOver, type Selection } from './change';
 import { codeSiteAt, PROBE } from './code-site';
+import { keyCompletions } from './key-completions';
 import { nameCompletions } from './name-completions';
 import type { Completion, Completions } from './offers';
 import type { Outline } from './outline';
@@ -21,8 +22,9 @@ const NONE: Completions = { items: [], isWhole: false };
 function wordsFor(line: Line, { targets, code }: Outline): { start: number; words: readonly string[] } | null {
   if (line.jump) return { start: line.jump.start, words: targets };
   if (line.kind !== 'using' || !code) return null;
-  const { names, scope } = code.context;
-  const words = [...names.globals.keys()].filter((name) => name + PROBE === line.name || !scope.usings.includes(name));
+  const words = [...code.context.names.globals.keys()].filter(
+    (name) => name + PROBE === line.name || !code.usings.includes(name),
+  );
   return { start: line.end - line.name.length, words };
 }
 
@@ -56,7 +58,8 @@ export function completionsAt(
   const cursor = selection.end;
   if (selection.start !== cursor || cursor - lineAround(text, cursor).start > MAX_LINE_LENGTH) return NONE;
   const site = codeSiteAt(text, cursor, vocabulary.version);
-  if (site === undefined) return wordCompletions(text, cursor, vocabulary, limit);
   const { code } = vocabulary.outline;
-  return site && code ? nameCompletions(site, code.context, code.project, limit) : NONE;
+  if (site) return code ? nameCompletions(site, code.context, code.project, limit) : NONE;
+  const keys = code && keyCompletions(text, cursor, code.context, code.project, limit);
+  return keys ?? (site === null ? NONE : wordCompletions(text, cursor, vocabulary, limit));
 }

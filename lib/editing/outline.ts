@@ -8,7 +8,7 @@ export interface Outline {
   /** What a jump could name. */
   targets: readonly string[];
   /** Null until the project is read. */
-  code: { context: CodeContext; project: Project } | null;
+  code: { context: CodeContext; project: Project; usings: readonly string[] } | null;
   /** The Cast and the file's speakers, most used first. */
   speakers: readonly string[];
   /** The cues at which the game starts the file. */
@@ -41,7 +41,7 @@ export function outlineOf(script: Script, sources: Sources): Outline {
   const context = contextOf(script, project, names);
   return {
     targets: project.targetsFrom(script),
-    code: { context, project },
+    code: { context, project, usings: script.usings },
     speakers: chipsOf(script, sources),
     started: new Set(startsOf(names.game, script.path).flatMap(({ cue }) => cue || [])),
   };

@@ -47,9 +47,16 @@ async function learn(source: Source, root: string, job: Job): Promise<GameReadin
   // A game learnt without them would put a warning on every name that they declare.
   if (!paths.some((path) => /^(?!addons\/).*\.(?:gd|cs|tscn)$/.test(path)))
     throw new UserError(`This ${source.kind} holds none of them.`);
+  // Its dialogue has been read, and what was refused is named in the report already.
+  const dialogue = new Map([
+    ...source.scripts.map(({ path, content }) => [path, content] as const),
+    ...source.refused.map(({ path }) => [path, ''] as const),
+  ]);
   let length = 0;
   const results = await readEach(job, 'Reading game file', paths, async (path): Promise<GameFile | Refusal> => {
-    const text = await readText(source, start + path, job).catch((error: unknown) => refusalOf(path, error));
+    const text =
+      dialogue.get(start + path) ??
+      (await readText(source, start + path, job).catch((error: unknown) => refusalOf(path, error)));
     if (typeof text !== 'string') return text;
     length += text.length;
     if (length > MAX_GAME_TEXT) throw new UserError('Its scripts and scenes hold more than the limit of 200 MB.');

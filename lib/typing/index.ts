@@ -1,5 +1,5 @@
 export { contextOf, entrancesTo } from './context';
-export { holderAt, keysIn, type Key } from './keys';
+export { keysIn, type Key } from './keys';
 export { arityOf, isNamedLikeSignal, isReachable, isTooNew, membersInReach, takes } from './members';
 export { referencesTo } from './references';
 export * from './type-code';

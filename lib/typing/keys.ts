@@ -1,5 +1,5 @@
 import { NO_ITEMS, oncePer, withItem } from '@/lib/collections';
-import { isDot, type Expression, type ExpressionToken } from '@/lib/script';
+import { isDot, type Expression } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
 
 /** A word under which the game may keep something: `"met"` in `flag("met")`, or `met` in `flags.met`. */
@@ -9,24 +9,13 @@ export interface Key {
   span: Span;
   /** `text` is a word in quotes that is stored, joined to others, or compared and written like a name: it may be only for show. */
   form: 'quoted' | 'text' | 'dotted';
-  /** The name of what it is passed to, looked up in or compared with. */
-  holder: string;
+  /** Its place among the expression's tokens. */
+  at: number;
   /** It is assigned to, as in `flags["met"] = true`. */
   isSet: boolean;
 }
 
 const WORD = /^[\p{L}_][\p{L}\p{N}_]*$/u;
-
-/** The call or index that is open at `at`, or else the name before the comparison. */
-export function holderAt(tokens: readonly ExpressionToken[], at: number): string {
-  if (tokens[at - 1]?.type === 'comparison' || isDot(tokens[at - 1])) return tokens[at - 2]?.text ?? '';
-  for (let depth = 0; at-- > 0;) {
-    const { type, text } = tokens[at];
-    if (type === ')' || type === ']') depth++;
-    else if ((type === 'call' || type === 'index' || type === '(' || type === '[') && depth-- === 0) return text;
-  }
-  return '';
-}
 
 export const keysIn = oncePer(({ tokens }: Expression): readonly Key[] => {
   let keys: readonly Key[] = NO_ITEMS;
@@ -44,7 +33,7 @@ export const keysIn = oncePer(({ tokens }: Expression): readonly Key[] => {
       word,
       span,
       form: type === 'name' ? 'dotted' : isText ? 'text' : 'quoted',
-      holder: holderAt(tokens, at),
+      at,
       isSet,
     });
   }
