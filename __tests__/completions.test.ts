@@ -317,3 +317,10 @@ describe('inside quotes', () => {
     expect(lines.map((line) => completions(USED + line, { names }).isWhole)).toEqual([true, true, false]);
   });
 });
+
+test.each([
+  [4, '- Pay [if lamps /] => sh'],
+  [3, '- Pay [if lamps] => sh'],
+])("in version %i, cues are offered after a response's condition", (version, line) => {
+  expect(labels(`~ shop\n${line}¦`, { version })).toEqual(['shop']);
+});

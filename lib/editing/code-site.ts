@@ -53,6 +53,9 @@ function readCodeAt(lineText: string, column: number, version: AddonVersion): Re
 
 /** The expression in which the line so far ends, if it does. */
 export function readHalfTyped(lineSoFar: string, version: AddonVersion): Reading | undefined {
+  // A response's condition runs to the line's last ending, so another would take in the jump after it.
+  const { gate, jump } = readLine(lineSoFar + PROBE, version);
+  if (gate && jump && gate.end < jump.arrow && !jump.target.startsWith('{{')) return undefined;
   // An ending only matters to an open bracket, and this runs at every key.
   for (const ending of /[[{]/.test(lineSoFar) ? ENDINGS : ['']) {
     const reading = readCodeAt(lineSoFar + PROBE + ending, lineSoFar.length, version);

@@ -7,7 +7,7 @@ import { readHalfTyped } from './code-site';
 import { codeCounter } from './name-counts';
 import type { Completion, Completions } from './offers';
 
-const OPEN_KEY = /(["'])([\p{L}\p{N}_]*)$/u;
+const OPEN_KEY = /&?(["'])([\p{L}\p{N}_]*)$/u;
 const REST_OF_KEY = /^[\p{L}\p{N}_]*/u;
 /** The game has thousands of words in quotes, most of them no keys. */
 const MIN_LETTERS_FOR_GAME = 2;
