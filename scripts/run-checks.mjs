@@ -42,7 +42,10 @@ check('Jest', 'jest --json --outputFile test-results/jest.json', {
 });
 
 if (hasConformance)
-  check('Conformance', `node "${join(conformanceDir, 'score.mjs')}" rules slips thumbs real runtime traps`);
+  check(
+    'Conformance',
+    `node "${join(conformanceDir, 'score.mjs')}" rules slips thumbs real runtime traps mends reports`,
+  );
 else
   skip(
     'the conformance scores, and the tests on walks and real games',

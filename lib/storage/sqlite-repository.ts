@@ -106,6 +106,8 @@ function tablesOf(db: SqliteRemoteDatabase): Tables {
 
 /** Drizzle's own expo-sqlite driver cuts long results short on the web, so its proxy driver is used everywhere. */
 export async function openSqliteRepository(connection: Connection, migrations = MIGRATIONS): Promise<Repository> {
+  // Larger pages make a write of many files quicker. Only a new database takes them.
+  await connection.exec('PRAGMA page_size = 32768');
   // Foreign keys come on afterwards: a migration that rebuilds a table would otherwise delete its children.
   await connection.exec('PRAGMA foreign_keys = OFF');
   await migrate(connection, migrations);
