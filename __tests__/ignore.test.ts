@@ -157,7 +157,8 @@ test('whatever happens to the other lines, an ignore stays on a line that reads 
 });
 
 test.each([
-  [{}, { game: {} }, 'No problems', /^Ready for the game, as far as lint can see/],
+  [{}, { game: { usage: {} } }, 'No problems', /^Ready for the game, as far as lint can see/],
+  [{}, { game: {} }, 'No problems', /^Lint sees nothing wrong. An earlier release .* add the checks/],
   [{}, { isEmpty: true }, 'No problems', /^Lint sees .* not been read, so no autoload or member was checked/],
   [{}, { isEmpty: false }, 'No problems', /^Lint sees .* not been read, so .* against the Game State/],
   [{ ignored: 1 }, { game: {} }, 'No errors', /^1 warning is not shown[^.]*\.$/],

@@ -9,7 +9,7 @@ import { slipsOf, withSlip } from './support/slip-generator';
 
 const MARKET = readFileSync(join(__dirname, 'support/market.dialogue'), 'utf8');
 const INN =
-  'import "res://main.dialogue" as market\n\n~ greet\nMira: Welcome.\n=>< market/gossip\n=> market/night_market\n';
+  'import "res://main.dialogue" as market\nusing GameState\n\n~ greet\nMira: Welcome.\n=>< market/gossip\n=> market/night_market\n';
 const ABOUT_THE_STORY = ['broken_flow', 'misspelt_name', 'wrong_type'];
 
 const isError = ({ severity }) => severity === 'error';

@@ -1,4 +1,6 @@
 import { Linter, lintProject } from '@/lib/lint';
+import { HIDING } from '@/lib/lint/hiding';
+import { RULES } from '@/lib/lint/rules';
 import { EXTREME_SCRIPTS } from './support/extreme-scripts';
 import { brief, SHORTCUTS, lint } from './support/lint';
 
@@ -59,4 +61,17 @@ test('a line past the limit gets one warning, and keeps its place in the tree', 
   expect(lint(`${long}\n\tA.\nelse\n\tB.`).map(({ line, check, severity }) => [line, check, severity])).toEqual([
     [1, 'long-line', 'warning'],
   ]);
+});
+
+test('each check has a name of its own, and the hiding table names no other', () => {
+  const checks = RULES.map(({ check }) => check);
+  expect(checks).toEqual([...new Set(checks)]);
+  expect(checks).toEqual(expect.arrayContaining(HIDING.flatMap(({ causes, echoes }) => [...causes, ...echoes])));
+});
+
+test('long names that differ at their ends are offered whole', () => {
+  const name = 'a_cue_with_a_name_that_goes_on_and_';
+  const [{ message, fixes }] = lint(`~ ${name}on\n=> ${name}no`);
+  expect(message).toBe(`No cue named "${name}no". Did you mean "${name}on"?`);
+  expect(fixes[0].title).toBe(`Change to "${name}on"`);
 });

@@ -10,6 +10,7 @@ import { openProject, useProject } from '@/store/project-store';
 import { useSettings } from '@/store/settings-store';
 import { analysed } from '@/store/workspace-store';
 import { RELEASE_1_1 } from './support/release-1.1-records';
+import { RELEASE_1_2 } from './support/release-1.2-records';
 import { disk, fillDisk, saveAll, sceneOf, told, under } from './support/round-trip';
 import { ALL_RECORDS, file, readAll } from './support/sample-records';
 import { installServices, writer } from './support/services';
@@ -34,20 +35,26 @@ test('a database from release 1 opens whole', async () => {
   expect(await readAll(await openSqliteRepository(await openReleaseOne()))).toEqual(ALL_RECORDS);
 });
 
-test('a database from release 1.1 opens whole', async () => {
-  const repository = await openSqliteRepository(await openRelease('1.1'));
+test.each([
+  ['1.1', { ...RELEASE_1_1, lastImports: [], importedFiles: [] }],
+  ['1.2', RELEASE_1_2],
+])('a database from release %s opens whole', async (version, records) => {
+  const repository = await openSqliteRepository(await openRelease(version));
   const added = await repository.read(async (tables) => ({
     games: [await tables.games.get('p')],
     ignores: await tables.ignores.listInProject('p'),
+    lastImports: [await tables.lastImports.get('p')].filter(Boolean),
+    importedFiles: await tables.importedFiles.list('p'),
   }));
-  expect({ ...(await readAll(repository)), ...added }).toEqual(RELEASE_1_1);
+  expect({ ...(await readAll(repository)), ...added }).toEqual(records);
 });
 
-test("release 1.1's learnt game and ignored warning still hold in lint", async () => {
-  await installServices(await openSqliteRepository(await openRelease('1.1')));
+test.each(['1.1', '1.2'])("release %s's learnt game and ignored warning still hold in lint", async (version) => {
+  await installServices(await openSqliteRepository(await openRelease(version)));
   await openProject('p');
-  const { problems } = (await analysed()).reports.get('spare');
-  expect(problems.map(({ line, check }) => [line, check])).toEqual([[3, 'misspelt-tag']]);
+  const { reports } = await analysed();
+  expect(reports.get('spare').problems.map(({ line, check }) => [line, check])).toEqual([[3, 'misspelt-tag']]);
+  expect(reports.get('f').problems.some(({ check }) => check === 'started-cue')).toBe(version === '1.2');
 });
 
 test("release 1's settings and draft open with its database, and the draft is saved to the linked folder", async () => {

@@ -178,3 +178,28 @@ test("another game's zip is a question, and a missing autoload is named", async 
   await app.openFile('shop');
   await app.expectScript(LANTERN['dialogue/shop.dialogue']);
 });
+
+test('a cue that the game starts is marked, and losing it or its file says what breaks', async ({ app, page }) => {
+  await importFolder(app, {
+    ...LANTERN,
+    'levels/stall.gd': `extends Node\nfunc talk():\n\tDialogueManager.show_dialogue_balloon(load("res://stall.dialogue"), "haggle")\n`,
+    'stall.dialogue': '~ haggle\nMira: Five gold.\n=> END',
+  });
+  await app.tap('OK');
+  const breakage = 'The game starts it from levels/stall.gd';
+  await app.act('stall.dialogue', 'Delete');
+  await expect(app.dialog).toContainText(breakage);
+  await app.tap('Cancel');
+  await app.act('stall.dialogue', 'Rename');
+  await expect(app.dialog).not.toContainText(breakage);
+  await app.fill({ 'File name': 'booth' });
+  await expect(app.dialog).toContainText(breakage);
+  await app.tap('Cancel');
+
+  await app.openFile('stall');
+  await expect(page.getByTestId('start-mark')).toHaveCount(1);
+  await app.script.focus();
+  await app.press('Control+Home', 'End', 'Backspace', 'Control+End');
+  await app.problemsButton.click();
+  await expect(app.problem(1)).toHaveAccessibleName(/stall\.gd/);
+});

@@ -18,7 +18,7 @@ snapshotChecks(
     ['misspelt-speaker', 'Juni\u200bper: Three.', spokenBy('Juniper')],
     ['misspelt-key', 'do Game.flag("gate_opend")', { game }],
     ['misspelt-key', 'do set_flag("met_mira")\nif flag("met_mria")\n\tYes.'],
-    ['misspelt-tag', 'Mira: No. [#hapy]', tagged('happy')],
+    ['misspelt-label', 'Mira: No. [#hapy]', tagged('happy')],
     ['misspelt-value', 'set title = "captain"\nif title == "captian"\n\tMira: Yes.'],
   ],
 );
@@ -134,6 +134,8 @@ describe('a key', () => {
     'do give("lantren" + size)',
     '{{name == "Lantern"}}',
     '{{hero.vistis}}',
+    'do give("LANTERN")',
+    'do play("Sp_01F")\ndo play("So_01F")',
     'do give("flame")\ndo give("fame")',
     'do greet("RaiDev")\ndo greet("Raidev")',
   ])('stays quiet in %j', (text) => expect(lint(text, twice)).toEqual([]));

@@ -5,7 +5,7 @@ import { FormDialog } from '@/components/ui/FormDialog';
 import { Type } from '@/components/ui/Type';
 import type { FileSummary } from '@/lib/model/records';
 import { checkNewName, createFile, pathIfRenamed, renameFile } from '@/store/file-actions';
-import { whatBreaks } from './what-breaks';
+import { useWhatBreaks } from './use-what-breaks';
 
 const withoutSuffix = (typed: string): string => typed.trim().replace(/\.dialogue$/i, '');
 
@@ -32,7 +32,7 @@ export function FileForm({ file, onCreated, onClose }: Props): ReactElement {
   const check = (typed: string): string | undefined =>
     file && withoutSuffix(typed) === file.name ? undefined : checkNewName(withoutSuffix(typed), file);
   const isLeaving = file && typedName !== file.name && pathIfRenamed(file, typedName) !== file.sourcePath;
-  const breakage = isLeaving ? whatBreaks(file) : '';
+  const breakage = useWhatBreaks(file);
   return (
     <FormDialog
       title={file ? 'Rename file' : 'New file'}
@@ -56,7 +56,7 @@ export function FileForm({ file, onCreated, onClose }: Props): ReactElement {
           <Type kind="quote" tone="muted">
             {noteOn(file, typedName)}
           </Type>
-          {breakage !== '' && (
+          {isLeaving && breakage !== '' && (
             <Type kind="quote" tone="warning">
               {`${breakage} Until the new name is put in, the game goes on playing the old file.`}
             </Type>

@@ -21,6 +21,7 @@ import { useProject } from '@/store/project-store';
 import { FileFilter, FolderHeading, NoMatch, useFileListing } from './file-list/parts';
 import { FileForm } from './FileForm';
 import { IMPORT_FAILED, importMoreFiles } from './import-flow';
+import { useWhatBreaks } from './use-what-breaks';
 
 interface RowProps {
   file: FileSummary;
@@ -31,10 +32,11 @@ const FileRow = memo(function FileRow({ file, onDuplicated }: RowProps): ReactEl
   const navigation = useNavigation();
   const counts = useFileCounts(file);
   const name = fileNameOf(file);
+  const breakage = useWhatBreaks(file);
   const actions: RowAction[] = [
     { label: 'Rename', icon: 'edit', run: () => openDialog((close) => <FileForm file={file} onClose={close} />) },
     { label: 'Duplicate', icon: 'content-copy', run: () => duplicateFile(file).then(onDuplicated) },
-    deleteAction(name, 'Its text cannot be brought back.', () => deleteFile(file.id)),
+    deleteAction(name, `Its text cannot be brought back. ${breakage}`.trim(), () => deleteFile(file.id)),
   ];
   return (
     <ListRow

@@ -1,10 +1,13 @@
 const MAX_QUOTE = 28;
+const MAX_NAME = 120;
 
 export const KEEP_AS_TEXT = 'Keep as text';
 
-/** Script text inside a message, cut short enough for a phone. */
-export const quote = (text: string): string =>
-  `"${text.length > MAX_QUOTE ? `${text.slice(0, MAX_QUOTE - 1).replace(/[\ud800-\udbff]$/, '')}…` : text}"`;
+/** Script text inside a message, cut short for a phone. A name stays whole, since two may differ only at their ends. */
+export function quote(text: string): string {
+  const room = /\s/.test(text) ? MAX_QUOTE : MAX_NAME;
+  return `"${text.length > room ? `${text.slice(0, room - 1).replace(/[\ud800-\udbff]$/, '')}…` : text}"`;
+}
 
 export const didYouMean = (near: readonly string[]): string =>
   near.length > 0 ? ` Did you mean ${quote(near[0])}?` : '';

@@ -1,4 +1,4 @@
-import type { Names } from '@/lib/game';
+import { predatesStarts, type Names } from '@/lib/game';
 import { countOf } from '@/lib/text/words';
 import { countHidden, isAllClear, type ProblemTally } from './tally';
 
@@ -9,8 +9,12 @@ export interface Verdict {
 
 type Knowledge = Pick<Names, 'game' | 'isEmpty'>;
 
+export const READ_GAME_AGAIN =
+  'An earlier release read this game. Update from its folder or zip to add the checks of started cues, scene names and quoted keys.';
+
 /** Only the game's own files show that a name exists there, and a `using` of one that does not stops the import. */
 function adviceWhenClear({ game, isEmpty }: Knowledge): string {
+  if (game && predatesStarts(game)) return `Lint sees nothing wrong. ${READ_GAME_AGAIN}`;
   if (game)
     return "Ready for the game, as far as lint can see. Names were checked against the game's files as last read.";
   const checked = isEmpty ? 'no autoload or member was checked' : 'names were only checked against the Game State';

@@ -14,6 +14,7 @@ import type { DeclarationKind } from '@/lib/game';
 import { groupTitle, SCENE_GROUP, type GlobalWithMembers, type StateMember } from '@/lib/model/records';
 import { signatureOfRead } from '@/lib/game-state/script-members';
 import { signatureOf } from '@/lib/game-state/signature';
+import { READ_GAME_AGAIN } from '@/lib/problems';
 import { countOf, joinDetails } from '@/lib/text/words';
 import { useProject } from '@/store/project-store';
 import { deleteGlobal, deleteMember } from '@/store/state-actions';
@@ -92,12 +93,7 @@ function GameHeading({ row: { isOutdated } }: Pick<Props<'game'>, 'row'>): React
   return (
     <>
       <ListHeading title="From the game's scripts" detail={`Read ${format(readAt, 'd MMM yyyy, HH:mm')}`} />
-      {isOutdated && (
-        <Notice severity="warning">
-          An earlier release read this game. Update from its folder or zip to add the checks of started cues, scene
-          names and quoted keys.
-        </Notice>
-      )}
+      {isOutdated && <Notice severity="warning">{READ_GAME_AGAIN}</Notice>}
     </>
   );
 }

@@ -144,6 +144,7 @@ export const remark: Judge = (attempt, meant) => {
     isProse(attempt)
   )
     return null;
+  if (likeness === 'missing' && rest.includes(': ')) return null;
   const isHeld = likeness === 'edited' && (written.endsWith('#') || written === '//');
   return { clues: cluesOf({ code: isHeld, spoken: meant().text.includes(': ') }) };
 };

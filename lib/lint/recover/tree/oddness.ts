@@ -15,7 +15,7 @@ export const ODDITIES = {
   unlikeEndings: 2,
   loneResponse: 2,
   nothingAfterMenu: 2,
-  continuedSpeech: 1.5,
+  continuedSpeech: 2,
   blockEndsWithNoGap: 1,
   nothingAfterBranch: 2,
   emptyResponse: 1,

@@ -45,7 +45,7 @@ export const missingUsing = codeRule({
   // A slip in a `using` line explains it only if that line names this global.
   outlives({ autoloads }, cause) {
     const { kind, name } = cause.meant ?? cause.where.line;
-    return kind === 'using' && autoloads.every((each) => nameCost(name, each) === Infinity);
+    return kind === 'using' && autoloads.every((each) => !name.includes(each) && nameCost(name, each) === Infinity);
   },
   describe({ where, span, name, autoloads }, { context }) {
     const needed = neededUsings(context);

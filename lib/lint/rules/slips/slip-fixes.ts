@@ -43,6 +43,8 @@ function offered(line: Line, readings: readonly Weighed[]): Weighed[] {
 /** Whether the evidence leaves one reading. */
 function isSettled([best, ...others]: readonly Weighed[]): boolean {
   const { guess } = best;
+  // Words with no trace of a "#" may be meant for the player, and a comment would take them out of the game.
+  if (guess.syntax === 'comment' && guess.likeness === 'missing') return false;
   // Narration may open with a name, and nothing in a line that stops short says how it was to go on.
   if (
     isUnfinished(guess) ||

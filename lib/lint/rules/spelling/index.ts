@@ -1,4 +1,4 @@
 export { misspeltKey } from './misspelt-key';
 export { misspeltSpeaker } from './misspelt-speaker';
-export { misspeltTag } from './misspelt-tag';
+export { misspeltLabel } from './misspelt-label';
 export { misspeltValue } from './misspelt-value';

@@ -24,8 +24,12 @@ const inCode = spellingsInCode(spellingsOf);
 
 const gameIndex = pausingOncePer((game: Game) => NameIndex.of(quotedWords(game)));
 
-/** Shorter words that are each used once are too often a slip apart by chance. */
-const MIN_PAIRED_LENGTH = 6;
+/** Short words, and the numbered codes of a series, are too often a slip apart on purpose. */
+const MAY_BE_PAIRED = /\D{6}/;
+
+/** `Wagon` the node and `wagon` the sound are both meant. Only a keyboard's first capital is a slip. */
+const isRestyled = (typed: string, other: string): boolean =>
+  typed.toLowerCase() === other.toLowerCase() && typed !== other[0].toUpperCase() + other.slice(1);
 
 /** The keys that stand nowhere else, and are one slip from another. */
 function* judge(totals: Counts, { names }: { names: Names }): Pausing<Map<string, string>> {
@@ -45,7 +49,9 @@ function* judge(totals: Counts, { names }: { names: Names }): Pausing<Map<string
   const forDotted = [...forQuoted, yield* NameIndex.of(dotted)];
   for (const key of lone) {
     const word = key.slice(1);
-    const near = (key[0] === DOTTED ? forDotted : forQuoted).flatMap((index) => index.slipsFor(word));
+    const near = (key[0] === DOTTED ? forDotted : forQuoted)
+      .flatMap((index) => index.slipsFor(word))
+      .filter(({ name }) => !isRestyled(word, name));
     near.sort((a, b) => a.cost - b.cost || usesOf(b.name) - usesOf(a.name));
     const verdict = verdictOn(
       word,
@@ -53,7 +59,7 @@ function* judge(totals: Counts, { names }: { names: Names }): Pausing<Map<string
     );
     // Of two lone keys, either may be the right one.
     const twin =
-      word.length >= MIN_PAIRED_LENGTH &&
+      MAY_BE_PAIRED.test(word) &&
       verdictOn(
         word,
         near.filter(({ cost }) => cost > COSTS.spacing),

@@ -6,8 +6,10 @@ import { useWorkspace } from '@/store/workspace-store';
 const NAMED_STARTERS = 2;
 
 /** What a writer should know before a file that the game starts leaves its place. Empty for any other file. */
-export function whatBreaks(file: FileSummary): string {
-  const starts = startsOf(useWorkspace.getState().analysis?.names.game, pathOf(file));
+export function useWhatBreaks(file: FileSummary | undefined): string {
+  const game = useWorkspace(({ analysis }) => analysis?.names.game);
+  if (!file) return '';
+  const starts = startsOf(game, pathOf(file));
   const starters = [...new Set(starts.map(({ from }) => from))];
   if (starters.length === 0) return '';
   const more = starters.length - NAMED_STARTERS;

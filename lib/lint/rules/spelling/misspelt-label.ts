@@ -18,8 +18,8 @@ function spellingsIn({ line: { markup, text } }: TreeNode): readonly Spelling[] 
   });
 }
 
-export const misspeltTag = spellingRule({
-  check: 'misspelt-tag',
+export const misspeltLabel = spellingRule({
+  check: 'misspelt-label',
   survey: {
     keys: { withLabels: (node) => spellingsIn(node).map(({ key }) => key) },
     judge: (totals, { names }) => rareBesideCommon(totals, NO_ITEMS, (word) => !names.isSpeltInGame(word)),
