@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 import { oncePer } from '@/lib/collections';
 import { findUndeclared, type FoundName } from '@/lib/found';
-import { paced } from '@/lib/pausing';
-import { createPacer } from '@/lib/pacer';
+import { inSlices } from '@/lib/pacer';
 import type { Analysis } from '@/store/workspace-store';
 import { useAnalysisInView } from './use-analysis-in-view';
 
-const undeclaredIn = oncePer(({ project, names }: Analysis) => paced(findUndeclared(project, names), createPacer()));
+const undeclaredIn = oncePer(({ project, names }: Analysis) => inSlices(findUndeclared(project, names)));
 
 /** Null until they have first been looked for. After a change, the last ones stay until the new ones are there. */
 export function useUndeclared(): readonly FoundName[] | null {

@@ -32,12 +32,3 @@ export function pausingOncePer<Owner extends object, Value>(
   }
   return Object.assign((owner: Owner) => values.get(keyOf(owner)) ?? withoutPauses(pausing(owner)), { pausing });
 }
-
-/** Runs the work to its end, and awaits `pace` at each of its pauses. */
-export async function paced<Result>(work: Pausing<Result>, pace: () => Promise<void>): Promise<Result> {
-  for (;;) {
-    const step = work.next();
-    if (step.done) return step.value;
-    await pace();
-  }
-}

@@ -3,7 +3,7 @@ import { oncePer } from '@/lib/collections';
 import { marksFor } from '@/lib/editing/marks';
 import { outlineOf, type Outline } from '@/lib/editing/outline';
 import type { LintProblem } from '@/lib/lint';
-import { createPacer } from '@/lib/pacer';
+import { createPacer, inSlices } from '@/lib/pacer';
 import type { Pausing } from '@/lib/pausing';
 import { linterFixes, type FixesOf } from '@/lib/problems';
 import { needsBody, readLine } from '@/lib/script';
@@ -100,17 +100,16 @@ export class EditorReview {
     const judging = (this.judging = analysis.withTrials(this.fileId, (linted) =>
       this.judge(linted, problems, outline),
     ));
-    const pace = createPacer();
-    let step = judging.next();
-    for (; !step.done; step = judging.next()) {
-      await pace();
-      if (this.judging !== judging) return this.shown;
-      if (!this.isCurrent(analysis)) return;
-    }
+    const judgement = await inSlices(
+      judging,
+      createPacer(),
+      () => this.judging === judging && this.isCurrent(analysis),
+    );
+    if (this.judging !== judging) return this.shown;
     // Trials give way to a newer lint, which is then reviewed in its turn.
-    if (!step.value && this.typedLine !== undefined) return;
+    if (!this.isCurrent(analysis) || (!judgement && this.typedLine !== undefined)) return;
     this.judging = undefined;
-    this.show(analysis, outline, step.value ?? AS_LINTED);
+    this.show(analysis, outline, judgement ?? AS_LINTED);
   }
 
   private *judge(linted: LintedText, problems: readonly LintProblem[], outline: Outline): Pausing<Judgement> {

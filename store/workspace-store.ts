@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { IgnoredWarning } from '@/lib/model/records';
 import { UserError } from '@/lib/model/user-error';
-import { inSlices } from '@/lib/pacer';
+import { createPacer, inSlices } from '@/lib/pacer';
 import type { Pausing } from '@/lib/pausing';
 import { IgnoreFollower } from '@/lib/problems';
 import { Analyser, type Analysis, type Texts } from './analysis';
@@ -124,7 +124,7 @@ async function runPass(isCurrent: () => boolean, waitFor?: Promise<void>): Promi
     const { project } = useProject.getState();
     if (!project) return;
     if (isCurrent() && !isAllAtHand()) await Promise.all([allTexts(), loadIgnores(project.id)]);
-    if (isCurrent()) await inSlices(lintAndPublish(), isCurrent);
+    if (isCurrent()) await inSlices(lintAndPublish(), createPacer(), isCurrent);
   } catch {
     if (isCurrent()) useWorkspace.setState({ status: 'failed' });
   } finally {

@@ -1,6 +1,6 @@
 import { UserError } from '@/lib/model/user-error';
-import { createPacer } from '@/lib/pacer';
-import { paced, withoutPauses } from '@/lib/pausing';
+import { createPacer, inSlices } from '@/lib/pacer';
+import { withoutPauses } from '@/lib/pausing';
 import { countOf } from '@/lib/text/words';
 import type { Game, GameFile } from './game';
 import { GameReader } from './reading/game-reader';
@@ -46,9 +46,9 @@ export async function readGamePaced(
   const pace = createPacer();
   const queue = accepted(files);
   for (const [done, file] of queue.entries()) {
-    await paced(reader.add(file), pace);
+    await inSlices(reader.add(file), pace);
     onProgress?.(done + 1, queue.length);
     await pace();
   }
-  return paced(reader.finish(), pace);
+  return inSlices(reader.finish(), pace);
 }

@@ -1,10 +1,16 @@
 import { NO_ITEMS, sameItems } from '@/lib/collections';
 import { Names, type DeclaredGlobal, type Game, type Scope } from '@/lib/game';
 import { isPauseDue, withoutPauses, type Pausing } from '@/lib/pausing';
-import { CHARACTERS_PER_PAUSE, ProjectReader, type Project, type Script, type SourceFile } from '@/lib/project';
+import {
+  CHARACTERS_PER_PAUSE,
+  ProjectReader,
+  type Project,
+  type Script,
+  type Section,
+  type SourceFile,
+} from '@/lib/project';
 import type { AddonVersion } from '@/lib/script';
 import { contextOf } from '@/lib/typing';
-import { sharedEnds } from '@/lib/text/shared-ends';
 import { Census, type Verdicts } from './census';
 import { checkFile } from './check-file';
 import { walkCode, type WalkedExpressions } from './code-walk';
@@ -61,6 +67,7 @@ interface Settings extends Pick<FileContext, 'names' | 'cast'> {
 export class Linter {
   private readonly reader = new ProjectReader();
   private readonly expressions: WalkedExpressions = new WeakMap();
+  private readonly sections = new WeakMap<Section, WalkedSection>();
   private readonly walked = new Map<string, WalkedFile>();
   private readonly checked = new Map<string, CheckedFile>();
   private readonly censuses = SURVEYS.map((_, index) => new Census(index));
@@ -121,22 +128,15 @@ export class Linter {
   }
 
   private *walk(script: Script, { version, names, scope }: CodeContext): Pausing {
-    const before = this.walked.get(script.id);
-    const { head, tail } = sharedEnds(before?.script.sections ?? NO_ITEMS, script.sections);
-    const growth = script.sections.length - (before?.sections.length ?? 0);
     const sections: WalkedSection[] = [];
     const tagMatches = new Map();
     for (let at = 0, characters = 0; at < script.sections.length; at++) {
       const read = script.sections[at];
-      let walked =
-        at < head
-          ? before!.sections[at]
-          : at >= script.sections.length - tail
-            ? before!.sections[at - growth]
-            : undefined;
+      let walked = this.sections.get(read);
       if (walked?.context.scope !== scope) {
         const section = walked?.context.section ?? (yield* recoverSection(read, tagMatches));
         walked = yield* walkSection({ version, names, scope, section }, this.expressions);
+        this.sections.set(read, walked);
         characters += read.text.length;
       }
       if (++characters > CHARACTERS_PER_PAUSE) {

@@ -19,3 +19,6 @@ export const words = (text: string): string[] => text.split(' ');
 
 /** `property · Coins in the purse`, without the parts that are empty. */
 export const joinDetails = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
+
+/** A word of any alphabet. Whole blocks stand for the letters, since `\p{L}` is slow to compile. */
+export const ANY_WORD = /[A-Za-z_\u00c0-\u1fff\u3040-\ud7ff][\w\u00c0-\u1fff\u3040-\ud7ff]*/;

@@ -1,6 +1,7 @@
 import { NO_ITEMS, oncePer, withItem } from '@/lib/collections';
 import { isDot, type Expression } from '@/lib/script';
 import type { Span } from '@/lib/text/edits';
+import { ANY_WORD } from '@/lib/text/words';
 
 /** A word under which the game may keep something: `"met"` in `flag("met")`, or `met` in `flags.met`. */
 export interface Key {
@@ -15,7 +16,8 @@ export interface Key {
   isSet: boolean;
 }
 
-const WORD = /^[\p{L}_][\p{L}\p{N}_]*$/u;
+const WORD = new RegExp(`^${ANY_WORD.source}$`);
+const CAPITALISED = /^[A-ZÀ-ÞĀ-ſА-ЯЁ][a-zß-ſа-яё]+$/;
 
 export const keysIn = oncePer(({ tokens }: Expression): readonly Key[] => {
   let keys: readonly Key[] = NO_ITEMS;
@@ -26,7 +28,7 @@ export const keysIn = oncePer(({ tokens }: Expression): readonly Key[] => {
     const word = text.slice(span.start - start, span.end - start);
     if (type === 'string' && !WORD.test(word)) continue;
     const [before, after] = [tokens[at - 1]?.type, tokens[at + 1]?.type];
-    const isName = (before === 'comparison' || after === 'comparison') && /^\p{Lu}\p{Ll}+$/u.test(word);
+    const isName = (before === 'comparison' || after === 'comparison') && CAPITALISED.test(word);
     const isText = isName || before === 'assignment' || before === 'operator' || after === 'operator';
     const isSet = tokens[after === ']' ? at + 2 : at + 1]?.type === 'assignment' || after === ':';
     keys = withItem(keys, {

@@ -6,7 +6,7 @@ import { guessFrames, type TagMatches } from './frames/guess-frames';
 import { looseBrackets } from './brackets/loose';
 import { isMergeMarker } from './merge-markers';
 import type { RecoveredSection } from './section';
-import { hasDoubtfulSpeaker } from './slips/first-look';
+import { doubtfulLine, hasDoubtfulSpeaker } from './slips/first-look';
 import { guessLine } from './slips/guess-line';
 import { weighByNeighbours } from './slips/neighbours';
 import { treeFaultOf } from './tree/faults';
@@ -59,7 +59,7 @@ export function* recoverSection(read: Section, tagMatches: TagMatches = new Map(
     if (node.depth > 0 || !line.isPlain || line.isSimultaneous)
       isTreeSound &&= treeFaultOf(node, nodes[position + 1]) === null;
     const isSpoken = line.kind === 'speech' || line.kind === 'response';
-    if (isSpoken && hasDoubtfulSpeaker(line)) section.doubtful = withItem(section.doubtful, node);
+    if (isSpoken && hasDoubtfulSpeaker(line)) section.doubtful = withItem(section.doubtful, doubtfulLine(node));
     const first = line.text[line.start];
     if (isSpoken && (first === '<' || first === '=' || first === '>' || first === '|') && isMergeMarker(line)) {
       section.misread.set(node.index, { meant: readLine('#', version), refused: false });

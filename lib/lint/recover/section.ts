@@ -2,6 +2,7 @@ import { countLeading } from '@/lib/collections';
 import type { Section } from '@/lib/project';
 import type { Line, NumberedLine, TreeNode } from '@/lib/script';
 import type { LooseBracket } from './brackets/loose';
+import type { DoubtfulLine } from './slips/first-look';
 import type { Suspect } from './slips/guess';
 import type { TreeSlip } from './tree/repairs';
 
@@ -17,7 +18,7 @@ export interface RecoveredSection extends Section {
   spaceIndented: readonly NumberedLine[];
   loose: readonly [TreeNode, readonly LooseBracket[]][];
   /** Lines whose speaker only the whole file can judge. */
-  doubtful: readonly TreeNode[];
+  doubtful: readonly DoubtfulLine[];
   /** Lines that may be slips. The whole file settles them. */
   suspects: readonly Suspect[];
   /** The lines that the section alone shows to be meant otherwise, by line index. */

@@ -1,5 +1,5 @@
 // Nearly every line leaves here, so all of this must stay cheap.
-import { DRAWN_ARROWS, isCueName, MAX_LINE_LENGTH, type Line } from '@/lib/script';
+import { DRAWN_ARROWS, isCueName, MAX_LINE_LENGTH, type Line, type TreeNode } from '@/lib/script';
 import { plainText } from '@/lib/text/nearness';
 import { isTarget } from './bodies';
 import { endsLikeCode, TAKES_CODE } from './code';
@@ -72,4 +72,20 @@ export function mayStartOtherwise(line: Line): boolean {
 export function hasDoubtfulSpeaker({ speaker, text, speechStart }: Line): boolean {
   const last = speaker === '' ? ':' : text[speechStart - 3];
   return (last === ':' || last === ';' || speaker.includes(' ')) && text.length <= MAX_LINE_LENGTH;
+}
+
+/** What the file's speakers are held against, after every edit. */
+export interface DoubtfulLine {
+  node: TreeNode;
+  speaker: string;
+  initial: string;
+  /** It is narration with a colon, or a look-alike of one. */
+  hasColon: boolean;
+}
+
+const COLON_LIKE = /[;:；：﹕︓∶꞉]/;
+
+export function doubtfulLine(node: TreeNode): DoubtfulLine {
+  const { text, body, speaker, kind } = node.line;
+  return { node, speaker, initial: text[body], hasColon: speaker === '' && kind === 'speech' && COLON_LIKE.test(text) };
 }

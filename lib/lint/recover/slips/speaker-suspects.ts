@@ -9,7 +9,6 @@ import { guessSpeaker } from './speakers';
 /** With more lines than this that open on a speaker's name, the writer narrates what the speakers do. */
 const MAX_RARE = 2;
 const MAX_NAME = 60;
-const COLON_LIKE = /[;:；：﹕︓∶꞉]/;
 /** A speaker with no other line shows only by the capitals, and by what is left of the colon. */
 const LIKE_A_SPEAKER =
   /(?:[A-ZÀ-ÞА-Я][\wÀ-ÿА-яё]{1,20}(?:(?:\.? |\.)[A-ZÀ-ÞА-Я][\wÀ-ÿА-яё]{1,20}){0,2}|[ぁ-鿿가-힣]{1,8})(?=[;:；]\S?\s?[A-ZÀ-ÞА-Я¿¡"“[*].| :[A-Z][a-z])/y;
@@ -55,12 +54,12 @@ export function* speakerSuspects({ script, sections, version, cast }: FileContex
     const part = script.parts[at];
     const { doubtful } = sections[at];
     for (let index = 0; index < doubtful.length; index++) {
-      const { text, body, speaker } = doubtful[index].line;
+      const { node, speaker, initial, hasColon } = doubtful[index];
       if (++count % ITEMS_PER_PAUSE === 0) yield;
       if (speaker !== '' && speakers.get(speaker) !== 1) continue;
-      const lengths = lengthsByInitial.get(text[body]);
-      if (!lengths && !COLON_LIKE.test(text)) continue;
-      weigh(part, doubtful[index], lengths ?? NO_ITEMS);
+      const lengths = lengthsByInitial.get(initial);
+      if (!lengths && !hasColon) continue;
+      weigh(part, node, lengths ?? NO_ITEMS);
       yield;
     }
   }

@@ -1,21 +1,21 @@
 import { NO_ITEMS } from '@/lib/collections';
 import type { TreeNode } from '@/lib/script';
-import { shiftedSpan, sliceOf } from '@/lib/text/edits';
+import { sliceOf } from '@/lib/text/edits';
+import { ANY_WORD } from '@/lib/text/words';
 import { rareBesideCommon, spellingRule, type Spelling } from './spelling-rule';
 
-const WORD = /[\p{L}_][\p{L}\p{N}_]*/gu;
+const WORD = new RegExp(ANY_WORD, 'g');
 
 /** The words of `[#happy, mood=calm]`. */
 function spellingsIn({ line: { markup, text } }: TreeNode): readonly Spelling[] {
-  if (!markup || markup.labels.length === 0) return NO_ITEMS;
-  return markup.labels.flatMap((label) => {
+  const spellings: Spelling[] = [];
+  for (const label of markup?.labels ?? NO_ITEMS) {
     const written = sliceOf(text, label);
-    const found = written.includes('{{') ? [] : [...written.matchAll(WORD)];
-    return found.map(({ 0: key, index }) => ({
-      key,
-      span: shiftedSpan({ start: index, end: index + key.length }, label.start),
-    }));
-  });
+    if (written.includes('{{')) continue;
+    for (let word = WORD.exec(written); word; word = WORD.exec(written))
+      spellings.push({ key: word[0], span: { start: label.start + word.index, end: label.start + WORD.lastIndex } });
+  }
+  return spellings;
 }
 
 export const misspeltLabel = spellingRule({
