@@ -105,7 +105,7 @@ export class EditorReview {
       createPacer(),
       () => this.judging === judging && this.isCurrent(analysis),
     );
-    if (this.judging !== judging) return this.shown;
+    if (this.judging !== judging) return this.judging && this.shown;
     // Trials give way to a newer lint, which is then reviewed in its turn.
     if (!this.isCurrent(analysis) || (!judgement && this.typedLine !== undefined)) return;
     this.judging = undefined;

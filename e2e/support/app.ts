@@ -71,16 +71,21 @@ export class App {
     await expect(this.script).toBeVisible();
   }
 
-  /** `files` maps names to text or bytes. */
-  async pickFiles(files) {
+  /** `picked` is a path on the disk, or Playwright's payloads. */
+  async pickFromChooser(picked) {
     const chooser = this.page.waitForEvent('filechooser');
     await this.tap('Import', 'Files or a zip');
+    await (await chooser).setFiles(picked);
+  }
+
+  /** `files` maps names to text or bytes. */
+  async pickFiles(files) {
     const payloads = Object.entries(files).map(([name, data]) => ({
       name,
       mimeType: 'application/octet-stream',
       buffer: Buffer.from(data),
     }));
-    await (await chooser).setFiles(payloads);
+    await this.pickFromChooser(payloads);
   }
 
   async importProject(files, version = 4) {

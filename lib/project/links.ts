@@ -1,4 +1,4 @@
-import { addTo, keyed } from '@/lib/collections';
+import { addTo, keyed, sameItems } from '@/lib/collections';
 import type { Script } from './script';
 
 /** The game's path for each `uid://` of a dialogue file. */
@@ -16,10 +16,15 @@ function sharedEnding(a: readonly string[], b: readonly string[]): number {
   return count;
 }
 
-const sameImports = (a: Script, b: Script): boolean =>
-  a.imports.length === b.imports.length && a.imports.every(({ line }, at) => line.text === b.imports[at].line.text);
+const linksAlike = (a: Script, b: Script): boolean =>
+  a.id === b.id &&
+  a.path === b.path &&
+  a.isSecondVersion === b.isSecondVersion &&
+  sameItems(a.usings, b.usings) &&
+  a.imports.length === b.imports.length &&
+  a.imports.every(({ line }, at) => line.text === b.imports[at].line.text);
 
-/** Which file imports which, by their positions in the project. It outlasts every edit that changes no import. */
+/** Which file imports which, by their positions in the project. It outlasts every edit that changes no `import` or `using`. */
 export class Links {
   /** Of a repeated alias, which the compiler refuses, the first import counts. */
   readonly imports: readonly ReadonlyMap<string, number | undefined>[];
@@ -63,7 +68,7 @@ export class Links {
     for (let at = 0; at < after.length; at++) {
       const a = before[at];
       const b = after[at];
-      if (a !== b && !(a.id === b.id && a.path === b.path && sameImports(a, b))) return false;
+      if (a !== b && !linksAlike(a, b)) return false;
     }
     return true;
   }

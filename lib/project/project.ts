@@ -22,7 +22,7 @@ export class Project {
   constructor(
     readonly scripts: readonly Script[],
     readonly version: AddonVersion,
-    /** The same object for as long as no file, path or import changes. */
+    /** The same object for as long as no file, path, `import` or `using` changes. */
     readonly links: Links,
   ) {}
 
