@@ -27,6 +27,8 @@ afterEach(async () => {
 test.each([
   '~ ',
   '~ start',
+  'import "res://inn.dialogue" ',
+  'import "res://inn.dialogue" a',
   '- ',
   '=>',
   '=> cel',

@@ -100,3 +100,8 @@ test('Play never reaches a line that lint calls never played', () => {
     SEEDED,
   );
 });
+
+test('a mutation before an indented menu of one is moved only as a guess', () => {
+  const isGuess = (menu) => lint(`Well?\n- Stay\n\tMira: Soup?\n\tset gold = 1\n${menu}`)[0].fixes[0].isGuess;
+  expect([isGuess('\t- Go'), isGuess('\t- Yes\n\t- No')]).toEqual([true, undefined]);
+});

@@ -61,6 +61,11 @@ describe('one problem, whose first fix mends it', () => {
     ['%2Mira: A.', '1 misread_syntax warning', '%2 Mira: A.'],
     ['%one.\n% Two.', '1 misread_syntax warning', '% one.\n% Two.'],
     ['Mira: A.\nse', '2 misread_syntax warning', 'Mira: A.\n# se'],
+    [
+      'Well?\n- No => END\n- Buy => END\n\tTom: Sold.',
+      '4 over_indent warning',
+      'Well?\n- No => END\n- Buy\n\tTom: Sold.\n\t=> END',
+    ],
     ['One.\n\t\tTwo.', '2 over_indent error', 'One.\nTwo.'],
     ['- A\n\t\t- B', '2 over_indent error', '- A\n- B'],
     ['do wait0.5)', '1 unbalanced_bracket error', 'do wait(0.5)'],

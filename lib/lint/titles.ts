@@ -30,7 +30,7 @@ function wholeWords(text: string, { start, end, text: added }: TextEdit): [strin
 }
 
 /** Says where text is put, by the words beside it. */
-export function insertionTitle(text: string, { start, text: added }: TextEdit): string {
+function insertionTitle(text: string, { start, text: added }: TextEdit): string {
   const name = added === ' ' ? 'a space' : added === '"' ? 'a quote' : quote(added.trim());
   const isOpener = /^[([{]/.test(added) || (added === '"' && /^$|[\s([{&]$/.test(text.slice(0, start)));
   return isOpener && wordAfter(text, start) !== ''

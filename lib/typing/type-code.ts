@@ -20,11 +20,8 @@ export function subjectOf({ line, parent }: TreeNode, context: CodeContext): Typ
   return tested && !tested.expression.fault ? typeCode(tested, context).at(-1)!.type : VARIANT;
 }
 
-/** Any part of any expression, half-typed ones included. */
-export const typed = (node: ExpressionNode, context: CodeContext): Typed => new Typer(context).infer(node);
-
-/** `VARIANT` when it is not known. */
-export const typeOf = (node: ExpressionNode, context: CodeContext): Type => typed(node, context).type;
+/** Of any part of any expression, half-typed ones included. `VARIANT` when it is not known. */
+export const typeOf = (node: ExpressionNode, context: CodeContext): Type => new Typer(context).infer(node).type;
 
 /** Whether the game runs it, and can read it. */
 export const isSound = ({ expression, role }: Code): boolean => expression.fault === null && role !== 'stray';

@@ -21,7 +21,8 @@ const LINE_STARTS = [
 const TAG_VALUES = { nothing: '', options: '', number: '=1', colour: '=red', text: `=${ANY}` };
 
 /** The language's longer signs, any of which may be half typed. */
-const CODE_SIGNS = beforeAny(' and , or , as , in , not ,(not ,&& ,|| ,== ,!= ,?.,&"');
+const IMPORT_SIGNS = beforeAny('" as ');
+const CODE_SIGNS = beforeAny(' and , or , in , not ,(not ,&& ,|| ,== ,!= ,?.,&"');
 const SPEECH_SIGNS = [
   ...beforeAny(' => ,{{,[#,[ID:,[if ,[else],[do ,[set ,[$> '),
   ...[...KNOWN_TAGS.values()].map(({ name, takes }) => `[${name}${TAG_VALUES[takes]}]`),
@@ -102,7 +103,8 @@ export class Continuations {
 
     for (const word of words) yield* this.closed(word);
     for (const start of starts) if (start.startsWith(begun)) yield* this.closed(start.slice(begun.length));
-    for (const rest of restsOf(lineSoFar, isInCode ? CODE_SIGNS : SPEECH_SIGNS)) yield* this.closed(rest);
+    const signs = begun.startsWith('import ') ? IMPORT_SIGNS : isInCode ? CODE_SIGNS : SPEECH_SIGNS;
+    for (const rest of restsOf(lineSoFar, signs)) yield* this.closed(rest);
     const names = isInCode ? words.filter((word) => NAME_END.test(lineSoFar + word)) : [];
     for (const after of AFTER_NAME) for (const name of names) yield* this.closed(name + after);
     for (const after of isInCode ? AFTER_CODE : inner ? IN_BRACKET : [` ${ANY}`]) yield* this.closed(after);

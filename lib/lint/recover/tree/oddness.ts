@@ -4,7 +4,7 @@ import { followsGap, needsBody, type Line, type TreeNode } from '@/lib/script';
  * How much less likely each of these makes a scene that compiles, as a natural logarithm of the odds. They were fitted
  * to slips made in public games, and only rank the ways to mend a fault.
  */
-export const ODDITIES = {
+const ODDITIES = {
   unreachedLine: 6,
   lineAfterJumpingAnswer: 4,
   indentedCue: 4,

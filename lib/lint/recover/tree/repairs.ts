@@ -45,7 +45,7 @@ export interface TreeSlip {
 }
 
 /** The likeliest slip, one tab more on one line, costs nothing. */
-export const SLIP_COSTS = {
+const SLIP_COSTS = {
   lostTab: 1,
   bodyNotIndented: 1,
   moreTabs: 1.5,
@@ -54,7 +54,7 @@ export const SLIP_COSTS = {
   repeat: -3,
   lostHyphen: 1.5,
   elifForIf: 3.5,
-  earlyJump: 1.5,
+  earlyJump: -0.5,
 };
 
 /** How many lines a run that was pasted a level off is looked for over, unless it is a whole block. */

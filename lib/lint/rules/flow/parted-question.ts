@@ -4,7 +4,7 @@ import { menuFrom } from '@/lib/project/flow-look-ahead';
 import { continuesGroup, orderOf } from '@/lib/project/flow-order';
 import { contentOf, type Line, type TreeNode } from '@/lib/script';
 import { shifted } from '@/lib/text/edits';
-import { editFix } from '../../fixes';
+import { editFix, ranked } from '../../fixes';
 import type { Finding, Rule, SectionContext } from '../../rule';
 import { quote } from '../../wording';
 import { lastUnder, linesFrom, movedAbove } from './model/edits';
@@ -98,9 +98,13 @@ export const partedQuestion: Rule<Facts> = {
     const edits = movedAbove(section, linesFrom(section, first, last), question).map((edit) => shifted(edit, origin));
     const title = `Move ${first === end ? 'this line' : 'these lines'} above the speech`;
     const keyword = quote(contentOf(where.line).split(' ', 1)[0]);
+    const fix = { ...editFix(title, edits), remedy: 'move above the question' };
+    // An indented menu of one may be an answer of the menu above, with a tab too many.
+    const next: TreeNode | undefined = section.nodes[end.position + 1];
+    const mayBeTabOff = next?.parent?.line.kind === 'response' && orderOf(section).statementOf(next).length === 1;
     return {
       message: `The game clears the speech above to run this ${keyword} line, and shows the menu on an empty balloon.`,
-      fixes: changesQuestion ? [] : [{ ...editFix(title, edits), remedy: 'move above the question' }],
+      fixes: changesQuestion ? [] : ranked([fix], !mayBeTabOff),
     };
   },
 };

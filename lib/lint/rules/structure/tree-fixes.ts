@@ -35,13 +35,11 @@ function repairFix(section: RecoveredSection, repair: TreeRepair, node: TreeNode
     return { ...lineFix(written, title, insertion(written.line.start, '- ')), remedy: 'Make it a response' };
   }
   if (type === 'jump-last') {
-    const position = meantPosition(section, first);
-    const { meant } = section;
-    const end = meant[endOfRun(meant, position, meant[position].depth + 1) - 1];
-    return editFix(
-      'Jump after the reply',
-      jumpMovedBelow(first, { ...end, line: section.lines[end.index] }, first.line.depth + 1),
-    );
+    // The tree as meant has the first repair in it, which may be another.
+    const { nodes } = section;
+    const { position, depth } = nodes.find(({ index }) => index === first.index)!;
+    const end = nodes[endOfRun(nodes, position, depth + 1) - 1];
+    return editFix('Jump after the reply', jumpMovedBelow(first, end, depth + 1));
   }
   const amount = Math.abs(shift) > 1 ? ` by ${Math.abs(shift)}` : '';
   const title = `${shift > 0 ? 'Indent' : 'Unindent'} ${subjectOf(repair, node)}${amount}`;

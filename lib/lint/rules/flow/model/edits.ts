@@ -3,7 +3,7 @@ import { orderOf } from '@/lib/project/flow-order';
 import { isStatement, skipSpaceBack, type NumberedLine, type TreeNode } from '@/lib/script';
 import { insertion, replacement, shifted, sliceOf, type Span, type TextEdit } from '@/lib/text/edits';
 
-export const endOf = ({ offset, line }: NumberedLine): number => offset + line.text.length;
+const endOf = ({ offset, line }: NumberedLine): number => offset + line.text.length;
 
 export const indentOf = (depth: number): string => '\t'.repeat(depth);
 
