@@ -1,6 +1,10 @@
 // Whatever was linted before, and wherever that was dropped, a project gets what a newly loaded linter gives it.
 import * as fc from 'fast-check';
 import { Linter } from '@/lib/lint';
+import { Census } from '@/lib/lint/census';
+import { repeatedId } from '@/lib/lint/rules/links';
+import { SURVEYS } from '@/lib/lint/walk';
+import { withoutPauses } from '@/lib/pausing';
 import { GLOBALS, SHORTCUTS } from './support/lint';
 import { anyLine, SEEDED } from './support/scripts';
 
@@ -26,6 +30,7 @@ test.each([
   ['the file that it imports', { aa: `${IMPORT}\n=> bb/inn`, bb: '~ inn' }, { bb: '~ pub' }],
   ['a file that imports it', { aa: IMPORT, bb: '~ pay\nA.\n~ run\nB.' }, { aa: ASK }],
   ['a cue in a file that is not linked to it', { aa: '=> cellar', bb: '~ inn' }, { bb: '~ cellar' }],
+  ['a file that its import comes to find', { aa: `import "res://cc.dialogue" as bb\n${IMPORT}` }, { bb: '' }],
   ['a line id elsewhere', { aa: 'A. [ID:x]', bb: 'B. [ID:x]', cc: 'C.' }, { bb: 'B.', cc: 'C. [ID:x]' }],
   ['a speaker elsewhere', { aa: 'Junipr: A.', bb: '' }, { bb: 'Juniper: A.\n'.repeat(4) }],
   ['its own `using`', { aa: '\n~ start\nset gold = 1' }, { aa: 'using GameState\n~ start\nset gold = 1' }],
@@ -41,6 +46,39 @@ test.each([
   const second = plain(linter.lint(after));
   expect(second).not.toEqual(first);
   expect(second).toEqual(plain(freshLint(after)));
+});
+
+const TWO_FILES = projectOf(
+  { aa: `${IMPORT}\nusing GameState\n=> bb/inn`, bb: '~ pub\nset gold = 1' },
+  { globals: GLOBALS },
+);
+
+test.each([
+  ['a cue that was renamed', { renamedCues: [{ fileId: 'bb', from: 'inn', to: 'pub' }] }],
+  [
+    'an importer that becomes a second version',
+    { files: TWO_FILES.files.with(0, { ...TWO_FILES.files[0], isSecondVersion: true }) },
+  ],
+])('problems follow %s, though no text has changed', (_, change) => {
+  const linter = new Linter();
+  const first = plain(linter.lint(TWO_FILES));
+  const second = plain(linter.lint({ ...TWO_FILES, ...change }));
+  expect(second).not.toEqual(first);
+  expect(second).toEqual(plain(freshLint({ ...TWO_FILES, ...change })));
+});
+
+test('a survey that is dropped at any pause counts nothing twice', () => {
+  const index = SURVEYS.indexOf(repeatedId.survey);
+  const sections = Array.from({ length: 600 }, (_, at) => ({ counts: { [index]: new Map([[`id${at}`, 1]]) } }));
+  const survey = (census) => census.survey(new Map([['aa', sections]]), { names: 'same', cast: 'same' });
+  const pauses = [...survey(new Census(index))].length;
+  expect(pauses).toBeGreaterThan(2);
+  for (let dropAt = 1; dropAt <= pauses; dropAt++) {
+    const census = new Census(index);
+    const dropped = survey(census);
+    for (let at = 0; at < dropAt; at++) dropped.next();
+    expect(withoutPauses(survey(census)).size).toBe(0);
+  }
 });
 
 const anyName = fc.constantFrom('aa', 'bb', 'cc');
