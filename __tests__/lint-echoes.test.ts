@@ -4,7 +4,7 @@ const others = { 'inn.dialogue': 'using GameState\n~ pay\nset gold = 1' };
 
 test.each([
   ['long-line', `=> ${'far'.repeat(2000)}`],
-  ['misread-start', 'using GameState\nset gold = 1\nWhole gold\n\tMira: Again.'],
+  ['misread-start', 'Well?\n* Yes\n\tMira: Good.'],
   ['space-indent', '- Stay\n\u00a0\u00a0- Go [if true /]'],
   ['colon-in-code', 'It is a long way to the old inn [do GameState.give("a: b")] from here.'],
   ['refused-code', 'Mira: Yes. [if gold. /]'],
