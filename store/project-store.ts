@@ -63,10 +63,16 @@ export async function openProject(id: string): Promise<void> {
   show(await services.repository.read((tables) => readWithGame(tables, id)));
 }
 
+/** A file that is as it is shown stays the same object, so that its row is not drawn again. */
+function keepingShown(files: readonly FileSummary[]): FileSummary[] {
+  const shown = new Map(useProject.getState().files.map((file) => [JSON.stringify(file), file]));
+  return files.map((file) => shown.get(JSON.stringify(file)) ?? file);
+}
+
 /** Shows what storage now holds, unless another project has been opened since. A game's JSON can run to megabytes. */
 export async function rereadProject(id: string, hasNewGame: boolean): Promise<void> {
   const stored = await services.repository.read((tables) => (hasNewGame ? readWithGame : readProject)(tables, id));
-  if (useProject.getState().project?.id === id) show(stored);
+  if (useProject.getState().project?.id === id) show({ ...stored, files: keepingShown(stored.files) });
 }
 
 /** Shows changes to files that are being stored some other way. */
