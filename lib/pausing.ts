@@ -25,10 +25,13 @@ export function pausingOncePer<Owner extends object, Value>(
   keyOf: (owner: Owner) => object = (owner) => owner,
 ): OncePer<Owner, Value> {
   const values = new WeakMap<object, Value>();
+  const keep = (key: object, value: Value): Value => (values.set(key, value), value);
   function* pausing(owner: Owner): Pausing<Value> {
-    const value = values.get(keyOf(owner)) ?? (yield* compute(owner));
-    values.set(keyOf(owner), value);
-    return value;
+    const key = keyOf(owner);
+    return values.get(key) ?? keep(key, yield* compute(owner));
   }
-  return Object.assign((owner: Owner) => values.get(keyOf(owner)) ?? withoutPauses(pausing(owner)), { pausing });
+  return Object.assign(
+    (owner: Owner) => values.get(keyOf(owner)) ?? keep(keyOf(owner), withoutPauses(compute(owner))),
+    { pausing },
+  );
 }

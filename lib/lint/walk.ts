@@ -147,7 +147,7 @@ function sectionListeners({ tagged, treeSlips, spaceIndented, loose }: Recovered
   return tagged.length > 0 ? TAGGED_LISTENERS : SECTION_LISTENERS;
 }
 
-const COUNTING_SURVEYS = SURVEYS.filter(({ counts }) => counts);
+const COUNTING_SURVEYS = SURVEYS.flatMap(({ counts }, index) => (counts ? index : []));
 
 /** Hands over each of a rule's findings. */
 export function* takeFindings(findings: Findings<unknown>, take: (finding: Finding) => void): Pausing {
@@ -200,6 +200,6 @@ export function* walkSection(context: SectionContext, expressions: WalkedExpress
     if (findings) yield* take(walked, listeners[at].rule, findings);
   }
   for (let at = 0; at < COUNTING_SURVEYS.length; at++)
-    walked.counts[SURVEYS.indexOf(COUNTING_SURVEYS[at])] = COUNTING_SURVEYS[at].counts!(section);
+    walked.counts[COUNTING_SURVEYS[at]] = SURVEYS[COUNTING_SURVEYS[at]].counts!(section);
   return walked;
 }

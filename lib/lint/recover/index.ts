@@ -65,7 +65,9 @@ export function* recoverSection(read: Section, tagMatches: TagMatches = new Map(
       section.misread.set(node.index, { meant: readLine('#', version), refused: false });
       continue;
     }
-    const hasOddIndent = line.start > line.depth || first >= FIRST_SPECIAL_SPACE;
+    const hasOddIndent =
+      line.start > line.depth ||
+      (first >= FIRST_SPECIAL_SPACE && (first.trim() === '' || line.text[line.start + 1] === '\t'));
     const isSpecial = hasOddIndent && noteIndent(section, node, special);
     let guesses = isSpecial ? NO_ITEMS : guessLine(line, version);
     if (isSpoken && !line.isPlain && !isOverlong(line)) {

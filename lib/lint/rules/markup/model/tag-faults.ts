@@ -1,4 +1,4 @@
-import { addTo } from '@/lib/collections';
+import { NO_ITEMS, withItem } from '@/lib/collections';
 import { pausingOncePer, type Pausing } from '@/lib/pausing';
 import { CHARACTERS_PER_PAUSE } from '@/lib/project';
 import { FOREIGN_TAGS, isOverlong, isRealTag, KNOWN_TAGS, type KnownTag, type TreeNode } from '@/lib/script';
@@ -94,11 +94,11 @@ const speechOf = (node: TreeNode): TreeNode => (node.parent?.line.kind === 'spee
 /** Past this many tags in one speech, comparing each with the others would cost too much. */
 const MAX_TAGS = 100;
 
-const faultsByCheck = pausingOncePer(function* (context: SectionContext): Pausing<Map<string, Finding<TagFault>[]>> {
+const faultsIn = pausingOncePer(function* (context: SectionContext): Pausing<readonly Finding<TagFault>[]> {
   const { tagged } = context.section;
-  const faults = new Map<string, Finding<TagFault>[]>();
+  let faults: readonly Finding<TagFault>[] = NO_ITEMS;
   const report: Report = (fault) =>
-    addTo(faults, fault.check, { ...fault, where: fault.use.node, span: fault.use.span });
+    (faults = withItem(faults, { ...fault, where: fault.use.node, span: fault.use.span }));
   let uses: TagUse[] = [];
   for (let index = 0; index < tagged.length; index++) {
     if (index > 0 && tagged[index].offset > CHARACTERS_PER_PAUSE) yield;
@@ -113,14 +113,13 @@ const faultsByCheck = pausingOncePer(function* (context: SectionContext): Pausin
 });
 
 function* pausingFaults(context: SectionContext, check: string): FindingStream<TagFault> {
-  yield* (yield* faultsByCheck.pausing(context)).get(check) ?? [];
+  yield* (yield* faultsIn.pausing(context)).filter((fault) => fault.check === check);
 }
 
 /** The tags of a speech are judged together, and each check takes its own faults. */
 export const tagFaults = (check: string): Visitors<TagFault> => ({
   taggedSection(context) {
-    const { tagged, text } = context.section;
-    if (tagged.length === 0) return null;
-    return text.length > 4 * CHARACTERS_PER_PAUSE ? pausingFaults(context, check) : faultsByCheck(context).get(check);
+    const isLong = context.section.text.length > 4 * CHARACTERS_PER_PAUSE;
+    return (isLong || faultsIn(context) !== NO_ITEMS) && pausingFaults(context, check);
   },
 });
