@@ -17,7 +17,7 @@ export interface Key {
 }
 
 const WORD = new RegExp(`^${ANY_WORD.source}$`);
-const CAPITALISED = /^[A-ZÀ-ÞĀ-ſА-ЯЁ][a-zß-ſа-яё]+$/;
+const CAPITALISED = /^\p{Lu}\p{Ll}+$/u;
 
 export const keysIn = oncePer(({ tokens }: Expression): readonly Key[] => {
   let keys: readonly Key[] = NO_ITEMS;
