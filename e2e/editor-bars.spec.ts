@@ -5,7 +5,7 @@ test('with a warning ignored, the strip says so and gives no all-clear', async (
   await app.problemsButton.click();
   await app.tap('Ignore', 'Close');
   await expect(app.problemsButton).toHaveAccessibleName('Problems: 1 warning ignored');
-  await expect(app.problemsButton).toHaveText(/^1 warning ignored\. Names are not being checked/);
+  await expect(app.problemsButton).toHaveText(/^1 warning ignored\. Names are not being checked\.Ln 2/);
 });
 
 test('with warnings off, the strip counts them and gives no all-clear', async ({ app }) => {
@@ -13,7 +13,7 @@ test('with warnings off, the strip counts them and gives no all-clear', async ({
   await app.setting('Warnings', 'Off');
   await app.tap('Back');
   await app.write('=>END\n');
-  await expect(app.problemsButton).toHaveText(/^1 warning switched off\. Names are not being checked/);
+  await expect(app.problemsButton).toHaveText(/^1 warning switched off\. Names are not being checked\.Ln 2/);
 });
 
 test('on the narrowest phone, the counts, the fix and a whole page of keys are in view', async ({ app, page }) => {
