@@ -1,11 +1,12 @@
+import { MAX_NAME_LENGTH } from '@/lib/text/nearness';
+
 const MAX_QUOTE = 28;
-const MAX_NAME = 120;
 
 export const KEEP_AS_TEXT = 'Keep as text';
 
 /** Script text inside a message, cut short for a phone. A name stays whole, since two may differ only at their ends. */
 export function quote(text: string): string {
-  const room = /\s/.test(text) ? MAX_QUOTE : MAX_NAME;
+  const room = /\s/.test(text) ? MAX_QUOTE : MAX_NAME_LENGTH;
   return `"${text.length > room ? `${text.slice(0, room - 1).replace(/[\ud800-\udbff]$/, '')}…` : text}"`;
 }
 

@@ -10,7 +10,7 @@ import { doubtfulLine, hasDoubtfulSpeaker } from './slips/first-look';
 import { guessLine } from './slips/guess-line';
 import { weighByNeighbours } from './slips/neighbours';
 import { treeFaultOf } from './tree/faults';
-import { hasSpaceIndent, hasSpecialIndent, mendSpecialIndents } from './tree/indents';
+import { hasSpaceIndent, hasSpecialIndent, indentEnd, mendSpecialIndents } from './tree/indents';
 import { mendTree } from './tree/mend';
 
 export type { RecoveredSection } from './section';
@@ -65,9 +65,7 @@ export function* recoverSection(read: Section, tagMatches: TagMatches = new Map(
       section.misread.set(node.index, { meant: readLine('#', version), refused: false });
       continue;
     }
-    const hasOddIndent =
-      line.start > line.depth ||
-      (first >= FIRST_SPECIAL_SPACE && (first.trim() === '' || line.text[line.start + 1] === '\t'));
+    const hasOddIndent = line.start > line.depth || (first >= FIRST_SPECIAL_SPACE && indentEnd(line) > line.start);
     const isSpecial = hasOddIndent && noteIndent(section, node, special);
     let guesses = isSpecial ? NO_ITEMS : guessLine(line, version);
     if (isSpoken && !line.isPlain && !isOverlong(line)) {

@@ -1,12 +1,11 @@
-import { countLeading } from '@/lib/collections';
 import type { NumberedLine } from '@/lib/script';
 import { replacement } from '@/lib/text/edits';
 import { asGuess, editFix } from '../../fixes';
 import type { RecoveredSection } from '../../recover';
-import { endOfRun, type TreeSlip } from '../../recover/tree/repairs';
+import type { TreeSlip } from '../../recover/tree/repairs';
 import type { DraftFix, Rule } from '../../rule';
 import { shiftEdits } from '../flow/model/edits';
-import { treeFixes } from './tree-fixes';
+import { treeFixes, writtenBody } from './tree-fixes';
 import { onTreeSlips, type TreeFacts } from './tree-slips';
 
 function messageFor({ fault, node }: TreeSlip): string {
@@ -17,11 +16,10 @@ function messageFor({ fault, node }: TreeSlip): string {
 }
 
 /** For an `else` that belongs to no `if`: its lines stay, and take its place. */
-function dropElseFix(section: RecoveredSection, { index, offset }: NumberedLine): DraftFix {
+function dropElseFix(section: RecoveredSection, where: NumberedLine): DraftFix {
+  const { index, offset } = where;
   const { text, depth } = section.lines[index];
-  const { nodes } = section;
-  const position = countLeading(nodes, (node) => node.index < index);
-  const body = nodes.slice(position + 1, endOfRun(nodes, position, depth + 1));
+  const body = writtenBody(section, where);
   const isLastLine = index === section.lines.length - 1;
   const cut = { start: offset - Number(isLastLine && index > 0), end: offset + text.length + Number(!isLastLine) };
   if (body.length === 0) return editFix('Remove the "else"', [replacement(cut, '')]);

@@ -1,3 +1,4 @@
+import { countLeading } from '@/lib/collections';
 import { contentOf, type NumberedLine, type TreeNode } from '@/lib/script';
 import { editBetween, insertion } from '@/lib/text/edits';
 import { deleteRepeatFix, editFix, lineFix, ranked } from '../../fixes';
@@ -13,6 +14,12 @@ import { blockStart, type TreeFacts } from './tree-slips';
 
 /** Where nothing is refused, the line may as well be out of order as a tab off. Only a much likelier scene settles it. */
 const SURE_GAIN = 9;
+
+/** The statements under a line, as they were written. */
+export function writtenBody({ nodes, lines }: RecoveredSection, { index }: NumberedLine): TreeNode[] {
+  const position = countLeading(nodes, (node) => node.index < index);
+  return nodes.slice(position + 1, endOfRun(nodes, position, lines[index].depth + 1));
+}
 
 /** Names the lines of a shift, as seen from the line that has the problem. */
 function subjectOf({ first, from, to }: TreeRepair, node: TreeNode): string {
@@ -36,10 +43,8 @@ function repairFix(section: RecoveredSection, repair: TreeRepair, node: TreeNode
   }
   if (type === 'jump-last') {
     // The tree as meant has the first repair in it, which may be another.
-    const { nodes } = section;
-    const { position, depth } = nodes.find(({ index }) => index === first.index)!;
-    const end = nodes[endOfRun(nodes, position, depth + 1) - 1];
-    return editFix('Jump after the reply', jumpMovedBelow(first, end, depth + 1));
+    const end = writtenBody(section, first).at(-1) ?? written;
+    return editFix('Jump after the reply', jumpMovedBelow(first, end, written.line.depth + 1));
   }
   const amount = Math.abs(shift) > 1 ? ` by ${Math.abs(shift)}` : '';
   const title = `${shift > 0 ? 'Indent' : 'Unindent'} ${subjectOf(repair, node)}${amount}`;
